@@ -1,0 +1,3 @@
+import { buildEverything } from './setup/steps.js';
+
+await buildEverything();
