@@ -1,0 +1,63 @@
+import { around } from './sentences';
+
+/** A length of time named in a sentence, such as "3+ years" or "six to 12 months". */
+export interface Span {
+  /** The lower end, in years. */
+  years: number;
+  /** Written as a threshold ("3+", "3 or more", "3–5"), which a plain duration seldom is. */
+  isThreshold: boolean;
+  position: number;
+  before: string;
+  after: string;
+}
+
+const REACH = 200;
+
+/** English, German and French, from zero upwards. */
+const NUMBER_NAMES = [
+  'zero',
+  'one ein eine einem une un',
+  'two zwei deux',
+  'three drei trois',
+  'four vier quatre',
+  'five fünf cinq',
+  'six sechs',
+  'seven sieben sept',
+  'eight acht huit',
+  'nine neun',
+  'ten zehn dix',
+  'eleven',
+  'twelve',
+  'thirteen',
+  'fourteen',
+  'fifteen',
+];
+const NUMBERS = new Map(
+  NUMBER_NAMES.flatMap((names, value) => names.split(' ').map((name) => [name, value] as const)),
+);
+
+const NUMBER = String.raw`\d{1,2}(?:[.,]\d)?|${[...NUMBERS.keys()].join('|')}`;
+const ECHO = String.raw`(?: ?\(\d{1,2}\+?\))?`;
+const OR_MORE = String.raw` ?\+| plus| or more`;
+const UP_TO = String.raw` ?(?:[-–—‑~]|(?:years? )?to(?: less than)?|or|bis|à) ?(?:${NUMBER})${ECHO}`;
+const UNIT = String.raw`(?:years?|yrs?|yoe|jahren?|jahr|jährige[nr]?|ans?|années?|(months?|monate|mois))\b`;
+
+const ANY_UNIT = /year|yr|yoe|month|j[aä]hr|monat|\d ans?\b| ans\b|année|mois/i;
+const SPAN = new RegExp(
+  String.raw`(?<![\w$£€.,])(${NUMBER})${ECHO}\)?((?:${OR_MORE})?(?:${UP_TO})?(?:${OR_MORE})?)[ -]?(?:full )?${UNIT}`,
+  'gi',
+);
+
+export const spansIn = (text: string): Span[] => {
+  if (!ANY_UNIT.test(text)) return [];
+  return [...text.matchAll(SPAN)].map((match) => {
+    const [, figure = '', threshold, months] = match;
+    const count = NUMBERS.get(figure.toLowerCase()) ?? Number(figure.replace(',', '.'));
+    return {
+      years: months ? Math.round(count / 1.2) / 10 : count,
+      isThreshold: Boolean(threshold),
+      position: match.index,
+      ...around(text, match, REACH),
+    };
+  });
+};
