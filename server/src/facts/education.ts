@@ -1,7 +1,7 @@
 import type { Fact } from '@student-career/contract/listings';
 
-import { anyOf, WISHED_FOR } from './patterns';
-import { around, factFrom } from './sentences';
+import { anyOf, around, matchesIn, WISHED_FOR } from './patterns';
+import { factFrom } from './sentences';
 import type { Sentence } from './sentences';
 
 /** Lowest first. Short forms are matched by case and by what follows, as "MS" is also Office and "MA" a state. */
@@ -76,7 +76,7 @@ const NOT_A_MINIMUM =
 /** The lowest GPA that is accepted, where it is on a 4-point scale. */
 export const readMinGpa = (sentences: Sentence[]): number | null => {
   const figures = sentences
-    .flatMap(({ text, section }) => (section === 'preferred' ? [] : [...text.matchAll(GPA)]))
+    .flatMap(({ text, section }) => (section === 'preferred' ? [] : matchesIn(text, GPA)))
     .filter((match) => {
       const { before, after } = around(match.input, match, 60);
       return ![OTHER_SCALE, NOT_A_MINIMUM, WISHED_FOR].some((rule) => rule.test(before + match[0] + after));

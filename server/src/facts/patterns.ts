@@ -2,9 +2,29 @@
 export const anyOf = (...patterns: RegExp[]): RegExp =>
   new RegExp(patterns.map(({ source }) => source).join('|'), 'i');
 
+/** `matchAll` without its cost of copying the pattern, which would be paid for every sentence. */
+export const matchesIn = (text: string, pattern: RegExp): RegExpExecArray[] => {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+};
+
+/** The text just before and after a match. Rules look no further, which keeps them linear on any input. */
+export const around = (
+  text: string,
+  match: RegExpExecArray,
+  reach: number,
+): { before: string; after: string } => {
+  const end = match.index + match[0].length;
+  return {
+    before: text.slice(Math.max(0, match.index - reach), match.index),
+    after: text.slice(end, end + reach),
+  };
+};
+
 /** Words that make something a wish and not a requirement. */
 export const WISHED_FOR = anyOf(
-  /\b(?:preferred|desirable|desired|advantage(?:ous)?|beneficial|helpful|an asset|a (?:\w+ )?plus)\b/,
+  /\b(?:preferred|desirable|desired|advantage(?:ous)?|beneficial|helpful|an? (?:\w+ ){0,2}(?:asset|plus))\b/,
   /\b(?:(?:nice|good|great).to.haves?|a bonus|bonus (?:points|if|skills|qualifications)|not required)\b/,
   /wünschenswert|von vorteil|\bun (?:plus|atout)\b|apprécié/,
 );

@@ -1,6 +1,6 @@
 import type { Fact } from '@student-career/contract/listings';
 
-import { anyOf, WISHED_FOR } from './patterns';
+import { anyOf, matchesIn, WISHED_FOR } from './patterns';
 
 /** What the nearest heading above a sentence announces. */
 export type Section = 'required' | 'preferred' | 'other';
@@ -13,14 +13,16 @@ export interface Sentence {
 const MAX_HEADING_LENGTH = 90;
 const MAX_QUOTE_LENGTH = 320;
 
+const ODD_SPACING = /[\t\u00a0][\t\u00a0 ]*| [\t\u00a0 ]+/g;
 const LINE_MARKER = /^(?:#{1,6} |[-+*>] |[•·▪●➢] ?|\d{1,2}\\?[.)] )+/;
-const INLINE_MARKUP = /\\([!-/:-@[-`{-~])|\[([^[\]]{1,200})\]\([^\s()]{1,2000}\)|[*`]+|\b_+|_\b/g;
+const ANY_MARKUP = /[\\[*`_]/;
+const INLINE_MARKUP = /\\{1,2}([!-/:-@[-`{-~])|\[([^[\]]{1,200})\]\([^\s()]{1,500}\)|[*`]+|\b_+|_\b/g;
 /** A stop between a word and a capital, unless the word is an abbreviation such as "U.S." or "min.". */
-const SENTENCE_END = /[.!?](?<!\b(?:[A-Za-z]|[Mm]in|[Mm]ind|vs|Inc|Ph|Sc|incl|ca)\.) (?=[A-ZÄÖÜÉ])|。/g;
-const BARE_ANSWER = /^(?:yes|no)\b.{0,2}$/i;
+const SENTENCE_END = /[.!?] (?=[A-ZÄÖÜÉ])(?<!\b(?:[A-Za-z]|[Mm]in|[Mm]ind|vs|Inc|Ph|Sc|incl|ca)\. )|。/g;
+const BARE_ANSWER = /^(?:yes|no|\d[\w +–-]{0,25}years?)\.?$/i;
 
 const REQUIRED_HEADING = anyOf(
-  /require|qualifications|must.have|essential|minimum|eligib|skills|experience|looking for/,
+  /require|qualifications|must.have|essential|minimum|eligib|skills|exp[eé]rience|looking for/,
   /about you|who you are|you(?:'ll| will| should)? (?:need|bring|have)|profil|anforderung|mitbring|bringst/,
 );
 const PREFERRED_HEADING = anyOf(
@@ -43,33 +45,34 @@ const sectionUnder = (heading: string): Section => {
   return REQUIRED_HEADING.test(heading) ? 'required' : 'other';
 };
 
-const plainText = (line: string): string =>
-  line
-    .replace(LINE_MARKER, '')
-    .replace(INLINE_MARKUP, '$1$2')
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .trim();
+const plainText = (line: string): string => {
+  const content = line.slice(LINE_MARKER.exec(line)?.[0].length);
+  return ANY_MARKUP.test(content) ? content.replace(INLINE_MARKUP, '$1$2').trim() : content;
+};
 
 /** Splits Markdown into plain sentences. A list item or a heading counts as one. */
 export const sentencesOf = (markdown: string, opening: Section): Sentence[] => {
   const sentences: Sentence[] = [];
   let section = opening;
-  for (const rawLine of markdown.split('\n')) {
+  for (const rawLine of markdown.replace(ODD_SPACING, ' ').split('\n')) {
     const line = rawLine.trim();
     const plain = line && plainText(line);
     if (!plain) continue;
 
-    // Forms put "Sponsorship available?" on one line and "No" on the next.
+    // Forms put "Sponsorship available?" or "Experience:" on one line and the answer on the next.
     const previous = sentences.at(-1);
-    if (previous && BARE_ANSWER.test(plain)) {
+    if (previous && previous.text.length <= MAX_HEADING_LENGTH && BARE_ANSWER.test(plain)) {
       previous.text += ` ${plain}`;
       continue;
     }
 
     if (isHeading(line, plain)) section = sectionUnder(plain);
-    for (const text of plain.replace(SENTENCE_END, '$&\n').split('\n')) {
-      if (text) sentences.push({ text: text.trimEnd(), section });
+    let start = 0;
+    for (const stop of matchesIn(plain, SENTENCE_END)) {
+      sentences.push({ text: plain.slice(start, stop.index + 1), section });
+      start = stop.index + stop[0].length;
     }
+    if (start < plain.length) sentences.push({ text: plain.slice(start), section });
   }
   return sentences;
 };
@@ -83,17 +86,4 @@ export const factFrom = (topic: Fact['topic'], value: string, text: string, posi
   if (start > 0) words[0] = '…';
   if (end < text.length) words[words.length - 1] = '…';
   return { topic, value, sentence: words.join(' ') };
-};
-
-/** The text just before and after a match. Rules look no further, which keeps them linear on any input. */
-export const around = (
-  text: string,
-  match: RegExpExecArray,
-  reach: number,
-): { before: string; after: string } => {
-  const end = match.index + match[0].length;
-  return {
-    before: text.slice(Math.max(0, match.index - reach), match.index),
-    after: text.slice(end, end + reach),
-  };
 };

@@ -1,8 +1,8 @@
 import type { Fact } from '@student-career/contract/listings';
 import { SKILL_VARIANTS, SKILLS } from '@student-career/contract/skills';
 
-import { anyOf } from './patterns';
-import { around, factFrom } from './sentences';
+import { anyOf, around, matchesIn, WISHED_FOR } from './patterns';
+import { factFrom } from './sentences';
 import type { Sentence } from './sentences';
 
 const MAX_SKILLS = 12;
@@ -35,20 +35,20 @@ const CAPITALISED = new Set([
 /** Too short to trust unless the sentence is about programming. */
 const TINY = new Set(['C', 'R', 'Go']);
 const PROGRAMMING = /python|java|c\+\+|sql|matlab|rust|programming|embedded|microcontroller|statistic/i;
-const NOT_THE_SKILL_AFTER = /^(?:-(?!based)| (?:at|in an?|to|quickly|suite|level)\b| \d\d)/;
+const NOT_THE_SKILL_AFTER = /^(?:-(?!based)| (?:at|in an?|to|quickly|suite|level)\b| \d\d| [A-Z][a-z]+:)/;
 
 /** Outside a list of requirements, a name may be a customer's or an investor's. */
 const ABOUT_ABILITY = anyOf(
   /experience|knowledge|proficien|familiar|skill|fluen|expert|\busing\b|\bstack\b|\bcod(?:e|ing)\b/,
   /kenntnis|erfahrung|maîtris/,
 );
-const TAUGHT = /\b(?:teach|will learn|['’]ll learn)\b/i;
+const NOT_ASKED = anyOf(WISHED_FOR, /\b(?:teach|will learn|['’]ll learn)\b/);
 
 const skillsIn = (text: string): { skill: string; position: number }[] => {
   const aboutProgramming = (match: RegExpExecArray): boolean =>
     Object.values(around(text, match, 60)).some((words) => PROGRAMMING.test(words));
 
-  return [...text.matchAll(SPELLING)].flatMap((match) => {
+  return matchesIn(text, SPELLING).flatMap((match) => {
     const [, written = ''] = match;
     const skill = SKILL_BY_SPELLING.get(written.toLowerCase());
     if (!skill) return [];
@@ -71,7 +71,7 @@ export const readSkills = (sentences: Sentence[]): Fact[] => {
   const facts = new Map<string, Fact>();
   for (const { text } of asking) {
     const found = skillsIn(text);
-    if (found.length === 0 || TAUGHT.test(text)) continue;
+    if (found.length === 0 || NOT_ASKED.test(text)) continue;
     for (const { skill, position } of found) {
       if (!facts.has(skill)) facts.set(skill, factFrom('skill', skill, text, position));
     }

@@ -1,4 +1,4 @@
-import { around } from './sentences';
+import { around, matchesIn } from './patterns';
 
 /** A length of time named in a sentence, such as "3+ years" or "six to 12 months". */
 export interface Span {
@@ -42,15 +42,15 @@ const OR_MORE = String.raw` ?\+| plus| or more`;
 const UP_TO = String.raw` ?(?:[-–—‑~]|(?:years? )?to(?: less than)?|or|bis|à) ?(?:${NUMBER})${ECHO}`;
 const UNIT = String.raw`(?:years?|yrs?|yoe|jahren?|jahr|jährige[nr]?|ans?|années?|(months?|monate|mois))\b`;
 
-const ANY_UNIT = /year|yr|yoe|month|j[aä]hr|monat|\d ans?\b| ans\b|année|mois/i;
+/** A quick test that spares most sentences the full pattern. */
+export const TIME_UNIT = /year|yr|yoe|month|j[aä]hr|monat|\d ans?\b| ans\b|année|mois/i;
 const SPAN = new RegExp(
   String.raw`(?<![\w$£€.,])(${NUMBER})${ECHO}\)?((?:${OR_MORE})?(?:${UP_TO})?(?:${OR_MORE})?)[ -]?(?:full )?${UNIT}`,
   'gi',
 );
 
-export const spansIn = (text: string): Span[] => {
-  if (!ANY_UNIT.test(text)) return [];
-  return [...text.matchAll(SPAN)].map((match) => {
+export const spansIn = (text: string): Span[] =>
+  matchesIn(text, SPAN).map((match) => {
     const [, figure = '', threshold, months] = match;
     const count = NUMBERS.get(figure.toLowerCase()) ?? Number(figure.replace(',', '.'));
     return {
@@ -60,4 +60,3 @@ export const spansIn = (text: string): Span[] => {
       ...around(text, match, REACH),
     };
   });
-};

@@ -10,12 +10,16 @@ const stems = (list: string): RegExp =>
  * a "Sales Engineer" sells, and a "Software Engineer, Payments" writes software.
  */
 const RULES: [Subject, RegExp][] = [
-  ['operations', stems('recruit, sourcer, human resource, hr$, talent acqui, people (?:partner|op|consult)')],
+  [
+    'operations',
+    stems('recruit, staffing, sourcer, human resource, hr$, talent acqui, people (?:partner|op|consult)'),
+  ],
   ['law', stems('counsel$, lawyer, attorney, paralegal, solicitor, legal, laws?$, ll[bm]$')],
   [
     'sales',
     stems(`sales$, presales, account (?:exec|manag|strateg|repres), business development, vertrieb,
-    customer (?:success|service|support|engineer), solutions? (?:engineer|consult|architect), partnerships`),
+    customer (?:success|service|support|engineer), solutions? (?:engineer|consult|architect), partnerships,
+    partner (?:develop|manag)`),
   ],
   [
     'data',
@@ -26,7 +30,7 @@ const RULES: [Subject, RegExp][] = [
   [
     'design',
     stems(`designer, ux$, user experience, (?:graphic|product|industrial|interaction|interior|urban) design,
-    illustrat, human.computer, animat`),
+    illustrat, artist, human.computer, animat`),
   ],
   [
     'software',
@@ -37,7 +41,9 @@ const RULES: [Subject, RegExp][] = [
   ],
   [
     'marketing',
-    stems('marketing, brand, social media, communications?$, public relations, copywrit, seo$, advertis'),
+    stems(
+      'market(?:ing|er), paid media, brand, social media, communications?$, public relations, copywrit, seo$, advertis',
+    ),
   ],
   [
     'finance',
@@ -64,7 +70,7 @@ const RULES: [Subject, RegExp][] = [
   [
     'science',
     stems(`scientist, laborator, lab$, bio, microbio, \\w*chemi, physics, astro, mathemat, geolog, geoscien,
-    genetic, genom, neuroscien, research (?:assist|associate|tech)`),
+    genetic, genom, neuroscien, research (?:assist|associate|coord|tech)`),
   ],
   ['law', stems('policy, compliance, regulatory, human rights, public (?:affairs|admin)')],
   [
@@ -81,7 +87,7 @@ const RULES: [Subject, RegExp][] = [
   [
     'operations',
     stems(`operations, logisti, supply chain, procurement, warehouse, administrat(?:ive|or), receptionist,
-    (?:office|executive) (?:assist|manag|coord), project (?:coord|assist), customs, personal$, sachbearbeit`),
+    (?:office|executive) (?:assist|manag|coord), (?:project|program) (?:coord|assist), customs, personal$, sachbearbeit`),
   ],
   ['sales', stems('support, retail, cashier, customer, kunden')],
   [

@@ -1,7 +1,7 @@
 import type { Fact, VisaTerms } from '@student-career/contract/listings';
 
-import { anyOf } from './patterns';
-import { around, factFrom } from './sentences';
+import { anyOf, around, matchesIn } from './patterns';
+import { factFrom } from './sentences';
 import type { Sentence } from './sentences';
 
 const REACH = 170;
@@ -17,6 +17,7 @@ const ABOUT_IMMIGRATION = anyOf(
 const NO_SPONSORSHIP = anyOf(
   /(?:\bnot|n['’]t|\bcannot|\bunable|\bno longer)\b(?: (?!guarantee|only|just|mean)[\w,/-]+){0,6}? (?:sponsor|visa (?:support|assistance|transfer))/,
   /(?:\bnot|n['’]t|\bcannot|\bunable to) (?:[\w-]+ ){0,3}(?:support|provide|offer|assist with) (?:[\w-]+ ){0,2}(?:visas?|work permits?)\b/,
+  /\bnot (?:\w+ ){0,3}(?:meet|qualify|eligible|suitable)\b[^.;]{0,60}sponsorship/,
   /\bwithout\b(?: [\w,/()-]+){0,12}? sponsor|\b(?:no|ineligible for) (?:[\w/-]+ ){0,3}sponsor/,
   /sponsorship\b(?: [\w,/()-]+){0,12}? (?:(?:is|are|will|can) ?(?:not|n['’]t) (?:be |currently |being )?|not |un)(?:available|offered|provided|possible|supported|considered|eligible|an option)/,
   /sponsor\w*(?: \w+){0,4} ?[:?–-] ?(?:no|none|not)\b/,
@@ -27,6 +28,7 @@ const SPONSORSHIP = anyOf(
   /\b(?:offers?|provides?|including|includes?) (?:[\w,-]+ ){0,3}(?:visa|immigration|h-?1b|permit) (?:sponsorships?|support)/,
   /\b(?:visa|immigration|h-?1b|permit) sponsorships?(?: (?:and|&) [\w ]{1,25}?)?(?: (?:is|are|will be|can be))?(?: also)? (?:available|offered|provided|possible|supported)/,
   /\b(?:is|are) eligible for (?:visa |immigration )sponsorship|^sponsorship (?:is )?available(?!\?)/,
+  /\brequir\w+ (?:\w+ ){0,3}sponsorship (?:\w+ ){0,5}are welcome/,
   /sponsor\w*(?: \w+){0,4} ?[:?–-] ?(?:yes|available)\b/,
   /unterstütz\w+ (?:\S+ ){0,4}(?:visum|visa)|visa-?sponsoring (?:ist )?möglich/,
 );
@@ -61,7 +63,7 @@ const termsOf = (words: string): VisaTerms | undefined => {
 const statementsIn = ({ text }: Sentence): Fact[] => {
   const statements: Fact[] = [];
   let readUpTo = 0;
-  for (const match of text.matchAll(KEYWORD)) {
+  for (const match of matchesIn(text, KEYWORD)) {
     if (match.index < readUpTo) continue;
     readUpTo = match.index + REACH / 2;
     const { before, after } = around(text, match, REACH);

@@ -3,7 +3,7 @@ import type { Fact } from '@student-career/contract/listings';
 import { anyOf, QUALIFICATION, WISHED_FOR } from './patterns';
 import { factFrom } from './sentences';
 import type { Sentence } from './sentences';
-import { spansIn } from './spans';
+import { spansIn, TIME_UNIT } from './spans';
 import type { Span } from './spans';
 
 /** Larger figures are nearly always a company's age. */
@@ -13,15 +13,15 @@ const EXPERIENCE_AFTER = /^[^.;:]{0,90}?(?:exp[eé]rience|erfahrung|\bexp\b|trac
 const EXPERIENCE_BEFORE =
   /(?:exp[eé]rience|erfahrung)(?: required| level| needed)?(?: ?[:(–-]| of| von| de| d['’]au moins)? ?(?:minimum |at least |mindestens )?(?:of )?$/i;
 const MINIMUM_BEFORE = /\b(?:minimum(?: of)?|min\.?|at least|mindestens|au moins) $/i;
-const OPENS_CLAUSE = /(?:^|[:;] |\b(?:have|has|brings?|with|and|or|plus|including|you['’]ve spent|\+) )$/i;
+const OPENS_CLAUSE = /(?:^|[:;,] |\b(?:have|has|brings?|with|and|or|plus|including|you['’]ve spent|\+) )$/i;
 const WORK_AFTER = /^['’]?s? (?:of|in|as|at|with|on|\w+ing|hands.on|prior|relevant|professional|deep)\b/i;
 
 const NOT_WORK_AFTER = anyOf(
   /^['’]?[ -](?:old|ago|of age|or older|alt|from|after|since|before|remaining|post.?graduat)\b/,
-  /^['’]? (?:[\w-]+ )?(?:degree|diploma|program(?:me)?|course|term|contract|placement|bachelor\S*)\b(?! manage| admin| coord| deliver| develop| experience| nego)/,
+  /^['’]? (?:(?!of |in |experience)[\w-]+ )?(?:degree|diploma|program(?:me)?|course|term|contract|placement|bachelor\S*)\b(?! manage| admin| coord| deliver| develop| experience| nego)/,
   /^ (?:paid |full.time |fixed.term |summer )?(?:internship|apprenticeship|college|university|post.secondary|role|position)\b(?! experience| or)/,
-  /^['’]? (?:of |in |at )?(?:[\w-]+ ){0,2}(?:stud(?:y|ies)|school(?:ing)?|college|coursework|residen\w+|references|history|runway|warranty)\b(?! experience)/,
-  /^ of (?:service|(?:[\w-]+ ){0,2}(?:education|university|training))\b(?! experience| or)|^ of (?:a|an|your|the) /,
+  /^['’]? (?:of |in |at )?(?:(?!experience)[\w-]+ ){0,2}(?:stud(?:y|ies)|school(?:ing)?|college|coursework|residen\w+|references|history|runway|warranty)\b(?! experience)/,
+  /^ of (?:service|(?:(?!experience)[\w-]+ ){0,2}(?:education|university|training))\b(?! experience| or)|^ of (?:a|an|your|the) /,
   /^ (?:of )?(?:collective|shared)\b/,
 );
 const NOT_WORK_BEFORE = anyOf(
@@ -39,7 +39,7 @@ const CEILING_BEFORE =
   /\b(?:up to|less than|fewer than|under|no more than|not more than|max(?:imum|\.)?(?: of)?|bis zu) $/i;
 
 const WISH_BEFORE =
-  /(?:\b(?:ideally|preferably|prefer|preference|idealerweise|idéalement)\b[^,;()]{0,45}|^ideally,[^;]{0,40}|(?:preferred|desired|desirable|nice.to.have|bonus)[\w ]{0,20}[:–-][^;]{0,60})$/i;
+  /(?:\b(?:ideally|preferably|prefer|preference|idealerweise|idéalement)\b[^,;()]{0,45}|^ideally,[^;]{0,40}|^(?:preferred|desired) |(?:preferred|desired|desirable|nice.to.have|bonus)[\w ]{0,20}[:–-][^;]{0,60})$/i;
 const CLAUSE_END =
   /;|\. |\brequired\b(?<!not required)| [–—-] |, (?:with|including|ideally|preferably)\b| (?:ideally|preferably) /i;
 const INSTEAD_OF_DEGREE = /in lieu of|substitut|equivalent combination of[^.;]{0,30}$/i;
@@ -112,11 +112,11 @@ const demandOf = ({ text }: Sentence, neighbours: Sentence[]): Demand[] => {
 
 /** The fewest years of experience with which somebody meets every stated requirement. */
 export const readYears = (sentences: Sentence[]): Fact | undefined => {
-  const demands = sentences.flatMap((sentence, index) =>
-    sentence.section === 'preferred'
-      ? []
-      : demandOf(sentence, sentences.slice(Math.max(0, index - 1), index + 2)),
-  );
+  const demands: Demand[] = [];
+  sentences.forEach((sentence, index) => {
+    if (sentence.section === 'preferred' || !TIME_UNIT.test(sentence.text)) return;
+    demands.push(...demandOf(sentence, sentences.slice(Math.max(0, index - 1), index + 2)));
+  });
   const routes = demands.filter(({ isRoute }) => isRoute);
   const [asked] = highest([...demands.filter(({ isRoute }) => !isRoute), ...lowest(routes)]);
   if (asked) return factFrom('years', String(asked.years), asked.text, asked.position);
