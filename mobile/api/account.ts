@@ -1,0 +1,51 @@
+import { getMe, getPreferences, updateMe, updatePreferences } from '@student-career/contract/accounts';
+import type { Preferences, Profile, User } from '@student-career/contract/accounts';
+import { createClaim, listClaims } from '@student-career/contract/claims';
+import type { ClaimForm } from '@student-career/contract/claims';
+import { useEffect } from 'react';
+
+import { invalidate, invalidateAll, patchReads } from '@/api/invalidate';
+import { useRead } from '@/api/useRead';
+import type { Read } from '@/api/useRead';
+import { setSessionUser, useSession } from '@/stores/session';
+import { request } from '@/utils/http';
+
+/** The signed-in account, at once and offline too. After a write that changes it, `invalidate(getMe)`. */
+export const useMe = (): User => {
+  const user = useSession((state) => state.session?.user);
+  if (!user) throw new Error('useMe needs a screen under app/(signed-in)');
+  return user;
+};
+
+/** Keeps `useMe` in step with the server. */
+export const useAccountSync = (): void => {
+  const { data } = useRead(getMe, {});
+  useEffect(() => {
+    if (data) setSessionUser(data);
+  }, [data]);
+};
+
+export const saveProfile = async (body: Partial<Profile>): Promise<void> => {
+  setSessionUser(await request(updateMe, { body }));
+  // Matches, rankings and every row with the user's name depend on the profile.
+  invalidateAll();
+};
+
+export const usePreferences = (): Read<Preferences> => useRead(getPreferences, {}, { offline: true });
+
+export const savePreferences = async (body: Partial<Preferences>): Promise<void> => {
+  const saved = await request(updatePreferences, { body });
+  patchReads(getPreferences, () => saved);
+};
+
+export const claimOrganisation = async (body: ClaimForm): Promise<void> => {
+  await request(createClaim, { body });
+  invalidate(listClaims, getMe);
+};
+
+/** A complete profile ends Profile setup, so the session hears of it only once the claim is made too. */
+export const completeProfile = async (body: Partial<Profile>, claim?: ClaimForm): Promise<void> => {
+  const user = await request(updateMe, { body });
+  if (claim) await claimOrganisation(claim);
+  setSessionUser(claim ? await request(getMe).catch(() => user) : user);
+};

@@ -1,0 +1,29 @@
+import * as auth from '@student-career/contract/auth';
+import type { BodyOf, ResponseOf } from '@student-career/contract/endpoint';
+
+import { dropAllReads } from '@/api/savedReads';
+import { useRead } from '@/api/useRead';
+import type { Read } from '@/api/useRead';
+import { endSession, startSession } from '@/stores/session';
+import { request } from '@/utils/http';
+
+export type SignInOptions = ResponseOf<typeof auth.getSignInOptions>;
+
+export const useSignInOptions = (): Read<SignInOptions> => useRead(auth.getSignInOptions, {});
+
+/** In local mode the link's token comes back, so that no mail is needed. */
+export const sendSignInMail = async (email: string): Promise<string | undefined> =>
+  (await request(auth.requestEmailLink, { body: { email } })).token;
+
+export const signInByMail = async (body: BodyOf<typeof auth.verifySignIn>): Promise<void> =>
+  startSession(await request(auth.verifySignIn, { body }));
+
+export const signInWithApple = async (body: BodyOf<typeof auth.signInWithApple>): Promise<void> =>
+  startSession(await request(auth.signInWithApple, { body }));
+
+/** Works offline too. Drafts and queued edits stay for the account's next sign-in; saved reads go. */
+export const signOut = async (): Promise<void> => {
+  request(auth.signOut).catch(() => undefined);
+  dropAllReads();
+  await endSession();
+};

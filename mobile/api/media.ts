@@ -1,0 +1,39 @@
+import { createMediaLink, MAX_UPLOAD_BYTES, uploadMedia } from '@student-career/contract/media';
+import type { Media } from '@student-career/contract/media';
+
+import { ApiError } from '@/utils/errors';
+import { bearerHeader, exchange, request } from '@/utils/http';
+import { openLink } from '@/utils/links';
+import type { PickedFile } from '@/utils/pickFiles';
+import { sendFile } from '@/utils/sendFile';
+import { SERVER_URL } from '@/utils/serverUrl';
+
+type OnProgress = (share: number) => void;
+
+/** Posts a file as multipart/form-data to any route. Progress runs from 0 to 1. */
+export const postFile = (
+  path: string,
+  file: PickedFile,
+  onProgress: OnProgress = () => {},
+): Promise<unknown> => exchange(() => sendFile(path, file, onProgress));
+
+export const uploadFile = async (file: PickedFile, onProgress?: OnProgress): Promise<Media> => {
+  const limit = MAX_UPLOAD_BYTES[file.kind];
+  if ((file.bytes ?? 0) > limit)
+    throw new ApiError('TOO_LARGE', `This file is over the ${limit / 2 ** 20} MB limit`);
+  return (await postFile(uploadMedia.path, file, onProgress)) as Media;
+};
+
+/** An image source for a /media path or a picked file. Nothing is loaded from another host. */
+export const mediaSource = (url: string): { uri: string; headers?: Record<string, string> } | undefined => {
+  if (url.startsWith('/')) return { uri: SERVER_URL + url, headers: bearerHeader() };
+  return /^(blob|data|file|content):/.test(url) ? { uri: url } : undefined;
+};
+
+/** An address for a /media path that works for five minutes with no header, as players and browsers need. */
+export const temporaryLink = async (url: string): Promise<string> => {
+  const link = await request(createMediaLink, { params: { id: url.slice(url.lastIndexOf('/') + 1) } });
+  return new URL(link.url, SERVER_URL).href;
+};
+
+export const openPrivateFile = async (url: string): Promise<void> => openLink(await temporaryLink(url));

@@ -1,0 +1,47 @@
+import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/endpoint';
+import useSWR from 'swr';
+
+import { useWatcher } from '@/api/invalidate';
+import { readKey, saving, SWR_OPTIONS, useSavedCopy } from '@/api/readState';
+import type { ReadOptions, ReadState } from '@/api/readState';
+import { isRetryable } from '@/utils/errors';
+import type { ApiError } from '@/utils/errors';
+import { requestLoosely } from '@/utils/http';
+
+export type Read<Data> = ReadState<Data>;
+
+/** One GET. Pass `{}` where the endpoint takes nothing, and `null` to wait. */
+export const useRead = <E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E> | null,
+  { offline = false, keepPrevious = false }: ReadOptions = {},
+): Read<ResponseOf<E>> => {
+  type Data = ResponseOf<E>;
+  const key = input && readKey(endpoint, input);
+
+  const { data, error, isLoading, mutate } = useSWR<Data, ApiError>(
+    key,
+    (savedAs: string) => {
+      const answer = requestLoosely(endpoint, input ?? {}) as Promise<Data>;
+      return offline ? saving(savedAs, answer) : answer;
+    },
+    { ...SWR_OPTIONS, keepPreviousData: keepPrevious },
+  );
+  const saved = useSavedCopy<Data>(offline ? key : null, !!error);
+
+  useWatcher(endpoint, (change) => {
+    if (!change) void mutate();
+    // An edit discards the request that is under way, so that one is made again.
+    else if (data) void mutate((old) => old && (change(old as never) as Data), { revalidate: isLoading });
+  });
+
+  const refused = error && !isRetryable(error);
+  // After a failure, `data` may still be the previous input's answer.
+  const live = error && keepPrevious ? undefined : data;
+  return {
+    data: refused ? undefined : (live ?? saved.data),
+    error,
+    savedAt: saved.savedAt,
+    refresh: () => mutate(),
+  };
+};

@@ -1,0 +1,69 @@
+import { createContext, use } from 'react';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import type { TextProps } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { TYPE_SCALE } from '@/constants/typography';
+import type { FontWeight, TextVariant } from '@/constants/typography';
+
+export type TextColor = Extract<
+  ColorName,
+  'ink' | 'muted' | 'surface' | 'white' | 'info' | 'good' | 'warn' | 'danger'
+>;
+
+// Written out, because Tailwind builds only the class names that it finds in the source.
+const SIZES: Record<TextVariant, string> = {
+  display: 'text-display',
+  title: 'text-title',
+  header: 'text-header',
+  heading: 'text-heading',
+  control: 'text-control',
+  label: 'text-label',
+  body: 'text-body',
+  small: 'text-small',
+  detail: 'text-detail',
+  caption: 'text-caption',
+  micro: 'text-micro',
+};
+const WEIGHTS: Record<FontWeight, string> = {
+  regular: 'font-regular',
+  medium: 'font-medium',
+  semibold: 'font-semibold',
+  bold: 'font-bold',
+};
+const COLORS: Record<TextColor, string> = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  surface: 'text-surface',
+  white: 'text-white',
+  info: 'text-info',
+  good: 'text-good',
+  warn: 'text-warn',
+  danger: 'text-danger',
+};
+
+const InsideText = createContext(false);
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  weight?: FontWeight;
+}
+
+/** All text. Set size, colour and weight by prop, not by class. Nested, it inherits what is not set. */
+const AppText = ({ variant, color, weight, className, ...rest }: AppTextProps): ReactElement => {
+  const nested = use(InsideText);
+  const size = variant ?? (nested ? undefined : 'body');
+  const family = weight ?? (size && TYPE_SCALE[size].weight);
+  const shade = color ?? (nested ? undefined : 'ink');
+  const classes = [size && SIZES[size], family && WEIGHTS[family], shade && COLORS[shade], className];
+
+  return (
+    <InsideText value>
+      <Text className={classes.filter(Boolean).join(' ')} {...rest} />
+    </InsideText>
+  );
+};
+
+export default AppText;

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import Touchable from '@/common/Touchable';
+
+interface CardProps {
+  title?: string;
+  /** `surface` on the canvas, `fill` on a white screen. */
+  ground?: 'surface' | 'fill';
+  /** Makes the whole card one button, so it must hold no other. */
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  className?: string;
+  children?: ReactNode;
+}
+
+const Card = ({
+  title,
+  ground,
+  onPress,
+  accessibilityLabel,
+  className = '',
+  children,
+}: CardProps): ReactElement => {
+  const classes = `rounded-2xl p-4 ${ground === 'fill' ? 'bg-fill' : 'bg-surface'} ${className}`;
+  const content = (
+    <>
+      {title ? (
+        <AppText role="heading" variant="heading" className="mb-1">
+          {title}
+        </AppText>
+      ) : null}
+      {children}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} className={classes}>
+      {content}
+    </Touchable>
+  ) : (
+    <View className={classes}>{content}</View>
+  );
+};
+
+export default Card;

@@ -1,0 +1,79 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+
+import type { List } from '@/api/useList';
+import Button from '@/common/Button';
+import ErrorState from '@/common/ErrorState';
+import Skeleton from '@/common/Skeleton';
+import StaleNote from '@/common/StaleNote';
+import { useRefreshControl } from '@/common/useRefreshControl';
+
+// In a browser the list is a plain element, which does not know these props.
+const KEYBOARD_PROPS =
+  Platform.OS === 'web'
+    ? {}
+    : ({ keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const);
+
+interface PagedListProps<Item> {
+  list: List<Item>;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** An EmptyState. */
+  empty: ReactNode;
+  /** Scrolls with the rows. It remounts when the list empties, so a search field belongs above the list. */
+  header?: ReactNode;
+  skeleton?: ReactNode;
+  estimatedItemSize?: number;
+}
+
+/** An infinite list with pull to refresh and every state. Change its `key` to return to the top. */
+const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): ReactElement => {
+  const { list, renderItem, empty, header, skeleton = <Skeleton />, estimatedItemSize = 76 } = props;
+  const refreshControl = useRefreshControl(list.refresh);
+  const top = (
+    <View>
+      {header}
+      <StaleNote read={list} className="px-5" />
+    </View>
+  );
+
+  if (list.items.length === 0) {
+    const pending = list.error ? <ErrorState error={list.error} onRetry={list.refresh} /> : skeleton;
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
+      >
+        {top}
+        {list.data === undefined ? pending : empty}
+      </ScrollView>
+    );
+  }
+
+  const more = list.error ? (
+    <Button variant="plain" label="Load more" onPress={() => void list.refresh()} />
+  ) : (
+    <Skeleton count={1} />
+  );
+
+  return (
+    <LegendList
+      data={list.items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      extraData={renderItem}
+      recycleItems={false}
+      estimatedItemSize={estimatedItemSize}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      ListHeaderComponent={top}
+      ListFooterComponent={<View className="pb-4">{list.hasMore && more}</View>}
+      style={{ flex: 1, minHeight: 0 }}
+      {...KEYBOARD_PROPS}
+    />
+  );
+};
+
+export default PagedList;

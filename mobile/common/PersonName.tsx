@@ -1,0 +1,26 @@
+import type { Person } from '@student-career/contract/accounts';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import PremiumBadge from '@/common/PremiumBadge';
+import VerifiedBadge from '@/common/VerifiedBadge';
+import type { TextVariant } from '@/constants/typography';
+
+interface PersonNameProps {
+  person: Pick<Person, 'name' | 'verified' | 'plan'>;
+  variant?: TextVariant;
+}
+
+/** A name with its badges. */
+const PersonName = ({ person, variant = 'label' }: PersonNameProps): ReactElement => (
+  <View className="shrink flex-row items-center gap-1.5">
+    <AppText variant={variant} numberOfLines={1} className="shrink">
+      {person.name}
+    </AppText>
+    {person.verified && <VerifiedBadge />}
+    {person.plan === 'premium' && <PremiumBadge />}
+  </View>
+);
+
+export default PersonName;

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { ReadState } from '@/api/readState';
+import ErrorState from '@/common/ErrorState';
+import Skeleton from '@/common/Skeleton';
+import StaleNote from '@/common/StaleNote';
+
+interface ReadViewProps<Data> {
+  read: ReadState<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a read's loading, failed and saved-copy states, and its children once there is data. */
+const ReadView = <Data,>({ read, skeleton, children }: ReadViewProps<Data>): ReactElement => {
+  if (read.data !== undefined) {
+    return (
+      <>
+        <StaleNote read={read} />
+        {children(read.data)}
+      </>
+    );
+  }
+  if (read.error) return <ErrorState error={read.error} onRetry={read.refresh} />;
+  return <>{skeleton ?? <Skeleton shape="text" count={3} bare />}</>;
+};
+
+export default ReadView;

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import Icon from '@/common/Icon';
+import type { IconName } from '@/common/Icon';
+import Touchable from '@/common/Touchable';
+import type { TouchableProps } from '@/common/Touchable';
+
+interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
+  title: ReactNode;
+  detail?: ReactNode;
+  icon?: IconName;
+  /** Such as an Avatar. */
+  leading?: ReactNode;
+  /** Part of the row, such as a Tag or a time. */
+  trailing?: ReactNode;
+  /** A control of its own beside the row, such as a bookmark. Buttons must not nest. */
+  action?: ReactNode;
+  chevron?: boolean;
+  /** Without the gutter and the hairline, for use in a Card, a Sheet or a scrolling Screen. */
+  bare?: boolean;
+  /** The row whose detail a SplitView shows. */
+  selected?: boolean;
+  destructive?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** More lines under the detail. */
+  children?: ReactNode;
+}
+
+const Row = (props: RowProps): ReactElement => {
+  const { title, detail, icon, leading, trailing, action, chevron, bare, selected, destructive, ...rest } =
+    props;
+  const { onPress, onLongPress, children, ...accessibility } = rest;
+  const padding = bare
+    ? '-mx-2 min-h-12 rounded-xl px-2 py-2'
+    : `min-h-14 py-3.5 pl-5 ${action ? 'pr-1' : 'pr-5'}`;
+  const classes = `flex-1 flex-row items-center gap-3 ${padding}`;
+
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={destructive ? 'danger' : 'muted'} /> : leading}
+      <View className="flex-1 gap-0.5">
+        <AppText variant="label" color={destructive ? 'danger' : 'ink'} numberOfLines={2}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="detail" color="muted" numberOfLines={3}>
+            {detail}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+      {chevron && <Icon name="chevron-forward" size={18} color="faint" />}
+    </>
+  );
+
+  return (
+    <View className={`flex-row items-center ${selected ? 'bg-press' : ''}`}>
+      {onPress ? (
+        <Touchable
+          feedback="tint"
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          className={classes}
+          {...accessibility}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View className={classes}>{content}</View>
+      )}
+      {action ? <View className={`flex-row items-center ${bare ? 'pl-3' : 'pr-2.5'}`}>{action}</View> : null}
+      {!bare && <View className="absolute bottom-0 left-5 right-5 h-px bg-line" />}
+    </View>
+  );
+};
+
+export default Row;

@@ -1,0 +1,70 @@
+import { useSegments } from 'expo-router';
+import { use, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import OfflineBanner from '@/common/OfflineBanner';
+import { InsidePane } from '@/common/paneContext';
+import { useRefreshControl } from '@/common/useRefreshControl';
+
+interface ScreenProps {
+  /** A LargeTitleBar or a TitleBar. */
+  header?: ReactNode;
+  /** Stays at the bottom, above a hairline. */
+  footer?: ReactNode;
+  /** `canvas` is the grey behind cards. */
+  ground?: 'surface' | 'canvas';
+  /** Scrolls the children inside a 20 px gutter. Leave it off for a PagedList. */
+  scroll?: boolean;
+  /** Pull to refresh, with `scroll`. */
+  onRefresh?: () => Promise<unknown>;
+  /** Lets a desktop window be 1,200 px wide in place of 720, for a SplitView. */
+  wide?: boolean;
+  /** Classes for the container of the children, such as `gap-2.5`. */
+  className?: string;
+  children?: ReactNode;
+}
+
+/** The frame of every screen. */
+const Screen = (props: ScreenProps): ReactElement => {
+  const { header, footer, ground = 'surface', scroll, onRefresh, wide, className = '', children } = props;
+  const insets = useSafeAreaInsets();
+  const inPane = use(InsidePane);
+  const refreshControl = useRefreshControl(onRefresh);
+  // The segments follow whichever screen is in front, so they are read once.
+  const [aboveTabBar] = useState((useSegments() as string[]).includes('(tabs)'));
+
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+  };
+
+  return (
+    <View
+      className={`flex-1 ${ground === 'canvas' ? 'bg-canvas' : 'bg-surface'}`}
+      style={inPane ? undefined : safeArea}
+    >
+      {!inPane && <OfflineBanner />}
+      <View className={`w-full flex-1 self-center ${wide || inPane ? 'max-w-[1200px]' : 'max-w-[720px]'}`}>
+        {header}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerClassName={`grow px-5 pb-6 ${className}`}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className={`flex-1 ${className}`}>{children}</View>
+        )}
+        {footer ? <View className="gap-2 border-t border-line px-5 py-3">{footer}</View> : null}
+      </View>
+    </View>
+  );
+};
+
+export default Screen;

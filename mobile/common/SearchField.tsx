@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import BareInput from '@/common/BareInput';
+import type { BareInputProps } from '@/common/BareInput';
+import Icon from '@/common/Icon';
+import IconButton from '@/common/IconButton';
+
+interface SearchFieldProps extends BareInputProps {
+  /** Also the placeholder. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  className?: string;
+}
+
+const SearchField = ({ label, className = '', ...input }: SearchFieldProps): ReactElement => (
+  <View className={`flex-row items-center gap-2 rounded-xl bg-fill pl-3.5 ${className}`}>
+    <Icon name="search" size={18} color="muted" />
+    <BareInput
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      style={{ flex: 1 }}
+      {...input}
+    />
+    {input.value !== '' && (
+      <IconButton
+        icon="close-circle"
+        label="Clear search"
+        size={18}
+        color="muted"
+        onPress={() => input.onChangeText('')}
+      />
+    )}
+  </View>
+);
+
+export default SearchField;

@@ -1,0 +1,103 @@
+import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import { createContext, use, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppText from '@/common/AppText';
+import IconButton from '@/common/IconButton';
+import { usePalette } from '@/stores/theme';
+
+const MAX_WIDTH = 560;
+const GAP_ABOVE = 24;
+const TALL = ['100%'];
+
+// The sheet remounts its footer whenever that component changes, so the content comes by context.
+const FooterContent = createContext<ReactNode>(null);
+const Footer = (props: BottomSheetFooterProps): ReactElement => (
+  <BottomSheetFooter {...props}>{use(FooterContent)}</BottomSheetFooter>
+);
+
+export interface SheetPanelProps {
+  title: string;
+  onClose: () => void;
+  /** Stays in view under the scrolling children: the main Button, and its error. */
+  footer?: ReactNode;
+  /** Takes the full height whatever it holds, so that it stays still while a search filters its rows. */
+  tall?: boolean;
+  /** Stops a drag from closing it. Set it when `onClose` may ask first and leave the sheet open. */
+  guarded?: boolean;
+  children: ReactNode;
+}
+
+const SheetPanel = ({ title, onClose, footer, tall, guarded, children }: SheetPanelProps): ReactElement => {
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { surface, faint } = usePalette();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const topInset = insets.top + GAP_ABOVE;
+
+  const footerContent = footer ? (
+    <View
+      className="gap-2 border-t border-line bg-surface px-5 pt-3"
+      style={{ paddingBottom: insets.bottom + 12 }}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  ) : null;
+
+  return (
+    <FooterContent value={footerContent}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onClose()}
+        className="absolute inset-0 bg-black/50"
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose={!guarded}
+        // With a mouse, dragging over the content selects text.
+        enableContentPanningGesture={Platform.OS !== 'web'}
+        enableDynamicSizing={!tall}
+        snapPoints={tall ? TALL : undefined}
+        maxDynamicContentSize={height - topInset}
+        topInset={topInset}
+        keyboardBlurBehavior="restore"
+        onClose={onClose}
+        footerComponent={Footer}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+        backgroundStyle={{
+          backgroundColor: surface,
+          borderTopLeftRadius: 25,
+          borderTopRightRadius: 25,
+          borderRadius: 0,
+        }}
+        handleIndicatorStyle={{ backgroundColor: faint, width: 36 }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+          <View>
+            <View className="flex-row items-center bg-surface pl-5 pr-2">
+              <AppText role="heading" variant="heading" numberOfLines={2} className="flex-1">
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
+            </View>
+          </View>
+          <View
+            className="gap-4 px-5 pt-1"
+            style={{ paddingBottom: (footer ? footerHeight : insets.bottom) + 20 }}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </FooterContent>
+  );
+};
+
+export default SheetPanel;

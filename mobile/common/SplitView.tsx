@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { InsidePane } from '@/common/paneContext';
+import { useIsWide } from '@/utils/useIsWide';
+
+interface SplitViewProps {
+  list: ReactNode;
+  /** Shown only in a wide window. A Screen here drops its safe areas, and its TitleBar drops Back. */
+  detail: ReactNode;
+}
+
+/** Goes inside `<Screen wide={useIsWide()}>`. In a narrow window, push the detail's route instead. */
+const SplitView = ({ list, detail }: SplitViewProps): ReactElement => {
+  const isWide = useIsWide();
+  return (
+    <View className="flex-1 flex-row">
+      <View className={isWide ? 'w-[420px] border-r border-line' : 'flex-1'}>{list}</View>
+      {isWide && (
+        <View className="flex-1">
+          <InsidePane value>{detail}</InsidePane>
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default SplitView;

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { Animated, Platform, Pressable } from 'react-native';
+import type { PressableProps, StyleProp, View, ViewStyle } from 'react-native';
+
+const PRESSED = {
+  dim: { scale: 0.95, className: 'active:opacity-75' },
+  // A full-width row moves further at the same scale.
+  tint: { scale: 0.98, className: 'active:bg-press web:hover:bg-press' },
+};
+
+export interface TouchableProps extends Omit<PressableProps, 'children' | 'style'> {
+  /** `tint` for rows and cards, `dim` for controls with a ground of their own. */
+  feedback?: keyof typeof PRESSED;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+// Animated wraps this and not Pressable itself, so that nativewind sees plain styles.
+const StyledPressable = (props: TouchableProps & { ref?: Ref<View> }): ReactElement => (
+  <Pressable {...props} />
+);
+const SpringPressable = Animated.createAnimatedComponent(StyledPressable);
+
+/** Whatever can be tapped. It is a button unless `role` says otherwise. */
+const Touchable = ({ feedback = 'dim', className = '', style, ...rest }: TouchableProps): ReactElement => {
+  const [scale] = useState(() => new Animated.Value(1));
+  const springTo = (toValue: number): void =>
+    Animated.spring(scale, {
+      toValue,
+      speed: 40,
+      bounciness: 4,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+
+  return (
+    <SpringPressable
+      role="button"
+      onPressIn={() => springTo(PRESSED[feedback].scale)}
+      onPressOut={() => springTo(1)}
+      className={`${PRESSED[feedback].className} ${className}`}
+      style={[style, { transform: [{ scale }] }]}
+      {...rest}
+    />
+  );
+};
+
+export default Touchable;

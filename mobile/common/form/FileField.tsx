@@ -1,0 +1,70 @@
+import type { Media } from '@student-career/contract/media';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
+
+import { openPrivateFile } from '@/api/media';
+import Button from '@/common/Button';
+import FieldFrame from '@/common/form/FieldFrame';
+import UploadStatus from '@/common/form/UploadStatus';
+import { useFieldUpload } from '@/common/form/useFieldUpload';
+import type { FieldProps } from '@/common/form/useSchemaForm';
+import IconButton from '@/common/IconButton';
+import Row from '@/common/Row';
+import { pickDocument } from '@/utils/pickFiles';
+import { attempt } from '@/utils/useAction';
+
+interface FileFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  /** Left out: PDF, Word and OpenDocument. */
+  mimeTypes?: string[];
+  /** The name of a file that the form starts with. */
+  fileName?: string;
+  onUploaded?: (media: Media) => void;
+}
+
+/** Uploads a document as soon as it is picked. Holds its /media path, or null. */
+const FileField = <Values extends FieldValues>(props: FileFieldProps<Values>): ReactElement => {
+  const { control, name, label, hint, mimeTypes, fileName = 'Attached file', onUploaded } = props;
+  const { field, fieldState } = useController({ control, name });
+  const [uploadedName, setUploadedName] = useState<string>();
+  const url = field.value as string | null | undefined;
+
+  const upload = useFieldUpload(control, (media) => {
+    setUploadedName(media.name);
+    field.onChange(media.url);
+    onUploaded?.(media);
+  });
+  const choose = async (): Promise<void> => {
+    const file = await pickDocument(mimeTypes);
+    if (file) upload.start(file);
+  };
+
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error}>
+      {url ? (
+        <Row
+          bare
+          icon="document-text-outline"
+          title={uploadedName ?? fileName}
+          onPress={() => attempt(() => openPrivateFile(url))}
+          action={
+            <IconButton icon="close" label="Remove file" color="muted" onPress={() => field.onChange(null)} />
+          }
+        />
+      ) : (
+        <Button
+          small
+          variant="secondary"
+          icon="attach"
+          label="Attach a file"
+          busy={upload.busy}
+          onPress={() => attempt(choose)}
+        />
+      )}
+      <UploadStatus upload={upload} />
+    </FieldFrame>
+  );
+};
+
+export default FileField;

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import AppText from '@/common/AppText';
+
+interface FormErrorProps {
+  message: string | undefined;
+}
+
+const FormError = ({ message }: FormErrorProps): ReactElement | null =>
+  message ? (
+    <AppText role="alert" variant="detail" weight="medium" color="danger">
+      {message}
+    </AppText>
+  ) : null;
+
+export default FormError;

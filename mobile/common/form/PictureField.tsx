@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+
+import Avatar from '@/common/Avatar';
+import Button from '@/common/Button';
+import FieldFrame from '@/common/form/FieldFrame';
+import UploadStatus from '@/common/form/UploadStatus';
+import { useFieldUpload } from '@/common/form/useFieldUpload';
+import type { FieldProps } from '@/common/form/useSchemaForm';
+import PhotoAccessNote from '@/common/PhotoAccessNote';
+import { usePhotoLibrary } from '@/utils/usePhotoLibrary';
+
+interface PictureFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  /** The name whose initials stand in while there is no picture. */
+  monogram: string;
+  square?: boolean;
+}
+
+/** Uploads a picture as soon as it is picked. Holds its /media path, or null. */
+const PictureField = <Values extends FieldValues>(props: PictureFieldProps<Values>): ReactElement => {
+  const { control, name, label, hint, monogram, square } = props;
+  const { field, fieldState } = useController({ control, name });
+  const url = field.value as string | null | undefined;
+  const photos = usePhotoLibrary();
+  const upload = useFieldUpload(control, (media) => field.onChange(media.url));
+  const choose = (): void => void photos.pickImages().then(([file]) => file && upload.start(file));
+
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error}>
+      <View className="flex-row flex-wrap items-center gap-3">
+        <Avatar name={monogram} url={url} size={64} square={square} />
+        {!photos.refused && (
+          <Button
+            small
+            variant="secondary"
+            label="Choose"
+            accessibilityLabel={`Choose ${label.toLowerCase()}`}
+            busy={upload.busy}
+            onPress={choose}
+          />
+        )}
+        {url ? (
+          <Button
+            small
+            variant="plain"
+            label="Remove"
+            accessibilityLabel={`Remove ${label.toLowerCase()}`}
+            onPress={() => field.onChange(null)}
+          />
+        ) : null}
+      </View>
+      {photos.refused && <PhotoAccessNote />}
+      <UploadStatus upload={upload} />
+    </FieldFrame>
+  );
+};
+
+export default PictureField;

@@ -1,0 +1,16 @@
+/// <reference types="nativewind/types" />
+
+declare module '*.otf' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.woff2' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,65 @@
+import { CHOOSABLE_ROLES } from '@student-career/contract/accounts';
+import type { ReactElement } from 'react';
+
+import { saveProfile, useMe } from '@/api/account';
+import ChoiceField from '@/common/form/ChoiceField';
+import FormScreen from '@/common/form/FormScreen';
+import NumberField from '@/common/form/NumberField';
+import PictureField from '@/common/form/PictureField';
+import WordsField from '@/common/form/WordsField';
+import TitleBar from '@/common/TitleBar';
+import { ROLE_LABELS } from '@/constants/labels';
+import ProfileFields from '@/features/account/ProfileFields';
+import { useProfileForm } from '@/features/account/profileForm';
+import type { ProfileValues } from '@/features/account/profileForm';
+import { confirm } from '@/utils/confirm';
+import { goBack } from '@/utils/navigation';
+import { showToast } from '@/utils/toast';
+
+const ROLES = CHOOSABLE_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
+
+const confirmRoleChange = (): Promise<boolean> =>
+  confirm({
+    title: 'Change your role?',
+    message: 'This ends your verification, and you lose access to your organisation’s page and applicants.',
+    confirmLabel: 'Change role',
+    destructive: true,
+  });
+
+const EditProfileScreen = (): ReactElement => {
+  const me = useMe();
+  const form = useProfileForm(me);
+  const { control } = form;
+  const isModerator = me.role === 'moderator';
+
+  const save = async ({ claiming, orgName, evidenceUrl, role, ...profile }: ProfileValues): Promise<void> => {
+    const changesRole = !isModerator && role !== me.role;
+    if (changesRole && me.orgId && !(await confirmRoleChange())) throw new Error('Nothing was saved');
+    await saveProfile(changesRole ? { ...profile, role } : profile);
+    showToast('Profile saved');
+    goBack('/more');
+  };
+
+  return (
+    <FormScreen
+      header={<TitleBar title="Edit profile" backTo="/more" />}
+      form={form}
+      submitLabel="Save"
+      onSubmit={save}
+    >
+      <PictureField control={control} name="avatarUrl" label="Photo" monogram={me.name} />
+      <ProfileFields control={control} />
+      <WordsField
+        control={control}
+        name="skills"
+        label="Skills (optional)"
+        placeholder="SQL, Figma, German"
+        hint="Listings show which of these they ask for."
+      />
+      <NumberField control={control} name="graduationYear" label="Graduation year (optional)" />
+      {!isModerator && <ChoiceField control={control} name="role" label="Role" options={ROLES} />}
+    </FormScreen>
+  );
+};
+
+export default EditProfileScreen;

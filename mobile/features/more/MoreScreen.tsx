@@ -1,0 +1,64 @@
+import type { Role } from '@student-career/contract/accounts';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useMe } from '@/api/account';
+import { signOut } from '@/api/auth';
+import BellButton from '@/common/BellButton';
+import Card from '@/common/Card';
+import type { IconName } from '@/common/Icon';
+import LargeTitleBar from '@/common/LargeTitleBar';
+import Row from '@/common/Row';
+import Screen from '@/common/Screen';
+import ThemePicker from '@/common/ThemePicker';
+import ProfileCard from '@/features/more/ProfileCard';
+
+interface Destination {
+  title: string;
+  icon: IconName;
+  route: string;
+}
+
+const FOR_EVERYONE: Destination[] = [
+  { title: 'My applications', icon: 'document-text-outline', route: '/applications' },
+  { title: 'Saved', icon: 'bookmark-outline', route: '/saved' },
+  { title: 'Learn', icon: 'school-outline', route: '/learn' },
+  { title: 'Wallet', icon: 'wallet-outline', route: '/wallet' },
+  { title: 'Goals', icon: 'flag-outline', route: '/goals' },
+  { title: 'Plan', icon: 'star-outline', route: '/plan' },
+];
+
+const BY_ROLE: Partial<Record<Role, Destination>> = {
+  educator: { title: 'Educator console', icon: 'business-outline', route: '/console' },
+  professional: { title: 'Hiring console', icon: 'business-outline', route: '/console' },
+  moderator: { title: 'Moderation queue', icon: 'shield-checkmark-outline', route: '/moderation' },
+};
+
+const drawRow = ({ title, icon, route }: Destination): ReactElement => (
+  <Row key={route} bare chevron title={title} icon={icon} onPress={() => router.push(route)} />
+);
+
+const MoreScreen = (): ReactElement => {
+  const me = useMe();
+  const work = BY_ROLE[me.role];
+
+  return (
+    <Screen
+      scroll
+      ground="canvas"
+      className="gap-2.5"
+      header={<LargeTitleBar title="More" actions={<BellButton />} />}
+    >
+      <ProfileCard user={me} />
+      {work && <Card className="py-2">{drawRow(work)}</Card>}
+      <Card className="py-2">{FOR_EVERYONE.map(drawRow)}</Card>
+      <Card className="py-2">
+        <ThemePicker />
+        {drawRow({ title: 'Settings', icon: 'settings-outline', route: '/settings' })}
+        <Row bare destructive title="Sign out" icon="log-out-outline" onPress={() => void signOut()} />
+      </Card>
+    </Screen>
+  );
+};
+
+export default MoreScreen;

@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import CountBadge from '@/common/CountBadge';
+import Icon from '@/common/Icon';
+import Touchable from '@/common/Touchable';
+import { useTabBadges } from '@/stores/tabBadges';
+import { tapFeedback } from '@/utils/haptics';
+
+/** `ground` is the colour of the tab's screen, which shows around the bar's rounded corners. */
+export const TABS = [
+  { name: 'index', label: 'Home', icon: 'home', ground: 'bg-canvas' },
+  { name: 'search', label: 'Search', icon: 'search', ground: 'bg-surface' },
+  { name: 'community', label: 'Community', icon: 'people', ground: 'bg-surface' },
+  { name: 'messages', label: 'Messages', icon: 'chatbubble', ground: 'bg-surface' },
+  { name: 'more', label: 'More', icon: 'menu', ground: 'bg-canvas' },
+] as const;
+
+const MainTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
+  const unread = useTabBadges((badges) => badges.messages);
+  const current = TABS.find(({ name }) => name === state.routes[state.index]?.name);
+
+  const open = (name: string): void => {
+    tapFeedback();
+    const route = state.routes.find((candidate) => candidate.name === name);
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    if (name !== current?.name) navigation.navigate(name, route?.params);
+  };
+
+  return (
+    <View className={current?.ground}>
+      <View
+        className="-mx-px rounded-t-[25px] border border-b-0 border-line bg-surface"
+        style={{ paddingBottom: Math.max(insets.bottom, 6) }}
+      >
+        <View role="tablist" className="w-full max-w-[720px] flex-row self-center px-2.5">
+          {TABS.map(({ name, label, icon }) => {
+            const chosen = name === current?.name;
+            const count = name === 'messages' ? unread : 0;
+            return (
+              <Touchable
+                key={name}
+                role="tab"
+                aria-selected={chosen}
+                aria-label={count > 0 ? `${label}, ${count} unread` : label}
+                onPress={() => open(name)}
+                className="min-h-14 flex-1 items-center justify-center gap-0.5 pt-1.5"
+              >
+                <Icon name={icon} size={26} color={chosen ? 'ink' : 'faint'} />
+                <AppText
+                  variant="micro"
+                  weight={chosen ? 'bold' : 'medium'}
+                  color={chosen ? 'ink' : 'muted'}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {label}
+                </AppText>
+                <CountBadge count={count} className="absolute left-1/2 top-1 ml-1" />
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+};
+
+export default MainTabBar;

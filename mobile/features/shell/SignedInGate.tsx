@@ -1,0 +1,29 @@
+import { Redirect, Stack, useCurrentRouteInfo } from 'expo-router';
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+
+import ReadCache from '@/api/ReadCache';
+import Background from '@/features/shell/Background';
+import { returnTo } from '@/features/shell/returnTo';
+import { useSession } from '@/stores/session';
+
+/** Guards every route under app/(signed-in). */
+const SignedInGate = (): ReactElement => {
+  const userId = useSession((state) => state.session?.user.id);
+  const admitted = useSession((state) => !!state.session?.user.profileComplete);
+  const route = useCurrentRouteInfo()?.pathnameWithParams ?? '/';
+
+  // Only a visit that is turned away at the door is resumed, not the screen on which somebody signed out.
+  const [resumeAt] = useState(admitted ? '/' : route);
+  useEffect(() => returnTo(resumeAt), [resumeAt]);
+
+  if (!admitted) return <Redirect href={userId ? '/setup' : '/welcome'} />;
+  return (
+    <ReadCache key={userId}>
+      <Stack screenOptions={{ headerShown: false }} />
+      <Background />
+    </ReadCache>
+  );
+};
+
+export default SignedInGate;

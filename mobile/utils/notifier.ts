@@ -1,0 +1,54 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { Notifier } from '@/utils/notifications';
+
+const CHANNEL = 'default';
+
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+});
+
+export const notifier: Notifier = {
+  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+
+  ask: async () => {
+    // Android shows its permission prompt only once a channel exists.
+    if (Platform.OS === 'android') {
+      await Notifications.setNotificationChannelAsync(CHANNEL, {
+        name: 'Messages and reminders',
+        importance: Notifications.AndroidImportance.HIGH,
+      });
+    }
+    return (await Notifications.requestPermissionsAsync()).granted;
+  },
+
+  post: async ({ title, body, link }, at) => {
+    await Notifications.scheduleNotificationAsync({
+      content: { title, body, data: { link } },
+      trigger: at
+        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL }
+        : null,
+    });
+  },
+
+  cancelScheduled: () => Notifications.cancelAllScheduledNotificationsAsync(),
+
+  onOpen: (listener) => {
+    const handle = (response: Notifications.NotificationResponse | null): void => {
+      const link = response?.notification.request.content.data?.link;
+      if (typeof link !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(link);
+    };
+    handle(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handle);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,10 @@
+import { cssVariables, PALETTES } from '@/constants/colors';
+import type { Scheme } from '@/constants/colors';
+
+/** Dialogs are drawn outside the app's root element, so the colours go on the document. */
+export const applySystemTheme = (scheme: Scheme): void => {
+  const { style } = document.documentElement;
+  for (const [name, value] of Object.entries(cssVariables(scheme))) style.setProperty(name, value);
+  style.colorScheme = scheme;
+  style.backgroundColor = PALETTES[scheme].surface;
+};
