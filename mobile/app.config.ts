@@ -40,7 +40,7 @@ const config: ExpoConfig = {
     ],
   ],
   // The server hosts the web build under /app. Phone bundles have no such prefix.
-  experiments: process.argv.includes('web') ? { baseUrl: '/app' } : {},
+  experiments: (process.argv as string[]).includes('web') ? { baseUrl: '/app' } : {},
   extra: { apiUrl: process.env.API_URL },
 };
 

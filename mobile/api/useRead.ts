@@ -32,7 +32,7 @@ export const useRead = <E extends Endpoint>(
   useWatcher(endpoint, (change) => {
     if (!change) void mutate();
     // An edit discards the request that is under way, so that one is made again.
-    else if (data) void mutate((old) => old && (change(old as never) as Data), { revalidate: isLoading });
+    else if (data) void mutate((old) => old && (change(old) as Data), { revalidate: isLoading });
   });
 
   const refused = error && !isRetryable(error);

@@ -1,0 +1,137 @@
+import { getMe, updateMe } from '@student-career/contract/accounts';
+import {
+  getSignInOptions,
+  requestEmailLink,
+  signInWithApple,
+  verifySignIn,
+} from '@student-career/contract/auth';
+import { createClaim } from '@student-career/contract/claims';
+import { listNotifications } from '@student-career/contract/notifications';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { signInAsync } from 'expo-apple-authentication';
+import { getMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { getItemAsync } from 'expo-secure-store';
+import { createHash } from 'node:crypto';
+import { Platform } from 'react-native';
+
+import { invalidate } from '@/api/invalidate';
+import { answer, pageWith, refuse, unreachable } from '@/testing/cannedServer';
+import { answerConfirm, aUser, renderApp } from '@/testing/renderApp';
+
+jest.mock('expo-apple-authentication', () => {
+  const { Button } = require('react-native');
+  return {
+    signInAsync: jest.fn(),
+    AppleAuthenticationScope: {},
+    AppleAuthenticationButtonStyle: {},
+    AppleAuthenticationButtonType: {},
+    AppleAuthenticationButton: ({ onPress }) => <Button title="Continue with Apple" onPress={onPress} />,
+  };
+});
+
+const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+const options = { apple: true, mailPrinted: false, sampleAccounts: [] };
+const newcomer = aUser({ name: '', country: null, educationLevel: null, profileComplete: false });
+
+test('a link opened while signed out leads to its screen once the code is right', async () => {
+  answer(getSignInOptions, options);
+  answer(requestEmailLink, {});
+  answer(verifySignIn, refuse('SIGN_IN_FAILED', 'That code is wrong'));
+  await renderApp('/notifications', null);
+
+  await type('Email', ' Amara@Example.com ');
+  await press('Continue with email');
+  await type('Code', '123 456');
+  await press('Sign in');
+  await screen.findByText('That code is wrong');
+
+  const verify = answer(verifySignIn, { token: 'secret', user: aUser() });
+  answer(listNotifications, { ...pageWith(), unread: 0 });
+  await press('Sign in');
+
+  await screen.findByText('Nothing new');
+  expect(verify.mock.lastCall[0].body).toEqual({ email: 'amara@example.com', code: '123456' });
+  expect(await getItemAsync('session-token')).toBe('secret');
+});
+
+test('Apple sign-in is offered on iOS alone, and Apple sees only the hash of the nonce', async () => {
+  const asked = answer(getSignInOptions, options);
+  const signIn = answer(signInWithApple, { token: 'secret', user: newcomer });
+  jest
+    .mocked(signInAsync)
+    .mockResolvedValue({ identityToken: 'jwt', fullName: { givenName: 'Mei', familyName: 'Lin' } });
+  await renderApp('/welcome', null);
+  await waitFor(() => expect(asked).toHaveBeenCalled());
+  if (Platform.OS !== 'ios') return expect(screen.queryByText(/Apple/i)).toBeNull();
+
+  await press('Continue with Apple');
+  await screen.findByText('What brings you here?');
+  const { nonce, ...sent } = signIn.mock.lastCall[0].body;
+  expect(sent).toEqual({ identityToken: 'jwt', name: 'Mei Lin' });
+  expect(jest.mocked(signInAsync).mock.lastCall[0].nonce).toBe(
+    createHash('sha256').update(nonce).digest('hex'),
+  );
+});
+
+test('an educator’s claim that fails keeps the form, and is repeated under the same idempotency key', async () => {
+  const educator = aUser({ role: 'educator' });
+  answer(updateMe, educator);
+  const failed = answer(createClaim, unreachable);
+  await renderApp('/', newcomer);
+
+  await press(/Educator/);
+  await press('Finish');
+  await screen.findByText('Enter the name of your organisation');
+
+  await type('Name', 'Jonas Weber');
+  await press(/^Country/);
+  await type('Search', 'turk');
+  await press(/rkiye/, 'radio');
+  await press('Doctorate', 'radio');
+  await type('University', 'Lakeside University');
+  await press('Finish');
+  await screen.findByText("You're offline");
+
+  const claimed = answer(createClaim, {});
+  answer(getMe, educator);
+  await press('Finish');
+  await screen.findByRole('tab', { name: 'More' });
+  expect(claimed.mock.lastCall[0].body).toEqual({ orgName: 'Lakeside University', evidenceUrl: null });
+  expect(claimed.mock.lastCall[0].headers['Idempotency-Key']).toBe(
+    failed.mock.lastCall[0].headers['Idempotency-Key'],
+  );
+});
+
+test('Edit profile asks before discarding, and reads a decimal comma', async () => {
+  const save = answer(updateMe, aUser());
+  await renderApp('/more');
+  await press('Edit profile');
+  await type('GPA (optional)', '3,5');
+  await type('Skills (optional)', 'SQL, Figma');
+  await press('Back');
+  await answerConfirm('Keep editing');
+
+  await press('Save');
+  await screen.findByText('Profile saved');
+  expect(save.mock.lastCall[0].body).toMatchObject({ gpa: 3.5, skills: ['SQL', 'Figma'] });
+  await waitFor(() => expect(screen.queryByLabelText('GPA (optional)')).toBeNull());
+});
+
+test('refused photo access hides the attach option and links to the settings', async () => {
+  jest.mocked(getMediaLibraryPermissionsAsync).mockResolvedValueOnce({ granted: false, canAskAgain: false });
+  await renderApp('/profile/edit');
+  await screen.findByRole('button', { name: 'Open settings' });
+  expect(screen.queryByRole('button', { name: 'Choose photo' })).toBeNull();
+});
+
+test('a 401 signs out', async () => {
+  await renderApp('/more');
+  answer(getMe, refuse('UNAUTHENTICATED', 'Sign in again'));
+  act(() => invalidate(getMe));
+  await screen.findByRole('button', { name: 'Continue with email' });
+  expect(await getItemAsync('session-token')).toBeNull();
+});

@@ -1,0 +1,41 @@
+const path = require('node:path');
+
+const SHIPPED_AS_SOURCE = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  '@gorhom',
+  '@flyerhq',
+  '@likashefqet',
+  'marked',
+];
+
+const project = (platform) => {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  void watchPlugins;
+  const babel = {
+    configFile: path.join(__dirname, 'babel.config.js'),
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  return {
+    ...preset,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babel] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`,
+      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    ],
+    moduleNameMapper: {
+      '\\.(css|otf)$': '<rootDir>/testing/emptyAsset.js',
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/$1',
+    },
+    setupFilesAfterEnv: ['<rootDir>/testing/setUp.ts'],
+  };
+};
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
