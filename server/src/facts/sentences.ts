@@ -13,6 +13,8 @@ export interface Sentence {
 const MAX_HEADING_LENGTH = 90;
 const MAX_QUOTE_LENGTH = 320;
 
+/** A line that starts in lower case carries on the one above: "this role\n**does not**\noffer sponsorship". */
+const WRAPPED_LINE = /\n {0,3}(?=\*{0,2}[a-z])(?<=[^\n:]\n {0,3})/g;
 const ODD_SPACING = /[\t\u00a0][\t\u00a0 ]*| [\t\u00a0 ]+/g;
 const LINE_MARKER = /^(?:#{1,6} |[-+*>] |[•·▪●➢] ?|\d{1,2}\\?[.)] )+/;
 const ANY_MARKUP = /[\\[*`_]/;
@@ -54,10 +56,10 @@ const plainText = (line: string): string => {
 export const sentencesOf = (markdown: string, opening: Section): Sentence[] => {
   const sentences: Sentence[] = [];
   let section = opening;
-  for (const rawLine of markdown.replace(ODD_SPACING, ' ').split('\n')) {
+  for (const rawLine of markdown.replace(WRAPPED_LINE, ' ').replace(ODD_SPACING, ' ').split('\n')) {
     const line = rawLine.trim();
     const plain = line && plainText(line);
-    if (!plain) continue;
+    if (!plain || plain.startsWith('---')) continue;
 
     // Forms put "Sponsorship available?" or "Experience:" on one line and the answer on the next.
     const previous = sentences.at(-1);

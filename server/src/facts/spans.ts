@@ -6,6 +6,7 @@ export interface Span {
   years: number;
   /** Written as a threshold ("3+", "3 or more", "3–5"), which a plain duration seldom is. */
   isThreshold: boolean;
+  inMonths: boolean;
   position: number;
   before: string;
   after: string;
@@ -40,10 +41,10 @@ const NUMBER = String.raw`\d{1,2}(?:[.,]\d)?|${[...NUMBERS.keys()].join('|')}`;
 const ECHO = String.raw`(?: ?\(\d{1,2}\+?\))?`;
 const OR_MORE = String.raw` ?\+| plus| or more`;
 const UP_TO = String.raw` ?(?:[-–—‑~]|(?:years? )?to(?: less than)?|or|bis|à) ?(?:${NUMBER})${ECHO}`;
-const UNIT = String.raw`(?:years?|yrs?|yoe|jahren?|jahr|jährige[nr]?|ans?|années?|(months?|monate|mois))\b`;
+const UNIT = String.raw`(?:years?|yrs?|yoe|jahren?|jahr|jährige[nr]?|ans?|années?|lata?|(months?|monate|mois))\b`;
 
 /** A quick test that spares most sentences the full pattern. */
-export const TIME_UNIT = /year|yr|yoe|month|j[aä]hr|monat|\d ans?\b| ans\b|année|mois/i;
+export const TIME_UNIT = /year|yr|yoe|month|j[aä]hr|monat|\d (?:an|lat)| ans\b|année|mois/i;
 const SPAN = new RegExp(
   String.raw`(?<![\w$£€.,])(${NUMBER})${ECHO}\)?((?:${OR_MORE})?(?:${UP_TO})?(?:${OR_MORE})?)[ -]?(?:full )?${UNIT}`,
   'gi',
@@ -56,6 +57,7 @@ export const spansIn = (text: string): Span[] =>
     return {
       years: months ? Math.round(count / 1.2) / 10 : count,
       isThreshold: Boolean(threshold),
+      inMonths: Boolean(months),
       position: match.index,
       ...around(text, match, REACH),
     };

@@ -16,7 +16,7 @@ const ABOUT_IMMIGRATION = anyOf(
 
 const NO_SPONSORSHIP = anyOf(
   /(?:\bnot|n['’]t|\bcannot|\bunable|\bno longer)\b(?: (?!guarantee|only|just|mean)[\w,/-]+){0,6}? (?:sponsor|visa (?:support|assistance|transfer))/,
-  /(?:\bnot|n['’]t|\bcannot|\bunable to) (?:[\w-]+ ){0,3}(?:support|provide|offer|assist with) (?:[\w-]+ ){0,2}(?:visas?|work permits?)\b/,
+  /(?:\bnot|n['’]t|\bcannot|\bunable to) (?:[\w-]+ ){0,3}(?:support|provide|offer|assist with) (?:[\w-]+ ){0,3}(?:visas?|work permits?)\b/,
   /\bnot (?:\w+ ){0,3}(?:meet|qualify|eligible|suitable)\b[^.;]{0,60}sponsorship/,
   /\bwithout\b(?: [\w,/()-]+){0,12}? sponsor|\b(?:no|ineligible for) (?:[\w/-]+ ){0,3}sponsor/,
   /sponsorship\b(?: [\w,/()-]+){0,12}? (?:(?:is|are|will|can) ?(?:not|n['’]t) (?:be |currently |being )?|not |un)(?:available|offered|provided|possible|supported|considered|eligible|an option)/,
@@ -45,12 +45,13 @@ const CITIZENS_ONLY = anyOf(
   /\b(?:requires?|must (?:have|hold|possess)) (?:proof of )?(?:[\w.]+ ){1,2}citizenship/,
   /\b(?:only|limited to|restricted to) (?:\S+ ){0,4}(?:citizens|nationals)\b|\b(?:citizens?|nationals)(?: (?:and|or) [\w ]{1,30})? only\b/,
   /^(?:is an? |an? )?(?:u\.?s\.?|united states|canadian|british|uk|australian) citizen(?:ship)?\b/,
+  /\b(?:must|requires?)\b[^.;]{0,70}\b(?:be|and) an? (?:[\w.]+ ){1,2}citizen\b/,
   /\bmust be an? citizen of\b|deutsche staatsbürgerschaft (?:ist )?(?:erforderlich|voraussetzung)/,
 );
 /** Citizenship as one way among others, a preference, or a word in an equal-opportunity notice. */
 const OTHERS_WELCOME = anyOf(
   /\bor\b.{0,70}\b(?:permit|visa|authori[sz]|(?:entitled|eligible|able|right) to work|eligible to obtain)/,
-  /priority|prefer|regard|discriminat|citizenship(?: is)? not|not (?:require|need|have to)|required\W+no\b/,
+  /priority|prefer|regard|discriminat|citizenship(?: is)? not|not (?:require|need|have to)|(?:good|corporate|global|responsible|first.class) citizen|required\W+no\b/,
 );
 
 const termsOf = (words: string): VisaTerms | undefined => {

@@ -9,18 +9,21 @@ import type { Span } from './spans';
 /** Larger figures are nearly always a company's age. */
 const MOST_YEARS_ASKED = 20;
 
-const EXPERIENCE_AFTER = /^[^.;:]{0,90}?(?:exp[eé]rience|erfahrung|\bexp\b|track record)|^ ?\(required\)/i;
+const EXPERIENCE_AFTER =
+  /^[^.;:]{0,90}?(?:exp[eé]rience|erfahrung|doświadcz|\bexp\b|track record)|^ ?\(required\)/i;
 const EXPERIENCE_BEFORE =
-  /(?:exp[eé]rience|erfahrung)(?: required| level| needed)?(?: ?[:(–-]| of| von| de| d['’]au moins)? ?(?:minimum |at least |mindestens )?(?:of )?$/i;
+  /(?:exp[eé]rience|erfahrung)(?: required| level| needed)?(?: ?[:(–-]| of| von| de| d['’]au moins)? ?(?:minimum |at least |typically |mindestens )?(?:of )?$/i;
+const EXPERIENCE_FOR = /^(?:experience|(?:you )?have (?:worked|been))\b.{0,100} for (?:at least )?$/i;
 const MINIMUM_BEFORE = /\b(?:minimum(?: of)?|min\.?|at least|mindestens|au moins) $/i;
-const OPENS_CLAUSE = /(?:^|[:;,] |\b(?:have|has|brings?|with|and|or|plus|including|you['’]ve spent|\+) )$/i;
+const OPENS_CLAUSE =
+  /(?:^|[:;,] |\(|\b(?:have|has|brings?|with|and|or|plus|including|you['’]ve spent|\+) )$/i;
 const WORK_AFTER = /^['’]?s? (?:of|in|as|at|with|on|\w+ing|hands.on|prior|relevant|professional|deep)\b/i;
 
 const NOT_WORK_AFTER = anyOf(
   /^['’]?[ -](?:old|ago|of age|or older|alt|from|after|since|before|remaining|post.?graduat)\b/,
   /^['’]? (?:(?!of |in |experience)[\w-]+ )?(?:degree|diploma|program(?:me)?|course|term|contract|placement|bachelor\S*)\b(?! manage| admin| coord| deliver| develop| experience| nego)/,
   /^ (?:paid |full.time |fixed.term |summer )?(?:internship|apprenticeship|college|university|post.secondary|role|position)\b(?! experience| or)/,
-  /^['’]? (?:of |in |at )?(?:(?!experience)[\w-]+ ){0,2}(?:stud(?:y|ies)|school(?:ing)?|college|coursework|residen\w+|references|history|runway|warranty)\b(?! experience)/,
+  /^['’]? (?:of |in |at )?(?:(?!experience)[\w-]+ ){0,2}(?:stud(?:y|ies)|school(?:ing)?|college|coursework|residen\w+|verifiable|address|references|history|runway|warranty)\b(?! experience)/,
   /^ of (?:service|(?:(?!experience)[\w-]+ ){0,2}(?:education|university|training))\b(?! experience| or)|^ of (?:a|an|your|the) /,
   /^ (?:of )?(?:collective|shared)\b/,
 );
@@ -32,9 +35,10 @@ const NOT_WORK_BEFORE = anyOf(
 const EMPLOYER_BEFORE = anyOf(
   /\b(?:we|our|wir|unser\w*|nous|notre|(?:company|firm|team|founder|ceo|cto)s?)\b.{0,60}\b(?:ha(?:ve|s)|brings?|with|haben|mit|spent) (?:over |more than |über )?$/,
   /^(?:with|mit|avec|backed by) (?:over |more than |nearly |über |mehr als |plus de )?$|\bour $/,
+  /\bwith (?:over|more than|nearly|almost) $|\b(?:is|are) (?:an?|the) .{0,120}\bwith $/,
 );
 const CANDIDATE =
-  /\b(?:you|candidates?|applicants?|someone|somebody|looking|seeking|hiring|need|require|suchen)/i;
+  /\b(?:you|candidates?|applicants?|someone|somebody|looking|seeking|hiring|need|require|degree|suchen)/i;
 const CEILING_BEFORE =
   /\b(?:up to|less than|fewer than|under|no more than|not more than|max(?:imum|\.)?(?: of)?|bis zu) $/i;
 
@@ -50,15 +54,18 @@ const NONE_NEEDED = anyOf(
   /\bno (?:(?:prior|previous|work|professional|commercial) ){0,2}experience (?:is )?(?:required|needed|necessary)\b(?! (?:in|with))/,
   /^(?:(?:prior|previous|work|professional) ){0,2}experience (?:is )?not (?:required|needed|necessary)/,
   /keine (?:berufs|vor)erfahrung (?:ist )?(?:nötig|notwendig|erforderlich)|berufserfahrung ist nicht (?:nötig|erforderlich)/,
-  /aucune expérience (?:n['’]est )?(?:requise|exigée)/,
+  /aucune expérience (?:préalable |professionnelle )?(?:n['’]est )?(?:requise|exigée)/,
 );
 
-const isWorkExperience = ({ years, isThreshold, before, after }: Span): boolean => {
+const isWorkExperience = ({ years, isThreshold, inMonths, before, after }: Span): boolean => {
+  if (EXPERIENCE_FOR.test(before)) return !inMonths;
   if (years > MOST_YEARS_ASKED || NOT_WORK_AFTER.test(after) || NOT_WORK_BEFORE.test(before)) return false;
   if (EMPLOYER_BEFORE.test(before) && !CANDIDATE.test(before + after)) return false;
   if (EXPERIENCE_AFTER.test(after) || EXPERIENCE_BEFORE.test(before)) return true;
   return (
-    WORK_AFTER.test(after) && (MINIMUM_BEFORE.test(before) || (isThreshold && OPENS_CLAUSE.test(before)))
+    !inMonths &&
+    WORK_AFTER.test(after) &&
+    (MINIMUM_BEFORE.test(before) || (isThreshold && OPENS_CLAUSE.test(before)))
   );
 };
 
