@@ -176,3 +176,18 @@ export const getListing = endpoint({
   summary: 'One listing in full',
   response: listingSchema,
 });
+
+export const closeListing = endpoint({
+  method: 'POST',
+  path: '/opportunities/:id/close',
+  summary: "Close your organisation's listing, which refunds the applications not yet reviewed",
+  response: listingSchema,
+});
+
+export const renewListings = endpoint({
+  method: 'POST',
+  path: '/opportunities/renew',
+  summary: "Give your organisation's open listings with no deadline another 90 days",
+  body: object({ ids: listOf(id).min(1).max(1000) }),
+  response: object({ renewed: integer }),
+});

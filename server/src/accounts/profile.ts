@@ -1,0 +1,25 @@
+import type { Profile, Role } from '@student-career/contract/accounts';
+
+import { publishOwnMedia } from '../media/access';
+import { giveUpOrganisations } from '../organisations/ownership';
+import type { Context } from '../platform/context';
+import { updateAccount } from './store';
+import type { Account } from './tables';
+
+/** Verification was granted for one role, so it does not follow the account into another. */
+export const changeRole = async (ctx: Context, account: Account, role: Role): Promise<void> => {
+  if (role === account.role) return;
+  await giveUpOrganisations(ctx, account.id);
+  await updateAccount(ctx, account.id, { role });
+};
+
+export const updateProfile = async (
+  ctx: Context,
+  account: Account,
+  { role, ...changes }: Partial<Profile>,
+): Promise<Account> => {
+  // Profile setup always sends a role, and must not undo what the operator granted.
+  if (role && account.role !== 'moderator') await changeRole(ctx, account, role);
+  if (changes.avatarUrl) await publishOwnMedia(ctx, account.id, changes.avatarUrl, ['image']);
+  return updateAccount(ctx, account.id, changes);
+};

@@ -1,0 +1,51 @@
+import multipart from '@fastify/multipart';
+import websocket from '@fastify/websocket';
+import Fastify from 'fastify';
+import type { FastifyBaseLogger, FastifyInstance, FastifyRequest } from 'fastify';
+
+import type { Context } from './platform/context';
+import { createApi } from './platform/http/api';
+import { sendError } from './platform/http/errors';
+import { guardRequests } from './platform/http/guards';
+import { serveOpenApi } from './platform/http/openapi';
+import { serveWebApp } from './platform/http/web-app';
+import { Refusal } from './platform/refusal';
+
+const MAX_BODY_BYTES = 1024 * 1024;
+const MAX_FRAME_BYTES = 64 * 1024;
+
+/** The query is left out, because sign-in links and sockets carry tokens in theirs. */
+const describeRequest = ({ method, url, ip }: FastifyRequest): object => ({
+  method,
+  path: url.split('?')[0],
+  ip,
+});
+
+/** Clients often name JSON as the type of a request that has no body. */
+const allowEmptyJsonBodies = (app: FastifyInstance): void => {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null),
+  );
+};
+
+/** Puts the HTTP server together. Listening is left to the caller. */
+export const buildApp = async (ctx: Context): Promise<FastifyInstance> => {
+  const loggerInstance: FastifyBaseLogger = ctx.log.child({}, { serializers: { req: describeRequest } });
+  const app = Fastify({ loggerInstance, bodyLimit: MAX_BODY_BYTES, frameworkErrors: sendError });
+  allowEmptyJsonBodies(app);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('NOT_FOUND', 'There is no such route.');
+  });
+
+  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await app.register(multipart);
+  await guardRequests(app, ctx);
+  await serveOpenApi(app);
+  await app.register(serveWebApp);
+
+  const api = createApi(app, ctx);
+  for (const feature of ctx.features) await feature.routes?.(api);
+  return app;
+};

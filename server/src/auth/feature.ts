@@ -1,0 +1,82 @@
+import {
+  getSignInOptions,
+  requestEmailLink,
+  signInWithApple,
+  signOut,
+  verifySignIn,
+} from '@student-career/contract/auth';
+import type { BodyOf } from '@student-career/contract/endpoint';
+import { DAY_MS } from '@student-career/contract/time';
+
+import { accountForEmail } from '../accounts/create';
+import { isPrivateLocal } from '../platform/config';
+import { inTransaction } from '../platform/context';
+import type { Context } from '../platform/context';
+import type { Feature } from '../platform/feature';
+import { bearerToken } from '../platform/http/guards';
+import { shifted } from '../platform/local-time';
+import { Refusal } from '../platform/refusal';
+import { listSignInSamples } from '../samples/accounts';
+import { accountForApple, verifyAppleToken } from './apple';
+import { sendSignInLink, spendCode, spendLink } from './email-link';
+import { endSessions, openSession, SESSION_IDLE_LIMIT_MS } from './sessions';
+
+const provenEmail = (ctx: Context, { token, email, code }: BodyOf<typeof verifySignIn>): Promise<string> => {
+  if (token) return spendLink(ctx, token);
+  if (email && code) return spendCode(ctx, email, code);
+  throw new Refusal('INVALID_INPUT', 'Send a token, or an email address with its code.');
+};
+
+const forgetStaleCredentials = async ({ db, now }: Context): Promise<void> => {
+  for (const table of ['signInLinks', 'appleNonces'] as const) {
+    await db
+      .deleteFrom(table)
+      .where('createdAt', '<', shifted(now(), -2 * DAY_MS))
+      .execute();
+  }
+  await db.deleteFrom('sessions').where('lastUsedAt', '<', shifted(now(), -SESSION_IDLE_LIMIT_MS)).execute();
+};
+
+export const auth: Feature = {
+  routes: (api) => {
+    api.handle(getSignInOptions, async ({ ctx }) => ({
+      apple: ctx.config.apple.audiences.length > 0,
+      mailPrinted: !ctx.config.smtpUrl,
+      sampleAccounts: ctx.config.mode === 'local' ? await listSignInSamples(ctx) : [],
+    }));
+
+    api.handle(
+      requestEmailLink,
+      async ({ ctx, body }) => {
+        const token = await sendSignInLink(ctx, body.email);
+        return isPrivateLocal(ctx.config) ? { token } : {};
+      },
+      { transaction: false },
+    );
+
+    api.handle(
+      verifySignIn,
+      async ({ ctx, body }) => openSession(ctx, await accountForEmail(ctx, await provenEmail(ctx, body))),
+      { transaction: false },
+    );
+
+    api.handle(
+      signInWithApple,
+      async ({ ctx: root, body }) => {
+        const identity = await verifyAppleToken(root, body.identityToken, body.nonce);
+        return inTransaction(root, async (ctx) =>
+          openSession(ctx, await accountForApple(ctx, identity, body.name)),
+        );
+      },
+      { transaction: false },
+    );
+
+    api.handle(signOut, ({ ctx, user, request }) => endSessions(ctx, user.id, bearerToken(request)));
+  },
+  jobs: [{ name: 'forget-credentials', cron: '13 3 * * *', run: forgetStaleCredentials }],
+  forgetAccount: async (ctx, userId) => {
+    await endSessions(ctx, userId);
+    const address = ctx.db.selectFrom('users').select('email').where('id', '=', userId);
+    await ctx.db.deleteFrom('signInLinks').where('email', '=', address).execute();
+  },
+};

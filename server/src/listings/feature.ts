@@ -1,0 +1,38 @@
+import { closeListing, getListing, renewListings } from '@student-career/contract/listings';
+
+import { giveUpOrganisations, ownedOrganisations, ownsOrganisation } from '../organisations/ownership';
+import type { Feature } from '../platform/feature';
+import { Refusal } from '../platform/refusal';
+import { ageListings } from './ageing';
+import { closeListings } from './close';
+import { readListing } from './detail';
+import { undatedExpiry } from './expiry';
+
+export const listings: Feature = {
+  routes: (api) => {
+    api.handle(getListing, ({ ctx, user, params }) => readListing(ctx, user, params.id));
+
+    api.handle(closeListing, async ({ ctx, user, params: { id } }) => {
+      const { orgId } = await readListing(ctx, user, id);
+      if (!(await ownsOrganisation(ctx, user.id, orgId))) {
+        throw new Refusal('FORBIDDEN', 'Only its organisation can close a listing.');
+      }
+      await closeListings(ctx, [id], 'owner');
+      return readListing(ctx, user, id);
+    });
+
+    api.handle(renewListings, async ({ ctx, user, body }) => {
+      const { numUpdatedRows } = await ctx.db
+        .updateTable('opportunities')
+        .set({ expiresAt: undatedExpiry(ctx.now(), 'owned') })
+        .where('id', 'in', body.ids)
+        .where('orgId', 'in', ownedOrganisations(ctx, user.id))
+        .where('status', '=', 'open')
+        .where('deadline', 'is', null)
+        .executeTakeFirstOrThrow();
+      return { renewed: Number(numUpdatedRows) };
+    });
+  },
+  jobs: [{ name: 'age-listings', cron: '*/15 * * * *', run: ageListings }],
+  forgetAccount: giveUpOrganisations,
+};

@@ -1,0 +1,68 @@
+import type { ListingStatus, ListingSummary } from '@student-career/contract/listings';
+import { sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { Context } from '../platform/context';
+import type { Tables } from '../platform/database/tables';
+
+export type SummaryQuery = SelectQueryBuilder<Tables, 'opportunities' | 'organisations', ListingSummary>;
+
+/** Listings as rows for one viewer. It checks no access: add a `where` for what the viewer may see. */
+export const selectSummaries = (ctx: Context, viewerId: string): SummaryQuery => {
+  const byViewer = sql`where user_id = ${viewerId} and opportunity_id = opportunities.id`;
+  return ctx.db
+    .selectFrom('opportunities')
+    .innerJoin('organisations', 'organisations.id', 'opportunities.orgId')
+    .select([
+      'opportunities.id',
+      'opportunities.orgId',
+      'opportunities.kind',
+      'opportunities.title',
+      'opportunities.employmentType',
+      'opportunities.entryLevel',
+      'opportunities.degreeLevel',
+      'opportunities.basis',
+      'opportunities.minGpa',
+      'opportunities.countries',
+      'opportunities.locations',
+      'opportunities.workMode',
+      'opportunities.remoteAnywhere',
+      'opportunities.pay',
+      'opportunities.tuition',
+      'opportunities.award',
+      'opportunities.durationMonths',
+      'opportunities.deadline',
+      'opportunities.deadlineRecurs',
+      'opportunities.postedAt',
+      'opportunities.subject',
+      'opportunities.minYears',
+      'opportunities.visa',
+      'opportunities.isSample',
+      'opportunities.createdAt',
+      'organisations.name as orgName',
+      'organisations.logoUrl as orgLogoUrl',
+      'organisations.answers',
+      sql<ListingStatus>`case when opportunities.status = 'open' and expires_at <= ${ctx.now()}
+        then 'closed' else opportunities.status end`.as('status'),
+      sql<boolean>`exists (select from organisation_owners where org_id = opportunities.org_id)`.as(
+        'appliesHere',
+      ),
+      sql<boolean>`exists (select from saved_listings ${byViewer})`.as('saved'),
+      sql<boolean>`exists (select from listing_views ${byViewer})`.as('seen'),
+      sql<boolean>`exists (select from applications ${byViewer} and status <> 'withdrawn')
+        or exists (select from saved_listings ${byViewer} and applied_at is not null)`.as('applied'),
+    ]);
+};
+
+/** The listings among `ids`, closed ones included and drafts left out, in one query. */
+export const readSummaries = async (
+  ctx: Context,
+  viewerId: string,
+  ids: readonly string[],
+): Promise<Map<string, ListingSummary>> => {
+  const rows = await selectSummaries(ctx, viewerId)
+    .where((eb) => eb('opportunities.id', '=', eb.fn.any(eb.val([...ids]))))
+    .where('opportunities.status', '<>', 'draft')
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+};

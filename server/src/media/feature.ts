@@ -1,0 +1,85 @@
+import staticFiles from '@fastify/static';
+import { createMediaLink, MAX_UPLOAD_BYTES, readMedia, uploadMedia } from '@student-career/contract/media';
+import { MINUTE_MS } from '@student-career/contract/time';
+import contentDisposition from 'content-disposition';
+
+import type { Context } from '../platform/context';
+import type { Feature } from '../platform/feature';
+import { shifted } from '../platform/local-time';
+import { notFound, Refusal } from '../platform/refusal';
+import { newToken, sha256 } from '../platform/secrets';
+import { mayReadMedia } from './access';
+import { mediaFolder, storeUpload } from './store';
+
+const PASS_LIFETIME_MS = 5 * MINUTE_MS;
+
+/** Whatever a file holds, a browser must not run it as one of our pages. */
+const INERT = {
+  'content-security-policy': "sandbox; default-src 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+const readableMedia = async (ctx: Context, id: string, userId: string | undefined) => {
+  const found = await ctx.db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!found || !(await mayReadMedia(ctx, userId, found))) throw notFound('file')();
+  return found;
+};
+
+/** A pass stands in for its holder, whose access is checked again at each use. */
+const holderOfPass = async (ctx: Context, mediaId: string, pass: string): Promise<string | undefined> => {
+  const found = await ctx.db
+    .selectFrom('mediaPasses')
+    .select('userId')
+    .where((eb) => eb.and({ tokenHash: sha256(pass), mediaId }))
+    .where('expiresAt', '>', ctx.now().toISOString())
+    .executeTakeFirst();
+  return found?.userId;
+};
+
+export const media: Feature = {
+  routes: async (api) => {
+    await api.app.register(staticFiles, { serve: false });
+
+    api.handle(
+      uploadMedia,
+      async ({ ctx, user, request }) => {
+        const limits = { fileSize: MAX_UPLOAD_BYTES.video, files: 1, fields: 10 };
+        const part = await request.file({ limits }).catch(() => undefined);
+        if (!part) throw new Refusal('INVALID_INPUT', 'Send one file as multipart/form-data.');
+        return storeUpload(ctx, user.id, { name: part.filename, content: part.file });
+      },
+      { transaction: false },
+    );
+
+    api.handle(readMedia, async ({ ctx, user, params: { id }, query: { pass }, reply }) => {
+      const file = await readableMedia(ctx, id, pass ? await holderOfPass(ctx, id, pass) : user?.id);
+      await reply
+        .type(file.mimeType)
+        .headers({
+          ...INERT,
+          'cache-control': file.isPublic ? 'private, max-age=86400' : 'private, no-cache',
+          ...(file.type === 'document' && { 'content-disposition': contentDisposition(file.name) }),
+        })
+        .sendFile(id, mediaFolder(ctx), { contentType: false, cacheControl: false });
+    });
+
+    api.handle(createMediaLink, async ({ ctx, user, params: { id } }) => {
+      const { url } = await readableMedia(ctx, id, user.id);
+      const pass = newToken();
+      const expiresAt = shifted(ctx.now(), PASS_LIFETIME_MS);
+      await ctx.db
+        .insertInto('mediaPasses')
+        .values({ tokenHash: sha256(pass), mediaId: id, userId: user.id, expiresAt })
+        .execute();
+      return { url: `${url}?pass=${pass}` };
+    });
+  },
+  jobs: [
+    {
+      name: 'forget-media-passes',
+      cron: '17 * * * *',
+      run: ({ db, now }) =>
+        db.deleteFrom('mediaPasses').where('expiresAt', '<', now().toISOString()).execute(),
+    },
+  ],
+};

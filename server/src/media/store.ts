@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { appendFile, mkdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
+import type { Media } from '@student-career/contract/media';
+import { DAY_MS } from '@student-career/contract/time';
+
+import type { Context } from '../platform/context';
+import { shifted } from '../platform/local-time';
+import { Refusal } from '../platform/refusal';
+import { MEDIA_COLUMNS } from './access';
+import { inspectUpload, tooLarge } from './inspect';
+
+const MAX_NAME_LENGTH = 120;
+const MAX_BYTES_PER_DAY = 2 ** 30;
+
+export interface Upload {
+  name: string;
+  /** `truncated` is set once the stream has passed the largest size that any file may have. */
+  content: Readable & { truncated?: boolean };
+}
+
+export const mediaFolder = (ctx: Context): string => join(ctx.config.dataDir, 'media');
+
+const checkDailyVolume = async (ctx: Context, ownerId: string): Promise<void> => {
+  const { bytes } = await ctx.db
+    .selectFrom('media')
+    .select((eb) => eb.fn.sum<number | null>('bytes').as('bytes'))
+    .where('ownerId', '=', ownerId)
+    .where('createdAt', '>', shifted(ctx.now(), -DAY_MS))
+    .executeTakeFirstOrThrow();
+  if ((bytes ?? 0) >= MAX_BYTES_PER_DAY) throw new Refusal('RATE_LIMITED', 'You can upload 1 GB a day.');
+};
+
+/** Streams an upload to disk. Its row is written last, so a stored address always has its bytes. */
+export const storeUpload = async (
+  ctx: Context,
+  ownerId: string,
+  { name, content }: Upload,
+): Promise<Media> => {
+  await checkDailyVolume(ctx, ownerId);
+  const id = randomUUID();
+  const path = join(mediaFolder(ctx), id);
+  await mkdir(mediaFolder(ctx), { recursive: true, mode: 0o700 });
+  try {
+    await pipeline(content, createWriteStream(path));
+    if (content.truncated) throw tooLarge('video');
+    const inspection = await inspectUpload(path);
+    await appendFile(path, '', { flush: true });
+    const shownName = [...name.replace(/\p{C}/gu, '')].slice(-MAX_NAME_LENGTH).join('') || 'file';
+    return await ctx.db
+      .insertInto('media')
+      .values({ ...inspection, id, ownerId, name: shownName, createdAt: ctx.now() })
+      .returning(MEDIA_COLUMNS)
+      .executeTakeFirstOrThrow();
+  } catch (error) {
+    await rm(path, { force: true });
+    throw error;
+  }
+};

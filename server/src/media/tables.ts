@@ -1,0 +1,19 @@
+import type { Media } from '@student-career/contract/media';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+import type { Timestamp } from '../platform/database/tables';
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    media: Omit<Media, 'url'> & {
+      id: string;
+      url: GeneratedAlways<string>;
+      ownerId: string;
+      mimeType: string;
+      /** Readable by anyone who has its address, which cannot be guessed. */
+      isPublic: Generated<boolean>;
+      createdAt: Timestamp;
+    };
+    mediaPasses: { tokenHash: string; mediaId: string; userId: string; expiresAt: Timestamp };
+  }
+}

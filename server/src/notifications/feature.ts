@@ -1,0 +1,36 @@
+import { listNotifications, readNotifications } from '@student-career/contract/notifications';
+
+import type { Context } from '../platform/context';
+import type { Feature } from '../platform/feature';
+import { pageBySeq } from '../platform/paging';
+import { deliverQueuedMail } from './outbox';
+
+const countUnread = async (ctx: Context, userId: string): Promise<number> => {
+  const { count } = await ctx.db
+    .selectFrom('notifications')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where((eb) => eb.and({ userId, read: false }))
+    .executeTakeFirstOrThrow();
+  return count;
+};
+
+export const notifications: Feature = {
+  routes: (api) => {
+    api.handle(listNotifications, async ({ ctx, user, query }) => {
+      const inbox = ctx.db
+        .selectFrom('notifications')
+        .select(['id', 'title', 'body', 'link', 'read', 'createdAt'])
+        .where('userId', '=', user.id);
+      return { ...(await pageBySeq(inbox, 'seq', query)), unread: await countUnread(ctx, user.id) };
+    });
+
+    api.handle(readNotifications, async ({ ctx, user, body: { id } }) => {
+      await ctx.db
+        .updateTable('notifications')
+        .set({ read: true })
+        .where((eb) => eb.and({ userId: user.id, read: false, id }))
+        .execute();
+    });
+  },
+  jobs: [{ name: 'deliver-mail', cron: '* * * * *', run: deliverQueuedMail }],
+};

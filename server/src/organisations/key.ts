@@ -1,0 +1,11 @@
+/** Equal for spellings of one name that differ only in case, accents, punctuation or a leading "The". */
+export const organisationKey = (name: string): string => {
+  const words = name
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replaceAll('&', ' and ')
+    .replace(/^\s*the\s+/, '')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ');
+  return words.trim() || name.trim();
+};

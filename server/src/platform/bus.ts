@@ -1,0 +1,77 @@
+import { EventEmitter } from 'node:events';
+
+import { sql } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import type { Database } from './database/tables';
+
+const CHANNEL = 'events';
+const RECONNECT_MS = 500;
+const RESUMED = Symbol('resumed');
+
+/** A name that carries the type of its payload: `const topic: Topic<{ id: string }> = 'name'`. */
+export type Topic<Payload> = string & { readonly payload?: Payload };
+
+/** Tells every server process, this one included, once `db` commits. The payload must stay under 8,000 bytes. */
+export const publish = async <Payload>(
+  db: Database,
+  topic: Topic<Payload>,
+  payload: Payload,
+): Promise<void> => {
+  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ topic, payload })})`.execute(db);
+};
+
+/** Hears what any process publishes, over one LISTEN connection. */
+export class Bus {
+  private readonly listeners = new EventEmitter({ captureRejections: true });
+  private client: pg.Client | undefined;
+  private retry: NodeJS.Timeout | undefined;
+  private closed = false;
+
+  constructor(
+    private readonly url: string,
+    private readonly log: Logger,
+  ) {
+    this.listeners.setMaxListeners(0).on('error', (err) => log.error({ err }, 'A subscriber failed'));
+  }
+
+  subscribe<Payload>(topic: Topic<Payload>, listener: (payload: Payload) => unknown): void {
+    this.listeners.on(topic, listener);
+  }
+
+  /** Called after the connection dropped and came back. What was published in between is lost. */
+  onResume(listener: () => unknown): void {
+    this.listeners.on(RESUMED, listener);
+  }
+
+  async listen(): Promise<void> {
+    const client = new pg.Client({ connectionString: this.url, keepAlive: true });
+    this.client = client;
+    client.on('error', (err) => this.log.warn({ err }, 'The LISTEN connection failed'));
+    client.on('end', () => this.reconnect());
+    client.on('notification', ({ payload: json = '{}' }) => {
+      const { topic, payload } = JSON.parse(json) as { topic: string; payload: unknown };
+      this.listeners.emit(topic, payload);
+    });
+    await client.connect();
+    await client.query(`LISTEN ${CHANNEL}`);
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    clearTimeout(this.retry);
+    await this.client?.end();
+  }
+
+  private reconnect(): void {
+    if (this.closed) return;
+    clearTimeout(this.retry);
+    this.retry = setTimeout(() => {
+      this.listen().then(
+        () => this.listeners.emit(RESUMED),
+        () => this.reconnect(),
+      );
+    }, RECONNECT_MS);
+  }
+}

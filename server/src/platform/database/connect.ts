@@ -1,0 +1,35 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import type { Database, Tables } from './tables';
+
+const { builtins } = pg.types;
+const POOL_SIZE = 10;
+const POOL_WAIT_MS = 30_000;
+
+const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+
+/** Values arrive in the form in which the API gives them out. */
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.DATE, String);
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.NUMERIC, Number);
+
+export const connectDatabase = (connectionString: string, log: Logger): Database => {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: POOL_SIZE,
+    idleTimeoutMillis: 0,
+    connectionTimeoutMillis: POOL_WAIT_MS,
+  });
+  // Unheard, a dropped connection's error would end the process. Its queries fail by themselves.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('error', (err) => log.warn({ err }, 'An idle database connection dropped'));
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+};

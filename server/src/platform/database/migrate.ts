@@ -1,0 +1,44 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+
+import { Migrator, sql } from 'kysely';
+import type { Migration } from 'kysely';
+
+import type { Mode } from '../config';
+import { shippedFile } from '../files';
+import { Refusal } from '../refusal';
+import type { Database } from './tables';
+
+const FOLDER = shippedFile('migrations');
+
+const fromFile = (file: string): [string, Migration] => [
+  basename(file, '.sql'),
+  { up: async (db) => void (await sql.raw(await readFile(join(FOLDER, file), 'utf8')).execute(db)) },
+];
+
+const getMigrations = async (): Promise<Record<string, Migration>> =>
+  Object.fromEntries((await readdir(FOLDER)).filter((file) => file.endsWith('.sql')).map(fromFile));
+
+/** Local accounts and purchases prove nothing, so the two modes never share a database. */
+const claimForMode = async (db: Database, mode: Mode): Promise<void> => {
+  await db
+    .insertInto('installation')
+    .values({ mode })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const stored = await db.selectFrom('installation').select('mode').executeTakeFirstOrThrow();
+  if (stored.mode !== mode) {
+    throw new Refusal(
+      'CONFLICT',
+      `This database belongs to ${stored.mode} mode, and ${mode} mode will not open it.`,
+    );
+  }
+};
+
+/** Applies the numbered SQL files that are new, under a lock and in one transaction. */
+export const migrate = async (db: Database, mode: Mode): Promise<void> => {
+  const migrator = new Migrator({ db, provider: { getMigrations }, allowUnorderedMigrations: true });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error as Error;
+  await claimForMode(db, mode);
+};

@@ -1,0 +1,66 @@
+import type { BodyOf, Endpoint, ParamsOf, QueryOf, ResponseOf } from '@student-career/contract/endpoint';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import type { Account } from '../../accounts/tables';
+import { inTransaction } from '../context';
+import type { Context } from '../context';
+import { oncePerKey } from './idempotency';
+import { checkParams, parseInput } from './input';
+import { describeEndpoint } from './openapi';
+
+export interface Call<E extends Endpoint> {
+  /** For a write, this is inside the request's transaction. */
+  ctx: Context;
+  user: E['access'] extends 'anyone' ? Account | null : Account;
+  params: ParamsOf<E>;
+  query: QueryOf<E>;
+  body: BodyOf<E>;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+export type Handler<E extends Endpoint> = (call: Call<E>) => Promise<ResponseOf<E>> | ResponseOf<E>;
+
+export interface RouteOptions {
+  /**
+   * A write normally runs in one transaction and honours `Idempotency-Key`. Turn that off for one that
+   * waits on anything but the database, or that must keep a change although it refuses.
+   */
+  transaction?: boolean;
+}
+
+export interface Api {
+  /** For what an endpoint cannot describe, such as a socket. Sign-in is required there too. */
+  app: FastifyInstance;
+  ctx: Context;
+  handle: <E extends Endpoint>(endpoint: E, handler: Handler<E>, options?: RouteOptions) => void;
+}
+
+export const createApi = (app: FastifyInstance, root: Context): Api => ({
+  app,
+  ctx: root,
+  handle: (endpoint, handler, { transaction = endpoint.method !== 'GET' } = {}) => {
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      config: { access: endpoint.access, describe: () => describeEndpoint(endpoint) },
+      handler: async (request, reply) => {
+        const call = {
+          user: request.user,
+          params: checkParams(request.params as Record<string, string>),
+          query: parseInput(endpoint.query, request.query),
+          body: parseInput(endpoint.body, request.body),
+          request,
+          reply,
+        } as Omit<Call<typeof endpoint>, 'ctx'>;
+
+        const answer = await (transaction
+          ? inTransaction(root, (ctx) => oncePerKey(ctx, request, () => handler({ ...call, ctx })))
+          : handler({ ...call, ctx: root }));
+        // A handler that sends a file has answered by itself.
+        if (reply.sent) return reply;
+        return endpoint.response ? answer : reply.code(204).send();
+      },
+    });
+  },
+});

@@ -1,0 +1,67 @@
+import rateLimit from '@fastify/rate-limit';
+import type { Endpoint } from '@student-career/contract/endpoint';
+import { MINUTE_MS } from '@student-career/contract/time';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import type { Account } from '../../accounts/tables';
+import { findSessionAccount } from '../../auth/sessions';
+import { isPrivateLocal, LOOPBACK_HOSTS } from '../config';
+import type { Config } from '../config';
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Endpoint['access'];
+  }
+  interface FastifyRequest {
+    user: Account | null;
+  }
+}
+
+/** A whole campus may sign in from behind one address. */
+const ADDRESS_ALLOWANCE_FACTOR = 10;
+
+export const bearerToken = (request: FastifyRequest): string | undefined =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+/** Local mode hands out sign-in tokens, so no other site may reach it through the user's browser. */
+const refuseOtherSites = (config: Config, { hostname, host, headers: { origin } }: FastifyRequest): void => {
+  const foreignHost = isPrivateLocal(config) && !LOOPBACK_HOSTS.has(hostname);
+  const foreignOrigin = origin !== undefined && origin !== `http://${host}` && origin !== config.publicUrl;
+  if (foreignHost || foreignOrigin)
+    throw new Refusal('FORBIDDEN', 'Local mode answers only its own address.');
+};
+
+const refuseWithoutAccess = ({ user, is404, routeOptions }: FastifyRequest): void => {
+  const { access } = routeOptions.config;
+  if (is404 || access === 'anyone') return;
+  if (!user) throw new Refusal('UNAUTHENTICATED', 'Please sign in.');
+  if (access === 'moderator' && user.role !== 'moderator')
+    throw new Refusal('FORBIDDEN', 'This is for moderators.');
+};
+
+/** What every request passes first. A route needs a signed-in account unless it says otherwise. */
+export const guardRequests = async (app: FastifyInstance, ctx: Context): Promise<void> => {
+  const { config } = ctx;
+  await app.register(rateLimit, { global: false });
+  const countRequest = app.createRateLimit({
+    timeWindow: MINUTE_MS,
+    keyGenerator: ({ user, ip }) => user?.id ?? ip,
+    max: ({ user }) => config.requestsPerMinute * (user ? 1 : ADDRESS_ALLOWANCE_FACTOR),
+  });
+
+  app.decorateRequest('user', null);
+  app.addHook('onRequest', async (request, reply) => {
+    if (config.mode === 'local') refuseOtherSites(config, request);
+    const token = bearerToken(request);
+    request.user = token ? await findSessionAccount(ctx, token) : null;
+
+    const limit = await countRequest(request);
+    if (!limit.isAllowed && limit.isExceeded) {
+      void reply.header('retry-after', limit.ttlInSeconds);
+      throw new Refusal('RATE_LIMITED', `Too many requests. Try again in ${limit.ttlInSeconds} seconds.`);
+    }
+    refuseWithoutAccess(request);
+  });
+};

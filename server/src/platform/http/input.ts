@@ -1,0 +1,46 @@
+import { UUID_PATTERN } from '@student-career/contract/fields';
+import type { Schema } from 'yup';
+
+import { Refusal } from '../refusal';
+
+const MAX_DEPTH = 10;
+const MAX_LIST_LENGTH = 1000;
+
+/** Refuses, before any costlier check, what no schema allows and what yup or PostgreSQL would choke on. */
+const checkShape = (value: unknown, depth: number): void => {
+  if (typeof value === 'string' && /\0|\p{Surrogate}/u.test(value)) {
+    throw new Refusal('INVALID_INPUT', 'The text holds a character that cannot be stored.');
+  }
+  if (typeof value !== 'object' || value === null) return;
+  const keys = Object.keys(value);
+  if (depth > MAX_DEPTH || keys.length > MAX_LIST_LENGTH) {
+    throw new Refusal(
+      'INVALID_INPUT',
+      `Input may nest ${MAX_DEPTH} deep, with ${MAX_LIST_LENGTH} entries a level.`,
+    );
+  }
+  for (const key of keys) {
+    if (key in Object.prototype) throw new Refusal('INVALID_INPUT', `"${key}" is not a field.`);
+    checkShape((value as Record<string, unknown>)[key], depth + 1);
+  }
+};
+
+/** Casts and validates a body, a query or a socket frame, and drops the fields that the schema does not name. */
+export function parseInput<T>(schema: Schema<T>, input: unknown): T;
+export function parseInput<T>(schema: Schema<T> | undefined, input: unknown): T | undefined;
+export function parseInput<T>(schema: Schema<T> | undefined, input: unknown): T | undefined {
+  if (!schema) return undefined;
+  checkShape(input, 0);
+  return schema.validateSync(input ?? {}, { stripUnknown: true });
+}
+
+/** An id that is no UUID names nothing. */
+export const checkParams = (params: Record<string, string>): Record<string, string> => {
+  checkShape(params, 0);
+  const entries = Object.entries(params).map(([name, value]): [string, string] => {
+    if (!/^id$|Id$/.test(name)) return [name, value];
+    if (!UUID_PATTERN.test(value)) throw new Refusal('NOT_FOUND', 'Nothing has that id.');
+    return [name, value.toLowerCase()];
+  });
+  return Object.fromEntries(entries);
+};

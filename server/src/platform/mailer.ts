@@ -1,0 +1,37 @@
+import { createTransport } from 'nodemailer';
+
+import type { Config } from './config';
+
+/** Plain text only, so nothing that a user wrote can become markup. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export type Mailer = (mail: Mail) => Promise<void>;
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+const printMail: Mailer = ({ to, subject, text }) => {
+  // Control characters in a user's text could otherwise drive the operator's terminal.
+  const printable = `To: ${to}\nSubject: ${subject}\n\n${text}`.replace(/[^\P{Cc}\n]/gu, '');
+  console.log(`\n── Mail (printed, not sent) ──\n${printable}\n──────────────────────────────`);
+  return Promise.resolve();
+};
+
+export const createMailer = ({ smtpUrl, mailFrom }: Config): Mailer => {
+  if (!smtpUrl) return printMail;
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return async ({ to, ...mail }) => {
+    await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, ...mail });
+  };
+};
+
+/** The address of one of the app's screens, for a mail. */
+export const appLink = (config: Config, route: string): string => `${config.publicUrl}/app${route}`;

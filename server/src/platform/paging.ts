@@ -1,0 +1,51 @@
+import type { Page, PageQuery } from '@student-career/contract/paging';
+import { sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
+import { number } from 'yup';
+import type { Schema } from 'yup';
+
+import { Refusal } from './refusal';
+
+export const encodeCursor = (position: unknown): string =>
+  Buffer.from(JSON.stringify(position)).toString('base64url');
+
+export const decodeCursor = <Position>(
+  cursor: string | undefined,
+  schema: Schema<Position>,
+): Position | undefined => {
+  if (!cursor) return undefined;
+  try {
+    return schema.validateSync(JSON.parse(Buffer.from(cursor, 'base64url').toString()), { strict: true });
+  } catch {
+    throw new Refusal('INVALID_INPUT', 'That cursor does not belong to this list.');
+  }
+};
+
+/** Cuts `limit + 1` rows down to a page, whose cursor is the position of its last row. */
+export const toPage = <Row>(rows: Row[], limit: number, positionOf: (row: Row) => unknown): Page<Row> => {
+  const items = rows.slice(0, limit);
+  const last = items.at(-1);
+  return { items, nextCursor: rows.length > limit && last ? encodeCursor(positionOf(last)) : null };
+};
+
+const seqCursor = number().integer().defined();
+
+/** One page of a query, by a rising number such as `notifications.seq`. */
+export const pageBySeq = async <DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  column: string,
+  { cursor, limit }: PageQuery,
+  order: 'asc' | 'desc' = 'desc',
+): Promise<Page<Row>> => {
+  const seq = sql.ref<number>(column);
+  const from = decodeCursor(cursor, seqCursor);
+  const rest = from === undefined ? query : query.where(seq, order === 'desc' ? '<' : '>', from);
+  const rows = await rest
+    .select(seq.as('pagePosition'))
+    .orderBy(seq, order)
+    .limit(limit + 1)
+    .$castTo<Row & { pagePosition: number }>()
+    .execute();
+  const { items, nextCursor } = toPage(rows, limit, (row) => row.pagePosition);
+  return { items: items.map(({ pagePosition, ...row }) => row as Row), nextCursor };
+};

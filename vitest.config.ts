@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{contract,server}/src/**/*.test.ts'],
+    globalSetup: 'server/src/testing/global-setup.ts',
+    setupFiles: 'server/src/testing/properties.ts',
+    // Each file has its own server and database, so files can share a process and load the code once.
+    isolate: false,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
+  },
+});
