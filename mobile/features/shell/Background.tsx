@@ -1,10 +1,16 @@
 import { useAccountSync } from '@/api/account';
+import { useGoalUpkeep } from '@/features/goals/useGoalUpkeep';
+import { useChatConnection } from '@/features/messages/useChatConnection';
 import { useNotificationUpdates } from '@/features/notifications/useNotificationUpdates';
+import { useDeadlineReminders } from '@/features/saved/useDeadlineReminders';
 
 /** Mounted above the screens for as long as an account is signed in. Each feature's background work starts here. */
 const Background = (): null => {
   useAccountSync();
   useNotificationUpdates();
+  useChatConnection();
+  useDeadlineReminders();
+  useGoalUpkeep();
   return null;
 };
 
