@@ -69,9 +69,9 @@ const GPA = new RegExp(
   'gi',
 );
 const OTHER_SCALE =
-  /(?:out of|\/|on an?|scale of) ?(?:an? )?(?:4\.[1-9]|[5-9]|1\d|20)|\b(?:[5-9]|10|five|seven|ten).point/i;
+  /(?:out of|\/|on an?|scale of) ?(?:an? )?(?:4\.[1-9]|[5-9]|1\d|20)|\b(?:[5-9]|10|five|seven|ten).point|\b4\.[35] scale/i;
 const NOT_A_MINIMUM =
-  /\b(?:average (?:gpa )?of (?:our|admitted)|typical|below|less than|renew|up to|maximum)/i;
+  /\b(?:average (?:gpa )?of (?:our|admitted)|typical|below|less than|renew|priority|up to|maximum)/i;
 
 /** The lowest GPA that is accepted, where it is on a 4-point scale. */
 export const readMinGpa = (sentences: Sentence[]): number | null => {

@@ -38,7 +38,7 @@ const NUMBERS = new Map(
 );
 
 const NUMBER = String.raw`\d{1,2}(?:[.,]\d)?|${[...NUMBERS.keys()].join('|')}`;
-const ECHO = String.raw`(?: ?\(\d{1,2}\+?\))?`;
+const ECHO = String.raw`(?: ?\(\d{1,2}(?:\+|[-–]\d{1,2})?\))?`;
 const OR_MORE = String.raw` ?\+| plus| or more`;
 const UP_TO = String.raw` ?(?:[-–—‑~]|(?:years? )?to(?: less than)?|or|bis|à) ?(?:${NUMBER})${ECHO}`;
 const UNIT = String.raw`(?:years?|yrs?|yoe|jahren?|jahr|jährige[nr]?|ans?|années?|lata?|(months?|monate|mois))\b`;

@@ -35,7 +35,7 @@ const RULES: [Subject, RegExp][] = [
   [
     'software',
     stems(String.raw`software, developer, programmer, (?:back|front).?end, full.?stack, devops, android, ios$,
-    computer science, computing, cyber, security (?:eng|analy), site reliability, firmware, embedded, qa$, web$,
+    computer science, computing, computer sec, cyber, security (?:eng|analy), site reliability, firmware, embedded, qa$, web$,
     (?:mobile|platform|infrastructure|cloud|staff|founding|product) engineer, information (?:tech|sys|sec),
     it$, informatik, \w*entwickler, développeu, (?<=\.)net$`),
   ],
@@ -58,32 +58,32 @@ const RULES: [Subject, RegExp][] = [
   [
     'environment',
     stems(
-      'environment(?:al)?$, sustainab, climate, ecolog, conservation, agri, agronom, forest, marine, renewable, wildlife',
+      'environment(?:al)?$, sustainab, climat, pollution, ecolog, conservation, agri, agronom, forest, marine, renewable, wildlife',
     ),
   ],
   [
     'health',
     stems(`health, nurs(?:e|ing), clinic, medic, pharma, patient, dental, dentist, midwi, \\w*therap, nutrition,
-    epidemiolog, veterinar, pflege`),
+    epidemiolog, psychiatr, cardio, respirat, physiolog, sport, veterinar, pflege`),
   ],
   ['education', stems('education, teach, tutor, instructor, lecturer, pedagog, tesol, pgce, lehrer')],
   [
     'science',
     stems(`scientist, laborator, lab$, bio, microbio, \\w*chemi, physics, astro, mathemat, geolog, geoscien,
-    genetic, genom, neuroscien, research (?:assist|associate|coord|tech)`),
+    immunolog, molecular, (?:food|materials?) scien, genetic, genom, neuroscien, research (?:assist|associate|coord|tech)`),
   ],
   ['law', stems('policy, compliance, regulatory, human rights, public (?:affairs|admin)')],
   [
     'society',
     stems(`psycholog, sociolog, anthropolog, econom, politic, social (?:work|scien|research), criminolog,
-    international (?:relations|development), geograph, urban plan`),
+    international (?:relations|development), humanitarian, gender stud, geograph, urban plan`),
   ],
   [
     'arts',
     stems(`arts?$, history, literature, philosoph, music, film, theatre, journalis, linguist, translat, writing,
     humanities, archaeolog, museum, theolog`),
   ],
-  ['design', stems('design$, architecture, fashion')],
+  ['design', stems('design$, architectur, fashion')],
   [
     'operations',
     stems(`operations, logisti, supply chain, procurement, warehouse, administrat(?:ive|or), receptionist,

@@ -9,6 +9,7 @@ import type { Span } from './spans';
 /** Larger figures are nearly always a company's age. */
 const MOST_YEARS_ASKED = 20;
 
+const EXPERIENCE = /rience|rfahrung/i;
 const EXPERIENCE_AFTER =
   /^[^.;:]{0,90}?(?:exp[eé]rience|erfahrung|doświadcz|\bexp\b|track record)|^ ?\(required\)/i;
 const EXPERIENCE_BEFORE =
@@ -17,7 +18,8 @@ const EXPERIENCE_FOR = /^(?:experience|(?:you )?have (?:worked|been))\b.{0,100} 
 const MINIMUM_BEFORE = /\b(?:minimum(?: of)?|min\.?|at least|mindestens|au moins) $/i;
 const OPENS_CLAUSE =
   /(?:^|[:;,] |\(|\b(?:have|has|brings?|with|and|or|plus|including|you['’]ve spent|\+) )$/i;
-const WORK_AFTER = /^['’]?s? (?:of|in|as|at|with|on|\w+ing|hands.on|prior|relevant|professional|deep)\b/i;
+const WORK_AFTER =
+  /^['’]?s? (?:of|in|as|at|with|on|across|\w+ing|full.\w+|hands.on|prior|relevant|professional|deep)\b/i;
 
 const NOT_WORK_AFTER = anyOf(
   /^['’]?[ -](?:old|ago|of age|or older|alt|from|after|since|before|remaining|post.?graduat)\b/,
@@ -25,7 +27,7 @@ const NOT_WORK_AFTER = anyOf(
   /^ (?:paid |full.time |fixed.term |summer )?(?:internship|apprenticeship|college|university|post.secondary|role|position)\b(?! experience| or)/,
   /^['’]? (?:of |in |at )?(?:(?!experience)[\w-]+ ){0,2}(?:stud(?:y|ies)|school(?:ing)?|college|coursework|residen\w+|verifiable|address|references|history|runway|warranty)\b(?! experience)/,
   /^ of (?:service|(?:(?!experience)[\w-]+ ){0,2}(?:education|university|training))\b(?! experience| or)|^ of (?:a|an|your|the) /,
-  /^ (?:of )?(?:collective|shared)\b/,
+  /^ (?:of )?(?:collective|shared|academic(?! (?:or|and|research)))\b/,
 );
 const NOT_WORK_BEFORE = anyOf(
   /\b(?:(?<!looking |asking )for|after|within|in|past|last|next|every|first|since|seit|nach|depuis|on) (?:over |more than |nearly |almost |about |über |plus de )?$/,
@@ -38,7 +40,7 @@ const EMPLOYER_BEFORE = anyOf(
   /\bwith (?:over|more than|nearly|almost) $|\b(?:is|are) (?:an?|the) .{0,120}\bwith $/,
 );
 const CANDIDATE =
-  /\b(?:you|candidates?|applicants?|someone|somebody|looking|seeking|hiring|need|require|degree|suchen)/i;
+  /\b(?:you|candidates?|applicants?|someone|somebody|looking|seek|hiring|need|require|degree|suchen)/i;
 const CEILING_BEFORE =
   /\b(?:up to|less than|fewer than|under|no more than|not more than|max(?:imum|\.)?(?: of)?|bis zu) $/i;
 
@@ -47,7 +49,7 @@ const WISH_BEFORE =
 const CLAUSE_END =
   /;|\. |\brequired\b(?<!not required)| [–—-] |, (?:with|including|ideally|preferably)\b| (?:ideally|preferably) /i;
 const INSTEAD_OF_DEGREE = /in lieu of|substitut|equivalent combination of[^.;]{0,30}$/i;
-const OR_BEFORE = /\b(?:or|oder|ou),? (?:an? |at least |minimum |of |equivalent ){0,4}$/i;
+const OR_BEFORE = /\b(?:or|oder|ou),? (?:an? |have |at least |minimum |of |equivalent ){0,4}$/i;
 const OR_AT_EDGE = /^or\b|\bor[,:]?$/i;
 
 const NONE_NEEDED = anyOf(
@@ -128,6 +130,6 @@ export const readYears = (sentences: Sentence[]): Fact | undefined => {
   const [asked] = highest([...demands.filter(({ isRoute }) => !isRoute), ...lowest(routes)]);
   if (asked) return factFrom('years', String(asked.years), asked.text, asked.position);
 
-  const open = sentences.find(({ text }) => NONE_NEEDED.test(text));
+  const open = sentences.find(({ text }) => EXPERIENCE.test(text) && NONE_NEEDED.test(text));
   return open && factFrom('years', '0', open.text, open.text.search(NONE_NEEDED));
 };

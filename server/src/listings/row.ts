@@ -1,6 +1,7 @@
 import type { ListingContent } from '@student-career/contract/listings';
 import type { Insertable } from 'kysely';
 
+import { readListing } from '../facts/read';
 import { toJson } from '../platform/database/tables';
 import type { Tables } from '../platform/database/tables';
 import { listingExpiry } from './expiry';
@@ -12,12 +13,16 @@ export type ContentColumns = Pick<
 >;
 
 /** The columns that follow from a listing's content. Every writer goes through this: imports, owners and samples. */
-export const contentColumns = (content: ListingContent, standing: Standing): ContentColumns => ({
-  ...content,
-  locations: toJson(content.locations),
-  pay: toJson(content.pay),
-  tuition: toJson(content.tuition),
-  award: toJson(content.award),
-  facts: toJson([]),
-  expiresAt: listingExpiry(content, standing),
-});
+export const contentColumns = (content: ListingContent, standing: Standing): ContentColumns => {
+  const { facts, ...read } = readListing(content);
+  return {
+    ...content,
+    ...read,
+    locations: toJson(content.locations),
+    pay: toJson(content.pay),
+    tuition: toJson(content.tuition),
+    award: toJson(content.award),
+    facts: toJson(facts),
+    expiresAt: listingExpiry(content, standing),
+  };
+};
