@@ -1,7 +1,7 @@
 name: Coral Banks University
 type: university
 owner: nobody
-site: https://study.example.org/coral-banks
+website: https://study.example.org/coral-banks
 city: Brisbane
 region: QLD
 country: AU

@@ -1,5 +1,6 @@
 name: Fernway
 type: company
+hasHistory: true
 city: Munich
 country: DE
 timeZone: Europe/Berlin

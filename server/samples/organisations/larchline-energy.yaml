@@ -1,7 +1,7 @@
 name: Larchline Energy
 type: company
 owner: nobody
-site: https://careers.example.org/larchline
+website: https://careers.example.org/larchline
 city: Calgary
 region: AB
 country: CA

@@ -1,6 +1,7 @@
 name: Northwind Labs
 type: company
 owner: professional
+hasHistory: true
 city: Berlin
 country: DE
 timeZone: Europe/Berlin

@@ -1,7 +1,7 @@
 name: Straitline Freight
 type: company
 owner: nobody
-site: https://careers.example.org/straitline
+website: https://careers.example.org/straitline
 city: Singapore
 country: SG
 timeZone: Asia/Singapore

@@ -10,6 +10,8 @@ const student = (name: string, country: string, interests: string[]): NewAccount
   country,
   interests,
   educationLevel: 'undergrad',
+  // Answers to their old applications would otherwise be printed as mail on the first start.
+  emailApplicationUpdates: false,
 });
 
 /** Invented people. The first four, one for each role, are offered on the Welcome screen. */
@@ -18,10 +20,11 @@ const SAMPLE_PEOPLE = {
     ...student('Amara Obi', 'DE', ['data', 'software']),
     skills: ['Python', 'Excel'],
     gpa: 3.6,
+    emailApplicationUpdates: true,
     timeZone: 'Europe/Berlin',
   },
   professional: { name: 'Jonas Weber', role: 'professional', country: 'DE', educationLevel: 'graduated' },
-  educator: { name: 'Helen Marsh', role: 'educator', country: 'GB', educationLevel: 'doctorate' },
+  educator: { name: 'Helen Marsh', role: 'educator', country: 'CA', educationLevel: 'doctorate' },
   moderator: { name: 'Noor Haddad', role: 'moderator', country: 'NL', educationLevel: 'graduated' },
   recruiter: { name: 'Lena Fischer', role: 'professional', country: 'CH', educationLevel: 'graduated' },
   mei: student('Mei Tanaka', 'JP', ['data']),

@@ -5,6 +5,7 @@ import {
   amount,
   choice,
   countryCode,
+  flag,
   integer,
   listOf,
   text,
@@ -17,6 +18,8 @@ import { DAY_MS } from '@student-career/contract/time';
 import { load } from 'js-yaml';
 import { object, string } from 'yup';
 import type { InferType } from 'yup';
+
+export const SAMPLE_OWNERS = ['professional', 'educator', 'recruiter'] as const;
 
 /** `amount` is short for an equal `min` and `max`. The currency is the organisation's unless given. */
 const moneySchema = object({ amount: amount.optional() }).default(undefined);
@@ -34,9 +37,11 @@ const entrySchema = object({
 const fileSchema = object({
   name: text,
   type: choice(['company', 'university']),
-  /** The sample account that owns it. With `nobody`, its listings send applicants to `site`. */
-  owner: choice(['professional', 'educator', 'recruiter', 'nobody']).default('recruiter'),
-  site: string().url(),
+  /** The sample account that owns it. With `nobody`, its listings send applicants to `website`. */
+  owner: choice([...SAMPLE_OWNERS, 'nobody']).default('recruiter'),
+  /** Gives it an earlier, finished round of applications, so that it has an answer rate. */
+  hasHistory: flag.default(false),
+  website: string().url(),
   city: text,
   region: string(),
   country: countryCode,
@@ -68,7 +73,7 @@ const contentOf = (organisation: OrganisationFile, entry: Entry, now: Date): Lis
       ...BLANK_LISTING,
       locations: [{ city, region, country }],
       timeZone: organisation.timeZone,
-      applyUrl: organisation.site ?? null,
+      applyUrl: organisation.website ?? null,
       entryLevel: isWork,
       employmentType: isWork ? 'fulltime' : null,
       languages: entry.kind === 'program' ? ['English'] : [],
