@@ -14,14 +14,16 @@ const SHIPPED_AS_SOURCE = [
 ];
 
 const project = (platform) => {
-  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  void watchPlugins;
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  // Jest warns about this option in a project.
+  delete preset.watchPlugins;
   const babel = {
     configFile: path.join(__dirname, 'babel.config.js'),
     caller: { name: 'metro', bundler: 'metro', platform },
   };
   return {
     ...preset,
+    displayName: platform,
     rootDir: __dirname,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babel] },

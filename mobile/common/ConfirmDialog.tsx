@@ -19,7 +19,7 @@ const ConfirmDialog = (): ReactElement | null => {
   return (
     <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-black/50 p-6">
-        <View className="w-full max-w-[360px] gap-2 rounded-[20px] bg-surface p-5">
+        <View className="w-full max-w-[360px] gap-2 rounded-[20px] border border-line bg-surface p-5">
           <AppText role="heading" variant="heading">
             {title}
           </AppText>

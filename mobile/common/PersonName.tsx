@@ -14,8 +14,8 @@ interface PersonNameProps {
 
 /** A name with its badges. */
 const PersonName = ({ person, variant = 'label' }: PersonNameProps): ReactElement => (
-  <View className="shrink flex-row items-center gap-1.5">
-    <AppText variant={variant} numberOfLines={1} className="shrink">
+  <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
+    <AppText variant={variant} numberOfLines={1} className="max-w-full">
       {person.name}
     </AppText>
     {person.verified && <VerifiedBadge />}

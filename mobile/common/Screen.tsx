@@ -1,5 +1,5 @@
-import { useSegments } from 'expo-router';
-import { use, useState } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,8 +32,7 @@ const Screen = (props: ScreenProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const inPane = use(InsidePane);
   const refreshControl = useRefreshControl(onRefresh);
-  // The segments follow whichever screen is in front, so they are read once.
-  const [aboveTabBar] = useState((useSegments() as string[]).includes('(tabs)'));
+  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
 
   const safeArea = {
     paddingTop: insets.top,

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@/common/AppText';
 import IconButton from '@/common/IconButton';
-import { usePalette } from '@/stores/theme';
 
 const MAX_WIDTH = 560;
 const GAP_ABOVE = 24;
@@ -17,6 +16,14 @@ const TALL = ['100%'];
 const FooterContent = createContext<ReactNode>(null);
 const Footer = (props: BottomSheetFooterProps): ReactElement => (
   <BottomSheetFooter {...props}>{use(FooterContent)}</BottomSheetFooter>
+);
+
+// The library's own ground and handle each announce themselves as a slider.
+const Ground = (): ReactElement => <View className="absolute inset-0 rounded-t-[25px] bg-surface" />;
+const Grabber = (): ReactElement => (
+  <View className="items-center py-2.5">
+    <View className="h-1 w-9 rounded-full bg-faint" />
+  </View>
 );
 
 export interface SheetPanelProps {
@@ -34,7 +41,6 @@ export interface SheetPanelProps {
 const SheetPanel = ({ title, onClose, footer, tall, guarded, children }: SheetPanelProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { surface, faint } = usePalette();
   const [footerHeight, setFooterHeight] = useState(0);
   const topInset = insets.top + GAP_ABOVE;
 
@@ -51,7 +57,7 @@ const SheetPanel = ({ title, onClose, footer, tall, guarded, children }: SheetPa
   return (
     <FooterContent value={footerContent}>
       <Pressable
-        aria-hidden
+        accessible={false}
         tabIndex={-1}
         onPress={() => onClose()}
         className="absolute inset-0 bg-black/50"
@@ -63,6 +69,8 @@ const SheetPanel = ({ title, onClose, footer, tall, guarded, children }: SheetPa
         enablePanDownToClose={!guarded}
         // With a mouse, dragging over the content selects text.
         enableContentPanningGesture={Platform.OS !== 'web'}
+        // The room for dragging too far is overflow, into which a browser would scroll on focus.
+        overDragResistanceFactor={Platform.OS === 'web' ? 0 : undefined}
         enableDynamicSizing={!tall}
         snapPoints={tall ? TALL : undefined}
         maxDynamicContentSize={height - topInset}
@@ -71,13 +79,8 @@ const SheetPanel = ({ title, onClose, footer, tall, guarded, children }: SheetPa
         onClose={onClose}
         footerComponent={Footer}
         style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
-        backgroundStyle={{
-          backgroundColor: surface,
-          borderTopLeftRadius: 25,
-          borderTopRightRadius: 25,
-          borderRadius: 0,
-        }}
-        handleIndicatorStyle={{ backgroundColor: faint, width: 36 }}
+        backgroundComponent={Ground}
+        handleComponent={Grabber}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
           <View>

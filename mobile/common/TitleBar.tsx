@@ -26,7 +26,7 @@ const TitleBar = ({ title, subtitle, actions, backTo, onBack }: TitleBarProps): 
         <IconButton icon="chevron-back" label="Back" onPress={onBack ?? (() => goBack(backTo))} />
       )}
     </View>
-    <View className="max-w-[60%] shrink px-1">
+    <View className="max-w-[54%] shrink px-1">
       {title ? (
         <AppText role="heading" variant="header" numberOfLines={1} className="text-center">
           {title}

@@ -32,7 +32,11 @@ const drawBlock = (token: MarkedToken, isFirst: boolean): ReactNode => {
         <View role="list" className="gap-1.5">
           {token.items.map((item, index) => (
             <View key={index} role="listitem" className="flex-row gap-1.5">
-              <AppText aria-hidden className="min-w-4 text-center">
+              <AppText
+                aria-hidden
+                weight={token.ordered ? 'regular' : 'bold'}
+                className="min-w-4 text-center"
+              >
                 {token.ordered ? `${Number(token.start) + index}.` : '•'}
               </AppText>
               <Blocks tokens={item.tokens} className="flex-1 gap-1.5" />

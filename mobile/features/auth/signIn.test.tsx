@@ -7,7 +7,7 @@ import {
 } from '@student-career/contract/auth';
 import { createClaim } from '@student-career/contract/claims';
 import { listNotifications } from '@student-career/contract/notifications';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
 import { getMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { getItemAsync } from 'expo-secure-store';
@@ -16,6 +16,7 @@ import { Platform } from 'react-native';
 
 import { invalidate } from '@/api/invalidate';
 import { answer, pageWith, refuse, unreachable } from '@/testing/cannedServer';
+import { press, type } from '@/testing/gestures';
 import { answerConfirm, aUser, renderApp } from '@/testing/renderApp';
 
 jest.mock('expo-apple-authentication', () => {
@@ -28,11 +29,6 @@ jest.mock('expo-apple-authentication', () => {
     AppleAuthenticationButton: ({ onPress }) => <Button title="Continue with Apple" onPress={onPress} />,
   };
 });
-
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const options = { apple: true, mailPrinted: false, sampleAccounts: [] };
 const newcomer = aUser({ name: '', country: null, educationLevel: null, profileComplete: false });

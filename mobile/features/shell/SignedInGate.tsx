@@ -1,4 +1,4 @@
-import { Redirect, Stack, useCurrentRouteInfo } from 'expo-router';
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 
@@ -11,7 +11,7 @@ import { useSession } from '@/stores/session';
 const SignedInGate = (): ReactElement => {
   const userId = useSession((state) => state.session?.user.id);
   const admitted = useSession((state) => !!state.session?.user.profileComplete);
-  const route = useCurrentRouteInfo()?.pathnameWithParams ?? '/';
+  const route = useUnstableGlobalHref() || '/';
 
   // Only a visit that is turned away at the door is resumed, not the screen on which somebody signed out.
   const [resumeAt] = useState(admitted ? '/' : route);

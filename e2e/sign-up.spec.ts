@@ -1,0 +1,112 @@
+import sharp from 'sharp';
+
+import { getMe } from '../contract/src/accounts';
+import { listClaims } from '../contract/src/claims';
+import { freshEmail } from './support/accounts';
+import { expect, test } from './support/fixtures';
+
+const lastPrinted = (output: string, pattern: RegExp) => [...output.matchAll(pattern)].at(-1)?.[1] ?? '';
+
+test('a new student signs up by the mail’s link and arrives at the screen that they first asked for', async ({
+  page,
+  server,
+  account,
+}) => {
+  const email = freshEmail();
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  await page.goto('/app/notifications');
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await button('Continue with email').click();
+  await expect.poll(() => server.output).toContain(email);
+
+  await page.goto(lastPrinted(server.output, /(http:\S+sign-in\?token=\S+)/g));
+  await button('Sign in').click();
+  await button(/Student/).click();
+  await button('Finish').click();
+  await expect(page.getByText('Enter your name')).toBeVisible();
+
+  await page.getByLabel('Name').fill('Mei Lin');
+  await button(/^Country/).click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('jap');
+  await page.getByRole('radio', { name: 'Japan' }).click();
+  await page.getByRole('radio', { name: 'Undergraduate' }).click();
+  await page.getByRole('checkbox', { name: 'Data and AI' }).click();
+  await page.getByLabel('GPA').fill('3.6');
+  await button('Finish').click();
+
+  await expect(page.getByRole('heading', { name: 'Notifications' })).toBeVisible();
+  await expect(page).toHaveURL('/app/notifications');
+  expect(await (await account({ email })).api(getMe)).toMatchObject({
+    name: 'Mei Lin',
+    country: 'JP',
+    interests: ['data'],
+    gpa: 3.6,
+    timeZone: 'Europe/Berlin',
+    coins: 15,
+  });
+
+  await button('Back').click();
+  await page.getByRole('tab', { name: 'More' }).click();
+  // This route begins with the letters of the base URL, which the router must not strip.
+  await button('My applications').click();
+  await expect(page).toHaveURL('/app/applications');
+  await page.goBack();
+
+  await button('Sign out').click();
+  await expect(button('Continue with email')).toBeVisible();
+});
+
+test('an educator signs in by code and claims a university with evidence', async ({
+  page,
+  server,
+  account,
+}) => {
+  const email = freshEmail();
+  await page.goto('/app/');
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.keyboard.press('Enter');
+  await expect.poll(() => server.output).toContain(email);
+  await page.getByLabel('Code', { exact: true }).fill(lastPrinted(server.output, /code: (\d+)/g));
+  await page.keyboard.press('Enter');
+
+  await page.getByRole('button', { name: 'Educator' }).click();
+  await page.getByLabel('Name').fill('Jonas Weber');
+  await page.getByRole('button', { name: 'Country' }).click();
+  await page.getByRole('radio', { name: 'Austria' }).click();
+  await page.getByRole('radio', { name: 'Doctorate' }).click();
+  await page.getByLabel('University').fill('Alpine University');
+
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Attach a file' }).click();
+  await (await chooser).setFiles('mobile/assets/favicon.png');
+  await expect(page.getByRole('button', { name: 'Remove file' })).toBeVisible();
+  await page.getByRole('button', { name: 'Finish' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  const { items } = await (await account({ email })).api(listClaims);
+  expect(items).toMatchObject([
+    { orgName: 'Alpine University', status: 'pending', evidenceUrl: expect.stringMatching(/^\/media\//) },
+  ]);
+});
+
+test('a profile edit outlives a lost connection, with its photo at 1,600 px', async ({ signUp, server }) => {
+  const { page, open, api } = await signUp();
+  await open('/profile/edit');
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose photo' }).click();
+  const wide = sharp({ create: { width: 3200, height: 800, channels: 3, background: 'teal' } });
+  await (
+    await chooser
+  ).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: await wide.jpeg().toBuffer() });
+  await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 1600);
+  await page.getByLabel('Name').fill('Amara O.');
+
+  await server.stop();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await server.start();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: 'Your profile, Amara O.' })).toBeVisible();
+  expect((await api(getMe)).avatarUrl).toMatch(/^\/media\//);
+});
