@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-const CLI = join(import.meta.dirname, '../../server/dist/cli.js');
+const CLI = join(__dirname, '../../server/dist/cli.js');
 
 /** The built server in local mode, on data of its own. */
 export class TestServer {

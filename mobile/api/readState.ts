@@ -27,8 +27,7 @@ export const SWR_OPTIONS = {
   revalidateOnFocus: false,
   revalidateOnReconnect: false,
   dedupingInterval: 0,
-  shouldRetryOnError: isRetryable,
-  errorRetryCount: 3,
+  shouldRetryOnError: false,
 };
 
 export const readKey = (endpoint: Endpoint, { params, query }: LooseInput): string =>
