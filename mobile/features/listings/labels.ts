@@ -1,0 +1,46 @@
+import type {
+  DEGREE_LEVELS,
+  EMPLOYMENT_TYPES,
+  ListingKind,
+  SCHOLARSHIP_BASES,
+  STUDY_MODES,
+  WORK_MODES,
+} from '@student-career/contract/listings';
+
+type Labels<Values extends readonly string[]> = Record<Values[number], string>;
+
+/** In the plural, as on Search's tabs. */
+export const KIND_LABELS: Record<ListingKind, string> = {
+  job: 'Jobs',
+  internship: 'Internships',
+  program: 'Programs',
+  scholarship: 'Scholarships',
+};
+
+export const WORK_MODE_LABELS: Labels<typeof WORK_MODES> = {
+  onsite: 'On site',
+  hybrid: 'Hybrid',
+  remote: 'Remote',
+};
+
+export const EMPLOYMENT_TYPE_LABELS: Labels<typeof EMPLOYMENT_TYPES> = {
+  fulltime: 'Full-time',
+  parttime: 'Part-time',
+};
+
+export const DEGREE_LEVEL_LABELS: Labels<typeof DEGREE_LEVELS> = {
+  undergrad: 'Undergraduate',
+  postgrad: 'Postgraduate',
+};
+
+export const BASIS_LABELS: Labels<typeof SCHOLARSHIP_BASES> = {
+  merit: 'Merit-based',
+  need: 'Need-based',
+  other: 'Other criteria',
+};
+
+export const STUDY_MODE_LABELS: Labels<typeof STUDY_MODES> = {
+  ...EMPLOYMENT_TYPE_LABELS,
+  campus: 'On campus',
+  online: 'Online',
+};

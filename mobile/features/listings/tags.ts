@@ -1,0 +1,54 @@
+import type { ListingSummary, VisaTerms } from '@student-career/contract/listings';
+import dayjs from 'dayjs';
+
+import type { Tone } from '@/constants/colors';
+import { answerRateText } from '@/features/listings/wording';
+import { daysUntil, relativeDay, shortDate } from '@/utils/dates';
+
+export const CLOSING_SOON_DAYS = 14;
+const NEW_FOR_DAYS = 3;
+
+export interface ToneTag {
+  label: string;
+  tone: Tone;
+}
+
+export const VISA_TAGS: Record<VisaTerms, ToneTag> = {
+  sponsors: { label: 'Sponsors visas', tone: 'good' },
+  none: { label: 'No visa sponsorship', tone: 'danger' },
+  citizens: { label: 'Citizens only', tone: 'danger' },
+};
+
+export const yearsTag = (years: number): ToneTag => {
+  if (years === 0) return { label: 'No experience needed', tone: 'good' };
+  const asked = years < 1 ? `${Math.round(years * 12)}+ months` : `${years}+ year${years === 1 ? '' : 's'}`;
+  return { label: `Asks for ${asked}`, tone: years < 2 ? 'warn' : 'danger' };
+};
+
+export const closingTag = ({ status, deadline, deadlineRecurs }: ListingSummary): ToneTag | null => {
+  if (status !== 'open') return { label: status === 'draft' ? 'Draft' : 'Closed', tone: 'neutral' };
+  if (!deadline) return null;
+  const days = daysUntil(deadline);
+  const tone = days <= CLOSING_SOON_DAYS ? 'warn' : 'neutral';
+  if (deadlineRecurs) return { label: `Usually closes ${dayjs(deadline).format('D MMM')}`, tone };
+  // Still open on the viewer's next day: the deadline's day ends in the listing's time zone.
+  if (days < 0) return { label: 'Closes within hours', tone };
+  return { label: `Closes ${tone === 'warn' ? relativeDay(deadline) : shortDate(deadline)}`, tone };
+};
+
+/** What decides whether a listing is worth opening, most pressing first. */
+export const rowTags = (listing: ListingSummary): ToneTag[] => {
+  const tags: (ToneTag | false | null)[] = [
+    listing.applied && { label: 'Applied', tone: 'info' },
+    closingTag(listing),
+    listing.visa && VISA_TAGS[listing.visa],
+    listing.minYears !== null && yearsTag(listing.minYears),
+    listing.answers && { label: answerRateText(listing.answers.rate), tone: 'neutral' },
+    listing.isSample && { label: 'Sample', tone: 'neutral' },
+  ];
+  return tags.filter((tag) => !!tag);
+};
+
+/** Posted in the last few days and not yet opened. An import with no posting date is never called new. */
+export const isNew = ({ postedAt, seen, status }: ListingSummary): boolean =>
+  !seen && status === 'open' && postedAt !== null && daysUntil(postedAt) >= -NEW_FOR_DAYS;
