@@ -1,0 +1,51 @@
+import { getListing } from '@student-career/contract/listings';
+import type { Listing, ListingSummary } from '@student-career/contract/listings';
+import { listSaved, markSeen } from '@student-career/contract/saved';
+import { listSimilar, searchListings } from '@student-career/contract/search';
+import { create } from 'zustand';
+
+import { patchReads } from '@/api/invalidate';
+import { useRead } from '@/api/useRead';
+import type { Read } from '@/api/useRead';
+import { onAccountChange } from '@/utils/accountStorage';
+import { request } from '@/utils/http';
+
+/** Every read whose `items` are listing rows. */
+export const ROW_LISTS = [searchListings, listSimilar, listSaved] as const;
+
+type Marks = Partial<Pick<ListingSummary, 'saved' | 'applied' | 'seen'>>;
+
+const useTappedRow = create<{ row?: ListingSummary }>(() => ({}));
+onAccountChange(() => useTappedRow.setState({ row: undefined }));
+
+/** Call it before opening a listing, so that Detail paints from the row while the rest loads. */
+export const rememberSummary = (row: ListingSummary): void => useTappedRow.setState({ row });
+
+export const useRememberedSummary = (id: string): ListingSummary | undefined =>
+  useTappedRow(({ row }) => (row?.id === id ? row : undefined));
+
+export const useListing = (id: string | undefined): Read<Listing> =>
+  useRead(getListing, id ? { params: { id } } : null, { offline: true });
+
+export const useSimilarListings = (id: string): ListingSummary[] =>
+  useRead(listSimilar, { params: { id } }).data?.items ?? [];
+
+/** Shows the marks on the listing wherever it is on screen. */
+export const markListing = (id: string, marks: Marks): void => {
+  const mark = <Row extends ListingSummary>(row: Row): Row => (row.id === id ? { ...row, ...marks } : row);
+  const markPage = <Page extends { items: ListingSummary[] }>(page: Page): Page => ({
+    ...page,
+    items: page.items.map(mark),
+  });
+  for (const list of ROW_LISTS) patchReads(list, markPage);
+  patchReads(getListing, mark);
+  useTappedRow.setState(({ row }) => ({ row: row && mark(row) }));
+};
+
+/** A failure is not worth a message: the listing is marked when it is next opened. */
+export const recordSeen = (id: string): void => {
+  request(markSeen, { params: { id } }).then(
+    () => markListing(id, { seen: true }),
+    () => undefined,
+  );
+};
