@@ -58,8 +58,15 @@ export const listApplications = endpoint({
   method: 'GET',
   path: '/applications',
   summary: 'Your applications, newest first',
-  query: pageQuery,
+  query: pageQuery.shape({ boostable: flag.optional() }),
   response: pageOf(applicationSchema),
+});
+
+export const getApplication = endpoint({
+  method: 'GET',
+  path: '/applications/:id',
+  summary: 'One of your applications',
+  response: applicationSchema,
 });
 
 export const getApplyContext = endpoint({
@@ -74,6 +81,20 @@ export const withdrawApplication = endpoint({
   path: '/applications/:id/withdraw',
   summary: 'Withdraw a submitted application, for a refund',
   response: applicationSchema,
+});
+
+export const boostApplication = endpoint({
+  method: 'POST',
+  path: '/applications/:id/boost',
+  summary: 'Redeem coins to boost a submitted application to an open listing',
+  response: applicationSchema,
+});
+
+export const buyExtraSlot = endpoint({
+  method: 'POST',
+  path: '/applications/extra-slot',
+  summary: 'Redeem coins for one more application today, on the free plan',
+  response: allowanceSchema,
 });
 
 export const answerApplications = endpoint({

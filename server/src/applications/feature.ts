@@ -1,6 +1,9 @@
 import {
   answerApplications,
+  boostApplication,
+  buyExtraSlot,
   createApplication,
+  getApplication,
   getApplyContext,
   listApplications,
   withdrawApplication,
@@ -11,13 +14,17 @@ import type { Feature } from '../platform/feature';
 import { readAllowance } from './allowance';
 import { answer, refreshAnswerRecords } from './answers';
 import { apply } from './apply';
-import { readApplications, readLastCv } from './read';
+import { readApplication, readApplications, readLastCv } from './read';
+import { redeemBoost, redeemExtraSlot } from './redeem';
 import { withdraw } from './refunds';
 
 export const applications: Feature = {
   routes: (api) => {
     api.handle(createApplication, ({ ctx, user, body }) => apply(ctx, user.id, body));
     api.handle(listApplications, ({ ctx, user, query }) => readApplications(ctx, user.id, query));
+    api.handle(getApplication, ({ ctx, user, params }) => readApplication(ctx, user.id, params.id));
+    api.handle(boostApplication, ({ ctx, user, params }) => redeemBoost(ctx, user.id, params.id));
+    api.handle(buyExtraSlot, ({ ctx, user }) => redeemExtraSlot(ctx, user.id));
     api.handle(withdrawApplication, ({ ctx, user, params }) => withdraw(ctx, user.id, params.id));
     api.handle(answerApplications, ({ ctx, user, body }) => answer(ctx, user.id, body.ids, body.status));
     api.handle(getApplyContext, async ({ ctx, user }) => ({

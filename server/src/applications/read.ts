@@ -2,6 +2,7 @@ import type { Application } from '@student-career/contract/applications';
 import type { Media } from '@student-career/contract/media';
 import type { Page, PageQuery } from '@student-career/contract/paging';
 
+import { isOpenAt } from '../listings/expiry';
 import { readSummaries } from '../listings/summaries';
 import { MEDIA_COLUMNS } from '../media/access';
 import type { Context } from '../platform/context';
@@ -54,9 +55,21 @@ export const readApplication = async (ctx: Context, userId: string, id: string):
 export const readApplications = async (
   ctx: Context,
   userId: string,
-  query: PageQuery,
+  query: PageQuery & { boostable?: boolean },
 ): Promise<Page<Application>> => {
-  const page = await pageBySeq(selectOwn(ctx, userId), 'seq', query);
+  const own = selectOwn(ctx, userId);
+  const boostable = own
+    .where((eb) => eb.and({ status: 'submitted', boosted: false, refunded: false }))
+    .where((eb) =>
+      eb.exists(
+        ctx.db
+          .selectFrom('opportunities')
+          .select('id')
+          .where('opportunities.id', '=', eb.ref('opportunityId'))
+          .where(isOpenAt(ctx.now())),
+      ),
+    );
+  const page = await pageBySeq(query.boostable ? boostable : own, 'seq', query);
   return { ...page, items: await withListings(ctx, userId, page.items) };
 };
 

@@ -1,0 +1,61 @@
+import type { Application } from '@student-career/contract/applications';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useListingContact } from '@/api/applications';
+import { openPrivateFile } from '@/api/media';
+import AppText from '@/common/AppText';
+import Card from '@/common/Card';
+import Row from '@/common/Row';
+import ApplicationRow from '@/features/applications/ApplicationRow';
+import Timeline from '@/features/applications/Timeline';
+import { attempt } from '@/utils/useAction';
+
+interface ApplicationDetailsProps {
+  application: Application;
+}
+
+const ApplicationDetails = ({ application }: ApplicationDetailsProps): ReactElement => {
+  const { listing, coverNote, cvUrl, timeline } = application;
+  const contactId = useListingContact(listing.id);
+
+  return (
+    <>
+      <Card className="py-2">
+        <ApplicationRow
+          bare
+          application={application}
+          onPress={() => router.push(`/opportunities/${listing.id}`)}
+        />
+        {contactId ? (
+          <Row
+            bare
+            chevron
+            icon="chatbubble-outline"
+            title={`Message ${listing.orgName}`}
+            onPress={() => router.push(`/messages/new?to=${contactId}&listing=${listing.id}`)}
+          />
+        ) : null}
+      </Card>
+      <Card title="Status">
+        <Timeline steps={timeline} />
+      </Card>
+      <Card title="What you sent">
+        <AppText selectable color={coverNote ? 'ink' : 'muted'}>
+          {coverNote || 'No cover note'}
+        </AppText>
+        {cvUrl ? (
+          <Row
+            bare
+            chevron
+            icon="document-text-outline"
+            title="Open your CV"
+            onPress={() => attempt(() => openPrivateFile(cvUrl))}
+          />
+        ) : null}
+      </Card>
+    </>
+  );
+};
+
+export default ApplicationDetails;

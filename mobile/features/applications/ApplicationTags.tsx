@@ -1,0 +1,24 @@
+import type { Application } from '@student-career/contract/applications';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import Tag from '@/common/Tag';
+import { STATUS_TAGS } from '@/features/applications/wording';
+
+interface ApplicationTagsProps {
+  application: Application;
+}
+
+const ApplicationTags = ({ application }: ApplicationTagsProps): ReactElement => {
+  const { status, boosted, refunded, coinCost, listing } = application;
+  return (
+    <View className="mt-1 flex-row flex-wrap gap-1.5">
+      <Tag {...STATUS_TAGS[status]} />
+      {boosted && <Tag label="Boosted" icon="flash" />}
+      {status === 'submitted' && listing.status === 'closed' && <Tag label="Listing closed" />}
+      {refunded && <Tag label={`${coinCost} coins refunded`} tone="good" />}
+    </View>
+  );
+};
+
+export default ApplicationTags;

@@ -1,0 +1,35 @@
+import { coinsShortMessage, EXTRA_SLOT_COST } from '@student-career/contract/economy';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import Button from '@/common/Button';
+import Notice from '@/common/Notice';
+import ExtraSlotButton from '@/features/applications/ExtraSlotButton';
+
+interface DailyLimitNoticeProps {
+  coins: number;
+}
+
+const DailyLimitNotice = ({ coins }: DailyLimitNoticeProps): ReactElement => (
+  <View className="gap-2">
+    <Notice tone="warn">
+      Daily limit reached. Your note is kept for tomorrow.
+      {coins < EXTRA_SLOT_COST && ` You are ${coinsShortMessage(EXTRA_SLOT_COST - coins)} of an extra slot.`}
+    </Notice>
+    <View className="flex-row gap-2">
+      <Button
+        small
+        variant="tinted"
+        label="Upgrade"
+        className="flex-1"
+        onPress={() => router.push('/plan')}
+      />
+      <View className="flex-[2]">
+        <ExtraSlotButton coins={coins} label={`Extra slot · ${EXTRA_SLOT_COST} coins`} />
+      </View>
+    </View>
+  </View>
+);
+
+export default DailyLimitNotice;
