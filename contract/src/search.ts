@@ -23,7 +23,7 @@ export const SEARCH_SORTS = ['best', 'newest', 'deadline', 'pay', 'tuition'] as 
 export const VISA_CHOICES = ['sponsors', 'possible'] as const;
 
 const days = integer.min(1).max(365).optional();
-const money = amount.min(0).optional();
+const money = amount.min(0).max(1e12).optional();
 
 /** A listing passes a filter when it has any of the chosen values, and must pass every filter. */
 const filtersSchema = object({
@@ -123,7 +123,11 @@ export const searchListings = endpoint({
   method: 'GET',
   path: '/opportunities',
   summary: 'Search the open listings',
-  query: criteriaSchema.concat(pageQuery).shape({ sort: choice(SEARCH_SORTS).default('best') }),
+  query: criteriaSchema.concat(pageQuery).shape({
+    sort: choice(SEARCH_SORTS).default('best'),
+    /** Longer than other lists' cursors, since it carries how each word was understood. */
+    cursor: text.max(4000).optional(),
+  }),
   response: searchResultSchema,
 });
 

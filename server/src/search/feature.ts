@@ -1,3 +1,42 @@
-import type { Feature } from '../platform/feature';
+import {
+  hideFromSearch,
+  listHidden,
+  listSimilar,
+  searchListings,
+  suggestSearches,
+  unhideFromSearch,
+} from '@student-career/contract/search';
 
-export const search: Feature = {};
+import { readListing } from '../listings/detail';
+import type { Feature } from '../platform/feature';
+import { fullMatches, visibleTo } from './engine/search';
+import { similarTo } from './engine/similar';
+import { suggest } from './engine/suggest';
+import { findListings, readOpen } from './find';
+import { hide, readHidden, unhide } from './hidden';
+import { liveIndex, viewFor } from './live-index';
+
+export const search: Feature = {
+  routes: async (api) => {
+    await liveIndex(api.ctx);
+
+    api.handle(searchListings, ({ ctx, user, query }) => findListings(ctx, user, query));
+
+    api.handle(suggestSearches, async ({ ctx, user, query: { q = '', kind } }) => {
+      const { index, hidden } = await viewFor(ctx, user.id);
+      const now = ctx.now().getTime();
+      return { items: suggest(index, q, fullMatches(index, { kind }, visibleTo(index, hidden, now), now)) };
+    });
+
+    api.handle(listSimilar, async ({ ctx, user, params }) => {
+      const model = await readListing(ctx, user, params.id);
+      const { index, hidden } = await viewFor(ctx, user.id);
+      const ids = similarTo(index, model, visibleTo(index, hidden, ctx.now().getTime()));
+      return { items: await readOpen(ctx, user.id, ids) };
+    });
+
+    api.handle(listHidden, ({ ctx, user, query }) => readHidden(ctx, user.id, query));
+    api.handle(hideFromSearch, ({ ctx, user, params }) => hide(ctx, user.id, params.id));
+    api.handle(unhideFromSearch, ({ ctx, user, params }) => unhide(ctx, user.id, params.id));
+  },
+};

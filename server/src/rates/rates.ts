@@ -1,0 +1,45 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { amount, day, text } from '@student-career/contract/fields';
+import { lazy, object } from 'yup';
+
+import shipped from './reference-rates.json';
+
+/** For comparing amounts only. Money is always shown in its own currency. */
+export interface Rates {
+  date: string;
+  source: string;
+  /** Units of each currency that one US dollar buys. */
+  perDollar: Record<string, number>;
+}
+
+export const SHIPPED_RATES: Rates = shipped;
+
+const ratesSchema = object({
+  date: day,
+  source: text,
+  perDollar: lazy((table: object | undefined) =>
+    object(Object.fromEntries(Object.keys(table ?? {}).map((code) => [code, amount.positive()]))).required(),
+  ),
+});
+
+/** The operator's `rates.json` in the data folder, or else the shipped table. */
+export const loadRates = async (dataDir: string): Promise<Rates> => {
+  const file = join(dataDir, 'rates.json');
+  if (!existsSync(file)) return SHIPPED_RATES;
+  try {
+    const rates = (await ratesSchema.validate(JSON.parse(await readFile(file, 'utf8')))) as Rates;
+    return { ...rates, perDollar: { ...rates.perDollar, USD: 1 } };
+  } catch (cause) {
+    throw new Error(`${file} is not a table of rates: ${String(cause)}`, { cause });
+  }
+};
+
+/** NaN where the table lacks the currency. */
+export const toDollars = (rates: Rates, value: number, currency: string): number =>
+  value === 0 ? 0 : value / (rates.perDollar[currency] ?? NaN);
+
+export const fromDollars = (rates: Rates, dollars: number, currency: string): number =>
+  dollars * (rates.perDollar[currency] ?? NaN);

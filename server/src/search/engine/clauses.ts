@@ -1,0 +1,62 @@
+import type { Query } from '../text/query';
+import { synonymsOf } from '../text/synonyms';
+import { equivalentsOf } from './reading';
+import type { Reading } from './reading';
+import type { Vocabulary, Word } from './vocabulary';
+
+/** How much of a word's impact counts, by how it relates to what was typed. */
+const CLOSENESS = { same: 1, equivalent: 0.85, completion: 0.6, longerWord: 0.2, lookalike: 0.8 };
+const LEAST_LIKENESS = 0.4;
+
+export interface Alternative {
+  closeness: number;
+  titlesOnly: boolean;
+}
+
+/** One word of a query, as all the words that may stand for it. A listing scores by the best that it has. */
+export interface Clause {
+  rarity: number;
+  alternatives: Map<Word, Alternative>;
+}
+
+const looseClause = (vocabulary: Vocabulary, query: Query, readings: Reading[], reading: Reading): Clause => {
+  const at = readings.indexOf(reading);
+  const { text, rarity, partial } = reading;
+  const alternatives = new Map<Word, Alternative>();
+  const allow = (words: (Word | undefined)[], closeness: number, titlesOnly = false): void => {
+    for (const word of words)
+      if (word && !alternatives.has(word)) alternatives.set(word, { closeness, titlesOnly });
+  };
+
+  allow([vocabulary.find(text), vocabulary.find(query.words[at] ?? text)], CLOSENESS.same);
+  allow(equivalentsOf(vocabulary, text), CLOSENESS.equivalent);
+  // "ML" answers both halves of "machine learning".
+  for (const pair of [`${readings[at - 1]?.text} ${text}`, `${text} ${readings[at + 1]?.text}`]) {
+    if (synonymsOf(pair).length > 0) allow(equivalentsOf(vocabulary, pair), CLOSENESS.equivalent);
+  }
+  if (partial) allow(vocabulary.completions(text), CLOSENESS.completion, /^\p{ASCII}{1,2}$/u.test(text));
+  else if (query.unfinished && at === query.words.length - 1) {
+    allow(vocabulary.completions(text), CLOSENESS.longerWord, true);
+  }
+  return { rarity, alternatives };
+};
+
+export const clausesOf = (vocabulary: Vocabulary, query: Query, readings: Reading[]): Clause[] =>
+  readings.map((reading, at) => {
+    if (at < query.words.length) return looseClause(vocabulary, query, readings, reading);
+    const word = vocabulary.find(reading.text);
+    const exactly: Alternative = { closeness: CLOSENESS.same, titlesOnly: false };
+    return { rarity: reading.rarity, alternatives: new Map(word && [[word, exactly]]) };
+  });
+
+/** For near matches: the clause, widened to title words that look like it, such as compounds that hold it. */
+export const widen = (vocabulary: Vocabulary, { rarity, alternatives }: Clause, text: string): Clause => {
+  const wider = new Map(alternatives);
+  for (const [word, likeness] of vocabulary.lookalikes(text)) {
+    const closeness = likeness * CLOSENESS.lookalike;
+    if (likeness >= LEAST_LIKENESS && (wider.get(word)?.titlesOnly ?? true)) {
+      wider.set(word, { closeness: Math.max(closeness, wider.get(word)?.closeness ?? 0), titlesOnly: true });
+    }
+  }
+  return { rarity, alternatives: wider };
+};

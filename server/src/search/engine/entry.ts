@@ -1,0 +1,69 @@
+import { countryName } from '@student-career/contract/countries';
+import type { ListingContent } from '@student-career/contract/listings';
+
+import { proseOf } from '../text/words';
+import type { Vocabulary } from './vocabulary';
+
+export const TRAIT_FIELDS = [
+  'kind',
+  'title',
+  'employmentType',
+  'entryLevel',
+  'degreeLevel',
+  'basis',
+  'countries',
+  'locations',
+  'workMode',
+  'remoteAnywhere',
+  'pay',
+  'tuition',
+  'durationMonths',
+  'deadline',
+  'subject',
+  'minYears',
+  'visa',
+  'languages',
+  'intakes',
+  'studyModes',
+] as const;
+
+export const TEXT_FIELDS = ['description', 'requirements', 'modules'] as const;
+
+/** What filters and sorts read. Times are in milliseconds. */
+export interface Traits extends Pick<ListingContent, (typeof TRAIT_FIELDS)[number]> {
+  id: string;
+  /** Changes whenever the listing does. */
+  version: string;
+  orgId: string;
+  orgName: string;
+  postedAt: number;
+  /** Rises in the order in which listings were first published. */
+  arrival: number;
+  expiresAt: number | null;
+}
+
+export type SourceListing = Traits & Pick<ListingContent, (typeof TEXT_FIELDS)[number]>;
+
+/** A listing as the index holds it. */
+export interface Entry {
+  traits: Traits;
+  sequence: Buffer;
+}
+
+/** What a student may type although the text never says it. */
+const labelsOf = (listing: Traits): (string | null | undefined)[] => [
+  listing.orgName,
+  ...listing.locations.flatMap(({ city, region, country }) => [
+    city,
+    region,
+    country && countryName(country),
+  ]),
+  listing.kind,
+  listing.workMode,
+];
+
+export const toEntry = ({ reader }: Vocabulary, listing: SourceListing): Entry => {
+  const { description, requirements, modules, ...traits } = listing;
+  const body = [description, requirements, modules.join(' ')].map(proseOf);
+  return { traits, sequence: reader.read([traits.title, labelsOf(traits).join(' '), ...body]) };
+};

@@ -1,0 +1,157 @@
+import { countryName } from '@student-career/contract/countries';
+import { LRUCache } from 'lru-cache';
+
+import type { Rates } from '../../rates/rates';
+import { yearlyPay, yearlyTuition } from '../../rates/yearly';
+import type { Entry, Traits } from './entry';
+import { Groups, noSlots } from './slots';
+import type { Slots } from './slots';
+import { Vocabulary } from './vocabulary';
+import { weighWords } from './weigh';
+
+const REMEMBERED_CONDITIONS = 500;
+
+/** Anyone may apply, wherever they live. */
+export const isBorderless = (listing: Traits): boolean =>
+  listing.remoteAnywhere || (listing.kind === 'scholarship' && listing.countries.length === 0);
+
+/**
+ * The open listings, in memory. Each takes the next slot and never changes there: an edit empties the old
+ * slot and takes a new one. So whatever was worked out about a slot stays true.
+ */
+export class ListingIndex {
+  readonly entries: (Entry | undefined)[] = [];
+  readonly slotsById = new Map<string, number>();
+  readonly groups = {
+    title: new Groups(),
+    orgId: new Groups(),
+    country: new Groups(),
+    city: new Groups(),
+    language: new Groups(),
+  };
+  /** By slot, for sorting. A greater number comes first, and NaN stands for "Not stated". */
+  readonly ranks = {
+    newest: [] as number[],
+    deadline: [] as number[],
+    pay: [] as number[],
+    tuition: [] as number[],
+    tiebreak: [] as number[],
+  };
+  latestArrival = 0;
+
+  private readonly filled = noSlots();
+  private readonly conditions = new LRUCache<string, { slots: Slots; checked: number }>({
+    max: REMEMBERED_CONDITIONS,
+  });
+  /** No listing expires from `from` up to `until`. */
+  private lull = { from: 0, until: 0 };
+
+  constructor(
+    readonly rates: Rates,
+    readonly vocabulary = new Vocabulary(),
+  ) {}
+
+  get size(): number {
+    return this.slotsById.size;
+  }
+
+  traitsOf(id: string): Traits | undefined {
+    return this.entries[this.slotsById.get(id) ?? -1]?.traits;
+  }
+
+  idAt(slot: number): string {
+    return this.entries[slot]?.traits.id ?? '';
+  }
+
+  put(entry: Entry): void {
+    this.remove(entry.traits.id);
+    const slot = this.entries.length;
+    weighWords(this.vocabulary, entry.sequence, (word, impact, inTitle) => {
+      word.listings++;
+      if (!inTitle) return word.bodies.push(slot, impact);
+      if (word.titles.length === 0) this.vocabulary.noteInTitle(word);
+      word.titleListings++;
+      word.titles.push(slot, impact);
+    });
+    this.seat(entry);
+  }
+
+  /** Takes the next slot for a listing whose words are in the postings already. */
+  seat(entry: Entry): void {
+    const { traits } = entry;
+    const slot = this.entries.push(entry) - 1;
+    this.slotsById.set(traits.id, slot);
+    this.filled.add(slot);
+    this.group(slot, traits);
+
+    this.ranks.newest.push(traits.postedAt);
+    this.ranks.deadline.push(-Date.parse(traits.deadline ?? ''));
+    this.ranks.pay.push(yearlyPay(this.rates, traits).high);
+    this.ranks.tuition.push(-yearlyTuition(this.rates, traits).low);
+    // Slots differ between processes, and a cursor must work on any of them.
+    this.ranks.tiebreak.push(parseInt(traits.id.slice(-12), 16));
+    this.latestArrival = Math.max(this.latestArrival, traits.arrival);
+    if (traits.expiresAt !== null && traits.expiresAt > this.lull.from) {
+      this.lull.until = Math.min(this.lull.until, traits.expiresAt);
+    }
+  }
+
+  skipSlot(): void {
+    this.entries.push(undefined);
+    for (const column of Object.values(this.ranks)) column.push(NaN);
+  }
+
+  remove(id: string): void {
+    const slot = this.slotsById.get(id) ?? -1;
+    const entry = this.entries[slot];
+    if (!entry) return;
+    weighWords(this.vocabulary, entry.sequence, (word, _impact, inTitle) => {
+      word.listings--;
+      if (inTitle) word.titleListings--;
+    });
+    this.entries[slot] = undefined;
+    this.slotsById.delete(id);
+    this.filled.remove(slot);
+  }
+
+  /**
+   * The slots that meet a condition, emptied ones included. The answer is remembered under `key`, so only
+   * newer slots are checked the next time. Callers must not change it.
+   */
+  where(key: string, condition: (traits: Traits, slot: number) => boolean): Slots {
+    const known = this.conditions.get(key) ?? { slots: noSlots(this.entries.length), checked: 0 };
+    if (known.checked === 0) this.conditions.set(key, known);
+    for (; known.checked < this.entries.length; known.checked++) {
+      const entry = this.entries[known.checked];
+      if (entry && condition(entry.traits, known.checked)) known.slots.add(known.checked);
+    }
+    return known.slots;
+  }
+
+  /** A new set of the listings that have not expired. */
+  openAt(now: number): Slots {
+    if (now < this.lull.from || now >= this.lull.until) {
+      const until = this.entries.reduce((next, entry) => {
+        const expiry = entry?.traits.expiresAt ?? Infinity;
+        return expiry > now ? Math.min(next, expiry) : next;
+      }, Infinity);
+      this.lull = { from: now, until };
+    }
+    const { from } = this.lull;
+    const open = this.filled.new_intersection(
+      this.where(`open at ${from}`, ({ expiresAt }) => (expiresAt ?? Infinity) > from),
+    );
+    open.trim();
+    return open;
+  }
+
+  private group(slot: number, traits: Traits): void {
+    const { title, orgId, country, city, language } = this.groups;
+    title.add(slot, traits.title);
+    orgId.add(slot, traits.orgName, traits.orgId);
+    if (!isBorderless(traits))
+      for (const code of traits.countries) country.add(slot, countryName(code), code);
+    for (const place of traits.locations) if (place.city) city.add(slot, place.city);
+    for (const name of traits.languages) language.add(slot, name);
+  }
+}

@@ -1,0 +1,44 @@
+import type { ListingSummary } from '@student-career/contract/listings';
+
+import { withoutFillers } from '../text/query';
+import type { Query } from '../text/query';
+import { wordsOf } from '../text/words';
+import { clausesOf } from './clauses';
+import { FILTERS } from './filters';
+import type { ListingIndex } from './listing-index';
+import { nearMatches, scoreClauses } from './match';
+import { takeRanked } from './rank';
+import { readQuery } from './reading';
+import { forEachLatestFirst, unionOf } from './slots';
+import type { Slots } from './slots';
+
+const MOST_SIMILAR = 6;
+const MOST_WORDS = 8;
+const SAME_COUNTRY_GAIN = 1.3;
+
+type Model = Pick<ListingSummary, 'id' | 'kind' | 'title' | 'subject' | 'countries'>;
+
+/** Listings of the same kind whose words are near the model's title, then others in its field. */
+export const similarTo = (index: ListingIndex, model: Model, visible: Slots): string[] => {
+  const scope = { index, now: 0, currency: 'USD' };
+  const candidates = visible.new_intersection(FILTERS.kind.select(scope, model.kind));
+  const ownSlot = index.slotsById.get(model.id);
+  if (ownSlot !== undefined) candidates.remove(ownSlot);
+
+  const words = withoutFillers(wordsOf(model.title)).slice(0, MOST_WORDS);
+  const query: Query = { words, unfinished: false, phrases: [], excluded: [], wordless: false };
+  const clauses = clausesOf(index.vocabulary, query, readQuery(index, query));
+  const scored = scoreClauses(index, clauses);
+  const near = nearMatches(clauses, scored, candidates);
+  const { scores } = scored;
+  const nearby = unionOf(model.countries.map((code) => FILTERS.country.select(scope, code))).intersection(
+    candidates,
+  );
+  forEachLatestFirst(nearby, (slot) => {
+    scores[slot] = (scores[slot] ?? 0) * SAME_COUNTRY_GAIN;
+  });
+
+  const sameField = unionOf(model.subject ? [FILTERS.subject.select(scope, model.subject)] : []);
+  const tiers = [near, sameField.intersection(candidates).difference(near)];
+  return takeRanked(index, tiers, scores, MOST_SIMILAR).map(({ slot }) => index.idAt(slot));
+};

@@ -1,0 +1,122 @@
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { sql } from 'kysely';
+
+import { perServer } from '../platform/context';
+import type { Context } from '../platform/context';
+import { loadRates } from '../rates/rates';
+import { ListingIndex } from './engine/listing-index';
+import { catchUp, loggedSince } from './replica';
+import type { Replica } from './replica';
+import { readSnapshot, writeSnapshot } from './snapshot';
+
+const POLL_MS = 1000;
+/** A search waits this long for changes to be indexed. During a large import it then answers with what there is. */
+const LONGEST_WAIT_MS = 1000;
+/** Fewer changes than this are quicker to redo than a snapshot or a rebuild is to make. */
+const MANY_CHANGES = 1000;
+
+/** This process's index, kept current. */
+export class LiveIndex {
+  private readonly stopping = new AbortController();
+  private readonly snapshotPath: string;
+  private running: Promise<unknown> = Promise.resolve();
+  private queued: Promise<number> | undefined;
+  private unsaved = 0;
+
+  private constructor(
+    private readonly ctx: Context,
+    private replica: Replica,
+  ) {
+    this.snapshotPath = LiveIndex.snapshotPathOf(ctx);
+  }
+
+  private static snapshotPathOf(ctx: Context): string {
+    return join(ctx.config.dataDir, 'search.snapshot');
+  }
+
+  static async start(ctx: Context): Promise<LiveIndex> {
+    const rates = await loadRates(ctx.config.dataDir);
+    const index = await readSnapshot(LiveIndex.snapshotPathOf(ctx), rates).catch((err: unknown) => {
+      ctx.log.debug({ err }, 'No usable search snapshot, so the index is built from the database');
+      return new ListingIndex(rates);
+    });
+    const live = new LiveIndex(ctx, { index, position: null });
+    await live.refresh();
+    const upkeep = live.keepUp();
+    ctx.onClose(async () => {
+      live.stopping.abort();
+      await Promise.all([upkeep, live.running]);
+    });
+    return live;
+  }
+
+  /**
+   * The index, holding whatever was committed before the call, and what an account has hidden from it.
+   * One query asks both. Never call it inside a transaction.
+   */
+  async viewFor(userId: string | null): Promise<{ index: ListingIndex; hidden: string[] }> {
+    const { behind, hidden } = await this.ctx.db
+      .selectNoFrom([
+        sql<boolean>`exists (select from search_changes where ${loggedSince(this.replica.position)})`.as(
+          'behind',
+        ),
+        sql<
+          string[]
+        >`array(select coalesce(opportunity_id, org_id) from hidden_from_search where user_id = ${userId})`.as(
+          'hidden',
+        ),
+      ])
+      .executeTakeFirstOrThrow();
+    if (behind) await Promise.race([this.refresh(), sleep(LONGEST_WAIT_MS, null, { ref: false })]);
+    return { index: this.replica.index, hidden };
+  }
+
+  /** Readings take turns. One that has begun may have missed the caller's change, so callers share the next. */
+  private refresh(): Promise<number> {
+    if (this.queued) return this.queued;
+    this.queued = this.running.then(async () => {
+      this.queued = undefined;
+      const changed = await catchUp(this.ctx, this.replica, this.stopping.signal);
+      this.unsaved += changed;
+      return changed;
+    });
+    this.running = this.queued.catch(() => undefined);
+    return this.queued;
+  }
+
+  private async keepUp(): Promise<void> {
+    const { signal } = this.stopping;
+    while (!signal.aborted) {
+      try {
+        await this.tidy(await this.refresh());
+        await sleep(POLL_MS, null, { signal, ref: false });
+      } catch (err) {
+        if (signal.aborted) return;
+        this.ctx.log.warn({ err }, 'The search index could not be brought up to date');
+        await sleep(POLL_MS);
+      }
+    }
+  }
+
+  private async tidy(justChanged: number): Promise<void> {
+    const { index } = this.replica;
+    const emptied = index.entries.length - index.size;
+    const midImport = justChanged >= MANY_CHANGES / 10;
+    if (midImport) return;
+    if (emptied > Math.max(MANY_CHANGES, index.size / 2)) {
+      const rebuilt = { index: new ListingIndex(index.rates), position: null };
+      this.unsaved += await catchUp(this.ctx, rebuilt, this.stopping.signal);
+      this.replica = rebuilt;
+    } else if (this.unsaved >= Math.max(MANY_CHANGES, index.size / 25)) {
+      this.unsaved = 0;
+      await writeSnapshot(this.snapshotPath, index);
+    }
+  }
+}
+
+export const liveIndex = perServer((ctx) => LiveIndex.start(ctx));
+
+export const viewFor = async (ctx: Context, userId: string | null): ReturnType<LiveIndex['viewFor']> =>
+  (await liveIndex(ctx)).viewFor(userId);

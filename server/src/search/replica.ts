@@ -1,0 +1,106 @@
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
+
+import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
+
+import type { Context } from '../platform/context';
+import { inBatches } from '../platform/database/batches';
+import { TEXT_FIELDS, toEntry, TRAIT_FIELDS } from './engine/entry';
+import type { SourceListing } from './engine/entry';
+import type { ListingIndex } from './engine/listing-index';
+
+const BATCH_SIZE = 100;
+/** Chat shares the event loop, so indexing gives way this often. */
+const TURN_MS = 4;
+
+/** An index, and how much of the change log it holds. */
+export interface Replica {
+  index: ListingIndex;
+  /** PostgreSQL's snapshot at the last reading: exactly the transactions that had committed. Null before the first. */
+  position: string | null;
+}
+
+/** The condition for rows of the log that `position` could not see. The two bounds let it use the index. */
+export const loggedSince = (position: string | null): RawBuilder<boolean> =>
+  position === null
+    ? sql`is_open`
+    : sql`xid >= pg_snapshot_xmin(${position}::pg_snapshot) and xid < pg_snapshot_xmax(pg_current_snapshot())
+        and not pg_visible_in_snapshot(xid, ${position}::pg_snapshot)`;
+
+/** One statement, so the rows and the position agree. One string, because 100,000 rows would stall the driver. */
+const readLog = async (
+  ctx: Context,
+  since: string | null,
+): Promise<{ position: string; lines: string[] }> => {
+  const { position, lines } = await ctx.db
+    .selectFrom('searchChanges')
+    .select([
+      sql<string>`pg_current_snapshot()::text`.as('position'),
+      sql<string | null>`string_agg(opportunity_id || ' ' || version, ',' order by arrival)`.as('lines'),
+    ])
+    .where(loggedSince(since))
+    .executeTakeFirstOrThrow();
+  return { position, lines: lines?.split(',') ?? [] };
+};
+
+const readOpenListings = async (ctx: Context, ids: string[]): Promise<Map<string, SourceListing>> => {
+  const rows = await ctx.db
+    .selectFrom('opportunities')
+    .innerJoin('searchChanges', 'opportunityId', 'opportunities.id')
+    .innerJoin('organisations', 'organisations.id', 'orgId')
+    .select([...TRAIT_FIELDS, ...TEXT_FIELDS].map((field) => `opportunities.${field}` as const))
+    .select(['opportunities.id', 'orgId', 'name as orgName', 'version', 'arrival'])
+    .select([
+      sql<number>`floor(extract(epoch from coalesce(posted_at, opportunities.created_at)) * 1000)`.as(
+        'postedAt',
+      ),
+      sql<number | null>`floor(extract(epoch from expires_at) * 1000)`.as('expiresAt'),
+    ])
+    .where((eb) => eb('opportunities.id', '=', eb.fn.any(eb.val(ids))))
+    .where('isOpen', '=', true)
+    .execute();
+  return new Map(rows.map((row) => [row.id, row]));
+};
+
+/**
+ * Brings the index up to the database, and returns how many listings that changed. The first reading
+ * compares every listing's version, so it is right from any start: an empty index or an old snapshot.
+ */
+export const catchUp = async (ctx: Context, replica: Replica, signal: AbortSignal): Promise<number> => {
+  const { index } = replica;
+  const { position, lines } = await readLog(ctx, replica.position);
+  const gone = new Set(replica.position === null ? index.slotsById.keys() : []);
+  const stale: string[] = [];
+  for (const line of lines) {
+    const [id = '', version] = line.split(' ');
+    gone.delete(id);
+    if (index.traitsOf(id)?.version !== version) stale.push(id);
+  }
+
+  const batches = [...inBatches([...gone, ...stale], BATCH_SIZE)];
+  const apply = async (ids: string[], open: Map<string, SourceListing>): Promise<void> => {
+    let turnStart = performance.now();
+    for (const id of ids) {
+      const listing = open.get(id);
+      if (listing) index.put(toEntry(index.vocabulary, listing));
+      else index.remove(id);
+      if (performance.now() - turnStart < TURN_MS) continue;
+      await yieldToOthers();
+      turnStart = performance.now();
+    }
+  };
+  // The database reads the next batch while this one is indexed.
+  let applying = Promise.resolve();
+  try {
+    for (const ids of batches) {
+      signal.throwIfAborted();
+      const [open] = await Promise.all([readOpenListings(ctx, ids), applying]);
+      applying = apply(ids, open);
+    }
+  } finally {
+    await applying;
+  }
+
+  replica.position = position;
+  return gone.size + stale.length;
+};

@@ -1,0 +1,277 @@
+import { readFile, rm, truncate, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { closeListing } from '@student-career/contract/listings';
+import { listNotifications } from '@student-career/contract/notifications';
+import {
+  deleteSavedSearch,
+  listSavedSearches,
+  markSearchSeen,
+  saveSearch,
+} from '@student-career/contract/saved-searches';
+import {
+  hideFromSearch,
+  listHidden,
+  listSimilar,
+  searchListings,
+  suggestSearches,
+  unhideFromSearch,
+} from '@student-career/contract/search';
+import { DAY_MS } from '@student-career/contract/time';
+import { describe, expect, test } from 'vitest';
+
+import { readAccount } from '../accounts/store';
+import { inTransaction } from '../platform/context';
+import { newForYou } from '../saved-searches/new-matches';
+import { addListing, signUpEmployer } from '../testing/listings';
+import { useTestServer } from '../testing/server';
+import { viewFor } from './live-index';
+import { readSnapshot, writeSnapshot } from './snapshot';
+import { ask } from './testing/indexes';
+
+const server = useTestServer();
+
+const titles = async (student, query) =>
+  (await student.call(searchListings, { query })).items.map(({ title }) => title);
+const meet = (organisation?) => Promise.all([server.signUp(), signUpEmployer(server, organisation)]);
+const edit = (id, values) =>
+  server.ctx.db.updateTable('opportunities').set(values).where('id', '=', id).execute();
+
+describe('search', () => {
+  test('answers with rows, highlights, counts, the mended query and what the words imply', async () => {
+    const [student, employer] = await meet({ name: 'Wisła Labs' });
+    const place = { locations: [{ city: 'Łódź', country: 'PL' }], countries: ['PL'] };
+    await employer.post({ title: 'Junior Hydrologist', workMode: 'remote', ...place });
+    await employer.post({ title: 'Hydrologist', kind: 'internship', workMode: 'remote', ...place });
+
+    const found = await student.call(searchListings, {
+      query: { kind: 'job', q: 'remote hydrolgist in lodz', country: ['PL', 'DE'] },
+    });
+    expect(found).toMatchObject({
+      total: 1,
+      items: [{ orgName: 'Wisła Labs', highlights: [{ start: 7, end: 18 }], near: false, ...place }],
+      correctedQuery: 'remote hydrologist in lodz',
+      implied: { q: 'hydrolgist', workMode: ['remote'], city: ['Łódź'] },
+      counts: {
+        kind: [
+          { value: 'internship', count: 1 },
+          { value: 'job', count: 1 },
+        ],
+        country: [
+          { value: 'PL', count: 1 },
+          { value: 'DE', count: 0 },
+        ],
+      },
+    });
+    expect((await student.call(suggestSearches, { query: { q: 'wisl' } })).items).toEqual([
+      { type: 'organisation', label: 'Wisła Labs', count: 2, criteria: { q: '', orgId: employer.orgId } },
+    ]);
+  });
+
+  test('the next search sees a publication, an edit, a rename, a closing and a deletion', async () => {
+    const [student, employer] = await meet();
+    const total = async (q) => (await student.call(searchListings, { query: { q } })).total;
+    const id = await employer.post({ title: 'Glassblower', status: 'draft' });
+    expect(await total('glassblower')).toBe(0);
+    await edit(id, { status: 'open' });
+    expect(await total('glassblower')).toBe(1);
+    await edit(id, { title: 'Ceramicist' });
+    expect([await total('glassblower'), await total('ceramicist')]).toEqual([0, 1]);
+    await server.ctx.db
+      .updateTable('organisations')
+      .set({ name: 'Kilnworks' })
+      .where('id', '=', employer.orgId)
+      .execute();
+    await employer.post({ title: 'Potter' });
+    expect(await total('kilnworks')).toBe(2);
+    await employer.call(closeListing, { params: { id } });
+    expect(await total('kilnworks')).toBe(1);
+    await server.ctx.db.deleteFrom('organisations').where('id', '=', employer.orgId).execute();
+    expect(await total('kilnworks')).toBe(0);
+  });
+
+  test.runIf(process.env.TEST_DATABASE_URL)(
+    'a change that commits after a later one is not missed',
+    async () => {
+      const [student, employer] = await meet();
+      await inTransaction(server.ctx, async (ctx) => {
+        await addListing(ctx, employer.orgId, { title: 'Early Falconer' });
+        await employer.post({ title: 'Late Falconer' });
+        expect(await titles(student, { q: 'falconer' })).toEqual(['Late Falconer']);
+      });
+      expect((await titles(student, { q: 'falconer' })).sort()).toEqual(['Early Falconer', 'Late Falconer']);
+    },
+  );
+
+  test('a listing leaves when its deadline ends, with no job having run', async () => {
+    const [student, employer] = await meet();
+    await employer.post({ title: 'Beekeeper', deadline: '2027-01-06', timeZone: 'UTC' });
+    expect(await titles(student, { q: 'beekeeper', closesWithinDays: 7 })).toEqual(['Beekeeper']);
+    server.advance(DAY_MS / 2);
+    expect(await student.call(searchListings, { query: { q: 'beekeeper' } })).toMatchObject({
+      total: 0,
+      items: [],
+    });
+  });
+
+  test.each(['best', 'newest', 'deadline', 'pay', 'tuition'])(
+    'a cursor pages through every result by %s',
+    async (sort) => {
+      const [student, employer] = await meet();
+      const ids = await Promise.all([1, 2, 3, 4, 5].map(() => employer.post({ title: 'Cartographer' })));
+      const query = { q: 'cartographer', orgId: employer.orgId, sort, limit: 2 };
+      const seen = [];
+      for (let cursor; cursor !== null;) {
+        const page = await student.call(searchListings, { query: { ...query, cursor } });
+        seen.push(...page.items.map(({ id }) => id));
+        cursor = page.nextCursor;
+        if (cursor) await expect(titles(student, { q: 'other', cursor })).rejects.toThrow('another search');
+      }
+      expect(seen.sort()).toEqual(ids.sort());
+    },
+  );
+
+  test('the longest query still gives a cursor that is accepted', async () => {
+    const [student, employer] = await meet();
+    const q = [...'一二三四五六七八九十百千万円年月日時分秒東西南北春夏秋冬山川海空'].join('');
+    await Promise.all([1, 2].map(() => employer.post({ title: q })));
+    const { nextCursor } = await student.call(searchListings, { query: { q, limit: 1 } });
+    expect(await titles(student, { q, cursor: nextCursor })).toEqual([q]);
+  });
+
+  test.each([
+    { q: 'x'.repeat(201) },
+    { q: 'a '.repeat(40) },
+    { q: '-a '.repeat(9) },
+    { cursor: 'bnVsbA' },
+    { currency: 'XXX' },
+    { minPay: 'lots' },
+    { minPay: 'Infinity' },
+  ])('refuses %j', async (query) => {
+    await expect(titles(await server.signUp(), query)).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+  });
+
+  test('hiding a listing or an organisation affects one account, and can be undone', async () => {
+    const [student, employer] = await meet({ name: 'Loom House' });
+    const [first, second] = [
+      await employer.post({ title: 'Weaver' }),
+      await employer.post({ title: 'Head Weaver' }),
+    ];
+    const similar = async (id) =>
+      (await student.call(listSimilar, { params: { id } })).items.map((item) => item.id);
+    expect(await similar(second)).toContain(first);
+
+    await student.call(hideFromSearch, { params: { id: first } });
+    await student.call(hideFromSearch, { params: { id: first } });
+    expect(await titles(student, { q: 'weaver' })).toEqual(['Head Weaver']);
+    expect(await similar(second)).not.toContain(first);
+    await student.call(hideFromSearch, { params: { id: employer.orgId } });
+    expect(await titles(student, { q: 'weaver' })).toEqual([]);
+    expect(await titles(employer, { q: 'weaver' })).toHaveLength(2);
+    expect((await student.call(listHidden)).items).toEqual([
+      { type: 'organisation', id: employer.orgId, label: 'Loom House' },
+      { type: 'listing', id: first, label: 'Weaver' },
+    ]);
+    await student.call(unhideFromSearch, { params: { id: employer.orgId } });
+    expect(await titles(student, { q: 'weaver' })).toEqual(['Head Weaver']);
+
+    const draft = await employer.post({ status: 'draft' });
+    await expect(student.call(hideFromSearch, { params: { id: draft } })).rejects.toMatchObject({
+      status: 404,
+    });
+    await expect(similar(draft)).rejects.toMatchObject({ status: 404 });
+  });
+});
+
+describe('saved searches', () => {
+  test('count new matches until seen, and alert once for all of them', async () => {
+    const [student, employer] = await meet();
+    const old = await employer.post({ title: 'Luthier' });
+    const { id } = await student.call(saveSearch, { body: { name: 'Luthier', criteria: { q: 'luthier' } } });
+    await student.call(saveSearch, {
+      body: { name: 'Remote', criteria: { q: 'luthier', workMode: ['remote'] } },
+    });
+    const counts = async () => (await student.call(listSavedSearches)).items.map(({ newCount }) => newCount);
+    const alerts = async () => {
+      await server.runJob('alert-saved-searches');
+      return (await student.call(listNotifications)).items;
+    };
+
+    await edit(old, { description: 'An edit is no news' });
+    await employer.post({ title: 'Tuner' });
+    expect([await counts(), await alerts()]).toEqual([[0, 0], []]);
+
+    await employer.post({ title: 'Apprentice Luthier' });
+    await employer.post({ title: 'Luthier', workMode: 'remote' });
+    await student.call(hideFromSearch, { params: { id: await employer.post({ title: 'Hidden Luthier' }) } });
+    expect(await counts()).toEqual([1, 2]);
+    const fresh = await newForYou(server.ctx, await readAccount(server.ctx, student.id), 2);
+    expect(fresh.map(({ title }) => title).sort()).toEqual(['Apprentice Luthier', 'Luthier']);
+    expect(await alerts()).toMatchObject([
+      { title: '2 new matches for your saved searches', body: 'Remote (1), Luthier (2)' },
+    ]);
+    await employer.post({ title: 'Tuner' });
+    expect(await alerts()).toHaveLength(1);
+
+    await expect(employer.call(markSearchSeen, { params: { id } })).rejects.toMatchObject({ status: 404 });
+    await employer.call(deleteSavedSearch, { params: { id } });
+    await student.call(markSearchSeen, { params: { id } });
+    expect(await counts()).toEqual([1, 0]);
+    await student.call(deleteSavedSearch, { params: { id } });
+    expect(await counts()).toEqual([1]);
+  });
+
+  test('the same criteria are kept once, and an account keeps twenty', async () => {
+    const student = await server.signUp();
+    const saveAs = (name, criteria) => student.call(saveSearch, { body: { name, criteria } });
+    const { id } = await saveAs('Free', { maxTuition: 0, country: ['FR', 'DE'] });
+    expect(
+      await saveAs('No fees', { maxTuition: 0, country: ['DE', 'FR'], q: '', paid: false }),
+    ).toMatchObject({
+      id,
+      name: 'No fees',
+      criteria: { maxTuition: 0 },
+    });
+    await expect(saveAs('Absurd', { q: 'a '.repeat(40) })).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+    await Promise.allSettled(Array.from({ length: 22 }, (_, n) => saveAs('More', { q: `word${n}` })));
+    expect((await student.call(listSavedSearches)).items).toHaveLength(20);
+  });
+});
+
+describe('a restart', () => {
+  test('mends an old snapshot, and reads the operator’s rates', async () => {
+    const [student, employer] = await meet();
+    const pay = { min: 100, max: 100, currency: 'EUR', period: 'year' };
+    const [kept, closed, edited] = await Promise.all(
+      ['Kept', 'Closed', 'Edited'].map((word) => employer.post({ title: `${word} Cooper`, pay })),
+    );
+    const { dataDir } = server.ctx.config;
+    const path = join(dataDir, 'search.snapshot');
+    const { index } = await viewFor(server.ctx, null);
+    await writeSnapshot(path, index);
+
+    const restored = await readSnapshot(path, index.rates);
+    for (const q of ['', 'coper', 'cartog', '"kept cooper"', 'weaver luthier']) {
+      const { hits, counts } = ask(index, { q });
+      expect(ask(restored, { q })).toMatchObject({ hits, counts });
+    }
+
+    await employer.call(closeListing, { params: { id: closed } });
+    await edit(edited, { title: 'Master Cooper', pay: null });
+    await employer.post({ title: 'New Cooper' });
+    await writeFile(
+      join(dataDir, 'rates.json'),
+      JSON.stringify({ date: '2027-01-01', source: 'A test', perDollar: { EUR: 0.01 } }),
+    );
+    await server.restart();
+    expect(await student.call(searchListings, { query: { q: 'cooper' } })).toMatchObject({ total: 3 });
+    expect(await titles(student, { q: '"master cooper"' })).toEqual(['Master Cooper']);
+    expect((await student.call(searchListings, { query: { minPay: 9000 } })).items).toMatchObject([
+      { id: kept },
+    ]);
+
+    await truncate(path, (await readFile(path)).length - 20);
+    await expect(readSnapshot(path, index.rates)).rejects.toThrow();
+    await rm(path);
+  });
+});

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+
+import { BLANK_LISTING } from '@student-career/contract/listings';
+import type { SearchCriteria } from '@student-career/contract/search';
+
+import { SHIPPED_RATES } from '../../rates/rates';
+import { toEntry } from '../engine/entry';
+import type { SourceListing } from '../engine/entry';
+import { ListingIndex } from '../engine/listing-index';
+import { search } from '../engine/search';
+import type { Found, SearchRequest } from '../engine/search';
+
+export const NOW = Date.parse('2027-01-15T12:00:00Z');
+
+export const sourceOf = (fields: Partial<SourceListing>): SourceListing => ({
+  ...BLANK_LISTING,
+  id: randomUUID(),
+  version: '',
+  orgId: 'acme',
+  orgName: 'Acme',
+  postedAt: NOW,
+  arrival: 0,
+  expiresAt: null,
+  ...fields,
+});
+
+export const addTo = (index: ListingIndex, listing: SourceListing): void =>
+  index.put(toEntry(index.vocabulary, listing));
+
+/** A string stands for a listing with that title. */
+export const indexOf = (...listings: (string | Partial<SourceListing>)[]): ListingIndex => {
+  const index = new ListingIndex(SHIPPED_RATES);
+  for (const listing of listings)
+    addTo(index, sourceOf(typeof listing === 'string' ? { title: listing } : listing));
+  return index;
+};
+
+export const ask = (
+  index: ListingIndex,
+  criteria: SearchCriteria,
+  rest: Partial<SearchRequest> = {},
+): Found =>
+  search(index, {
+    criteria,
+    sort: 'best',
+    limit: 100,
+    now: NOW,
+    searcher: { profile: { country: null, educationLevel: null, interests: [] }, hidden: [] },
+    ...rest,
+  });
