@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { amount, day, text } from '@student-career/contract/fields';
-import { lazy, object } from 'yup';
+import { day, text } from '@student-career/contract/fields';
+import { object } from 'yup';
 
 import shipped from './reference-rates.json';
 
@@ -17,12 +17,14 @@ export interface Rates {
 
 export const SHIPPED_RATES: Rates = shipped;
 
+const isRate = (value: unknown): boolean => typeof value === 'number' && value > 0;
+
 const ratesSchema = object({
   date: day,
   source: text,
-  perDollar: lazy((table: object | undefined) =>
-    object(Object.fromEntries(Object.keys(table ?? {}).map((code) => [code, amount.positive()]))).required(),
-  ),
+  perDollar: object()
+    .required()
+    .test('rates', 'Every rate must be a number above zero', (table) => Object.values(table).every(isRate)),
 });
 
 /** The operator's `rates.json` in the data folder, or else the shipped table. */
@@ -30,7 +32,7 @@ export const loadRates = async (dataDir: string): Promise<Rates> => {
   const file = join(dataDir, 'rates.json');
   if (!existsSync(file)) return SHIPPED_RATES;
   try {
-    const rates = (await ratesSchema.validate(JSON.parse(await readFile(file, 'utf8')))) as Rates;
+    const rates = await ratesSchema.validate(JSON.parse(await readFile(file, 'utf8')));
     return { ...rates, perDollar: { ...rates.perDollar, USD: 1 } };
   } catch (cause) {
     throw new Error(`${file} is not a table of rates: ${String(cause)}`, { cause });
