@@ -11,11 +11,7 @@ const BUILT_ASSET = /^(_expo|assets)\//;
 
 /** Serves the web build under /app/, where it may load nothing from other hosts. */
 export const serveWebApp = async (app: FastifyInstance): Promise<void> => {
-  await app.register(staticFiles, {
-    root: BUILD_FOLDER,
-    serve: false,
-    preCompressed: true,
-  });
+  await app.register(staticFiles, { serve: false, preCompressed: true });
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -35,8 +31,8 @@ export const serveWebApp = async (app: FastifyInstance): Promise<void> => {
   const open = { config: { access: 'anyone' } } as const;
   for (const path of ['/', '/app']) app.get(path, open, (_request, reply) => reply.redirect('/app/'));
   app.get<{ Params: { '*': string } }>('/app/*', open, ({ params: { '*': path } }, reply) => {
-    if (BUILT_ASSET.test(path)) return reply.sendFile(path, { immutable: true, maxAge: '1y' });
+    if (BUILT_ASSET.test(path)) return reply.sendFile(path, BUILD_FOLDER, { immutable: true, maxAge: '1y' });
     // Any other path with no file ending is one of the app's own routes.
-    return reply.sendFile(/^[\w-]+\.\w+$/.test(path) ? path : 'index.html');
+    return reply.sendFile(/^[\w-]+\.\w+$/.test(path) ? path : 'index.html', BUILD_FOLDER);
   });
 };
