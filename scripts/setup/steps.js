@@ -1,6 +1,7 @@
 // Runs before anything is installed, so packages are imported only inside the steps that follow the install.
 import { join } from 'node:path';
 
+import { compressFolder } from './compress.js';
 import { refresh } from './freshness.js';
 import { ROOT, run, TO_STDERR } from './run.js';
 
@@ -51,8 +52,10 @@ export const buildWebApp = () =>
     label: 'Building the web app (about a minute)',
     inputs: ['contract', 'mobile', 'package-lock.json'],
     output: 'mobile/dist',
-    make: () =>
-      run('npx', ['expo', 'export', '--platform', 'web'], { ...TO_STDERR, cwd: join(ROOT, 'mobile') }),
+    make: async () => {
+      await run('npx', ['expo', 'export', '--platform', 'web'], { ...TO_STDERR, cwd: join(ROOT, 'mobile') });
+      compressFolder(join(ROOT, 'mobile/dist'));
+    },
   });
 
 export const buildEverything = async () => {
