@@ -1,0 +1,63 @@
+import type { DateOrder } from '@student-career/contract/imports';
+import type { ListingKind } from '@student-career/contract/listings';
+
+import type { MappedRow } from '../columns/row';
+import type { Gazetteer } from '../places/gazetteer';
+import { parsePlaces } from '../places/parse';
+import type { Whereabouts } from '../places/parse';
+import { remembered } from '../text';
+import { provenDateOrder, readDate } from '../values/dates';
+import type { DateReading } from '../values/dates';
+import { readDeadline } from '../values/deadline';
+import type { DeadlineReading } from '../values/deadline';
+
+/** What the whole file settles for each of its rows, with readers that remember repeated cells. */
+export interface FileContext {
+  /** The kind of rows that state none. Left out, each is a job or an internship, as its title says. */
+  kind: ListingKind | undefined;
+  usualCountry: string | undefined;
+  places: (cell: string, statedCountry: string | undefined) => Whereabouts;
+  date: (cell: string) => DateReading;
+  deadline: (cell: string) => DeadlineReading;
+}
+
+const SAMPLE_ROWS = 500;
+const MIN_SETTLED_ROWS = 10;
+const USUAL_SHARE = 0.85;
+
+const usualCountryOf = (rows: MappedRow[], gazetteer: Gazetteer): string | undefined => {
+  const step = Math.ceil(rows.length / SAMPLE_ROWS);
+  const countries = rows
+    .filter((_row, at) => at % step === 0)
+    .flatMap(
+      (row) => parsePlaces(row.text('location') || row.text('city'), { gazetteer }).places[0]?.country ?? [],
+    );
+  if (countries.length < MIN_SETTLED_ROWS) return undefined;
+  // A value that fills more than half of a sorted list is in its middle.
+  const middle = countries.sort()[countries.length >> 1];
+  return countries.filter((each) => each === middle).length >= USUAL_SHARE * countries.length
+    ? middle
+    : undefined;
+};
+
+export const contextOf = (
+  rows: MappedRow[],
+  gazetteer: Gazetteer,
+  options: { kind?: ListingKind; dateOrder?: DateOrder; today: string },
+): FileContext => {
+  const { kind, today } = options;
+  const usual = usualCountryOf(rows, gazetteer);
+  const order =
+    options.dateOrder ??
+    provenDateOrder(rows.flatMap((row) => [row.text('deadline'), row.text('posted'), row.text('starts')]));
+  const placesWithin = remembered((stated) =>
+    remembered((cell) => parsePlaces(cell, { gazetteer, usual, stated: stated || undefined })),
+  );
+  return {
+    kind,
+    usualCountry: usual,
+    places: (cell, stated) => placesWithin(stated ?? '')(cell),
+    date: remembered((cell) => readDate(cell, order, today)),
+    deadline: remembered((cell) => readDeadline(cell, order, today)),
+  };
+};

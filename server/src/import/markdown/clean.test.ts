@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import { marked } from 'marked';
+import { describe, expect, test } from 'vitest';
+
+import { cleanMarkdown } from './clean';
+
+describe('cleanMarkdown', () => {
+  test.each([
+    'GPA > 3.0, team <10',
+    'R&D on C++ and C# at 5 * 3 sites, in file_name_style [draft] (50% off-site).',
+    'First line\nsecond line\n\nNext paragraph, at https://example.org/a?b=1&c=2',
+    '## Role\n\nWork **hard** and *well*.\n\n- One\n  - Inner\n- [Two](https://example.org/two)\n\n1. First\n2. Second',
+  ])('leaves %j unchanged', (text) => {
+    expect(cleanMarkdown(text)).toBe(text);
+  });
+
+  test.each([
+    ['&lt;p&gt;R&amp;amp;D role&lt;/p&gt;&lt;ul&gt;&lt;li&gt;SQL&lt;/li&gt;&lt;/ul&gt;', 'R&D role\n\n- SQL'],
+    ['<p><b>Your tasks:</b></p><ul><li><p>Plan</p></li></ul>', '### Your tasks\n\n- Plan'],
+    ['<h1><strong>About</strong></h1><div>Hi<br>there<br><br>Bye</div>', '## About\n\nHi\nthere\n\nBye'],
+    ['Responsibilities\n• Plan\n• Build', '### Responsibilities\n\n- Plan\n- Build'],
+    ['AI\\\\-powered tools\n\nDuties:* Plan\n* Build', 'AI-powered tools\n\n### Duties\n\n- Plan\n- Build'],
+    ['<p><b>Pay:</b>good, <b> really </b>good</p>', '**Pay:** good, **really** good'],
+    ['<p>Hi<img src="https://example.org/t.gif"><script>alert(1)</script></p>', 'Hi'],
+    ['![tracker](https://example.org/t.gif)Hi', 'Hi'],
+    ['<p><a href="javascript:alert(1)">Apply</a></p>', 'Apply'],
+    ['Know List<String> well', 'Know List\\<String> well'],
+    ['Weâ€™re hiring', 'We’re hiring'],
+  ])('turns %j into %j', (source, stored) => {
+    expect(cleanMarkdown(source)).toBe(stored);
+  });
+
+  test('whatever goes in, a reader finds no HTML, image or unsafe link', () => {
+    const piece = fc.constantFrom(
+      ...'<p> </p> <b> </b> <i> <li> <ul> <h2> </a> <br> <img <x> < > &lt; &gt; &amp; ! [ ] ( ) : * ** _ ` \\ # - a b'.split(
+        ' ',
+      ),
+      ...[
+        ' ',
+        '\n',
+        '<a href="https://e.org/(x)">',
+        '<a href="javascript:x">',
+        '](javascript:x)',
+        '](https://e.org)',
+      ],
+    );
+    fc.assert(
+      fc.property(fc.array(piece, { maxLength: 20, size: 'max' }), (pieces) => {
+        marked.walkTokens(marked.lexer(cleanMarkdown(pieces.join(''))), (token) => {
+          expect(['html', 'image', 'def', 'code', 'codespan']).not.toContain(token.type);
+          if (token.type === 'link') expect(token.href).toMatch(/^(https?|mailto):/);
+        });
+      }),
+      { seed: 1, numRuns: 2000 },
+    );
+  });
+});

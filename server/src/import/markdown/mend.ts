@@ -1,0 +1,38 @@
+// Repairs for the damage that text suffers on its way through scrapers and exports.
+
+const GARBLED: Record<string, string> = {
+  '¢': '•',
+  '™': '’',
+  '˜': '‘',
+  œ: '“',
+  '“': '–',
+  '”': '—',
+  '¦': '…',
+};
+
+/** Two paragraphs run together: "…resources spent.This is…", "Key informationYou will…". */
+const LOST_BREAK =
+  /(?<=\p{Ll}{2}[.!?:])(?=\p{Lu}\p{Ll}+ |A )|(?<=\p{Ll}{3})(?=(?:The|This|Our|You|Your|We|Are) )/gu;
+const ESCAPED_TWICE = /\\\\(?=[-+&#.()_|=<>~!*[\]])/g;
+const LONG_LINE = 200;
+
+/** Quotes, dashes and bullets that were once read in the wrong encoding. */
+export const mendPunctuation = (text: string): string =>
+  text.replace(/â€(.?)/g, (_all, last: string) => GARBLED[last] ?? `”${last}`);
+
+/** In "Duties:* Write code", the star that pairs with no other is the first bullet of a list. */
+const freeFirstBullet = (line: string): string =>
+  line.replace(/^\s*\* /, '').split('*').length % 2 === 0
+    ? line.replace(/(?<=[:.]|[^\s*]\*\*)\* (?=\**[\p{Lu}\d])/u, '\n\n* ')
+    : line;
+
+export const mendLayout = (source: string): string => {
+  const text = source.replace(ESCAPED_TWICE, '\\').replace(/(?<=[^\s#\\])(?=#{2,6} )/g, '\n\n');
+  if (text.length > LONG_LINE && !text.includes('\n')) {
+    return text
+      .replace(LOST_BREAK, '\n\n')
+      .replace(/ (?=• )/g, '\n')
+      .replace(/(?<=\S) {4,}(?=\S)/g, '\n\n');
+  }
+  return text.includes('\n* ') ? text.split('\n').map(freeFirstBullet).join('\n') : text;
+};

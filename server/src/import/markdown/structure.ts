@@ -1,0 +1,45 @@
+import type { Line } from './html';
+
+const BULLET = /^\s*(?:[•·▪●◦■‣⁃➢►✓✔・\uf0a7\uf0b7]\s*|[-–*+]\s+)/u;
+const NUMBER = /^\s*(\d{1,2})[.)]\s+/;
+const MAX_HEADING_LENGTH = 80;
+const SECTION_NAME =
+  /^(about (us|you|(the|this) \w+)|(job |role |position |company )?(description|summary|overview)|(key |main |your |job )?(responsibilities|duties)|(minimum |basic |required |preferred |entry |job )?(qualifications|requirements|skills)|benefits|what (you|we)\b[\w'’ ]{3,25}|who (we|you) are|nice to have|how to apply|eligibility|modules):?$/i;
+
+const textOf = (line: Line): string =>
+  line.runs
+    .map(({ text }) => text)
+    .join('')
+    .trim();
+
+/** Makes a list item of a line that was typed as one. */
+const recogniseItem = (line: Line): void => {
+  const [first] = line.runs;
+  if (!first || line.heading) return;
+  const typed = BULLET.exec(first.text) ?? (line.marker ? null : NUMBER.exec(first.text));
+  if (!typed) return;
+  first.text = first.text.slice(typed[0].length);
+  line.marker ??= typed[1] ? `${typed[1]}.` : '-';
+  line.depth ||= 1;
+};
+
+const looksLikeHeading = (line: Line, text: string, following: Line | undefined): boolean => {
+  if (line.depth > 0 || !following || text.length > MAX_HEADING_LENGTH) return false;
+  if (/[.,;!]$|:\s*\S/.test(text) || line.runs.some(({ href }) => href)) return false;
+  const isBold = line.runs.every((run) => run.style === '**' || /^[\s:]*$/.test(run.text));
+  const introducesList = text.endsWith(':') && text.split(' ').length <= 4 && following.marker !== undefined;
+  return isBold || introducesList || SECTION_NAME.test(text) || /^About( \S+){1,3}$/.test(text);
+};
+
+/** Finds the headings and lists that writers make with bold type, capitals and bullet characters. */
+export const withStructure = (all: Line[]): Line[] => {
+  all.forEach(recogniseItem);
+  const lines = all.filter((line) => /[^\s\-–—_=*#.|:\\]/.test(textOf(line)));
+  lines.forEach((line, at) => {
+    const text = textOf(line);
+    if (line.depth > 0 || text.length > 2 * MAX_HEADING_LENGTH) line.heading = undefined;
+    else if (!line.heading && looksLikeHeading(line, text, lines[at + 1])) line.heading = 3;
+    if (line.heading) line.runs = [{ text: text.replace(/[\s:#]{1,9}$/, ''), style: '' }];
+  });
+  return lines;
+};

@@ -1,0 +1,69 @@
+import type { Line, Run } from './html';
+
+/** Only what a Markdown reader would take for markup, so that ordinary text stays as it was typed. */
+const INLINE_MARKUP =
+  /\\(?=[!-/:-@[-`{-~]|$)|`|\*(?! )|(?<! )\*|(?<![\p{L}\d])_|_(?![\p{L}\d])|<(?=[a-z/!?]|\S{1,64}@)|\](?=[(:[])|&(?=#?\w{1,32};)|~(?=.{0,500}~)/giu;
+const MAY_HOLD_MARKUP = /[\\`*_<\]&~]/;
+
+const escaped = (text: string): string =>
+  MAY_HOLD_MARKUP.test(text) ? text.replace(INLINE_MARKUP, '\\$&') : text;
+
+const linked = (text: string, href: string): string => {
+  if (href.replace(/^mailto:/i, '') === text) return escaped(text);
+  const target = href.replace(/[()<>\\"`]/g, (char) => `%${char.charCodeAt(0).toString(16).toUpperCase()}`);
+  // Some readers undo the escape of a bracket inside a link, and then find a second link there.
+  return `[${escaped(text.replaceAll('[', '(').replaceAll(']', ')'))}](${target})`;
+};
+
+const WORD_CHARACTER = /[^\s\p{P}\p{S}]/u;
+
+const writeRun = ({ text, style, href }: Run, at: number, runs: Run[]): string => {
+  const core = text.trim();
+  if (!core || (!style && !href)) return escaped(text);
+  const [before, after] = [text.startsWith(' ') ? ' ' : '', text.endsWith(' ') ? ' ' : ''];
+  if (href) return before + linked(core, href) + after;
+
+  // Emphasis does not open or close between punctuation and a letter, so a space goes in between.
+  const needsSpace = (inside = '', outside = ''): boolean =>
+    !WORD_CHARACTER.test(inside) && WORD_CHARACTER.test(outside);
+  const lead = before || (needsSpace(core[0], runs[at - 1]?.text.at(-1)) ? ' ' : '');
+  const trail = after || (needsSpace(core.at(-1), runs[at + 1]?.text[0]) ? ' ' : '');
+  return WORD_CHARACTER.test(core) ? lead + style + escaped(core) + style + trail : escaped(text);
+};
+
+const writeText = ({ runs }: Line): string =>
+  runs
+    .map(writeRun)
+    // "!" before a link would make it an image.
+    .reduce((text, run) => (text.endsWith('!') && run.startsWith('[') ? `${text} ${run}` : text + run), '')
+    // A bare address runs up to the next "<", and would take that bracket's escape with it.
+    .replace(/\\<(?<=(?:\/\/|www\.)\S{0,2000})/gi, ' $&')
+    .replace(/ {2,}/g, ' ')
+    .trim()
+    .replace(/^(?=>|#{1,6}(\s|$)|[-+*](\s|$)|~~~)/, '\\')
+    .replace(/^(\d{1,9})(?=[.)](\s|$))/, '$1\\');
+
+export const writeMarkdown = (lines: Line[]): string => {
+  /** The marker of the item that is open at each level of nesting. */
+  let markers: string[] = [];
+  let afterHeading = false;
+  const indent = (): string => ' '.repeat(markers.reduce((width, { length }) => width + length + 1, 0));
+
+  const parts = lines.map((line) => {
+    const [outermost] = markers;
+    const inList = outermost !== undefined;
+    const joinsText = line.continues && !afterHeading;
+    afterHeading = line.heading !== undefined;
+    markers = markers.slice(0, line.marker ? line.depth - 1 : line.depth);
+    if (line.heading) return `\n\n${'#'.repeat(line.heading)} ${writeText(line)}`;
+    if (line.marker) {
+      const goesOn = inList && (line.depth > 1 || (line.marker === '-') === (outermost === '-'));
+      const start = `${goesOn ? '\n' : '\n\n'}${indent()}${line.marker} `;
+      markers.push(line.marker);
+      return start + writeText(line);
+    }
+    const staysClose = markers.length > 0 || (joinsText && !inList);
+    return (staysClose ? '\n' : '\n\n') + indent() + writeText(line);
+  });
+  return parts.join('').trimStart();
+};

@@ -1,0 +1,64 @@
+import { hash } from 'node:crypto';
+
+import type { ListingContent } from '@student-career/contract/listings';
+
+import { isWork } from '../listings/posting';
+import { placeKey } from '../places/parse';
+import { nameKey } from '../text';
+
+/** What tells one posting from another within an organisation. It is stored beside each imported listing. */
+export interface Identity {
+  title: string;
+  /** A hash of the wording, whatever its markup, or '' where there is none. */
+  text: string;
+  /** Its addresses, without tracking parameters. */
+  links: string[];
+  /** The source's id, which means something only together with the site or file that issued it. */
+  references: string[];
+  site: string;
+  file: string;
+  places: string[];
+  /** A program's level and length, since one title may be a bachelor's and a master's. */
+  variant: string;
+  /** Pay or fees and the deadline, in which the same wording may differ between cities. */
+  money: string;
+  deadline: string;
+  posted: string;
+}
+
+const TRACKING = /^(utm_\w+|ref|refid|src|source|gh_src|trk|trackingid|fbclid|gclid)$/i;
+
+export const digestOf = (value: unknown): string => hash('sha1', JSON.stringify(value), 'base64url');
+
+const wordingOf = (markdown: string): string =>
+  markdown
+    .replace(/\]\([^)\s]*\)/g, '')
+    .replace(/[\s!-/:-@[-`{-~\u2010-\u2027]+/g, '')
+    .toLowerCase();
+
+const linkOf = (url: URL): string => {
+  const query = [...url.searchParams].filter(([name]) => !TRACKING.test(name));
+  return `${url.host}${url.pathname.replace(/\/$/, '')}?${query.join('&')}${url.hash}`;
+};
+
+export const identityOf = (content: ListingContent, reference: string, file: string): Identity => {
+  const url = content.applyUrl ? new URL(content.applyUrl) : undefined;
+  const wording = wordingOf(content.description + content.requirements);
+  const link = url && linkOf(url);
+  const money = content.pay ?? content.tuition ?? content.award;
+  return {
+    title: `${isWork(content.kind) ? 'work' : content.kind} ${nameKey(content.title)}`,
+    variant:
+      content.kind === 'program' ? [content.degreeLevel, content.durationMonths].filter(Boolean).join() : '',
+    text: wording && digestOf(wording),
+    links: link ? [link] : [],
+    // Small numbers may only count the rows, and then they move when a row is added.
+    references: /^\d{0,4}$/.test(reference) ? [] : [`${link ?? file} ${reference}`],
+    site: url?.host ?? '',
+    file,
+    places: content.locations.map(placeKey),
+    money: money ? [money.min, money.max, money.currency].join() : '',
+    deadline: content.deadline ?? '',
+    posted: content.postedAt ?? '',
+  };
+};

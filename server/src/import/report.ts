@@ -1,0 +1,33 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+
+import type { ImportReport } from '@student-career/contract/imports';
+
+export type Progress = (stage: 'Reading' | 'Storing', done: number, total: number) => void;
+
+/** The longest that a loop keeps the event loop from serving requests. */
+const TURN_MS = 10;
+
+export const emptyReport = (): ImportReport => ({
+  created: 0,
+  updated: 0,
+  unchanged: 0,
+  duplicates: 0,
+  refused: [],
+  warnings: [],
+});
+
+/** Visits each item, letting other work run now and then. */
+export const inTurns = async <T>(
+  items: T[],
+  visit: (item: T) => void,
+  onPause?: (done: number) => void,
+): Promise<void> => {
+  let turnStart = performance.now();
+  for (const [at, item] of items.entries()) {
+    visit(item);
+    if (performance.now() - turnStart < TURN_MS) continue;
+    onPause?.(at + 1);
+    await breathe();
+    turnStart = performance.now();
+  }
+};

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import type { Context } from '../../platform/context';
+import { inTurns } from '../report';
+import { addTo, remembered } from '../text';
+import { orgKey, otherKeys } from '../universities/names';
+
+export interface KnownOrganisation {
+  id: string;
+  type: 'university' | 'company';
+  name: string;
+  country: string | null;
+  ownerEmails: (string | null)[];
+  /** Not in the database yet. */
+  isNew?: boolean;
+}
+
+type Wanted = Pick<KnownOrganisation, 'type' | 'name' | 'country'>;
+
+/** The organisations that imports may add to: neither samples nor private drafts. */
+export class Directory {
+  private readonly byKey = new Map<string, KnownOrganisation[]>();
+  private readonly byAlias = new Map<string, KnownOrganisation[]>();
+  private readonly keysOf = remembered((name) => ({ key: orgKey(name), aliases: otherKeys(name) }));
+
+  static async load(ctx: Context): Promise<Directory> {
+    const rows = await ctx.db
+      .selectFrom('organisations')
+      .select(['id', 'type', 'name', 'country'])
+      .select([
+        sql<(string | null)[]>`array(
+          select email from organisation_owners o join users on users.id = o.user_id where o.org_id = organisations.id
+        )`.as('ownerEmails'),
+        sql<string[]>`array(select key from organisation_aliases where org_id = organisations.id)`.as(
+          'aliases',
+        ),
+      ])
+      .where((eb) => eb.and({ isSample: false, status: 'published' }))
+      .orderBy('createdAt')
+      .orderBy('id')
+      .execute();
+    const directory = new Directory();
+    await inTurns(rows, ({ aliases, ...organisation }) => directory.add(organisation, aliases));
+    return directory;
+  }
+
+  /** A university's own record. Namesakes in other countries are other universities. */
+  university(wanted: Wanted): KnownOrganisation {
+    const namesakes = this.byKey.get(this.keysOf(wanted.name).key) ?? [];
+    const unplaced = namesakes.find(({ type, country }) => type === 'university' && !country);
+    if (unplaced && !this.inCountry(wanted)) unplaced.country = wanted.country;
+    return this.inCountry(wanted) ?? this.create(wanted);
+  }
+
+  /** The organisation behind a listing, which may well be abroad from it. */
+  publisher(wanted: Wanted): KnownOrganisation {
+    const namesakes = this.byKey.get(this.keysOf(wanted.name).key) ?? [];
+    const alike = namesakes.filter(({ type }) => type === wanted.type);
+    return (
+      (wanted.type === 'university' ? this.inCountry(wanted) : undefined) ??
+      namesakes.find(({ country }) => country === wanted.country || !country) ??
+      (alike.length === 1 ? alike[0] : undefined) ??
+      this.create(wanted)
+    );
+  }
+
+  /** Two aliases never match each other, since universities share acronyms. */
+  private inCountry({ name, country }: Wanted): KnownOrganisation | undefined {
+    const { key, aliases } = this.keysOf(name);
+    const local = (found: KnownOrganisation[] = []): KnownOrganisation[] =>
+      found.filter((each) => each.country === country);
+    const aliased = local(this.byAlias.get(key));
+    return (
+      local(this.byKey.get(key))[0] ??
+      (aliased.length === 1 ? aliased[0] : undefined) ??
+      aliases.flatMap((alias) => local(this.byKey.get(alias)))[0]
+    );
+  }
+
+  private create(wanted: Wanted): KnownOrganisation {
+    return this.add({ ...wanted, id: randomUUID(), ownerEmails: [], isNew: true }, []);
+  }
+
+  private add(organisation: KnownOrganisation, stored: string[]): KnownOrganisation {
+    const { key, aliases } = this.keysOf(organisation.name);
+    addTo(this.byKey, key, organisation);
+    for (const alias of new Set([...aliases, ...stored])) addTo(this.byAlias, alias, organisation);
+    return organisation;
+  }
+}

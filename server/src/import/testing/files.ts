@@ -1,0 +1,31 @@
+import Papa from 'papaparse';
+
+import { postingOf } from '../listings/posting';
+import { readRows } from '../read-rows';
+import { emptyReport } from '../report';
+import { openSheet } from '../sheet';
+import type { SheetOptions } from '../sheet';
+
+export const csv = (rows: Record<string, string>[]): string =>
+  Papa.unparse(rows, { columns: [...new Set(rows.flatMap(Object.keys))] });
+
+/** Runs a file through every stage before the database. */
+export const read = async (
+  content: string | Buffer,
+  options: Partial<SheetOptions> & { name?: string } = {},
+) => {
+  const file = { name: options.name ?? 'file', bytes: Buffer.from(content) };
+  const sheet = await openSheet(file, { limits: { bytes: 2 ** 20, rows: 100 }, ...options });
+  const report = emptyReport();
+  const postings = await readRows(sheet, postingOf, report, {
+    today: '2027-01-06',
+    dateOrder: options.dateOrder,
+  });
+  return { ...report, ...sheet, postings, items: postings.map(({ content }) => content) };
+};
+
+/** The listing that one row with these cells becomes, or the reason for refusing it. */
+export const readRow = async (cells: Record<string, string>) => {
+  const { items, refused } = await read(csv([{ title: 'Analyst', organisation: 'Acme', ...cells }]));
+  return { ...items[0], refusal: refused[0]?.reason };
+};

@@ -1,0 +1,43 @@
+import { decodeHTMLStrict } from 'entities';
+import { remove as removeAccents } from 'remove-accents';
+
+/** Lower-case words without accents or punctuation, for comparing names. Keeps C, C++ and C# apart. */
+export const nameKey = (name: string): string =>
+  (/\P{ASCII}/u.test(name) ? removeAccents(name.normalize('NFKC')) : name)
+    .toLowerCase()
+    .replace(/['’.]/g, '')
+    .replaceAll('&', ' and ')
+    .replace(/[^\p{L}\p{M}\p{N}+#]+/gu, ' ')
+    .trim();
+
+/** A cell as one line of plain text. */
+export const oneLine = (value: string): string =>
+  (value.includes('&') ? decodeHTMLStrict(value) : value)
+    .replace(/<\/?(?:a|b|i|u|p|br|em|strong|span|div|ul|ol|li|su[bp]|h\d)\b[^<>]{0,500}>/gi, ' ')
+    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
+    .trim();
+
+export const clipped = (value: string, limit: number): string =>
+  value.length > limit ? `${value.slice(0, limit - 1).replace(/\p{Cs}$/u, '')}…` : value;
+
+export const unique = <T>(values: Iterable<T>): T[] => [...new Set(values)];
+
+export const uniqueBy = <T>(values: T[], keyOf: (value: T) => string): T[] => {
+  const seen = new Set<string>();
+  return values.filter((value) => !seen.has(keyOf(value)) && seen.add(keyOf(value)));
+};
+
+/** Remembers the answers of `read`, since a column repeats its values many times. */
+export const remembered = <T>(read: (value: string) => T): ((value: string) => T) => {
+  const answers = new Map<string, T>();
+  return (value) => {
+    if (!answers.has(value)) answers.set(value, read(value));
+    return answers.get(value) as T;
+  };
+};
+
+export const addTo = <K, T>(groups: Map<K, T[]>, key: K, value: T): void => {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
+};
