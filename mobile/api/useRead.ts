@@ -19,7 +19,7 @@ export const useRead = <E extends Endpoint>(
   type Data = ResponseOf<E>;
   const key = input && readKey(endpoint, input);
 
-  const { data, error, isLoading, mutate } = useSWR<Data, ApiError>(
+  const { data, error, isValidating, mutate } = useSWR<Data, ApiError>(
     key,
     (savedAs: string) => {
       const answer = requestLoosely(endpoint, input ?? {}) as Promise<Data>;
@@ -32,7 +32,7 @@ export const useRead = <E extends Endpoint>(
   useWatcher(endpoint, (change) => {
     if (!change) void mutate();
     // An edit discards the request that is under way, so that one is made again.
-    else if (data) void mutate((old) => old && (change(old) as Data), { revalidate: isLoading });
+    else if (data) void mutate((old) => old && (change(old) as Data), { revalidate: isValidating });
   });
 
   const refused = error && !isRetryable(error);

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@/common/AppText';
 import IconButton from '@/common/IconButton';
+import { SHEET_MAX_WIDTH } from '@/constants/layout';
 
-const MAX_WIDTH = 560;
 const GAP_ABOVE = 24;
 const TALL = ['100%'];
 
@@ -78,7 +78,7 @@ const SheetPanel = ({ title, onClose, footer, tall, guarded, children }: SheetPa
         keyboardBlurBehavior="restore"
         onClose={onClose}
         footerComponent={Footer}
-        style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+        style={{ marginHorizontal: Math.max(0, (width - SHEET_MAX_WIDTH) / 2) }}
         backgroundComponent={Ground}
         handleComponent={Grabber}
       >

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { StoreApi, UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { accountStorage, onAccountChange } from '@/utils/accountStorage';
+import { accountStorage, onAccountChange, onChangeInOtherTab } from '@/utils/accountStorage';
 
 /** A zustand store of plain data that survives a restart and belongs to the signed-in account. */
 export const createAccountStore = <State extends object>(
@@ -17,6 +17,8 @@ export const createAccountStore = <State extends object>(
       merge: (saved) => ({ ...initial, ...(saved as Partial<State> | undefined) }),
     }),
   );
-  onAccountChange(() => void store.persist.rehydrate());
+  const reload = (): void => void store.persist.rehydrate();
+  onAccountChange(reload);
+  onChangeInOtherTab(name, reload);
   return store;
 };

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 import { showToast } from '@/utils/toast';
 
@@ -41,3 +42,19 @@ export const eraseAccountStorage = (): void => accountStorage.keys().forEach(acc
 
 /** Runs after every sign-in and sign-out. State kept outside React resets itself here. */
 export const onAccountChange = (listener: () => void): void => void listeners.add(listener);
+
+const otherTabListeners = new Map<string, () => void>();
+
+export const onChangeInOtherTab = (key: string, listener: () => void): void =>
+  void otherTabListeners.set(key, listener);
+
+// Browser tabs share one storage. A tab with a stale mirror would write over the other's drafts and queued edits.
+if (Platform.OS === 'web') {
+  window.addEventListener('storage', ({ key: storedAs, newValue }) => {
+    if (!prefix || !storedAs?.startsWith(prefix)) return;
+    const key = storedAs.slice(prefix.length);
+    if (newValue === null) entries.delete(key);
+    else entries.set(key, newValue);
+    otherTabListeners.get(key)?.();
+  });
+}

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PALETTES } from '@/constants/colors';
+import { SHEET_MAX_WIDTH } from '@/constants/layout';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useScheme } from '@/stores/theme';
 
@@ -36,6 +37,9 @@ export const useMenu = (): ShowMenu => {
           textStyle: { color: palette.ink, fontFamily: FONT_FAMILIES.medium },
           titleTextStyle: { color: palette.muted, fontFamily: FONT_FAMILIES.medium },
           containerStyle: {
+            width: '100%',
+            maxWidth: SHEET_MAX_WIDTH,
+            marginHorizontal: 'auto',
             backgroundColor: palette.surface,
             borderTopLeftRadius: 20,
             borderTopRightRadius: 20,
