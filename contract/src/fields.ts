@@ -41,13 +41,13 @@ export const countryCode = text
   );
 
 export const choice = <const T extends string>(values: readonly T[]): StringSchema<T> =>
-  string<T>().oneOf(values).defined() as StringSchema<T>;
+  string<T>().oneOf(values).defined();
 
-export const listOf = <T>(item: ISchema<T>): ArraySchema<T[], object> => array(item).defined();
+export const listOf = <T>(item: ISchema<T>): ArraySchema<T[], object> => array<object, T>(item).defined();
 
 /** A query parameter that may be given once or repeated. */
 export const repeated = <T>(item: ISchema<T>): ArraySchema<T[] | undefined, object> =>
-  array(item)
+  array<object, T>(item)
     .max(50)
     .transform((value: unknown) => (typeof value === 'string' ? [value].filter(Boolean) : value));
 

@@ -48,8 +48,8 @@ export const createApi = (app: FastifyInstance, root: Context): Api => ({
         const call = {
           user: request.user,
           params: checkParams(request.params as Record<string, string>),
-          query: parseInput(endpoint.query, request.query),
-          body: parseInput(endpoint.body, request.body),
+          query: parseInput<unknown>(endpoint.query, request.query),
+          body: parseInput<unknown>(endpoint.body, request.body),
           request,
           reply,
         } as Omit<Call<typeof endpoint>, 'ctx'>;
