@@ -27,6 +27,7 @@ export const SWR_OPTIONS = {
   revalidateOnFocus: false,
   revalidateOnReconnect: false,
   dedupingInterval: 0,
+  loadingTimeout: 0,
   shouldRetryOnError: false,
 };
 

@@ -1,23 +1,28 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getMe } from '@student-career/contract/accounts';
 import { listNotifications } from '@student-career/contract/notifications';
 import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { cancelAllScheduledNotificationsAsync, scheduleNotificationAsync } from 'expo-notifications';
 import fc from 'fast-check';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { invalidate } from '@/api/invalidate';
 import ReadCache from '@/api/ReadCache';
 import { dropAllReads, loadRead, saveRead } from '@/api/savedReads';
 import { useList } from '@/api/useList';
 import { useRead } from '@/api/useRead';
+import Button from '@/common/Button';
 import Markdown from '@/common/markdown/Markdown';
 import { saveDraft, useDrafts } from '@/stores/drafts';
 import { currentSession, endSession, restoreSession, startSession } from '@/stores/session';
 import { answer, refuse, unreachable } from '@/testing/cannedServer';
-import { aUser } from '@/testing/renderApp';
+import { press } from '@/testing/gestures';
+import { aUser, chooseFromMenu } from '@/testing/renderApp';
 import { accountStorage } from '@/utils/accountStorage';
 import { request } from '@/utils/http';
 import { replaceReminders } from '@/utils/notifications';
+import { useMenu } from '@/utils/useMenu';
 
 const signIn = (id: string) => startSession({ token: `token of ${id}`, user: aUser({ id }) });
 const mount = (hook) => renderHook(hook, { wrapper: ReadCache });
@@ -127,4 +132,25 @@ test('Markdown keeps text as text, and links only to the web and to mail', () =>
   expect(screen.getByText('R&D, GPA > 3.0, team <10')).toBeOnTheScreen();
   expect(screen.getByRole('link')).toHaveTextContent('site');
   expect(screen.getByText('<b>bold</b> logo')).toBeOnTheScreen();
+});
+
+test('a menu skips the items that do not apply, and runs the chosen one', async () => {
+  const [hide, report] = [jest.fn(), jest.fn()];
+  const Opener = () => {
+    const showMenu = useMenu();
+    const items = [false, { label: 'Hide', onPress: hide }, { label: 'Report', onPress: report }];
+    return <Button label="Menu" onPress={() => showMenu(items)} />;
+  };
+  render(
+    <SafeAreaInsetsContext value={{ bottom: 0 }}>
+      <ActionSheetProvider>
+        <Opener />
+      </ActionSheetProvider>
+    </SafeAreaInsetsContext>,
+  );
+
+  await press('Menu');
+  await chooseFromMenu('Report');
+  await waitFor(() => expect(report).toHaveBeenCalledTimes(1));
+  expect(hide).not.toHaveBeenCalled();
 });

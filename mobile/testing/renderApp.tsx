@@ -70,7 +70,14 @@ export const answerConfirm = async (label: string) => {
 
 /** Picks an item of the menu that `useMenu` opened. */
 export const chooseFromMenu = async (label: string) => {
-  if (Platform.OS !== 'ios') return fireEvent.press(await screen.findByText(label));
+  if (Platform.OS !== 'ios') {
+    const item = await screen.findByText(label);
+    // The menu ignores presses while it slides in.
+    return waitFor(() => {
+      fireEvent.press(item);
+      expect(item).not.toBeOnTheScreen();
+    });
+  }
   await waitFor(() => expect(iosMenu).toHaveBeenCalled());
   const [{ options }, choose] = iosMenu.mock.lastCall;
   iosMenu.mockClear();
