@@ -26,5 +26,5 @@ export const importCommand = new Command('import')
   .action(async (paths: string[], options: CommandOptions) => {
     const { importSheets, openPaths } = await import('../import/command');
     const sheets = await openPaths(paths, options);
-    if (!(await withData((ctx) => importSheets(ctx, sheets, options)))) process.exitCode = 1;
+    await withData((ctx) => importSheets(ctx, sheets, options));
   });

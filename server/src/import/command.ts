@@ -9,7 +9,7 @@ import { parseDefaults } from './columns/match';
 import { describeResult, jsonOf, progressOnStderr } from './output';
 import type { FileResult } from './output';
 import { FileProblem } from './problems';
-import { checkSize } from './read/file';
+import { checkSize } from './read/table';
 import { importSheet } from './run';
 import { openSheet, requireNames } from './sheet';
 import type { Sheet } from './sheet';
@@ -50,12 +50,7 @@ export const openPaths = async (paths: string[], options: CommandOptions): Promi
   return sheets;
 };
 
-/** Returns whether anything could be imported. */
-export const importSheets = async (
-  ctx: Context,
-  sheets: Sheet[],
-  options: CommandOptions,
-): Promise<boolean> => {
+export const importSheets = async (ctx: Context, sheets: Sheet[], options: CommandOptions): Promise<void> => {
   const results: FileResult[] = [];
   for (const sheet of sheets) {
     const progress = progressOnStderr(sheet.fileName);
@@ -67,5 +62,4 @@ export const importSheets = async (
     results.push(result);
   }
   if (options.json) console.log(JSON.stringify(jsonOf(results, options.dryRun)));
-  return results.some(({ sheet, report }) => report.refused.length < sheet.rows.length);
 };

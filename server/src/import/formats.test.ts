@@ -163,6 +163,7 @@ describe('bad input', () => {
     ['no readable schema.org JobPosting', '<html><body>Hello</body></html>'],
     ['not a readable .xlsx', Buffer.from('PK\x03\x04 and no more')],
     ['too large once unpacked', Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(5_000_000) }))],
+    ['too many cells', Buffer.from(zipSync({ 'xl/sheet.xml': strToU8('<c r="XFD1048576"/>') }))],
     ['nested more than', `${'['.repeat(100)}${']'.repeat(100)}`],
     ['at most 100 rows', `title\n${'Baker\n'.repeat(101)}`],
     ['at most 1 MB', 'x'.repeat(2 ** 20 + 1)],

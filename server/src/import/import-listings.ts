@@ -1,21 +1,19 @@
 import type { ImportReport } from '@student-career/contract/imports';
 
 import type { Context } from '../platform/context';
-import { inBatches } from '../platform/database/batches';
 import type { Posting } from './listings/posting';
+import { byName, toOnly } from './matching/assign';
 import { Candidates } from './matching/merge';
 import { planChanges } from './matching/plan';
 import type { Change } from './matching/plan';
 import { inTurns } from './report';
 import type { Progress } from './report';
-import { Directory } from './store/directory';
 import type { KnownOrganisation } from './store/directory';
 import type { Step } from './store/lease';
-import { saveListings, statusOf } from './store/listings';
-import { ownershipProblem, saveOrganisations } from './store/organisations';
+import { prepareBatch, saveListings, statusOf } from './store/listings';
+import type { Batch, Destination } from './store/listings';
+import { saveOrganisations } from './store/organisations';
 import { loadStored } from './store/stored';
-import { addTo } from './text';
-import { orgKey, soundsAcademic } from './universities/names';
 
 export interface Run {
   ctx: Context;
@@ -31,47 +29,7 @@ export interface Run {
 
 export type Item = Posting['content'] & { orgName: string; status: ReturnType<typeof statusOf> };
 
-/** Gives a posting's organisation, or the reason why it cannot be imported. */
-type Assign = (posting: Posting) => KnownOrganisation | string;
-
-const BATCH_SIZE = 200;
-
-const toOnly =
-  (only: KnownOrganisation): Assign =>
-  ({ orgName }) =>
-    orgKey(orgName) === orgKey(only.name)
-      ? only
-      : `The row is for ${orgName}, and you import only for ${only.name}.`;
-
-const commonest = (values: string[]): string | null => {
-  const groups = new Map<string, string[]>();
-  for (const value of values) addTo(groups, value, value);
-  return [...groups.values()].sort((a, b) => b.length - a.length)[0]?.[0] ?? null;
-};
-
-/** A university is where most of its listings are. Where a company's jobs are says nothing of its home. */
-const byName = async ({ ctx, owner }: Run, postings: Posting[]): Promise<Assign> => {
-  const directory = await Directory.load(ctx);
-  const groups = new Map<string, Posting[]>();
-  for (const posting of postings) addTo(groups, posting.orgName, posting);
-
-  const organisations = new Map<string, KnownOrganisation>();
-  await inTurns([...groups], ([name, group]) => {
-    const isUniversity = soundsAcademic(name) || group.some(({ content }) => content.kind === 'program');
-    const countries = group.flatMap(
-      ({ content: { locations } }) => (locations.length === 1 && locations[0]?.country) || [],
-    );
-    const country = isUniversity ? commonest(countries) : null;
-    organisations.set(
-      name,
-      directory.publisher({ name, country, type: isUniversity ? 'university' : 'company' }),
-    );
-  });
-  return ({ orgName }) => {
-    const organisation = organisations.get(orgName) as KnownOrganisation;
-    return ownershipProblem(organisation, owner) ?? organisation;
-  };
-};
+const BATCH_SIZE = 100;
 
 const tally = (report: ImportReport, changes: Change[]): void => {
   for (const { outcome, candidate, stored, digest } of changes) {
@@ -86,10 +44,27 @@ const tally = (report: ImportReport, changes: Change[]): void => {
   }
 };
 
+/** While the database writes one batch, the next is prepared. */
+const saveChanges = async (
+  { ctx, step, progress }: Run,
+  changes: Change[],
+  to: Destination,
+): Promise<void> => {
+  const prepare = (start: number): Promise<Batch> =>
+    prepareBatch(changes.slice(start, start + BATCH_SIZE), to, ctx.now());
+  let next = await prepare(0);
+  for (let done = 0; done < changes.length;) {
+    const batch = next;
+    done += batch.changes.length;
+    [next] = await Promise.all([prepare(done), step((inside) => saveListings(inside, batch, to))]);
+    progress?.('Storing', done, changes.length);
+  }
+};
+
 /** Stores postings as listings, and returns each distinct one in the file's order. */
 export const importListings = async (run: Run, postings: Posting[]): Promise<Item[]> => {
   const { ctx, step, report, owner, only } = run;
-  const assign = only ? toOnly(only) : await byName(run, postings);
+  const assign = only ? toOnly(only) : await byName(ctx, postings, owner);
   const organisations = new Map<string, KnownOrganisation>();
   const candidates = new Candidates(run.fileName);
   await inTurns(postings, (posting) => {
@@ -111,11 +86,7 @@ export const importListings = async (run: Run, postings: Posting[]): Promise<Ite
     asDrafts: only?.asDrafts ?? false,
     isOwned: (id: string) => Boolean(owner ?? organisations.get(id)?.ownerEmails.length),
   };
-  let done = 0;
-  for (const batch of inBatches(changes, BATCH_SIZE)) {
-    await step((inside) => saveListings(inside, batch, destination));
-    run.progress?.('Storing', (done += batch.length), changes.length);
-  }
+  await saveChanges(run, changes, destination);
   return candidates.all.map(({ content, orgId, orgName, active }) => ({
     ...content,
     orgName: organisations.get(orgId)?.name ?? orgName,

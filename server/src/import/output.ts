@@ -1,5 +1,6 @@
 import type { ImportRemark } from '@student-career/contract/imports';
 
+import { readListing } from '../facts/read';
 import type { Progress } from './report';
 import type { ImportResult } from './run';
 import type { Sheet } from './sheet';
@@ -66,6 +67,11 @@ export const jsonOf = (results: FileResult[], dryRun = false): object => {
     ),
     refused: remarks('refused'),
     warnings: remarks('warnings'),
-    ...(dryRun && { items: [...results.flatMap(({ items }) => items), ...universities] }),
+    ...(dryRun && {
+      items: [
+        ...results.flatMap(({ items }) => items.map((item) => ({ ...item, ...readListing(item) }))),
+        ...universities,
+      ],
+    }),
   };
 };

@@ -4,8 +4,8 @@ import type { ImportReport } from '@student-career/contract/imports';
 
 export type Progress = (stage: 'Reading' | 'Storing', done: number, total: number) => void;
 
-/** The longest that a loop keeps the event loop from serving requests. */
-const TURN_MS = 10;
+/** The longest that a loop keeps the event loop from requests and from the database's answers. */
+const TURN_MS = 2;
 
 export const emptyReport = (): ImportReport => ({
   created: 0,

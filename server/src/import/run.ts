@@ -1,4 +1,5 @@
 import type { DateOrder, ImportReport } from '@student-career/contract/imports';
+import { sql } from 'kysely';
 
 import type { Context } from '../platform/context';
 import { importListings } from './import-listings';
@@ -26,6 +27,8 @@ export interface ImportResult {
   universities: UniversityRecord[];
 }
 
+const LARGE_IMPORT = 1000;
+
 const skip: Step = () => Promise.resolve();
 
 /** Normalises, validates, matches and stores a sheet's rows. A dry run does all but the storing. */
@@ -49,6 +52,10 @@ export const importSheet = async (
   } else {
     const postings = await readRows(sheet, postingOf, report, reading);
     result.items = await store((run) => importListings(run, postings));
+  }
+  // The embedded database never refreshes its planner's statistics by itself.
+  if (!options.dryRun && report.created >= LARGE_IMPORT) {
+    await sql`analyze organisations, opportunities, imported_listings`.execute(ctx.db);
   }
   for (const remarks of [report.refused, report.warnings]) remarks.sort((a, b) => a.row - b.row);
   return result;

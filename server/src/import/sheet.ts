@@ -6,8 +6,8 @@ import { columnsByField, MappedRow } from './columns/row';
 import type { Defaults } from './columns/row';
 import { FileProblem } from './problems';
 import { readTable } from './read/file';
-import type { Limits, SourceFile } from './read/file';
-import type { SourceTable } from './read/table';
+import type { SourceFile } from './read/file';
+import type { Limits, SourceRow, SourceTable } from './read/table';
 import { clipped, oneLine } from './text';
 
 export interface SheetOptions {
@@ -54,6 +54,18 @@ const splitEmployers = (table: SourceTable, column: string): ColumnMatch[] => {
   return [{ name, field: 'organisation', rank: 0 }];
 };
 
+const MAX_ROW_CHARACTERS = 300_000;
+const MAX_ROW_VALUES = 2000;
+
+/** Counts the matched cells only, so that a source's bulky extras do no harm. */
+const withinBounds = (row: SourceRow, matches: ColumnMatch[]): SourceRow => {
+  const values = matches.flatMap(({ name, field }) => (field !== 'ignore' && row.cells.get(name)) || []);
+  const characters = values.reduce((sum, { length }) => sum + length, 0);
+  if (characters <= MAX_ROW_CHARACTERS && values.length <= MAX_ROW_VALUES) return row;
+  const fault = `A row can have at most ${MAX_ROW_CHARACTERS.toLocaleString('en')} characters, in ${MAX_ROW_VALUES.toLocaleString('en')} values.`;
+  return { number: row.number, cells: new Map(), fault };
+};
+
 export const openSheet = async (file: SourceFile, options: SheetOptions): Promise<Sheet> => {
   const overrides = parseOverrides(options.map ?? []);
   const score = (names: string[]): number =>
@@ -71,12 +83,17 @@ export const openSheet = async (file: SourceFile, options: SheetOptions): Promis
   return {
     fileName: file.name,
     kind: options.kind ?? kindOfFile(file.name, matches),
-    rows: table.rows.map((row) => new MappedRow(row, byField, defaults)),
+    rows: table.rows.map((row) => new MappedRow(withinBounds(row, matches), byField, defaults)),
     columns: table.columns.map((name) => ({
       name,
       field: matches.find((match) => match.name === name)?.field ?? null,
       example: clipped(
-        oneLine(examples.flatMap(({ cells }) => cells.get(name) ?? []).find(Boolean) ?? ''),
+        oneLine(
+          examples
+            .flatMap(({ cells }) => cells.get(name) ?? [])
+            .find(Boolean)
+            ?.slice(0, 500) ?? '',
+        ),
         80,
       ),
     })),

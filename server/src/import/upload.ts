@@ -2,6 +2,7 @@ import type { QueryOf } from '@student-career/contract/endpoint';
 import { IMPORT_UPLOAD_LIMITS, PREVIEW_ITEMS } from '@student-career/contract/imports';
 import type { ImportPreview, ImportReport, previewImport } from '@student-career/contract/imports';
 
+import { readListing } from '../facts/read';
 import type { Context } from '../platform/context';
 import type { Run } from './import-listings';
 import { FileProblem } from './problems';
@@ -40,7 +41,10 @@ export const previewUpload = async (ctx: Context, upload: Upload): Promise<Impor
     ...report,
     columns: sheet.columns,
     asDrafts: only.asDrafts,
-    items: items.slice(0, PREVIEW_ITEMS).map(({ orgName, status, ...content }) => content),
+    items: items.slice(0, PREVIEW_ITEMS).map(({ orgName, status, ...content }) => {
+      const { facts, ...read } = readListing(content);
+      return { ...content, ...read };
+    }),
   };
 };
 

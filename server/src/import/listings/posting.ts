@@ -5,7 +5,7 @@ import { ValidationError } from 'yup';
 
 import type { MappedRow } from '../columns/row';
 import { quoted, RowProblem } from '../problems';
-import { nameKey } from '../text';
+import { nameKey, remembered } from '../text';
 import type { Deadline } from '../values/deadline';
 import { durationOf, programFrom, scholarshipFrom } from './academic';
 import type { FileContext } from './context';
@@ -77,9 +77,16 @@ const particularsOf = (row: MappedRow, content: ListingContent): Partial<Listing
   return { ...termsOf(row, content.kind), ...payFrom(row, content.countries) };
 };
 
+const FIELDS = Object.keys(BLANK_LISTING) as (keyof ListingContent)[];
+
+const schemaOf = remembered((fields) => listingContentSchema.pick(fields.split(',') as typeof FIELDS));
+
+/** Checks only what the row states, since the blank values are valid. */
 const validated = (content: ListingContent): ListingContent => {
   try {
-    return listingContentSchema.validateSync(content, { strict: true });
+    const stated = FIELDS.filter((field) => content[field] !== BLANK_LISTING[field]);
+    schemaOf(stated.join()).validateSync(content, { strict: true });
+    return content;
   } catch (error) {
     throw error instanceof ValidationError ? new RowProblem(`${error.message}.`) : error;
   }

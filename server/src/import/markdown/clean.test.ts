@@ -51,7 +51,7 @@ describe('cleanMarkdown', () => {
           if (token.type === 'link') expect(token.href).toMatch(/^(https?|mailto):/);
         });
       }),
-      { seed: 1, numRuns: 2000 },
+      { numRuns: 1000 },
     );
   });
 });

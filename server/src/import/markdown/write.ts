@@ -35,7 +35,8 @@ const writeText = ({ runs }: Line): string =>
   runs
     .map(writeRun)
     // "!" before a link would make it an image.
-    .reduce((text, run) => (text.endsWith('!') && run.startsWith('[') ? `${text} ${run}` : text + run), '')
+    .map((run, at, all) => (run.startsWith('[') && all[at - 1]?.endsWith('!') ? ` ${run}` : run))
+    .join('')
     // A bare address runs up to the next "<", and would take that bracket's escape with it.
     .replace(/\\<(?<=(?:\/\/|www\.)\S{0,2000})/gi, ' $&')
     .replace(/ {2,}/g, ' ')

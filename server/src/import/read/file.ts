@@ -3,30 +3,17 @@ import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 
 import { FileProblem } from '../problems';
-import { readDelimited, readWorkbook } from './grid';
+import { readDelimited } from './grid';
 import { readSavedPage, readXml } from './markup';
 import { tableOfDocument } from './records';
-import type { HeaderScore, SourceTable } from './table';
+import { checkSize } from './table';
+import type { Reading, SourceTable } from './table';
+import { readWorkbook } from './workbook';
 
 export interface SourceFile {
   name: string;
   bytes: Buffer;
 }
-
-export interface Limits {
-  bytes: number;
-  rows: number;
-}
-
-const MEGABYTE = 1024 * 1024;
-/** How many times its own size limit a workbook may be once unpacked. */
-const UNPACKED_ALLOWANCE = 4;
-
-export const checkSize = (bytes: number, limits: Limits): void => {
-  if (bytes > limits.bytes) {
-    throw new FileProblem(`A file can be at most ${limits.bytes / MEGABYTE} MB. Split it.`, 'TOO_LARGE');
-  }
-};
 
 const decode = (bytes: Buffer, encoding = 'utf-8'): string => {
   if (!normalizeEncoding(encoding)) throw new FileProblem(`"${encoding}" is not a known text encoding.`);
@@ -49,31 +36,21 @@ const parseJson = (text: string, name: string): unknown => {
   }
 };
 
-const readText = (text: string, name: string, score: HeaderScore): SourceTable => {
-  const start = text.slice(0, 2000).trimStart();
-  if (/^(\{|\[\s*[[{"\]])/.test(start)) return tableOfDocument(parseJson(text, name));
-  if (!start.startsWith('<')) return readDelimited(text, score);
-  return /<(!doctype html|html|script)\b/i.test(start) || /\.html?$/i.test(name)
-    ? readSavedPage(text)
-    : readXml(text);
-};
-
 /** Reads a file of any supported format into records. The content tells the format. */
 export const readTable = async (
   { name, bytes }: SourceFile,
-  { score, limits, encoding }: { score: HeaderScore; limits: Limits; encoding?: string },
+  reading: Reading & { encoding?: string },
 ): Promise<SourceTable> => {
+  const { limits } = reading;
   checkSize(bytes.length, limits);
-  const table =
-    bytes.toString('latin1', 0, 4) === 'PK\x03\x04'
-      ? await readWorkbook(bytes, score, limits.bytes * UNPACKED_ALLOWANCE)
-      : readText(decode(bytes, encoding), name, score);
-  if (table.rows.length === 0) throw new FileProblem('The file has no rows to import.');
-  if (table.rows.length > limits.rows) {
-    throw new FileProblem(
-      `A file can have at most ${limits.rows.toLocaleString('en')} rows. Split it.`,
-      'TOO_LARGE',
-    );
-  }
-  return table;
+  if (bytes.toString('latin1', 0, 4) === 'PK\x03\x04') return readWorkbook(bytes, reading);
+
+  const text = decode(bytes, reading.encoding);
+  const start = text.slice(0, 2000).trimStart();
+  if (/^(\{|\[\s*[[{"\]])/.test(start)) return tableOfDocument(parseJson(text, name), limits);
+  if (!start.startsWith('<')) return readDelimited(text, reading);
+  const isPage =
+    /^(<\?xml[^>]*>\s*)?(<!--[^]*?-->\s*)?<(!doctype html|html|script)\b/i.test(start) ||
+    /\.html?$/i.test(name);
+  return isPage ? readSavedPage(text, limits) : readXml(text, limits);
 };

@@ -1,9 +1,10 @@
-import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import readXlsxFile from 'read-excel-file/node';
 
 import { FileProblem } from '../problems';
-import type { HeaderScore, SourceRow, SourceTable } from './table';
+import { checkRowCount } from './table';
+import type { Reading, SourceRow, SourceTable } from './table';
+
+type HeaderScore = Reading['score'];
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 30;
@@ -19,12 +20,16 @@ const findHeader = (grid: string[][], score: HeaderScore): { index: number; meri
     .map((names, index) => ({ index, merit: score(names) * MAX_COLUMNS + names.length }))
     .reduce((best, next) => (next.merit > best.merit ? next : best), { index: 0, merit: 0 });
 
-const withBestHeader = <T>(options: T[], gridOf: (option: T) => string[][], score: HeaderScore): T =>
+/** Three known names in one row are not chance. */
+export const hasHeader = (grid: string[][], score: HeaderScore): boolean =>
+  findHeader(grid, score).merit >= 3 * MAX_COLUMNS;
+
+export const withBestHeader = <T>(options: T[], gridOf: (option: T) => string[][], score: HeaderScore): T =>
   options
     .map((option) => ({ option, merit: findHeader(gridOf(option), score).merit }))
     .reduce((best, next) => (next.merit > best.merit ? next : best)).option;
 
-const tableOf = (grid: string[][], score: HeaderScore): SourceTable => {
+export const tableOfGrid = (grid: string[][], { score, limits }: Reading): SourceTable => {
   const { index } = findHeader(grid, score);
   const header = (grid[index] ?? []).map((name) => name.trim());
   if (header.length > MAX_COLUMNS) throw new FileProblem(`A file can have at most ${MAX_COLUMNS} columns.`);
@@ -32,6 +37,7 @@ const tableOf = (grid: string[][], score: HeaderScore): SourceTable => {
     name && header.indexOf(name) === at ? name : `${name || 'Column'} (${at + 1})`,
   );
 
+  checkRowCount(grid.filter((values, at) => at > index && values.some(isFilled)).length, limits);
   const rows = grid.flatMap((values, at): SourceRow[] => {
     const repeatsHeader = header.every((name, column) => values[column]?.trim() === name);
     if (at <= index || repeatsHeader || !values.some(isFilled)) return [];
@@ -44,13 +50,13 @@ const tableOf = (grid: string[][], score: HeaderScore): SourceTable => {
   return { columns, rows };
 };
 
-export const readDelimited = (source: string, score: HeaderScore): SourceTable => {
+export const readDelimited = (source: string, reading: Reading): SourceTable => {
   const text = source.replace(/\r\n?/g, '\n');
   const top = text.slice(0, 100_000);
   const delimiter = withBestHeader(
     DELIMITERS,
     (option) => Papa.parse<string[]>(top, { delimiter: option, preview: HEADER_SEARCH_ROWS }).data,
-    score,
+    reading.score,
   );
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   // After a stray quote the parser swallows the rows that follow, so none of them could be accounted for.
@@ -60,43 +66,5 @@ export const readDelimited = (source: string, score: HeaderScore): SourceTable =
       `Row ${(broken.row ?? 0) + 1} has a quote that is not closed. Inside a quoted cell, write a quote as "".`,
     );
   }
-  return tableOf(data, score);
-};
-
-const cellText = (cell: unknown): string => {
-  if (cell instanceof Date) return cell.toISOString().replace('T00:00:00.000Z', '');
-  return ['string', 'number', 'boolean'].includes(typeof cell) ? String(cell) : '';
-};
-
-const readSheets = async (bytes: Buffer, maxBytes: number): Promise<string[][][]> => {
-  let unpacked = 0;
-  unzipSync(bytes, {
-    filter: ({ originalSize }) => {
-      unpacked += originalSize;
-      return false;
-    },
-  });
-  if (unpacked > maxBytes)
-    throw new FileProblem('The workbook is too large once unpacked. Split it.', 'TOO_LARGE');
-  const sheets = await readXlsxFile(bytes);
-  return sheets.map(({ data }) => data.map((cells) => cells.map(cellText)));
-};
-
-export const readWorkbook = async (
-  bytes: Buffer,
-  score: HeaderScore,
-  maxBytes: number,
-): Promise<SourceTable> => {
-  const sheets = await readSheets(bytes, maxBytes).catch((error: unknown) => {
-    if (error instanceof FileProblem) throw error;
-    throw new FileProblem('This is not a readable .xlsx workbook. Save it again as .xlsx or CSV.');
-  });
-  const tables = sheets.filter((grid) => findHeader(grid, score).merit >= 3 * MAX_COLUMNS);
-  if (tables.length > 1) {
-    throw new FileProblem(`The workbook has ${tables.length} sheets of listings. Save each as its own file.`);
-  }
-  return tableOf(
-    withBestHeader([[], ...sheets], (grid) => grid, score),
-    score,
-  );
+  return tableOfGrid(data, reading);
 };

@@ -3,7 +3,7 @@ import { jsonrepair } from 'jsonrepair';
 
 import { FileProblem } from '../problems';
 import { checkDepth, jobPostingsIn, tableOfDocument } from './records';
-import type { SourceTable } from './table';
+import type { Limits, SourceTable } from './table';
 
 type XmlElement = ReturnType<typeof DomUtils.findAll>[number];
 type XmlParent = Pick<XmlElement, 'children'>;
@@ -32,14 +32,14 @@ const dataOf = (element: XmlElement, depth: number): unknown => {
 };
 
 /** Job feeds, RSS and Atom. The parser reads no DTD, so no entity can expand or point outside the file. */
-export const readXml = (text: string): SourceTable => {
+export const readXml = (text: string, limits: Limits): SourceTable => {
   const [root] = elementsOf(parseDocument(text, { xmlMode: true }));
   if (!root || !text.slice(-1000).includes(`</${root.name}`)) {
     throw new FileProblem('The XML is cut short: its outermost element is never closed.');
   }
   const publisher = elementsOf(root).find(({ name }) => name === 'publisher');
   return {
-    ...tableOfDocument(dataOf(root, 0)),
+    ...tableOfDocument(dataOf(root, 0), limits),
     publisher: publisher && DomUtils.textContent(publisher).trim(),
   };
 };
@@ -53,7 +53,7 @@ const parseLinkedData = (json: string): unknown => {
   }
 };
 
-export const readSavedPage = (html: string): SourceTable => {
+export const readSavedPage = (html: string, limits: Limits): SourceTable => {
   const postings = jobPostingsIn(
     DomUtils.findAll(
       ({ attribs }) => attribs.type === 'application/ld+json',
@@ -61,5 +61,5 @@ export const readSavedPage = (html: string): SourceTable => {
     ).map((script) => parseLinkedData(DomUtils.textContent(script))),
   );
   if (postings.length === 0) throw new FileProblem('The page holds no readable schema.org JobPosting.');
-  return tableOfDocument(postings);
+  return tableOfDocument(postings, limits);
 };

@@ -1,10 +1,12 @@
 import { FileProblem } from '../problems';
-import type { SourceRow, SourceTable } from './table';
+import { checkRowCount } from './table';
+import type { Limits, SourceRow, SourceTable } from './table';
 
 type Fields = Record<string, unknown>;
 
 const MAX_DEPTH = 40;
 const MAX_COLUMNS = 2000;
+const LINED_UP_ITEMS = 20;
 const LIST_NAME =
   /^(jobs?|items?|entry|entries|results?|data|records?|rows?|(job_?)?postings?|positions?|vacanc(y|ies)|listings?|offers?|opportunit(y|ies)|courses?|programm?e?s?|scholarships?|universit(y|ies))$/i;
 
@@ -57,7 +59,7 @@ const recordsIn = (document: unknown): unknown[] => {
   return lists.reduce((longest, list) => (list.length > longest.length ? list : longest), []);
 };
 
-/** Nested names become "a.b". Items of a list keep their position, so that sibling columns line up. */
+/** Nested names become "a.b". The first items of a list keep their position, so that sibling columns line up. */
 const flatten = (value: unknown, path: string, position: number, cells: SourceRow['cells']): void => {
   if (Array.isArray(value)) {
     value.forEach((item, at) => flatten(item, path, position + at, cells));
@@ -67,16 +69,18 @@ const flatten = (value: unknown, path: string, position: number, cells: SourceRo
     }
   } else if (typeof value === 'string' || typeof value === 'number' || typeof value === 'boolean') {
     const values = cells.get(path) ?? [];
-    while (values.length < position) values.push('');
+    while (values.length < Math.min(position, LINED_UP_ITEMS)) values.push('');
     values.push(String(value));
     cells.set(path, values);
   }
 };
 
-export const tableOfDocument = (document: unknown): SourceTable => {
+export const tableOfDocument = (document: unknown, limits: Limits): SourceTable => {
   const postings = jobPostingsIn(document);
   const columns = new Set<string>();
-  const rows = (postings.length > 0 ? postings : recordsIn(document)).map((record, at): SourceRow => {
+  const records = postings.length > 0 ? postings : recordsIn(document);
+  checkRowCount(records.length, limits);
+  const rows = records.map((record, at): SourceRow => {
     const cells: SourceRow['cells'] = new Map();
     if (!isFields(record)) return { number: at + 1, cells, fault: 'The entry has no named fields.' };
     flatten(record, '', 0, cells);

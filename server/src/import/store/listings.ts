@@ -5,6 +5,7 @@ import { HOUR_MS } from '@student-career/contract/time';
 import { closeListings } from '../../listings/close';
 import { undatedExpiry } from '../../listings/expiry';
 import { contentColumns } from '../../listings/row';
+import type { ContentColumns } from '../../listings/row';
 import type { Context } from '../../platform/context';
 import { toJson } from '../../platform/database/tables';
 import { shifted } from '../../platform/local-time';
@@ -12,6 +13,7 @@ import { withPlaces } from '../matching/merge';
 import { isProtected } from '../matching/plan';
 import type { Change } from '../matching/plan';
 import { placeKey } from '../places/parse';
+import { inTurns } from '../report';
 
 export interface Destination {
   isOwned: (orgId: string) => boolean;
@@ -19,17 +21,31 @@ export interface Destination {
 }
 
 export const statusOf = (active: boolean, asDrafts: boolean): 'open' | 'draft' | 'closed' =>
-  (!active && 'closed') || (asDrafts ? 'draft' : 'open');
+  (asDrafts && 'draft') || (active ? 'open' : 'closed');
 
-/** Inserts or rewrites content, and returns the ids written. An edit made since planning wins. */
-const writeContent = async (ctx: Context, changes: Change[], to: Destination): Promise<Set<string>> => {
-  const now = ctx.now();
-  const entries = changes.map((change) => {
+/** A change that writes content, with its columns worked out. */
+type Entry = Change & { id: string; columns: ContentColumns };
+
+export interface Batch {
+  changes: Change[];
+  entries: Entry[];
+}
+
+/** Reading the facts out of each text is slow, so it is done outside the transaction. */
+export const prepareBatch = async (changes: Change[], to: Destination, now: Date): Promise<Batch> => {
+  const entries: Entry[] = [];
+  await inTurns(changes, (change) => {
+    if (change.outcome !== 'created' && change.outcome !== 'updated') return;
     const { content, orgId } = change.candidate;
     const columns = contentColumns(content, { owned: to.isOwned(orgId), now });
-    return { ...change, id: change.stored?.id ?? randomUUID(), columns };
+    entries.push({ ...change, id: change.stored?.id ?? randomUUID(), columns });
   });
-  const names = Object.keys(entries[0]?.columns ?? {}) as (keyof ReturnType<typeof contentColumns>)[];
+  return { changes, entries };
+};
+
+/** Inserts or rewrites content, and returns the ids written. An edit made since planning wins. */
+const writeContent = async (ctx: Context, entries: Entry[], to: Destination): Promise<Set<string>> => {
+  const names = Object.keys(entries[0]?.columns ?? {}) as (keyof ContentColumns)[];
   if (names.length === 0) return new Set();
 
   const rows = await ctx.db
@@ -40,8 +56,8 @@ const writeContent = async (ctx: Context, changes: Change[], to: Destination): P
         id,
         orgId,
         status: statusOf(active, to.asDrafts),
-        closedBy: active ? null : ('source' as const),
-        createdAt: now,
+        closedBy: active || to.asDrafts ? null : ('source' as const),
+        createdAt: ctx.now(),
       })),
     )
     .onConflict((conflict) =>
@@ -117,15 +133,15 @@ const addPlaces = async (ctx: Context, { candidate, stored }: Change): Promise<v
 };
 
 /** Stores one batch of changes, inside one transaction. */
-export const saveListings = async (ctx: Context, changes: Change[], to: Destination): Promise<void> => {
+export const saveListings = async (
+  ctx: Context,
+  { changes, entries }: Batch,
+  to: Destination,
+): Promise<void> => {
   const idsOf = (wanted: (change: Change) => boolean): string[] =>
     changes.filter(wanted).flatMap(({ stored }) => stored?.id ?? []);
 
-  const written = await writeContent(
-    ctx,
-    changes.filter(({ outcome }) => outcome === 'created' || outcome === 'updated'),
-    to,
-  );
+  const written = await writeContent(ctx, entries, to);
   const isRevised = ({ stored }: Change): boolean => written.has(stored?.id ?? '');
   await closeListings(
     ctx,

@@ -1,5 +1,5 @@
 import { accountForEmail } from '../../accounts/create';
-import { updateAccount } from '../../accounts/store';
+import { changeRole } from '../../accounts/profile';
 import { organisationKey } from '../../organisations/key';
 import { addOwner } from '../../organisations/ownership';
 import { inBatches } from '../../platform/database/batches';
@@ -49,7 +49,7 @@ export const saveOrganisations = async (
   for (const batch of inBatches(unowned, OWNER_BATCH)) {
     await step(async (ctx) => {
       const account = await accountForEmail(ctx, owner, { role });
-      if (account.role === 'student') await updateAccount(ctx, account.id, { role });
+      if (account.role === 'student') await changeRole(ctx, account, role);
       for (const { id } of batch) await addOwner(ctx, account.id, id);
     });
   }

@@ -9,13 +9,14 @@ import type { SheetOptions } from '../sheet';
 export const csv = (rows: Record<string, string>[]): string =>
   Papa.unparse(rows, { columns: [...new Set(rows.flatMap(Object.keys))] });
 
+type Options = Partial<SheetOptions> & { name?: string };
+
+export const sheetOf = (content: string | Buffer, { name = 'file', ...options }: Options = {}) =>
+  openSheet({ name, bytes: Buffer.from(content) }, { limits: { bytes: 2 ** 20, rows: 100 }, ...options });
+
 /** Runs a file through every stage before the database. */
-export const read = async (
-  content: string | Buffer,
-  options: Partial<SheetOptions> & { name?: string } = {},
-) => {
-  const file = { name: options.name ?? 'file', bytes: Buffer.from(content) };
-  const sheet = await openSheet(file, { limits: { bytes: 2 ** 20, rows: 100 }, ...options });
+export const read = async (content: string | Buffer, options: Options = {}) => {
+  const sheet = await sheetOf(content, options);
   const report = emptyReport();
   const postings = await readRows(sheet, postingOf, report, {
     today: '2027-01-06',

@@ -18,6 +18,7 @@ export interface Range {
   max: number | null;
 }
 
+const MAX_TEXT_LENGTH = 2000;
 const NUMBER =
   /(\d{1,3}(?:,\d\d)+,\d{3}|\d{1,3}(?:[,.'’ ]\d{3})+(?!\d)|\d+)(?:[.,](\d+))?(?: ?(k|m|million|lakhs?|(?=lpa\b))(?![\p{L}/])| ?(k)(?=\/)|(万))?/giu;
 const MULTIPLIERS: Record<string, number> = {
@@ -54,7 +55,7 @@ export const periodIn = (text: string): Period | undefined =>
 
 /** Money has at most two decimals, so "1.234" and "1,234" are both over a thousand. */
 export const figuresIn = (text: string): Figure[] => {
-  const matches = [...text.matchAll(NUMBER)];
+  const matches = [...text.slice(0, MAX_TEXT_LENGTH).matchAll(NUMBER)];
   const endOf = (match?: RegExpExecArray): number => (match ? match.index + match[0].length : 0);
   return matches.map((match, at) => {
     const [, whole = '', decimals = '0', ...units] = match;

@@ -1,0 +1,248 @@
+import { randomUUID } from 'node:crypto';
+
+import { getMe } from '@student-career/contract/accounts';
+import { createApplication } from '@student-career/contract/applications';
+import { importPreviewSchema } from '@student-career/contract/imports';
+import { closeListing, getListing } from '@student-career/contract/listings';
+import { DAY_MS } from '@student-career/contract/time';
+import fc from 'fast-check';
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { closeListings } from '../listings/close';
+import { addOrganisation, signUpEmployer } from '../testing/listings';
+import { useTestServer } from '../testing/server';
+import type { Tester } from '../testing/server';
+import { importSheet } from './run';
+import type { ImportOptions } from './run';
+import { csv, sheetOf } from './testing/files';
+
+const server = useTestServer();
+let organisation: string;
+beforeEach(() => void (organisation = `Firm ${randomUUID()}`));
+
+type Row = Record<string, string>;
+const job = (cells: Row = {}): Row => ({
+  title: 'Analyst',
+  organisation,
+  description: 'Count things.',
+  location: 'Berlin',
+  ...cells,
+});
+const run = async (rows: Row[], { name, ...options }: Partial<ImportOptions> & { name?: string } = {}) =>
+  (await importSheet(server.ctx, await sheetOf(csv(rows), { name }), { patienceMs: 10_000, ...options }))
+    .report;
+const stored = () =>
+  server.ctx.db
+    .selectFrom('opportunities')
+    .innerJoin('organisations', 'organisations.id', 'orgId')
+    .selectAll('opportunities')
+    .where('name', '=', organisation)
+    .orderBy('seq')
+    .execute();
+const idOfFirst = async () => (await stored())[0]!.id;
+
+describe('importing again', () => {
+  test('accounts for every row, and the second time changes nothing', async () => {
+    const cell = fc.constantFrom;
+    const row = fc.record({
+      title: cell('Analyst', 'Cook', ''),
+      description: cell('One.', 'Two.', ''),
+      location: cell('Berlin', 'Paris', ''),
+      pay: cell('€20 an hour', '€30 an hour', ''),
+      url: cell('https://a.example/1', 'https://a.example/2', 'https://b.example/1', ''),
+      active: cell('yes', 'no'),
+    });
+    await fc.assert(
+      fc.asyncProperty(fc.array(row, { minLength: 1, maxLength: 10 }), async (cells) => {
+        organisation = `Firm ${randomUUID()}`;
+        const first = await run(cells.map(job));
+        const before = await stored();
+        expect(first.created + first.duplicates + first.refused.length).toBe(cells.length);
+        expect(before).toHaveLength(first.created);
+        expect(await run(cells.map(job))).toEqual({ ...first, created: 0, unchanged: first.created });
+        expect(await stored()).toEqual(before);
+      }),
+      { numRuns: 25 },
+    );
+  });
+
+  test('a dry run stores nothing, and two imports at once store once', async () => {
+    expect((await run([job()], { dryRun: true, owner: 'dry@example.org' })).created).toBe(1);
+    expect(await stored()).toEqual([]);
+    await Promise.all([run([job()]), run([job()])]);
+    expect(await stored()).toHaveLength(1);
+  });
+
+  test('an edited row updates its listing, with or without a link', async () => {
+    const linked = { title: 'Cook', url: 'https://a.example/1' };
+    await run([job(), job(linked)]);
+    const edited = [job({ description: 'Count more.' }), job({ ...linked, title: 'Head Cook' })];
+    expect(await run(edited)).toMatchObject({ created: 0, updated: 2 });
+    expect(await stored()).toMatchObject([{ description: 'Count more.' }, { title: 'Head Cook' }]);
+  });
+
+  test('restarts the 60 days of an ownerless job', async () => {
+    await run([job()]);
+    server.advance(50 * DAY_MS);
+    expect((await run([job()])).unchanged).toBe(1);
+    expect((await stored())[0]?.expiresAt).toBe(new Date(+server.now + 60 * DAY_MS).toISOString());
+  });
+});
+
+describe('repeats', () => {
+  test('one posting for several cities is one listing, unless the pay differs', async () => {
+    const pay = '€20 an hour';
+    const rows = [
+      job({ pay }),
+      job({ pay, location: 'Paris' }),
+      job({ pay: '€25 an hour', location: 'Madrid' }),
+    ];
+    expect(await run(rows)).toMatchObject({ created: 2, duplicates: 1 });
+    expect(await stored()).toMatchObject([{ countries: ['DE', 'FR'] }, { countries: ['ES'] }]);
+  });
+
+  test('one posting on two boards shows once, whichever is imported last', async () => {
+    const one = [job({ url: 'https://a.example/1' })];
+    const other = [
+      job({ url: 'https://b.example/9', description: 'Count things. Full-time.', location: 'Berlin; Paris' }),
+    ];
+    await run(one);
+    expect((await run(other, { name: 'other' })).duplicates).toBe(1);
+    expect((await run(one)).unchanged).toBe(1);
+    expect(await stored()).toMatchObject([{ description: 'Count things.', countries: ['DE', 'FR'] }]);
+  });
+
+  test('two vacancies on one board, or two degrees with one name, stay apart', async () => {
+    const vacancies = ['1', '2'].map((n) =>
+      job({ url: `https://a.example/${n}`, description: `Team ${n}.` }),
+    );
+    const degrees = ['BSc', 'MSc'].map((level) => job({ kind: 'program', description: '', level }));
+    expect((await run([...vacancies, ...degrees])).created).toBe(4);
+  });
+
+  test('samples are never merged with', async () => {
+    const sampleId = await addOrganisation(server.ctx, { name: organisation, isSample: true });
+    await run([job()]);
+    expect((await stored())[0]?.orgId).not.toBe(sampleId);
+  });
+});
+
+describe('owners', () => {
+  test('--owner takes applications, and a row turned inactive closes with a refund', async () => {
+    const [owner, student] = [await server.signUp(), await server.signUp()];
+    await run([job()], { owner: owner.email });
+    expect(await owner.call(getMe)).toMatchObject({ role: 'professional', verified: true });
+    const id = await idOfFirst();
+    await student.call(createApplication, { body: { opportunityId: id, coverNote: 'Hello' } });
+
+    await run([job({ active: 'false' })], { owner: owner.email });
+    expect((await student.call(getListing, { params: { id } })).status).toBe('closed');
+    expect((await student.call(getMe)).coins).toBe(15);
+    await run([job()], { owner: owner.email });
+    expect((await stored())[0]?.status).toBe('open');
+    expect((await run([job()], { owner: 'other@example.org' })).refused[0]?.reason).toContain(
+      'another owner',
+    );
+  });
+
+  test('what an owner or moderator closed stays closed, and an edit stays', async () => {
+    const owner = await server.signUp();
+    const rows = (description: string) => ['A', 'B', 'C'].map((title) => job({ title, description }));
+    await run(rows('Old.'), { owner: owner.email });
+    const [a = '', b = '', c = ''] = (await stored()).map(({ id }) => id);
+    await owner.call(closeListing, { params: { id: a } });
+    await closeListings(server.ctx, [b], 'moderator');
+    await server.ctx.db
+      .updateTable('opportunities')
+      .set({ description: 'Mine.', editedAt: server.now })
+      .where('id', '=', c)
+      .execute();
+
+    expect((await run(rows('New.'), { owner: owner.email })).warnings).toHaveLength(2);
+    expect(await stored()).toMatchObject([
+      { status: 'closed' },
+      { status: 'closed' },
+      { description: 'Mine.' },
+    ]);
+  });
+});
+
+test('lists, rankings, costs and programs meet in one university', async () => {
+  const cost = (Program: string, Tuition_USD: string) => ({
+    University: 'NIT',
+    Country: 'USA',
+    Program,
+    Tuition_USD,
+    Rent_USD: '1000',
+  });
+  const list = ['United States', 'India'].map((country) => ({
+    name: 'Northfield Institute of Technology',
+    country,
+  }));
+  await run(list, { name: 'universities.csv' });
+  await run([
+    { '2026 Rank': '=12', Institution: 'The Northfield Institute of Technology (NIT)', Country: 'US' },
+  ]);
+  expect(await run([cost('Law', '9000'), cost('Art', '5000'), cost('Maths', '6000')])).toMatchObject({
+    updated: 1,
+    duplicates: 2,
+  });
+  await run([
+    job({ kind: 'program', organisation: 'Northfield Institute of Technology', location: 'Boston, MA' }),
+  ]);
+
+  const found = await server.ctx.db
+    .selectFrom('organisations')
+    .selectAll()
+    .where('name', 'ilike', '%N%I%T%')
+    .where('name', 'not like', 'Firm%')
+    .orderBy('country')
+    .execute();
+  expect(found).toMatchObject([
+    { country: 'IN', ranking: null },
+    { country: 'US', ranking: 12, tuitionPerYear: 6000, livingCostPerYear: 12_000, currency: 'USD' },
+  ]);
+});
+
+describe('the console', () => {
+  const upload = (who: Tester, path: string, content: string) => {
+    const body = new FormData();
+    body.append('file', new Blob([content]), 'jobs.csv');
+    return who.fetch(`/organisations/${path}`, { method: 'POST', body });
+  };
+
+  test('previews, takes a column map, and imports only into the own organisation', async () => {
+    const owner = await signUpEmployer(server, { name: organisation });
+    const file = 'Gig,company\nBaker,\nCook,Other Firm';
+    const unmatched = await (await upload(owner, `${owner.orgId}/imports/preview`, file)).json();
+    expect(unmatched).toMatchObject({
+      items: [],
+      columns: [{ name: 'Gig', field: null, example: 'Baker' }, { field: 'organisation' }],
+    });
+
+    const preview = await (await upload(owner, `${owner.orgId}/imports/preview?map=Gig=title`, file)).json();
+    expect(importPreviewSchema.validateSync(preview, { strict: true })).toMatchObject({
+      items: [{ title: 'Baker' }],
+      refused: [{ row: 3 }],
+    });
+    expect(await stored()).toEqual([]);
+
+    const stranger = await signUpEmployer(server);
+    expect((await upload(stranger, `${owner.orgId}/imports?map=Gig=title`, file)).status).toBe(404);
+    await upload(owner, `${owner.orgId}/imports?map=Gig=title`, file);
+    expect(await stored()).toMatchObject([{ title: 'Baker', status: 'open' }]);
+    expect((await upload(owner, `${owner.orgId}/imports`, 'x'.repeat(6 * 2 ** 20))).status).toBe(413);
+  });
+
+  test('an unverified poster gets drafts', async () => {
+    const poster = await server.signUp({ role: 'professional' });
+    const orgId = await addOrganisation(server.ctx, {
+      name: organisation,
+      status: 'draft',
+      draftedBy: poster.id,
+    });
+    await upload(poster, `${orgId}/imports`, csv([job({ active: 'no' })]));
+    await upload(poster, `${orgId}/imports`, csv([job(), job({ title: 'Cook' })]));
+    expect(await stored()).toMatchObject([{ status: 'draft' }, { status: 'draft' }]);
+  });
+});
