@@ -9,7 +9,8 @@ import { pageOf, pageQuery } from './paging';
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_SAVED_LISTINGS = 1000;
 export const MAX_SIDE_BY_SIDE = 3;
-export const REMINDER_DAYS = 3;
+/** A reminder comes on the morning of the first of these days before the deadline that is still ahead. */
+export const REMINDER_DAYS = [3, 1] as const;
 export const SAVED_GROUPS = ['all', 'jobs', 'study', 'applied'] as const;
 
 /** What a person keeps with a saved listing. Nobody else ever sees it. */
@@ -32,7 +33,7 @@ export type DeadlineReminder = InferType<typeof reminderSchema>;
 export const listSaved = endpoint({
   method: 'GET',
   path: '/saved',
-  summary: 'Saved listings: the soonest deadline first, then those with none, then closed ones',
+  summary: 'Saved listings: the soonest deadline first, then those with none, then those that ran out',
   query: pageQuery.shape({ group: choice(SAVED_GROUPS).default('all') }),
   response: pageOf(savedListingSchema),
 });

@@ -1,12 +1,32 @@
 import type { Listing } from '@student-career/contract/listings';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
 import type { Account } from '../accounts/tables';
 import { editableOrganisations } from '../organisations/ownership';
 import type { Context } from '../platform/context';
+import type { Tables } from '../platform/database/tables';
 import { notFound } from '../platform/refusal';
 import { selectSummaries } from './summaries';
 
 /** A closed listing still opens. A draft is for its editors; one that was hidden, for them and moderators. */
+export const isVisibleTo =
+  (ctx: Context, viewer: Account) =>
+  (eb: ExpressionBuilder<Tables, 'opportunities'>): Expression<SqlBool> => {
+    const shown = eb('closedBy', 'is distinct from', 'moderator').or(eb.lit(viewer.role === 'moderator'));
+    return eb.or([
+      eb('opportunities.status', '<>', 'draft').and(shown),
+      eb('opportunities.orgId', 'in', editableOrganisations(ctx, viewer.id)),
+    ]);
+  };
+
+export const requireVisible = (ctx: Context, viewer: Account, id: string): Promise<unknown> =>
+  ctx.db
+    .selectFrom('opportunities')
+    .select('id')
+    .where('id', '=', id)
+    .where(isVisibleTo(ctx, viewer))
+    .executeTakeFirstOrThrow(notFound('listing'));
+
 export const readListing = (ctx: Context, viewer: Account, id: string): Promise<Listing> =>
   selectSummaries(ctx, viewer.id)
     .select([
@@ -33,11 +53,5 @@ export const readListing = (ctx: Context, viewer: Account, id: string): Promise<
         .as('contactId'),
     )
     .where('opportunities.id', '=', id)
-    .where((eb) => {
-      const shown = eb('closedBy', 'is distinct from', 'moderator').or(eb.lit(viewer.role === 'moderator'));
-      return eb.or([
-        eb('opportunities.status', '<>', 'draft').and(shown),
-        eb('opportunities.orgId', 'in', editableOrganisations(ctx, viewer.id)),
-      ]);
-    })
+    .where(isVisibleTo(ctx, viewer))
     .executeTakeFirstOrThrow(notFound('listing'));

@@ -7,6 +7,7 @@ import { ageListings } from './ageing';
 import { closeListings } from './close';
 import { readListing } from './detail';
 import { undatedExpiry } from './expiry';
+import { reportableListing } from './reportable';
 
 export const listings: Feature = {
   routes: (api) => {
@@ -34,5 +35,6 @@ export const listings: Feature = {
     });
   },
   jobs: [{ name: 'age-listings', cron: '*/15 * * * *', run: ageListings }],
+  reportable: { listing: reportableListing },
   forgetAccount: giveUpOrganisations,
 };

@@ -1,3 +1,6 @@
+import type { ReportTargetType } from '@student-career/contract/reports';
+
+import type { Reportable } from '../reports/reportable';
 import type { Context } from './context';
 import type { Api } from './http/api';
 
@@ -17,6 +20,8 @@ export interface Feature {
   samples?: (ctx: Context) => Promise<void>;
   /** Whether this feature has sent the private upload at `url` to the account. */
   sharesMedia?: (ctx: Context, userId: string, url: string) => Promise<boolean>;
+  /** The kinds of thing of this feature's that can be reported. */
+  reportable?: Partial<Record<ReportTargetType, Reportable>>;
   /**
    * Runs in the transaction that deletes an account, just before its row goes.
    * Rows that reference it with `on delete cascade` need nothing here.

@@ -1,3 +1,11 @@
-import type { Feature } from '../platform/feature';
+import { createReport } from '@student-career/contract/reports';
 
-export const reports: Feature = {};
+import type { Feature } from '../platform/feature';
+import { fileReport, isReportedMedia } from './report';
+import { reportableUser } from './user';
+
+export const reports: Feature = {
+  routes: (api) => api.handle(createReport, ({ ctx, user, body }) => fileReport(ctx, user, body)),
+  reportable: { user: reportableUser },
+  sharesMedia: isReportedMedia,
+};

@@ -1,3 +1,9 @@
-import type { Feature } from '../platform/feature';
+import { listScholarshipMatches } from '@student-career/contract/scholarships';
 
-export const scholarships: Feature = {};
+import type { Feature } from '../platform/feature';
+import { matchScholarships } from './matches';
+
+export const scholarships: Feature = {
+  routes: (api) =>
+    api.handle(listScholarshipMatches, ({ ctx, user, query }) => matchScholarships(ctx, user, query)),
+};

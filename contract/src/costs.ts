@@ -1,0 +1,24 @@
+import { object } from 'yup';
+import type { InferType } from 'yup';
+
+import { endpoint } from './endpoint';
+import { integer, listOf, text } from './fields';
+import { feeSchema } from './money';
+
+export const costEstimateSchema = object({
+  /** Tuition and living for the whole program. Null unless every part of it is known. */
+  total: feeSchema.nullable(),
+  /** How it was worked out, or what is missing, one step a line. */
+  steps: listOf(text),
+});
+
+export type CostEstimate = InferType<typeof costEstimateSchema>;
+
+export const getProgramCosts = endpoint({
+  method: 'GET',
+  path: '/opportunities/:id/costs',
+  summary: "A program's estimated whole cost, with the university whose living costs it uses",
+  response: costEstimateSchema.shape({
+    university: object({ ranking: integer.nullable(), city: text.nullable(), country: text.nullable() }),
+  }),
+});
