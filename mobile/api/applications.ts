@@ -1,4 +1,3 @@
-import { getMe } from '@student-career/contract/accounts';
 import {
   boostApplication,
   buyExtraSlot,
@@ -8,50 +7,53 @@ import {
   listApplications,
   withdrawApplication,
 } from '@student-career/contract/applications';
-import type { Application, ApplicationForm } from '@student-career/contract/applications';
+import type { Allowance, Application, ApplicationForm } from '@student-career/contract/applications';
 import type { ResponseOf } from '@student-career/contract/endpoint';
 import { getListing } from '@student-career/contract/listings';
-import { MAX_PAGE_SIZE } from '@student-career/contract/paging';
+import { listReminders, listSaved } from '@student-career/contract/saved';
 
-import { invalidate, invalidateAll } from '@/api/invalidate';
+import { invalidate } from '@/api/invalidate';
+import { markListing } from '@/api/listings';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
 import type { Read } from '@/api/useRead';
+import { refreshCoins } from '@/api/wallet';
 import { request } from '@/utils/http';
 
 export const useApplications = (): ListOf<typeof listApplications> =>
   useList(listApplications, {}, { offline: true });
 
 export const useBoostableApplications = (): ListOf<typeof listApplications> =>
-  useList(listApplications, { query: { boostable: true, limit: MAX_PAGE_SIZE } });
+  useList(listApplications, { query: { boostable: true } });
 
 export const useApplication = (id: string): Read<Application> =>
   useRead(getApplication, { params: { id } }, { offline: true });
 
-/** Who answers messages about a listing, if anybody does. */
-export const useListingContact = (id: string): string | null | undefined =>
-  useRead(getListing, { params: { id } }).data?.contactId;
-
 export const useApplyContext = (): Read<ResponseOf<typeof getApplyContext>> => useRead(getApplyContext, {});
 
-// The balance, the daily count and the "Applied" mark show on many screens, so these writes refresh all.
-
-export const submitApplication = async (opportunityId: string, form: ApplicationForm): Promise<void> => {
-  try {
-    await request(createApplication, { body: { ...form, opportunityId } });
-  } catch (error) {
-    // Another device may have spent the coins or the last slot.
-    invalidate(getApplyContext, getMe);
-    throw error;
-  }
-  invalidateAll();
+/** Also after a refusal, which often means that another device has spent the coins or the last slot. */
+const refreshApplications = (): void => {
+  refreshCoins();
+  invalidate(listApplications, getApplication);
 };
 
-export const withdraw = (id: string): Promise<Application> =>
-  request(withdrawApplication, { params: { id } }).finally(invalidateAll);
+const showApplied = (listingId: string, applied: boolean): void => {
+  markListing(listingId, { applied });
+  invalidate(getListing, listSaved, listReminders);
+};
+
+export const submitApplication = async (opportunityId: string, form: ApplicationForm): Promise<void> => {
+  await request(createApplication, { body: { ...form, opportunityId } }).finally(refreshApplications);
+  showApplied(opportunityId, true);
+};
+
+export const withdraw = async (id: string): Promise<void> => {
+  const { listing } = await request(withdrawApplication, { params: { id } }).finally(refreshApplications);
+  showApplied(listing.id, listing.applied);
+};
 
 export const redeemBoost = (id: string): Promise<Application> =>
-  request(boostApplication, { params: { id } }).finally(invalidateAll);
+  request(boostApplication, { params: { id } }).finally(refreshApplications);
 
-export const redeemExtraSlot = (): Promise<unknown> => request(buyExtraSlot).finally(invalidateAll);
+export const redeemExtraSlot = (): Promise<Allowance> => request(buyExtraSlot).finally(refreshCoins);

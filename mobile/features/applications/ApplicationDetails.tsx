@@ -2,7 +2,7 @@ import type { Application } from '@student-career/contract/applications';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useListingContact } from '@/api/applications';
+import { useListing } from '@/api/listings';
 import { openPrivateFile } from '@/api/media';
 import AppText from '@/common/AppText';
 import Card from '@/common/Card';
@@ -17,7 +17,7 @@ interface ApplicationDetailsProps {
 
 const ApplicationDetails = ({ application }: ApplicationDetailsProps): ReactElement => {
   const { listing, coverNote, cvUrl, timeline } = application;
-  const contactId = useListingContact(listing.id);
+  const contactId = useListing(listing.id).data?.contactId;
 
   return (
     <>

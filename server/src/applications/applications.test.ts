@@ -13,12 +13,12 @@ import { getWallet } from '@student-career/contract/wallet';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { nextDayEnd } from '../platform/counted-day';
 import { A_PDF, addListing, addOrganisation, signUpEmployer } from '../testing/listings';
 import type { Employer } from '../testing/listings';
 import { useTestServer } from '../testing/server';
 import type { Tester } from '../testing/server';
 import { findUnbalancedAccounts } from '../wallet/ledger';
-import { nextDayEnd } from './allowance';
 
 const server = useTestServer();
 let employer: Employer;

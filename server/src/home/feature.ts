@@ -1,3 +1,29 @@
-import type { Feature } from '../platform/feature';
+import { getHome } from '@student-career/contract/home';
 
-export const home: Feature = {};
+import { readAllowance } from '../applications/allowance';
+import { readChallenges } from '../learning/progress';
+import type { Feature } from '../platform/feature';
+import { newForYou } from '../saved-searches/new-matches';
+import { matchScholarships } from '../scholarships/matches';
+
+const ROWS_PER_CARD = 3;
+
+export const home: Feature = {
+  routes: (api) =>
+    api.handle(getHome, async ({ ctx, user }) => {
+      const [allowance, challenges, matches, scholarships] = await Promise.all([
+        readAllowance(ctx, user),
+        readChallenges(ctx, user),
+        newForYou(ctx, user, ROWS_PER_CARD),
+        matchScholarships(ctx, user, { limit: ROWS_PER_CARD }),
+      ]);
+      return {
+        coins: user.coins,
+        xp: user.xp,
+        allowance,
+        challenges,
+        matches,
+        scholarships: scholarships.items,
+      };
+    }),
+};

@@ -1,0 +1,21 @@
+import type { ResponseOf } from '@student-career/contract/endpoint';
+import { createAttempt, getActivity, listActivities } from '@student-career/contract/learning';
+import type { Activity, Attempt } from '@student-career/contract/learning';
+
+import { invalidate } from '@/api/invalidate';
+import { useRead } from '@/api/useRead';
+import type { Read } from '@/api/useRead';
+import { refreshCoins } from '@/api/wallet';
+import { request } from '@/utils/http';
+
+export const useActivities = (): Read<ResponseOf<typeof listActivities>> =>
+  useRead(listActivities, {}, { offline: true });
+
+export const useActivity = (slug: string): Read<Activity> => useRead(getActivity, { params: { slug } });
+
+export const handIn = async (slug: string, answers: number[]): Promise<Attempt> => {
+  const attempt = await request(createAttempt, { params: { slug }, body: { answers } });
+  refreshCoins();
+  invalidate(listActivities, getActivity);
+  return attempt;
+};

@@ -1,0 +1,42 @@
+import type { User } from '@student-career/contract/accounts';
+import { getPlan, verifyReceipt } from '@student-career/contract/plan';
+import type { Plan } from '@student-career/contract/plan';
+import useSWR from 'swr';
+
+import { invalidate, invalidateAll } from '@/api/invalidate';
+import { useRead } from '@/api/useRead';
+import type { Read } from '@/api/useRead';
+import { setSessionUser } from '@/stores/session';
+import { billingFor } from '@/utils/billing';
+import type { Billing, Offer } from '@/utils/billing';
+import { request } from '@/utils/http';
+
+export const usePlan = (): Read<Plan> => useRead(getPlan, {}, { offline: true });
+
+export const useOffer = (billing: Billing): Offer | undefined =>
+  useSWR('premium-offer', billing.getOffer).data;
+
+const redeemReceipt = async (receipt: string | null): Promise<User | null> => {
+  if (receipt === null) return null;
+  const user = await request(verifyReceipt, { body: { receipt } });
+  setSessionUser(user);
+  // The plan decides locks, limits and badges on many screens.
+  invalidateAll();
+  return user;
+};
+
+/** Null if the user backed out. Checkout opens only once the server has answered, so nobody pays offline. */
+export const buyPremium = async (billing: Billing): Promise<User | null> => {
+  await request(getPlan);
+  return redeemReceipt(await billing.purchase());
+};
+
+export const restorePremium = async (billing: Billing): Promise<User | null> =>
+  redeemReceipt(await billing.restore());
+
+/** Opens the store's own page for a subscription that is still active, and otherwise does nothing. */
+export const manageSubscription = async (): Promise<void> => {
+  const plan = await request(getPlan);
+  if (plan.subscription?.status === 'active') await billingFor(plan)?.manage();
+  invalidate(getPlan);
+};

@@ -1,0 +1,12 @@
+import { getMe } from '@student-career/contract/accounts';
+import { getApplyContext } from '@student-career/contract/applications';
+import { getWallet } from '@student-career/contract/wallet';
+
+import { invalidate } from '@/api/invalidate';
+import { useList } from '@/api/useList';
+import type { ListOf } from '@/api/useList';
+
+export const useWallet = (): ListOf<typeof getWallet> => useList(getWallet, {}, { offline: true });
+
+/** After any write that moves coins. */
+export const refreshCoins = (): void => invalidate(getMe, getWallet, getApplyContext);

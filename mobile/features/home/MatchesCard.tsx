@@ -1,0 +1,49 @@
+import type { ListingSummary } from '@student-career/contract/listings';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import Card from '@/common/Card';
+import Row from '@/common/Row';
+import Tag from '@/common/Tag';
+import { openListing } from '@/features/home/openListing';
+import { closingTag, isNew } from '@/features/listings/tags';
+import { placeText } from '@/features/listings/wording';
+import { dotted } from '@/utils/words';
+
+const drawTag = (listing: ListingSummary): ReactElement | false => {
+  if (listing.applied) return <Tag label="Applied" tone="info" />;
+  const closing = closingTag(listing);
+  if (closing?.tone === 'warn') return <Tag {...closing} />;
+  return isNew(listing) && <Tag label="New" tone="info" />;
+};
+
+interface MatchesCardProps {
+  matches: ListingSummary[];
+}
+
+const MatchesCard = ({ matches }: MatchesCardProps): ReactElement => (
+  <Card title="New for you" className="pb-2">
+    {matches.map((listing) => (
+      <Row
+        key={listing.id}
+        bare
+        title={listing.title}
+        detail={dotted(listing.orgName, placeText(listing, 1), listing.isSample && 'Sample')}
+        trailing={drawTag(listing)}
+        onPress={() => openListing(listing)}
+      />
+    ))}
+    {matches.length === 0 && (
+      <Row
+        bare
+        chevron
+        icon="search-outline"
+        title="Save your first search"
+        detail="Its new matches will arrive here."
+        onPress={() => router.navigate('/search')}
+      />
+    )}
+  </Card>
+);
+
+export default MatchesCard;

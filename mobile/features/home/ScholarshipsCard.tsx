@@ -1,0 +1,46 @@
+import type { ListingSummary } from '@student-career/contract/listings';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import Card from '@/common/Card';
+import Row from '@/common/Row';
+import { openListing } from '@/features/home/openListing';
+import { closingTag } from '@/features/listings/tags';
+import { moneyText } from '@/features/listings/wording';
+import { dotted } from '@/utils/words';
+
+interface ScholarshipsCardProps {
+  scholarships: ListingSummary[];
+}
+
+const ScholarshipsCard = ({ scholarships }: ScholarshipsCardProps): ReactElement => (
+  <Card title="Scholarships you match" className="pb-2">
+    {scholarships.map((listing) => (
+      <Row
+        key={listing.id}
+        bare
+        chevron
+        title={listing.title}
+        detail={dotted(
+          moneyText(listing),
+          listing.basis !== 'other' && listing.basis,
+          closingTag(listing)?.label,
+          listing.isSample && 'Sample',
+        )}
+        onPress={() => openListing(listing)}
+      />
+    ))}
+    {scholarships.length === 0 && (
+      <Row
+        bare
+        chevron
+        icon="ribbon-outline"
+        title="None yet. Check your profile"
+        detail="Matches go by your country, GPA and financial need."
+        onPress={() => router.push('/profile/edit')}
+      />
+    )}
+  </Card>
+);
+
+export default ScholarshipsCard;

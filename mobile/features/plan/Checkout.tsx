@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { buyPremium, manageSubscription, restorePremium, useOffer } from '@/api/plan';
+import AppText from '@/common/AppText';
+import Button from '@/common/Button';
+import type { Billing } from '@/utils/billing';
+import { successFeedback } from '@/utils/haptics';
+import { showToast } from '@/utils/toast';
+import { useAction } from '@/utils/useAction';
+
+interface CheckoutProps {
+  billing: Billing;
+  isPremium: boolean;
+  isCancelled: boolean;
+}
+
+const Checkout = ({ billing, isPremium, isCancelled }: CheckoutProps): ReactElement => {
+  const offer = useOffer(billing);
+  const manage = useAction(manageSubscription);
+  const buy = useAction(async () => {
+    if (await buyPremium(billing)) successFeedback();
+  });
+  const restore = useAction(async () => {
+    const user = await restorePremium(billing);
+    showToast(user?.plan === 'premium' ? 'Premium restored' : 'There is no current purchase to restore');
+  });
+
+  if (isPremium && !isCancelled) {
+    return <Button variant="secondary" label="Manage or cancel" busy={manage.busy} onPress={manage.run} />;
+  }
+  return (
+    <>
+      <AppText variant="detail" color="muted" className="text-center">
+        {offer?.price}
+      </AppText>
+      <Button
+        label={isPremium ? 'Resume Premium' : 'Get Premium'}
+        disabled={!offer}
+        busy={buy.busy}
+        onPress={buy.run}
+      />
+      {!isPremium && (
+        <Button small variant="plain" label="Restore purchase" busy={restore.busy} onPress={restore.run} />
+      )}
+    </>
+  );
+};
+
+export default Checkout;

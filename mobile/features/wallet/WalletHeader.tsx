@@ -1,0 +1,74 @@
+import { BOOST_COST, coinsShortMessage, EXTRA_SLOT_COST } from '@student-career/contract/economy';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useMe } from '@/api/account';
+import { useApplyContext } from '@/api/applications';
+import AppText from '@/common/AppText';
+import Button from '@/common/Button';
+import Card from '@/common/Card';
+import Row from '@/common/Row';
+import ExtraSlotButton from '@/features/applications/ExtraSlotButton';
+import { applicationsLeft } from '@/features/applications/wording';
+import { dotted, plural } from '@/utils/words';
+
+interface WalletHeaderProps {
+  coins: number;
+  onBoost: () => void;
+}
+
+const WalletHeader = ({ coins, onBoost }: WalletHeaderProps): ReactElement => {
+  const { plan } = useMe();
+  const allowance = useApplyContext().data?.allowance;
+  const shortOf = (cost: number): string | false => coins < cost && coinsShortMessage(cost - coins);
+
+  return (
+    <View className="px-5 pt-1">
+      <Card ground="fill" className="flex-row flex-wrap items-center justify-between gap-3">
+        <View>
+          <AppText variant="detail" color="muted">
+            Balance
+          </AppText>
+          <AppText variant="display">{plural(coins, 'coin')}</AppText>
+        </View>
+        <Button small label="Earn more" onPress={() => router.push('/learn')} />
+      </Card>
+
+      <AppText role="heading" variant="heading" className="mb-1 mt-6">
+        Redeem
+      </AppText>
+      <Row
+        bare
+        icon="flash-outline"
+        title="Boost an application"
+        detail={dotted("Comes first in the reader's list", shortOf(BOOST_COST))}
+        action={
+          <Button
+            small
+            variant="tinted"
+            label={`${BOOST_COST} coins`}
+            accessibilityLabel={`Redeem a boost for ${BOOST_COST} coins`}
+            disabled={coins < BOOST_COST}
+            onPress={onBoost}
+          />
+        }
+      />
+      {plan === 'free' && (
+        <Row
+          bare
+          icon="add-circle-outline"
+          title="Extra slot, for today only"
+          detail={dotted(allowance && `${applicationsLeft(allowance)} left`, shortOf(EXTRA_SLOT_COST))}
+          action={<ExtraSlotButton coins={coins} label={`${EXTRA_SLOT_COST} coins`} />}
+        />
+      )}
+
+      <AppText role="heading" variant="heading" className="mt-6">
+        History
+      </AppText>
+    </View>
+  );
+};
+
+export default WalletHeader;

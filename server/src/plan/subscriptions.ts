@@ -1,0 +1,57 @@
+import { PREMIUM_GRANT } from '@student-career/contract/economy';
+import type { Subscription } from '@student-career/contract/plan';
+
+import { lockAccount, updateAccount } from '../accounts/store';
+import type { Account } from '../accounts/tables';
+import type { Context } from '../platform/context';
+import { addCoins } from '../wallet/ledger';
+import { claimReceipt, readReceipt } from './receipts';
+
+/** A new receipt within a running period undoes a cancellation. It neither lengthens the period nor pays again. */
+export const subscribe = async (ctx: Context, userId: string, receipt: string): Promise<Account> => {
+  const { providerCustomerId, paidUntil } = readReceipt(ctx, receipt);
+  const account = await lockAccount(ctx, userId);
+  if (!(await claimReceipt(ctx, userId, receipt))) return account;
+
+  const running = await ctx.db
+    .selectFrom('subscriptions')
+    .select(['currentPeriodEnd', 'coinsGranted'])
+    .where('userId', '=', userId)
+    .where('currentPeriodEnd', '>', ctx.now().toISOString())
+    .executeTakeFirst();
+  const { currentPeriodEnd, coinsGranted } = running ?? { currentPeriodEnd: paidUntil, coinsGranted: 0 };
+
+  const period = { status: 'active', currentPeriodEnd, coinsGranted: PREMIUM_GRANT } as const;
+  await ctx.db
+    .insertInto('subscriptions')
+    .values({ userId, providerCustomerId, ...period })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(period))
+    .execute();
+  await addCoins(ctx, {
+    userId,
+    amount: PREMIUM_GRANT - coinsGranted,
+    reason: 'premium_grant',
+    label: 'Monthly coins',
+  });
+  return updateAccount(ctx, userId, { premiumUntil: currentPeriodEnd });
+};
+
+/** A subscription whose period ran out with no new receipt is past due, with no job to make it so. */
+export const readSubscription = async (ctx: Context, userId: string): Promise<Subscription | null> => {
+  const stored = await ctx.db
+    .selectFrom('subscriptions')
+    .select(['status', 'currentPeriodEnd'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (!stored) return null;
+  const lapsed = stored.status === 'active' && new Date(stored.currentPeriodEnd) <= ctx.now();
+  return lapsed ? { ...stored, status: 'past_due' } : stored;
+};
+
+export const markCancelled = async (ctx: Context, userId: string): Promise<void> => {
+  await ctx.db
+    .updateTable('subscriptions')
+    .set({ status: 'canceled' })
+    .where('userId', '=', userId)
+    .execute();
+};
