@@ -1,6 +1,9 @@
+import { getProgramCosts } from '@student-career/contract/costs';
+import type { ResponseOf } from '@student-career/contract/endpoint';
 import { getListing } from '@student-career/contract/listings';
 import type { Listing, ListingSummary } from '@student-career/contract/listings';
 import { listSaved, markSeen } from '@student-career/contract/saved';
+import { listScholarshipMatches } from '@student-career/contract/scholarships';
 import { listSimilar, searchListings } from '@student-career/contract/search';
 import { create } from 'zustand';
 
@@ -11,7 +14,7 @@ import { onAccountChange } from '@/utils/accountStorage';
 import { request } from '@/utils/http';
 
 /** Every read whose `items` are listing rows. */
-export const ROW_LISTS = [searchListings, listSimilar, listSaved] as const;
+const ROW_LISTS = [searchListings, listSimilar, listSaved, listScholarshipMatches] as const;
 
 type Marks = Partial<Pick<ListingSummary, 'saved' | 'applied' | 'seen'>>;
 
@@ -26,6 +29,9 @@ export const useRememberedSummary = (id: string): ListingSummary | undefined =>
 
 export const useListing = (id: string | undefined): Read<Listing> =>
   useRead(getListing, id ? { params: { id } } : null, { offline: true });
+
+export const useProgramCosts = (id: string): Read<ResponseOf<typeof getProgramCosts>> =>
+  useRead(getProgramCosts, { params: { id } }, { offline: true });
 
 export const useSimilarListings = (id: string): ListingSummary[] =>
   useRead(listSimilar, { params: { id } }).data?.items ?? [];

@@ -1,27 +1,53 @@
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 
-import { useListing } from '@/api/listings';
-import AppText from '@/common/AppText';
-import Markdown from '@/common/markdown/Markdown';
-import ReadView from '@/common/ReadView';
+import { recordSeen, useListing, useRememberedSummary } from '@/api/listings';
+import ErrorState from '@/common/ErrorState';
 import Screen from '@/common/Screen';
+import Skeleton from '@/common/Skeleton';
+import StaleNote from '@/common/StaleNote';
 import TitleBar from '@/common/TitleBar';
+import ApplyBar from '@/features/listings/detail/ApplyBar';
+import DetailBody from '@/features/listings/detail/DetailBody';
+import DetailHead from '@/features/listings/detail/DetailHead';
+import HeaderActions from '@/features/listings/detail/HeaderActions';
+import { hasCode } from '@/utils/errors';
 
 interface ListingDetailProps {
   id: string;
 }
 
-const ListingDetail = ({ id }: ListingDetailProps): ReactElement => (
-  <Screen scroll className="gap-4" header={<TitleBar backTo="/search" />}>
-    <ReadView read={useListing(id)}>
-      {(listing) => (
-        <>
-          <AppText variant="title">{listing.title}</AppText>
-          <Markdown source={listing.description} />
-        </>
+/** A whole screen, or a SplitView's pane. The row that was tapped stands in until the listing has loaded. */
+const ListingDetail = ({ id }: ListingDetailProps): ReactElement => {
+  const read = useListing(id);
+  const row = useRememberedSummary(id);
+  const listing = read.data ?? (hasCode(read.error, 'NOT_FOUND') ? undefined : row);
+
+  const unseen = read.data?.seen === false;
+  useEffect(() => {
+    if (unseen) recordSeen(id);
+  }, [id, unseen]);
+
+  return (
+    <Screen
+      key={id}
+      scroll
+      className="gap-5"
+      onRefresh={read.refresh}
+      header={<TitleBar backTo="/search" actions={listing && <HeaderActions listing={listing} />} />}
+      footer={listing && <ApplyBar listing={listing} />}
+    >
+      <StaleNote read={read} />
+      {listing && <DetailHead listing={listing} />}
+      {read.data ? (
+        <DetailBody listing={read.data} />
+      ) : read.error ? (
+        <ErrorState error={read.error} onRetry={read.refresh} />
+      ) : (
+        <Skeleton bare shape="text" count={listing ? 3 : 6} />
       )}
-    </ReadView>
-  </Screen>
-);
+    </Screen>
+  );
+};
 
 export default ListingDetail;

@@ -1,0 +1,71 @@
+import type { Listing } from '@student-career/contract/listings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useSimilarListings } from '@/api/listings';
+import AppText from '@/common/AppText';
+import Markdown from '@/common/markdown/Markdown';
+import Notice from '@/common/Notice';
+import Tag from '@/common/Tag';
+import { skillTags } from '@/features/listings/detail/detailTags';
+import FitCard from '@/features/listings/detail/FitCard';
+import MoreActions from '@/features/listings/detail/MoreActions';
+import ProgramCosts from '@/features/listings/detail/ProgramCosts';
+import ScholarshipsThere from '@/features/listings/detail/ScholarshipsThere';
+import Section from '@/features/listings/detail/Section';
+import SourcedTags from '@/features/listings/detail/SourcedTags';
+import ListingRow from '@/features/listings/ListingRow';
+
+interface DetailBodyProps {
+  listing: Listing;
+}
+
+const DetailBody = ({ listing }: DetailBodyProps): ReactElement => {
+  const { id, kind, description, requirements, modules } = listing;
+  const isProgram = kind === 'program';
+  const skills = skillTags(listing);
+  const similar = useSimilarListings(id);
+
+  return (
+    <>
+      <FitCard listing={listing} />
+      {description ? (
+        <Markdown source={description} />
+      ) : (
+        <AppText color="muted">No description was given.</AppText>
+      )}
+      {modules.length > 0 && (
+        <Section title="Modules">
+          <View className="flex-row flex-wrap gap-1.5">
+            {[...new Set(modules)].map((name) => (
+              <Tag key={name} label={name} tone="info" />
+            ))}
+          </View>
+        </Section>
+      )}
+      {requirements || isProgram ? (
+        <Section title={isProgram ? 'Entry requirements' : 'Requirements'}>
+          {requirements ? <Markdown source={requirements} /> : <AppText color="muted">Not stated</AppText>}
+        </Section>
+      ) : null}
+      {skills.length > 0 && (
+        <Section title="Skills it names">
+          <SourcedTags tags={skills} />
+        </Section>
+      )}
+      {isProgram && <ProgramCosts listing={listing} />}
+      {isProgram && <ScholarshipsThere orgId={listing.orgId} />}
+      {listing.isSample && <Notice>This is a sample. The organisation and its offer are invented.</Notice>}
+      <MoreActions listing={listing} />
+      {similar.length > 0 && (
+        <Section title="Similar listings">
+          {similar.map((other) => (
+            <ListingRow key={other.id} bleed listing={other} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+};
+
+export default DetailBody;

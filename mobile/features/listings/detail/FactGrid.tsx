@@ -1,0 +1,56 @@
+import { countryName } from '@student-career/contract/countries';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import FactValue from '@/features/listings/detail/FactValue';
+import { COUNTRIES_IN_GRID, FACT_LABELS, keyFact, PLACES_IN_GRID } from '@/features/listings/detail/keyFacts';
+import type { ShownListing } from '@/features/listings/detail/shown';
+import { placeText } from '@/features/listings/wording';
+
+const MONEY_LABELS = { job: 'Pay', internship: 'Pay', program: 'Fees', scholarship: 'Award' };
+
+/** What is too long for a cell: the source's own words, and whole lists. */
+const notesOf = (listing: ShownListing): [label: string, text: string | false | null | undefined][] => {
+  const { kind, countries, locations } = listing;
+  return [
+    [MONEY_LABELS[kind], listing.moneyNote],
+    ['Deadline', listing.deadlineNote],
+    ['Places', locations.length > PLACES_IN_GRID && placeText(listing, locations.length)],
+    [
+      'Open to',
+      kind === 'scholarship' &&
+        countries.length > COUNTRIES_IN_GRID &&
+        countries.map(countryName).sort().join(', '),
+    ],
+  ];
+};
+
+interface FactGridProps {
+  listing: ShownListing;
+}
+
+const FactGrid = ({ listing }: FactGridProps): ReactElement => (
+  <View className="gap-3">
+    <View role="list" aria-label="Key facts" className="flex-row flex-wrap gap-y-3">
+      {FACT_LABELS[listing.kind].map((label) => (
+        <View key={label} role="listitem" className="w-1/2 pr-3">
+          <AppText variant="detail" color="muted">
+            {label}
+          </AppText>
+          <FactValue value={keyFact(listing, label)} />
+        </View>
+      ))}
+    </View>
+    {notesOf(listing).map(([label, text]) =>
+      text ? (
+        <AppText key={label} selectable variant="detail" color="muted">
+          <AppText weight="semibold">{label}: </AppText>
+          {text}
+        </AppText>
+      ) : null,
+    )}
+  </View>
+);
+
+export default FactGrid;

@@ -1,0 +1,33 @@
+import type { FitLine } from '@student-career/contract/fit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import Icon from '@/common/Icon';
+
+const MARKS = {
+  yes: { name: 'checkmark-circle', color: 'good', label: 'Fits' },
+  check: { name: 'help-circle', color: 'warn', label: 'Check' },
+  no: { name: 'close-circle', color: 'danger', label: 'Does not fit' },
+} as const;
+
+interface FitLinesProps {
+  lines: FitLine[];
+  /** For a narrow column or a row. */
+  small?: boolean;
+}
+
+const FitLines = ({ lines, small }: FitLinesProps): ReactElement => (
+  <View className={small ? 'gap-1' : 'gap-1.5'}>
+    {lines.map(({ verdict, text }) => (
+      <View key={text} className={`flex-row ${small ? 'gap-1' : 'gap-2'}`}>
+        <Icon {...MARKS[verdict]} size={small ? 17 : 19} />
+        <AppText variant={small ? 'detail' : 'small'} weight="regular" className="flex-1">
+          {text}
+        </AppText>
+      </View>
+    ))}
+  </View>
+);
+
+export default FitLines;

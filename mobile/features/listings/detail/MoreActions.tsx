@@ -1,0 +1,45 @@
+import type { Listing } from '@student-career/contract/listings';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import Row from '@/common/Row';
+import { calendarAction } from '@/features/listings/detail/calendarAction';
+import ReportSheet from '@/features/reports/ReportSheet';
+import { appliedAction } from '@/features/saved/appliedAction';
+import { openLink } from '@/utils/links';
+
+interface MoreActionsProps {
+  listing: Listing;
+}
+
+const MoreActions = ({ listing }: MoreActionsProps): ReactElement => {
+  const { id, applyUrl } = listing;
+  const [reporting, setReporting] = useState(false);
+  const calendar = calendarAction(listing);
+  const applied = appliedAction(listing);
+
+  return (
+    <View className="border-y border-line py-2">
+      {calendar && <Row bare icon="calendar-outline" title={calendar.label} onPress={calendar.onPress} />}
+      {applied && <Row bare icon="checkmark-done-outline" title={applied.label} onPress={applied.onPress} />}
+      {applyUrl ? (
+        <Row
+          bare
+          role="link"
+          icon="open-outline"
+          title="See it on their site"
+          detail={applyUrl.split('/')[2]}
+          onPress={() => openLink(applyUrl)}
+        />
+      ) : null}
+      <Row bare icon="flag-outline" title="Report this listing" onPress={() => setReporting(true)} />
+      <ReportSheet
+        target={reporting ? { targetType: 'listing', targetId: id } : null}
+        onClose={() => setReporting(false)}
+      />
+    </View>
+  );
+};
+
+export default MoreActions;

@@ -1,0 +1,27 @@
+import { CALENDAR_MIME_TYPE, calendarFile } from '@student-career/contract/calendar';
+import type { ListingSummary } from '@student-career/contract/listings';
+
+import type { MenuItem } from '@/utils/useMenu';
+import { saveFile } from '@/utils/saveFile';
+import { publicLink } from '@/utils/serverUrl';
+import { attempt } from '@/utils/useAction';
+
+/** Null for a listing with no deadline ahead. */
+export const calendarAction = (listing: ListingSummary): MenuItem | null => {
+  const { id, title, orgName, deadline, deadlineRecurs, status } = listing;
+  if (!deadline || status !== 'open') return null;
+
+  const event = {
+    id: `deadline-${id}`,
+    title: `${deadlineRecurs ? 'Usual deadline' : 'Deadline'}: ${title} at ${orgName}`,
+    description: publicLink(`/opportunities/${id}`),
+    when: { day: deadline },
+  };
+  return {
+    label: 'Add the deadline to a calendar',
+    onPress: () =>
+      attempt(() =>
+        saveFile({ name: 'deadline.ics', mimeType: CALENDAR_MIME_TYPE, text: calendarFile(event) }),
+      ),
+  };
+};

@@ -1,0 +1,86 @@
+import { countryName } from '@student-career/contract/countries';
+import type { ListingKind } from '@student-career/contract/listings';
+import dayjs from 'dayjs';
+
+import type { ShownListing } from '@/features/listings/detail/shown';
+import {
+  BASIS_LABELS,
+  DEGREE_LEVEL_LABELS,
+  EMPLOYMENT_TYPE_LABELS,
+  STUDY_MODE_LABELS,
+} from '@/features/listings/labels';
+import { VISA_TAGS } from '@/features/listings/tags';
+import { deadlineText, durationText, moneyText, placeText } from '@/features/listings/wording';
+import { longDate } from '@/utils/dates';
+import { dotted } from '@/utils/words';
+
+export const NOT_STATED = 'Not stated';
+export const PLACES_IN_GRID = 3;
+export const COUNTRIES_IN_GRID = 3;
+
+/** Empty or null where the listing does not say, and undefined while that part is still loading. */
+type Reader = (listing: ShownListing) => string | null | undefined;
+
+const length = ({ durationMonths }: ShownListing): string | null =>
+  durationMonths === null ? null : durationText(durationMonths);
+
+const place: Reader = (listing) => {
+  const [only, ...others] = listing.locations;
+  if (!only?.city || !only.country || others.length > 0) return placeText(listing, PLACES_IN_GRID);
+  const city = [...new Set([only.city, only.region, countryName(only.country)])].filter(Boolean).join(', ');
+  return placeText({ ...listing, locations: [{ ...only, city }] });
+};
+
+/** A source that gives words in place of a figure or a date has them shown under the grid. */
+const orNote = (value: string | null, note: string | null | undefined): string | null | undefined =>
+  value ?? (note && 'See the note below');
+
+const money: Reader = (listing) => orNote(moneyText(listing), listing.moneyNote);
+
+const READERS = {
+  Place: place,
+  Pay: money,
+  Tuition: money,
+  Award: money,
+  'Apply by': (listing) => orNote(deadlineText(listing), listing.deadlineNote),
+  Starts: (listing) =>
+    listing.startsOn === undefined
+      ? undefined
+      : dotted(
+          listing.startsOn ? longDate(listing.startsOn) : length(listing) && 'No date stated',
+          length(listing),
+        ),
+  Hours: ({ employmentType }) => employmentType && EMPLOYMENT_TYPE_LABELS[employmentType],
+  Visa: ({ visa }) => visa && VISA_TAGS[visa].label,
+  Level: ({ degreeLevel }) => degreeLevel && DEGREE_LEVEL_LABELS[degreeLevel],
+  Duration: length,
+  Intakes: ({ intakes, startsOn }) =>
+    startsOn
+      ? longDate(startsOn)
+      : intakes?.map((month) => dayjs(new Date(2000, month - 1)).format('MMMM')).join(', '),
+  Language: ({ languages }) => languages?.join(', '),
+  Study: ({ studyModes }) => studyModes?.map((mode) => STUDY_MODE_LABELS[mode]).join(', '),
+  Basis: ({ basis }) => basis && BASIS_LABELS[basis],
+  'Minimum GPA': ({ minGpa }) => minGpa?.toFixed(2).replace(/0$/, '') ?? null,
+  'Open to': ({ countries }) =>
+    countries.length > COUNTRIES_IN_GRID
+      ? `${countries.length} countries`
+      : countries.map(countryName).join(', ') || 'No country limit stated',
+} satisfies Record<string, Reader>;
+
+export type FactLabel = keyof typeof READERS;
+
+const WORK: FactLabel[] = ['Place', 'Pay', 'Starts', 'Apply by', 'Hours', 'Visa'];
+
+export const FACT_LABELS: Record<ListingKind, FactLabel[]> = {
+  job: WORK,
+  internship: WORK,
+  program: ['Place', 'Tuition', 'Duration', 'Apply by', 'Level', 'Intakes', 'Language', 'Study'],
+  scholarship: ['Award', 'Apply by', 'Basis', 'Level', 'Open to', 'Minimum GPA'],
+};
+
+/** Undefined while it loads. */
+export const keyFact = (listing: ShownListing, label: FactLabel): string | undefined => {
+  const value = READERS[label](listing);
+  return value === undefined ? undefined : value || NOT_STATED;
+};

@@ -1,0 +1,22 @@
+import type { ListingSummary } from '@student-career/contract/listings';
+import type { Tracking } from '@student-career/contract/saved';
+
+import { trackListing } from '@/api/saved';
+import { showToast } from '@/utils/toast';
+import { attempt } from '@/utils/useAction';
+import type { MenuItem } from '@/utils/useMenu';
+
+export const setAppliedElsewhere = async (id: string, applied: boolean): Promise<void> => {
+  await trackListing(id, { appliedAt: applied ? new Date().toISOString() : null });
+  showToast(applied ? 'Marked as applied, and kept in Saved' : 'Marked as not applied');
+};
+
+/** Null where applications are made here, unless it was marked before its organisation joined. */
+export const appliedAction = (listing: ListingSummary & Partial<Tracking>): MenuItem | null => {
+  const { id, appliesHere, applied, appliedAt } = listing;
+  if (appliesHere && !appliedAt) return null;
+  return {
+    label: applied ? 'Mark as not applied' : 'Mark as applied',
+    onPress: () => attempt(() => setAppliedElsewhere(id, !applied)),
+  };
+};
