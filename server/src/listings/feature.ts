@@ -1,3 +1,4 @@
+import { getProgramCosts } from '@student-career/contract/costs';
 import { closeListing, getListing, renewListings } from '@student-career/contract/listings';
 
 import { giveUpOrganisations, ownedOrganisations, ownsOrganisation } from '../organisations/ownership';
@@ -5,6 +6,7 @@ import type { Feature } from '../platform/feature';
 import { Refusal } from '../platform/refusal';
 import { ageListings } from './ageing';
 import { closeListings } from './close';
+import { readProgramCosts } from './costs';
 import { readListing } from './detail';
 import { undatedExpiry } from './expiry';
 import { reportableListing } from './reportable';
@@ -12,6 +14,7 @@ import { reportableListing } from './reportable';
 export const listings: Feature = {
   routes: (api) => {
     api.handle(getListing, ({ ctx, user, params }) => readListing(ctx, user, params.id));
+    api.handle(getProgramCosts, ({ ctx, user, params }) => readProgramCosts(ctx, user, params.id));
 
     api.handle(closeListing, async ({ ctx, user, params: { id } }) => {
       const { orgId } = await readListing(ctx, user, id);

@@ -1,0 +1,34 @@
+import type { ListingSummary } from '@student-career/contract/listings';
+import type { ReactElement } from 'react';
+
+import Avatar from '@/common/Avatar';
+import Icon from '@/common/Icon';
+import Row from '@/common/Row';
+import { placeText } from '@/features/listings/wording';
+import { dotted } from '@/utils/words';
+
+interface PickRowProps {
+  listing: ListingSummary;
+  picked: boolean;
+  onPress: () => void;
+}
+
+const PickRow = ({ listing, picked, onPress }: PickRowProps): ReactElement => (
+  <Row
+    role="checkbox"
+    aria-checked={picked}
+    leading={<Avatar square name={listing.orgName} url={listing.orgLogoUrl} />}
+    title={listing.title}
+    detail={dotted(listing.orgName, placeText(listing), listing.status === 'closed' && 'Closed')}
+    trailing={
+      <Icon
+        name={picked ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={picked ? 'accent' : 'muted'}
+      />
+    }
+    onPress={onPress}
+  />
+);
+
+export default PickRow;

@@ -1,0 +1,62 @@
+import type { SavedListing } from '@student-career/contract/saved';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { setSaved, trackListing } from '@/api/saved';
+import AppText from '@/common/AppText';
+import { calendarAction } from '@/features/listings/detail/calendarAction';
+import ListingRow from '@/features/listings/ListingRow';
+import { appliedAction } from '@/features/saved/appliedAction';
+import { canRemind } from '@/features/saved/reminders';
+import { relativeDay } from '@/utils/dates';
+import { attempt } from '@/utils/useAction';
+import { useMenu } from '@/utils/useMenu';
+import { dotted } from '@/utils/words';
+
+interface SavedRowProps {
+  listing: SavedListing;
+  onEditNote: (listing: SavedListing) => void;
+}
+
+const SavedRow = ({ listing, onEditNote }: SavedRowProps): ReactElement => {
+  const { id, title, note, remind, appliedAt } = listing;
+  const showMenu = useMenu();
+  const tracking = dotted(
+    appliedAt && `Marked as applied ${relativeDay(appliedAt)}`,
+    canRemind(listing) && !remind && 'Reminder off',
+  );
+
+  const openMenu = (): void =>
+    showMenu(
+      [
+        { label: note ? 'Edit the note' : 'Add a note', onPress: () => onEditNote(listing) },
+        canRemind(listing) && {
+          label: remind ? 'Turn the reminder off' : 'Remind me before the deadline',
+          onPress: () => attempt(() => trackListing(id, { remind: !remind })),
+        },
+        calendarAction(listing),
+        appliedAction(listing),
+        { label: 'Remove from Saved', destructive: true, onPress: () => setSaved(listing, false) },
+      ],
+      title,
+    );
+
+  return (
+    <ListingRow listing={listing} onMenu={openMenu}>
+      {tracking ? (
+        <AppText variant="detail" color="muted" className="mt-1">
+          {tracking}
+        </AppText>
+      ) : null}
+      {note ? (
+        <View className="mt-1.5 border-l-2 border-accent pl-2.5">
+          <AppText variant="detail" numberOfLines={4}>
+            {note}
+          </AppText>
+        </View>
+      ) : null}
+    </ListingRow>
+  );
+};
+
+export default SavedRow;

@@ -1,0 +1,37 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import IconButton from '@/common/IconButton';
+import Screen from '@/common/Screen';
+import TitleBar from '@/common/TitleBar';
+import UnderlineTabs from '@/common/UnderlineTabs';
+import SavedList from '@/features/saved/SavedList';
+
+const TABS = [
+  { value: 'all', label: 'All' },
+  { value: 'jobs', label: 'Jobs' },
+  { value: 'study', label: 'Study' },
+  { value: 'applied', label: 'Applied' },
+] as const;
+
+const SavedScreen = (): ReactElement => {
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const tab = TABS.find(({ value }) => value === params.tab)?.value ?? 'all';
+  const searches = (
+    <IconButton
+      icon="search-outline"
+      label="Saved searches"
+      size={22}
+      onPress={() => router.push('/saved-searches')}
+    />
+  );
+
+  return (
+    <Screen header={<TitleBar title="Saved" backTo="/more" actions={searches} />}>
+      <UnderlineTabs options={TABS} value={tab} onChange={(value) => router.setParams({ tab: value })} />
+      <SavedList key={tab} group={tab} />
+    </Screen>
+  );
+};
+
+export default SavedScreen;

@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useListing } from '@/api/listings';
+import EmptyState from '@/common/EmptyState';
+import ErrorState from '@/common/ErrorState';
+import Screen from '@/common/Screen';
+import Skeleton from '@/common/Skeleton';
+import StaleNote from '@/common/StaleNote';
+import TitleBar from '@/common/TitleBar';
+import SideBySideTable from '@/features/saved/SideBySideTable';
+
+const SideBySideScreen = (): ReactElement => {
+  const ids = [...new Set(String(useLocalSearchParams().ids ?? '').split(','))];
+  const reads = [useListing(ids[0]), useListing(ids[1]), useListing(ids[2])].filter(
+    (_read, index) => ids[index],
+  );
+  const missing = reads.find((read) => !read.data);
+  const stale = reads.find((read) => read.error);
+
+  const content = (): ReactElement => {
+    if (reads.length === 0) {
+      return (
+        <EmptyState
+          icon="git-compare-outline"
+          title="Nothing picked"
+          message="Pick two or three listings in Saved."
+        />
+      );
+    }
+    if (missing?.error) return <ErrorState error={missing.error} onRetry={missing.refresh} />;
+    if (missing) return <Skeleton shape="text" />;
+    return (
+      <>
+        {stale && <StaleNote read={stale} className="px-5" />}
+        <SideBySideTable listings={reads.flatMap((read) => read.data ?? [])} />
+      </>
+    );
+  };
+
+  return <Screen header={<TitleBar title="Side by side" backTo="/saved" />}>{content()}</Screen>;
+};
+
+export default SideBySideScreen;
