@@ -119,15 +119,22 @@ export type SearchResult = InferType<typeof searchResultSchema>;
 export type Suggestion = InferType<typeof suggestionSchema>;
 export type HiddenItem = InferType<typeof hiddenItemSchema>;
 
+/** `?kind=&country=` asks for no kind and no country. */
+const withoutBlanks = (query: object): object =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 export const searchListings = endpoint({
   method: 'GET',
   path: '/opportunities',
   summary: 'Search the open listings',
-  query: criteriaSchema.concat(pageQuery).shape({
-    sort: choice(SEARCH_SORTS).default('best'),
-    /** Longer than other lists' cursors, since it carries how each word was understood. */
-    cursor: text.max(4000).optional(),
-  }),
+  query: criteriaSchema
+    .concat(pageQuery)
+    .transform(withoutBlanks)
+    .shape({
+      sort: choice(SEARCH_SORTS).default('best'),
+      /** Longer than other lists' cursors, since it carries how each word was understood. */
+      cursor: text.max(4000).optional(),
+    }),
   response: searchResultSchema,
 });
 

@@ -131,6 +131,13 @@ describe('search', () => {
     },
   );
 
+  test('blank parameters filter nothing', async () => {
+    const [student, employer] = await meet();
+    await employer.post();
+    const query = { kind: '', q: '', country: '', cursor: '', minPay: '', orgId: employer.orgId };
+    expect(await titles(student, query)).toHaveLength(1);
+  });
+
   test('the longest query still gives a cursor that is accepted', async () => {
     const [student, employer] = await meet();
     const q = [...'一二三四五六七八九十百千万円年月日時分秒東西南北春夏秋冬山川海空'].join('');
