@@ -1,9 +1,8 @@
+import { fold } from '../search/text/words';
+
 /** Equal for spellings of one name that differ only in case, accents, punctuation or a leading "The". */
 export const organisationKey = (name: string): string => {
-  const words = name
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
+  const words = fold(name)
     .replaceAll('&', ' and ')
     .replace(/^\s*the\s+/, '')
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ');

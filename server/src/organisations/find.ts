@@ -1,0 +1,69 @@
+import type { QueryOf } from '@student-career/contract/endpoint';
+import { amount, id, text } from '@student-career/contract/fields';
+import type {
+  searchUniversities,
+  UniversityResult,
+  UniversitySort,
+} from '@student-career/contract/organisations';
+import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
+import { tuple } from 'yup';
+
+import { perServer } from '../platform/context';
+import type { Context } from '../platform/context';
+import { decodeCursor, toPage } from '../platform/paging';
+import { Refusal } from '../platform/refusal';
+import { loadRates } from '../rates/rates';
+import { allOf, IS_LISTED, nameMatches, tuitionInDollars, withinLimits } from './conditions';
+import type { Scale } from './conditions';
+import { countUniversities } from './counts';
+import { organisationKey } from './key';
+import { selectOrganisations } from './read';
+
+const ratesOf = perServer((ctx) => loadRates(ctx.config.dataDir));
+
+const positionSchema = tuple([amount, text, id]).defined();
+
+/** What comes before the name in the order. Whatever is not stated comes last. */
+const leadOf = (sort: UniversitySort, q: string | undefined, { dollars }: Scale): RawBuilder<number> => {
+  if (sort === 'name') return sql`0::int`;
+  if (sort === 'tuition') return sql`coalesce(${dollars}, 1e18)`;
+  const ranking = sql<number>`coalesce(ranking::float8, 1e18)`;
+  return q ? sql`case when name_key = ${organisationKey(q)} then 0 else ${ranking} end` : ranking;
+};
+
+export const findUniversities = async (
+  ctx: Context,
+  viewerId: string,
+  { cursor, limit, sort, ...criteria }: QueryOf<typeof searchUniversities>,
+): Promise<UniversityResult> => {
+  const { q, country = [], currency = 'USD' } = criteria;
+  const rates = await ratesOf(ctx);
+  if (!rates.perDollar[currency])
+    throw new Refusal('INVALID_INPUT', `There is no exchange rate for ${currency}.`);
+  const scale = { rates, currency, dollars: tuitionInDollars(rates) };
+  const lead = leadOf(sort, q, scale);
+
+  const conditions = [IS_LISTED, nameMatches(q), ...withinLimits(scale, criteria)];
+  if (country.length > 0) conditions.push(sql`country = any(${country})`);
+  const after = decodeCursor(cursor, positionSchema);
+  if (after) conditions.push(sql`(${lead}, name_key, id) > (${after[0]}::float8, ${after[1]}, ${after[2]})`);
+
+  const rows = await selectOrganisations(ctx, viewerId)
+    .select(['nameKey', lead.as('lead')])
+    .where(allOf(conditions))
+    .orderBy('lead')
+    .orderBy('nameKey')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.lead, row.nameKey, row.id]);
+
+  return {
+    items: items.map(({ lead, nameKey, ...university }) => university),
+    nextCursor,
+    ...(after
+      ? { total: null, counts: null, dropFilter: null }
+      : await countUniversities(ctx, criteria, scale)),
+  };
+};
