@@ -19,20 +19,24 @@ export const loadRead = <Data>(key: string): SavedRead<Data> | undefined => {
   return text ? (JSON.parse(text) as SavedRead<Data>) : undefined;
 };
 
-export const dropRead = (key: string): void => accountStorage.removeItem(PREFIX + key);
+const indexWithout = (key: string): Index =>
+  (JSON.parse(accountStorage.getItem(INDEX_KEY) ?? '[]') as Index).filter(([name]) => name !== key);
+
+export const dropRead = (key: string): void => {
+  if (!accountStorage.getItem(PREFIX + key)) return;
+  accountStorage.removeItem(PREFIX + key);
+  accountStorage.setItem(INDEX_KEY, JSON.stringify(indexWithout(key)));
+};
 
 export const saveRead = (key: string, data: unknown): void => {
   const text = JSON.stringify({ data, savedAt: Date.now() });
   if (text.length > MAX_CHARACTERS / 4) return dropRead(key);
 
-  const older = (JSON.parse(accountStorage.getItem(INDEX_KEY) ?? '[]') as Index).filter(
-    ([name]) => name !== key,
-  );
   const kept: Index = [[key, text.length]];
   let total = text.length;
-  for (const [name, size] of older) {
+  for (const [name, size] of indexWithout(key)) {
     total += size;
-    if (total > MAX_CHARACTERS || kept.length === MAX_ENTRIES) dropRead(name);
+    if (total > MAX_CHARACTERS || kept.length === MAX_ENTRIES) accountStorage.removeItem(PREFIX + name);
     else kept.push([name, size]);
   }
   accountStorage.setItem(PREFIX + key, text);

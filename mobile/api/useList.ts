@@ -19,6 +19,8 @@ type PageKey = [list: string, cursor: string | null];
 export interface List<Item, FirstPage = unknown> extends ReadState<FirstPage> {
   items: Item[];
   hasMore: boolean;
+  /** With `keepPrevious`: these are still the last input's rows. */
+  outdated: boolean;
   loadMore: () => void;
 }
 
@@ -76,6 +78,7 @@ export const useList = <E extends Endpoint>(
     error,
     savedAt: saved.savedAt,
     hasMore,
+    outdated: !held && live !== undefined,
     loadMore: () => {
       if (hasMore && held && size <= pages.length) void setSize(pages.length + 1);
     },

@@ -1,4 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 
@@ -24,12 +26,26 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   skeleton?: ReactNode;
   estimatedItemSize?: number;
+  /** Returns to the top when it changes. A new `key` does too, but blinks. */
+  resetKey?: string;
 }
 
-/** An infinite list with pull to refresh and every state. Change its `key` to return to the top. */
+/** An infinite list with pull to refresh and every state. */
 const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): ReactElement => {
-  const { list, renderItem, empty, header, skeleton = <Skeleton />, estimatedItemSize = 76 } = props;
+  const {
+    list,
+    renderItem,
+    empty,
+    header,
+    skeleton = <Skeleton />,
+    estimatedItemSize = 76,
+    resetKey,
+  } = props;
   const refreshControl = useRefreshControl(list.refresh);
+  const rows = useRef<LegendListRef>(null);
+  useEffect(() => {
+    if (resetKey) void rows.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
   const top = (
     <View>
       {header}
@@ -59,6 +75,7 @@ const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): Re
 
   return (
     <LegendList
+      ref={rows}
       data={list.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}

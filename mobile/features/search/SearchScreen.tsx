@@ -1,11 +1,29 @@
 import type { ReactElement } from 'react';
 
-import BellButton from '@/common/BellButton';
-import LargeTitleBar from '@/common/LargeTitleBar';
+import EmptyState from '@/common/EmptyState';
 import Screen from '@/common/Screen';
+import SplitView from '@/common/SplitView';
+import ListingDetail from '@/features/listings/ListingDetail';
+import SearchPane from '@/features/search/SearchPane';
+import { useSearch } from '@/features/search/useSearch';
+import OrganisationPage from '@/features/universities/OrganisationPage';
+import { useIsWide } from '@/utils/useIsWide';
 
-const SearchScreen = (): ReactElement => (
-  <Screen header={<LargeTitleBar title="Search" actions={<BellButton />} />} />
-);
+const SearchScreen = (): ReactElement => {
+  const control = useSearch();
+  const { tab, open } = control.search;
+  const Detail = tab === 'university' ? OrganisationPage : ListingDetail;
+  const detail = open ? (
+    <Detail key={open} id={open} />
+  ) : (
+    <EmptyState icon="reader-outline" title="Choose a result" message="It opens here, beside the list." />
+  );
+
+  return (
+    <Screen wide={useIsWide()}>
+      <SplitView list={<SearchPane control={control} />} detail={detail} />
+    </Screen>
+  );
+};
 
 export default SearchScreen;

@@ -1,0 +1,30 @@
+import type { BodyOf } from '@student-career/contract/endpoint';
+import {
+  deleteSavedSearch,
+  listSavedSearches,
+  markSearchSeen,
+  saveSearch,
+} from '@student-career/contract/saved-searches';
+
+import { invalidate } from '@/api/invalidate';
+import { useList } from '@/api/useList';
+import type { ListOf } from '@/api/useList';
+import { request } from '@/utils/http';
+
+export const useSavedSearches = (): ListOf<typeof listSavedSearches> =>
+  useList(listSavedSearches, {}, { offline: true });
+
+export const addSavedSearch = async ({ name, criteria }: BodyOf<typeof saveSearch>): Promise<void> => {
+  await request(saveSearch, { body: { name, criteria } });
+  invalidate(listSavedSearches);
+};
+
+export const removeSavedSearch = async (id: string): Promise<void> => {
+  await request(deleteSavedSearch, { params: { id } });
+  invalidate(listSavedSearches);
+};
+
+export const resetNewCount = async (id: string): Promise<void> => {
+  await request(markSearchSeen, { params: { id } });
+  invalidate(listSavedSearches);
+};

@@ -1,0 +1,54 @@
+import type { QueryOf } from '@student-career/contract/endpoint';
+import type { ListingKind } from '@student-career/contract/listings';
+import { searchUniversities } from '@student-career/contract/organisations';
+import { listSavedSearches } from '@student-career/contract/saved-searches';
+import {
+  hideFromSearch,
+  listHidden,
+  listSimilar,
+  searchListings,
+  suggestSearches,
+  unhideFromSearch,
+} from '@student-career/contract/search';
+import type { Suggestion } from '@student-career/contract/search';
+
+import { invalidate, patchReads } from '@/api/invalidate';
+import { readKey } from '@/api/readState';
+import { dropRead } from '@/api/savedReads';
+import { useList } from '@/api/useList';
+import type { ListOf } from '@/api/useList';
+import { useRead } from '@/api/useRead';
+import { request } from '@/utils/http';
+
+export type ListingResults = ListOf<typeof searchListings>;
+
+export const useListingSearch = (query: Partial<QueryOf<typeof searchListings>> | null): ListingResults =>
+  useList(searchListings, query && { query }, { offline: true, keepPrevious: true });
+
+/** Drops the offline copy of a search. */
+export const forgetSearch = (query: { kind?: ListingKind }): void =>
+  dropRead(readKey(query.kind ? searchListings : searchUniversities, { query }));
+
+export const useSuggestions = (query: { q: string; kind: ListingKind } | null): Suggestion[] => {
+  const { data } = useRead(suggestSearches, query && { query }, { keepPrevious: true });
+  return (query && data?.items) ?? [];
+};
+
+export const useHidden = (): ListOf<typeof listHidden> => useList(listHidden, {});
+
+const refreshAfterHiding = (): void => invalidate(searchListings, listSimilar, listHidden, listSavedSearches);
+
+/** `id` is a listing's or an organisation's. */
+export const hide = async (id: string): Promise<void> => {
+  await request(hideFromSearch, { params: { id } });
+  patchReads(searchListings, (page) => ({
+    ...page,
+    items: page.items.filter((row) => row.id !== id && row.orgId !== id),
+  }));
+  refreshAfterHiding();
+};
+
+export const unhide = async (id: string): Promise<void> => {
+  await request(unhideFromSearch, { params: { id } });
+  refreshAfterHiding();
+};

@@ -1,0 +1,36 @@
+import type { QueryOf } from '@student-career/contract/endpoint';
+import {
+  getOrganisation,
+  listSavedUniversities,
+  saveUniversity,
+  searchUniversities,
+  unsaveUniversity,
+} from '@student-career/contract/organisations';
+import type { Organisation, OrganisationSummary } from '@student-career/contract/organisations';
+
+import { invalidate, patchReads } from '@/api/invalidate';
+import { useList } from '@/api/useList';
+import type { ListOf } from '@/api/useList';
+import { useRead } from '@/api/useRead';
+import type { Read } from '@/api/useRead';
+import { request } from '@/utils/http';
+
+export type UniversityResults = ListOf<typeof searchUniversities>;
+
+export const useUniversitySearch = (
+  query: Partial<QueryOf<typeof searchUniversities>> | null,
+): UniversityResults =>
+  useList(searchUniversities, query && { query }, { offline: true, keepPrevious: true });
+
+export const useOrganisation = (id: string | undefined): Read<Organisation> =>
+  useRead(getOrganisation, id ? { params: { id } } : null, { offline: true });
+
+export const useSavedUniversities = (): ListOf<typeof listSavedUniversities> =>
+  useList(listSavedUniversities, {}, { offline: true });
+
+export const setUniversitySaved = async (id: string, saved: boolean): Promise<void> => {
+  await request(saved ? saveUniversity : unsaveUniversity, { params: { id } });
+  const mark = (row: OrganisationSummary): OrganisationSummary => (row.id === id ? { ...row, saved } : row);
+  patchReads(searchUniversities, (page) => ({ ...page, items: page.items.map(mark) }));
+  invalidate(listSavedUniversities, getOrganisation);
+};

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import Avatar from '@/common/Avatar';
+import IconButton from '@/common/IconButton';
+import Touchable from '@/common/Touchable';
+
+export interface ComparedColumn {
+  id: string;
+  title: string;
+  /** Whose logo heads the column. */
+  orgName: string;
+  logoUrl?: string | null;
+  onOpen: () => void;
+  onRemove: () => void;
+}
+
+export interface ComparedRow {
+  label: string;
+  /** Text for each column. Null is "Not stated". */
+  cells: ReactNode[];
+  /** In smaller print, for sentences. */
+  long?: boolean;
+}
+
+interface ComparisonTableProps {
+  columns: ComparedColumn[];
+  rows: ComparedRow[];
+}
+
+/** Each label sits above its row and not beside it, so that three columns fit on a phone. */
+const ComparisonTable = ({ columns, rows }: ComparisonTableProps): ReactElement => (
+  <View role="table">
+    <View role="row" className="flex-row gap-3 pb-3">
+      {columns.map(({ id, title, orgName, logoUrl, onOpen, onRemove }) => (
+        <View key={id} role="columnheader" className="flex-1">
+          <Touchable onPress={onOpen} className="gap-2">
+            <Avatar square name={orgName} url={logoUrl} />
+            <AppText variant="small" weight="semibold">
+              {title}
+            </AppText>
+          </Touchable>
+          <View className="absolute left-12 top-0">
+            <IconButton icon="close" label={`Remove ${title}`} color="muted" size={18} onPress={onRemove} />
+          </View>
+        </View>
+      ))}
+    </View>
+    {rows.map(({ label, cells, long }) => (
+      <View key={label} role="rowgroup" className="gap-1 border-t border-line py-3">
+        <AppText variant="detail" color="muted">
+          {label}
+        </AppText>
+        <View role="row" aria-label={label} className="flex-row gap-3">
+          {cells.map((cell, index) => (
+            <View key={columns[index]?.id} role="cell" className="flex-1">
+              <AppText variant={long ? 'detail' : 'small'} color={cell === null ? 'muted' : 'ink'} selectable>
+                {cell ?? 'Not stated'}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      </View>
+    ))}
+  </View>
+);
+
+export default ComparisonTable;

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { useMe } from '@/api/account';
+import Chip from '@/common/Chip';
+import { choicesOf, isChosen } from '@/features/search/filters';
+import type { Choice, Counts } from '@/features/search/filters';
+import { activeFilters } from '@/features/search/search';
+import { TABS } from '@/features/search/tabs';
+import type { SearchControl } from '@/features/search/useSearch';
+
+interface FilterChipsProps {
+  control: SearchControl;
+  counts: Counts | undefined;
+}
+
+/** The filters in use, then the user's own country and the tab's shortcuts. */
+const FilterChips = ({ control: { search, toggle, labelOf }, counts }: FilterChipsProps): ReactElement => {
+  const { country } = useMe();
+  const active = activeFilters(search);
+  const home: Choice[] = country && !active.country ? [['country', country]] : [];
+  const leavesAny = ([filter, value]: Choice): boolean =>
+    !counts || !!counts[filter]?.some((option) => option.value === value && option.count > 0);
+  const offered = [...home, ...TABS[search.tab].shortcuts].filter(
+    (choice) => !isChosen(active, choice) && leavesAny(choice),
+  );
+
+  return (
+    <>
+      {[...choicesOf(active), ...offered].map((choice) => (
+        <Chip
+          key={choice.join()}
+          label={labelOf(choice)}
+          selected={isChosen(active, choice)}
+          onPress={() => toggle(choice)}
+        />
+      ))}
+    </>
+  );
+};
+
+export default FilterChips;

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import Chip from '@/common/Chip';
+import SearchField from '@/common/SearchField';
+import { FILTERS, isChosen } from '@/features/search/filters';
+import type { Choice, Counts } from '@/features/search/filters';
+import type { FilterGroup } from '@/features/search/tabs';
+import type { SearchControl } from '@/features/search/useSearch';
+import { folded, plural } from '@/utils/words';
+
+const SHOWN_AT_FIRST = 6;
+const SHOWN_AT_MOST = 30;
+
+interface FilterSectionProps {
+  group: FilterGroup;
+  control: SearchControl;
+  counts: Counts;
+  /** Beside the title. */
+  action?: ReactNode;
+}
+
+/** One heading of the filter sheet. Each chip says how many results it would leave. */
+const FilterSection = ({ group, control, counts, action }: FilterSectionProps): ReactElement | null => {
+  const [expanded, setExpanded] = useState(false);
+  const [wanted, setWanted] = useState('');
+
+  const options = group.filters.flatMap((filter) =>
+    (counts[filter] ?? []).map(({ value, count }) => {
+      const choice: Choice = [filter, value];
+      const selected = isChosen(control.search.chosen, choice);
+      return { choice, count, selected, label: control.labelOf(choice) };
+    }),
+  );
+  if (options.length === 0) return null;
+
+  const folds = group.filters.every((filter) => FILTERS[filter].many) && options.length > SHOWN_AT_FIRST + 1;
+  const limit = folds && !expanded ? SHOWN_AT_FIRST : SHOWN_AT_MOST;
+  const matches = options.filter(({ label }) => folded(label).includes(folded(wanted.trim())));
+  const shown = matches.filter(({ selected }, index) => selected || index < limit);
+
+  return (
+    <View role="group" aria-label={group.title}>
+      <View className="min-h-7 flex-row items-center justify-between">
+        <AppText role="heading" variant="label" weight="semibold">
+          {group.title}
+        </AppText>
+        {action}
+      </View>
+      {group.hint ? (
+        <AppText variant="detail" color="muted" className="mb-1">
+          {group.hint}
+        </AppText>
+      ) : null}
+      {expanded && (
+        <SearchField
+          label={`Find a ${group.title.toLowerCase()}`}
+          value={wanted}
+          onChangeText={setWanted}
+          className="my-1.5"
+        />
+      )}
+      <View className="flex-row flex-wrap gap-x-2">
+        {shown.map(({ choice, count, selected, label }) => (
+          <Chip
+            key={choice.join()}
+            label={`${label} · ${count.toLocaleString('en')}`}
+            accessibilityLabel={`${label}, ${plural(count, 'result')}`}
+            selected={selected}
+            onPress={() => control.toggle(choice)}
+          />
+        ))}
+        {!expanded && shown.length < matches.length && (
+          <Chip
+            label={`${matches.length - shown.length} more`}
+            accessibilityLabel={`More under ${group.title}`}
+            trailingIcon="chevron-down"
+            onPress={() => setExpanded(true)}
+          />
+        )}
+      </View>
+      {expanded && (matches.length === 0 || shown.length < matches.length) && (
+        <AppText variant="detail" color="muted" className="pt-1">
+          {matches.length === 0
+            ? 'None of that name has results for this search.'
+            : `Type to find the other ${matches.length - shown.length}.`}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+export default FilterSection;

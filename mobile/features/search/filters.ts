@@ -1,0 +1,88 @@
+import { countryName } from '@student-career/contract/countries';
+import type { ListingKind } from '@student-career/contract/listings';
+import { formatAmount } from '@student-career/contract/money';
+import type { FilterName, ValueCount } from '@student-career/contract/search';
+import { SUBJECT_LABELS } from '@student-career/contract/subjects';
+import dayjs from 'dayjs';
+
+import {
+  BASIS_LABELS,
+  DEGREE_LEVEL_LABELS,
+  EMPLOYMENT_TYPE_LABELS,
+  STUDY_MODE_LABELS,
+  WORK_MODE_LABELS,
+} from '@/features/listings/labels';
+import { durationText } from '@/features/listings/wording';
+import { plural } from '@/utils/words';
+
+export type SearchTab = ListingKind | 'university';
+export type Filter = Exclude<FilterName, 'kind'> | 'maxRanking';
+
+/** The chosen values of each filter, spelled as in an address. */
+export type Chosen = Partial<Record<Filter, string[]>>;
+export type Counts = Partial<Record<Filter, ValueCount[]>>;
+export type Choice = [filter: Filter, value: string];
+
+interface FilterKind {
+  /** It takes several values at once. */
+  many?: true;
+  /** Its values are amounts in the search's currency. */
+  money?: true;
+  /** Reads alone, as on a chip above the results. */
+  label: (value: string, currency: string) => string;
+}
+
+const named =
+  (labels: Record<string, string>): FilterKind['label'] =>
+  (value) =>
+    labels[value] ?? value;
+
+const span = (days: string): string =>
+  ({ 1: '24 hours', 7: 'week', 30: 'month' })[days] ?? plural(Number(days), 'day');
+
+export const FILTERS: Record<Filter, FilterKind> = {
+  orgId: { label: () => 'One organisation' },
+  country: { many: true, label: countryName },
+  city: { many: true, label: String },
+  workMode: { many: true, label: named(WORK_MODE_LABELS) },
+  employmentType: { many: true, label: named(EMPLOYMENT_TYPE_LABELS) },
+  degreeLevel: { many: true, label: named(DEGREE_LEVEL_LABELS) },
+  basis: { many: true, label: named(BASIS_LABELS) },
+  subject: { many: true, label: named(SUBJECT_LABELS) },
+  language: { many: true, label: (language) => `In ${language}` },
+  intake: {
+    many: true,
+    label: (month) => dayjs(new Date(2000, Number(month) - 1)).format('[Starts in] MMMM'),
+  },
+  studyMode: { many: true, label: named(STUDY_MODE_LABELS) },
+  visa: { label: named({ sponsors: 'Sponsors visas', possible: 'Visa not ruled out' }) },
+  paid: { label: () => 'Paid' },
+  entryLevel: { label: () => 'Entry level' },
+  maxYears: {
+    label: (years) => (years === '0' ? 'No years asked' : `Up to ${plural(Number(years), 'year')} asked`),
+  },
+  maxMonths: { label: (months) => `${durationText(Number(months))} or less` },
+  postedWithinDays: { label: (days) => `Past ${span(days)}` },
+  closesWithinDays: { label: (days) => `Closes within ${plural(Number(days), 'day')}` },
+  maxRanking: { label: (rank) => `Top ${Number(rank).toLocaleString('en')}` },
+  minPay: { money: true, label: (pay, currency) => `${formatAmount(Number(pay), currency)}+ a year` },
+  minTuition: { money: true, label: (fee, currency) => `From ${formatAmount(Number(fee), currency)}` },
+  maxTuition: {
+    money: true,
+    label: (fee, currency) => (fee === '0' ? 'No tuition' : `Up to ${formatAmount(Number(fee), currency)}`),
+  },
+};
+
+export const choicesOf = (chosen: Chosen): Choice[] =>
+  (Object.keys(FILTERS) as Filter[]).flatMap((filter) =>
+    (chosen[filter] ?? []).map((value): Choice => [filter, value]),
+  );
+
+export const isChosen = (chosen: Chosen, [filter, value]: Choice): boolean =>
+  !!chosen[filter]?.includes(value);
+
+export const hasMoneyLimit = (chosen: Chosen): boolean =>
+  choicesOf(chosen).some(([filter]) => FILTERS[filter].money);
+
+export const keepFilters = (chosen: Chosen, keep: (filter: Filter) => boolean): Chosen =>
+  Object.fromEntries(Object.entries(chosen).filter(([filter]) => keep(filter as Filter)));

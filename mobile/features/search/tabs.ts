@@ -1,0 +1,138 @@
+import type { UniversitySort } from '@student-career/contract/organisations';
+import type { SearchSort } from '@student-career/contract/search';
+
+import { KIND_LABELS } from '@/features/listings/labels';
+import type { Choice, Filter, SearchTab } from '@/features/search/filters';
+
+export type Sort = SearchSort | UniversitySort;
+
+export interface FilterGroup {
+  title: string;
+  filters: Filter[];
+  hint?: string;
+}
+
+interface Tab {
+  label: string;
+  sorts: Sort[];
+  /** The filter sheet, from top to bottom. */
+  groups: FilterGroup[];
+  /** Offered above the results, where they would leave any. */
+  shortcuts: Choice[];
+}
+
+export const SORT_LABELS: Record<Sort, string> = {
+  best: 'Best match',
+  newest: 'Newest',
+  deadline: 'Closing soonest',
+  pay: 'Highest pay',
+  tuition: 'Lowest tuition',
+  name: 'Name',
+};
+
+const COUNTRY: FilterGroup = { title: 'Country', filters: ['country'] };
+const CITY: FilterGroup = { title: 'City', filters: ['city'] };
+const FIELD: FilterGroup = { title: 'Field', filters: ['subject'] };
+const LEVEL: FilterGroup = { title: 'Degree level', filters: ['degreeLevel'] };
+const CLOSING: FilterGroup = { title: 'Closing soon', filters: ['closesWithinDays'] };
+const TUITION: FilterGroup = { title: 'Tuition a year', filters: ['maxTuition', 'minTuition'] };
+
+const WORK_SORTS: Sort[] = ['best', 'newest', 'deadline', 'pay'];
+const WORK_GROUPS: FilterGroup[] = [
+  COUNTRY,
+  {
+    title: 'Experience',
+    filters: ['entryLevel', 'maxYears'],
+    hint: 'Years are read from the description, whatever level the listing claims.',
+  },
+  { title: 'Visa', filters: ['visa'], hint: '“Not ruled out” also keeps listings that do not say.' },
+  { title: 'Pay', filters: ['paid', 'minPay'], hint: 'Leaves out listings that state no pay.' },
+  { title: 'Work mode', filters: ['workMode'] },
+  { title: 'Employment type', filters: ['employmentType'] },
+  FIELD,
+  CITY,
+  { title: 'Date posted', filters: ['postedWithinDays'] },
+  CLOSING,
+];
+
+export const TABS: Record<SearchTab, Tab> = {
+  job: {
+    label: KIND_LABELS.job,
+    sorts: WORK_SORTS,
+    groups: WORK_GROUPS,
+    shortcuts: [
+      ['entryLevel', 'true'],
+      ['workMode', 'remote'],
+      ['visa', 'possible'],
+      ['postedWithinDays', '7'],
+      ['employmentType', 'parttime'],
+    ],
+  },
+  internship: {
+    label: KIND_LABELS.internship,
+    sorts: WORK_SORTS,
+    groups: WORK_GROUPS,
+    shortcuts: [
+      ['paid', 'true'],
+      ['workMode', 'remote'],
+      ['visa', 'sponsors'],
+      ['postedWithinDays', '7'],
+      ['closesWithinDays', '14'],
+    ],
+  },
+  university: {
+    label: 'Universities',
+    sorts: ['best', 'name', 'tuition'],
+    groups: [COUNTRY, { title: 'Ranking', filters: ['maxRanking'] }, TUITION],
+    shortcuts: [
+      ['maxRanking', '100'],
+      ['maxRanking', '500'],
+      ['maxTuition', '0'],
+    ],
+  },
+  program: {
+    label: KIND_LABELS.program,
+    sorts: ['best', 'newest', 'deadline', 'tuition'],
+    groups: [
+      LEVEL,
+      COUNTRY,
+      { title: 'Duration', filters: ['maxMonths'] },
+      TUITION,
+      FIELD,
+      { title: 'Study mode', filters: ['studyMode'] },
+      { title: 'Language', filters: ['language'] },
+      { title: 'Intake', filters: ['intake'] },
+      CITY,
+      CLOSING,
+    ],
+    shortcuts: [
+      ['degreeLevel', 'postgrad'],
+      ['maxMonths', '12'],
+      ['degreeLevel', 'undergrad'],
+      ['studyMode', 'online'],
+      ['maxTuition', '0'],
+    ],
+  },
+  scholarship: {
+    label: KIND_LABELS.scholarship,
+    sorts: ['best', 'newest', 'deadline'],
+    groups: [
+      { title: 'Basis', filters: ['basis'] },
+      LEVEL,
+      { ...COUNTRY, hint: 'Whose students may apply. Scholarships open to everyone are kept.' },
+      FIELD,
+      CLOSING,
+    ],
+    shortcuts: [
+      ['basis', 'merit'],
+      ['basis', 'need'],
+      ['degreeLevel', 'undergrad'],
+      ['degreeLevel', 'postgrad'],
+    ],
+  },
+};
+
+export const suitsTab = (tab: SearchTab, filter: Filter): boolean =>
+  filter === 'orgId'
+    ? tab !== 'university'
+    : TABS[tab].groups.some(({ filters }) => filters.includes(filter));

@@ -1,0 +1,78 @@
+import { MAX_COMPARED } from '@student-career/contract/organisations';
+import type { Organisation } from '@student-career/contract/organisations';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useOrganisation } from '@/api/universities';
+import Button from '@/common/Button';
+import ComparisonTable from '@/common/ComparisonTable';
+import EmptyState from '@/common/EmptyState';
+import { plainText } from '@/common/markdown/plainText';
+import Notice from '@/common/Notice';
+import Screen from '@/common/Screen';
+import StaleNote from '@/common/StaleNote';
+import TitleBar from '@/common/TitleBar';
+import { toggleCompared, useCompared } from '@/features/universities/compared';
+import { addressText, UNIVERSITY_FACTS } from '@/features/universities/wording';
+
+const ROWS: { label: string; read: (university: Organisation) => string | null; long?: true }[] = [
+  { label: 'Place', read: (university) => addressText(university) || null },
+  ...UNIVERSITY_FACTS,
+  { label: 'Requirements', read: ({ requirements }) => plainText(requirements) || null, long: true },
+];
+
+const findMore = (): void => router.dismissTo('/search?tab=university');
+
+const CompareScreen = (): ReactElement => {
+  const compared = useCompared((state) => state.universities);
+  const reads = [
+    useOrganisation(compared[0]?.id),
+    useOrganisation(compared[1]?.id),
+    useOrganisation(compared[2]?.id),
+  ].slice(0, compared.length);
+  const failed = reads.find(({ error }) => error);
+
+  const columns = compared.map((university, index) => ({
+    id: university.id,
+    title: university.name,
+    orgName: university.name,
+    logoUrl: reads[index]?.data?.logoUrl,
+    onOpen: () => router.push(`/organisations/${university.id}`),
+    onRemove: () => toggleCompared(university),
+  }));
+  const rows = ROWS.map(({ read, ...row }) => ({
+    ...row,
+    cells: reads.map(({ data }) => (data ? read(data) : '…')),
+  }));
+
+  return (
+    <Screen scroll className="gap-3" header={<TitleBar title="Compare" backTo="/search?tab=university" />}>
+      {failed && <StaleNote read={failed} />}
+      {failed && !failed.data && (
+        <Notice
+          tone="danger"
+          action={{ label: 'Retry', onPress: () => reads.forEach(({ refresh }) => void refresh()) }}
+        >
+          {failed.error?.message}
+        </Notice>
+      )}
+      {compared.length === 0 ? (
+        <EmptyState
+          icon="git-compare-outline"
+          title="Nothing to compare"
+          message={`Add up to ${MAX_COMPARED} universities to see them side by side.`}
+          action={{ label: 'Find universities', onPress: findMore }}
+        />
+      ) : (
+        <>
+          <ComparisonTable columns={columns} rows={rows} />
+          {compared.length < MAX_COMPARED && (
+            <Button small variant="tinted" icon="add" label="Add a university" onPress={findMore} />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export default CompareScreen;

@@ -1,0 +1,81 @@
+import type { Organisation } from '@student-career/contract/organisations';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import Avatar from '@/common/Avatar';
+import Markdown from '@/common/markdown/Markdown';
+import MediaImage from '@/common/MediaImage';
+import Notice from '@/common/Notice';
+import Tag from '@/common/Tag';
+import TextLink from '@/common/TextLink';
+import { answersText } from '@/features/listings/wording';
+import { addressText, NOT_STATED, UNIVERSITY_FACTS } from '@/features/universities/wording';
+
+const drawSection = (title: string, source: string): ReactElement | false =>
+  source !== '' && (
+    <View className="gap-2">
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      <Markdown source={source} />
+    </View>
+  );
+
+interface OrganisationIntroProps {
+  organisation: Organisation;
+}
+
+/** Everything on the page above its listings. */
+const OrganisationIntro = ({ organisation }: OrganisationIntroProps): ReactElement => {
+  const { name, logoUrl, coverUrl, website, answers, ownerIds, isSample } = organisation;
+  const address = addressText(organisation);
+
+  return (
+    <View className="gap-4 px-5">
+      {organisation.status === 'draft' && (
+        <Notice tone="warn">Only you can see this draft until a moderator approves your claim.</Notice>
+      )}
+      {coverUrl ? <MediaImage url={coverUrl} style={{ aspectRatio: 2.6, borderRadius: 16 }} /> : null}
+      <View className="flex-row items-center gap-3.5">
+        <Avatar square name={name} url={logoUrl} size={60} />
+        <View className="flex-1 gap-0.5">
+          <AppText role="heading" variant="title" selectable>
+            {name}
+          </AppText>
+          {address ? (
+            <AppText variant="detail" color="muted">
+              {address}
+            </AppText>
+          ) : null}
+        </View>
+      </View>
+      {(ownerIds.length > 0 || answers || isSample) && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {ownerIds.length > 0 && <Tag tone="info" icon="checkmark-circle" label="Verified" />}
+          {answers && <Tag label={answersText(answers)} />}
+          {isSample && <Tag label="Sample" />}
+        </View>
+      )}
+      {organisation.type === 'university' && (
+        <View className="flex-row flex-wrap gap-y-3">
+          {UNIVERSITY_FACTS.map(({ label, read }) => (
+            <View key={label} className="w-1/2 pr-3">
+              <AppText variant="detail" color="muted">
+                {label}
+              </AppText>
+              <AppText variant="label" color={read(organisation) ? 'ink' : 'muted'}>
+                {read(organisation) ?? NOT_STATED}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      {website ? <TextLink url={website}>{website.replace(/^https?:\/\/(www\.)?|\/$/g, '')}</TextLink> : null}
+      {drawSection('About', organisation.about)}
+      {drawSection('Requirements', organisation.requirements)}
+    </View>
+  );
+};
+
+export default OrganisationIntro;

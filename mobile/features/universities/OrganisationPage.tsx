@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useOrganisation } from '@/api/universities';
+import IconButton from '@/common/IconButton';
+import ReadView from '@/common/ReadView';
+import Screen from '@/common/Screen';
+import TitleBar from '@/common/TitleBar';
+import OrganisationIntro from '@/features/universities/OrganisationIntro';
+import OrganisationListings from '@/features/universities/OrganisationListings';
+import SaveUniversityButton from '@/features/universities/SaveUniversityButton';
+import UniversityActions from '@/features/universities/UniversityActions';
+import { shareRoute } from '@/utils/links';
+
+interface OrganisationPageProps {
+  id: string;
+}
+
+/** A university's or a company's page, as a screen or as the detail of a SplitView. */
+const OrganisationPage = ({ id }: OrganisationPageProps): ReactElement => {
+  const read = useOrganisation(id);
+  const published = read.data?.status === 'published' ? read.data : undefined;
+  const university = published?.type === 'university' ? published : undefined;
+
+  const actions = published && (
+    <>
+      <IconButton
+        icon="share-outline"
+        label="Share"
+        size={22}
+        onPress={() => void shareRoute(`/organisations/${id}`, published.name)}
+      />
+      {university && <SaveUniversityButton university={university} />}
+    </>
+  );
+
+  return (
+    <Screen
+      header={<TitleBar backTo="/search" actions={actions} />}
+      footer={university && <UniversityActions university={university} />}
+    >
+      {read.data ? (
+        <OrganisationListings orgId={id} intro={<OrganisationIntro organisation={read.data} />} />
+      ) : (
+        <View className="flex-1 px-5">
+          <ReadView read={read}>{() => null}</ReadView>
+        </View>
+      )}
+    </Screen>
+  );
+};
+
+export default OrganisationPage;

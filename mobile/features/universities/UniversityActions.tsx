@@ -1,0 +1,57 @@
+import type { ListingSummary } from '@student-career/contract/listings';
+import type { Organisation } from '@student-career/contract/organisations';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { rememberSummary } from '@/api/listings';
+import Button from '@/common/Button';
+import Sheet from '@/common/Sheet';
+import ApplySheet from '@/features/applications/ApplySheet';
+import { showCompare, toggleCompared, useIsCompared } from '@/features/universities/compared';
+import ProgramChoices from '@/features/universities/ProgramChoices';
+import { openLink } from '@/utils/links';
+
+const FEW_PROGRAMS = 6;
+
+interface UniversityActionsProps {
+  university: Organisation;
+}
+
+/** The footer of a university's page. An application is always to one program, so Apply asks which. */
+const UniversityActions = ({ university }: UniversityActionsProps): ReactElement => {
+  const { id, programCount, website } = university;
+  const compared = useIsCompared(id);
+  const [choosing, setChoosing] = useState(false);
+  const [applyingTo, setApplyingTo] = useState<ListingSummary>();
+  const many = programCount > FEW_PROGRAMS;
+
+  const pick = (program: ListingSummary): void => {
+    setChoosing(false);
+    if (program.appliesHere && !program.applied) return setApplyingTo(program);
+    rememberSummary(program);
+    router.push(`/opportunities/${program.id}`);
+  };
+
+  return (
+    <View className="flex-row gap-2.5">
+      <Button
+        variant={compared ? 'tinted' : 'secondary'}
+        label={compared ? 'See compare' : 'Add to compare'}
+        onPress={() => (compared ? showCompare() : toggleCompared(university))}
+        className="flex-1"
+      />
+      {programCount > 0 && <Button label="Apply" onPress={() => setChoosing(true)} className="flex-1" />}
+      {programCount === 0 && website ? (
+        <Button label="Visit their site" onPress={() => openLink(website)} className="flex-1" />
+      ) : null}
+      <Sheet open={choosing} tall={many} title="Which program?" onClose={() => setChoosing(false)}>
+        <ProgramChoices orgId={id} searchable={many} onPick={pick} />
+      </Sheet>
+      {applyingTo && <ApplySheet visible listing={applyingTo} onClose={() => setApplyingTo(undefined)} />}
+    </View>
+  );
+};
+
+export default UniversityActions;

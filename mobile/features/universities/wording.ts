@@ -1,0 +1,30 @@
+import { countryName } from '@student-career/contract/countries';
+import { formatAmount } from '@student-career/contract/money';
+import type { OrganisationSummary } from '@student-career/contract/organisations';
+
+export const NOT_STATED = 'Not stated';
+
+/** "Munich, Germany". */
+export const addressText = ({ city, country }: OrganisationSummary): string =>
+  [city, country && countryName(country)].filter(Boolean).join(', ');
+
+export const rankingText = ({ ranking }: OrganisationSummary): string | null =>
+  ranking === null ? null : `#${ranking.toLocaleString('en')}`;
+
+const yearly = (cost: number | null, currency: string | null): string | null =>
+  cost === null || currency === null ? null : `${formatAmount(Math.round(cost), currency)} a year`;
+
+export const tuitionText = ({ tuitionPerYear, currency }: OrganisationSummary): string | null =>
+  tuitionPerYear === 0 ? 'No tuition' : yearly(tuitionPerYear, currency);
+
+const livingText = ({ livingCostPerYear, currency }: OrganisationSummary): string | null =>
+  yearly(livingCostPerYear, currency);
+
+/** What a university's page and Compare both show. */
+export const UNIVERSITY_FACTS: { label: string; read: (university: OrganisationSummary) => string | null }[] =
+  [
+    { label: 'Ranking', read: rankingText },
+    { label: 'Tuition', read: tuitionText },
+    { label: 'Living cost', read: livingText },
+    { label: 'Open programs', read: ({ programCount }) => programCount.toLocaleString('en') },
+  ];
