@@ -1,0 +1,126 @@
+import { createApplication, getApplyContext, listApplications } from '@student-career/contract/applications';
+import { getHome } from '@student-career/contract/home';
+import { createAttempt, getActivity } from '@student-career/contract/learning';
+import { BLANK_LISTING, getListing } from '@student-career/contract/listings';
+import { getPlan } from '@student-career/contract/plan';
+import { getWallet } from '@student-career/contract/wallet';
+import { act, screen } from '@testing-library/react-native';
+
+import { invalidate } from '@/api/invalidate';
+import { useDrafts } from '@/stores/drafts';
+import { answer, pageWith, unreachable } from '@/testing/cannedServer';
+import { press, type } from '@/testing/gestures';
+import { renderApp } from '@/testing/renderApp';
+
+const allowance = { used: 3, limit: 10, left: 7 };
+const bursary = {
+  ...BLANK_LISTING,
+  id: 'bursary',
+  kind: 'scholarship',
+  basis: 'need',
+  title: 'First Steps Bursary',
+  orgId: 'trust',
+  orgName: 'Baobab Trust',
+  appliesHere: true,
+  status: 'open',
+  answers: null,
+  facts: [],
+};
+
+test('the Apply sheet keeps the note, offers the last CV, and retries an unsent application as the same write', async () => {
+  answer(getListing, bursary);
+  answer(getApplyContext, { coins: 12, allowance, lastCv: { url: '/media/cv', name: 'Amara CV.pdf' } });
+  answer(listApplications, pageWith());
+  await renderApp('/opportunities/bursary');
+
+  await press(/^Apply/);
+  await screen.findByText(/email, GPA and whether you have financial need/);
+  await type('Cover note', 'I am the first in my family');
+  await press('Close');
+  await press(/^Apply/);
+  await screen.findByDisplayValue('I am the first in my family');
+  await screen.findByText('Amara CV.pdf');
+
+  const lost = answer(createApplication, unreachable);
+  await press('Submit · 5 coins');
+  expect(await screen.findAllByText("You're offline")).not.toEqual([]);
+  const sent = answer(createApplication, { id: 'sent' });
+  await press('Submit · 5 coins');
+  await screen.findByText('My applications');
+
+  const [{ body, headers }] = sent.mock.lastCall;
+  expect(body).toEqual({
+    opportunityId: 'bursary',
+    coverNote: 'I am the first in my family',
+    cvUrl: '/media/cv',
+    boosted: false,
+  });
+  expect(headers['Idempotency-Key']).toBe(lost.mock.lastCall[0].headers['Idempotency-Key']);
+  expect(useDrafts.getState().byKey).toEqual({});
+});
+
+test('the player keeps its answers when handing in fails, then explains the wrong one', async () => {
+  const questions = [{ text: 'What is gross pay?', options: ['After tax', 'Before tax'] }];
+  answer(getActivity, {
+    id: 'pay',
+    type: 'quiz',
+    title: 'Pay',
+    questionCount: 1,
+    completed: null,
+    questions,
+  });
+  await renderApp('/learn/pay');
+  await press('Start the questions');
+  await press('After tax', 'radio');
+
+  answer(createAttempt, unreachable);
+  await press('Finish');
+  const review = [{ correctIndex: 1, explanation: 'Deductions come out of it.' }];
+  const marked = answer(createAttempt, { coinsAwarded: 0, xpAwarded: 0, newLevel: null, review });
+  await press('Finish');
+  await screen.findByText('0 of 1 right');
+  await screen.findByText('Deductions come out of it.');
+  expect(marked.mock.lastCall[0].body).toEqual({ answers: [0] });
+});
+
+test('Home takes one request, and gives a new user prompts', async () => {
+  const home = answer(getHome, {
+    allowance,
+    coins: 42,
+    xp: 520,
+    challenges: [],
+    matches: [],
+    scholarships: [],
+  });
+  await renderApp('/');
+  for (const text of ['7 of 10', 'Level 3 · 380 XP to go', 'Save your first search', /Check your profile/]) {
+    await screen.findByText(text);
+  }
+  expect(home).toHaveBeenCalledTimes(1);
+});
+
+test('the Wallet stays readable offline', async () => {
+  const entry = {
+    id: 'one',
+    amount: 15,
+    reason: 'activity',
+    label: 'Welcome coins',
+    createdAt: '2027-01-01T00:00:00Z',
+  };
+  answer(getWallet, { ...pageWith(entry), coins: 15 });
+  await renderApp('/wallet');
+  await screen.findByText('+15');
+
+  answer(getWallet, unreachable);
+  await act(async () => invalidate(getWallet));
+  await screen.findByText(/^Saved /);
+  expect(screen.getByText('Welcome coins')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /extra slot/ })).toBeDisabled();
+});
+
+test('with no store, Plan says that Premium cannot be bought', async () => {
+  answer(getPlan, { subscription: null, testPurchases: false });
+  await renderApp('/plan');
+  await screen.findByText(/Premium cannot be bought/);
+  expect(screen.queryByRole('button', { name: 'Get Premium' })).toBeNull();
+});
