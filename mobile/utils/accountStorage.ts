@@ -37,8 +37,11 @@ export const openAccountStorage = async (userId: string | null): Promise<void> =
   for (const listener of listeners) listener();
 };
 
-/** For a deleted account: leaves nothing of it on the device. */
-export const eraseAccountStorage = (): void => accountStorage.keys().forEach(accountStorage.removeItem);
+/** For a deleted account: leaves nothing of it on the device, and takes no last saves either. */
+export const eraseAccountStorage = (): void => {
+  accountStorage.keys().forEach(accountStorage.removeItem);
+  prefix = null;
+};
 
 /** Runs after every sign-in and sign-out. State kept outside React resets itself here. */
 export const onAccountChange = (listener: () => void): void => void listeners.add(listener);

@@ -27,6 +27,12 @@ export interface Notifier {
 
 const useReminders = createAccountStore<Record<string, Reminder[]>>('reminders', {});
 
+const useSilence = createAccountStore('silence', { silenced: false });
+
+/** The system permits it, and the user has not turned it off in Settings. */
+export const notificationsAllowed = async (): Promise<boolean> =>
+  !useSilence.getState().silenced && notifier.isAllowed();
+
 const soonest = (reminders: Reminder[]): Reminder[] =>
   reminders
     .filter(({ at }) => at > Date.now())
@@ -39,7 +45,7 @@ let lastRun = Promise.resolve();
 const reschedule = (): void => {
   const run = async (): Promise<void> => {
     await notifier.cancelScheduled();
-    if (!(await notifier.isAllowed())) return;
+    if (!(await notificationsAllowed())) return;
     for (const reminder of soonest(Object.values(useReminders.getState()).flat())) {
       await notifier.post(reminder, reminder.at);
     }
@@ -49,8 +55,9 @@ const reschedule = (): void => {
 
 // A change of account swaps the store's contents, which clears the last account's reminders too.
 useReminders.subscribe(reschedule);
+useSilence.subscribe(reschedule);
 
-export const notificationsAllowed = notifier.isAllowed;
+export const silenceNotifications = (silenced: boolean): void => useSilence.setState({ silenced });
 
 /** Shows the system's prompt if it never was. Call it from the tap that turns a reminder on. */
 export const askToNotify = async (): Promise<boolean> => {
@@ -61,7 +68,7 @@ export const askToNotify = async (): Promise<boolean> => {
 
 /** Does nothing without permission. */
 export const notifyNow = async (alert: LocalAlert): Promise<void> => {
-  if (await notifier.isAllowed()) await notifier.post(alert);
+  if (await notificationsAllowed()) await notifier.post(alert);
 };
 
 /** Replaces one group's reminders. The soonest 64 of all groups are scheduled, and none without permission. */

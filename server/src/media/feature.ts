@@ -9,7 +9,7 @@ import { shifted } from '../platform/local-time';
 import { notFound, Refusal } from '../platform/refusal';
 import { newToken, sha256 } from '../platform/secrets';
 import { mayReadMedia } from './access';
-import { mediaFolder, storeUpload } from './store';
+import { mediaFolder, removeDiscardedFiles, storeUpload } from './store';
 
 const PASS_LIFETIME_MS = 5 * MINUTE_MS;
 
@@ -75,6 +75,7 @@ export const media: Feature = {
     });
   },
   jobs: [
+    { name: 'remove-discarded-files', cron: '*/5 * * * *', run: removeDiscardedFiles },
     {
       name: 'forget-media-passes',
       cron: '17 * * * *',

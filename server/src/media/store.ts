@@ -61,3 +61,10 @@ export const storeUpload = async (
     throw error;
   }
 };
+
+export const removeDiscardedFiles = async (ctx: Context): Promise<void> => {
+  for (const { id } of await ctx.db.selectFrom('discardedFiles').select('id').execute()) {
+    await rm(join(mediaFolder(ctx), id), { force: true });
+    await ctx.db.deleteFrom('discardedFiles').where('id', '=', id).execute();
+  }
+};

@@ -14,6 +14,8 @@ declare module '../platform/database/tables' {
       isPublic: Generated<boolean>;
       createdAt: Timestamp;
     };
+    /** Filled by a trigger when a row of `media` goes. */
+    discardedFiles: { id: string };
     mediaPasses: { tokenHash: string; mediaId: string; userId: string; expiresAt: Timestamp };
   }
 }

@@ -20,6 +20,7 @@ export interface Config {
   smtpUrl: string | undefined;
   mailFrom: string;
   apple: { audiences: string[]; keysUrl: string };
+  operator: { email: string | null; termsUrl: string | null; privacyUrl: string | null };
   requestsPerMinute: number;
   logLevel: string;
 }
@@ -41,6 +42,13 @@ const settingsSchema = object({
   MAIL_FROM: string(),
   APPLE_CLIENT_IDS: string().default(''),
   APPLE_KEYS_URL: string().default('https://appleid.apple.com/auth/keys'),
+  OPERATOR_EMAIL: string().email().nullable().default(null),
+  TERMS_URL: address(/^https?:\/\//, 'https://example.org/terms')
+    .nullable()
+    .default(null),
+  PRIVACY_URL: address(/^https?:\/\//, 'https://example.org/privacy')
+    .nullable()
+    .default(null),
   REQUESTS_PER_MINUTE: number().integer().min(600).default(1200),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']),
 });
@@ -73,6 +81,11 @@ export const readConfig = (env: NodeJS.ProcessEnv, { phone = false } = {}): Conf
     apple: {
       audiences: settings.APPLE_CLIENT_IDS.split(/[\s,]+/).filter(Boolean),
       keysUrl: settings.APPLE_KEYS_URL,
+    },
+    operator: {
+      email: settings.OPERATOR_EMAIL,
+      termsUrl: settings.TERMS_URL,
+      privacyUrl: settings.PRIVACY_URL,
     },
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     logLevel: settings.LOG_LEVEL ?? (mode === 'local' ? 'warn' : 'info'),

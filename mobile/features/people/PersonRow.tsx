@@ -1,0 +1,31 @@
+import type { Contact } from '@student-career/contract/people';
+import type { ComponentProps, ReactElement } from 'react';
+
+import Avatar from '@/common/Avatar';
+import Row from '@/common/Row';
+import VerifiedBadge from '@/common/VerifiedBadge';
+import { ROLE_LABELS } from '@/constants/labels';
+import { dotted } from '@/utils/words';
+
+interface PersonRowProps extends Omit<ComponentProps<typeof Row>, 'title' | 'detail' | 'leading'> {
+  person: Contact & { following?: boolean };
+}
+
+const PersonRow = ({ person, ...row }: PersonRowProps): ReactElement => (
+  <Row
+    leading={<Avatar name={person.name} url={person.avatarUrl} />}
+    title={
+      <>
+        {person.name} {person.verified && <VerifiedBadge />}
+      </>
+    }
+    detail={dotted(
+      person.orgName ?? ROLE_LABELS[person.role],
+      person.following && 'Following',
+      person.isSample && 'Sample',
+    )}
+    {...row}
+  />
+);
+
+export default PersonRow;

@@ -1,0 +1,54 @@
+import { countryName } from '@student-career/contract/countries';
+import type { PersonProfile } from '@student-career/contract/people';
+import { SUBJECT_LABELS } from '@student-career/contract/subjects';
+import type { Subject } from '@student-career/contract/subjects';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import Avatar from '@/common/Avatar';
+import PersonName from '@/common/PersonName';
+import Tag from '@/common/Tag';
+import { ROLE_LABELS } from '@/constants/labels';
+import ProfileButtons from '@/features/people/ProfileButtons';
+import { dotted, plural } from '@/utils/words';
+
+interface ProfileHeaderProps {
+  person: PersonProfile;
+}
+
+const ProfileHeader = ({ person }: ProfileHeaderProps): ReactElement => (
+  <View className="gap-4 border-b border-line px-5 pb-5">
+    <View className="flex-row items-center gap-4">
+      <Avatar name={person.name} url={person.avatarUrl} size={72} />
+      <View className="flex-1 gap-0.5">
+        <PersonName person={person} variant="title" />
+        <AppText variant="detail" color="muted">
+          {dotted(ROLE_LABELS[person.role], person.orgName, person.country && countryName(person.country))}
+        </AppText>
+        <AppText variant="detail" color="muted">
+          {dotted(
+            plural(person.followerCount, 'follower'),
+            `${person.followingCount.toLocaleString('en')} following`,
+          )}
+        </AppText>
+      </View>
+    </View>
+    <View className="flex-row flex-wrap gap-1.5">
+      <Tag tone="good" label={`Level ${person.level}`} />
+      {person.followsYou && <Tag tone="info" label="Follows you" />}
+      {person.isSample && <Tag tone="warn" label="Sample account" />}
+      {person.interests.map((interest) => (
+        <Tag
+          key={interest}
+          label={Object.hasOwn(SUBJECT_LABELS, interest) ? SUBJECT_LABELS[interest as Subject] : interest}
+        />
+      ))}
+    </View>
+    <View className="flex-row gap-2.5">
+      <ProfileButtons person={person} />
+    </View>
+  </View>
+);
+
+export default ProfileHeader;

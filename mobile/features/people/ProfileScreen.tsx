@@ -1,0 +1,51 @@
+import type { PersonProfile } from '@student-career/contract/people';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+
+import { useMe } from '@/api/account';
+import { usePerson } from '@/api/people';
+import IconButton from '@/common/IconButton';
+import ReadView from '@/common/ReadView';
+import Screen from '@/common/Screen';
+import Skeleton from '@/common/Skeleton';
+import TitleBar from '@/common/TitleBar';
+import ProfileHeader from '@/features/people/ProfileHeader';
+import { toggleBlock } from '@/features/people/toggleBlock';
+import ReportSheet from '@/features/reports/ReportSheet';
+import { useMenu } from '@/utils/useMenu';
+
+const ProfileScreen = (): ReactElement => {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const read = usePerson(id);
+  const other = useMe().id === id ? undefined : read.data;
+  const [reporting, setReporting] = useState(false);
+  const showMenu = useMenu();
+
+  const showOptions = (person: PersonProfile): void =>
+    showMenu([
+      { label: 'Report', onPress: () => setReporting(true) },
+      {
+        label: person.blocked ? 'Unblock' : 'Block',
+        destructive: !person.blocked,
+        onPress: () => toggleBlock(person, person.blocked),
+      },
+    ]);
+  const actions = other && (
+    <IconButton icon="ellipsis-horizontal" label="More options" onPress={() => showOptions(other)} />
+  );
+
+  return (
+    <Screen header={<TitleBar title="Profile" actions={actions} />}>
+      <ReadView read={read} skeleton={<Skeleton count={3} />}>
+        {(person) => <ProfileHeader person={person} />}
+      </ReadView>
+      <ReportSheet
+        target={reporting ? { targetType: 'user', targetId: id } : null}
+        onClose={() => setReporting(false)}
+      />
+    </Screen>
+  );
+};
+
+export default ProfileScreen;

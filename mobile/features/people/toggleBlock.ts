@@ -1,0 +1,23 @@
+import { setBlocked } from '@/api/people';
+import { confirm } from '@/utils/confirm';
+import { showToast } from '@/utils/toast';
+import { attempt } from '@/utils/useAction';
+
+/** Blocking asks first. Unblocking does not. */
+export const toggleBlock = async (
+  { id, name }: { id: string; name: string },
+  blocked: boolean,
+): Promise<void> => {
+  const question = {
+    title: `Block ${name}?`,
+    message:
+      'Neither of you can message, invite or follow the other, or see the other’s posts. They are not told.',
+    confirmLabel: 'Block',
+    destructive: true,
+  };
+  if (!blocked && !(await confirm(question))) return;
+  attempt(async () => {
+    await setBlocked(id, !blocked);
+    showToast(blocked ? `${name} is unblocked` : `${name} is blocked`);
+  });
+};

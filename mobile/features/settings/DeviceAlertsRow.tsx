@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import Notice from '@/common/Notice';
+import SwitchRow from '@/common/SwitchRow';
+import { onForeground } from '@/utils/foreground';
+import { openSystemSettings } from '@/utils/links';
+import { askToNotify, notificationsAllowed, silenceNotifications } from '@/utils/notifications';
+
+const IN_BROWSER = Platform.OS === 'web';
+
+/** A refused permission is no error: the switch stays off, and says where to allow it. */
+const DeviceAlertsRow = (): ReactElement => {
+  const [on, setOn] = useState(false);
+  const [refused, setRefused] = useState(false);
+
+  useEffect(() => {
+    const check = (): void => void notificationsAllowed().then(setOn);
+    check();
+    return onForeground(check);
+  }, []);
+
+  const change = async (wanted: boolean): Promise<void> => {
+    silenceNotifications(!wanted);
+    const allowed = wanted && (await askToNotify());
+    setOn(allowed);
+    setRefused(wanted && !allowed);
+  };
+
+  return (
+    <>
+      <SwitchRow
+        label="Alerts on this device"
+        hint="New messages, and reminders for goals and deadlines."
+        value={on}
+        onChange={(wanted) => void change(wanted)}
+      />
+      {refused && !on && (
+        <Notice action={IN_BROWSER ? undefined : { label: 'Open settings', onPress: openSystemSettings }}>
+          Notifications are turned off in your {IN_BROWSER ? 'browser' : 'system'} settings.
+        </Notice>
+      )}
+    </>
+  );
+};
+
+export default DeviceAlertsRow;
