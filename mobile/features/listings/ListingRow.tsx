@@ -8,12 +8,10 @@ import { View } from 'react-native';
 import { rememberSummary } from '@/api/listings';
 import { setSaved } from '@/api/saved';
 import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
 import IconButton from '@/common/IconButton';
-import Tag from '@/common/Tag';
-import Touchable from '@/common/Touchable';
+import ResultRow from '@/common/ResultRow';
 import Highlighted from '@/features/listings/Highlighted';
-import { isNew, rowTags } from '@/features/listings/tags';
+import { dateNote, isNew, rowTags } from '@/features/listings/tags';
 import { placeText, termsText } from '@/features/listings/wording';
 import { tapFeedback } from '@/utils/haptics';
 import { dotted } from '@/utils/words';
@@ -31,17 +29,8 @@ interface ListingRowProps {
   children?: ReactNode;
 }
 
-const ListingRow = ({
-  listing,
-  onOpen,
-  onMenu,
-  selected,
-  bleed,
-  children,
-}: ListingRowProps): ReactElement => {
+const ListingRow = ({ listing, onOpen, onMenu, ...rest }: ListingRowProps): ReactElement => {
   const { title, saved, seen } = listing;
-  const terms = termsText(listing);
-  const tags = rowTags(listing);
 
   const open = (): void => {
     rememberSummary(listing);
@@ -53,62 +42,50 @@ const ListingRow = ({
     setSaved(listing, !saved);
   };
 
-  return (
-    <View className={`${selected ? 'bg-press' : ''} ${bleed ? '-mx-5' : ''}`}>
-      <Touchable
-        feedback="tint"
-        onPress={open}
-        onLongPress={onMenu && (() => onMenu(listing))}
-        className={`flex-row gap-3 py-3.5 pl-5 pr-[52px] ${onMenu ? 'min-h-[92px]' : ''}`}
-      >
-        <Avatar square name={listing.orgName} url={listing.orgLogoUrl} />
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row gap-1">
-            <AppText variant="label" color={seen ? 'muted' : 'ink'} numberOfLines={3} className="shrink">
-              <Highlighted text={title} spans={listing.highlights} />
-            </AppText>
-            {isNew(listing) && (
-              <View role="img" aria-label="New" className="h-1.5 w-1.5 rounded-full bg-danger" />
-            )}
-          </View>
-          <AppText variant="detail" color="muted" numberOfLines={2}>
-            {dotted(listing.orgName, placeText(listing))}
-          </AppText>
-          {terms || seen ? (
-            <AppText variant="detail" color="muted" numberOfLines={2}>
-              {dotted(terms, seen && !listing.applied && 'Seen')}
-            </AppText>
-          ) : null}
-          {tags.length > 0 && (
-            <View className="mt-1 flex-row flex-wrap gap-1.5">
-              {tags.map((tag) => (
-                <Tag key={tag.label} {...tag} />
-              ))}
-            </View>
-          )}
-          {children}
-        </View>
-      </Touchable>
-      <View className="absolute right-2 top-0.5">
-        <IconButton
-          icon={saved ? 'bookmark' : 'bookmark-outline'}
-          label={`${saved ? 'Unsave' : 'Save'} ${title}`}
-          color={saved ? 'accent' : 'muted'}
-          size={20}
-          onPress={toggleSaved}
-        />
-        {onMenu && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={`More for ${title}`}
-            color="muted"
-            size={16}
-            onPress={() => onMenu(listing)}
-          />
-        )}
-      </View>
-      <View className="absolute bottom-0 left-5 right-5 h-px bg-line" />
+  const heading = (
+    <View className="flex-row gap-1">
+      <AppText variant="label" color={seen ? 'muted' : 'ink'} numberOfLines={3} className="shrink">
+        <Highlighted text={title} spans={listing.highlights} />
+      </AppText>
+      {isNew(listing) && <View role="img" aria-label="New" className="h-1.5 w-1.5 rounded-full bg-danger" />}
     </View>
+  );
+  const actions = (
+    <>
+      <IconButton
+        icon={saved ? 'bookmark' : 'bookmark-outline'}
+        label={`${saved ? 'Unsave' : 'Save'} ${title}`}
+        color={saved ? 'accent' : 'muted'}
+        size={20}
+        onPress={toggleSaved}
+      />
+      {onMenu && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`More for ${title}`}
+          color="muted"
+          size={16}
+          onPress={() => onMenu(listing)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ResultRow
+      orgName={listing.orgName}
+      logoUrl={listing.orgLogoUrl}
+      title={heading}
+      lines={[
+        dotted(listing.orgName, placeText(listing)),
+        dotted(termsText(listing), dateNote(listing), seen && !listing.applied && 'Seen'),
+      ]}
+      tags={rowTags(listing)}
+      actions={actions}
+      onPress={open}
+      onLongPress={onMenu && (() => onMenu(listing))}
+      {...rest}
+    />
   );
 };
 

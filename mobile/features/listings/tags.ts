@@ -36,11 +36,22 @@ export const closingTag = ({ status, deadline, deadlineRecurs }: ListingSummary)
   return { label: `Closes ${tone === 'warn' ? relativeDay(deadline) : shortDate(deadline)}`, tone };
 };
 
+const hasDistantDeadline = ({ status, deadline }: ListingSummary): boolean =>
+  status === 'open' && deadline !== null && daysUntil(deadline) > CLOSING_SOON_DAYS;
+
+/** For a row's small print: a deadline too distant for a tag or, with none, how old a job is. */
+export const dateNote = (listing: ListingSummary): string | undefined => {
+  const { kind, deadline, postedAt } = listing;
+  if (hasDistantDeadline(listing)) return closingTag(listing)?.label;
+  const ages = kind === 'job' || kind === 'internship';
+  return ages && postedAt && !deadline ? `Posted ${relativeDay(postedAt).replace(/^on /, '')}` : undefined;
+};
+
 /** What decides whether a listing is worth opening, most pressing first. */
 export const rowTags = (listing: ListingSummary): ToneTag[] => {
   const tags: (ToneTag | false | null)[] = [
     listing.applied && { label: 'Applied', tone: 'info' },
-    closingTag(listing),
+    !hasDistantDeadline(listing) && closingTag(listing),
     listing.visa && VISA_TAGS[listing.visa],
     listing.minYears !== null && yearsTag(listing.minYears),
     listing.answers && { label: answerRateText(listing.answers.rate), tone: 'neutral' },

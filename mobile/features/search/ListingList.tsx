@@ -10,9 +10,10 @@ import ListingRow from '@/features/listings/ListingRow';
 import ImpliedOffer from '@/features/search/ImpliedOffer';
 import ListLabel from '@/features/search/ListLabel';
 import NoMatches from '@/features/search/NoMatches';
+import Recommendations from '@/features/search/Recommendations';
 import ResultLine from '@/features/search/ResultLine';
 import SaveSearchButton from '@/features/search/SaveSearchButton';
-import { searchKey } from '@/features/search/search';
+import { isBlank, searchKey } from '@/features/search/search';
 import { useHiding } from '@/features/search/useHiding';
 import type { HiddenNote } from '@/features/search/useHiding';
 import type { SearchControl } from '@/features/search/useSearch';
@@ -38,6 +39,13 @@ const ListingList = ({ control, results, selectedId, onOpen }: ListingListProps)
   const listKey = searchKey(search) + search.sort;
   const { rows, showRowMenu } = useHiding(items, listKey);
   const firstNearId = items.find((hit) => hit.near)?.id;
+
+  const recommends = search.tab === 'scholarship' && search.sort === 'best' && isBlank(search);
+  const header = recommends ? (
+    <Recommendations selectedId={selectedId} onOpen={onOpen} />
+  ) : (
+    data?.implied && <ImpliedOffer control={control} implied={data.implied} />
+  );
 
   const drawRow = (row: SearchHit | HiddenNote): ReactElement =>
     'undo' in row ? (
@@ -65,7 +73,7 @@ const ListingList = ({ control, results, selectedId, onOpen }: ListingListProps)
         resetKey={listKey}
         renderItem={drawRow}
         estimatedItemSize={ROW_HEIGHT}
-        header={data?.implied && <ImpliedOffer control={control} implied={data.implied} />}
+        header={header}
         empty={<NoMatches control={control} drop={data?.dropFilter} elsewhere={data?.counts?.kind} />}
       />
     </>

@@ -59,7 +59,7 @@ export const FILTERS: Record<Filter, FilterKind> = {
   paid: { label: () => 'Paid' },
   entryLevel: { label: () => 'Entry level' },
   maxYears: {
-    label: (years) => (years === '0' ? 'No years asked' : `Up to ${plural(Number(years), 'year')} asked`),
+    label: (years) => (years === '0' ? 'No years asked' : `Asks 0–${years} years`),
   },
   maxMonths: { label: (months) => `${durationText(Number(months))} or less` },
   postedWithinDays: { label: (days) => `Past ${span(days)}` },

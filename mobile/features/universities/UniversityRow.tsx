@@ -2,16 +2,14 @@ import type { OrganisationSummary } from '@student-career/contract/organisations
 import { router } from 'expo-router';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import Avatar from '@/common/Avatar';
+import AppText from '@/common/AppText';
 import IconButton from '@/common/IconButton';
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
+import ResultRow from '@/common/ResultRow';
 import { toggleCompared, useIsCompared } from '@/features/universities/compared';
 import SaveUniversityButton from '@/features/universities/SaveUniversityButton';
 import { addressText, rankingText, tuitionText } from '@/features/universities/wording';
-import { dotted, plural } from '@/utils/words';
+import { plural } from '@/utils/words';
 
 interface UniversityRowProps {
   university: OrganisationSummary;
@@ -24,20 +22,28 @@ const UniversityRow = ({ university, onOpen, selected }: UniversityRowProps): Re
   const { id, name, logoUrl, programCount, isSample } = university;
   const compared = useIsCompared(id);
   const ranking = rankingText(university);
+  const tags = [
+    ranking !== null && ({ tone: 'info', label: `Ranked ${ranking}` } as const),
+    programCount > 0 && ({ tone: 'good', label: plural(programCount, 'program') } as const),
+    isSample && { label: 'Sample' },
+  ];
 
   return (
-    <Row
-      title={name}
-      detail={dotted(addressText(university), tuitionText(university))}
-      leading={
-        <View className="self-start">
-          <Avatar square name={name} url={logoUrl} />
-        </View>
+    <ResultRow
+      orgName={name}
+      logoUrl={logoUrl}
+      title={
+        <AppText variant="label" numberOfLines={3}>
+          {name}
+        </AppText>
       }
+      lines={[addressText(university), tuitionText(university) ?? '']}
+      tags={tags.filter((tag) => !!tag)}
       selected={selected}
       onPress={() => (onOpen ? onOpen(university) : router.push(`/organisations/${id}`))}
-      action={
+      actions={
         <>
+          <SaveUniversityButton inRow university={university} />
           <IconButton
             icon={compared ? 'checkmark-circle' : 'add-circle-outline'}
             label={compared ? `Remove ${name} from compare` : `Add ${name} to compare`}
@@ -45,18 +51,9 @@ const UniversityRow = ({ university, onOpen, selected }: UniversityRowProps): Re
             size={22}
             onPress={() => toggleCompared(university)}
           />
-          <SaveUniversityButton inRow university={university} />
         </>
       }
-    >
-      {(ranking || programCount > 0 || isSample) && (
-        <View className="mt-1 flex-row flex-wrap gap-1.5">
-          {ranking ? <Tag tone="info" label={`Ranked ${ranking}`} /> : null}
-          {programCount > 0 && <Tag tone="good" label={plural(programCount, 'program')} />}
-          {isSample && <Tag label="Sample" />}
-        </View>
-      )}
-    </Row>
+    />
   );
 };
 

@@ -1,0 +1,57 @@
+import type { ListingSummary } from '@student-career/contract/listings';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useScholarshipMatches } from '@/api/scholarships';
+import AppText from '@/common/AppText';
+import Button from '@/common/Button';
+import Icon from '@/common/Icon';
+import ListingRow from '@/features/listings/ListingRow';
+import ListLabel from '@/features/search/ListLabel';
+
+const SHOWN_AT_FIRST = 3;
+const SHOWN_NEXT = 10;
+
+interface RecommendationsProps {
+  selectedId?: string;
+  onOpen: (listing: ListingSummary) => void;
+}
+
+/** The scholarships that match the profile, above all the others. */
+const Recommendations = ({ selectedId, onOpen }: RecommendationsProps): ReactElement | null => {
+  const { items, hasMore, loadMore } = useScholarshipMatches();
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  if (items.length === 0) return null;
+
+  const showMore = (): void => {
+    setShown(shown + SHOWN_NEXT);
+    if (shown + SHOWN_NEXT > items.length) loadMore();
+  };
+
+  return (
+    <>
+      <View role="group" aria-label="Scholarships you match">
+        <ListLabel title="Scholarships you match" detail="By your profile, the soonest deadline first." />
+        {items.slice(0, shown).map((match) => (
+          <ListingRow key={match.id} listing={match} selected={match.id === selectedId} onOpen={onOpen}>
+            {match.reasons.map((reason) => (
+              <View key={reason} className="mt-0.5 flex-row items-center gap-1.5">
+                <Icon name="checkmark-circle" size={14} color="good" />
+                <AppText variant="detail" className="shrink">
+                  {reason}
+                </AppText>
+              </View>
+            ))}
+          </ListingRow>
+        ))}
+        {(hasMore || shown < items.length) && (
+          <Button small variant="plain" label="Show more matches" onPress={showMore} />
+        )}
+      </View>
+      <ListLabel title="All scholarships" />
+    </>
+  );
+};
+
+export default Recommendations;
