@@ -60,6 +60,7 @@ describe('money', () => {
     ['Up to CA$30/hr', [null, 30, 'CAD', 'hour']],
     ['₹6,00,000 per annum', [600_000, 600_000, 'INR', 'year']],
     ['$20 per hour, 40 hours a week', [20, 20, 'USD', 'hour']],
+    ['$２０ an hour', [20, 20, 'USD', 'hour']],
     ['Competitive', null],
     ['0', null],
     ['$3,000', null],

@@ -29,7 +29,7 @@ export interface Run {
 
 export type Item = Posting['content'] & { orgName: string; status: ReturnType<typeof statusOf> };
 
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 200;
 
 const tally = (report: ImportReport, changes: Change[]): void => {
   for (const { outcome, candidate, stored, digest } of changes) {
@@ -67,7 +67,7 @@ export const importListings = async (run: Run, postings: Posting[]): Promise<Ite
   const assign = only ? toOnly(only) : await byName(ctx, postings, owner);
   const organisations = new Map<string, KnownOrganisation>();
   const candidates = new Candidates(run.fileName);
-  await inTurns(postings, (posting) => {
+  const collect = (posting: Posting): void => {
     const organisation = assign(posting);
     if (typeof organisation === 'string') {
       report.refused.push({ row: posting.row, reason: organisation });
@@ -75,7 +75,8 @@ export const importListings = async (run: Run, postings: Posting[]): Promise<Ite
     }
     organisations.set(organisation.id, organisation);
     if (candidates.add(posting, organisation.id) === 'repeat') report.duplicates++;
-  });
+  };
+  await inTurns(postings, collect, (done) => run.progress?.('Matching', done, postings.length));
 
   const known = [...organisations.values()].filter(({ isNew }) => !isNew).map(({ id }) => id);
   const changes = await planChanges(candidates.all, await loadStored(ctx, known));

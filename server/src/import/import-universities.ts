@@ -94,7 +94,7 @@ const savePages = async (ctx: Context, pages: (Facts & KnownOrganisation)[]): Pr
 
 const saveAliases = async (ctx: Context, batch: Group[]): Promise<void> => {
   const aliases = batch.flatMap(([{ id }, records]) =>
-    records.flatMap(({ name }) => otherKeys(name)).map((key) => ({ orgId: id, key })),
+    records.flatMap(({ name, country }) => otherKeys(name, country)).map((key) => ({ orgId: id, key })),
   );
   if (aliases.length === 0) return;
   await ctx.db

@@ -81,6 +81,20 @@ describe('importing again', () => {
     expect(await stored()).toMatchObject([{ description: 'Count more.' }, { title: 'Head Cook' }]);
   });
 
+  test('characters that the database refuses are dropped', async () => {
+    const odd = '\0\ud800';
+    const file = JSON.stringify([
+      job({
+        title: `Cook${odd}`,
+        location: `Nowhere${odd}`,
+        description: `Use SQL${odd}.`,
+        id: `cook-1${odd}`,
+      }),
+    ]);
+    await importSheet(server.ctx, await sheetOf(file), { patienceMs: 0 });
+    expect(await stored()).toMatchObject([{ title: 'Cook', description: 'Use SQL.' }]);
+  });
+
   test('restarts the 60 days of an ownerless job', async () => {
     await run([job()]);
     server.advance(50 * DAY_MS);

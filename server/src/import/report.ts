@@ -2,7 +2,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 
 import type { ImportReport } from '@student-career/contract/imports';
 
-export type Progress = (stage: 'Reading' | 'Storing', done: number, total: number) => void;
+export type Progress = (stage: 'Reading' | 'Matching' | 'Storing', done: number, total: number) => void;
 
 /** The longest that a loop keeps the event loop from requests and from the database's answers. */
 const TURN_MS = 2;

@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import { decodeHTMLStrict } from 'entities';
 import { remove as removeAccents } from 'remove-accents';
 
@@ -12,9 +14,10 @@ export const nameKey = (name: string): string =>
 
 /** A cell as one line of plain text. */
 export const oneLine = (value: string): string =>
-  (value.includes('&') ? decodeHTMLStrict(value) : value)
+  stripVTControlCharacters(value.includes('&') ? decodeHTMLStrict(value) : value)
+    .replace(/[０-９．]/g, (char) => char.normalize('NFKC'))
     .replace(/<\/?(?:a|b|i|u|p|br|em|strong|span|div|ul|ol|li|su[bp]|h\d)\b[^<>]{0,500}>/gi, ' ')
-    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, ' ')
     .trim();
 
 export const clipped = (value: string, limit: number): string =>

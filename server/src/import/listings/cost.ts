@@ -45,6 +45,9 @@ export const payFrom = (row: MappedRow, countries: string[]): Cost => {
   const position = types.length > 0 ? types.findIndex((type) => /salary|wage|base/i.test(type)) : 0;
   const [low = '', high = ''] = [row.list('payMin')[position], row.list('payMax')[position]];
   const [min, max] = [low, high].map((bound) => rangeIn(bound)?.min || null);
+  for (const bound of [low, high].filter((each) => each && !rangeIn(each))) {
+    row.warnings.push(`The pay ${quoted(bound)} is not an amount, so it is left out.`);
+  }
   const hasBounds = Boolean(min ?? max);
 
   const text = hasBounds

@@ -95,6 +95,7 @@ const validated = (content: ListingContent): ListingContent => {
 export const postingOf = (row: MappedRow, file: FileContext): Posting => {
   const title = row.text('title');
   if (!title) throw new RowProblem('The row has no title.');
+  if (/^(grand |sub)?totals?:?$/i.test(title)) throw new RowProblem('The row is a total, not a listing.');
   const orgName = orgNameOf(row);
   const kind = kindOf(row, file.kind);
   const starts = row.text('starts');

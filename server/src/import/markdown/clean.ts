@@ -12,7 +12,7 @@ const ESCAPED_TAG = /&(amp;)?lt;\/?(p|div|ul|ol|li|h[1-6]|br|b|strong|span)(&(am
 const UNKNOWN_TAG =
   /(?<!\\)<(?!https?:|\/?(?:a|b|i|u|br|hr|em|strong|span|font|su[bp]|img|script|style|iframe|svg)[\s/>]|!--)(?=[a-z/!?])/gi;
 // eslint-disable-next-line no-control-regex
-const INVISIBLE = /[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\u00ad\u200b\u202a-\u202e\ufeff]/g;
+const INVISIBLE = /[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\u00ad\u200b\u202a-\u202e\ufeff\p{Cs}]/gu;
 
 const markdown = new MarkdownIt({ html: true, breaks: true }).disable(['code', 'strikethrough']);
 
@@ -25,11 +25,11 @@ const htmlOfText = (text: string): string =>
  * paragraphs, lists, emphasis and web links, and no HTML or images. Ordinary plain text comes back unchanged.
  */
 export const cleanMarkdown = (source: string): string => {
-  let text = mendPunctuation(source).trim();
+  let text = mendPunctuation(source).replace(INVISIBLE, '').trim();
   for (let layer = 0; layer < 2 && ESCAPED_TAG.test(text) && !BLOCK_TAG.test(text); layer++) {
     text = decodeHTML(text);
   }
   if (!text) return '';
   const html = BLOCK_TAG.test(text) ? text : htmlOfText(text);
-  return writeMarkdown(withStructure(linesOfHtml(html.replace(INVISIBLE, ''))));
+  return writeMarkdown(withStructure(linesOfHtml(html)));
 };

@@ -34,7 +34,7 @@ export const linesOfHtml = (html: string): Line[] => {
   let href: string | undefined;
 
   const write = (raw: string): void => {
-    const text = raw.replace(/\s+/g, ' ');
+    const text = raw.replace(/\s{2,}|[^\S ]/g, ' ');
     if (open.hidden > 0 || (!line && text === ' ')) return;
     if (!line) {
       const depth = open.items > 0 ? Math.min(lists.length || 1, MAX_LIST_DEPTH) : 0;

@@ -26,6 +26,7 @@ const recogniseItem = (line: Line): void => {
 const looksLikeHeading = (line: Line, text: string, following: Line | undefined): boolean => {
   if (line.depth > 0 || !following || text.length > MAX_HEADING_LENGTH) return false;
   if (/[.,;!]$|:\s*\S/.test(text) || line.runs.some(({ href }) => href)) return false;
+  if (!text.endsWith(':') && !following.marker && /^\p{Ll}/u.test(textOf(following))) return false;
   const isBold = line.runs.every((run) => run.style === '**' || /^[\s:]*$/.test(run.text));
   const introducesList = text.endsWith(':') && text.split(' ').length <= 4 && following.marker !== undefined;
   return isBold || introducesList || SECTION_NAME.test(text) || /^About( \S+){1,3}$/.test(text);

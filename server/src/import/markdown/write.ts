@@ -9,7 +9,6 @@ const escaped = (text: string): string =>
   MAY_HOLD_MARKUP.test(text) ? text.replace(INLINE_MARKUP, '\\$&') : text;
 
 const linked = (text: string, href: string): string => {
-  if (href.replace(/^mailto:/i, '') === text) return escaped(text);
   const target = href.replace(/[()<>\\"`]/g, (char) => `%${char.charCodeAt(0).toString(16).toUpperCase()}`);
   // Some readers undo the escape of a bracket inside a link, and then find a second link there.
   return `[${escaped(text.replaceAll('[', '(').replaceAll(']', ')'))}](${target})`;
@@ -19,7 +18,7 @@ const WORD_CHARACTER = /[^\s\p{P}\p{S}]/u;
 
 const writeRun = ({ text, style, href }: Run, at: number, runs: Run[]): string => {
   const core = text.trim();
-  if (!core || (!style && !href)) return escaped(text);
+  if (!style && !href) return escaped(text);
   const [before, after] = [text.startsWith(' ') ? ' ' : '', text.endsWith(' ') ? ' ' : ''];
   if (href) return before + linked(core, href) + after;
 
@@ -28,11 +27,25 @@ const writeRun = ({ text, style, href }: Run, at: number, runs: Run[]): string =
     !WORD_CHARACTER.test(inside) && WORD_CHARACTER.test(outside);
   const lead = before || (needsSpace(core[0], runs[at - 1]?.text.at(-1)) ? ' ' : '');
   const trail = after || (needsSpace(core.at(-1), runs[at + 1]?.text[0]) ? ' ' : '');
-  return WORD_CHARACTER.test(core) ? lead + style + escaped(core) + style + trail : escaped(text);
+  return lead + style + escaped(core) + style + trail;
+};
+
+/** Drops styles that would add nothing, and joins plain neighbours so that they are escaped as one text. */
+const simplified = (runs: Run[]): Run[] => {
+  const kept: Run[] = [];
+  for (const run of runs) {
+    const { text, style, href } = run;
+    const isPlain =
+      !WORD_CHARACTER.test(text) || (href ? href.replace(/^mailto:/i, '') === text.trim() : !style);
+    const last = kept.at(-1);
+    if (isPlain && last && !last.style && !last.href) last.text += text;
+    else kept.push(isPlain ? { text, style: '' } : run);
+  }
+  return kept;
 };
 
 const writeText = ({ runs }: Line): string =>
-  runs
+  simplified(runs)
     .map(writeRun)
     // "!" before a link would make it an image.
     .map((run, at, all) => (run.startsWith('[') && all[at - 1]?.endsWith('!') ? ` ${run}` : run))

@@ -24,6 +24,7 @@ const OTHER_NAMES: Record<string, string> = {
   NL: 'Holland',
   PS: 'Palestinian Territory,Palestinian Authority',
   VA: 'Holy See',
+  CY: 'Northern Cyprus',
   TL: 'East Timor',
   VG: 'Virgin Islands UK',
 };

@@ -1,7 +1,7 @@
 import { allCountries } from 'country-region-data';
 
 import { inTurns } from '../report';
-import { addTo, nameKey } from '../text';
+import { addTo, nameKey, unique } from '../text';
 
 export interface Town {
   country: string;
@@ -39,6 +39,9 @@ const OTHER_NAMES = pairs(`new york=new york city, munchen=munich, cologne=koln,
   den haag=the hague, kobenhavn=copenhagen, gothenburg=goteborg, gurugram=gurgaon, tel aviv yafo=tel aviv,
   quebec city=quebec, st petersburg=saint petersburg, saint louis=st louis, 東京=tokyo, 서울=seoul`);
 
+/** One spelling for a town that has an English and a local name. Takes and gives a `nameKey`. */
+export const usualSpelling = (key: string): string => OTHER_NAMES.get(key) ?? key;
+
 export const spelledOut = (name: string): string => SHORT_FORMS.get(nameKey(name)) ?? name;
 
 const build = async (): Promise<Gazetteer> => {
@@ -57,8 +60,8 @@ const build = async (): Promise<Gazetteer> => {
   return {
     towns: (name) => {
       const key = nameKey(spelledOut(name));
-      return [key, OTHER_NAMES.get(key) ?? '']
-        .flatMap((each) => (each && towns.get(each)) || [])
+      return unique([key, usualSpelling(key)])
+        .flatMap((each) => towns.get(each) ?? [])
         .sort((a, b) => b.population - a.population);
     },
     regions: (name) => regions.get(nameKey(name)) ?? [],

@@ -18,7 +18,8 @@ export interface SourceFile {
 const decode = (bytes: Buffer, encoding = 'utf-8'): string => {
   if (!normalizeEncoding(encoding)) throw new FileProblem(`"${encoding}" is not a known text encoding.`);
   const text = legacyHookDecode(bytes, encoding);
-  if (text.includes('\0')) throw new FileProblem('This is not a CSV, xlsx, JSON, XML or HTML file.');
+  if (text.slice(0, 16).includes('\0'))
+    throw new FileProblem('This is not a CSV, xlsx, JSON, XML or HTML file.');
   if (text.includes('\ufffd') && !isUtf8(bytes)) {
     throw new FileProblem(
       'The text is not UTF-8. Save it as "CSV UTF-8", or name its encoding, as in --encoding windows-1252.',
@@ -47,7 +48,8 @@ export const readTable = async (
 
   const text = decode(bytes, reading.encoding);
   const start = text.slice(0, 2000).trimStart();
-  if (/^(\{|\[\s*[[{"\]])/.test(start)) return tableOfDocument(parseJson(text, name), limits);
+  if (/^(\{|\[\s*[[{"\]])/.test(start) || /\.json$/i.test(name))
+    return tableOfDocument(parseJson(text, name), limits);
   if (!start.startsWith('<')) return readDelimited(text, reading);
   const isPage =
     /^(<\?xml[^>]*>\s*)?(<!--[^]*?-->\s*)?<(!doctype html|html|script)\b/i.test(start) ||

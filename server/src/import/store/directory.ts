@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import { inTurns } from '../report';
-import { addTo, remembered } from '../text';
+import { addTo, unique } from '../text';
 import { orgKey, otherKeys } from '../universities/names';
 
 export interface KnownOrganisation {
@@ -17,13 +17,14 @@ export interface KnownOrganisation {
   isNew?: boolean;
 }
 
+const LONGEST_ACRONYM = 12;
+
 type Wanted = Pick<KnownOrganisation, 'type' | 'name' | 'country'>;
 
 /** The organisations that imports may add to: neither samples nor private drafts. */
 export class Directory {
   private readonly byKey = new Map<string, KnownOrganisation[]>();
   private readonly byAlias = new Map<string, KnownOrganisation[]>();
-  private readonly keysOf = remembered((name) => ({ key: orgKey(name), aliases: otherKeys(name) }));
 
   static async load(ctx: Context): Promise<Directory> {
     const rows = await ctx.db
@@ -48,7 +49,7 @@ export class Directory {
 
   /** A university's own record. Namesakes in other countries are other universities. */
   university(wanted: Wanted): KnownOrganisation {
-    const namesakes = this.byKey.get(this.keysOf(wanted.name).key) ?? [];
+    const namesakes = this.byKey.get(orgKey(wanted.name)) ?? [];
     const unplaced = namesakes.find(({ type, country }) => type === 'university' && !country);
     if (unplaced && !this.inCountry(wanted)) unplaced.country = wanted.country;
     return this.inCountry(wanted) ?? this.create(wanted);
@@ -56,7 +57,7 @@ export class Directory {
 
   /** The organisation behind a listing, which may well be abroad from it. */
   publisher(wanted: Wanted): KnownOrganisation {
-    const namesakes = this.byKey.get(this.keysOf(wanted.name).key) ?? [];
+    const namesakes = this.byKey.get(orgKey(wanted.name)) ?? [];
     const alike = namesakes.filter(({ type }) => type === wanted.type);
     return (
       (wanted.type === 'university' ? this.inCountry(wanted) : undefined) ??
@@ -66,12 +67,13 @@ export class Directory {
     );
   }
 
-  /** Two aliases never match each other, since universities share acronyms. */
+  /** Two short aliases never match each other, since universities share acronyms. */
   private inCountry({ name, country }: Wanted): KnownOrganisation | undefined {
-    const { key, aliases } = this.keysOf(name);
+    const [key, aliases] = [orgKey(name), otherKeys(name, country)];
     const local = (found: KnownOrganisation[] = []): KnownOrganisation[] =>
       found.filter((each) => each.country === country);
-    const aliased = local(this.byAlias.get(key));
+    const names = [key, ...aliases.filter(({ length }) => length > LONGEST_ACRONYM)];
+    const aliased = unique(names.flatMap((each) => local(this.byAlias.get(each))));
     return (
       local(this.byKey.get(key))[0] ??
       (aliased.length === 1 ? aliased[0] : undefined) ??
@@ -84,8 +86,8 @@ export class Directory {
   }
 
   private add(organisation: KnownOrganisation, stored: string[]): KnownOrganisation {
-    const { key, aliases } = this.keysOf(organisation.name);
-    addTo(this.byKey, key, organisation);
+    const aliases = otherKeys(organisation.name, organisation.country);
+    addTo(this.byKey, orgKey(organisation.name), organisation);
     for (const alias of new Set([...aliases, ...stored])) addTo(this.byAlias, alias, organisation);
     return organisation;
   }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MINUTE_MS } from '@student-career/contract/time';
+import { sql } from 'kysely';
 
 import { inTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
@@ -50,6 +51,8 @@ export const withLease = async <T>(
   try {
     return await run((work) =>
       inTransaction(root, async (ctx) => {
+        // Steps do not wait for the disk. Giving up the lease does, and that flushes them all.
+        await sql`set local synchronous_commit = off`.execute(ctx.db);
         if (!(await hold(ctx, holder))) throw busy();
         await work(ctx);
       }),

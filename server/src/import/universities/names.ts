@@ -1,3 +1,5 @@
+import { countryNamed } from '../places/countries';
+import { usualSpelling } from '../places/gazetteer';
 import { nameKey, unique } from '../text';
 
 const SMALL_WORDS = /\b(the|of|at|in|and|for|de|di|del|der|zu|degli studi)\b/g;
@@ -14,21 +16,40 @@ const keyOf = (name: string): string =>
     .replace(/\buniversi\w+/g, 'university')
     .replace(/\b(technische|tu)\b( university)?/g, 'technical university')
     .replace(SMALL_WORDS, '')
+    .replace(/\S+/g, usualSpelling)
     .replaceAll(' ', '') || name;
 
 /** The key under which an organisation is found, leaving out an acronym in brackets. */
 export const orgKey = (name: string): string =>
   keyOf(name.replace(/\(([^()]*)\)/g, (all, inner: string) => (ACRONYM.test(inner.trim()) ? '' : all)));
 
-/** Other keys that a name implies: "Politecnico di Milano (POLIMI)", "EPFL – École polytechnique…". */
-export const otherKeys = (name: string): string[] => {
-  const [, outside = '', inside = ''] = /^(.+?) ?\((.+)\)$/.exec(name) ?? [];
-  const [, short = '', long = ''] = /^(\S+)(?: [-–]|,) (.+)$/.exec(name) ?? [];
-  const parts = [
-    ...(ACRONYM.test(inside) ? [inside] : []),
-    ...(soundsAcademic(inside) || inside.startsWith('UC') ? [outside, inside] : []),
-    ...(ACRONYM.test(short) && long.includes(' ') ? [short, long] : []),
-    ...(/^(.+ (?:College|School)\b.*), University of \w+$/.exec(name)?.slice(1) ?? []),
+/** Where "Leipzig University" and "University of Leipzig" are one. In America and East Asia they are often two. */
+const EITHER_ORDER = 'AT BE CH DE DK ES FI FR GB IE IT NL NO PL SE'.split(' ');
+
+/** A name's parts: "UCL (University College London)", "EPFL – École…", "Birkbeck, University of London". */
+const partsOf = (name: string): string[] => {
+  const [, outside = name, inside = ''] = /^(.+?) ?\((.+)\)$/.exec(name) ?? [];
+  const [, head = '', tail = ''] = /^(.+?)(?: [-–]|,) (.+)$/.exec(outside) ?? [];
+  const restates =
+    ACRONYM.test(outside) ||
+    ACRONYM.test(inside.split(' ')[0] ?? '') ||
+    /institute|universi|tech$/i.test(inside);
+  const isWholeAlone =
+    ACRONYM.test(head) || countryNamed(tail) || /^(the )?university of (london|dublin)$/i.test(tail);
+  return [
+    ...(inside && restates ? [outside, inside] : []),
+    ...(head && isWholeAlone ? [head] : []),
+    ...(ACRONYM.test(head) && tail.includes(' ') ? [tail] : []),
   ];
-  return unique(parts.map(keyOf));
+};
+
+const reordered = (name: string): string =>
+  name
+    .replace(/^(\S+) University of Technology$/, 'Technical University $1')
+    .replace(/^(\S+) University$/, 'University $1');
+
+/** Other keys under which the same university may be known. */
+export const otherKeys = (name: string, country: string | null): string[] => {
+  const variants = [...partsOf(name), ...(EITHER_ORDER.includes(country ?? '') ? [reordered(name)] : [])];
+  return unique(variants.filter((variant) => variant !== name).map(keyOf));
 };

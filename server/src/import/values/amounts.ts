@@ -75,7 +75,7 @@ export const figuresIn = (text: string): Figure[] => {
 
 /** The first amount or range in a text: "$20–25", "up to 500 EUR", "$120,000+". */
 export const rangeIn = (text: string): Range | undefined => {
-  const figures = figuresIn(text);
+  const figures = figuresIn(/^\d(\.\d+)?e\+?\d+$/i.test(text) ? Number(text).toFixed(2) : text);
   const pairsUp = (at: number): boolean =>
     at + 1 < figures.length && RANGE_WORD.test(figures[at]?.after ?? '');
   const marked = figures.findIndex(({ sign }, at) => sign ?? (pairsUp(at) && figures[at + 1]?.sign));

@@ -19,7 +19,7 @@ const YEARLY_FROM = 15_000;
 const HOURLY_UP_TO = 100;
 const BELIEVABLE_YEARLY = { from: 2500, to: 3_000_000 };
 
-/** A currency column settles a bare "$", but not a code or another sign in the cell. */
+/** A currency column settles a bare "$". */
 export const currencyFor = (text: string, { currency, local }: Units): string | undefined =>
   currencyIn(text, currency ?? local) ?? currency;
 
@@ -27,6 +27,8 @@ export const payOf = (range: Range | undefined, text: string, units: Units): Pay
   const currency = currencyFor(text, units) ?? units.local;
   const [low, high] = [range?.min || range?.max, range?.max || range?.min];
   if (!range || !low || !high || low > high || !currency || /bi-?weekly|fortnight/i.test(text)) return null;
+
+  if (units.currency && units.currency !== currency) return null;
 
   const isDollarSized = DOLLAR_SIZED.includes(currency);
   const evident = (low >= YEARLY_FROM && 'year') || (high <= HOURLY_UP_TO && 'hour');
