@@ -218,6 +218,23 @@ test('lists, rankings, costs and programs meet in one university', async () => {
   ]);
 });
 
+test('universities that share only an acronym or a label stay apart', async () => {
+  const names = [
+    'Ash University (AU)',
+    'Alder University (AU)',
+    'Elm School (Technical University)',
+    'Oak School (Technical University)',
+  ];
+  expect(
+    (
+      await run(
+        names.map((university) => ({ university, country: 'Peru' })),
+        { dryRun: true },
+      )
+    ).created,
+  ).toBe(4);
+});
+
 describe('the console', () => {
   const upload = (who: Tester, path: string, content: string) => {
     const body = new FormData();

@@ -67,12 +67,16 @@ export class Directory {
     );
   }
 
-  /** Two short aliases never match each other, since universities share acronyms. */
+  /**
+   * Universities share acronyms, and labels such as "(Technical University)". So two aliases match each other
+   * only where one is what an acronym stands for.
+   */
   private inCountry({ name, country }: Wanted): KnownOrganisation | undefined {
     const [key, aliases] = [orgKey(name), otherKeys(name, country)];
     const local = (found: KnownOrganisation[] = []): KnownOrganisation[] =>
       found.filter((each) => each.country === country);
-    const names = [key, ...aliases.filter(({ length }) => length > LONGEST_ACRONYM)];
+    const spelledOut = aliases.filter(({ length }) => length > LONGEST_ACRONYM);
+    const names = spelledOut.length < aliases.length ? [key, ...spelledOut] : [key];
     const aliased = unique(names.flatMap((each) => local(this.byAlias.get(each))));
     return (
       local(this.byKey.get(key))[0] ??
