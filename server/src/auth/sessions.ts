@@ -6,6 +6,7 @@ import type { Account } from '../accounts/tables';
 import { publish } from '../platform/bus';
 import type { Topic } from '../platform/bus';
 import type { Context } from '../platform/context';
+import { PREPARED } from '../platform/database/prepared';
 import { shifted } from '../platform/local-time';
 import { Refusal } from '../platform/refusal';
 import { newToken, sha256 } from '../platform/secrets';
@@ -36,6 +37,7 @@ export const findSessionAccount = async (ctx: Context, token: string): Promise<A
     .where('tokenHash', '=', tokenHash)
     .where('lastUsedAt', '>', shifted(now, -SESSION_IDLE_LIMIT_MS))
     .where('suspendedAt', 'is', null)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (!found) return null;
 

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../platform/context';
+import { PREPARED } from '../platform/database/prepared';
 import type { Tables } from '../platform/database/tables';
 
 export type SummaryQuery = SelectQueryBuilder<Tables, 'opportunities' | 'organisations', ListingSummary>;
@@ -63,6 +64,7 @@ export const readSummaries = async (
   const rows = await selectSummaries(ctx, viewerId)
     .where((eb) => eb('opportunities.id', '=', eb.fn.any(eb.val([...ids]))))
     .where('opportunities.status', '<>', 'draft')
+    .modifyEnd(PREPARED)
     .execute();
   return new Map(rows.map((row) => [row.id, row]));
 };

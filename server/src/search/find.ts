@@ -57,7 +57,8 @@ export const findListings = async (
 
   const { index, hidden } = await viewFor(ctx, viewer.id);
   checkCriteria(index, criteria);
-  const searcher = { profile: viewer, hidden };
+  // Asking for an organisation by id overrules having hidden it.
+  const searcher = { profile: viewer, hidden: hidden.filter((id) => id !== criteria.orgId) };
   const found = search(index, { criteria, sort, limit, bookmark, searcher, now: ctx.now().getTime() });
   const { hits, next, total, nearTotal, counts, dropFilter } = found;
 

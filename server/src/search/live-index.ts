@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import { perServer } from '../platform/context';
 import type { Context } from '../platform/context';
+import { PREPARED } from '../platform/database/prepared';
 import { loadRates } from '../rates/rates';
 import { ListingIndex } from './engine/listing-index';
 import { catchUp, loggedSince } from './replica';
@@ -68,6 +69,7 @@ export class LiveIndex {
           'hidden',
         ),
       ])
+      .modifyEnd(PREPARED)
       .executeTakeFirstOrThrow();
     if (behind) await Promise.race([this.refresh(), sleep(LONGEST_WAIT_MS, null, { ref: false })]);
     return { index: this.replica.index, hidden };

@@ -2,11 +2,12 @@ import { setImmediate as yieldToOthers } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 
 import type { Context } from '../platform/context';
 import { inBatches } from '../platform/database/batches';
-import { TEXT_FIELDS, toEntry, TRAIT_FIELDS } from './engine/entry';
-import type { SourceListing } from './engine/entry';
+import { toEntry, TRAIT_FIELDS } from './engine/entry';
+import type { SourceListing, Traits } from './engine/entry';
 import type { ListingIndex } from './engine/listing-index';
 
 const BATCH_SIZE = 100;
@@ -43,23 +44,33 @@ const readLog = async (
   return { position, lines: lines?.split(',') ?? [] };
 };
 
+const TRAIT_COLUMNS: Record<keyof Traits, RawBuilder<unknown>> = {
+  ...(Object.fromEntries(TRAIT_FIELDS.map((field) => [field, sql.ref(`opportunities.${field}`)])) as Record<
+    (typeof TRAIT_FIELDS)[number],
+    RawBuilder<unknown>
+  >),
+  id: sql`opportunities.id`,
+  version: sql`version`,
+  arrival: sql`arrival`,
+  orgId: sql`org_id`,
+  orgName: sql`organisations.name`,
+  postedAt: sql`floor(extract(epoch from coalesce(posted_at, opportunities.created_at)) * 1000)`,
+  expiresAt: sql`floor(extract(epoch from expires_at) * 1000)`,
+};
+
+/** Parsed from JSON, the traits take far less memory than a row's object does. */
+const traitsAsJson = jsonBuildObject(TRAIT_COLUMNS).$castTo<Traits>();
+
 const readOpenListings = async (ctx: Context, ids: string[]): Promise<Map<string, SourceListing>> => {
   const rows = await ctx.db
     .selectFrom('opportunities')
     .innerJoin('searchChanges', 'opportunityId', 'opportunities.id')
     .innerJoin('organisations', 'organisations.id', 'orgId')
-    .select([...TRAIT_FIELDS, ...TEXT_FIELDS].map((field) => `opportunities.${field}` as const))
-    .select(['opportunities.id', 'orgId', 'name as orgName', 'version', 'arrival'])
-    .select([
-      sql<number>`floor(extract(epoch from coalesce(posted_at, opportunities.created_at)) * 1000)`.as(
-        'postedAt',
-      ),
-      sql<number | null>`floor(extract(epoch from expires_at) * 1000)`.as('expiresAt'),
-    ])
+    .select([traitsAsJson.as('traits'), 'opportunities.description', 'opportunities.requirements', 'modules'])
     .where((eb) => eb('opportunities.id', '=', eb.fn.any(eb.val(ids))))
     .where('isOpen', '=', true)
     .execute();
-  return new Map(rows.map((row) => [row.id, row]));
+  return new Map(rows.map((row) => [row.traits.id, row]));
 };
 
 /**

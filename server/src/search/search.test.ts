@@ -18,6 +18,7 @@ import {
   unhideFromSearch,
 } from '@student-career/contract/search';
 import { DAY_MS } from '@student-career/contract/time';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
 import { readAccount } from '../accounts/store';
@@ -174,6 +175,7 @@ describe('search', () => {
     expect(await similar(second)).not.toContain(first);
     await student.call(hideFromSearch, { params: { id: employer.orgId } });
     expect(await titles(student, { q: 'weaver' })).toEqual([]);
+    expect(await titles(student, { orgId: employer.orgId })).toEqual(['Head Weaver']);
     expect(await titles(employer, { q: 'weaver' })).toHaveLength(2);
     expect((await student.call(listHidden)).items).toEqual([
       { type: 'organisation', id: employer.orgId, label: 'Loom House' },
@@ -188,6 +190,13 @@ describe('search', () => {
     });
     await expect(similar(draft)).rejects.toMatchObject({ status: 404 });
   });
+});
+
+test('the prepared statements of a search outlive a migration by another process', async () => {
+  const student = await server.signUp();
+  await titles(student, {});
+  await sql`alter table users add column added_later text`.execute(server.ctx.db);
+  expect(await titles(student, { q: 'zzzz' })).toEqual([]);
 });
 
 describe('saved searches', () => {

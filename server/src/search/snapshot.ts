@@ -4,35 +4,33 @@ import type { FileHandle } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { deserialize, serialize } from 'node:v8';
 
+import { inBatches } from '../platform/database/batches';
 import type { Rates } from '../rates/rates';
 import { TRAIT_FIELDS } from './engine/entry';
-import type { Entry } from './engine/entry';
+import type { Traits } from './engine/entry';
 import { ListingIndex } from './engine/listing-index';
+import type { Postings } from './engine/postings';
 import { Vocabulary } from './engine/vocabulary';
-import type { Word } from './engine/vocabulary';
 import { PAIRS } from './text/synonyms';
 import { TOKEN } from './text/words';
 
 /** A file in another format is ignored. Raise the number when words are read or weighed differently. */
-const FORMAT = [1, TOKEN.source, ...TRAIT_FIELDS, ...PAIRS].join();
-const ITEMS_PER_FRAME = 250;
+const FORMAT = [2, TOKEN.source, ...TRAIT_FIELDS, ...PAIRS].join();
+const ENTRIES_PER_FRAME = 500;
+const POSTINGS_PER_FRAME = 250_000;
 const LENGTH_BYTES = 4;
+const ROOM_TO_GROW = 1.25;
+const FIELDS = ['titles', 'bodies'] as const;
 
-type StoredWord = [
-  id: number,
-  listings: number,
-  titleListings: number,
-  titles: Uint32Array,
-  bodies: Uint32Array,
-];
+/** After it come each field's pool in pieces, then the slots in batches: their traits as JSON, then their sequences. */
+interface Header {
+  format: string;
+  texts: string[];
+  slots: number;
+  postings: Record<(typeof FIELDS)[number], Pick<Postings, 'rows' | 'used'>>;
+}
 
-type Frame =
-  | { format: string; texts: string[] }
-  | { words: StoredWord[] }
-  | { entries: (Entry | undefined)[] }
-  | { end: true };
-
-const encode = (frame: Frame): Buffer => {
+const encode = (frame: unknown): Buffer => {
   const body = serialize(frame);
   const length = Buffer.alloc(LENGTH_BYTES);
   length.writeUInt32LE(body.length);
@@ -40,7 +38,7 @@ const encode = (frame: Frame): Buffer => {
 };
 
 /** The listings' sequences stay views of the buffer that their frame was read into. */
-const readFrame = async (file: FileHandle): Promise<Frame> => {
+const readFrame = async <Frame>(file: FileHandle): Promise<Frame> => {
   const length = await file.read(Buffer.alloc(LENGTH_BYTES));
   const { buffer, bytesRead } = await file.read(Buffer.allocUnsafeSlow(length.buffer.readUInt32LE()));
   return deserialize(buffer.subarray(0, bytesRead)) as Frame;
@@ -49,61 +47,59 @@ const readFrame = async (file: FileHandle): Promise<Frame> => {
 /** Stores the index as it is now, a frame at a time, while it goes on serving and changing. */
 export const writeSnapshot = async (path: string, index: ListingIndex): Promise<void> => {
   const entries = [...index.entries];
-  const words = [...index.vocabulary.words];
-  const listings = words.map((word) => word.listings);
-  const titleListings = words.map((word) => word.titleListings);
-  const store = ({ id, titles, bodies }: Word): StoredWord => [
-    id,
-    listings[id] ?? 0,
-    titleListings[id] ?? 0,
-    titles.before(entries.length),
-    bodies.before(entries.length),
-  ];
+  // A copy of the rows hides whatever is added to the pools from now on.
+  const freeze = ({ rows, used }: Postings): Header['postings']['titles'] => ({ rows: rows.slice(), used });
+  const header: Header = {
+    format: FORMAT,
+    texts: index.vocabulary.words.map(({ text }) => text),
+    slots: entries.length,
+    postings: { titles: freeze(index.titles), bodies: freeze(index.bodies) },
+  };
 
   const frames = function* (): Generator<Buffer> {
-    yield encode({ format: FORMAT, texts: words.map(({ text }) => text) });
-    for (let at = 0; at < words.length; at += ITEMS_PER_FRAME) {
-      yield encode({ words: words.slice(at, at + ITEMS_PER_FRAME).map(store) });
+    yield encode(header);
+    for (const field of FIELDS) {
+      const { used } = header.postings[field];
+      for (let at = 0; at < used; at += POSTINGS_PER_FRAME) {
+        yield encode(index[field].pool.subarray(at, Math.min(used, at + POSTINGS_PER_FRAME)));
+      }
     }
-    for (let at = 0; at < entries.length; at += ITEMS_PER_FRAME) {
-      yield encode({ entries: entries.slice(at, at + ITEMS_PER_FRAME) });
+    for (const batch of inBatches(entries, ENTRIES_PER_FRAME)) {
+      yield encode(JSON.stringify(batch.map((entry) => entry?.traits)));
+      yield encode(batch.map((entry) => entry?.sequence));
     }
-    yield encode({ end: true });
   };
   const draft = `${path}.${process.pid}.tmp`;
   await pipeline(frames, createWriteStream(draft, { flush: true }));
   await rename(draft, path);
 };
 
-const restoreWord = (
-  vocabulary: Vocabulary,
-  [id, listings, titleListings, titles, bodies]: StoredWord,
-): void => {
-  const word = vocabulary.words[id];
-  if (!word) throw new Error('The search snapshot is damaged');
-  Object.assign(word, { listings, titleListings });
-  word.titles.restore(titles);
-  word.bodies.restore(bodies);
-  if (titles.length > 0) vocabulary.noteInTitle(word);
+const restore = async (file: FileHandle, rates: Rates): Promise<ListingIndex> => {
+  const { format, texts, slots, postings } = await readFrame<Header>(file);
+  if (format !== FORMAT) throw new Error('The search snapshot is in another format');
+  const index = new ListingIndex(rates, new Vocabulary(texts));
+
+  for (const field of FIELDS) {
+    const { rows, used } = postings[field];
+    const pool = new Uint32Array(Math.ceil(used * ROOM_TO_GROW));
+    for (let at = 0; at < used; at += POSTINGS_PER_FRAME) pool.set(await readFrame<Uint32Array>(file), at);
+    Object.assign(index[field], { rows: rows.slice(), pool, used });
+  }
+  for (const { id } of index.vocabulary.words) if (index.titles.hasMet(id)) index.vocabulary.noteInTitle(id);
+
+  while (index.entries.length < slots) {
+    const batch = JSON.parse(await readFrame<string>(file)) as Traits[];
+    for (const [at, sequence] of (await readFrame<(Buffer | undefined)[]>(file)).entries()) {
+      const traits = batch[at];
+      if (traits && sequence) index.seat({ traits, sequence });
+      else index.skipSlot();
+    }
+  }
+  return index;
 };
 
 /** Rejects when the file is missing, cut short or in another format. */
 export const readSnapshot = async (path: string, rates: Rates): Promise<ListingIndex> => {
   const file = await open(path);
-  try {
-    const header = await readFrame(file);
-    if (!('format' in header) || header.format !== FORMAT)
-      throw new Error('The search snapshot is in another format');
-    const index = new ListingIndex(rates, new Vocabulary(header.texts));
-    for (let frame = await readFrame(file); !('end' in frame); frame = await readFrame(file)) {
-      if ('words' in frame) for (const word of frame.words) restoreWord(index.vocabulary, word);
-      for (const entry of 'entries' in frame ? frame.entries : []) {
-        if (entry) index.seat(entry);
-        else index.skipSlot();
-      }
-    }
-    return index;
-  } finally {
-    await file.close();
-  }
+  return restore(file, rates).finally(() => file.close());
 };

@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { prepareMarkedStatements } from './prepared';
 import type { Database, Tables } from './tables';
 
 const { builtins } = pg.types;
@@ -27,6 +28,7 @@ export const connectDatabase = (connectionString: string, log: Logger): Database
   });
   // Unheard, a dropped connection's error would end the process. Its queries fail by themselves.
   pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('connect', prepareMarkedStatements);
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection dropped'));
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),

@@ -27,8 +27,6 @@ export const TRAIT_FIELDS = [
   'studyModes',
 ] as const;
 
-export const TEXT_FIELDS = ['description', 'requirements', 'modules'] as const;
-
 /** What filters and sorts read. Times are in milliseconds. */
 export interface Traits extends Pick<ListingContent, (typeof TRAIT_FIELDS)[number]> {
   id: string;
@@ -42,7 +40,9 @@ export interface Traits extends Pick<ListingContent, (typeof TRAIT_FIELDS)[numbe
   expiresAt: number | null;
 }
 
-export type SourceListing = Traits & Pick<ListingContent, (typeof TEXT_FIELDS)[number]>;
+export interface SourceListing extends Pick<ListingContent, 'description' | 'requirements' | 'modules'> {
+  traits: Traits;
+}
 
 /** A listing as the index holds it. */
 export interface Entry {
@@ -63,7 +63,7 @@ const labelsOf = (listing: Traits): (string | null | undefined)[] => [
 ];
 
 export const toEntry = ({ reader }: Vocabulary, listing: SourceListing): Entry => {
-  const { description, requirements, modules, ...traits } = listing;
+  const { description, requirements, modules, traits } = listing;
   const body = [description, requirements, modules.join(' ')].map(proseOf);
   return { traits, sequence: reader.read([traits.title, labelsOf(traits).join(' '), ...body]) };
 };

@@ -4,9 +4,11 @@ import { LRUCache } from 'lru-cache';
 import type { Rates } from '../../rates/rates';
 import { yearlyPay, yearlyTuition } from '../../rates/yearly';
 import type { Entry, Traits } from './entry';
+import { Postings } from './postings';
 import { Groups, noSlots } from './slots';
 import type { Slots } from './slots';
 import { Vocabulary } from './vocabulary';
+import type { Word } from './vocabulary';
 import { weighWords } from './weigh';
 
 const REMEMBERED_CONDITIONS = 500;
@@ -22,6 +24,9 @@ export const isBorderless = (listing: Traits): boolean =>
 export class ListingIndex {
   readonly entries: (Entry | undefined)[] = [];
   readonly slotsById = new Map<string, number>();
+  readonly titles = new Postings();
+  /** For each word, the listings that have it outside the title only. */
+  readonly bodies = new Postings();
   readonly groups = {
     title: new Groups(),
     orgId: new Groups(),
@@ -55,6 +60,13 @@ export class ListingIndex {
     return this.slotsById.size;
   }
 
+  listingsWith(words: Word[]): number {
+    return words.reduce(
+      (sum, { id }) => sum + this.titles.listingsWith(id) + this.bodies.listingsWith(id),
+      0,
+    );
+  }
+
   traitsOf(id: string): Traits | undefined {
     return this.entries[this.slotsById.get(id) ?? -1]?.traits;
   }
@@ -67,11 +79,8 @@ export class ListingIndex {
     this.remove(entry.traits.id);
     const slot = this.entries.length;
     weighWords(this.vocabulary, entry.sequence, (word, impact, inTitle) => {
-      word.listings++;
-      if (!inTitle) return word.bodies.push(slot, impact);
-      if (word.titles.length === 0) this.vocabulary.noteInTitle(word);
-      word.titleListings++;
-      word.titles.push(slot, impact);
+      if (inTitle && !this.titles.hasMet(word)) this.vocabulary.noteInTitle(word);
+      (inTitle ? this.titles : this.bodies).add(word, slot, impact);
     });
     this.seat(entry);
   }
@@ -106,8 +115,7 @@ export class ListingIndex {
     const entry = this.entries[slot];
     if (!entry) return;
     weighWords(this.vocabulary, entry.sequence, (word, _impact, inTitle) => {
-      word.listings--;
-      if (inTitle) word.titleListings--;
+      (inTitle ? this.titles : this.bodies).release(word);
     });
     this.entries[slot] = undefined;
     this.slotsById.delete(id);

@@ -2,7 +2,6 @@ import type { Query } from '../text/query';
 import type { Clause } from './clauses';
 import type { ListingIndex } from './listing-index';
 import { IMPACT_BITS, MAX_IMPACT } from './postings';
-import type { Postings } from './postings';
 import { hasPhrase, packIds } from './sequence';
 import { forEachLatestFirst, intersectionOf, noSlots, unionOf } from './slots';
 import type { Slots } from './slots';
@@ -18,16 +17,22 @@ export interface Scored {
   meeting: Slots[];
 }
 
+/** What the clause in hand has given each slot so far, the sums over all clauses, and the slots that meet it. */
+interface Tally {
+  best: Uint16Array;
+  scores: Uint32Array;
+  met: Uint32Array;
+}
+
 const raiseScores = (
-  postings: Postings,
+  { best, scores, met }: Tally,
   weight: number,
-  best: Uint16Array,
-  scores: Uint32Array,
-  met: Uint32Array,
+  pool: Uint32Array,
+  from: number,
+  to: number,
 ): void => {
-  const { entries, length } = postings;
-  for (let at = 0; at < length; at++) {
-    const entry = entries[at] ?? 0;
+  for (let at = from; at < to; at++) {
+    const entry = pool[at] ?? 0;
     const slot = entry >>> IMPACT_BITS;
     const score = (entry & MAX_IMPACT) * weight;
     const gain = score - (best[slot] ?? 0);
@@ -53,21 +58,24 @@ export const scoreClauses = (index: ListingIndex, clauses: Clause[]): Scored => 
   const best = scratch.best.subarray(0, capacity);
   const meeting = clauses.map(({ rarity, alternatives }) => {
     const met = noSlots(capacity);
-    best.fill(0);
+    const tally = { best: best.fill(0), scores, met: met.words };
     for (const [word, { closeness, titlesOnly }] of alternatives) {
       const weight = weightOf(rarity, closeness);
-      raiseScores(word.titles, weight, best, scores, met.words);
-      if (!titlesOnly) raiseScores(word.bodies, weight, best, scores, met.words);
+      for (const postings of titlesOnly ? [index.titles] : [index.titles, index.bodies]) {
+        postings.forEachBlock(word.id, (pool, from, to) => raiseScores(tally, weight, pool, from, to));
+      }
     }
     return met;
   });
   return { scores, meeting };
 };
 
-const holding = (index: ListingIndex, { titles, bodies }: Word): Slots => {
+const holding = (index: ListingIndex, word: Word): Slots => {
   const slots = noSlots(index.entries.length);
-  for (const { entries, length } of [titles, bodies]) {
-    for (let at = 0; at < length; at++) slots.add((entries[at] ?? 0) >>> IMPACT_BITS);
+  for (const postings of [index.titles, index.bodies]) {
+    postings.forEachBlock(word.id, (pool, from, to) => {
+      for (let at = from; at < to; at++) slots.add((pool[at] ?? 0) >>> IMPACT_BITS);
+    });
   }
   return slots;
 };

@@ -1,31 +1,79 @@
-const NONE = new Uint32Array(0);
-
 export const IMPACT_BITS = 8;
 export const MAX_IMPACT = (1 << IMPACT_BITS) - 1;
 
-/** Where a word occurs. Each entry packs a listing's slot above the word's impact in that listing. */
+/** A word's row: where its latest block starts, ends and is filled to, and how many listings hold the word now. */
+const START = 0;
+const END = 1;
+const FILLED = 2;
+const LISTINGS = 3;
+const ROW = 4;
+
+/** A block begins with where the word's previous block starts and ends. */
+const LINK = 2;
+const LARGEST_BLOCK = 1024;
+
+const withRoom = (array: Uint32Array, length: number): Uint32Array => {
+  if (length <= array.length) return array;
+  const grown = new Uint32Array(Math.ceil(length * 1.5));
+  grown.set(array);
+  return grown;
+};
+
+/**
+ * Where each word occurs. An entry packs a listing's slot above the word's impact in that listing. A word's
+ * entries are a chain of blocks that double in size, all in one array: no object for a word, and no garbage.
+ */
 export class Postings {
-  entries: Uint32Array = NONE;
-  length = 0;
+  rows: Uint32Array = new Uint32Array(0);
+  pool: Uint32Array = new Uint32Array(0);
+  used = 0;
 
-  push(slot: number, impact: number): void {
-    if (this.length === this.entries.length) {
-      const grown = new Uint32Array(Math.ceil(this.length * 1.4) + 4);
-      grown.set(this.entries);
-      this.entries = grown;
+  listingsWith(word: number): number {
+    return this.rows[word * ROW + LISTINGS] ?? 0;
+  }
+
+  /** True even if every listing that held the word has gone. */
+  hasMet(word: number): boolean {
+    return (this.rows[word * ROW + END] ?? 0) > 0;
+  }
+
+  add(word: number, slot: number, impact: number): void {
+    const row = word * ROW;
+    if (row >= this.rows.length - ROW) this.rows = withRoom(this.rows, row + ROW);
+    const { rows } = this;
+    if (rows[row + FILLED] === rows[row + END]) this.beginBlock(row);
+    const at = rows[row + FILLED] ?? 0;
+    this.pool[at] = (slot << IMPACT_BITS) | impact;
+    rows[row + FILLED] = at + 1;
+    rows[row + LISTINGS] = this.listingsWith(word) + 1;
+  }
+
+  /** One listing with the word has gone. Its entry stays, and points at an empty slot. */
+  release(word: number): void {
+    this.rows[word * ROW + LISTINGS] = this.listingsWith(word) - 1;
+  }
+
+  /** Visits the stretches of `pool` that hold the word's entries. */
+  forEachBlock(word: number, visit: (pool: Uint32Array, from: number, to: number) => void): void {
+    const { rows, pool } = this;
+    let start = rows[word * ROW + START] ?? 0;
+    for (let end = rows[word * ROW + FILLED] ?? 0; end > 0;) {
+      visit(pool, start + LINK, end);
+      end = pool[start + 1] ?? 0;
+      start = pool[start] ?? 0;
     }
-    this.entries[this.length++] = (slot << IMPACT_BITS) | impact;
   }
 
-  /** The entries of earlier slots, which never change. */
-  before(slot: number): Uint32Array {
-    let end = this.length;
-    while (end > 0 && (this.entries[end - 1] ?? 0) >>> IMPACT_BITS >= slot) end--;
-    return end === 0 ? NONE : this.entries.subarray(0, end);
-  }
-
-  restore(entries: Uint32Array): void {
-    this.entries = entries.length === 0 ? NONE : entries.slice();
-    this.length = entries.length;
+  private beginBlock(row: number): void {
+    const { rows, used } = this;
+    const start = rows[row + START] ?? 0;
+    const end = rows[row + END] ?? 0;
+    this.used += Math.min(LARGEST_BLOCK, Math.max(LINK + 2, (end - start) * 2));
+    this.pool = withRoom(this.pool, this.used);
+    this.pool[used] = start;
+    this.pool[used + 1] = end;
+    rows[row + START] = used;
+    rows[row + END] = this.used;
+    rows[row + FILLED] = used + LINK;
   }
 }

@@ -2,6 +2,8 @@ import { wordsOf } from '../text/words';
 import { packIds, SECTION_BREAK } from './sequence';
 
 const SPACE = 32;
+const SHELF_BYTES = 64 * 1024;
+const BREAK = packIds([SECTION_BREAK]);
 const HASH_BITS = 17;
 /** A cell holds the length of a run, the length of its packed ids, then the bytes of both. */
 const CELL_BYTES = 32;
@@ -15,6 +17,7 @@ export class Reader {
   private readonly cells = Buffer.alloc(CELL_BYTES << HASH_BITS);
   private output = Buffer.alloc(0);
   private length = 0;
+  private shelf = Buffer.alloc(0);
 
   constructor(private readonly idOf: (word: string) => number) {}
 
@@ -22,9 +25,13 @@ export class Reader {
     this.length = 0;
     for (const section of sections) {
       this.readBytes(Buffer.from(`${section} `));
-      this.append(packIds([SECTION_BREAK]));
+      this.append(BREAK);
     }
-    return Buffer.from(this.output.subarray(0, this.length));
+    // Node's own pool would mix these few lasting bytes with passing ones, and keep both.
+    if (this.shelf.length < this.length) this.shelf = Buffer.alloc(Math.max(SHELF_BYTES, this.length));
+    const sequence = this.shelf.subarray(0, this.output.copy(this.shelf, 0, 0, this.length));
+    this.shelf = this.shelf.subarray(this.length);
+    return sequence;
   }
 
   private readBytes(text: Buffer): void {

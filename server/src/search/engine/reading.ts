@@ -23,8 +23,6 @@ const MISSPELT_RATIO = 200;
 /** A word that nothing has should not outweigh the rest of the query among near matches. */
 const UNKNOWN_RARITY = 3;
 
-const listingsWith = (words: Word[]): number => words.reduce((sum, word) => sum + word.listings, 0);
-
 /** The word's other forms, and its synonyms with theirs. */
 export const equivalentsOf = (vocabulary: Vocabulary, text: string): Word[] => [
   ...new Set([text, ...synonymsOf(text)].flatMap((name) => vocabulary.forms(name))),
@@ -35,9 +33,10 @@ const mend = (index: ListingIndex, text: string, used: number): string => {
   if (!suspect || text.length < 4 || /\P{L}/u.test(text) || isUnspaced(text)) return text;
 
   // Four letters are one edit from too many everyday words, so they are mended towards titles only.
+  const inTitles = (word: Word): number => index.titles.listingsWith(word.id);
   const wanted = (word: Word): boolean =>
-    word.listings > used * MISSPELT_RATIO && (text.length > 4 || word.titleListings > 0);
-  const likelihood = (word: Word): number => word.listings + word.titleListings * 20;
+    index.listingsWith([word]) > used * MISSPELT_RATIO && (text.length > 4 || inTitles(word) > 0);
+  const likelihood = (word: Word): number => index.listingsWith([word]) + inTitles(word) * 20;
   for (const edits of text.length >= 8 && used === 0 ? [1, 2] : [1]) {
     const [best] = index.vocabulary
       .neighbours(text, edits, wanted)
@@ -53,12 +52,12 @@ const rarityOf = (index: ListingIndex, used: number): number =>
 /** One reading for each of the query's words, then one for each word of its phrases. */
 export const readQuery = (index: ListingIndex, query: Query): Reading[] => {
   const { vocabulary } = index;
-  const usage = (text: string): number => listingsWith(equivalentsOf(vocabulary, text));
+  const usage = (text: string): number => index.listingsWith(equivalentsOf(vocabulary, text));
 
   const loose = query.words.map((typed, at): Reading => {
     const used = usage(typed);
     const isLast = query.unfinished && at === query.words.length - 1;
-    const completed = isLast ? listingsWith(vocabulary.completions(typed)) : 0;
+    const completed = isLast ? index.listingsWith(vocabulary.completions(typed)) : 0;
     const isLoneCharacter = isUnspaced(typed) && typed.length === 1;
     if (completed > used * PARTIAL_RATIO || isLoneCharacter) {
       return { text: typed, rarity: rarityOf(index, used + completed), partial: true };

@@ -2,23 +2,13 @@ import editDistance from 'damerau-levenshtein';
 
 import { PAIRS } from '../text/synonyms';
 import { familyOf, isUnspaced, trigramsOf } from '../text/words';
-import { Postings } from './postings';
 import { Reader } from './reader';
 
 const SHORT_PREFIX = 2;
 
-export class Word {
-  /** How many listings hold it now, anywhere and in their titles. */
-  listings = 0;
-  titleListings = 0;
-  readonly titles = new Postings();
-  /** Listings that have it outside the title only. */
-  readonly bodies = new Postings();
-
-  constructor(
-    readonly id: number,
-    readonly text: string,
-  ) {}
+export interface Word {
+  id: number;
+  text: string;
 }
 
 const append = <Key>(lists: Map<Key, Word[]>, key: Key, word: Word): void => {
@@ -74,8 +64,9 @@ export class Vocabulary {
   }
 
   /** Called once for a word, when it first turns up in a title. */
-  noteInTitle(word: Word): void {
-    if (word.text.includes(' ')) return;
+  noteInTitle(id: number): void {
+    const word = this.words[id];
+    if (!word || word.text.includes(' ')) return;
     append(this.titleWordsByInitial, word.text.charAt(0), word);
     for (const trigram of trigramsOf(word.text)) append(this.titleWordsByTrigram, trigram, word);
   }
@@ -93,7 +84,7 @@ export class Vocabulary {
     return (candidates ?? []).filter((word) => word.text.length > text.length && word.text.startsWith(text));
   }
 
-  /** Words in use that are exactly `edits` insertions, deletions, changes or swaps away. */
+  /** Wanted words that are exactly `edits` insertions, deletions, changes or swaps away. */
   neighbours(text: string, edits: number, wanted: (word: Word) => boolean): Word[] {
     const own = lettersOf(text);
     const found: Word[] = [];
@@ -103,7 +94,7 @@ export class Vocabulary {
         const other = letters[at] ?? 0;
         if (!hasAtMostBits(own & ~other, edits) || !hasAtMostBits(other & ~own, edits)) continue;
         const word = words[at];
-        if (word?.listings && wanted(word) && editDistance(text, word.text).steps === edits) found.push(word);
+        if (word && wanted(word) && editDistance(text, word.text).steps === edits) found.push(word);
       }
     }
     return found;
@@ -128,7 +119,7 @@ export class Vocabulary {
     const known = this.byText.get(text);
     if (known) return known;
 
-    const word = new Word(this.words.length, detached(text));
+    const word = { id: this.words.length, text: detached(text) };
     this.words.push(word);
     this.byText.set(word.text, word);
     append(this.byFamily, familyOf(word.text), word);

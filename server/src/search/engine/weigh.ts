@@ -1,6 +1,6 @@
 import { MAX_IMPACT } from './postings';
 import { SECTION_BREAK, unpackIds } from './sequence';
-import type { Vocabulary, Word } from './vocabulary';
+import type { Vocabulary } from './vocabulary';
 
 // A word's impact depends on its own listing alone, never on the rest of the index, so it cannot drift.
 // The ranges do not overlap: a title outranks a label (organisation, place), which outranks the body.
@@ -32,7 +32,7 @@ const tallyWord = (id: number, mark: number, distinct: number[]): void => {
 export const weighWords = (
   vocabulary: Vocabulary,
   sequence: Buffer,
-  visit: (word: Word, impact: number, inTitle: boolean) => void,
+  visit: (word: number, impact: number, inTitle: boolean) => void,
 ): void => {
   const { words } = vocabulary;
   if (tallies.length < words.length) tallies = new Int32Array(words.length * 2);
@@ -50,10 +50,8 @@ export const weighWords = (
   const inTitle = Math.ceil(titleImpact(ids.indexOf(SECTION_BREAK)));
   for (const id of distinct) {
     const tally = tallies[id] ?? 0;
-    const word = words[id];
     tallies[id] = 0;
-    if (!word) continue;
-    if (tally & IN_TITLE) visit(word, inTitle, true);
-    else visit(word, tally & IN_LABELS ? LABEL_IMPACT : Math.ceil(bodyImpact(tally, ids.length)), false);
+    if (tally & IN_TITLE) visit(id, inTitle, true);
+    else visit(id, tally & IN_LABELS ? LABEL_IMPACT : Math.ceil(bodyImpact(tally, ids.length)), false);
   }
 };

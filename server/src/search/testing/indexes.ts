@@ -5,14 +5,16 @@ import type { SearchCriteria } from '@student-career/contract/search';
 
 import { SHIPPED_RATES } from '../../rates/rates';
 import { toEntry } from '../engine/entry';
-import type { SourceListing } from '../engine/entry';
+import type { SourceListing, Traits } from '../engine/entry';
 import { ListingIndex } from '../engine/listing-index';
 import { search } from '../engine/search';
 import type { Found, SearchRequest } from '../engine/search';
 
+type Listing = Traits & Omit<SourceListing, 'traits'>;
+
 export const NOW = Date.parse('2027-01-15T12:00:00Z');
 
-export const sourceOf = (fields: Partial<SourceListing>): SourceListing => ({
+export const sourceOf = (fields: Partial<Listing>): Listing => ({
   ...BLANK_LISTING,
   id: randomUUID(),
   version: '',
@@ -24,11 +26,11 @@ export const sourceOf = (fields: Partial<SourceListing>): SourceListing => ({
   ...fields,
 });
 
-export const addTo = (index: ListingIndex, listing: SourceListing): void =>
-  index.put(toEntry(index.vocabulary, listing));
+export const addTo = (index: ListingIndex, listing: Listing): void =>
+  index.put(toEntry(index.vocabulary, { ...listing, traits: listing }));
 
 /** A string stands for a listing with that title. */
-export const indexOf = (...listings: (string | Partial<SourceListing>)[]): ListingIndex => {
+export const indexOf = (...listings: (string | Partial<Listing>)[]): ListingIndex => {
   const index = new ListingIndex(SHIPPED_RATES);
   for (const listing of listings)
     addTo(index, sourceOf(typeof listing === 'string' ? { title: listing } : listing));

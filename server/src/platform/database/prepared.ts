@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+import type { DatabaseError, PoolClient } from 'pg';
+
+const MARK = '/* prepared */';
+/** Another process has migrated a table since the statement was prepared. */
+const RESULT_TYPE_CHANGED = '0A000';
+
+/**
+ * For `modifyEnd`, on a query that runs on most requests and whose text never varies.
+ * Each connection then parses and plans it once, which is about half the cost of a small query.
+ */
+export const PREPARED = sql.raw(MARK);
+
+export const prepareMarkedStatements = (client: PoolClient): void => {
+  const query = client.query.bind(client);
+  // The embedded database has one session for all connections, so no two may use the same name.
+  const names = new Map<string, string>();
+  const queryByName = (text: string, values?: unknown[]): Promise<unknown> => {
+    if (!text.endsWith(MARK)) return query(text, values);
+    if (!names.has(text)) names.set(text, randomUUID());
+    return query({ name: names.get(text), text, values }).catch((error: DatabaseError) => {
+      if (error.code !== RESULT_TYPE_CHANGED) throw error;
+      names.delete(text);
+      return query(text, values);
+    });
+  };
+  Object.assign(client, { query: queryByName });
+};
