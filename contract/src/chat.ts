@@ -131,7 +131,7 @@ export const acceptConversation = endpoint({
   summary: 'Accept a request, or a group to which a stranger added you',
 });
 
-export const readConversation = endpoint({
+export const markConversationRead = endpoint({
   method: 'POST',
   path: '/conversations/:id/read',
   summary: 'Mark as read up to `seq` or, without one, to the end',

@@ -1,3 +1,18 @@
 import type { Feature } from '../platform/feature';
+import { serveConversations } from './conversations/routes';
+import { forgetChatAccount } from './forget';
+import { serveSocket } from './live/socket';
+import { serveMessages } from './messages/routes';
+import { sharesImage } from './messages/select';
+import { mailAboutUnread } from './unread-mail';
 
-export const chat: Feature = {};
+export const chat: Feature = {
+  routes: (api) => {
+    serveConversations(api);
+    serveMessages(api);
+    serveSocket(api);
+  },
+  jobs: [{ name: 'mail-about-unread-messages', cron: '*/10 * * * *', run: mailAboutUnread }],
+  sharesMedia: sharesImage,
+  forgetAccount: forgetChatAccount,
+};

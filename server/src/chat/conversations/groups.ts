@@ -1,0 +1,163 @@
+import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat-messages';
+import type { Line } from '@student-career/contract/chat-messages';
+
+import { lockAccount } from '../../accounts/store';
+import { requireOwnMedia } from '../../media/access';
+import type { Context } from '../../platform/context';
+import { notFound, Refusal } from '../../platform/refusal';
+import { announce } from '../events';
+import { appendLines } from '../log';
+import { holdMembership } from '../membership';
+import type { Membership } from '../membership';
+import { checkInvitees, seatInvitees } from './invite';
+
+type NewLines = Parameters<typeof appendLines>[2];
+
+export const requireRoomFor = (memberCount: number): void => {
+  if (memberCount > MAX_GROUP_MEMBERS) {
+    throw new Refusal('GROUP_FULL', `A group can have at most ${MAX_GROUP_MEMBERS} members.`);
+  }
+};
+
+export const announceAdded = (
+  ctx: Context,
+  { userId: addedBy, conversationId }: { userId: string; conversationId: string },
+  added: { id: string }[],
+): Promise<void> =>
+  announce(
+    ctx,
+    added.map(({ id }) => ({
+      conversationId,
+      frame: { type: 'member_added', conversationId, userId: id, addedBy },
+    })),
+  );
+
+const holdGroup = async (
+  ctx: Context,
+  userId: string,
+  id: string,
+  as: 'admin' | 'member',
+): Promise<Membership> => {
+  const actor = await holdMembership(ctx, userId, id);
+  if (!actor.isGroup) throw new Refusal('INVALID_INPUT', 'That can be done only in a group.');
+  if (as === 'admin' && !actor.isAdmin) throw new Refusal('FORBIDDEN', 'Only an admin can do that.');
+  return actor;
+};
+
+/** Those who accepted come first, and among them the longest-standing. */
+const readRoster = (ctx: Context, conversationId: string) =>
+  ctx.db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.userId')
+    .select(['users.id', 'name', 'isAdmin'])
+    .where('conversationId', '=', conversationId)
+    .orderBy((eb) => eb('suspendedAt', 'is not', null))
+    .orderBy('accepted', 'desc')
+    .orderBy('joinedSeq')
+    .orderBy('users.id')
+    .execute();
+
+const named = (people: Line['people']): Line['people'] => people.map(({ id, name }) => ({ id, name }));
+
+const setAdmin = async (
+  ctx: Context,
+  conversationId: string,
+  person: Line['people'][number],
+  isAdmin: boolean,
+): Promise<NewLines> => {
+  await ctx.db
+    .updateTable('members')
+    .set({ isAdmin })
+    .where((eb) => eb.and({ conversationId, userId: person.id }))
+    .execute();
+  return [{ event: isAdmin ? 'promoted' : 'demoted', people: named([person]) }];
+};
+
+export const changeGroup = async (
+  ctx: Context,
+  userId: string,
+  id: string,
+  changes: { name?: string; pictureUrl?: string | null },
+): Promise<void> => {
+  const actor = await holdGroup(ctx, userId, id, 'admin');
+  const stored = await ctx.db
+    .selectFrom('conversations')
+    .select(['name', 'pictureUrl'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const name = changes.name ?? stored.name;
+  const pictureUrl = changes.pictureUrl === undefined ? stored.pictureUrl : changes.pictureUrl || null;
+
+  const lines: NewLines = [];
+  if (name !== stored.name) lines.push({ event: 'renamed', name });
+  if (pictureUrl !== stored.pictureUrl) {
+    if (pictureUrl) await requireOwnMedia(ctx, userId, pictureUrl, ['image']);
+    lines.push({ event: 'picture' });
+  }
+  await ctx.db.updateTable('conversations').set({ name, pictureUrl }).where('id', '=', id).execute();
+  await appendLines(ctx, actor, lines);
+};
+
+/** The group is held while its members are counted, so two admins who add at once cannot overfill it. */
+export const addToGroup = async (
+  ctx: Context,
+  userId: string,
+  id: string,
+  memberIds: string[],
+): Promise<void> => {
+  const inviter = await lockAccount(ctx, userId);
+  const actor = await holdGroup(ctx, userId, id, 'admin');
+  const present = new Set((await readRoster(ctx, id)).map((member) => member.id));
+  const newIds = [...new Set(memberIds)].filter((memberId) => !present.has(memberId));
+  if (newIds.length === 0) return;
+  requireRoomFor(present.size + newIds.length);
+
+  const invitees = await checkInvitees(ctx, inviter, newIds, 'group');
+  await seatInvitees(ctx, actor, invitees, actor.position + 1);
+  await announceAdded(ctx, actor, invitees);
+  await appendLines(ctx, actor, [{ event: 'added', people: named(invitees) }]);
+};
+
+export const changeAdmin = async (
+  ctx: Context,
+  userId: string,
+  { id, userId: memberId }: { id: string; userId: string },
+  isAdmin: boolean,
+): Promise<void> => {
+  const actor = await holdGroup(ctx, userId, id, 'admin');
+  const roster = await readRoster(ctx, id);
+  const member = roster.find((found) => found.id === memberId);
+  if (!member) throw notFound('member')();
+  if (member.isAdmin === isAdmin) return;
+  if (!isAdmin && !roster.some((other) => other.isAdmin && other !== member)) {
+    throw new Refusal('CONFLICT', 'Make somebody else an admin first.');
+  }
+  await appendLines(ctx, actor, await setAdmin(ctx, id, member, isAdmin));
+};
+
+/** When the last admin goes, the longest-standing member takes over. The last member takes the group along. */
+export const removeFromGroup = async (
+  ctx: Context,
+  userId: string,
+  { id, userId: memberId }: { id: string; userId: string },
+): Promise<void> => {
+  const leaving = memberId === userId;
+  const actor = await holdGroup(ctx, userId, id, leaving ? 'member' : 'admin');
+  const roster = await readRoster(ctx, id);
+  const member = roster.find((found) => found.id === memberId);
+  if (!member) throw notFound('member')();
+
+  await ctx.db
+    .deleteFrom('members')
+    .where((eb) => eb.and({ conversationId: id, userId: memberId }))
+    .execute();
+  await announce(ctx, [{ userId: memberId, frame: { type: 'removed', conversationId: id } }]);
+
+  const rest = roster.filter((other) => other !== member);
+  const [heir] = rest;
+  if (!heir) return void (await ctx.db.deleteFrom('conversations').where('id', '=', id).execute());
+  await appendLines(ctx, actor, [
+    leaving ? { event: 'left' } : { event: 'removed', people: named([member]) },
+    ...(rest.some((other) => other.isAdmin) ? [] : await setAdmin(ctx, id, heir, true)),
+  ]);
+};

@@ -1,0 +1,83 @@
+import { DAY_MS } from '@student-career/contract/time';
+
+import type { Account } from '../../accounts/tables';
+import { blockedEitherWay, follows, isOpenTo, knows, USER } from '../../people/conditions';
+import type { Context } from '../../platform/context';
+import { shifted } from '../../platform/local-time';
+import { notFound, Refusal } from '../../platform/refusal';
+
+export const MAX_APPROACHES_PER_DAY = 100;
+
+export interface Invitee {
+  id: string;
+  name: string;
+  knowsInviter: boolean;
+}
+
+/** Counts one more approach to strangers. Among people who know each other there is no limit. */
+const countApproach = async (ctx: Context, userId: string): Promise<void> => {
+  const own = ctx.db.selectFrom('approaches').where('userId', '=', userId);
+  await ctx.db
+    .deleteFrom('approaches')
+    .where('userId', '=', userId)
+    .where('createdAt', '<=', shifted(ctx.now(), -DAY_MS))
+    .execute();
+  const { count } = await own.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
+  if (count >= MAX_APPROACHES_PER_DAY) {
+    throw new Refusal(
+      'RATE_LIMITED',
+      `You can start ${MAX_APPROACHES_PER_DAY} conversations a day with people who do not follow you.`,
+    );
+  }
+  await ctx.db.insertInto('approaches').values({ userId, createdAt: ctx.now() }).execute();
+};
+
+/** The people whom the inviter may bring into a conversation, or a refusal. The inviter's account must be held. */
+export const checkInvitees = async (
+  ctx: Context,
+  inviter: Account,
+  ids: string[],
+  into: 'direct' | 'group',
+): Promise<Invitee[]> => {
+  const people = await ctx.db
+    .selectFrom('users')
+    .select(['id', 'name', 'groupInvites'])
+    .select([
+      blockedEitherWay(inviter.id, USER).as('blocked'),
+      isOpenTo(inviter).as('open'),
+      follows(USER, inviter.id).as('followsInviter'),
+      knows(USER, inviter.id).as('knowsInviter'),
+    ])
+    .where('id', 'in', ids)
+    .where('suspendedAt', 'is', null)
+    .orderBy('name')
+    .execute();
+  if (people.length < ids.length) throw notFound('person')();
+
+  for (const { name, blocked, open, groupInvites, followsInviter } of people) {
+    const refusal =
+      into === 'direct' ? 'You cannot message this person.' : `You cannot add ${name} to a group.`;
+    if (blocked) throw new Refusal('BLOCKED', refusal);
+    if (!open) {
+      throw new Refusal('FORBIDDEN', `${name} has not applied to you or asked to hear from universities.`);
+    }
+    const welcome = groupInvites === 'anyone' || (groupInvites === 'following' && followsInviter);
+    if (into === 'group' && !welcome) throw new Refusal('FORBIDDEN', refusal);
+  }
+  if (!people.every((person) => person.knowsInviter)) await countApproach(ctx, inviter.id);
+  return people;
+};
+
+/** Makes them members who read from `joinedSeq` on. */
+export const seatInvitees = async (
+  ctx: Context,
+  { userId: invitedBy, conversationId }: { userId: string; conversationId: string },
+  invitees: Invitee[],
+  joinedSeq: number,
+): Promise<void> => {
+  const seat = { conversationId, invitedBy, joinedSeq, readSeq: joinedSeq - 1 };
+  await ctx.db
+    .insertInto('members')
+    .values(invitees.map(({ id, knowsInviter }) => ({ ...seat, userId: id, accepted: knowsInviter })))
+    .execute();
+};

@@ -1,0 +1,91 @@
+import type { createConversation } from '@student-career/contract/chat';
+import type { BodyOf } from '@student-career/contract/endpoint';
+
+import { lockAccount } from '../../accounts/store';
+import type { Account } from '../../accounts/tables';
+import { requireOwnMedia } from '../../media/access';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
+import { announce, changedFor } from '../events';
+import { appendLines } from '../log';
+import { announceAdded, requireRoomFor } from './groups';
+import { checkInvitees, seatInvitees } from './invite';
+
+const seatFounder = (ctx: Context, founder: { userId: string; conversationId: string }, isAdmin: boolean) =>
+  ctx.db
+    .insertInto('members')
+    .values({ ...founder, isAdmin, accepted: true, joinedSeq: 1, readSeq: 0 })
+    .execute();
+
+const openDirect = async (ctx: Context, user: Account, otherId: string): Promise<string> => {
+  const pair = [user.id, otherId].sort().join(' ');
+  // If both people open it at once, the second waits here for the first, and then finds their row.
+  const created = await ctx.db
+    .insertInto('conversations')
+    .values({ pair, activeAt: ctx.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(['id', 'position'])
+    .executeTakeFirst();
+  const { id, position } =
+    created ??
+    (await ctx.db
+      .selectFrom('conversations')
+      .select(['id', 'position'])
+      .where('pair', '=', pair)
+      .executeTakeFirstOrThrow());
+  // Opening a request is not accepting it.
+  if (position > 0) return id;
+
+  const opener = { userId: user.id, conversationId: id };
+  if (created) {
+    await seatFounder(ctx, opener, false);
+    await seatInvitees(ctx, opener, await checkInvitees(ctx, user, [otherId], 'direct'), 1);
+  } else {
+    await ctx.db
+      .updateTable('members')
+      .set({ invitedBy: null, accepted: true })
+      .where((eb) => eb.and(opener))
+      .execute();
+  }
+  await announce(ctx, [changedFor(opener)]);
+  return id;
+};
+
+const startGroup = async (
+  ctx: Context,
+  user: Account,
+  otherIds: string[],
+  group: { name: string; pictureUrl: string | null },
+): Promise<string> => {
+  requireRoomFor(otherIds.length + 1);
+  if (group.pictureUrl) await requireOwnMedia(ctx, user.id, group.pictureUrl, ['image']);
+  const invitees = await checkInvitees(ctx, user, otherIds, 'group');
+  const { id } = await ctx.db
+    .insertInto('conversations')
+    .values({ ...group, activeAt: ctx.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  const founder = { userId: user.id, conversationId: id };
+  await seatFounder(ctx, founder, true);
+  await seatInvitees(ctx, founder, invitees, 1);
+  await announceAdded(ctx, founder, invitees);
+  await appendLines(ctx, { ...founder, position: 0 }, [{ event: 'created', name: group.name }]);
+  return id;
+};
+
+/** Call inside a transaction. Returns the conversation's id. */
+export const startConversation = async (
+  ctx: Context,
+  userId: string,
+  { memberIds, name, pictureUrl }: BodyOf<typeof createConversation>,
+): Promise<string> => {
+  const otherIds = [...new Set(memberIds)].filter((id) => id !== userId);
+  const [otherId] = otherIds;
+  if (!otherId) throw new Refusal('INVALID_INPUT', 'Choose somebody other than yourself.');
+  if (!name && otherIds.length > 1) throw new Refusal('INVALID_INPUT', 'Give the group a name.');
+
+  const user = await lockAccount(ctx, userId);
+  if (!name) return openDirect(ctx, user, otherId);
+  return startGroup(ctx, user, otherIds, { name, pictureUrl: pictureUrl || null });
+};

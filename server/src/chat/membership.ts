@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
+
+import { blockedEitherWay, knows } from '../people/conditions';
+import type { Condition } from '../people/conditions';
+import type { Context } from '../platform/context';
+import type { Tables } from '../platform/database/tables';
+import { notFound, Refusal } from '../platform/refusal';
+
+// These conditions read a row of `members` joined to its row of `conversations`.
+export const MEMBER = sql.ref('members.userId');
+
+export const IS_ACCEPTED: Condition = sql`(members.accepted or ${knows(MEMBER, sql.ref('members.invitedBy'))})`;
+
+export const CAN_SEND: Condition = sql`(conversations.is_group or exists (
+  select from members peer
+  where peer.conversation_id = conversations.id and peer.user_id <> members.user_id
+    and not ${blockedEitherWay(MEMBER, sql.ref('peer.userId'))}))`;
+
+/** Whether the others may learn that this member is typing, or has received or read something. */
+export const GIVES_SIGNALS: Condition = sql`(${IS_ACCEPTED} and ${CAN_SEND})`;
+
+/** The messages that the member has yet to read and can open, as the tail of a subquery. */
+export const UNREAD_MESSAGES = sql`from messages
+  where messages.conversation_id = members.conversation_id and messages.seq > members.read_seq
+    and messages.author_id <> members.user_id and messages.line is null and not messages.deleted`;
+
+export const NAMES_MEMBER: Condition = sql`(messages.mentions <> '{}' and members.user_id = any(messages.mentions))`;
+
+export const conversationNotFound = notFound('conversation');
+
+export const cannotSend = (): Refusal => new Refusal('BLOCKED', 'You cannot message this person.');
+
+export type MembershipQuery<Row = object> = SelectQueryBuilder<Tables, 'members' | 'conversations', Row>;
+
+export const selectMemberships = (ctx: Context, userId?: string): MembershipQuery => {
+  const all = ctx.db
+    .selectFrom('members')
+    .innerJoin('conversations', 'conversations.id', 'members.conversationId');
+  return userId ? all.where('members.userId', '=', userId) : all;
+};
+
+export interface Membership {
+  userId: string;
+  conversationId: string;
+  isGroup: boolean;
+  isAdmin: boolean;
+  canSend: boolean;
+  joinedSeq: number;
+  readSeq: number;
+  position: number;
+}
+
+/** To anyone but a member, a conversation does not exist. */
+export const requireMembership = (
+  ctx: Context,
+  userId: string,
+  conversationId: string,
+): Promise<Membership> =>
+  selectMemberships(ctx, userId)
+    .select(['userId', 'conversationId', 'isGroup', 'isAdmin', 'joinedSeq', 'readSeq', 'position'])
+    .select(CAN_SEND.as('canSend'))
+    .where('conversationId', '=', conversationId)
+    .executeTakeFirstOrThrow(conversationNotFound);
+
+/** Holds conversations to the end of the transaction, always in one order, and gives their positions. */
+export const holdConversations = async (ctx: Context, ids: string[]): Promise<Map<string, number>> => {
+  const rows = await ctx.db
+    .selectFrom('conversations')
+    .select(['id', 'position'])
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val([...new Set(ids)]))))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return new Map(rows.map(({ id, position }) => [id, position]));
+};
+
+/** The membership is read after the wait for the lock, so a removal that came first is seen. */
+export const holdMembership: typeof requireMembership = async (ctx, userId, conversationId) => {
+  await holdConversations(ctx, [conversationId]);
+  return requireMembership(ctx, userId, conversationId);
+};

@@ -1,0 +1,82 @@
+import type { Message, Quote } from '@student-career/contract/chat-messages';
+import { DELETED_USER, quoteOf } from '@student-career/contract/chat-rules';
+import type { Previewable } from '@student-career/contract/chat-rules';
+import { sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { Condition } from '../../people/conditions';
+import type { Context } from '../../platform/context';
+import type { Tables } from '../../platform/database/tables';
+
+export type MessageRow = Omit<Message, 'replyTo'> & {
+  original: (Previewable & Omit<Quote, 'preview'>) | null;
+};
+
+const authorName = (table: string) =>
+  sql<string>`coalesce(${sql.table(table)}.name, ${sql.lit(DELETED_USER)})`;
+
+/** A quote is read from its original each time, so it holds nothing that was edited away or deleted. */
+const ORIGINAL = sql<MessageRow['original']>`(
+  select json_build_object('id', o.id, 'seq', o.seq, 'authorId', o.author_id, 'authorName', ${authorName('u')},
+    'text', o.text, 'imageUrl', o.image_url, 'listing', o.listing, 'interview', o.interview, 'deleted', o.deleted)
+  from messages o left join users u on u.id = o.author_id
+  where o.conversation_id = messages.conversation_id and o.seq = messages.reply_to_seq)`;
+
+/** It checks no access. */
+export const selectMessages = (ctx: Context): SelectQueryBuilder<Tables, 'messages', MessageRow> =>
+  ctx.db
+    .selectFrom('messages')
+    .leftJoin('users as author', 'author.id', 'messages.authorId')
+    .select([
+      'messages.id',
+      'messages.conversationId',
+      'messages.seq',
+      'messages.version',
+      'messages.authorId',
+      authorName('author').as('authorName'),
+      'author.avatarUrl as authorAvatarUrl',
+      'messages.clientId',
+      'messages.text',
+      'messages.imageUrl',
+      'messages.imageSize',
+      'messages.listing',
+      'messages.interview',
+      'messages.line',
+      'messages.mentions',
+      'messages.reactions',
+      'messages.forwarded',
+      'messages.pinned',
+      'messages.deleted',
+      'messages.editedAt',
+      'messages.createdAt',
+      ORIGINAL.as('original'),
+    ]) as ReturnType<typeof selectMessages>;
+
+/** A member reads from the moment of joining, and that goes for quotes too. */
+export const toMessage = ({ original, ...row }: MessageRow, joinedSeq: number): Message => ({
+  ...row,
+  replyTo: original && original.seq >= joinedSeq ? quoteOf(original) : null,
+});
+
+/** Part of the statement that reads the messages, so no removal can fall between the check and the read. */
+export const isReadableBy = (userId: string): Condition =>
+  sql`exists (select from members reader where reader.conversation_id = messages.conversation_id
+    and reader.user_id = ${userId} and reader.joined_seq <= messages.seq)`;
+
+export const isAmong = (
+  keys: readonly (readonly [conversationId: string, seq: number, ...unknown[]])[],
+): Condition =>
+  sql`(messages.conversation_id, messages.seq) in (
+    select * from unnest(${keys.map((key) => key[0])}::uuid[], ${keys.map((key) => key[1])}::integer[]))`;
+
+/** Whether the private upload at `url` is in a message that the account can read, or is its group's picture. */
+export const sharesImage = async (ctx: Context, userId: string, url: string): Promise<boolean> => {
+  const { shared } = await ctx.db
+    .selectNoFrom(
+      sql<boolean>`exists (select from messages where image_url = ${url} and ${isReadableBy(userId)})
+        or exists (select from conversations join members on conversation_id = conversations.id
+          where picture_url = ${url} and user_id = ${userId})`.as('shared'),
+    )
+    .executeTakeFirstOrThrow();
+  return shared;
+};

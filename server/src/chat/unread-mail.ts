@@ -1,0 +1,52 @@
+import { DAY_MS, MINUTE_MS } from '@student-career/contract/time';
+import { sql } from 'kysely';
+
+import { queueMail } from '../notifications/outbox';
+import { inTransaction } from '../platform/context';
+import type { Context } from '../platform/context';
+import { shifted } from '../platform/local-time';
+import { appLink } from '../platform/mailer';
+import { TITLE } from './conversations/inbox';
+import { IS_ACCEPTED, NAMES_MEMBER, UNREAD_MESSAGES } from './membership';
+
+export const UNREAD_WAIT_MS = 30 * MINUTE_MS;
+
+/** Only conversations that moved this lately are looked at, so a run does not grow with the archive. */
+const LOOK_BACK_MS = 3 * DAY_MS;
+const MAX_TITLES = 10;
+
+/** Marks what is due as mailed. A conversation is not mailed about again until that much of it has been read. */
+const claimDue = async (ctx: Context): Promise<{ userId: string; titles: string[] }[]> => {
+  const { rows } = await sql<{ userId: string; titles: string[] }>`
+    with due as (
+      update members set emailed_seq = conversations.last_message_seq
+      from conversations, users as reader
+      where conversations.id = members.conversation_id and reader.id = members.user_id
+        and conversations.active_at > ${shifted(ctx.now(), -LOOK_BACK_MS)}
+        and conversations.last_message_seq > members.read_seq and members.emailed_seq <= members.read_seq
+        and reader.email_unread_messages and reader.suspended_at is null and ${IS_ACCEPTED}
+        and exists (select ${UNREAD_MESSAGES} and messages.created_at <= ${shifted(ctx.now(), -UNREAD_WAIT_MS)}
+          and case when members.muted then ${NAMES_MEMBER} else not members.archived end)
+      returning members.user_id, ${TITLE} as title
+    )
+    select user_id, array_agg(title order by title) as titles from due group by user_id
+  `.execute(ctx.db);
+  return rows;
+};
+
+/** One mail for each person. It quotes no message, because a mail cannot be edited or taken back. */
+export const mailAboutUnread = (root: Context): Promise<void> =>
+  inTransaction(root, async (ctx) => {
+    const mails = (await claimDue(ctx)).map(({ userId, titles }) => ({
+      userId,
+      subject: 'You have unread messages',
+      body: [
+        'Messages are waiting for you in:',
+        ...titles.slice(0, MAX_TITLES).map((title) => `- ${title}`),
+        ...(titles.length > MAX_TITLES ? [`- and ${titles.length - MAX_TITLES} more`] : []),
+        `\n${appLink(ctx.config, '/messages')}`,
+        `\nYou can turn these mails off in Settings: ${appLink(ctx.config, '/settings')}`,
+      ].join('\n'),
+    }));
+    await queueMail(ctx, mails);
+  });
