@@ -2,6 +2,7 @@ import type { Feature } from '../platform/feature';
 import { serveConversations } from './conversations/routes';
 import { forgetChatAccount } from './forget';
 import { serveSocket } from './live/socket';
+import { reportableMessage } from './messages/reportable';
 import { serveMessages } from './messages/routes';
 import { sharesImage } from './messages/select';
 import { mailAboutUnread } from './unread-mail';
@@ -13,6 +14,7 @@ export const chat: Feature = {
     serveSocket(api);
   },
   jobs: [{ name: 'mail-about-unread-messages', cron: '*/10 * * * *', run: mailAboutUnread }],
+  reportable: { message: reportableMessage },
   sharesMedia: sharesImage,
   forgetAccount: forgetChatAccount,
 };
