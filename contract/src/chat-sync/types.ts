@@ -45,7 +45,7 @@ export interface ChatPlatform {
   random: () => number;
   newId: () => string;
   now: () => Date;
-  /** A message arrived that deserves a banner: accepted, not muted or naming you, and not in view. */
+  /** A message arrived that deserves a banner: accepted, and not muted or naming you. It may be in view. */
   onAlert?: (message: Message, conversation: Conversation) => void;
   /** The notification inbox has something new. */
   onNotified?: () => void;
@@ -126,7 +126,7 @@ export interface ChatEngine {
   stop: () => Promise<void>;
   /** Call when the network or the app comes back: reconnects now, or checks that the socket still lives. */
   wake: () => void;
-  /** Call when the app leaves or returns to the front. Behind, it saves, and open threads alert too. */
+  /** Call when the app leaves or returns to the front. It saves on leaving, and wakes on return. */
   setForeground: (foreground: boolean) => void;
 
   /** Loads a list's first page, also for pull to refresh. It is then kept in step. */

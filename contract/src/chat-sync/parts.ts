@@ -1,0 +1,12 @@
+import type { Link } from './link';
+import type { Store } from './store';
+import type { ChatPlatform, Failure } from './types';
+
+/** What the engine gives each of its parts. */
+export interface Parts {
+  platform: ChatPlatform;
+  store: Store;
+  link: Link;
+  /** A load failed, so the state may be behind until it is tried again. */
+  onFailure: (failure: Failure) => void;
+}
