@@ -3,7 +3,8 @@ import type { InferType } from 'yup';
 
 import { endpoint } from './endpoint';
 import { integer, listOf, text } from './fields';
-import { feeSchema } from './money';
+import { feeSchema, formatMoney } from './money';
+import type { Fee } from './money';
 
 export const costEstimateSchema = object({
   /** Tuition and living for the whole program. Null unless every part of it is known. */
@@ -13,6 +14,14 @@ export const costEstimateSchema = object({
 });
 
 export type CostEstimate = InferType<typeof costEstimateSchema>;
+
+/** "from €10,000 a year", to follow other words. */
+export const moneyInSentence = (fee: Fee): string =>
+  formatMoney(fee).replace(/^(From|Up to)/, (lead) => lead.toLowerCase());
+
+/** "About €44,000", "From €36,000". */
+export const totalText = (total: Fee): string =>
+  total.min === null || total.max === null ? formatMoney(total) : `About ${formatMoney(total)}`;
 
 export const getProgramCosts = endpoint({
   method: 'GET',

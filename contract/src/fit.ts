@@ -117,7 +117,7 @@ const workplace: Rule = ({ kind, countries, remoteAnywhere, visa }, { country })
   if (visa === 'sponsors') return yes('Abroad, and sponsors visas');
   return visa === 'none'
     ? no('Abroad with no visa sponsorship, so you need the right to work there')
-    : check('Abroad, and does not say whether it sponsors visas');
+    : check('Abroad, and no visa terms were found');
 };
 
 const nationality: Rule = ({ kind, countries }, { country }) => {
@@ -135,6 +135,11 @@ const need: Rule = ({ basis }, { needFlag }) => {
     : no('For financial need, which your profile does not state');
 };
 
+const ownTerms: Rule = ({ kind, basis }) =>
+  kind === 'scholarship' && (basis === 'other' || basis === null)
+    ? check('May have other conditions, so read its terms')
+    : undefined;
+
 const interest: Rule = ({ subject }, { interests }) => {
   if (!subject) return undefined;
   const label = SUBJECT_LABELS[subject];
@@ -142,10 +147,15 @@ const interest: Rule = ({ subject }, { interests }) => {
   return yes(`Matches your interest in ${label.charAt(0).toLowerCase()}${label.slice(1)}`);
 };
 
-const skills: Rule = (listing, profile) => {
-  const asked = valuesOf(listing, 'skill');
-  const held = asked.filter((skill) => isAmong(profile.skills, skill));
-  const lacking = asked.filter((skill) => !held.includes(skill));
+const skills: Rule = ({ facts = [] }, profile) => {
+  const asked = facts.filter(({ topic }) => topic === 'skill');
+  const had = asked.filter(({ value }) => isAmong(profile.skills, value));
+  // Whoever has Python lacks nothing that "Python or R" asks for.
+  const choicesMet = had.map(({ sentence }) => sentence).filter((sentence) => / or /.test(sentence));
+  const held = had.map(({ value }) => value);
+  const lacking = asked
+    .filter((fact) => !had.includes(fact) && !choicesMet.includes(fact.sentence))
+    .map(({ value }) => value);
   return [
     ...(held.length > 0 ? [yes(`Asks for ${named(held)}, which you have`)] : []),
     ...(lacking.length > 0 ? [check(`Asks for ${named(lacking)}, which your profile lacks`)] : []),
@@ -159,7 +169,18 @@ const apply = (rules: Rule[], listing: Terms, profile: FitProfile): FitLine[] =>
 export const scholarshipConditions = (listing: ListingSummary, profile: FitProfile): FitLine[] =>
   apply([nationality, grades, need], listing, profile);
 
-const RULES = [level, graduation, nationality, grades, need, workplace, interest, experience, skills];
+const RULES = [
+  level,
+  graduation,
+  nationality,
+  grades,
+  need,
+  ownTerms,
+  workplace,
+  interest,
+  experience,
+  skills,
+];
 const VERDICTS: Verdict[] = ['no', 'yes', 'check'];
 
 /** What stands in the way, then what fits, then what to check. What a listing does not state gets no line. */

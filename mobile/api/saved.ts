@@ -8,6 +8,7 @@ import { markListing } from '@/api/listings';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
+import { onAccountChange } from '@/utils/accountStorage';
 import { request } from '@/utils/http';
 import { showToast } from '@/utils/toast';
 import { attempt } from '@/utils/useAction';
@@ -23,36 +24,55 @@ let lastWrite: Promise<unknown> = Promise.resolve();
 const inTurn = async <Answer>(write: () => Promise<Answer>): Promise<Answer> => {
   const written = lastWrite.then(write, write);
   lastWrite = written;
-  const answer = await written;
-  // Fetching again is what updates the offline copies.
-  if (lastWrite === written) invalidate(listSaved, listReminders, getListing);
-  return answer;
+  try {
+    return await written;
+  } finally {
+    // Fetching again is what updates the offline copies.
+    if (lastWrite === written) invalidate(listSaved, listReminders, getListing);
+  }
+};
+
+/** What was kept with the listings unsaved since the app started. Saving one again brings it back. */
+const removedTracking = new Map<string, Tracking>();
+onAccountChange(() => removedTracking.clear());
+
+const store = async (id: string, body: Partial<Tracking>): Promise<void> => {
+  await request(saveListing, { params: { id }, body });
+  removedTracking.delete(id);
 };
 
 /** Saves the listing if it is not saved yet. */
-export const trackListing = async (id: string, body: Partial<Tracking>): Promise<void> => {
-  await inTurn(() => request(saveListing, { params: { id }, body }));
-  markListing(id, { saved: true, ...(body.appliedAt !== undefined && { applied: !!body.appliedAt }) });
-};
-
-const unsave = async (id: string): Promise<void> => {
-  const { removed } = await inTurn(() => request(unsaveListing, { params: { id } }));
-  if (!removed) return;
-  if (removed.appliedAt) markListing(id, { applied: false });
-  // Undo leaves out an empty date, which would clear the mark of an application made here.
-  const kept = { ...removed, appliedAt: removed.appliedAt ?? undefined };
-  showToast(removed.note ? 'Removed from Saved, with your note' : 'Removed from Saved', {
-    label: 'Undo',
-    onPress: () => attempt(() => trackListing(id, kept)),
+export const trackListing = (id: string, change: Partial<Tracking>): Promise<void> =>
+  inTurn(async () => {
+    await store(id, change);
+    if (change.appliedAt !== undefined) markListing(id, { saved: true, applied: !!change.appliedAt });
   });
-};
+
+const save = (id: string): Promise<void> =>
+  inTurn(async () => {
+    const kept = removedTracking.get(id);
+    await store(id, kept ?? {});
+    if (kept?.appliedAt) markListing(id, { applied: true });
+  });
+
+const unsave = (id: string): Promise<void> =>
+  inTurn(async () => {
+    const { removed } = await request(unsaveListing, { params: { id } });
+    if (!removed) return;
+    removedTracking.set(id, removed);
+    if (removed.appliedAt) markListing(id, { applied: false });
+    showToast(removed.note ? 'Removed from Saved, with your note' : 'Removed from Saved', {
+      label: 'Undo',
+      onPress: () => setSaved({ id }, true),
+    });
+  });
 
 /** Shows at once on every list. A failure puts the bookmark back and shows itself. */
 export const setSaved = ({ id }: Pick<ListingSummary, 'id'>, saved: boolean): void =>
   attempt(async () => {
     markListing(id, { saved });
     try {
-      await (saved ? inTurn(() => request(saveListing, { params: { id }, body: {} })) : unsave(id));
+      await (saved ? save(id) : unsave(id));
     } catch (error) {
       markListing(id, { saved: !saved });
       throw error;

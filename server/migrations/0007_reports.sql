@@ -17,3 +17,6 @@ create index on reports (author_id);
 
 -- Scholarship matches are read in this order.
 create index on opportunities (coalesce(deadline, '9999-12-31'), id) where kind = 'scholarship' and status = 'open';
+
+-- A program's estimate falls back on the living costs that other universities in its country state.
+create index on organisations (country) where living_cost_per_year is not null;

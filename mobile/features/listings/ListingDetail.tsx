@@ -34,7 +34,12 @@ const ListingDetail = ({ id }: ListingDetailProps): ReactElement => {
       scroll
       className="gap-5"
       onRefresh={read.refresh}
-      header={<TitleBar backTo="/search" actions={listing && <HeaderActions listing={listing} />} />}
+      header={
+        <TitleBar
+          backTo="/search"
+          actions={listing && listing.status !== 'draft' && <HeaderActions listing={listing} />}
+        />
+      }
       footer={listing && <ApplyBar listing={listing} />}
     >
       <StaleNote read={read} />

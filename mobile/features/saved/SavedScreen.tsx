@@ -6,11 +6,13 @@ import Screen from '@/common/Screen';
 import TitleBar from '@/common/TitleBar';
 import UnderlineTabs from '@/common/UnderlineTabs';
 import SavedList from '@/features/saved/SavedList';
+import SavedUniversities from '@/features/universities/SavedUniversities';
 
 const TABS = [
   { value: 'all', label: 'All' },
   { value: 'jobs', label: 'Jobs' },
   { value: 'study', label: 'Study' },
+  { value: 'universities', label: 'Universities' },
   { value: 'applied', label: 'Applied' },
 ] as const;
 
@@ -29,7 +31,7 @@ const SavedScreen = (): ReactElement => {
   return (
     <Screen header={<TitleBar title="Saved" backTo="/more" actions={searches} />}>
       <UnderlineTabs options={TABS} value={tab} onChange={(value) => router.setParams({ tab: value })} />
-      <SavedList key={tab} group={tab} />
+      {tab === 'universities' ? <SavedUniversities /> : <SavedList key={tab} group={tab} />}
     </Screen>
   );
 };

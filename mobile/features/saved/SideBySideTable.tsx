@@ -1,6 +1,6 @@
+import { totalText } from '@student-career/contract/costs';
 import { howYouFit } from '@student-career/contract/fit';
 import type { Listing } from '@student-career/contract/listings';
-import { formatMoney } from '@student-career/contract/money';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -20,7 +20,7 @@ const NOT_ITS_KIND = <FactValue small value="–" />;
 const WholeCost = ({ id }: Pick<Listing, 'id'>): ReactElement => {
   const { data, error } = useProgramCosts(id);
   const unknown = (data ?? error) && 'Not known';
-  return <FactValue small value={data?.total ? `About ${formatMoney(data.total)}` : unknown} />;
+  return <FactValue small value={data?.total ? totalText(data.total) : unknown} />;
 };
 
 interface SideBySideTableProps {

@@ -1,6 +1,7 @@
+import { moneyInSentence } from '@student-career/contract/costs';
 import type { CostEstimate } from '@student-career/contract/costs';
 import type { ListingContent } from '@student-career/contract/listings';
-import { formatAmount, formatMoney, PERIODS_PER_YEAR } from '@student-career/contract/money';
+import { formatAmount, PERIODS_PER_YEAR } from '@student-career/contract/money';
 import type { Fee } from '@student-career/contract/money';
 import dayjs from 'dayjs';
 
@@ -8,10 +9,10 @@ import { fromDollars, toDollars } from '../rates/rates';
 import type { Rates } from '../rates/rates';
 
 export interface CostInputs extends Pick<ListingContent, 'tuition' | 'durationMonths' | 'studyModes'> {
-  /** The university's figures, both in `currency`. */
-  tuitionPerYear: number | null;
-  livingCostPerYear: number | null;
-  currency: string | null;
+  /** What the university's page gives for its programs in general. */
+  usualTuition: Fee | null;
+  /** `source` says whose figure it is. */
+  living: { fee: Fee; source: string } | null;
 }
 
 interface Part {
@@ -22,9 +23,6 @@ interface Part {
 
 const unknown = (step: string): Part => ({ cost: null, step });
 
-const yearly = (amount: number | null, currency: string | null): Fee | null =>
-  amount === null || !currency ? null : { min: amount, max: amount, currency, period: 'year' };
-
 const mapped = (fee: Fee, change: (amount: number) => number): Fee => ({
   min: fee.min === null ? null : Math.round(change(fee.min)),
   max: fee.max === null ? null : Math.round(change(fee.max)),
@@ -34,24 +32,28 @@ const mapped = (fee: Fee, change: (amount: number) => number): Fee => ({
 
 const overTime = (name: string, fee: Fee, times: number, months: number): Part => {
   const cost = mapped(fee, (amount) => amount * times);
-  return {
-    cost,
-    step: `${name}: ${formatMoney(fee)} for ${Math.round(months)} months is ${formatMoney(cost)}.`,
-  };
+  const sum = times === 1 ? '' : `, so ${moneyInSentence(cost)} over ${Math.round(months)} months`;
+  return { cost, step: `${name}: ${moneyInSentence(fee)}${sum}.` };
 };
 
-const tuitionPart = (inputs: CostInputs, months: number): Part => {
-  const fee = inputs.tuition ?? yearly(inputs.tuitionPerYear, inputs.currency);
+const offersOnly = (modes: CostInputs['studyModes'], mode: 'online' | 'parttime'): boolean =>
+  modes.includes(mode) && !modes.includes(mode === 'online' ? 'campus' : 'fulltime');
+
+const tuitionPart = ({ tuition, usualTuition, studyModes }: CostInputs, months: number): Part => {
+  // A university's usual figure is for full-time study on campus.
+  const isUsual = !offersOnly(studyModes, 'online') && !offersOnly(studyModes, 'parttime');
+  const fee = tuition ?? (isUsual ? usualTuition : null);
   if (!fee) return unknown('Tuition is not stated.');
-  const name = inputs.tuition ? 'Tuition' : "Tuition (the university's usual, as the program states none)";
+  const name = tuition ? 'Tuition' : 'Usual tuition at this university, as the program states none';
+  if (fee.max === 0) return { cost: mapped(fee, Number), step: `${name}: no charge.` };
 
   // Within one year, a yearly fee and a whole fee are the same.
-  if (fee.period === 'total' || (fee.period === null && (months <= 12 || fee.max === 0))) {
-    return { cost: mapped(fee, Number), step: `${name}: ${formatMoney(fee)}.` };
+  if (fee.period === 'total' || (fee.period === null && months <= 12)) {
+    return { cost: mapped(fee, Number), step: `${name}: ${moneyInSentence(fee)}.` };
   }
   if (fee.period === null) {
     return unknown(
-      `Tuition is ${formatMoney(fee)}, and the listing does not say whether that is for a year or in all.`,
+      `Tuition is ${moneyInSentence(fee)}, and the listing does not say whether that is for a year or in all.`,
     );
   }
   // A nine-month course is a whole academic year.
@@ -60,13 +62,15 @@ const tuitionPart = (inputs: CostInputs, months: number): Part => {
   return overTime(name, fee, (charged / 12) * PERIODS_PER_YEAR[fee.period], months);
 };
 
-const livingPart = ({ livingCostPerYear, currency, studyModes }: CostInputs, months: number): Part => {
-  if (studyModes.includes('online') && !studyModes.includes('campus')) {
+const livingPart = ({ living, studyModes }: CostInputs, months: number): Part => {
+  if (offersOnly(studyModes, 'online'))
     return unknown('It is taught online, so living costs depend on where you are.');
-  }
-  const fee = yearly(livingCostPerYear, currency);
-  return fee ? overTime('Living', fee, months / 12, months) : unknown('Living costs there are not stated.');
+  if (!living) return unknown('Living costs there are not stated.');
+  return overTime(`Living, ${living.source}`, living.fee, months / 12, months);
 };
+
+// An imported figure can be rent and insurance alone.
+const CAVEAT = 'The living figure may leave out food, travel and visa fees.';
 
 /** Three figures are as many as an estimate deserves. */
 const roughly = (amount: number): number => Number(amount.toPrecision(3));
@@ -75,9 +79,7 @@ const roughly = (amount: number): number => Number(amount.toPrecision(3));
 export const estimateCost = (inputs: CostInputs, rates: Rates): CostEstimate => {
   const months = inputs.durationMonths;
   if (months === null) {
-    const living = yearly(inputs.livingCostPerYear, inputs.currency);
-    const known = living ? [`Living costs about ${formatMoney(living)}.`] : [];
-    return { total: null, steps: ['The duration is not stated.', ...known] };
+    return { total: null, steps: ['The duration is not stated.', livingPart(inputs, 12).step] };
   }
 
   const [tuition, living] = [tuitionPart(inputs, months), livingPart(inputs, months)];
@@ -97,5 +99,5 @@ export const estimateCost = (inputs: CostInputs, rates: Rates): CostEstimate => 
     const date = dayjs(rates.date).format('D MMMM YYYY');
     steps.push(`Living is ${formatAmount(livingCost, to)} at the reference rate of ${date}.`);
   }
-  return { total: mapped(tuition.cost, (amount) => roughly(amount + livingCost)), steps };
+  return { total: mapped(tuition.cost, (amount) => roughly(amount + livingCost)), steps: [...steps, CAVEAT] };
 };

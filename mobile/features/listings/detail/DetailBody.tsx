@@ -43,7 +43,9 @@ const DetailBody = ({ listing }: DetailBodyProps): ReactElement => {
           </View>
         </Section>
       )}
-      {requirements || isProgram ? (
+      {requirements.startsWith('#') ? (
+        <Markdown source={requirements} />
+      ) : requirements || isProgram ? (
         <Section title={isProgram ? 'Entry requirements' : 'Requirements'}>
           {requirements ? <Markdown source={requirements} /> : <AppText color="muted">Not stated</AppText>}
         </Section>

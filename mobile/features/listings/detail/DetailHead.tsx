@@ -13,8 +13,8 @@ import SourcedTags from '@/features/listings/detail/SourcedTags';
 import { answersText } from '@/features/listings/wording';
 
 const recordOf = ({ answers, appliesHere }: ShownListing): string => {
-  if (!appliesHere) return 'Takes applications elsewhere, for no coins';
-  return answers ? answersText(answers) : 'Too few applications yet for an answer record';
+  if (!appliesHere) return 'Applications go to them and cost no coins';
+  return answers ? answersText(answers) : 'No answer record yet';
 };
 
 interface DetailHeadProps {

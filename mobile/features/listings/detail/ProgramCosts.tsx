@@ -1,6 +1,6 @@
+import { totalText } from '@student-career/contract/costs';
 import { countryName } from '@student-career/contract/countries';
 import type { Listing } from '@student-career/contract/listings';
-import { formatMoney } from '@student-career/contract/money';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -28,7 +28,7 @@ const ProgramCosts = ({ listing: { id, orgId, orgName, orgLogoUrl } }: ProgramCo
         {data ? (
           <Card ground="fill" className="gap-1.5">
             <AppText selectable variant="control">
-              {data.total ? `About ${formatMoney(data.total)}` : 'Too little is stated for a total'}
+              {data.total ? totalText(data.total) : 'Too little is stated for a total'}
             </AppText>
             {data.steps.map((step) => (
               <AppText key={step} selectable variant="detail" color="muted">

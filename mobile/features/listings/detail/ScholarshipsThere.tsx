@@ -25,7 +25,7 @@ const ScholarshipsThere = ({ orgId }: ScholarshipsThereProps): ReactElement | nu
         <Row
           bare
           chevron
-          title="None that is open now"
+          title="None at the moment"
           detail="See your matches elsewhere"
           onPress={() => router.push('/scholarships')}
         />

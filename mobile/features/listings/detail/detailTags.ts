@@ -24,19 +24,29 @@ const tagsOn = (
 ): SourcedTag[] =>
   factsOn(listing, topic).map(({ value, sentence }) => ({ label: label(value), tone: 'neutral', sentence }));
 
-const postedText = (postedAt: string): string =>
-  `Posted ${daysUntil(postedAt) >= -14 ? relativeDay(postedAt) : shortDate(postedAt)}`;
+const RECENT_DAYS = 14;
+const STALE_DAYS = 90;
+
+/** With no deadline to go by, an old posting may well be filled. */
+const postedTag = ({ postedAt, deadline, status }: ShownListing): SourcedTag | null => {
+  if (!postedAt) return null;
+  const age = -daysUntil(postedAt);
+  return {
+    label: `Posted ${age <= RECENT_DAYS ? relativeDay(postedAt) : shortDate(postedAt)}`,
+    tone: age > STALE_DAYS && !deadline && status === 'open' ? 'warn' : 'neutral',
+  };
+};
 
 export const headlineTags = (listing: ShownListing): SourcedTag[] => {
-  const { visa, minYears, postedAt, isSample } = listing;
+  const { visa, minYears, isSample } = listing;
   const tags: (SourcedTag | false | null)[] = [
     closingTag(listing),
     visa && { ...VISA_TAGS[visa], sentence: factsOn(listing, 'visa')[0]?.sentence },
     minYears !== null && { ...yearsTag(minYears), sentence: factsOn(listing, 'years')[0]?.sentence },
-    postedAt !== null && { label: postedText(postedAt), tone: 'neutral' },
-    isSample && { label: 'Sample', tone: 'neutral' },
     ...tagsOn(listing, 'degree', (degree) => DEGREE_NAMES[degree] ?? degree),
     ...tagsOn(listing, 'graduation', (years) => `Graduating ${years.replace('-', '–')}`),
+    postedTag(listing),
+    isSample && { label: 'Sample', tone: 'neutral' },
   ];
   return tags.filter((tag) => !!tag);
 };

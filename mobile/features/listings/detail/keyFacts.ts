@@ -1,5 +1,5 @@
 import { countryName } from '@student-career/contract/countries';
-import type { ListingKind } from '@student-career/contract/listings';
+import type { ListingKind, Place } from '@student-career/contract/listings';
 import dayjs from 'dayjs';
 
 import type { ShownListing } from '@/features/listings/detail/shown';
@@ -8,6 +8,7 @@ import {
   DEGREE_LEVEL_LABELS,
   EMPLOYMENT_TYPE_LABELS,
   STUDY_MODE_LABELS,
+  WORK_MODE_LABELS,
 } from '@/features/listings/labels';
 import { VISA_TAGS } from '@/features/listings/tags';
 import { deadlineText, durationText, moneyText, placeText } from '@/features/listings/wording';
@@ -24,11 +25,20 @@ type Reader = (listing: ShownListing) => string | null | undefined;
 const length = ({ durationMonths }: ShownListing): string | null =>
   durationMonths === null ? null : durationText(durationMonths);
 
-const place: Reader = (listing) => {
-  const [only, ...others] = listing.locations;
-  if (!only?.city || !only.country || others.length > 0) return placeText(listing, PLACES_IN_GRID);
-  const city = [...new Set([only.city, only.region, countryName(only.country)])].filter(Boolean).join(', ');
-  return placeText({ ...listing, locations: [{ ...only, city }] });
+/** One city is given with its country. Hybrid and on-site work are named under "Work". */
+const place: Reader = ({ locations, remoteAnywhere, workMode }) => {
+  const inFull = ({ city, region, country }: Place): Place => ({
+    city: [...new Set([city, region, country && countryName(country)])].filter(Boolean).join(', '),
+    country,
+  });
+  return placeText(
+    {
+      locations: locations.length === 1 ? locations.map(inFull) : locations,
+      remoteAnywhere,
+      workMode: workMode === 'remote' ? workMode : null,
+    },
+    PLACES_IN_GRID,
+  );
 };
 
 /** A source that gives words in place of a figure or a date has them shown under the grid. */
@@ -50,7 +60,8 @@ const READERS = {
           listing.startsOn ? longDate(listing.startsOn) : length(listing) && 'No date stated',
           length(listing),
         ),
-  Hours: ({ employmentType }) => employmentType && EMPLOYMENT_TYPE_LABELS[employmentType],
+  Work: ({ employmentType, workMode }) =>
+    dotted(employmentType && EMPLOYMENT_TYPE_LABELS[employmentType], workMode && WORK_MODE_LABELS[workMode]),
   Visa: ({ visa }) => visa && VISA_TAGS[visa].label,
   Level: ({ degreeLevel }) => degreeLevel && DEGREE_LEVEL_LABELS[degreeLevel],
   Duration: length,
@@ -70,7 +81,7 @@ const READERS = {
 
 export type FactLabel = keyof typeof READERS;
 
-const WORK: FactLabel[] = ['Place', 'Pay', 'Starts', 'Apply by', 'Hours', 'Visa'];
+const WORK: FactLabel[] = ['Place', 'Pay', 'Starts', 'Apply by', 'Work', 'Visa'];
 
 export const FACT_LABELS: Record<ListingKind, FactLabel[]> = {
   job: WORK,
