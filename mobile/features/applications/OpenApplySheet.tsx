@@ -95,7 +95,7 @@ const OpenApplySheet = ({ listing, onClose }: OpenApplySheetProps): ReactElement
         control={control}
         name="boosted"
         label={`Boost for ${BOOST_COST} coins`}
-        hint="Boosted applications come first in the reader's list."
+        hint="The organisation sees it first."
       />
       <AppText variant="detail" color="muted">
         {whatIsShared(listing)} You earn coins by learning. They come back if you withdraw, or if the listing

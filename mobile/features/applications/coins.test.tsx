@@ -1,4 +1,9 @@
-import { createApplication, getApplyContext, listApplications } from '@student-career/contract/applications';
+import {
+  boostApplication,
+  createApplication,
+  getApplyContext,
+  listApplications,
+} from '@student-career/contract/applications';
 import { getHome } from '@student-career/contract/home';
 import { createAttempt, getActivity } from '@student-career/contract/learning';
 import { BLANK_LISTING, getListing } from '@student-career/contract/listings';
@@ -116,6 +121,20 @@ test('the Wallet stays readable offline', async () => {
   await screen.findByText(/^Saved /);
   expect(screen.getByText('Welcome coins')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /extra slot/ })).toBeDisabled();
+});
+
+test('the Wallet boosts the chosen application and shows the new balance', async () => {
+  answer(getWallet, { ...pageWith(), coins: 12 });
+  const offered = answer(listApplications, pageWith({ id: 'waiting', listing: bursary }));
+  await renderApp('/wallet');
+  await press(/Redeem a boost/);
+
+  const boost = answer(boostApplication, {});
+  answer(getWallet, { ...pageWith(), coins: 2 });
+  await press(/Boost First Steps Bursary/);
+  await screen.findByText('2 coins');
+  expect(offered.mock.calls[0][0].query).toMatchObject({ boostable: true });
+  expect(boost.mock.lastCall[0].params).toEqual({ id: 'waiting' });
 });
 
 test('with no store, Plan says that Premium cannot be bought', async () => {

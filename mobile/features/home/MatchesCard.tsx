@@ -10,6 +10,10 @@ import { closingTag, isNew } from '@/features/listings/tags';
 import { placeText } from '@/features/listings/wording';
 import { dotted } from '@/utils/words';
 
+/** One place or "Remote", to leave room for the tag. */
+const briefPlace = (listing: ListingSummary): string =>
+  listing.workMode === 'remote' ? 'Remote' : placeText({ ...listing, workMode: null }, 1);
+
 const drawTag = (listing: ListingSummary): ReactElement | false => {
   if (listing.applied) return <Tag label="Applied" tone="info" />;
   const closing = closingTag(listing);
@@ -28,7 +32,7 @@ const MatchesCard = ({ matches }: MatchesCardProps): ReactElement => (
         key={listing.id}
         bare
         title={listing.title}
-        detail={dotted(listing.orgName, placeText(listing, 1), listing.isSample && 'Sample')}
+        detail={dotted(listing.orgName, briefPlace(listing), listing.isSample && 'Sample')}
         trailing={drawTag(listing)}
         onPress={() => openListing(listing)}
       />

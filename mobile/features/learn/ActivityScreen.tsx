@@ -21,7 +21,7 @@ const ActivityScreen = (): ReactElement => {
   if (read.data) return <ActivityIntro activity={read.data} onStart={setPlaying} />;
 
   return (
-    <Screen scroll header={<TitleBar backTo="/learn" />}>
+    <Screen scroll header={<TitleBar title="Learn" backTo="/learn" />}>
       {hasCode(read.error, 'PREMIUM_REQUIRED') ? (
         <EmptyState
           icon="lock-closed"

@@ -23,5 +23,5 @@ export const termsOfPlay = ({ type, completed, coinReward, xpReward }: ActivityS
   const reward = `${coinReward} coins and ${xpReward} XP`;
   return type === 'questionnaire'
     ? `There are no wrong answers, and yours are not stored. Finishing earns ${reward}.`
-    : `All right earns ${reward}, and fewer earns a share. Only your first attempt pays.`;
+    : `Earn up to ${reward}, by your score. Only your first attempt pays.`;
 };

@@ -42,7 +42,7 @@ const WalletHeader = ({ coins, onBoost }: WalletHeaderProps): ReactElement => {
         bare
         icon="flash-outline"
         title="Boost an application"
-        detail={dotted("Comes first in the reader's list", shortOf(BOOST_COST))}
+        detail={dotted('The organisation sees it first', shortOf(BOOST_COST))}
         action={
           <Button
             small

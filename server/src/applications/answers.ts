@@ -60,13 +60,13 @@ export const answer = async (ctx: Context, ownerId: string, ids: string[], statu
     .execute();
   await notify(
     ctx,
-    changing.flatMap(({ userId, title, name, emailApplicationUpdates }) =>
+    changing.flatMap(({ id, userId, title, name, emailApplicationUpdates }) =>
       userId
         ? {
             userId,
             title,
             body: `${name} ${NEWS[status]}.`,
-            link: '/applications',
+            link: `/applications/${id}`,
             email: emailApplicationUpdates === true,
           }
         : [],

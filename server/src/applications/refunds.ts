@@ -35,11 +35,11 @@ export const refundUnreviewed = async (ctx: Context, closedListingIds: string[])
   const refunded = await refund(ctx, 'opportunityId', closedListingIds);
   await notify(
     ctx,
-    refunded.map(({ userId, amount, label }) => ({
+    refunded.map(({ userId, refId, amount, label }) => ({
       userId,
       title: `${label} has closed`,
       body: `Your application was not reviewed, so your ${amount} coins are back.`,
-      link: '/applications',
+      link: `/applications/${refId}`,
     })),
   );
 };

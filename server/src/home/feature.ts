@@ -6,7 +6,7 @@ import type { Feature } from '../platform/feature';
 import { newForYou } from '../saved-searches/new-matches';
 import { matchScholarships } from '../scholarships/matches';
 
-const ROWS_PER_CARD = 3;
+const ROWS_PER_CARD = 2;
 
 export const home: Feature = {
   routes: (api) =>

@@ -44,7 +44,9 @@ export const markAttempt = async (
     .values({ ...result, countsUntil: isRetake ? null : countsUntil, completedAt: ctx.now() })
     .returning(['id', 'completedAt'])
     .executeTakeFirstOrThrow();
-  await addCoins(ctx, { userId, amount: coinsAwarded, reason: 'activity', refId: id, label: exercise.title });
+  // A daily challenge has its topic's title, as the module does.
+  const label = exercise.period === 'daily' ? `Daily challenge: ${exercise.title}` : exercise.title;
+  await addCoins(ctx, { userId, amount: coinsAwarded, reason: 'activity', refId: id, label });
   if (xpAwarded > 0) await updateAccount(ctx, userId, { xp: account.xp + xpAwarded });
 
   const level = levelForXp(account.xp + xpAwarded);
