@@ -66,6 +66,7 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
     if (frame.type === 'removed') marks.confirmRead(frame.conversationId, Infinity);
     inbox.lane.hear(frame);
     threads.hear(frame);
+    if (frame.type === 'message_changed') platform.onMessageChanged?.(messageIn(frame));
     if (frame.type !== 'message' || !frame.authorId) return;
     typing.show(frame.conversationId, frame.authorId, false);
     if (frame.authorId === platform.userId) outbox.confirm([frame]);

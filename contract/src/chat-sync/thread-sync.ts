@@ -44,7 +44,7 @@ export class ThreadSync {
     this.atEnd = seq === undefined;
     return this.load('window', {
       fetch: () => {
-        if (covers(this.thread, this.target)) return undefined;
+        if (covers(this.thread, this.target)) return void this.update({ error: null });
         this.update({ loading: 'window', error: null });
         return this.parts.platform.request(getHistory, {
           params: { id: this.id },

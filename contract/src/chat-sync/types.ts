@@ -47,6 +47,8 @@ export interface ChatPlatform {
   now: () => Date;
   /** A message arrived that deserves a banner: accepted, and not muted or naming you. It may be in view. */
   onAlert?: (message: Message, conversation: Conversation) => void;
+  /** A message was edited, deleted, pinned or the like, whether or not a window holds it. */
+  onMessageChanged?: (message: Message) => void;
   /** The notification inbox has something new. */
   onNotified?: () => void;
 }

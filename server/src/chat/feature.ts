@@ -5,6 +5,7 @@ import { serveSocket } from './live/socket';
 import { reportableMessage } from './messages/reportable';
 import { serveMessages } from './messages/routes';
 import { sharesImage } from './messages/select';
+import { seedConversations } from './samples/conversations';
 import { mailAboutUnread } from './unread-mail';
 
 export const chat: Feature = {
@@ -14,6 +15,7 @@ export const chat: Feature = {
     serveSocket(api);
   },
   jobs: [{ name: 'mail-about-unread-messages', cron: '*/10 * * * *', run: mailAboutUnread }],
+  samples: seedConversations,
   reportable: { message: reportableMessage },
   sharesMedia: sharesImage,
   forgetAccount: forgetChatAccount,

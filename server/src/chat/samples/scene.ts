@@ -1,0 +1,67 @@
+import type { ConversationSettings } from '@student-career/contract/chat';
+import type { NewMessage } from '@student-career/contract/chat-messages';
+import { MINUTE_MS } from '@student-career/contract/time';
+
+import type { Context } from '../../platform/context';
+import { sampleAccount } from '../../samples/accounts';
+import type { SamplePerson } from '../../samples/accounts';
+import { changeSettings, markRead } from '../conversations/settings';
+import { startConversation } from '../conversations/start';
+import { requireMembership } from '../membership';
+import { react } from '../messages/change';
+import { prepareMessage } from '../messages/prepare';
+import { storeMessages } from '../messages/store';
+
+export const minutesEarlier = (ctx: Context, minutes: number): Context => {
+  const then = new Date(ctx.now().getTime() - minutes * MINUTE_MS);
+  return { ...ctx, now: () => then };
+};
+
+export const sampleId = async (ctx: Context, person: SamplePerson): Promise<string> =>
+  (await sampleAccount(ctx, person)).id;
+
+/** One sample conversation, played through the real rules. Times are in minutes before now. */
+export class Scene {
+  private constructor(
+    private readonly ctx: Context,
+    private readonly id: string,
+  ) {}
+
+  /** The first of `people` starts it. */
+  static async open(ctx: Context, ago: number, people: SamplePerson[], name?: string): Promise<Scene> {
+    const [founderId = '', ...memberIds] = await Promise.all(people.map((person) => sampleId(ctx, person)));
+    return new Scene(ctx, await startConversation(minutesEarlier(ctx, ago), founderId, { memberIds, name }));
+  }
+
+  /** Returns the message's id. */
+  async say(ago: number, person: SamplePerson, text: string, extras: NewMessage = {}): Promise<string> {
+    const ctx = minutesEarlier(this.ctx, ago);
+    const sender = { conversationId: this.id, authorId: await sampleId(ctx, person) };
+    const [stored = new Error('Nothing was stored.')] = await storeMessages(ctx, [
+      await prepareMessage(ctx, sender, { text, ...extras }),
+    ]);
+    if (stored instanceof Error) throw stored;
+    const { id } = await ctx.db
+      .selectFrom('messages')
+      .select('id')
+      .where((eb) => eb.and({ conversationId: this.id, seq: stored.seq }))
+      .executeTakeFirstOrThrow();
+    return id;
+  }
+
+  async react(messageId: string, emoji: string, ...people: SamplePerson[]): Promise<void> {
+    for (const person of people) await react(this.ctx, await sampleId(this.ctx, person), messageId, emoji);
+  }
+
+  async readBy(...people: SamplePerson[]): Promise<void> {
+    for (const person of people) await markRead(this.ctx, await this.member(person));
+  }
+
+  async set(person: SamplePerson, settings: Partial<ConversationSettings>): Promise<void> {
+    await changeSettings(this.ctx, await this.member(person), settings);
+  }
+
+  private async member(person: SamplePerson) {
+    return requireMembership(this.ctx, await sampleId(this.ctx, person), this.id);
+  }
+}
