@@ -9,7 +9,8 @@ import type {
 
 import { borderless, chosenValues, FILTERS } from './filters';
 import type { Scope } from './filters';
-import { countWithin, intersectionOf, keyOf } from './slots';
+import { keyOf } from './groups';
+import { intersectionOf } from './slots';
 import type { Slots } from './slots';
 
 const MOST_CITIES = 30;
@@ -31,12 +32,14 @@ const countGroups = (
   within: Slots,
 ): ValueCount[] => {
   const everywhere = name === 'country' ? within.intersection_size(borderless(index)) : 0;
-  const counts: ValueCount[] = [];
-  for (const [id, group] of index.groups[name].all) {
-    const count = countWithin(group, within);
-    if (count > 0) counts.push({ value: name === 'country' ? id : group.label, count: count + everywhere });
+  const counts = index.groups[name].count(within);
+  // Sorting bare numbers first spares sorting thousands of cities.
+  const least = name === 'city' ? (Uint32Array.from(counts.values()).sort().at(-MOST_CITIES) ?? 0) : 0;
+  const offered: ValueCount[] = [];
+  for (const [{ id, label }, count] of counts) {
+    if (count >= least) offered.push({ value: name === 'country' ? id : label, count: count + everywhere });
   }
-  return name === 'city' ? counts.sort(commonestFirst).slice(0, MOST_CITIES) : counts;
+  return name === 'city' ? offered.sort(commonestFirst).slice(0, MOST_CITIES) : offered;
 };
 
 const countFilter = (scope: Scope, name: FilterName, within: Slots, chosen: string[]): ValueCount[] => {
@@ -49,8 +52,11 @@ const countFilter = (scope: Scope, name: FilterName, within: Slots, chosen: stri
     name === 'country' || name === 'city' || name === 'language'
       ? countGroups(scope, name, within)
       : (values?.(scope) ?? []).map(String).map(count);
-  const chosenKeys = chosen.map(keyOf);
-  const isChosen = ({ value }: ValueCount): boolean => chosen.length > 0 && chosenKeys.includes(keyOf(value));
+  // A city or a language may be chosen in another spelling than the one offered.
+  const identify = name === 'city' || name === 'language' ? keyOf : String;
+  const chosenIds = chosen.map((value) => identify(value));
+  const isChosen = ({ value }: ValueCount): boolean =>
+    chosen.length > 0 && chosenIds.includes(identify(value));
 
   return [...offered.filter((offer) => offer.count > 0 && !isChosen(offer)), ...chosen.map(count)].sort(
     stepped ? (a, b) => Number(a.value) - Number(b.value) : commonestFirst,

@@ -14,9 +14,10 @@ import { DAY_MS, HOUR_MS } from '@student-career/contract/time';
 import { fromDollars, toDollars } from '../../rates/rates';
 import { yearlyPay, yearlyTuition } from '../../rates/yearly';
 import type { Traits } from './entry';
+import { keyOf } from './groups';
 import { isBorderless } from './listing-index';
 import type { ListingIndex } from './listing-index';
-import { keyOf, unionOf } from './slots';
+import { unionOf } from './slots';
 import type { Slots } from './slots';
 
 export interface Scope {
@@ -42,7 +43,10 @@ const oneOf = (
 ): Filter => ({
   values: () => values,
   select: ({ index }, value) =>
-    index.where(`${name} ${value}`, (traits) => [read(traits)].flat().map(String).includes(value)),
+    index.where(`${name} ${value}`, (traits) => {
+      const own = read(traits);
+      return Array.isArray(own) ? own.map(String).includes(value) : String(own) === value;
+    }),
 });
 
 /** `toBound` turns the chosen value into what `passes` compares against. */

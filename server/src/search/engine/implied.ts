@@ -3,8 +3,8 @@ import type { FilterName, SearchCriteria } from '@student-career/contract/search
 
 import { QUERY_PART } from '../text/query';
 import { chosenValues } from './filters';
+import { keyOf } from './groups';
 import type { ListingIndex } from './listing-index';
-import { keyOf } from './slots';
 
 const LONGEST_NAME = 4;
 const PLACE_LEADS = new Set([' in', ' near', ' in the']);

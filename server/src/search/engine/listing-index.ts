@@ -4,8 +4,9 @@ import { LRUCache } from 'lru-cache';
 import type { Rates } from '../../rates/rates';
 import { yearlyPay, yearlyTuition } from '../../rates/yearly';
 import type { Entry, Traits } from './entry';
+import { Groups } from './groups';
 import { Postings } from './postings';
-import { Groups, noSlots } from './slots';
+import { noSlots } from './slots';
 import type { Slots } from './slots';
 import { Vocabulary } from './vocabulary';
 import type { Word } from './vocabulary';
@@ -155,11 +156,14 @@ export class ListingIndex {
 
   private group(slot: number, traits: Traits): void {
     const { title, orgId, country, city, language } = this.groups;
-    title.add(slot, traits.title);
-    orgId.add(slot, traits.orgName, traits.orgId);
-    if (!isBorderless(traits))
-      for (const code of traits.countries) country.add(slot, countryName(code), code);
-    for (const place of traits.locations) if (place.city) city.add(slot, place.city);
-    for (const name of traits.languages) language.add(slot, name);
+    title.add(slot, [traits.title]);
+    orgId.add(slot, [traits.orgId], () => traits.orgName);
+    orgId.rename(traits.orgId, traits.orgName);
+    country.add(slot, isBorderless(traits) ? [] : traits.countries, countryName);
+    city.add(
+      slot,
+      traits.locations.flatMap((place) => place.city || []),
+    );
+    language.add(slot, traits.languages);
   }
 }

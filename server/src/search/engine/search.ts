@@ -56,8 +56,8 @@ export const visibleTo = (index: ListingIndex, hidden: string[], now: number): S
   const visible = index.openAt(now);
   for (const id of hidden) {
     const own = index.slotsById.get(id);
-    for (const slot of own === undefined ? (index.groups.orgId.all.get(id)?.slots ?? []) : [own])
-      visible.remove(slot);
+    if (own !== undefined) visible.remove(own);
+    else if (index.groups.orgId.all.has(id)) visible.difference(index.groups.orgId.select(id));
   }
   return visible;
 };
