@@ -14,11 +14,25 @@ import { intersectionOf } from './slots';
 import type { Slots } from './slots';
 
 const MOST_CITIES = 30;
+const MOST_VALUES = 300;
 
 type Chosen = Map<FilterName, Slots>;
 
 const commonestFirst = (a: ValueCount, b: ValueCount): number =>
   b.count - a.count || (a.value < b.value ? -1 : 1);
+
+interface Counter {
+  within: Slots;
+  countIn: (slots: Slots) => number;
+}
+
+/** A few listings are quicker to look up one by one than two whole sets are to compare. */
+const counterOf = (within: Slots): Counter => {
+  if (within.size() > within.words.length / 4)
+    return { within, countIn: (slots) => within.intersection_size(slots) };
+  const few = within.array();
+  return { within, countIn: (slots) => few.reduce((count, slot) => count + Number(slots.has(slot)), 0) };
+};
 
 const passingOthers = (matches: Slots, chosen: Chosen, except?: FilterName): Slots =>
   intersectionOf(
@@ -32,21 +46,24 @@ const countGroups = (
   within: Slots,
 ): ValueCount[] => {
   const everywhere = name === 'country' ? within.intersection_size(borderless(index)) : 0;
-  const counts = index.groups[name].count(within);
-  // Sorting bare numbers first spares sorting thousands of cities.
-  const least = name === 'city' ? (Uint32Array.from(counts.values()).sort().at(-MOST_CITIES) ?? 0) : 0;
-  const offered: ValueCount[] = [];
-  for (const [{ id, label }, count] of counts) {
-    if (count >= least) offered.push({ value: name === 'country' ? id : label, count: count + everywhere });
-  }
-  return name === 'city' ? offered.sort(commonestFirst).slice(0, MOST_CITIES) : offered;
+  const most = name === 'city' ? MOST_CITIES : MOST_VALUES;
+  return index.groups[name]
+    .count(within, most)
+    .map(([{ id, label }, count]) => ({ value: name === 'country' ? id : label, count: count + everywhere }))
+    .sort(commonestFirst)
+    .slice(0, most);
 };
 
-const countFilter = (scope: Scope, name: FilterName, within: Slots, chosen: string[]): ValueCount[] => {
+const countFilter = (
+  scope: Scope,
+  name: FilterName,
+  { within, countIn }: Counter,
+  chosen: string[],
+): ValueCount[] => {
   const { select, values, stepped } = FILTERS[name];
   const count = (value: string): ValueCount => ({
     value,
-    count: within.intersection_size(select(scope, value)),
+    count: countIn(select(scope, value)),
   });
   const offered =
     name === 'country' || name === 'city' || name === 'language'
@@ -70,10 +87,10 @@ export const countFilters = (
   matches: Slots,
   chosen: Chosen,
 ): FilterCounts => {
-  const passingAll = passingOthers(matches, chosen);
+  const passingAll = counterOf(passingOthers(matches, chosen));
   const counts = FILTER_NAMES.filter((name) => name !== 'orgId').map((name) => {
-    const within = chosen.has(name) ? passingOthers(matches, chosen, name) : passingAll;
-    return [name, countFilter(scope, name, within, chosenValues(criteria, name))];
+    const counter = chosen.has(name) ? counterOf(passingOthers(matches, chosen, name)) : passingAll;
+    return [name, countFilter(scope, name, counter, chosenValues(criteria, name))];
   });
   return Object.fromEntries(counts) as FilterCounts;
 };

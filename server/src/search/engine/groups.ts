@@ -6,6 +6,7 @@ import type { Slots } from './slots';
 export const keyOf = (name: string): string => ` ${wordsOf(name).join(' ')}`;
 
 export interface Group {
+  number: number;
   id: string;
   label: string;
   key: string;
@@ -17,7 +18,8 @@ export interface Group {
 /** The listings that have exactly the same names, such as the same three cities. */
 interface Combination {
   code: number;
-  groups: Group[];
+  /** The numbers of its groups. */
+  members: number[];
   slots: number[];
 }
 
@@ -30,6 +32,7 @@ export const countWithin = ({ combinations }: Group, within: Slots): number => {
 /** Listings by a name that has too many values to give each a bit set: a city, an organisation, a title. */
 export class Groups {
   readonly all = new Map<string, Group>();
+  private readonly numbered: Group[] = [];
   private readonly combinations: Combination[] = [];
   private readonly byNames = new Map<string, Combination>();
   /** By slot, the code of its combination. */
@@ -41,7 +44,7 @@ export class Groups {
     if (names.length === 0) return;
     const combination = this.byNames.get(names.join('\n')) ?? this.combine(names, labelOf);
     combination.slots.push(slot);
-    for (const group of combination.groups) group.size++;
+    for (const number of combination.members) (this.numbered[number] as Group).size++;
     while (this.codes.length <= slot) this.codes.push(combination.code);
     this.grouped.add(slot);
   }
@@ -59,8 +62,8 @@ export class Groups {
     return selected;
   }
 
-  /** How many of the listings each group has. Groups with none are left out. */
-  count(within: Slots): Map<Group, number> {
+  /** How many of the listings each group has, for the `most` largest and any that tie with them. */
+  count(within: Slots, most: number): [Group, number][] {
     const { codes } = this;
     const tallies = new Uint32Array(this.combinations.length);
     forEachLatestFirst(within.new_intersection(this.grouped), (slot) => {
@@ -68,14 +71,23 @@ export class Groups {
       tallies[code] = (tallies[code] ?? 0) + 1;
     });
 
-    const counts = new Map<Group, number>();
+    const counts = new Uint32Array(this.numbered.length);
     for (let code = 0; code < tallies.length; code++) {
       const tally = tallies[code];
       if (!tally) continue;
-      for (const group of this.combinations[code]?.groups ?? [])
-        counts.set(group, (counts.get(group) ?? 0) + tally);
+      for (const number of this.combinations[code]?.members ?? [])
+        counts[number] = (counts[number] ?? 0) + tally;
     }
-    return counts;
+    const least =
+      counts
+        .filter((count) => count > 0)
+        .sort()
+        .at(-most) ?? 1;
+    const counted: [Group, number][] = [];
+    counts.forEach((count, number) => {
+      if (count >= least) counted.push([this.numbered[number] as Group, count]);
+    });
+    return counted;
   }
 
   private combine(names: readonly string[], labelOf?: (id: string) => string): Combination {
@@ -84,12 +96,25 @@ export class Groups {
       const known = this.all.get(id);
       if (known) return known;
       const label = labelOf?.(name) ?? name;
-      const group: Group = { id, label, key: labelOf ? keyOf(label) : id, size: 0, combinations: [] };
+      const group: Group = {
+        number: this.numbered.length,
+        id,
+        label,
+        key: labelOf ? keyOf(label) : id,
+        size: 0,
+        combinations: [],
+      };
       this.all.set(id, group);
+      this.numbered.push(group);
       return group;
     });
-    const combination = { code: this.combinations.length, groups: [...new Set(groups)], slots: [] };
-    for (const group of combination.groups) group.combinations.push(combination);
+    const distinct = [...new Set(groups)];
+    const combination = {
+      code: this.combinations.length,
+      members: distinct.map(({ number }) => number),
+      slots: [],
+    };
+    for (const group of distinct) group.combinations.push(combination);
     this.combinations.push(combination);
     this.byNames.set(names.join('\n'), combination);
     return combination;
