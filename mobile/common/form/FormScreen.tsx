@@ -14,7 +14,7 @@ interface FormScreenProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   submitLabel: string;
   /** Saves, and may navigate away. What it throws is shown above the button. */
-  onSubmit: (values: Values) => Promise<unknown>;
+  onSubmit: (values: Values) => unknown;
   children: ReactNode;
 }
 

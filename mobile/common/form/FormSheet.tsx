@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import Button from '@/common/Button';
+import FormError from '@/common/form/FormError';
+import { confirmDiscard } from '@/common/form/useLeaveGuard';
+import { useSubmit } from '@/common/form/useSubmit';
+import Sheet from '@/common/Sheet';
+
+interface FormSheetProps<Values extends FieldValues> {
+  title: string;
+  form: UseFormReturn<Values>;
+  submitLabel: string;
+  /** The sheet closes once this has saved. What it throws is shown above the button. */
+  onSubmit: (values: Values) => unknown;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A form in a sheet, which is open for as long as it is mounted. It asks before changes are left behind. */
+const FormSheet = <Values extends FieldValues>(props: FormSheetProps<Values>): ReactElement => {
+  const { title, form, submitLabel, onSubmit, onClose, children } = props;
+  const { isDirty } = useFormState({ control: form.control });
+  const { submit, busy, failure } = useSubmit(form, async (values) => {
+    await onSubmit(values);
+    onClose();
+  });
+
+  const cancel = async (): Promise<void> => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+
+  const footer = (
+    <>
+      <FormError message={failure} />
+      <Button label={submitLabel} busy={busy} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Sheet open guarded={isDirty} title={title} footer={footer} onClose={() => void cancel()}>
+      {children}
+    </Sheet>
+  );
+};
+
+export default FormSheet;

@@ -1,0 +1,73 @@
+import type { Task } from '@student-career/contract/goals';
+import { Checkbox } from 'expo-checkbox';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import IconButton from '@/common/IconButton';
+import Row from '@/common/Row';
+import Tag from '@/common/Tag';
+import { dueTag } from '@/features/goals/due';
+import { changeTask } from '@/features/goals/edits';
+import { usePalette } from '@/stores/theme';
+import { relativeDay } from '@/utils/dates';
+
+// In a browser the box holds a real input, which `inert` takes out of the tab order.
+const DECORATIVE = { 'aria-hidden': true, pointerEvents: 'none', inert: true } as const;
+
+interface TaskRowProps {
+  task: Task;
+  onEdit: () => void;
+}
+
+/** The whole row is the toggle, so the box itself only shows the state. */
+const TaskRow = ({ task, onEdit }: TaskRowProps): ReactElement => {
+  const { description, done, doneAt, dueDate } = task;
+  const { button, muted } = usePalette();
+
+  return (
+    <Row
+      bare
+      role="checkbox"
+      aria-checked={done}
+      aria-label={description}
+      onPress={() => changeTask(task, { done: !done })}
+      leading={
+        <View {...DECORATIVE}>
+          <Checkbox
+            value={done}
+            color={done ? button : muted}
+            style={{ width: 22, height: 22, borderRadius: 6 }}
+          />
+        </View>
+      }
+      title={
+        done ? (
+          <AppText color="muted" className="line-through">
+            {description}
+          </AppText>
+        ) : (
+          description
+        )
+      }
+      detail={doneAt && `Done ${relativeDay(doneAt)}`}
+      action={
+        <IconButton
+          icon="create-outline"
+          color="muted"
+          size={20}
+          label={`Edit ${description}`}
+          onPress={onEdit}
+        />
+      }
+    >
+      {dueDate && !done ? (
+        <View className="flex-row">
+          <Tag {...dueTag(dueDate)} />
+        </View>
+      ) : null}
+    </Row>
+  );
+};
+
+export default TaskRow;

@@ -1,0 +1,7 @@
+import type { Goal } from '@student-career/contract/goals';
+
+export const CATEGORY_LABELS: Record<Goal['category'], string> = {
+  personal: 'Personal',
+  academic: 'Academic',
+  career: 'Career',
+};
