@@ -24,6 +24,7 @@ describe('cleanMarkdown', () => {
     ['<p>Hi<img src="https://example.org/t.gif"><script>alert(1)</script></p>', 'Hi'],
     ['![tracker](https://example.org/t.gif)Hi', 'Hi'],
     ['<p><a href="javascript:alert(1)">Apply</a></p>', 'Apply'],
+    ['The team at\n\n**Acme**\n\nis hiring.', 'The team at **Acme** is hiring.'],
     ['Know List<String> well', 'Know List\\<String> well'],
     ['Weâ€™re hiring', 'We’re hiring'],
   ])('turns %j into %j', (source, stored) => {

@@ -12,7 +12,7 @@ const GARBLED: Record<string, string> = {
 
 /** Two paragraphs run together: "…resources spent.This is…", "Key informationYou will…". */
 const LOST_BREAK =
-  /(?<=\p{Ll}{2}[.!?:])(?=\p{Lu}\p{Ll}+ |A )|(?<=\p{Ll}{3})(?=(?:The|This|Our|You|Your|We|Are) )|(?<= \p{Ll}{6,20})(?=\p{Lu}\p{Ll}{2,} \p{Ll})/gu;
+  /(?<=\p{Ll}{2}[.!?:])(?=\p{Lu}\p{Ll}+ |A )|(?<=\p{Ll}{3})(?=(?:The|This|Our|You|Your|We|Are) )|(?<= \p{Ll}{6,20}|(?:Sept|Nov|Dec)ember|October|January)(?=\p{Lu}\p{Ll}{2,} \p{Ll})/gu;
 const ESCAPED_TWICE = /\\\\(?=[-+&#.()_|=<>~!*[\]])/g;
 const LONG_LINE = 200;
 

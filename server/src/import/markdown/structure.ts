@@ -2,6 +2,7 @@ import type { Line } from './html';
 
 const BULLET = /^\s*(?:[•·▪●◦■‣⁃➢►✓✔・\uf0a7\uf0b7]\s*|[-–*+]\s+)/u;
 const NUMBER = /^\s*(\d{1,2})[.)]\s+/;
+const UNFINISHED = / (at|for|an?|the|of|as|our|and) ?$/;
 const MAX_HEADING_LENGTH = 80;
 const SECTION_NAME =
   /^(about (us|you|(the|this) \w+)|(job |role |position |company )?(description|summary|overview)|(key |main |your |job )?(responsibilities|duties)|(minimum |basic |required |preferred |entry |job )?(qualifications|requirements|skills)|benefits|what (you|we)\b[\w'’ ]{3,25}|who (we|you) are|nice to have|how to apply|eligibility|modules):?$/i;
@@ -32,10 +33,28 @@ const looksLikeHeading = (line: Line, text: string, following: Line | undefined)
   return isBold || introducesList || SECTION_NAME.test(text) || /^About( \S+){1,3}$/.test(text);
 };
 
+/** Scrapers put bold words on a line of their own: "The team at", "Acme", "is hiring". */
+const rejoined = (lines: Line[]): Line[] => {
+  const kept: Line[] = [];
+  let isOpen = false;
+  for (const line of lines) {
+    const last = kept.at(-1);
+    const standsOut = line.heading !== undefined || line.runs.every(({ style }) => style === '**');
+    const goesOn = isOpen && /^\p{Ll}/u.test(textOf(line));
+    const interrupts = standsOut && UNFINISHED.test(last?.runs.at(-1)?.text.slice(-12) ?? '');
+    isOpen = false;
+    if (last && !last.heading && !line.marker && (interrupts || goesOn)) {
+      last.runs.push({ text: ' ', style: '' }, ...line.runs);
+      isOpen = interrupts;
+    } else kept.push(line);
+  }
+  return kept;
+};
+
 /** Finds the headings and lists that writers make with bold type, capitals and bullet characters. */
 export const withStructure = (all: Line[]): Line[] => {
   all.forEach(recogniseItem);
-  const lines = all.filter((line) => /[^\s\-–—_=*#.|:\\]/.test(textOf(line)));
+  const lines = rejoined(all.filter((line) => /[^\s\-–—_=*#.|:\\]/.test(textOf(line))));
   lines.forEach((line, at) => {
     const text = textOf(line);
     if (line.depth > 0 || text.length > 2 * MAX_HEADING_LENGTH) line.heading = undefined;

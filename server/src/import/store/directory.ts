@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { inTurns } from '../report';
 import { addTo, unique } from '../text';
-import { orgKey, otherKeys } from '../universities/names';
+import { hasAcronym, orgKey, otherKeys } from '../universities/names';
 
 export interface KnownOrganisation {
   id: string;
@@ -75,8 +75,8 @@ export class Directory {
     const [key, aliases] = [orgKey(name), otherKeys(name, country)];
     const local = (found: KnownOrganisation[] = []): KnownOrganisation[] =>
       found.filter((each) => each.country === country);
-    const spelledOut = aliases.filter(({ length }) => length > LONGEST_ACRONYM);
-    const names = spelledOut.length < aliases.length ? [key, ...spelledOut] : [key];
+    const spelledOut = hasAcronym(name) ? aliases.filter(({ length }) => length > LONGEST_ACRONYM) : [];
+    const names = [key, ...spelledOut];
     const aliased = unique(names.flatMap((each) => local(this.byAlias.get(each))));
     return (
       local(this.byKey.get(key))[0] ??

@@ -6,6 +6,9 @@ const SMALL_WORDS = /\b(the|of|at|in|and|for|de|di|del|der|zu|degli studi)\b/g;
 const LEGAL_FORM = / (inc|llc|ltd|limited|plc|gmbh|corp|corporation)$/;
 const ACRONYM = /^(?=(?:.*\p{Lu}){2})[\p{L}&.-]{2,12}$/u;
 
+export const hasAcronym = (name: string): boolean =>
+  name.split(/[()]/).some((part) => ACRONYM.test(part.trim()));
+
 export const soundsAcademic = (name: string): boolean =>
   /\b(universi\w+|college|hochschule|polytechnic|institute of technology|school of)\b/.test(nameKey(name));
 
