@@ -1,1 +1,25 @@
-export const useChatConnection = (): void => undefined;
+import { selectBadge } from '@student-career/contract/chat-sync/select';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { chatEngine, onChatAlert, useChat } from '@/api/chatEngine';
+import { alertOfMessage } from '@/features/thread/alerts';
+import { onReconnect } from '@/stores/connection';
+import { setMessagesBadge } from '@/stores/tabBadges';
+
+/** Ties the chat engine to the device: the network, the app's state, the tab's badge and alerts. */
+export const useChatConnection = (): void => {
+  const engine = chatEngine();
+  const badge = useChat(selectBadge);
+
+  useEffect(() => setMessagesBadge(badge), [badge]);
+  useEffect(() => onReconnect(() => engine.wake()), [engine]);
+  useEffect(() => onChatAlert(alertOfMessage), []);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      engine.setForeground(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, [engine]);
+};

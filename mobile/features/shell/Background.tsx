@@ -1,17 +1,20 @@
+import type { ReactElement } from 'react';
+
 import { useAccountSync } from '@/api/account';
 import { useGoalUpkeep } from '@/features/goals/useGoalUpkeep';
 import { useChatConnection } from '@/features/messages/useChatConnection';
 import { useNotificationUpdates } from '@/features/notifications/useNotificationUpdates';
 import { useDeadlineReminders } from '@/features/saved/useDeadlineReminders';
+import MessageBanner from '@/features/thread/MessageBanner';
 
 /** Mounted above the screens for as long as an account is signed in. Each feature's background work starts here. */
-const Background = (): null => {
+const Background = (): ReactElement => {
   useAccountSync();
   useNotificationUpdates();
   useChatConnection();
   useDeadlineReminders();
   useGoalUpkeep();
-  return null;
+  return <MessageBanner />;
 };
 
 export default Background;

@@ -1,0 +1,92 @@
+import type { Session } from '@student-career/contract/auth';
+import type { Conversation } from '@student-career/contract/chat';
+import type { Message } from '@student-career/contract/chat-messages';
+import { createChatEngine } from '@student-career/contract/chat-sync/engine';
+import { CACHE_KEY } from '@student-career/contract/chat-sync/storage';
+import type { ChatEngine, ChatPlatform, ChatState } from '@student-career/contract/chat-sync/types';
+import type { ResponseOf } from '@student-career/contract/endpoint';
+import { randomUUID } from 'expo-crypto';
+import { useSyncExternalStore } from 'react';
+
+import { openChatSocket } from '@/api/chatSocket';
+import { uploadFile } from '@/api/media';
+import { refreshNotifications } from '@/api/notifications';
+import { currentSession, useSession } from '@/stores/session';
+import { accountStorage } from '@/utils/accountStorage';
+import { requestLoosely } from '@/utils/http';
+
+interface Signal<Args extends unknown[]> {
+  emit: (...args: Args) => void;
+  /** Returns the way to stop. */
+  listen: (listener: (...args: Args) => void) => () => void;
+}
+
+const createSignal = <Args extends unknown[]>(): Signal<Args> => {
+  const listeners = new Set<(...args: Args) => void>();
+  return {
+    emit: (...args) => listeners.forEach((listener) => listener(...args)),
+    listen: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+};
+
+const alerts = createSignal<[Message, Conversation]>();
+const changes = createSignal<[Message]>();
+
+let running: { engine: ChatEngine; token: string } | undefined;
+
+const platformFor = ({ token, user }: Session): ChatPlatform => ({
+  userId: user.id,
+  openSocket: (events) => openChatSocket(token, events),
+  request: (endpoint, input) => requestLoosely(endpoint, input) as Promise<ResponseOf<typeof endpoint>>,
+  // The server reads the real type from the bytes.
+  upload: async ({ uri }, onProgress) =>
+    (await uploadFile({ uri, name: 'photo', mimeType: 'image/jpeg', kind: 'image' }, onProgress)).url,
+  storage: {
+    getItem: (key) => Promise.resolve(accountStorage.getItem(key)),
+    setItem: (key, value) => Promise.resolve(accountStorage.setItem(key, value)),
+  },
+  schedule: (task, milliseconds) => {
+    const timer = setTimeout(task, milliseconds);
+    return () => clearTimeout(timer);
+  },
+  random: Math.random,
+  newId: randomUUID,
+  now: () => new Date(),
+  onAlert: alerts.emit,
+  onMessageChanged: changes.emit,
+  onNotified: refreshNotifications,
+});
+
+// This runs before the account's storage closes, so the engine's last save lands in the right one.
+useSession.subscribe(({ session }, { session: previous }) => {
+  if (session || !running || previous?.token !== running.token) return;
+  void running.engine.stop();
+  // Drafts and unsent messages wait for the next sign-in. What others wrote does not stay on the device.
+  accountStorage.removeItem(CACHE_KEY);
+});
+
+/** The signed-in account's engine, started on first use. Screens that close after sign-out get the stopped one. */
+export const chatEngine = (): ChatEngine => {
+  const session = currentSession();
+  if (session && session.token !== running?.token) {
+    running = { engine: createChatEngine(platformFor(session)), token: session.token };
+    void running.engine.start();
+  }
+  if (!running) throw new Error('Chat needs a screen under app/(signed-in)');
+  return running.engine;
+};
+
+/** `select` must return a part of the state or a primitive, never a new object. */
+export const useChat = <Part>(select: (state: ChatState) => Part): Part => {
+  const { subscribe, getSnapshot } = chatEngine();
+  return useSyncExternalStore(subscribe, () => select(getSnapshot()));
+};
+
+/** Hears of each new message that mutes and requests let through. */
+export const onChatAlert = alerts.listen;
+
+/** Hears of each edit, deletion, reaction and pin, also outside the loaded threads. */
+export const onMessageChanged = changes.listen;

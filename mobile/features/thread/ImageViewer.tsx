@@ -1,0 +1,50 @@
+import { Zoomable } from '@likashefqet/react-native-image-zoom';
+import type { ReactElement } from 'react';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppText from '@/common/AppText';
+import IconButton from '@/common/IconButton';
+import MediaImage from '@/common/MediaImage';
+
+interface ImageViewerProps {
+  url: string;
+  caption?: string;
+  onClose: () => void;
+}
+
+/** Fills the screen. Pinch or double-tap to zoom. */
+const ImageViewer = ({ url, caption, onClose }: ImageViewerProps): ReactElement => {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Photo"
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'black', overflow: 'hidden' }}>
+        <Zoomable isDoubleTapEnabled>
+          <MediaImage url={url} alt={caption || 'Photo'} contentFit="contain" style={{ flex: 1 }} />
+        </Zoomable>
+        <View className="absolute right-3" style={{ top: top + 8 }}>
+          <IconButton icon="close" label="Close" color="white" className="bg-black/60" onPress={onClose} />
+        </View>
+        {caption ? (
+          <View
+            className="absolute inset-x-0 bottom-0 bg-black/70 px-5 pt-3"
+            style={{ paddingBottom: bottom + 12 }}
+          >
+            <AppText color="white" numberOfLines={4} className="text-center">
+              {caption}
+            </AppText>
+          </View>
+        ) : null}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+export default ImageViewer;

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+
+import { chatEngine } from '@/api/chatEngine';
+import { deleteMessage, setPinned } from '@/api/messages';
+import type { IconName } from '@/common/Icon';
+import type { Row } from '@/features/thread/list/rows';
+import type { ThreadScope } from '@/features/thread/threadContext';
+import { confirm } from '@/utils/confirm';
+import { copyText } from '@/utils/links';
+import { attempt } from '@/utils/useAction';
+
+interface MessageAction {
+  title: string;
+  icon: IconName;
+  run: () => unknown;
+  destructive?: boolean;
+}
+
+const deletion = (title: string, message: string, remove: () => void): MessageAction => ({
+  title,
+  icon: 'trash-outline',
+  destructive: true,
+  run: async () => {
+    if (await confirm({ title: `${title}?`, message, confirmLabel: 'Delete', destructive: true })) remove();
+  },
+});
+
+export const actionsFor = (
+  { rowKey, message, pending }: Row,
+  { conversationId, viewerId, show, compose }: ThreadScope,
+  canSend: boolean,
+): MessageAction[] => {
+  const { id, text, pinned, interview, forwarded } = message;
+  const mine = message.authorId === viewerId;
+  const copy = text !== '' && ({ title: 'Copy', icon: 'copy-outline', run: () => copyText(text) } as const);
+
+  const actions: (MessageAction | false)[] = pending
+    ? [
+        copy,
+        pending.state !== 'sending' &&
+          deletion('Delete unsent message', 'It has not reached anyone.', () =>
+            chatEngine().discard(pending.clientId),
+          ),
+      ]
+    : [
+        canSend && {
+          title: 'Reply',
+          icon: 'arrow-undo-outline',
+          run: () => compose({ kind: 'reply', message }),
+        },
+        copy,
+        !interview && {
+          title: 'Forward',
+          icon: 'arrow-redo-outline',
+          run: () => router.push(`/messages/share?from=${conversationId}&message=${id}`),
+        },
+        canSend &&
+          mine &&
+          !forwarded && {
+            title: 'Edit',
+            icon: 'pencil-outline',
+            run: () => compose({ kind: 'edit', message }),
+          },
+        canSend && {
+          title: pinned ? 'Unpin' : 'Pin',
+          icon: 'pin-outline',
+          run: () => attempt(() => setPinned(id, !pinned)),
+        },
+        {
+          title: 'Details',
+          icon: 'information-circle-outline',
+          run: () => show({ kind: 'details', key: rowKey }),
+        },
+        mine
+          ? deletion('Delete for everyone', 'The thread will show that a message was deleted.', () =>
+              attempt(() => deleteMessage(id)),
+            )
+          : {
+              title: 'Report',
+              icon: 'flag-outline',
+              destructive: true,
+              run: () => show({ kind: 'report', messageId: id }),
+            },
+      ];
+  return actions.filter((action) => !!action);
+};

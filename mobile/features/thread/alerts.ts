@@ -1,0 +1,39 @@
+import type { Conversation } from '@student-career/contract/chat';
+import type { Message } from '@student-career/contract/chat-messages';
+import { previewOf } from '@student-career/contract/chat-rules';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import { firstName } from '@/features/thread/wording';
+import { onAccountChange } from '@/utils/accountStorage';
+import { notifyNow } from '@/utils/notifications';
+
+interface Banner {
+  conversationId: string;
+  title: string;
+  body: string;
+  pictureUrl: string | null;
+}
+
+export const useBanner = create<{ banner: Banner | null }>(() => ({ banner: null }));
+
+export const hideBanner = (): void => useBanner.setState({ banner: null });
+
+onAccountChange(hideBanner);
+
+let inView: string | undefined;
+
+/** Holds back the banners of the conversation on screen. Returns the way to stop. */
+export const markInView = (conversationId: string): (() => void) => {
+  inView = conversationId;
+  if (useBanner.getState().banner?.conversationId === conversationId) hideBanner();
+  return () => {
+    if (inView === conversationId) inView = undefined;
+  };
+};
+
+export const alertOfMessage = (message: Message, { id, title, pictureUrl, isGroup }: Conversation): void => {
+  const body = (isGroup ? `${firstName(message.authorName)}: ` : '') + previewOf(message);
+  if (AppState.currentState === 'background') void notifyNow({ title, body, link: `/conversations/${id}` });
+  else if (id !== inView) useBanner.setState({ banner: { conversationId: id, title, body, pictureUrl } });
+};

@@ -1,0 +1,33 @@
+import type { Message } from '@student-career/contract/chat-messages';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useChat } from '@/api/chatEngine';
+import AppText from '@/common/AppText';
+import VerifiedBadge from '@/common/VerifiedBadge';
+import { clockTime } from '@/utils/dates';
+
+interface AuthorLineProps {
+  message: Message;
+}
+
+const AuthorLine = ({ message }: AuthorLineProps): ReactElement => {
+  const { conversationId, authorId, authorName, createdAt } = message;
+  const verified = useChat((state) =>
+    state.conversations[conversationId]?.members.some((member) => member.id === authorId && member.verified),
+  );
+
+  return (
+    <View className="max-w-full flex-row items-center gap-1">
+      <AppText variant="detail" color="muted" numberOfLines={1} className="shrink">
+        {authorName}
+      </AppText>
+      {verified && <VerifiedBadge />}
+      <AppText variant="detail" color="muted">
+        · {clockTime(createdAt)}
+      </AppText>
+    </View>
+  );
+};
+
+export default AuthorLine;

@@ -1,0 +1,38 @@
+import type { Message } from '@student-career/contract/chat-messages';
+import type { ReactElement } from 'react';
+
+import { useChat } from '@/api/chatEngine';
+import AppText from '@/common/AppText';
+import { deliveryText } from '@/features/thread/wording';
+import { clockTime } from '@/utils/dates';
+import { dotted } from '@/utils/words';
+
+interface FootnoteProps {
+  message: Message;
+  /** Shows the time and, for one's own message, how far it has come. */
+  timed: boolean;
+  mine: boolean;
+}
+
+/** "9:36 · Edited · Seen by 4". */
+const Footnote = ({ message, timed, mine }: FootnoteProps): ReactElement | null => {
+  const { conversationId, createdAt, editedAt, pinned, deleted } = message;
+  const delivery = useChat(({ conversations }) => {
+    const conversation = conversations[conversationId];
+    return timed && mine && !deleted && conversation && deliveryText(conversation, message);
+  });
+  const text = dotted(
+    timed && clockTime(createdAt),
+    !deleted && editedAt && 'Edited',
+    pinned && 'Pinned',
+    delivery,
+  );
+
+  return text ? (
+    <AppText variant="detail" color="muted" className="pt-0.5">
+      {text}
+    </AppText>
+  ) : null;
+};
+
+export default Footnote;

@@ -1,0 +1,21 @@
+import type { ListingSummary } from '@student-career/contract/listings';
+import { createContext, use } from 'react';
+
+import { useListingCards } from '@/api/messages';
+import type { Row } from '@/features/thread/list/rows';
+
+/** The most that one request takes. Older cards show what their message holds. */
+const MAX_LIVE_CARDS = 50;
+
+export const LiveListings = createContext<ListingSummary[] | undefined>(undefined);
+
+/** The current state of every listing in the thread, for `LiveListings`. */
+export const useLiveListings = (rows: Row[], stagedId: string | undefined): ListingSummary[] | undefined => {
+  const ids = new Set(
+    [stagedId, ...rows.map(({ message }) => message.listing?.id)].filter((id) => id !== undefined),
+  );
+  return useListingCards([...ids].slice(0, MAX_LIVE_CARDS).sort());
+};
+
+export const useLiveListing = (id: string | undefined): ListingSummary | undefined =>
+  use(LiveListings)?.find((listing) => listing.id === id);

@@ -1,0 +1,49 @@
+import type { Conversation, Member } from '@student-career/contract/chat';
+import { useState } from 'react';
+
+import { useThreadScope } from '@/features/thread/threadContext';
+import { folded } from '@/utils/words';
+
+const MAX_SUGGESTIONS = 4;
+
+export interface MentionPicker {
+  suggestions: Member[];
+  /** The one that Enter picks. */
+  active: Member | undefined;
+  move: (step: number) => void;
+  pick: (member: Member) => void;
+  /** Tell it where the caret is. */
+  setCaret: (position: number) => void;
+}
+
+/** Suggests a group's members for the "@…" that ends at the caret. */
+export const useMentionPicker = (
+  { isGroup, members }: Conversation,
+  text: string,
+  setText: (text: string) => void,
+): MentionPicker => {
+  const { viewerId } = useThreadScope();
+  const [caret, setCaret] = useState(0);
+  const [steps, setSteps] = useState(0);
+
+  const typed = isGroup ? /(?:^|\s)@([^\s@]*)$/.exec(text.slice(0, caret))?.[1] : undefined;
+  const suggestions = members
+    .filter(
+      ({ id, name }) =>
+        typed !== undefined && id !== viewerId && ` ${folded(name)}`.includes(` ${folded(typed)}`),
+    )
+    .slice(0, MAX_SUGGESTIONS);
+
+  return {
+    suggestions,
+    active: suggestions.at(steps % suggestions.length),
+    move: (step) => setSteps(steps + step),
+    pick: ({ name }) => {
+      const before = `${text.slice(0, caret).replace(/[^\s@]*$/, '')}${name} `;
+      setText(before + text.slice(caret));
+      setCaret(before.length);
+      setSteps(0);
+    },
+    setCaret,
+  };
+};

@@ -1,0 +1,83 @@
+import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
+import type { ChatProps, MessageType } from '@flyerhq/react-native-chat-ui';
+import { createContext, use, useImperativeHandle } from 'react';
+import type { ReactElement, Ref, RefObject } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { CellRendererProps, FlatListProps, ScrollViewProps } from 'react-native';
+
+import MessageRow from '@/features/thread/list/MessageRow';
+import type { Row } from '@/features/thread/list/rows';
+
+const THEME = { ...defaultTheme, colors: { ...defaultTheme.colors, background: 'transparent' } };
+
+// The library scrolls to the end whenever the newest row is its user's, also while paging, so no row is.
+const USER = { id: 'viewer' };
+const AUTHOR = { id: 'author' };
+
+interface CellScope {
+  highlightedSeq: number | undefined;
+  onRowHeight: (rowKey: string, height: number) => void;
+}
+
+export const CellContext = createContext<CellScope>({ highlightedSeq: undefined, onRowHeight: () => {} });
+
+/** Stands in for the library's row, which is one narrow button and so cannot hold links, cards or dividers. */
+const Cell = ({ item, style, onLayout }: CellRendererProps<MessageType.Custom>): ReactElement => {
+  const row = item.metadata as Row;
+  const { highlightedSeq, onRowHeight } = use(CellContext);
+  return (
+    <View
+      style={style}
+      onLayout={(event) => {
+        onLayout?.(event);
+        onRowHeight(row.rowKey, event.nativeEvent.layout.height);
+      }}
+    >
+      <MessageRow {...row} highlighted={row.message.seq === highlightedSeq} />
+    </View>
+  );
+};
+
+interface SharedScrollViewProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+  shared: RefObject<ScrollView | null>;
+}
+
+/** The library keeps its list's ref to itself, so the scroll view under the list answers to two. */
+const SharedScrollView = ({ ref, shared, ...props }: SharedScrollViewProps): ReactElement => {
+  useImperativeHandle(ref, () => shared.current as ScrollView, [shared]);
+  return <ScrollView ref={shared} {...props} />;
+};
+
+interface ChatFrameProps {
+  rows: Row[];
+  scroller: RefObject<ScrollView | null>;
+  listProps: Partial<FlatListProps<unknown>>;
+}
+
+/** Everything that knows the chat library. Its messages get no dates, so it adds no headers of its own. */
+const ChatFrame = ({ rows, scroller, listProps }: ChatFrameProps): ReactElement => {
+  const flatListProps = {
+    ...listProps,
+    CellRendererComponent: Cell,
+    // Its own would be mirrored on Android, where the list is flipped both ways.
+    ListEmptyComponent: null,
+    renderScrollComponent: (props: ScrollViewProps) => <SharedScrollView {...props} shared={scroller} />,
+    // The engine bounds the rows, and a jump needs all of them measured.
+    initialNumToRender: Math.max(rows.length, 1),
+  };
+
+  return (
+    <Chat
+      user={USER}
+      theme={THEME}
+      messages={rows.map((row) => ({ id: row.rowKey, type: 'custom', author: AUTHOR, metadata: row }))}
+      flatListProps={flatListProps as unknown as ChatProps['flatListProps']}
+      customBottomComponent={() => null}
+      onSendPress={() => {}}
+      usePreviewData={false}
+    />
+  );
+};
+
+export default ChatFrame;

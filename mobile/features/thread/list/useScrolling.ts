@@ -1,0 +1,109 @@
+import type { Thread } from '@student-career/contract/chat-sync/types';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { RefObject } from 'react';
+import { AppState } from 'react-native';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+
+import { chatEngine } from '@/api/chatEngine';
+import { AT_END_WITHIN, newestInView, topOf } from '@/features/thread/list/geometry';
+import type { Row } from '@/features/thread/list/rows';
+import type { Destination } from '@/features/thread/list/useDestination';
+import { useThreadScope } from '@/features/thread/threadContext';
+import { onForeground } from '@/utils/foreground';
+
+/** The share of the view that stays above the row at which a trip ends. */
+const ROOM_ABOVE = 0.15;
+
+interface Scrolling {
+  scroller: RefObject<ScrollView | null>;
+  /** False until the list stands at its first destination. */
+  placed: boolean;
+  atEnd: boolean;
+  onRowHeight: (rowKey: string, height: number) => void;
+  handlers: Pick<ScrollViewProps, 'onScroll' | 'onLayout'>;
+}
+
+const indexOf = ({ to }: Destination, rows: Row[]): number =>
+  rows.findIndex(({ message, unread }) => (to === 'unread' ? unread > 0 : message.seq === to));
+
+/** Takes the list to its destination, and turns what is in view into paging and read state. */
+export const useScrolling = (rows: Row[], thread: Thread, destination: Destination): Scrolling => {
+  const { conversationId: id } = useThreadScope();
+  const focused = useIsFocused();
+  const scroller = useRef<ScrollView>(null);
+  const [view] = useState(() => ({ offset: 0, height: 0, heights: new Map<string, number>(), frame: 0 }));
+  const reached = useRef<Destination>(null);
+  const [placed, setPlaced] = useState(false);
+  const [nearEnd, setNearEnd] = useState(true);
+
+  /** Returns false while it waits for the sizes of rows. */
+  const travel = (): boolean => {
+    const index = indexOf(destination, rows);
+    // A thread that opens from its saved copy may get the row later, and goes there then.
+    if (index < 0 && destination.to !== 'end') return thread.loading !== 'window';
+    const top = topOf(rows, view.heights, index);
+    if (index >= 0 && (Number.isNaN(top) || view.height === 0)) return false;
+    view.offset = Math.max(0, top - view.height * (1 - ROOM_ABOVE));
+    scroller.current?.scrollTo({ y: view.offset, animated: false });
+    reached.current = destination;
+    return true;
+  };
+
+  const look = (): void => {
+    if (!focused || (reached.current !== destination && !travel())) return;
+    const engine = chatEngine();
+    const { offset, height, heights } = view;
+    const isNearEnd = offset <= AT_END_WITHIN;
+    setPlaced(true);
+    setNearEnd(isNearEnd);
+    engine.setAtEnd(id, isNearEnd && !thread.hasNewer);
+
+    const seq = newestInView(rows, heights, isNearEnd ? 0 : offset);
+    if (seq && AppState.currentState !== 'background') engine.markRead(id, seq);
+
+    if (thread.loading || thread.error) return;
+    const above = topOf(rows, heights, rows.length - 1) - offset - height;
+    if (thread.hasNewer && offset < height) void engine.loadNewer(id);
+    else if (thread.hasOlder && above < height) void engine.loadOlder(id);
+  };
+
+  // Rows report their sizes one by one, so the list looks once, in the next frame.
+  const latestLook = useRef(look);
+  const lookSoon = useCallback(() => {
+    cancelAnimationFrame(view.frame);
+    view.frame = requestAnimationFrame(() => latestLook.current());
+  }, [view]);
+
+  useEffect(() => {
+    latestLook.current = look;
+    lookSoon();
+    return () => cancelAnimationFrame(view.frame);
+  });
+  useEffect(() => onForeground(lookSoon), [lookSoon]);
+
+  const onRowHeight = useCallback(
+    (rowKey: string, height: number) => {
+      view.heights.set(rowKey, height);
+      lookSoon();
+    },
+    [view, lookSoon],
+  );
+
+  return {
+    scroller,
+    placed: placed || indexOf(destination, rows) < 0,
+    atEnd: nearEnd && !thread.hasNewer,
+    onRowHeight,
+    handlers: {
+      onScroll: ({ nativeEvent }) => {
+        view.offset = nativeEvent.contentOffset.y;
+        lookSoon();
+      },
+      onLayout: ({ nativeEvent }) => {
+        view.height = nativeEvent.layout.height;
+        lookSoon();
+      },
+    },
+  };
+};

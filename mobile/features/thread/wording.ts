@@ -1,0 +1,24 @@
+import type { Conversation } from '@student-career/contract/chat';
+import type { Message } from '@student-career/contract/chat-messages';
+import { DELETED_USER, deliveryOf } from '@student-career/contract/chat-rules';
+
+import { deviceTimeZone } from '@/utils/dates';
+
+export const firstName = (name: string): string =>
+  name === DELETED_USER ? name : (name.split(' ')[0] ?? name);
+
+/** "Sent", "Delivered", "Seen", or in a group "Seen by 4". */
+export const deliveryText = (conversation: Conversation, message: Message): string => {
+  const { state, seenBy } = deliveryOf(conversation, message);
+  if (state !== 'seen') return state === 'sent' ? 'Sent' : 'Delivered';
+  return conversation.isGroup ? `Seen by ${seenBy.length}` : 'Seen';
+};
+
+export const typingText = ({ members }: Conversation, userIds: string[]): string => {
+  const names = members.filter(({ id }) => userIds.includes(id)).map(({ name }) => firstName(name));
+  if (names.length > 2) return `${names.length} people are typing…`;
+  return names.length > 0 ? `${names.join(' and ')} ${names.length > 1 ? 'are' : 'is'} typing…` : '';
+};
+
+/** "New York time", for the device's zone. */
+export const zoneName = (): string => `${deviceTimeZone().replace(/.*\//, '').replaceAll('_', ' ')} time`;
