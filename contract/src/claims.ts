@@ -3,7 +3,10 @@ import type { InferType } from 'yup';
 
 import { endpoint } from './endpoint';
 import { choice, id, instant, text, typed } from './fields';
+import { DOCUMENT_MIME_TYPES } from './media';
 import { pageOf, pageQuery } from './paging';
+
+export const EVIDENCE_MIME_TYPES = [...DOCUMENT_MIME_TYPES, 'image/jpeg', 'image/png'];
 
 export const claimSchema = object({
   id,

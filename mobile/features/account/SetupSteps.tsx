@@ -1,5 +1,5 @@
 import type { Profile, User } from '@student-career/contract/accounts';
-import { DOCUMENT_MIME_TYPES } from '@student-career/contract/media';
+import { EVIDENCE_MIME_TYPES } from '@student-career/contract/claims';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -15,8 +15,6 @@ import ProfileFields from '@/features/account/ProfileFields';
 import { useProfileForm } from '@/features/account/profileForm';
 import type { ProfileValues } from '@/features/account/profileForm';
 import RoleStep from '@/features/account/RoleStep';
-
-const EVIDENCE_TYPES = [...DOCUMENT_MIME_TYPES, 'image/jpeg', 'image/png'];
 
 interface SetupStepsProps {
   user: User;
@@ -69,7 +67,7 @@ const SetupSteps = ({ user }: SetupStepsProps): ReactElement => {
             name="evidenceUrl"
             label="Evidence (optional)"
             hint="A staff card or a letter. Only moderators see it."
-            mimeTypes={EVIDENCE_TYPES}
+            mimeTypes={EVIDENCE_MIME_TYPES}
           />
         </>
       )}

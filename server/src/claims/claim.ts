@@ -28,13 +28,14 @@ export const selectClaims = (ctx: Context): SelectQueryBuilder<Tables, 'claims' 
       'claims.createdAt',
     ]);
 
-/** Of namesakes, the one in the claimant's country is meant. */
+/** Of namesakes, the claimant's own draft is meant, and then the one in their country. */
 const findOrganisation = (ctx: Context, account: Account, name: string) =>
   ctx.db
     .selectFrom('organisations')
     .select('id')
     .where('nameKey', '=', organisationKey(name))
     .where((eb) => eb('status', '=', 'published').or('draftedBy', '=', account.id))
+    .orderBy((eb) => eb('status', '=', 'published'))
     .orderBy((eb) => eb('country', 'is distinct from', account.country))
     .executeTakeFirst();
 

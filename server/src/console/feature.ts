@@ -1,3 +1,92 @@
-import type { Feature } from '../platform/feature';
+import {
+  getWorkspace,
+  listManagedOrganisations,
+  switchOrganisation,
+  updatePage,
+} from '@student-career/contract/console';
+import {
+  createListing,
+  deleteDraft,
+  getManagedListing,
+  listManagedListings,
+  publishListing,
+  unpublishListing,
+  updateListing,
+} from '@student-career/contract/console-listings';
+import {
+  exportApplicants,
+  getApplicant,
+  listApplicants,
+  listProspects,
+} from '@student-career/contract/console-people';
 
-export const ownerConsole: Feature = {};
+import { toUser } from '../accounts/present';
+import { updateAccount } from '../accounts/store';
+import type { Feature } from '../platform/feature';
+import type { Api } from '../platform/http/api';
+import { readAllApplicants, readApplicant, readApplicants } from './applicants';
+import { readProspects } from './candidates';
+import { applicantsAsCsv } from './csv';
+import { addDraft, editListing, publish, removeDraft, unpublish } from './edit-listings';
+import { announceApplicants, mailNewApplicants } from './news';
+import { readManagedListing, readManagedListings } from './read-listings';
+import { readManagedOrganisations, readWorkspace, requireEditable, savePage } from './workspace';
+
+const organisationRoutes = (api: Api): void => {
+  api.handle(listManagedOrganisations, ({ ctx, user, query }) =>
+    readManagedOrganisations(ctx, user.id, query),
+  );
+  api.handle(getWorkspace, ({ ctx, user, params }) => readWorkspace(ctx, user.id, params.id));
+  api.handle(updatePage, async ({ ctx, user, params: { id }, body }) => {
+    await savePage(ctx, user.id, id, body);
+    return readWorkspace(ctx, user.id, id);
+  });
+  api.handle(switchOrganisation, async ({ ctx, user, params: { id } }) => {
+    await requireEditable(ctx, user.id, id);
+    return toUser(ctx, await updateAccount(ctx, user.id, { orgId: id }));
+  });
+};
+
+const listingRoutes = (api: Api): void => {
+  api.handle(listManagedListings, ({ ctx, user, params, query }) =>
+    readManagedListings(ctx, user.id, params.id, query),
+  );
+  api.handle(getManagedListing, ({ ctx, user, params }) => readManagedListing(ctx, user.id, params.id));
+  api.handle(createListing, async ({ ctx, user, params, body }) =>
+    readManagedListing(ctx, user.id, await addDraft(ctx, user, params.id, body)),
+  );
+  api.handle(updateListing, async ({ ctx, user, params: { id }, body }) => {
+    await editListing(ctx, user, id, body);
+    return readManagedListing(ctx, user.id, id);
+  });
+  api.handle(publishListing, async ({ ctx, user, params: { id } }) => {
+    await publish(ctx, user.id, id);
+    return readManagedListing(ctx, user.id, id);
+  });
+  api.handle(unpublishListing, async ({ ctx, user, params: { id } }) => {
+    await unpublish(ctx, user.id, id);
+    return readManagedListing(ctx, user.id, id);
+  });
+  api.handle(deleteDraft, ({ ctx, user, params }) => removeDraft(ctx, user.id, params.id));
+};
+
+const peopleRoutes = (api: Api): void => {
+  api.handle(listApplicants, ({ ctx, user, query }) => readApplicants(ctx, user.id, query));
+  api.handle(getApplicant, ({ ctx, user, params }) => readApplicant(ctx, user.id, params.id));
+  api.handle(exportApplicants, async ({ ctx, user, query }) => ({
+    csv: applicantsAsCsv(await readAllApplicants(ctx, user.id, query)),
+  }));
+  api.handle(listProspects, ({ ctx, user, query }) => readProspects(ctx, user, query));
+};
+
+export const ownerConsole: Feature = {
+  routes: (api) => {
+    organisationRoutes(api);
+    listingRoutes(api);
+    peopleRoutes(api);
+  },
+  jobs: [
+    { name: 'announce-applicants', cron: '* * * * *', run: announceApplicants },
+    { name: 'mail-new-applicants', cron: '0 7 * * *', run: mailNewApplicants },
+  ],
+};

@@ -9,7 +9,7 @@ import { closeListings } from './close';
 import { listingExpiry, UNDATED_DAYS } from './expiry';
 
 const DAYS_TO_REVIEW = 30;
-const DAYS_OF_WARNING = 7;
+export const DAYS_OF_WARNING = 7;
 const BATCH_SIZE = 500;
 
 const openUntil = (ctx: Context, moment: string) =>

@@ -55,6 +55,11 @@ export const addOwner = async (ctx: Context, userId: string, orgId: string): Pro
  * Listings left with nobody to read their applications close, which refunds those.
  */
 export const giveUpOrganisations = async (ctx: Context, userId: string): Promise<void> => {
+  // First, so that an approval under way finishes before the ownerships are read.
+  await ctx.db
+    .deleteFrom('claims')
+    .where((eb) => eb.and({ userId, status: 'pending' }))
+    .execute();
   // Two owners who leave at once must not each count on the other.
   const owned = await ctx.db
     .selectFrom('organisations')
@@ -77,10 +82,6 @@ export const giveUpOrganisations = async (ctx: Context, userId: string): Promise
     'owner',
   );
 
-  await ctx.db
-    .deleteFrom('claims')
-    .where((eb) => eb.and({ userId, status: 'pending' }))
-    .execute();
   await ctx.db.deleteFrom('organisations').where('draftedBy', '=', userId).execute();
   await updateAccount(ctx, userId, { verified: false, orgId: null });
 };

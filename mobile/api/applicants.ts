@@ -1,0 +1,44 @@
+import { answerApplications } from '@student-career/contract/applications';
+import type { Answer } from '@student-career/contract/applications';
+import {
+  exportApplicants,
+  getApplicant,
+  listApplicants,
+  listProspects,
+} from '@student-career/contract/console-people';
+import type { Applicant, ApplicantFilter, ProspectFilter } from '@student-career/contract/console-people';
+import { MAX_PAGE_SIZE } from '@student-career/contract/paging';
+
+import { invalidateAll } from '@/api/invalidate';
+import { useList } from '@/api/useList';
+import type { ListOf } from '@/api/useList';
+import { useRead } from '@/api/useRead';
+import type { Read } from '@/api/useRead';
+import { today } from '@/utils/dates';
+import { request } from '@/utils/http';
+import { saveFile } from '@/utils/saveFile';
+
+// Nothing here is kept for reading offline, since a withdrawal must end the owner's access.
+
+export const useApplicants = (query: ApplicantFilter): ListOf<typeof listApplicants> =>
+  useList(listApplicants, { query });
+
+export const useApplicant = (id: string): Read<Applicant> => useRead(getApplicant, { params: { id } });
+
+export const useProspects = (query: ProspectFilter): ListOf<typeof listProspects> =>
+  useList(listProspects, { query }, { keepPrevious: true });
+
+export const setStatuses = async (ids: string[], status: Answer): Promise<void> => {
+  try {
+    for (let from = 0; from < ids.length; from += MAX_PAGE_SIZE) {
+      await request(answerApplications, { body: { ids: ids.slice(from, from + MAX_PAGE_SIZE), status } });
+    }
+  } finally {
+    invalidateAll();
+  }
+};
+
+export const downloadApplicants = async (query: ApplicantFilter): Promise<void> => {
+  const { csv } = await request(exportApplicants, { query });
+  await saveFile({ name: `applicants-${today()}.csv`, mimeType: 'text/csv', text: csv });
+};

@@ -1,0 +1,45 @@
+import { getMe } from '@student-career/contract/accounts';
+import { listClaims } from '@student-career/contract/claims';
+import {
+  getWorkspace,
+  listManagedOrganisations,
+  switchOrganisation,
+  updatePage,
+} from '@student-career/contract/console';
+import type { PageForm, Workspace } from '@student-career/contract/console';
+import { useEffect } from 'react';
+
+import { useMe } from '@/api/account';
+import { invalidate, invalidateAll, patchReads } from '@/api/invalidate';
+import { useList } from '@/api/useList';
+import type { ListOf } from '@/api/useList';
+import { useRead } from '@/api/useRead';
+import type { Read } from '@/api/useRead';
+import { setSessionUser } from '@/stores/session';
+import { request } from '@/utils/http';
+
+/** The organisation that the console shows. It waits for ever where the account has none. */
+export const useWorkspace = (): Read<Workspace> => {
+  const { orgId } = useMe();
+  return useRead(getWorkspace, orgId ? { params: { id: orgId } } : null);
+};
+
+export const useManagedOrganisations = (q = ''): ListOf<typeof listManagedOrganisations> =>
+  useList(listManagedOrganisations, { query: { q } }, { keepPrevious: true });
+
+/** A decided claim changes the account too, so that is fetched with them. */
+export const useClaims = (): ListOf<typeof listClaims> => {
+  const claims = useList(listClaims, {});
+  useEffect(() => invalidate(getMe), [claims.data]);
+  return claims;
+};
+
+export const switchTo = async (id: string): Promise<void> =>
+  setSessionUser(await request(switchOrganisation, { params: { id } }));
+
+export const savePage = async (id: string, body: PageForm): Promise<void> => {
+  const saved = await request(updatePage, { params: { id }, body });
+  patchReads(getWorkspace, (shown) => (shown.id === id ? saved : shown));
+  // The logo is on every row of its listings.
+  invalidateAll();
+};

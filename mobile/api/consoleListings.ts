@@ -1,0 +1,58 @@
+import {
+  createListing,
+  deleteDraft,
+  getManagedListing,
+  listManagedListings,
+  publishListing,
+  unpublishListing,
+  updateListing,
+} from '@student-career/contract/console-listings';
+import type { ListingForm, ManagedListing } from '@student-career/contract/console-listings';
+import type { QueryOf } from '@student-career/contract/endpoint';
+import { closeListing, renewListings } from '@student-career/contract/listings';
+
+import { invalidate, invalidateAll, patchReads } from '@/api/invalidate';
+import { useList } from '@/api/useList';
+import type { ListOf } from '@/api/useList';
+import { useRead } from '@/api/useRead';
+import type { Read } from '@/api/useRead';
+import { request } from '@/utils/http';
+
+export const useManagedListings = (
+  orgId: string,
+  query: Partial<QueryOf<typeof listManagedListings>>,
+): ListOf<typeof listManagedListings> =>
+  useList(listManagedListings, { params: { id: orgId }, query }, { keepPrevious: true });
+
+export const useManagedListing = (id: string | undefined): Read<ManagedListing> =>
+  useRead(getManagedListing, id ? { params: { id } } : null);
+
+/** A listing also shows in Search, Saved and chats, so a change refreshes everything on screen. */
+const show = (saved: ManagedListing): ManagedListing => {
+  patchReads(getManagedListing, (shown) => (shown.id === saved.id ? saved : shown));
+  invalidateAll();
+  return saved;
+};
+
+export const saveNewListing = (orgId: string, body: ListingForm): Promise<ManagedListing> =>
+  request(createListing, { params: { id: orgId }, body }).then(show);
+
+export const saveListing = (id: string, body: ListingForm): Promise<ManagedListing> =>
+  request(updateListing, { params: { id }, body }).then(show);
+
+export const publish = (id: string): Promise<unknown> =>
+  request(publishListing, { params: { id } }).then(show);
+
+export const unpublish = (id: string): Promise<unknown> =>
+  request(unpublishListing, { params: { id } }).then(show);
+
+export const close = (id: string): Promise<void> =>
+  request(closeListing, { params: { id } }).then(invalidateAll);
+
+export const renew = (ids: string[]): Promise<void> =>
+  request(renewListings, { body: { ids } }).then(invalidateAll);
+
+export const removeDraft = async (id: string): Promise<void> => {
+  await request(deleteDraft, { params: { id } });
+  invalidate(listManagedListings);
+};

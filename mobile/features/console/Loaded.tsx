@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import type { Read } from '@/api/useRead';
+import ReadView from '@/common/ReadView';
+import Screen from '@/common/Screen';
+import TitleBar from '@/common/TitleBar';
+
+interface LoadedProps<Data> {
+  title: string;
+  read: Read<Data>;
+  /** A whole screen, such as a form that needs its values before it can start. */
+  children: (data: Data) => ReactElement;
+}
+
+const Loaded = <Data,>({ title, read, children }: LoadedProps<Data>): ReactElement =>
+  read.data === undefined ? (
+    <Screen scroll header={<TitleBar title={title} backTo="/console" />}>
+      <ReadView read={read}>{() => null}</ReadView>
+    </Screen>
+  ) : (
+    children(read.data)
+  );
+
+export default Loaded;

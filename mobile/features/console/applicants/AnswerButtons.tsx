@@ -1,0 +1,56 @@
+import type { Answer, ApplicationStatus } from '@student-career/contract/applications';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { setStatuses } from '@/api/applicants';
+import Button from '@/common/Button';
+import { confirm } from '@/utils/confirm';
+import { showToast } from '@/utils/toast';
+import { useAction } from '@/utils/useAction';
+import { plural } from '@/utils/words';
+
+const CHOICES = [
+  { status: 'rejected', label: 'Reject', variant: 'danger' },
+  { status: 'reviewed', label: 'Mark reviewed', variant: 'secondary' },
+  { status: 'accepted', label: 'Accept', variant: 'primary' },
+] as const;
+
+interface AnswerButtonsProps {
+  ids: string[];
+  current?: ApplicationStatus;
+  onAnswered?: () => void;
+}
+
+const AnswerButtons = ({ ids, current, onAnswered }: AnswerButtonsProps): ReactElement => {
+  const { run, busy } = useAction(async (status: Answer, label: string) => {
+    const applications = plural(ids.length, 'application');
+    const question = {
+      title: `${label} ${applications}?`,
+      message: 'The applicant is told at once.',
+      confirmLabel: label,
+      destructive: status === 'rejected',
+    };
+    if (status !== 'reviewed' && !(await confirm(question))) return;
+    await setStatuses(ids, status);
+    showToast(`${applications} ${status}`);
+    onAnswered?.();
+  });
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {CHOICES.map(({ status, label, variant }) => (
+        <Button
+          key={status}
+          small
+          className="grow"
+          label={label}
+          variant={variant}
+          disabled={busy || ids.length === 0 || status === current}
+          onPress={() => run(status, label)}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default AnswerButtons;

@@ -1,0 +1,88 @@
+import type { Applicant, Candidate } from '@student-career/contract/console-people';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { openPrivateFile } from '@/api/media';
+import AppText from '@/common/AppText';
+import Card from '@/common/Card';
+import Notice from '@/common/Notice';
+import Row from '@/common/Row';
+import ApplicantRow from '@/features/console/applicants/ApplicantRow';
+import { backgroundOf, interestsOf } from '@/features/console/wording';
+import { attempt } from '@/utils/useAction';
+
+const factsOf = ({ email, gpa, needFlag }: Applicant, person: Candidate): [string, string | null][] => [
+  ['Background', backgroundOf(person)],
+  ['Email', email],
+  ['GPA', gpa === null ? null : `${gpa} of 4`],
+  ['Financial need', needFlag === null ? null : needFlag ? 'Yes' : 'No'],
+  ['Interests', interestsOf(person)],
+  ['Skills', person.skills.join(', ')],
+];
+
+const drawFact = ([label, value]: [string, string | null]): ReactElement | null =>
+  value ? (
+    <View key={label}>
+      <AppText variant="detail" color="muted">
+        {label}
+      </AppText>
+      <AppText selectable variant="label">
+        {value}
+      </AppText>
+    </View>
+  ) : null;
+
+interface ApplicantCardsProps {
+  applicant: Applicant;
+}
+
+const ApplicantCards = ({ applicant }: ApplicantCardsProps): ReactElement => {
+  const { person, listingId, status, coverNote, cvUrl } = applicant;
+
+  return (
+    <>
+      <Card className="py-2">
+        <ApplicantRow
+          bare
+          applicant={applicant}
+          onPress={person ? () => router.push(`/people/${person.id}`) : undefined}
+        />
+        {person && (
+          <Row
+            bare
+            chevron
+            icon="chatbubble-outline"
+            title="Message"
+            onPress={() => router.push(`/messages/new?to=${person.id}&listing=${listingId}`)}
+          />
+        )}
+        {cvUrl ? (
+          <Row
+            bare
+            chevron
+            icon="document-text-outline"
+            title="Open CV"
+            onPress={() => attempt(() => openPrivateFile(cvUrl))}
+          />
+        ) : null}
+      </Card>
+      {person && status !== 'withdrawn' ? (
+        <Card title="Cover note">
+          <AppText selectable color={coverNote ? 'ink' : 'muted'}>
+            {coverNote || 'They wrote none.'}
+          </AppText>
+        </Card>
+      ) : (
+        <Notice tone="info">{`They ${person ? 'withdrew' : 'deleted their account'}, so their note, CV and contact details are gone.`}</Notice>
+      )}
+      {person && (
+        <Card title="Profile" className="gap-2.5">
+          {factsOf(applicant, person).map(drawFact)}
+        </Card>
+      )}
+    </>
+  );
+};
+
+export default ApplicantCards;

@@ -1,0 +1,53 @@
+import { DELETED_USER } from '@student-career/contract/chat-rules';
+import type { Applicant } from '@student-career/contract/console-people';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import Avatar from '@/common/Avatar';
+import Icon from '@/common/Icon';
+import Row from '@/common/Row';
+import Tag from '@/common/Tag';
+import { STATUS_TAGS } from '@/features/applications/wording';
+import { relativeDay } from '@/utils/dates';
+import { dotted } from '@/utils/words';
+
+interface ApplicantRowProps {
+  applicant: Applicant;
+  bare?: boolean;
+  /** Given, the row is a checkbox. */
+  checked?: boolean;
+  onPress?: () => void;
+}
+
+const ApplicantRow = ({ applicant, bare, checked, onPress }: ApplicantRowProps): ReactElement => {
+  const { person, listingTitle, createdAt, status, boosted, cvUrl } = applicant;
+  const name = person?.name ?? DELETED_USER;
+  const asCheckbox = checked !== undefined && {
+    role: 'checkbox' as const,
+    'aria-checked': checked,
+    chevron: false,
+    trailing: (
+      <Icon name={checked ? 'checkmark-circle' : 'ellipse-outline'} color={checked ? 'info' : 'muted'} />
+    ),
+  };
+
+  return (
+    <Row
+      bare={bare}
+      chevron={!!onPress}
+      leading={<Avatar name={name} url={person?.avatarUrl} />}
+      title={name}
+      detail={dotted(listingTitle, `Applied ${relativeDay(createdAt)}`)}
+      onPress={onPress}
+      {...asCheckbox}
+    >
+      <View className="mt-1 flex-row flex-wrap gap-1.5">
+        <Tag {...STATUS_TAGS[status]} />
+        {boosted && <Tag label="Boosted" icon="flash" />}
+        {cvUrl ? <Tag label="CV" icon="document-text-outline" /> : null}
+      </View>
+    </Row>
+  );
+};
+
+export default ApplicantRow;

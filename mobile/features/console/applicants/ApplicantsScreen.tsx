@@ -1,0 +1,107 @@
+import { APPLICATION_STATUSES } from '@student-career/contract/applications';
+import type { ApplicationStatus } from '@student-career/contract/applications';
+import type { Applicant } from '@student-career/contract/console-people';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+
+import { downloadApplicants, useApplicants } from '@/api/applicants';
+import { useManagedListing } from '@/api/consoleListings';
+import EmptyState from '@/common/EmptyState';
+import IconButton from '@/common/IconButton';
+import { toggled } from '@/common/options';
+import type { Option } from '@/common/options';
+import PagedList from '@/common/PagedList';
+import Screen from '@/common/Screen';
+import TitleBar from '@/common/TitleBar';
+import UnderlineTabs from '@/common/UnderlineTabs';
+import { STATUS_TAGS } from '@/features/applications/wording';
+import ApplicantRow from '@/features/console/applicants/ApplicantRow';
+import SelectionBar from '@/features/console/applicants/SelectionBar';
+import { useAction } from '@/utils/useAction';
+
+type Tab = ApplicationStatus | 'all';
+
+const TABS: Option<Tab>[] = [
+  { value: 'all', label: 'All' },
+  ...APPLICATION_STATUSES.map((value) => ({ value, label: STATUS_TAGS[value].label })),
+];
+
+const ApplicantsScreen = (): ReactElement => {
+  const { org: orgId, listing: listingId } = useLocalSearchParams<{ org?: string; listing?: string }>();
+  const [tab, setTab] = useState<Tab>('all');
+  /** Null unless several are being selected. */
+  const [picked, setPicked] = useState<string[] | null>(null);
+  const filter = { orgId, listingId, status: tab === 'all' ? undefined : tab };
+  const list = useApplicants(filter);
+  const listing = useManagedListing(listingId).data;
+  const download = useAction(downloadApplicants);
+
+  const answerable = list.items.filter(({ status }) => status !== 'withdrawn').map(({ id }) => id);
+
+  const drawRow = (applicant: Applicant): ReactElement => {
+    const { id, status } = applicant;
+    if (!picked)
+      return <ApplicantRow applicant={applicant} onPress={() => router.push(`/console/applicants/${id}`)} />;
+    if (status === 'withdrawn') return <ApplicantRow applicant={applicant} />;
+    return (
+      <ApplicantRow
+        applicant={applicant}
+        checked={picked.includes(id)}
+        onPress={() => setPicked(toggled(picked, id))}
+      />
+    );
+  };
+
+  const actions = picked ? (
+    <IconButton icon="close" label="Stop selecting" onPress={() => setPicked(null)} />
+  ) : (
+    <>
+      <IconButton
+        icon="checkmark-done-outline"
+        label="Select several"
+        disabled={answerable.length === 0}
+        onPress={() => setPicked([])}
+      />
+      <IconButton
+        icon="download-outline"
+        label="Export as CSV"
+        disabled={download.busy || list.items.length === 0}
+        onPress={() => download.run(filter)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<TitleBar title="Applicants" subtitle={listing?.title} actions={actions} backTo="/console" />}
+      footer={
+        picked && (
+          // Only what is on screen is answered, whatever was picked under another tab.
+          <SelectionBar
+            ids={answerable.filter((id) => picked.includes(id))}
+            onSelectAll={() => setPicked(answerable)}
+            onDone={() => setPicked(null)}
+          />
+        )
+      }
+    >
+      <UnderlineTabs options={TABS} value={tab} onChange={setTab} />
+      <PagedList
+        key={tab}
+        list={list}
+        renderItem={drawRow}
+        estimatedItemSize={98}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title={tab === 'all' ? 'No applicants yet' : 'None with this status'}
+            message="You get a notice when somebody applies to an open listing."
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default ApplicantsScreen;

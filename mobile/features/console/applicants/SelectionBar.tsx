@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import Button from '@/common/Button';
+import AnswerButtons from '@/features/console/applicants/AnswerButtons';
+
+interface SelectionBarProps {
+  ids: string[];
+  onSelectAll: () => void;
+  onDone: () => void;
+}
+
+const SelectionBar = ({ ids, onSelectAll, onDone }: SelectionBarProps): ReactElement => (
+  <>
+    <View className="flex-row items-center justify-between">
+      <AppText variant="label" aria-live="polite">{`${ids.length} selected`}</AppText>
+      <Button small variant="plain" label="Select all shown" onPress={onSelectAll} />
+    </View>
+    <AnswerButtons ids={ids} onAnswered={onDone} />
+  </>
+);
+
+export default SelectionBar;

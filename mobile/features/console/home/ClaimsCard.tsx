@@ -1,0 +1,52 @@
+import type { Claim } from '@student-career/contract/claims';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import AppText from '@/common/AppText';
+import Card from '@/common/Card';
+import Row from '@/common/Row';
+import Tag from '@/common/Tag';
+import { timeAgo } from '@/utils/dates';
+
+/** Of claims given newest first, each organisation's latest, unless that was approved. */
+export const standingClaims = (claims: Claim[]): Claim[] =>
+  claims.filter(
+    (claim) => claim.status !== 'approved' && claims.find(({ orgId }) => orgId === claim.orgId) === claim,
+  );
+
+const nextStep = ({ status, evidenceUrl }: Claim): string => {
+  if (status === 'rejected') return 'Claim again';
+  return evidenceUrl ? 'Replace the evidence' : 'Add evidence';
+};
+
+interface ClaimsCardProps {
+  claims: Claim[];
+}
+
+const ClaimsCard = ({ claims }: ClaimsCardProps): ReactElement => (
+  <Card title="Verification" className="pb-2">
+    {claims.map((claim) => (
+      <Row
+        key={claim.id}
+        bare
+        title={claim.orgName}
+        detail={`Sent ${timeAgo(claim.createdAt)}`}
+        trailing={
+          claim.status === 'pending' ? (
+            <Tag label="Waiting" tone="warn" />
+          ) : (
+            <Tag label="Rejected" tone="danger" />
+          )
+        }
+        onPress={() => router.push({ pathname: '/console/claim', params: { name: claim.orgName } })}
+      >
+        {claim.reason ? <AppText variant="small">{claim.reason}</AppText> : null}
+        <AppText variant="detail" weight="semibold" color="info">
+          {nextStep(claim)}
+        </AppText>
+      </Row>
+    ))}
+  </Card>
+);
+
+export default ClaimsCard;

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useMe } from '@/api/account';
+import { useClaims, useWorkspace } from '@/api/console';
+import Card from '@/common/Card';
+import EmptyState from '@/common/EmptyState';
+import ReadView from '@/common/ReadView';
+import Row from '@/common/Row';
+import Screen from '@/common/Screen';
+import Skeleton from '@/common/Skeleton';
+import TitleBar from '@/common/TitleBar';
+import ClaimsCard, { standingClaims } from '@/features/console/home/ClaimsCard';
+import WorkspaceCards from '@/features/console/home/WorkspaceCards';
+
+const CLAIM = { label: 'Claim an organisation', onPress: () => router.push('/console/claim') };
+const CHANGE_ROLE = { label: 'Change your role', onPress: () => router.push('/profile/edit') };
+const SKELETON = <Skeleton bare shape="cards" count={2} />;
+
+const ConsoleScreen = (): ReactElement => {
+  const { role, orgId } = useMe();
+  const workspace = useWorkspace();
+  const claims = useClaims();
+  const standing = standingClaims(claims.items);
+  const mayClaim = role === 'educator' || role === 'professional';
+
+  return (
+    <Screen
+      scroll
+      ground="canvas"
+      className="gap-2.5"
+      header={<TitleBar title={role === 'educator' ? 'Educator console' : 'Hiring console'} backTo="/more" />}
+      onRefresh={() => Promise.all([claims.refresh(), workspace.refresh()])}
+    >
+      {orgId ? (
+        <ReadView read={workspace} skeleton={SKELETON}>
+          {(data) => <WorkspaceCards workspace={data} />}
+        </ReadView>
+      ) : null}
+      {standing.length > 0 && <ClaimsCard claims={standing} />}
+      {orgId || standing.length > 0 ? (
+        <Card className="py-2">
+          <Row
+            bare
+            chevron
+            icon="add-circle-outline"
+            title="Claim another organisation"
+            onPress={CLAIM.onPress}
+          />
+        </Card>
+      ) : (
+        <ReadView read={claims} skeleton={SKELETON}>
+          {() => (
+            <EmptyState
+              icon="business-outline"
+              title="No organisation yet"
+              message="Educators and professionals can claim theirs, to publish listings and read applicants."
+              action={mayClaim ? CLAIM : CHANGE_ROLE}
+            />
+          )}
+        </ReadView>
+      )}
+    </Screen>
+  );
+};
+
+export default ConsoleScreen;

@@ -1,0 +1,72 @@
+import { pageFormSchema } from '@student-career/contract/console';
+import type { PageForm, Workspace } from '@student-career/contract/console';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+
+import { savePage } from '@/api/console';
+import CountryField from '@/common/form/CountryField';
+import FormScreen from '@/common/form/FormScreen';
+import NumberField from '@/common/form/NumberField';
+import PictureField from '@/common/form/PictureField';
+import TextField from '@/common/form/TextField';
+import { useSchemaForm } from '@/common/form/useSchemaForm';
+import TitleBar from '@/common/TitleBar';
+import { ADDRESS_INPUT, CURRENCY_INPUT, PROSE_INPUT } from '@/features/console/inputs';
+import { goBack } from '@/utils/navigation';
+import { showToast } from '@/utils/toast';
+
+interface PageEditorProps {
+  workspace: Workspace;
+}
+
+const PageEditor = ({ workspace }: PageEditorProps): ReactElement => {
+  // Another device may switch the console meanwhile, and these values must not be saved to that page.
+  const [{ id, name, type, page }] = useState(workspace);
+  const form = useSchemaForm(pageFormSchema, page);
+  const { control } = form;
+
+  const save = async (values: PageForm): Promise<void> => {
+    await savePage(id, values);
+    showToast('Page saved');
+    goBack('/console');
+  };
+
+  return (
+    <FormScreen
+      header={<TitleBar title="Edit page" subtitle={name} backTo="/console" />}
+      form={form}
+      submitLabel="Save"
+      onSubmit={save}
+    >
+      <PictureField square control={control} name="logoUrl" label="Logo" monogram={name} />
+      <PictureField
+        square
+        control={control}
+        name="coverUrl"
+        label="Cover"
+        monogram={name}
+        hint="A wide picture for the top of the page."
+      />
+      <TextField control={control} name="about" label="About" {...PROSE_INPUT} />
+      <TextField control={control} name="city" label="City" />
+      <CountryField clearable control={control} name="country" label="Country" />
+      <TextField control={control} name="website" label="Website" {...ADDRESS_INPUT} />
+      {type === 'university' && (
+        <>
+          <NumberField control={control} name="ranking" label="World ranking" />
+          <NumberField decimal control={control} name="tuitionPerYear" label="Tuition a year" />
+          <NumberField decimal control={control} name="livingCostPerYear" label="Living cost a year" />
+          <TextField control={control} name="currency" label="Currency of both" {...CURRENCY_INPUT} />
+          <TextField
+            control={control}
+            name="requirements"
+            label="Application requirements"
+            {...PROSE_INPUT}
+          />
+        </>
+      )}
+    </FormScreen>
+  );
+};
+
+export default PageEditor;

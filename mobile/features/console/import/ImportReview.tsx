@@ -1,0 +1,122 @@
+import type { ImportPreview, ImportReport } from '@student-career/contract/imports';
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { importFile, useImportPreview } from '@/api/imports';
+import type { ImportRequest } from '@/api/imports';
+import Button from '@/common/Button';
+import Card from '@/common/Card';
+import FormError from '@/common/form/FormError';
+import { optionsFrom } from '@/common/options';
+import ReadView from '@/common/ReadView';
+import Row from '@/common/Row';
+import Screen from '@/common/Screen';
+import Skeleton from '@/common/Skeleton';
+import PreviewCards from '@/features/console/import/PreviewCards';
+import OptionChip from '@/features/console/OptionChip';
+import { KIND_LABELS } from '@/features/listings/labels';
+import { messageOf } from '@/utils/errors';
+import type { PickedFile } from '@/utils/pickFiles';
+import { useAction } from '@/utils/useAction';
+import { plural } from '@/utils/words';
+
+const SETTINGS = [
+  { name: 'kind', label: 'Kind', options: optionsFrom(KIND_LABELS) },
+  { name: 'dateOrder', label: 'Date order', options: optionsFrom({ dmy: 'Day first', mdy: 'Month first' }) },
+  {
+    name: 'encoding',
+    label: 'Encoding',
+    options: optionsFrom({
+      'windows-1252': 'Western European',
+      'windows-1250': 'Central European',
+      'windows-1251': 'Cyrillic',
+      'windows-1254': 'Turkish',
+      'windows-1256': 'Arabic',
+      gb18030: 'Simplified Chinese',
+      big5: 'Traditional Chinese',
+      shift_jis: 'Japanese',
+      'euc-kr': 'Korean',
+    }),
+  },
+] as const;
+
+const commitLabel = ({ created, updated, asDrafts }: ImportPreview): string =>
+  `Import ${plural(created + updated, asDrafts ? 'draft' : 'listing')}`;
+
+interface ImportReviewProps {
+  header: ReactNode;
+  orgId: string;
+  file: PickedFile;
+  onChooseAnother: () => void;
+  onImported: (report: ImportReport) => void;
+}
+
+const ImportReview = ({
+  header,
+  orgId,
+  file,
+  onChooseAnother,
+  onImported,
+}: ImportReviewProps): ReactElement => {
+  const [settings, setSettings] = useState<Omit<ImportRequest['query'], 'map'>>({});
+  const [matches, setMatches] = useState<Record<string, string | undefined>>({});
+  const map = Object.entries(matches).flatMap(([column, field]) => (field ? `${column}=${field}` : []));
+  const upload = { orgId, file, query: { ...settings, map } };
+  const preview = useImportPreview(upload);
+  const commit = useAction(() => importFile(upload).then(onImported), { inline: true });
+
+  const footer = preview.data && (
+    <>
+      <FormError message={commit.error ? messageOf(commit.error) : undefined} />
+      <Button
+        label={commitLabel(preview.data)}
+        busy={commit.busy || preview.busy}
+        disabled={preview.data.created + preview.data.updated === 0}
+        onPress={commit.run}
+      />
+    </>
+  );
+
+  return (
+    <Screen scroll ground="canvas" className="gap-2.5" header={header} footer={footer}>
+      <Card className="py-2">
+        <Row
+          bare
+          icon="document-outline"
+          title={file.name}
+          action={
+            <Button
+              small
+              variant="secondary"
+              label="Change"
+              accessibilityLabel="Choose another file"
+              onPress={onChooseAnother}
+            />
+          }
+        />
+        <View className="flex-row flex-wrap gap-x-2">
+          {SETTINGS.map(({ name, label, options }) => (
+            <OptionChip
+              key={name}
+              label={label}
+              options={options}
+              value={settings[name]}
+              onChange={(value) => setSettings({ ...settings, [name]: value })}
+            />
+          ))}
+        </View>
+      </Card>
+      <ReadView read={preview} skeleton={<Skeleton bare shape="cards" count={3} />}>
+        {(data) => (
+          <PreviewCards
+            preview={data}
+            onMatch={(column, field) => setMatches({ ...matches, [column]: field })}
+          />
+        )}
+      </ReadView>
+    </Screen>
+  );
+};
+
+export default ImportReview;

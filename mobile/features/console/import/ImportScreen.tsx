@@ -1,0 +1,73 @@
+import { IMPORT_UPLOAD_LIMITS } from '@student-career/contract/imports';
+import type { ImportReport } from '@student-career/contract/imports';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+
+import Button from '@/common/Button';
+import EmptyState from '@/common/EmptyState';
+import Screen from '@/common/Screen';
+import TitleBar from '@/common/TitleBar';
+import ImportReview from '@/features/console/import/ImportReview';
+import ReportCards from '@/features/console/import/ReportCards';
+import InWorkspace from '@/features/console/InWorkspace';
+import { pickDocument } from '@/utils/pickFiles';
+import type { PickedFile } from '@/utils/pickFiles';
+import { attempt } from '@/utils/useAction';
+
+const TITLE = 'Import listings';
+const { bytes, rows } = IMPORT_UPLOAD_LIMITS;
+const LIMITS = `${bytes / 2 ** 20} MB and ${rows.toLocaleString('en')} rows`;
+
+const ImportScreen = (): ReactElement => {
+  const [file, setFile] = useState<PickedFile>();
+  const [report, setReport] = useState<ImportReport>();
+
+  const choose = (): void =>
+    attempt(async () => {
+      // Systems disagree on the types of CSV, TSV and feeds, so the server judges by the content.
+      const picked = await pickDocument(['*/*']);
+      if ((picked?.bytes ?? 0) > bytes) throw new Error(`A file can have up to ${LIMITS}`);
+      if (picked) setFile(picked);
+    });
+
+  return (
+    <InWorkspace title={TITLE}>
+      {({ id, name }) => {
+        const header = <TitleBar title={TITLE} subtitle={name} backTo="/console" />;
+        if (report) {
+          const footer = <Button label="See listings" onPress={() => router.replace('/console/listings')} />;
+          return (
+            <Screen scroll ground="canvas" className="gap-2.5" header={header} footer={footer}>
+              <ReportCards title="Imported" report={report} />
+            </Screen>
+          );
+        }
+        if (file) {
+          return (
+            <ImportReview
+              key={file.uri}
+              header={header}
+              orgId={id}
+              file={file}
+              onChooseAnother={choose}
+              onImported={setReport}
+            />
+          );
+        }
+        return (
+          <Screen scroll header={header}>
+            <EmptyState
+              icon="cloud-upload-outline"
+              title="Bring the file you already have"
+              message={`CSV, Excel, JSON or an XML job feed, up to ${LIMITS}. You see a preview before anything is saved.`}
+              action={{ label: 'Choose a file', onPress: choose }}
+            />
+          </Screen>
+        );
+      }}
+    </InWorkspace>
+  );
+};
+
+export default ImportScreen;

@@ -1,0 +1,84 @@
+import { IMPORT_FIELD_LABELS } from '@student-career/contract/imports';
+import type { ImportPreview } from '@student-career/contract/imports';
+import type { ListingContent } from '@student-career/contract/listings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import Card from '@/common/Card';
+import Notice from '@/common/Notice';
+import { optionsFrom } from '@/common/options';
+import Row from '@/common/Row';
+import ReportCards from '@/features/console/import/ReportCards';
+import OptionChip from '@/features/console/OptionChip';
+import { KIND_NAMES } from '@/features/console/wording';
+import { deadlineText, moneyText, placeText } from '@/features/listings/wording';
+import { dotted, plural } from '@/utils/words';
+
+const FIELD_OPTIONS = optionsFrom(IMPORT_FIELD_LABELS);
+
+const drawItem = (item: ListingContent, index: number): ReactElement => (
+  <Row
+    key={index}
+    bare
+    title={item.title}
+    detail={dotted(
+      KIND_NAMES[item.kind],
+      placeText(item),
+      moneyText(item),
+      item.deadline && `Deadline ${deadlineText(item)}`,
+    )}
+  />
+);
+
+const adviceOn = ({ columns }: ImportPreview): string | false => {
+  if (!columns.some(({ field }) => field === 'title'))
+    return 'Match the column that holds the title to go on.';
+  const unknown = columns.filter(({ field }) => field === null).length;
+  return (
+    unknown > 0 &&
+    `${plural(unknown, 'column')} will be left out unless you match ${unknown === 1 ? 'it' : 'them'}.`
+  );
+};
+
+interface PreviewCardsProps {
+  preview: ImportPreview;
+  onMatch: (column: string, field: string | undefined) => void;
+}
+
+const PreviewCards = ({ preview, onMatch }: PreviewCardsProps): ReactElement => {
+  const advice = adviceOn(preview);
+  return (
+    <>
+      {advice ? <Notice tone="warn">{advice}</Notice> : null}
+      <ReportCards title="Preview" report={preview} />
+      {preview.items.length > 0 && (
+        <Card title="The first listings" className="pb-2">
+          {preview.items.map(drawItem)}
+        </Card>
+      )}
+      <Card title="Columns" className="pb-2">
+        {preview.columns.map(({ name, field, example }) => (
+          <Row
+            key={name}
+            bare
+            title={name}
+            detail={example}
+            action={
+              <View className="max-w-[160px]">
+                <OptionChip
+                  label={name}
+                  placeholder="Not matched"
+                  options={FIELD_OPTIONS}
+                  value={field ?? undefined}
+                  onChange={(chosen) => onMatch(name, chosen)}
+                />
+              </View>
+            }
+          />
+        ))}
+      </Card>
+    </>
+  );
+};
+
+export default PreviewCards;

@@ -1,0 +1,17 @@
+export const PROSE_INPUT = {
+  multiline: true,
+  hint: 'Start a line with ## for a heading, or with - for a list.',
+} as const;
+
+export const ADDRESS_INPUT = {
+  inputMode: 'url',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  placeholder: 'https://',
+} as const;
+
+export const CURRENCY_INPUT = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  placeholder: 'EUR',
+} as const;

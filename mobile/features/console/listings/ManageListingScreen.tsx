@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useManagedListing } from '@/api/consoleListings';
+import ReadView from '@/common/ReadView';
+import Screen from '@/common/Screen';
+import TitleBar from '@/common/TitleBar';
+import ListingControls from '@/features/console/listings/ListingControls';
+import PublishButton from '@/features/console/listings/PublishButton';
+
+const ManageListingScreen = (): ReactElement => {
+  const read = useManagedListing(useLocalSearchParams<{ id: string }>().id);
+  const listing = read.data;
+
+  return (
+    <Screen
+      scroll
+      ground="canvas"
+      className="gap-2.5"
+      header={<TitleBar title="Listing" backTo="/console/listings" />}
+      footer={listing && listing.status !== 'open' && !listing.hidden && <PublishButton listing={listing} />}
+      onRefresh={read.refresh}
+    >
+      <ReadView read={read}>{(data) => <ListingControls listing={data} />}</ReadView>
+    </Screen>
+  );
+};
+
+export default ManageListingScreen;

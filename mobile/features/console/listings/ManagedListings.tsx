@@ -1,0 +1,72 @@
+import type { Workspace } from '@student-career/contract/console';
+import type { ManagedRow } from '@student-career/contract/console-listings';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useManagedListings } from '@/api/consoleListings';
+import Button from '@/common/Button';
+import EmptyState from '@/common/EmptyState';
+import { optionsFrom } from '@/common/options';
+import PagedList from '@/common/PagedList';
+import Row from '@/common/Row';
+import Screen from '@/common/Screen';
+import SearchField from '@/common/SearchField';
+import Tag from '@/common/Tag';
+import TitleBar from '@/common/TitleBar';
+import UnderlineTabs from '@/common/UnderlineTabs';
+import { listingLine, listingTag } from '@/features/console/wording';
+import { useDebounced } from '@/utils/useDebounced';
+import { plural } from '@/utils/words';
+
+const TABS = optionsFrom({ all: 'All', open: 'Open', draft: 'Drafts', closed: 'Closed' });
+
+const drawRow = (listing: ManagedRow): ReactElement => (
+  <Row
+    chevron
+    title={listing.title}
+    detail={listingLine(listing)}
+    onPress={() => router.push(`/console/listings/${listing.id}`)}
+  >
+    <View className="mt-1 flex-row flex-wrap gap-1.5">
+      <Tag {...listingTag(listing)} />
+      {listing.applicants > 0 && <Tag label={plural(listing.applicants, 'applicant')} />}
+      {listing.unreviewed > 0 && <Tag label={`${listing.unreviewed.toLocaleString('en')} new`} tone="info" />}
+    </View>
+  </Row>
+);
+
+interface ManagedListingsProps {
+  workspace: Workspace;
+}
+
+const ManagedListings = ({ workspace }: ManagedListingsProps): ReactElement => {
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('all');
+  const [typed, setTyped] = useState('');
+  const q = useDebounced(typed);
+  const list = useManagedListings(workspace.id, { q, status: tab === 'all' ? undefined : tab });
+  const empty =
+    tab === 'all' && !q
+      ? { title: 'No listings yet', message: 'Write one here, or import a file from the console.' }
+      : { title: 'No matches', message: 'Try another tab or other words.' };
+
+  return (
+    <Screen
+      header={<TitleBar title="Listings" subtitle={workspace.name} backTo="/console" />}
+      footer={<Button icon="add" label="New listing" onPress={() => router.push('/console/listings/new')} />}
+    >
+      <SearchField label="Search titles" value={typed} onChangeText={setTyped} className="mx-5 mb-1" />
+      <UnderlineTabs options={TABS} value={tab} onChange={setTab} />
+      <PagedList
+        key={tab}
+        list={list}
+        renderItem={drawRow}
+        estimatedItemSize={98}
+        empty={<EmptyState icon="list-outline" {...empty} />}
+      />
+    </Screen>
+  );
+};
+
+export default ManagedListings;

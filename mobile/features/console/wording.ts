@@ -1,0 +1,51 @@
+import type { ManagedOrganisation } from '@student-career/contract/console';
+import type { ManagedRow } from '@student-career/contract/console-listings';
+import type { Candidate } from '@student-career/contract/console-people';
+import { countryName } from '@student-career/contract/countries';
+import type { ListingKind } from '@student-career/contract/listings';
+import { SUBJECT_LABELS } from '@student-career/contract/subjects';
+
+import { EDUCATION_LEVEL_LABELS } from '@/constants/labels';
+import type { ToneTag } from '@/features/listings/tags';
+import { deadlineText } from '@/features/listings/wording';
+import { longDate } from '@/utils/dates';
+import { dotted } from '@/utils/words';
+
+export const KIND_NAMES: Record<ListingKind, string> = {
+  job: 'Job',
+  internship: 'Internship',
+  program: 'Program',
+  scholarship: 'Scholarship',
+};
+
+const LISTING_TAGS: Record<ManagedRow['status'], ToneTag> = {
+  draft: { label: 'Draft', tone: 'warn' },
+  open: { label: 'Open', tone: 'good' },
+  closed: { label: 'Closed', tone: 'neutral' },
+};
+
+export const listingTag = ({ status, hidden }: ManagedRow): ToneTag =>
+  hidden ? { label: 'Hidden', tone: 'danger' } : LISTING_TAGS[status];
+
+/** "Internship · Deadline 9 January", or when a listing with no deadline needs renewing. */
+export const listingLine = (listing: ManagedRow): string => {
+  const { kind, status, deadline, expiresAt } = listing;
+  const undated = status === 'open' && expiresAt && `Open until ${longDate(expiresAt)}`;
+  return dotted(KIND_NAMES[kind], deadline ? `Deadline ${deadlineText(listing)}` : undated);
+};
+
+export const standingOf = ({ status }: ManagedOrganisation): string =>
+  status === 'draft' ? 'Draft, not yet verified' : 'Verified';
+
+/** "Undergraduate · Germany · Class of 2027". */
+export const backgroundOf = ({ educationLevel, country, graduationYear }: Candidate): string =>
+  dotted(
+    educationLevel && EDUCATION_LEVEL_LABELS[educationLevel],
+    country && countryName(country),
+    graduationYear !== null && `Class of ${graduationYear}`,
+  );
+
+const SUBJECT_NAMES = new Map<string, string>(Object.entries(SUBJECT_LABELS));
+
+export const interestsOf = ({ interests }: Candidate): string =>
+  interests.map((interest) => SUBJECT_NAMES.get(interest) ?? interest).join(', ');

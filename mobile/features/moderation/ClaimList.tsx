@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { useWaitingClaims } from '@/api/moderation';
+import EmptyState from '@/common/EmptyState';
+import PagedList from '@/common/PagedList';
+import ClaimItem from '@/features/moderation/ClaimItem';
+import type { AsksReason } from '@/features/moderation/ReasonSheet';
+
+const ClaimList = ({ askReason }: AsksReason): ReactElement => (
+  <PagedList
+    list={useWaitingClaims()}
+    renderItem={(claim) => <ClaimItem claim={claim} askReason={askReason} />}
+    estimatedItemSize={260}
+    empty={
+      <EmptyState
+        icon="shield-checkmark-outline"
+        title="No requests waiting"
+        message="Claims to organisations appear here."
+      />
+    }
+  />
+);
+
+export default ClaimList;

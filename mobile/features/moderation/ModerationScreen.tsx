@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+
+import { optionsFrom } from '@/common/options';
+import Screen from '@/common/Screen';
+import TitleBar from '@/common/TitleBar';
+import UnderlineTabs from '@/common/UnderlineTabs';
+import ClaimList from '@/features/moderation/ClaimList';
+import HiddenList from '@/features/moderation/HiddenList';
+import LogList from '@/features/moderation/LogList';
+import ReasonSheet from '@/features/moderation/ReasonSheet';
+import type { ReasonRequest } from '@/features/moderation/ReasonSheet';
+import ReportList from '@/features/moderation/ReportList';
+import SuspendedList from '@/features/moderation/SuspendedList';
+
+const TABS = optionsFrom({
+  claims: 'Verification',
+  reports: 'Reports',
+  hidden: 'Hidden',
+  suspended: 'Suspended',
+  log: 'Record',
+});
+
+const ModerationScreen = (): ReactElement => {
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('claims');
+  // Held here, since a row may leave the list while its reason is being typed.
+  const [request, askReason] = useState<ReasonRequest>();
+
+  return (
+    <Screen header={<TitleBar title="Moderation queue" backTo="/more" />}>
+      <UnderlineTabs options={TABS} value={tab} onChange={setTab} />
+      {tab === 'claims' && <ClaimList askReason={askReason} />}
+      {tab === 'reports' && <ReportList askReason={askReason} />}
+      {tab === 'hidden' && <HiddenList />}
+      {tab === 'suspended' && <SuspendedList />}
+      {tab === 'log' && <LogList />}
+      {request && <ReasonSheet request={request} onClose={() => askReason(undefined)} />}
+    </Screen>
+  );
+};
+
+export default ModerationScreen;

@@ -1,0 +1,93 @@
+import { MAX_EXPORTED_APPLICANTS } from '@student-career/contract/console-people';
+import type { Applicant, ApplicantFilter } from '@student-career/contract/console-people';
+import { flag, integer } from '@student-career/contract/fields';
+import type { Page, PageQuery } from '@student-career/contract/paging';
+import { sql } from 'kysely';
+import type { InferResult } from 'kysely';
+import { tuple } from 'yup';
+
+import { ownedOrganisations } from '../organisations/ownership';
+import type { Context } from '../platform/context';
+import { decodeCursor, toPage } from '../platform/paging';
+import { notFound, Refusal } from '../platform/refusal';
+import { CANDIDATE_COLUMNS, toCandidate } from './candidates';
+
+const orderCursor = tuple([flag, integer]).defined();
+
+/** Every read of applicants starts here, so none can reach past the organisations that the reader owns. */
+const selectReceived = (ctx: Context, ownerId: string, { orgId, listingId, status }: ApplicantFilter) =>
+  ctx.db
+    .selectFrom('applications')
+    .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
+    .select(['applications.id', 'applications.seq', 'applications.status', 'applications.createdAt'])
+    .select(['userId', 'opportunityId', 'boosted', 'coverNote', 'cvUrl', 'title', 'kind', 'basis'])
+    .where('orgId', 'in', ownedOrganisations(ctx, ownerId))
+    .where((eb) => eb.and({ orgId, opportunityId: listingId, 'applications.status': status }))
+    .orderBy('boosted', 'desc')
+    .orderBy('applications.seq', 'desc');
+
+type Received = InferResult<ReturnType<typeof selectReceived>>[number];
+
+const withPeople = async (ctx: Context, rows: Received[]): Promise<Applicant[]> => {
+  const accounts = await ctx.db
+    .selectFrom('users')
+    .select([...CANDIDATE_COLUMNS, 'email', 'gpa', 'needFlag'])
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(rows.flatMap((row) => row.userId ?? [])))))
+    .execute();
+  const byId = new Map(accounts.map((account) => [account.id, account]));
+
+  return rows.map((row) => {
+    const account = byId.get(row.userId ?? '');
+    const shared = row.status === 'withdrawn' ? undefined : account;
+    const isNeedBased = row.kind === 'scholarship' && row.basis === 'need';
+    return {
+      id: row.id,
+      listingId: row.opportunityId,
+      listingTitle: row.title,
+      status: row.status,
+      boosted: row.boosted,
+      createdAt: row.createdAt,
+      person: account ? toCandidate(ctx, account) : null,
+      coverNote: shared ? row.coverNote : '',
+      cvUrl: shared ? row.cvUrl : null,
+      email: shared?.email ?? null,
+      gpa: shared?.gpa ?? null,
+      needFlag: shared && isNeedBased ? shared.needFlag : null,
+    };
+  });
+};
+
+export const readApplicants = async (
+  ctx: Context,
+  ownerId: string,
+  { cursor, limit, ...filter }: PageQuery & ApplicantFilter,
+): Promise<Page<Applicant>> => {
+  const from = decodeCursor<[boolean, number]>(cursor, orderCursor);
+  const rows = await selectReceived(ctx, ownerId, filter)
+    .where(from ? sql<boolean>`(boosted, applications.seq) < (${sql.join(from)})` : sql.lit(true))
+    .limit(limit + 1)
+    .execute();
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.boosted, row.seq]);
+  return { items: await withPeople(ctx, items), nextCursor };
+};
+
+export const readApplicant = async (ctx: Context, ownerId: string, id: string): Promise<Applicant> => {
+  const rows = await selectReceived(ctx, ownerId, {}).where('applications.id', '=', id).execute();
+  const [applicant] = await withPeople(ctx, rows);
+  if (!applicant) throw notFound('application')();
+  return applicant;
+};
+
+export const readAllApplicants = async (
+  ctx: Context,
+  ownerId: string,
+  filter: ApplicantFilter,
+): Promise<Applicant[]> => {
+  const received = selectReceived(ctx, ownerId, filter);
+  const oneTooMany = received.clearSelect().clearOrderBy().select('applications.id');
+  if (await oneTooMany.offset(MAX_EXPORTED_APPLICANTS).limit(1).executeTakeFirst()) {
+    const limit = MAX_EXPORTED_APPLICANTS.toLocaleString('en');
+    throw new Refusal('TOO_LARGE', `An export holds ${limit} applicants. Choose one listing or one status.`);
+  }
+  return withPeople(ctx, await received.execute());
+};

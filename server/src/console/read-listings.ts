@@ -1,0 +1,82 @@
+import type {
+  listManagedListings,
+  ManagedListing,
+  ManagedRow,
+} from '@student-career/contract/console-listings';
+import type { QueryOf } from '@student-career/contract/endpoint';
+import type { Page } from '@student-career/contract/paging';
+import { sql } from 'kysely';
+
+import { isOpenAt } from '../listings/expiry';
+import { selectSummaries } from '../listings/summaries';
+import type { ListingRow } from '../listings/tables';
+import { editableOrganisations } from '../organisations/ownership';
+import type { Context } from '../platform/context';
+import { pageBySeq } from '../platform/paging';
+import { notFound } from '../platform/refusal';
+import { experienceWarning, formOfContent, readTextAlone } from './listing-form';
+import { mentions } from './mentions';
+import { requireEditable } from './workspace';
+
+const ITS_APPLICATIONS = sql`from applications where opportunity_id = opportunities.id`;
+
+const selectRows = (ctx: Context, userId: string) =>
+  selectSummaries(ctx, userId).select([
+    'expiresAt',
+    sql<boolean>`closed_by is not distinct from 'moderator'`.as('hidden'),
+    sql<number>`(select count(*) ${ITS_APPLICATIONS} and status <> 'withdrawn')`.as('applicants'),
+    sql<number>`(select count(*) ${ITS_APPLICATIONS} and status = 'submitted')`.as('unreviewed'),
+  ]);
+
+export const readManagedListings = async (
+  ctx: Context,
+  userId: string,
+  orgId: string,
+  { status, q, ...page }: QueryOf<typeof listManagedListings>,
+): Promise<Page<ManagedRow>> => {
+  await requireEditable(ctx, userId, orgId);
+  const isOpen = isOpenAt(ctx.now());
+  const rows = selectRows(ctx, userId)
+    .where('opportunities.orgId', '=', orgId)
+    .where(mentions('title', q))
+    .$if(status === 'open', (all) => all.where(isOpen))
+    .$if(status === 'draft', (all) => all.where('opportunities.status', '=', 'draft'))
+    .$if(status === 'closed', (all) =>
+      all.where('opportunities.status', '<>', 'draft').where((eb) => eb.not(isOpen(eb))),
+    );
+  return pageBySeq(rows, 'opportunities.seq', page);
+};
+
+const selectOwn = (ctx: Context, userId: string, id: string) =>
+  ctx.db
+    .selectFrom('opportunities')
+    .selectAll()
+    .where('id', '=', id)
+    .where('orgId', 'in', editableOrganisations(ctx, userId));
+
+/** Holds the listing, so that no application arrives and no moderator hides it between a check and a change. */
+export const lockOwnListing = (ctx: Context, userId: string, id: string): Promise<ListingRow> =>
+  selectOwn(ctx, userId, id).forNoKeyUpdate().executeTakeFirstOrThrow(notFound('listing'));
+
+export const hasApplications = async (ctx: Context, listingId: string): Promise<boolean> => {
+  const applications = ctx.db.selectFrom('applications').select('id').where('opportunityId', '=', listingId);
+  return (await applications.limit(1).executeTakeFirst()) !== undefined;
+};
+
+export const readManagedListing = async (
+  ctx: Context,
+  userId: string,
+  id: string,
+): Promise<ManagedListing> => {
+  const stored = await selectOwn(ctx, userId, id).executeTakeFirstOrThrow(notFound('listing'));
+  const row = await selectRows(ctx, userId)
+    .where('opportunities.id', '=', id)
+    .executeTakeFirstOrThrow(notFound('listing'));
+  const reading = readTextAlone(stored);
+  return {
+    ...row,
+    form: formOfContent(stored, reading),
+    hasApplications: await hasApplications(ctx, id),
+    warning: experienceWarning(stored, reading),
+  };
+};

@@ -1,0 +1,106 @@
+import type { ManagedOrganisation, PageForm, Workspace } from '@student-career/contract/console';
+import { id as uuid, text } from '@student-career/contract/fields';
+import type { Page, PageQuery } from '@student-career/contract/paging';
+import { DAY_MS } from '@student-career/contract/time';
+import { tuple } from 'yup';
+
+import { cleanMarkdown } from '../import/markdown/clean';
+import { DAYS_OF_WARNING } from '../listings/ageing';
+import { publishOwnMedia } from '../media/access';
+import { editableOrganisations } from '../organisations/ownership';
+import type { OrganisationRow } from '../organisations/tables';
+import type { Context } from '../platform/context';
+import { shifted } from '../platform/local-time';
+import { decodeCursor, toPage } from '../platform/paging';
+import { notFound } from '../platform/refusal';
+import { mentions } from './mentions';
+
+/** As many as one request can renew. */
+const MAX_ENDING = 1000;
+
+const nameCursor = tuple([text, uuid]).defined();
+
+const selectEditable = (ctx: Context, userId: string) =>
+  ctx.db.selectFrom('organisations').where('id', 'in', editableOrganisations(ctx, userId));
+
+export const requireEditable = (ctx: Context, userId: string, orgId: string): Promise<OrganisationRow> =>
+  selectEditable(ctx, userId)
+    .selectAll()
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow(notFound('organisation'));
+
+export const readManagedOrganisations = async (
+  ctx: Context,
+  userId: string,
+  { q, cursor, limit }: PageQuery & { q?: string },
+): Promise<Page<ManagedOrganisation>> => {
+  const from = decodeCursor<[string, string]>(cursor, nameCursor);
+  const rows = await selectEditable(ctx, userId)
+    .select(['id', 'name', 'type', 'logoUrl', 'status'])
+    .where(mentions('name', q))
+    .where((eb) => (from ? eb(eb.refTuple('name', 'id'), '>', eb.tuple(...from)) : eb.lit(true)))
+    .orderBy('name')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, (row) => [row.name, row.id]);
+};
+
+const pageOfRow = (row: OrganisationRow): PageForm => ({
+  logoUrl: row.logoUrl,
+  coverUrl: row.coverUrl,
+  about: row.about,
+  requirements: row.requirements,
+  country: row.country,
+  city: row.city,
+  website: row.website,
+  ranking: row.ranking,
+  tuitionPerYear: row.tuitionPerYear,
+  livingCostPerYear: row.livingCostPerYear,
+  currency: row.currency,
+});
+
+export const readWorkspace = async (ctx: Context, userId: string, orgId: string): Promise<Workspace> => {
+  const row = await requireEditable(ctx, userId, orgId);
+  const { unreviewed } = await ctx.db
+    .selectFrom('applications')
+    .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
+    .select((eb) => eb.fn.countAll<number>().as('unreviewed'))
+    .where((eb) => eb.and({ orgId, 'applications.status': 'submitted' }))
+    .executeTakeFirstOrThrow();
+  const ending = await ctx.db
+    .selectFrom('opportunities')
+    .select('id')
+    .where((eb) => eb.and({ orgId, status: 'open' }))
+    .where('deadline', 'is', null)
+    .where('expiresAt', '<=', shifted(ctx.now(), DAYS_OF_WARNING * DAY_MS))
+    .limit(MAX_ENDING)
+    .execute();
+  const { id, name, type, logoUrl, status } = row;
+  const endingIds = ending.map((listing) => listing.id);
+  return { id, name, type, logoUrl, status, page: pageOfRow(row), unreviewed, endingIds };
+};
+
+export const savePage = async (
+  ctx: Context,
+  userId: string,
+  orgId: string,
+  page: PageForm,
+): Promise<void> => {
+  const stored = await requireEditable(ctx, userId, orgId);
+  // A picture that is already on the page may be another owner's upload.
+  for (const url of [page.logoUrl, page.coverUrl]) {
+    const isNew = url !== null && url !== stored.logoUrl && url !== stored.coverUrl;
+    if (isNew) await publishOwnMedia(ctx, userId, url, ['image']);
+  }
+  await ctx.db
+    .updateTable('organisations')
+    .set({
+      ...page,
+      about: cleanMarkdown(page.about),
+      requirements: cleanMarkdown(page.requirements),
+      editedAt: ctx.now(),
+    })
+    .where('id', '=', orgId)
+    .execute();
+};
