@@ -28,8 +28,8 @@ const server = useTestServer();
 
 test('acceptance check 11: a new group and its first message reach both followed people', async () => {
   const [amara, mei, ravi] = await Promise.all([server.signUp(), server.signUp(), server.signUp()]);
-  await Promise.all([follow(amara, mei), follow(amara, ravi)]);
   const devices = await Promise.all([amara, mei, ravi].map((person) => connect(server, person)));
+  await Promise.all([follow(amara, mei), follow(amara, ravi)]);
   const { id: conversationId } = await startChat(amara, [mei, ravi], 'Interview practice');
 
   devices[0]!.send({ type: 'send', conversationId, text: 'Hello both', clientId: 'first' });

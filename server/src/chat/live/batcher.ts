@@ -26,12 +26,13 @@ export class Batcher<Item> {
   }
 
   private async drain(): Promise<void> {
-    while (this.waiting.length > 0) {
+    // It always waits once, so `working` is set before it is cleared, also when nothing was added.
+    do {
       await (this.pauseMs > 0 && this.waiting.length < MAX_BATCH_SIZE ? sleep(this.pauseMs) : nextTurn());
       await this.work(this.waiting.splice(0, MAX_BATCH_SIZE)).catch((err: unknown) =>
         this.ctx.log.error({ err }, 'A batch of chat work failed'),
       );
-    }
+    } while (this.waiting.length > 0);
     this.working = undefined;
   }
 }
