@@ -35,7 +35,8 @@ const createSignal = <Args extends unknown[]>(): Signal<Args> => {
 const alerts = createSignal<[Message, Conversation]>();
 const changes = createSignal<[Message]>();
 
-let running: { engine: ChatEngine; token: string } | undefined;
+let engine: ChatEngine | undefined;
+let running = false;
 
 const platformFor = ({ token, user }: Session): ChatPlatform => ({
   userId: user.id,
@@ -61,9 +62,10 @@ const platformFor = ({ token, user }: Session): ChatPlatform => ({
 });
 
 // This runs before the account's storage closes, so the engine's last save lands in the right one.
-useSession.subscribe(({ session }, { session: previous }) => {
-  if (session || !running || previous?.token !== running.token) return;
-  void running.engine.stop();
+useSession.subscribe(({ session }) => {
+  if (session || !running) return;
+  running = false;
+  void engine?.stop();
   // Drafts and unsent messages wait for the next sign-in. What others wrote does not stay on the device.
   accountStorage.removeItem(CACHE_KEY);
 });
@@ -71,12 +73,13 @@ useSession.subscribe(({ session }, { session: previous }) => {
 /** The signed-in account's engine, started on first use. Screens that close after sign-out get the stopped one. */
 export const chatEngine = (): ChatEngine => {
   const session = currentSession();
-  if (session && session.token !== running?.token) {
-    running = { engine: createChatEngine(platformFor(session)), token: session.token };
-    void running.engine.start();
+  if (session && !running) {
+    running = true;
+    engine = createChatEngine(platformFor(session));
+    void engine.start();
   }
-  if (!running) throw new Error('Chat needs a screen under app/(signed-in)');
-  return running.engine;
+  if (!engine) throw new Error('Chat needs a screen under app/(signed-in)');
+  return engine;
 };
 
 /** `select` must return a part of the state or a primitive, never a new object. */
