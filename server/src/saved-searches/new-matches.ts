@@ -6,7 +6,7 @@ import type { Context } from '../platform/context';
 import type { ListingIndex } from '../search/engine/listing-index';
 import { splitByPreference, takeRanked } from '../search/engine/rank';
 import { fullMatches, visibleTo } from '../search/engine/search';
-import { unionOf } from '../search/engine/slots';
+import { forEachLatestFirst, noSlots, unionOf } from '../search/engine/slots';
 import type { Slots } from '../search/engine/slots';
 import { preferencesOf } from '../search/engine/suits';
 import { readOpen } from '../search/find';
@@ -24,9 +24,10 @@ export const matchesSince = (
   visible: Slots,
   now: number,
 ): Slots => {
-  const arrived = index
-    .where(`arrived after ${since}`, ({ arrival }) => arrival > since)
-    .new_intersection(visible);
+  const arrived = noSlots(index.entries.length);
+  forEachLatestFirst(visible, (slot) => {
+    if ((index.ranks.arrival[slot] ?? 0) > since) arrived.add(slot);
+  });
   return arrived.isEmpty() ? arrived : fullMatches(index, criteria, arrived, now);
 };
 

@@ -18,10 +18,11 @@ const LONGEST_WAIT_MS = 1000;
 /** Fewer changes than this are quicker to redo than a snapshot or a rebuild is to make. */
 const MANY_CHANGES = 1000;
 
+export const snapshotPath = (ctx: Context): string => join(ctx.config.dataDir, 'search.snapshot');
+
 /** This process's index, kept current. */
 export class LiveIndex {
   private readonly stopping = new AbortController();
-  private readonly snapshotPath: string;
   private running: Promise<unknown> = Promise.resolve();
   private queued: Promise<number> | undefined;
   private unsaved = 0;
@@ -29,17 +30,11 @@ export class LiveIndex {
   private constructor(
     private readonly ctx: Context,
     private replica: Replica,
-  ) {
-    this.snapshotPath = LiveIndex.snapshotPathOf(ctx);
-  }
-
-  private static snapshotPathOf(ctx: Context): string {
-    return join(ctx.config.dataDir, 'search.snapshot');
-  }
+  ) {}
 
   static async start(ctx: Context): Promise<LiveIndex> {
     const rates = await loadRates(ctx.config.dataDir);
-    const index = await readSnapshot(LiveIndex.snapshotPathOf(ctx), rates).catch((err: unknown) => {
+    const index = await readSnapshot(snapshotPath(ctx), rates).catch((err: unknown) => {
       ctx.log.debug({ err }, 'No usable search snapshot, so the index is built from the database');
       return new ListingIndex(rates);
     });
@@ -77,15 +72,19 @@ export class LiveIndex {
 
   /** Readings take turns. One that has begun may have missed the caller's change, so callers share the next. */
   private refresh(): Promise<number> {
-    if (this.queued) return this.queued;
-    this.queued = this.running.then(async () => {
+    this.queued ??= this.inTurn(async () => {
       this.queued = undefined;
       const changed = await catchUp(this.ctx, this.replica, this.stopping.signal);
       this.unsaved += changed;
       return changed;
     });
-    this.running = this.queued.catch(() => undefined);
     return this.queued;
+  }
+
+  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const done = this.running.then(work);
+    this.running = done.catch(() => undefined);
+    return done;
   }
 
   private async keepUp(): Promise<void> {
@@ -102,6 +101,7 @@ export class LiveIndex {
     }
   }
 
+  /** Rebuilds an index with many emptied slots, or else saves one with many changes. */
   private async tidy(justChanged: number): Promise<void> {
     const { index } = this.replica;
     const emptied = index.entries.length - index.size;
@@ -110,10 +110,14 @@ export class LiveIndex {
     if (emptied > Math.max(MANY_CHANGES, index.size / 2)) {
       const rebuilt = { index: new ListingIndex(index.rates), position: null };
       this.unsaved += await catchUp(this.ctx, rebuilt, this.stopping.signal);
-      this.replica = rebuilt;
+      // The old index kept following meanwhile, and the new one must not be behind it.
+      await this.inTurn(async () => {
+        await catchUp(this.ctx, rebuilt, this.stopping.signal);
+        this.replica = rebuilt;
+      });
     } else if (this.unsaved >= Math.max(MANY_CHANGES, index.size / 25)) {
       this.unsaved = 0;
-      await writeSnapshot(this.snapshotPath, index);
+      await writeSnapshot(snapshotPath(this.ctx), index);
     }
   }
 }

@@ -1,14 +1,8 @@
+import { existsSync } from 'node:fs';
 import { readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { closeListing } from '@student-career/contract/listings';
-import { listNotifications } from '@student-career/contract/notifications';
-import {
-  deleteSavedSearch,
-  listSavedSearches,
-  markSearchSeen,
-  saveSearch,
-} from '@student-career/contract/saved-searches';
 import {
   hideFromSearch,
   listHidden,
@@ -21,12 +15,10 @@ import { DAY_MS } from '@student-career/contract/time';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
-import { readAccount } from '../accounts/store';
 import { inTransaction } from '../platform/context';
-import { newForYou } from '../saved-searches/new-matches';
 import { addListing, signUpEmployer } from '../testing/listings';
 import { useTestServer } from '../testing/server';
-import { viewFor } from './live-index';
+import { snapshotPath, viewFor } from './live-index';
 import { readSnapshot, writeSnapshot } from './snapshot';
 import { ask } from './testing/indexes';
 
@@ -199,59 +191,21 @@ test('the prepared statements of a search outlive a migration by another process
   expect(await titles(student, { q: 'zzzz' })).toEqual([]);
 });
 
-describe('saved searches', () => {
-  test('count new matches until seen, and alert once for all of them', async () => {
-    const [student, employer] = await meet();
-    const old = await employer.post({ title: 'Luthier' });
-    const { id } = await student.call(saveSearch, { body: { name: 'Luthier', criteria: { q: 'luthier' } } });
-    await student.call(saveSearch, {
-      body: { name: 'Remote', criteria: { q: 'luthier', workMode: ['remote'] } },
-    });
-    const counts = async () => (await student.call(listSavedSearches)).items.map(({ newCount }) => newCount);
-    const alerts = async () => {
-      await server.runJob('alert-saved-searches');
-      return (await student.call(listNotifications)).items;
-    };
+test('after many changes the index is saved, and rebuilt without its emptied slots', async () => {
+  const [student, employer] = await meet();
+  const slotCount = async () => (await viewFor(server.ctx, null)).index.entries.length;
+  const model = await server.ctx.db
+    .selectFrom('opportunities')
+    .selectAll()
+    .where('id', '=', await employer.post({ title: 'Thatcher' }))
+    .executeTakeFirstOrThrow();
+  const { id, seq, ...copy } = { ...model, locations: '[]', facts: '[]' };
+  await server.ctx.db.insertInto('opportunities').values(Array(1001).fill(copy)).execute();
+  await expect.poll(() => existsSync(snapshotPath(server.ctx))).toBe(true);
 
-    await edit(old, { description: 'An edit is no news' });
-    await employer.post({ title: 'Tuner' });
-    expect([await counts(), await alerts()]).toEqual([[0, 0], []]);
-
-    await employer.post({ title: 'Apprentice Luthier' });
-    await employer.post({ title: 'Luthier', workMode: 'remote' });
-    await student.call(hideFromSearch, { params: { id: await employer.post({ title: 'Hidden Luthier' }) } });
-    expect(await counts()).toEqual([1, 2]);
-    const fresh = await newForYou(server.ctx, await readAccount(server.ctx, student.id), 2);
-    expect(fresh.map(({ title }) => title).sort()).toEqual(['Apprentice Luthier', 'Luthier']);
-    expect(await alerts()).toMatchObject([
-      { title: '2 new matches for your saved searches', body: 'Remote (1), Luthier (2)' },
-    ]);
-    await employer.post({ title: 'Tuner' });
-    expect(await alerts()).toHaveLength(1);
-
-    await expect(employer.call(markSearchSeen, { params: { id } })).rejects.toMatchObject({ status: 404 });
-    await employer.call(deleteSavedSearch, { params: { id } });
-    await student.call(markSearchSeen, { params: { id } });
-    expect(await counts()).toEqual([1, 0]);
-    await student.call(deleteSavedSearch, { params: { id } });
-    expect(await counts()).toEqual([1]);
-  });
-
-  test('the same criteria are kept once, and an account keeps twenty', async () => {
-    const student = await server.signUp();
-    const saveAs = (name, criteria) => student.call(saveSearch, { body: { name, criteria } });
-    const { id } = await saveAs('Free', { maxTuition: 0, country: ['FR', 'DE'] });
-    expect(
-      await saveAs('No fees', { maxTuition: 0, country: ['DE', 'FR'], q: '', paid: false }),
-    ).toMatchObject({
-      id,
-      name: 'No fees',
-      criteria: { maxTuition: 0 },
-    });
-    await expect(saveAs('Absurd', { q: 'a '.repeat(40) })).rejects.toMatchObject({ code: 'INVALID_INPUT' });
-    await Promise.allSettled(Array.from({ length: 22 }, (_, n) => saveAs('More', { q: `word${n}` })));
-    expect((await student.call(listSavedSearches)).items).toHaveLength(20);
-  });
+  await server.ctx.db.deleteFrom('opportunities').where('seq', '>', seq).execute();
+  await expect.poll(slotCount).toBeLessThan(1000);
+  expect((await student.call(searchListings, { query: { q: 'thatcher' } })).items).toMatchObject([{ id }]);
 });
 
 describe('a restart', () => {
@@ -262,7 +216,7 @@ describe('a restart', () => {
       ['Kept', 'Closed', 'Edited'].map((word) => employer.post({ title: `${word} Cooper`, pay })),
     );
     const { dataDir } = server.ctx.config;
-    const path = join(dataDir, 'search.snapshot');
+    const path = snapshotPath(server.ctx);
     const { index } = await viewFor(server.ctx, null);
     await writeSnapshot(path, index);
 

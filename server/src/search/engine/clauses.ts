@@ -34,8 +34,10 @@ const looseClause = (vocabulary: Vocabulary, query: Query, readings: Reading[], 
   for (const pair of [`${readings[at - 1]?.text} ${text}`, `${text} ${readings[at + 1]?.text}`]) {
     if (synonymsOf(pair).length > 0) allow(equivalentsOf(vocabulary, pair), CLOSENESS.equivalent);
   }
-  if (partial) allow(vocabulary.completions(text), CLOSENESS.completion, /^\p{ASCII}{1,2}$/u.test(text));
-  else if (query.unfinished && at === query.words.length - 1) {
+  // One or two letters begin too many words: "uk" should not find Ukrainian.
+  const isShort = /^\p{ASCII}{1,2}$/u.test(text);
+  if (partial) allow(vocabulary.completions(text), CLOSENESS.completion, isShort);
+  else if (query.unfinished && at === query.words.length - 1 && !isShort) {
     allow(vocabulary.completions(text), CLOSENESS.longerWord, true);
   }
   return { rarity, alternatives };

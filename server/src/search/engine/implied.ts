@@ -1,7 +1,7 @@
 import { COUNTRY_NAMES } from '@student-career/contract/countries';
 import type { FilterName, SearchCriteria } from '@student-career/contract/search';
 
-import { QUERY_PART } from '../text/query';
+import { QUERY_PART, withoutFillers } from '../text/query';
 import { chosenValues } from './filters';
 import { keyOf } from './groups';
 import type { ListingIndex } from './listing-index';
@@ -11,11 +11,17 @@ const PLACE_LEADS = new Set([' in', ' near', ' in the']);
 
 const SAYINGS: [string, SearchCriteria][] = [
   ['job, jobs', { kind: 'job' }],
+  [
+    'graduate job, graduate jobs, grad job, grad jobs, graduate scheme, new grad',
+    { kind: 'job', entryLevel: true },
+  ],
   ['intern, interns, internship, internships, praktikum', { kind: 'internship' }],
   ['programs, programmes, degree, degrees', { kind: 'program' }],
-  ['masters, msc, mba, postgraduate', { kind: 'program', degreeLevel: ['postgrad'] }],
+  ['master, masters, msc, postgraduate', { kind: 'program', degreeLevel: ['postgrad'] }],
   ['bachelor, bachelors, bsc', { kind: 'program', degreeLevel: ['undergrad'] }],
   ['scholarship, scholarships', { kind: 'scholarship' }],
+  ['one year, 1 year', { maxMonths: 12 }],
+  ['two year, 2 year', { maxMonths: 24 }],
   ['need based', { basis: ['need'] }],
   ['merit based', { basis: ['merit'] }],
   ['remote, work from home', { workMode: ['remote'] }],
@@ -39,7 +45,7 @@ const COUNTRIES = new Map([
 ]);
 
 /** These read as filters and are the names of work. */
-const JOB_WORDS = /^ (?:paid (?:media|search|social)|remote sensing|hybrid cloud)/;
+const JOB_WORDS = /^ (?:paid (?:media|search|social)|remote sensing|hybrid cloud|scrum master|master data)$/;
 
 /** A name that may be an everyday word (Reading, Jersey, us) is a place only after "in". */
 const placeNamed = (index: ListingIndex, key: string, led: boolean): SearchCriteria | undefined => {
@@ -54,9 +60,9 @@ const meaningAt = (
   index: ListingIndex,
   parts: string[],
   from: number,
-): [SearchCriteria, number] | undefined => {
+): [meaning: SearchCriteria | undefined, end: number] => {
   const keyBetween = (start: number, end: number): string => keyOf(parts.slice(start, end).join(' '));
-  if (JOB_WORDS.test(keyBetween(from, from + 2))) return undefined;
+  if (JOB_WORDS.test(keyBetween(from, from + 2))) return [undefined, from + 2];
   const start = [from + 2, from + 1].find((end) => PLACE_LEADS.has(keyBetween(from, end))) ?? from;
 
   for (let end = Math.min(parts.length, start + LONGEST_NAME); end > start; end--) {
@@ -65,22 +71,35 @@ const meaningAt = (
       MEANINGS.get(keyBetween(from, end)) ?? placeNamed(index, keyBetween(start, end), start > from);
     if (meaning) return [meaning, end];
   }
-  return undefined;
+  return [undefined, from + 1];
 };
 
 /** The filters that the words imply and the query that is left, or null when they add nothing to those in use. */
 export const impliedCriteria = (index: ListingIndex, criteria: SearchCriteria): SearchCriteria | null => {
   const parts = criteria.q?.match(QUERY_PART) ?? [];
+  const runs: { meaning: SearchCriteria | undefined; parts: string[] }[] = [];
+  for (let at = 0; at < parts.length;) {
+    const [meaning, end] = meaningAt(index, parts, at);
+    runs.push({ meaning, parts: parts.slice(at, end) });
+    at = end;
+  }
+  // "A scholarship for a master's" is a scholarship, and only a program has a duration.
+  const kinds = runs.flatMap(({ meaning }) => meaning?.kind ?? []);
+  const kind = kinds.includes('scholarship') ? 'scholarship' : kinds.at(-1);
+  const applies = (meaning: SearchCriteria): boolean =>
+    !meaning.maxMonths || (kind ?? criteria.kind) === 'program';
+
   const left: string[] = [];
   const implied: SearchCriteria = {};
-  for (let at = 0; at < parts.length;) {
-    const [meaning, end = at + 1] = meaningAt(index, parts, at) ?? [];
-    if (!meaning) left.push(...parts.slice(at, end));
+  for (const { meaning, parts: words } of runs) {
+    if (!meaning || !applies(meaning)) {
+      left.push(...words);
+      continue;
+    }
     const { country, city } = implied;
-    Object.assign(implied, meaning);
-    if (country && meaning?.country) implied.country = [...country, ...meaning.country];
-    if (city && meaning?.city) implied.city = [...city, ...meaning.city];
-    at = end;
+    Object.assign(implied, meaning, kind && { kind });
+    if (country && meaning.country) implied.country = [...country, ...meaning.country];
+    if (city && meaning.city) implied.city = [...city, ...meaning.city];
   }
 
   if (implied.kind === 'program' && implied.employmentType) {
@@ -90,5 +109,5 @@ export const impliedCriteria = (index: ListingIndex, criteria: SearchCriteria): 
   const addsSomething = (Object.keys(implied) as FilterName[]).some((name) =>
     chosenValues(implied, name).some((value) => !chosenValues(criteria, name).includes(value)),
   );
-  return addsSomething ? { ...implied, q: left.join(' ') } : null;
+  return addsSomething ? { ...implied, q: withoutFillers(left).join(' ') } : null;
 };

@@ -12,7 +12,7 @@ import { Vocabulary } from './vocabulary';
 import type { Word } from './vocabulary';
 import { weighWords } from './weigh';
 
-const REMEMBERED_CONDITIONS = 500;
+const REMEMBERED = { max: 4000, maxSize: 64 * 1024 * 1024 };
 
 /** Anyone may apply, wherever they live. */
 export const isBorderless = (listing: Traits): boolean =>
@@ -42,12 +42,14 @@ export class ListingIndex {
     pay: [] as number[],
     tuition: [] as number[],
     tiebreak: [] as number[],
+    arrival: [] as number[],
   };
   latestArrival = 0;
 
   private readonly filled = noSlots();
   private readonly conditions = new LRUCache<string, { slots: Slots; checked: number }>({
-    max: REMEMBERED_CONDITIONS,
+    ...REMEMBERED,
+    sizeCalculation: ({ slots }) => slots.words.byteLength,
   });
   /** No listing expires from `from` up to `until`. */
   private lull = { from: 0, until: 0 };
@@ -100,6 +102,7 @@ export class ListingIndex {
     this.ranks.tuition.push(-yearlyTuition(this.rates, traits).low);
     // Slots differ between processes, and a cursor must work on any of them.
     this.ranks.tiebreak.push(parseInt(traits.id.slice(-12), 16));
+    this.ranks.arrival.push(traits.arrival);
     this.latestArrival = Math.max(this.latestArrival, traits.arrival);
     if (traits.expiresAt !== null && traits.expiresAt > this.lull.from) {
       this.lull.until = Math.min(this.lull.until, traits.expiresAt);

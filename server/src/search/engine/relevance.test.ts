@@ -76,6 +76,10 @@ describe('words', () => {
     expect(titles(indexOf({ title: 'Opening', ...fields }), q)).toEqual([]);
   });
 
+  test('a short word in use is not completed', () => {
+    expect(titles(indexOf('UK Analyst', 'Ukrainian Tutor'), 'uk')).toEqual(['UK Analyst']);
+  });
+
   test('a long title outranks a body that repeats the word', () => {
     const long = 'Associate for Python Tooling in the Global Platform Reliability Group of Northern Europe';
     const index = indexOf({ title: 'Developer', description: 'python '.repeat(50) }, long);
@@ -216,6 +220,13 @@ describe('help with a search', () => {
       { q: '', kind: 'program', degreeLevel: ['postgrad'], studyMode: ['parttime'], country: ['GB'] },
     ],
     ['tutor in reading', { q: 'tutor', city: ['Reading'] }],
+    [
+      "one-year master's in data science",
+      { q: 'data science', kind: 'program', degreeLevel: ['postgrad'], maxMonths: 12 },
+    ],
+    ['scholarships for a masters', { q: '', kind: 'scholarship', degreeLevel: ['postgrad'] }],
+    ['graduate jobs one year', { q: 'one year', kind: 'job', entryLevel: true }],
+    ['scrum master', null],
     ['reading tutor', null],
     ['paid media "remote" -intern', null],
   ])('%s implies %j', (q, implied) => {
