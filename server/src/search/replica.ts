@@ -14,6 +14,16 @@ const BATCH_SIZE = 100;
 /** Chat shares the event loop, so indexing gives way this often. */
 const TURN_MS = 4;
 
+const inTurns = async (items: string[], work: (item: string) => void): Promise<void> => {
+  let turnStart = performance.now();
+  for (const item of items) {
+    work(item);
+    if (performance.now() - turnStart < TURN_MS) continue;
+    await yieldToOthers();
+    turnStart = performance.now();
+  }
+};
+
 /** An index, and how much of the change log it holds. */
 export interface Replica {
   index: ListingIndex;
@@ -82,28 +92,22 @@ export const catchUp = async (ctx: Context, replica: Replica, signal: AbortSigna
   const { position, lines } = await readLog(ctx, replica.position);
   const gone = new Set(replica.position === null ? index.slotsById.keys() : []);
   const stale: string[] = [];
-  for (const line of lines) {
+  await inTurns(lines, (line) => {
     const [id = '', version] = line.split(' ');
     gone.delete(id);
     if (index.traitsOf(id)?.version !== version) stale.push(id);
-  }
+  });
 
-  const batches = [...inBatches([...gone, ...stale], BATCH_SIZE)];
-  const apply = async (ids: string[], open: Map<string, SourceListing>): Promise<void> => {
-    let turnStart = performance.now();
-    for (const id of ids) {
+  const apply = (ids: string[], open: Map<string, SourceListing>): Promise<void> =>
+    inTurns(ids, (id) => {
       const listing = open.get(id);
       if (listing) index.put(toEntry(index.vocabulary, listing));
       else index.remove(id);
-      if (performance.now() - turnStart < TURN_MS) continue;
-      await yieldToOthers();
-      turnStart = performance.now();
-    }
-  };
+    });
   // The database reads the next batch while this one is indexed.
   let applying = Promise.resolve();
   try {
-    for (const ids of batches) {
+    for (const ids of inBatches([...gone, ...stale], BATCH_SIZE)) {
       signal.throwIfAborted();
       const [open] = await Promise.all([readOpenListings(ctx, ids), applying]);
       applying = apply(ids, open);

@@ -29,13 +29,18 @@ export const equivalentsOf = (vocabulary: Vocabulary, text: string): Word[] => [
 ];
 
 const mend = (index: ListingIndex, text: string, used: number): string => {
-  const suspect = used === 0 || (text.length >= 7 && used * MISSPELT_RATIO < index.size);
+  // "enginer" stems like "engine", yet nobody wrote it: a neighbour need only be commoner than those forms.
+  const own = index.vocabulary.find(text);
+  const isOddForm =
+    !(own && index.listingsWith([own])) && !/(?:s|ed|ing)$/.test(text) && synonymsOf(text).length === 0;
+  const toBeat = used * (isOddForm ? 1 : MISSPELT_RATIO);
+  const suspect = used === 0 || (text.length >= 7 && toBeat < index.size);
   if (!suspect || text.length < 4 || /\P{L}/u.test(text) || isUnspaced(text)) return text;
 
   // Four letters are one edit from too many everyday words, so they are mended towards titles only.
   const inTitles = (word: Word): number => index.titles.listingsWith(word.id);
   const wanted = (word: Word): boolean =>
-    index.listingsWith([word]) > used * MISSPELT_RATIO && (text.length > 4 || inTitles(word) > 0);
+    index.listingsWith([word]) > toBeat && (text.length > 4 || inTitles(word) > 0);
   const likelihood = (word: Word): number => index.listingsWith([word]) + inTitles(word) * 20;
   for (const edits of text.length >= 8 && used === 0 ? [1, 2] : [1]) {
     const [best] = index.vocabulary

@@ -98,6 +98,19 @@ describe('words', () => {
     );
   });
 
+  test('a typo that stems like another word is still mended, and an unused form is not', () => {
+    const index = indexOf(
+      'Engine Fitter',
+      'Engineer',
+      'Engineer',
+      'Analyst',
+      'Analysis Lead',
+      'Analysis Lead',
+    );
+    expect(correctedQuery('enginer', ask(index, { q: 'enginer' }))).toBe('engineer');
+    expect(titles(index, 'analysts')[0]).toBe('Analyst');
+  });
+
   test('quotes ask for the words in order, and minus leaves out every form', () => {
     const index = indexOf('Data Science Lead', 'Science Data Manager', 'Full-time Data Clerk');
     expect(titles(index, '"data science"')).toEqual(['Data Science Lead']);
