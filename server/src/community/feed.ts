@@ -1,0 +1,51 @@
+import type { Post } from '@student-career/contract/community';
+import type { Page, PageQuery } from '@student-career/contract/paging';
+import { sql } from 'kysely';
+import { number } from 'yup';
+
+import type { Context } from '../platform/context';
+import { PREPARED } from '../platform/database/prepared';
+import { decodeCursor, toPage } from '../platform/paging';
+import { readShownPosts } from './read';
+import { isShownTo } from './visibility';
+
+/** A fixed number, so that strangers never crowd out the people whom one follows. */
+export const TRENDING_COUNT = 20;
+
+const seqCursor = number().integer().min(0).max(Number.MAX_SAFE_INTEGER).defined();
+
+/**
+ * Every source is merged into the one order of posting, so a post that starts or stops trending between two
+ * pages cannot come twice. A page can only hold posts of the authors whose next post is latest, so the rest
+ * cost one index probe each, however much anybody has written.
+ */
+export const readFeed = async (ctx: Context, viewerId: string, page: PageQuery): Promise<Page<Post>> => {
+  const before = decodeCursor(page.cursor, seqCursor) ?? Number.MAX_SAFE_INTEGER;
+  const wanted = page.limit + 1;
+  const nextPosts = sql`
+    select id, seq from posts where author_id = author.id and seq < ${before} and not hidden order by seq desc`;
+
+  const { rows } = await sql<{ id: string; seq: number; trending: boolean }>`
+    with authors as (
+      select followee_id as id from follows
+      where follower_id = ${viewerId} and (select suspended_at is null from users where id = followee_id)
+      union all select ${viewerId}::uuid
+    ), latest_authors as (
+      select author.id from authors author, lateral (${nextPosts} limit 1) post
+      order by post.seq desc limit ${wanted}
+    ), hottest as (
+      select id, seq, author_id, hidden from posts where like_count > 1 and not hidden
+      order by heat(like_count, created_at) desc limit ${sql.lit(TRENDING_COUNT)}
+    )
+    select post.id, post.seq, false as trending
+    from latest_authors author, lateral (${nextPosts} limit ${wanted}) post
+    union all
+    select id, seq, true from hottest posts
+    where seq < ${before} and author_id not in (select id from authors) and ${isShownTo(viewerId, 'posts')}
+    order by seq desc limit ${wanted} ${PREPARED}`.execute(ctx.db);
+
+  const { items, nextCursor } = toPage(rows, page.limit, (row) => row.seq);
+  const trending = new Map(items.map((row) => [row.id, row.trending]));
+  const posts = await readShownPosts(ctx, viewerId, [...trending.keys()]);
+  return { items: posts.map((post) => ({ ...post, trending: !!trending.get(post.id) })), nextCursor };
+};

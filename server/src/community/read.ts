@@ -1,0 +1,87 @@
+import type { Original, Post, PostMedia } from '@student-career/contract/community';
+import type { Page, PageQuery } from '@student-career/contract/paging';
+import { sql } from 'kysely';
+
+import { PERSON_COLUMNS, toPerson } from '../accounts/present';
+import type { Account } from '../accounts/tables';
+import type { Context } from '../platform/context';
+import { pageBySeq } from '../platform/paging';
+import { notFound } from '../platform/refusal';
+import { canOpenPost, isShownTo } from './visibility';
+
+const ATTACHED = sql<PostMedia[]>`(
+  select coalesce(json_agg(json_build_object(
+    'url', m.url, 'type', m.type, 'width', m.width, 'height', m.height, 'durationSec', m.duration_sec
+  ) order by a.position), '[]')
+  from post_media a join media m using (url) where a.post_id = posts.id)`;
+
+const selectPosts = (ctx: Context, viewerId: string) =>
+  ctx.db
+    .selectFrom('posts')
+    .innerJoin('users', 'users.id', 'posts.authorId')
+    .select(PERSON_COLUMNS)
+    .select(['posts.id as postId', 'text', 'repostOf', 'likeCount', 'commentCount', 'hidden'])
+    .select([
+      'posts.createdAt',
+      ATTACHED.as('media'),
+      sql<boolean>`exists (select from post_likes l where l.post_id = posts.id and l.user_id = ${viewerId})`.as(
+        'liked',
+      ),
+    ]);
+
+type PostRow = Awaited<ReturnType<ReturnType<typeof selectPosts>['executeTakeFirstOrThrow']>>;
+
+const toOriginal = (ctx: Context, row: PostRow): Original => ({
+  id: row.postId,
+  authorId: row.id,
+  author: toPerson(ctx, row),
+  text: row.text,
+  media: row.media,
+  createdAt: row.createdAt,
+});
+
+const shownRows = async (ctx: Context, viewerId: string, ids: string[]): Promise<PostRow[]> =>
+  ids.length === 0
+    ? []
+    : selectPosts(ctx, viewerId)
+        .where((eb) => eb('posts.id', '=', eb.fn.any(eb.val(ids))))
+        .where(isShownTo(viewerId, 'posts'))
+        .orderBy('posts.seq', 'desc')
+        .execute();
+
+const toPosts = async (ctx: Context, viewerId: string, rows: PostRow[]): Promise<Post[]> => {
+  const repostedIds = rows.flatMap((row) => row.repostOf ?? []);
+  const originals = (await shownRows(ctx, viewerId, repostedIds)).map((row) => toOriginal(ctx, row));
+  return rows.map((row) => ({
+    ...toOriginal(ctx, row),
+    repostOf: row.repostOf,
+    original: originals.find(({ id }) => id === row.repostOf) ?? null,
+    liked: row.liked,
+    likeCount: row.likeCount,
+    commentCount: row.commentCount,
+    hidden: row.hidden,
+    trending: false,
+  }));
+};
+
+/** Those among `ids` that are on show to the viewer, latest first. */
+export const readShownPosts = async (ctx: Context, viewerId: string, ids: string[]): Promise<Post[]> =>
+  toPosts(ctx, viewerId, await shownRows(ctx, viewerId, ids));
+
+export const readPost = async (ctx: Context, viewer: Account, id: string): Promise<Post> => {
+  const found = selectPosts(ctx, viewer.id).where('posts.id', '=', id).where(canOpenPost(viewer));
+  const [post] = await toPosts(ctx, viewer.id, await found.execute());
+  if (!post) throw notFound('post')();
+  return post;
+};
+
+export const readPostsBy = async (
+  ctx: Context,
+  viewer: Account,
+  authorId: string,
+  page: PageQuery,
+): Promise<Page<Post>> => {
+  const theirs = selectPosts(ctx, viewer.id).where('authorId', '=', authorId).where(canOpenPost(viewer));
+  const { items, nextCursor } = await pageBySeq(theirs, 'posts.seq', page);
+  return { items: await toPosts(ctx, viewer.id, items), nextCursor };
+};

@@ -1,0 +1,82 @@
+import { POST_MEDIA_TYPES } from '@student-career/contract/community';
+import type { Likes, NewPost } from '@student-career/contract/community';
+
+import { requireOwnMedia } from '../media/access';
+import type { Context } from '../platform/context';
+import { notFound, Refusal } from '../platform/refusal';
+import { holdShownPost } from './visibility';
+
+const attach = async (ctx: Context, authorId: string, postId: string, urls: string[]): Promise<void> => {
+  for (const [position, url] of urls.entries()) {
+    const { type } = await requireOwnMedia(ctx, authorId, url, [...POST_MEDIA_TYPES]);
+    if (type !== 'image' && urls.length > 1) {
+      throw new Refusal('INVALID_INPUT', 'A post can have images or one video, not more.');
+    }
+    await ctx.db
+      .insertInto('postMedia')
+      .values({ url, postId, position })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('url')
+      .executeTakeFirstOrThrow(() => new Refusal('INVALID_INPUT', 'That file is already in a post.'));
+  }
+};
+
+/** Sharing a repost shares its original, so reposts never nest. */
+const originalOf = async (ctx: Context, viewerId: string, id: string): Promise<string> => {
+  const { repostOf } = await holdShownPost(ctx, viewerId, id);
+  return repostOf ? originalOf(ctx, viewerId, repostOf) : id;
+};
+
+/** Gives the new post's id. Runs in the request's transaction. */
+export const addPost = async (ctx: Context, authorId: string, post: NewPost): Promise<string> => {
+  const { text = '', mediaUrls = [], repostOf } = post;
+  if (repostOf && mediaUrls.length > 0) throw new Refusal('INVALID_INPUT', 'A repost takes only a note.');
+  if (!repostOf && !text && mediaUrls.length === 0) {
+    throw new Refusal('INVALID_INPUT', 'Write something, or add a photo or video.');
+  }
+  const { id } = await ctx.db
+    .insertInto('posts')
+    .values({
+      authorId,
+      text,
+      repostOf: repostOf && (await originalOf(ctx, authorId, repostOf)),
+      createdAt: ctx.now(),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await attach(ctx, authorId, id, mediaUrls);
+  return id;
+};
+
+export const removePost = async (ctx: Context, authorId: string, id: string): Promise<void> => {
+  // A public file is also its owner's avatar or logo, which must stay.
+  await ctx.db
+    .deleteFrom('media')
+    .where((eb) => eb.and({ ownerId: authorId, isPublic: false }))
+    .where('url', 'in', ctx.db.selectFrom('postMedia').select('url').where('postId', '=', id))
+    .execute();
+  await ctx.db
+    .deleteFrom('posts')
+    .where((eb) => eb.and({ id, authorId }))
+    .returning('id')
+    .executeTakeFirstOrThrow(notFound('post'));
+};
+
+export const setLiked = async (
+  ctx: Context,
+  userId: string,
+  postId: string,
+  liked: boolean,
+): Promise<Likes> => {
+  await holdShownPost(ctx, userId, postId);
+  const like = { userId, postId };
+  const write = liked
+    ? ctx.db
+        .insertInto('postLikes')
+        .values(like)
+        .onConflict((conflict) => conflict.doNothing())
+    : ctx.db.deleteFrom('postLikes').where((eb) => eb.and(like));
+  await write.execute();
+  const counted = ctx.db.selectFrom('posts').select('likeCount').where('id', '=', postId);
+  return { liked, ...(await counted.executeTakeFirstOrThrow()) };
+};
