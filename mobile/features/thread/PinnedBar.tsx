@@ -1,5 +1,5 @@
 import { previewOf } from '@student-career/contract/chat-rules';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -44,4 +44,4 @@ const PinnedBar = (): ReactElement | null => {
   );
 };
 
-export default memo(PinnedBar);
+export default PinnedBar;

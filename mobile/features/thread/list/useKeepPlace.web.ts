@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 
 import { AT_END_WITHIN } from '@/features/thread/list/geometry';
 
@@ -6,7 +6,9 @@ import type { UseKeepPlace } from './useKeepPlace';
 
 // react-native-web ignores maintainVisibleContentPosition, and browsers' own anchoring stops at offset 0.
 export const useKeepPlace: UseKeepPlace = (scroller, follow) => {
-  const isFollowing = useEffectEvent(() => follow);
+  // Not useEffectEvent, which React 19.2 never updates inside `memo`.
+  const following = useRef(follow);
+  useLayoutEffect(() => void (following.current = follow), [follow]);
 
   useEffect(() => {
     const view = scroller.current?.getScrollableNode() as HTMLElement;
@@ -18,7 +20,7 @@ export const useKeepPlace: UseKeepPlace = (scroller, follow) => {
       // The first child is the list's header, which never moves.
       const rows = [...content.children].slice(1) as HTMLElement[];
       const row = rows.find(({ offsetTop, offsetHeight }) => offsetTop + offsetHeight > view.scrollTop);
-      anchor = row && { row, top: row.offsetTop, follows: isFollowing() };
+      anchor = row && { row, top: row.offsetTop, follows: following.current };
     };
     const restore = (): void => {
       if (anchor?.row.isConnected && anchor.row.offsetTop !== anchor.top) {

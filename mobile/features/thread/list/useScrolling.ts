@@ -24,6 +24,17 @@ interface Scrolling {
   handlers: Pick<ScrollViewProps, 'onScroll' | 'onLayout'>;
 }
 
+/** What the list has reported. It changes with every scroll event, so it is kept out of React's state. */
+const blankView = () => ({
+  offset: 0,
+  height: 0,
+  heights: new Map<string, number>(),
+  following: true,
+  /** The newest row as of `offset`. */
+  bottomKey: undefined as string | undefined,
+  frame: 0,
+});
+
 const indexOf = ({ to }: Destination, rows: Row[]): number =>
   rows.findIndex(({ message, unread }) => (to === 'unread' ? unread > 0 : message.seq === to));
 
@@ -32,7 +43,7 @@ export const useScrolling = (rows: Row[], thread: Thread, destination: Destinati
   const { conversationId: id } = useThreadScope();
   const focused = useIsFocused();
   const scroller = useRef<ScrollView>(null);
-  const [view] = useState(() => ({ offset: 0, height: 0, heights: new Map<string, number>(), frame: 0 }));
+  const [view] = useState(blankView);
   const reached = useRef<Destination>(null);
   const [placed, setPlaced] = useState(false);
   const [nearEnd, setNearEnd] = useState(true);
@@ -46,18 +57,24 @@ export const useScrolling = (rows: Row[], thread: Thread, destination: Destinati
     if (index >= 0 && (Number.isNaN(top) || view.height === 0)) return false;
     view.offset = Math.max(0, top - view.height * (1 - ROOM_ABOVE));
     scroller.current?.scrollTo({ y: view.offset, animated: false });
+    view.bottomKey = rows[0]?.rowKey;
     reached.current = destination;
     return true;
   };
 
   const look = (): void => {
     if (!focused || (reached.current !== destination && !travel())) return;
+    const { offset, height, heights, bottomKey, following } = view;
+    // Rows that come in below a view that stays put move its offset, and the scroll event may be yet to come.
+    if (!following && rows.findIndex(({ rowKey }) => rowKey === bottomKey) > 0) return;
+
     const engine = chatEngine();
-    const { offset, height, heights } = view;
     const isNearEnd = offset <= AT_END_WITHIN;
+    view.following = isNearEnd && !thread.hasNewer;
+    view.bottomKey = rows[0]?.rowKey;
     setPlaced(true);
     setNearEnd(isNearEnd);
-    engine.setAtEnd(id, isNearEnd && !thread.hasNewer);
+    engine.setAtEnd(id, view.following);
 
     const seq = newestInView(rows, heights, isNearEnd ? 0 : offset);
     if (seq && AppState.currentState !== 'background') engine.markRead(id, seq);
@@ -98,6 +115,7 @@ export const useScrolling = (rows: Row[], thread: Thread, destination: Destinati
     handlers: {
       onScroll: ({ nativeEvent }) => {
         view.offset = nativeEvent.contentOffset.y;
+        view.bottomKey = rows[0]?.rowKey;
         lookSoon();
       },
       onLayout: ({ nativeEvent }) => {
