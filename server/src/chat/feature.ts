@@ -1,10 +1,10 @@
 import type { Feature } from '../platform/feature';
 import { serveConversations } from './conversations/routes';
 import { forgetChatAccount } from './forget';
+import { sharesImage } from './images';
 import { serveSocket } from './live/socket';
 import { reportableMessage } from './messages/reportable';
 import { serveMessages } from './messages/routes';
-import { sharesImage } from './messages/select';
 import { seedConversations } from './samples/conversations';
 import { mailAboutUnread } from './unread-mail';
 

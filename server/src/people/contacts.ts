@@ -16,9 +16,7 @@ export const selectContacts = (ctx: Context): SelectQueryBuilder<Tables, 'users'
       join.onRef('owner.userId', '=', 'users.id').onRef('owner.orgId', '=', 'users.orgId'),
     )
     .leftJoin('organisations', 'organisations.id', 'owner.orgId')
-    .select([...PERSON_COLUMNS, 'owner.orgId', 'organisations.name as orgName']) as ReturnType<
-    typeof selectContacts
-  >;
+    .select([...PERSON_COLUMNS, 'owner.orgId', 'organisations.name as orgName']);
 
 export const toContact = (ctx: Context, row: ContactRow): Contact => ({
   ...toPerson(ctx, row),

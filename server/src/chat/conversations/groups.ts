@@ -6,6 +6,7 @@ import { requireOwnMedia } from '../../media/access';
 import type { Context } from '../../platform/context';
 import { notFound, Refusal } from '../../platform/refusal';
 import { announce } from '../events';
+import { discardImage } from '../images';
 import { appendLines } from '../log';
 import { holdMembership } from '../membership';
 import type { Membership } from '../membership';
@@ -96,6 +97,7 @@ export const changeGroup = async (
   }
   await ctx.db.updateTable('conversations').set({ name, pictureUrl }).where('id', '=', id).execute();
   await appendLines(ctx, actor, lines);
+  await discardImage(ctx, stored.pictureUrl);
 };
 
 /** The group is held while its members are counted, so two admins who add at once cannot overfill it. */

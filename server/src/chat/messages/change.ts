@@ -4,6 +4,7 @@ import { notify } from '../../notifications/notify';
 import type { Context } from '../../platform/context';
 import { toJson } from '../../platform/database/tables';
 import { notFound, Refusal } from '../../platform/refusal';
+import { discardImage } from '../images';
 import { ERASED, rewrite } from '../log';
 import { cannotSend, holdMembership } from '../membership';
 import { readMessage } from './history';
@@ -61,7 +62,9 @@ export const edit = async (
 export const erase = async (ctx: Context, userId: string, id: string): Promise<void> => {
   const { message } = await holdMessage(ctx, userId, id);
   requireAuthor(message, userId);
-  if (!message.deleted) await rewrite(ctx, message, ERASED);
+  if (message.deleted) return;
+  await rewrite(ctx, message, ERASED);
+  await discardImage(ctx, message.imageUrl);
 };
 
 const withoutReactionOf = (reactions: Message['reactions'], userId: string): Message['reactions'] =>

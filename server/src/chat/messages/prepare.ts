@@ -4,8 +4,9 @@ import { readSummaries } from '../../listings/summaries';
 import type { Context } from '../../platform/context';
 import { notFound, Refusal } from '../../platform/refusal';
 import { readSharedApplications } from '../conversations/applications';
+import { sharesImage } from '../images';
 import type { Content } from '../log';
-import { isReadableBy, sharesImage } from './select';
+import { isReadableBy } from './select';
 
 export interface Sender {
   conversationId: string;

@@ -50,7 +50,7 @@ export const selectMessages = (ctx: Context): SelectQueryBuilder<Tables, 'messag
       'messages.editedAt',
       'messages.createdAt',
       ORIGINAL.as('original'),
-    ]) as ReturnType<typeof selectMessages>;
+    ]);
 
 /** A member reads from the moment of joining, and that goes for quotes too. */
 export const toMessage = ({ original, ...row }: MessageRow, joinedSeq: number): Message => ({
@@ -68,15 +68,3 @@ export const isAmong = (
 ): Condition =>
   sql`(messages.conversation_id, messages.seq) in (
     select * from unnest(${keys.map((key) => key[0])}::uuid[], ${keys.map((key) => key[1])}::integer[]))`;
-
-/** Whether the private upload at `url` is in a message that the account can read, or is its group's picture. */
-export const sharesImage = async (ctx: Context, userId: string, url: string): Promise<boolean> => {
-  const { shared } = await ctx.db
-    .selectNoFrom(
-      sql<boolean>`exists (select from messages where image_url = ${url} and ${isReadableBy(userId)})
-        or exists (select from conversations join members on conversation_id = conversations.id
-          where picture_url = ${url} and user_id = ${userId})`.as('shared'),
-    )
-    .executeTakeFirstOrThrow();
-  return shared;
-};

@@ -1,0 +1,95 @@
+import {
+  blockPerson,
+  followPerson,
+  getPerson,
+  listBlocked,
+  listFollowers,
+  listFollowing,
+  searchPeople,
+  unblockPerson,
+  unfollowPerson,
+} from '@student-career/contract/people';
+import { expect, test } from 'vitest';
+
+import { updateAccount } from '../accounts/store';
+import { signUpEmployer } from '../testing/listings';
+import { useTestServer } from '../testing/server';
+import type { Tester } from '../testing/server';
+
+const server = useTestServer();
+
+const about = ({ id }: Tester) => ({ params: { id, userId: id } });
+const names = ({ items }: { items: { name: string }[] }) => items.map(({ name }) => name);
+const search = async (viewer: Tester, q: string) => names(await viewer.call(searchPeople, { query: { q } }));
+
+test('search finds the start of any word of a name without accents, followed people first, page by page', async () => {
+  const [viewer, , , followed] = await Promise.all(
+    ['Tomas Himself', 'Tomás Medina', 'Anna Tomašić', 'Zoe Tomasz', 'Atomas'].map((name) =>
+      server.signUp({ name }),
+    ),
+  );
+  await viewer!.call(followPerson, about(followed!));
+  const first = await viewer!.call(searchPeople, { query: { q: 'TOMAS', limit: 2 } });
+  const rest = await viewer!.call(searchPeople, { query: { q: 'TOMAS', cursor: first.nextCursor! } });
+  expect([names(first), names(rest)]).toEqual([['Zoe Tomasz', 'Anna Tomašić'], ['Tomás Medina']]);
+  expect(await search(viewer!, 'med tom')).toEqual(['Tomás Medina']);
+  expect(await search(viewer!, '')).toEqual(['Zoe Tomasz']);
+  expect(await search(viewer!, '%')).toEqual([]);
+});
+
+test('a profile shows follows and counts, and nothing private', async () => {
+  const [amara, mei] = [
+    await server.signUp({ name: 'Amara' }),
+    await server.signUp({ name: 'Mei', gpa: 3.9 }),
+  ];
+  for (let twice = 0; twice < 2; twice++) await amara.call(followPerson, about(mei));
+  const profile = await amara.call(getPerson, about(mei));
+  expect(profile).toMatchObject({ following: true, followsYou: false, followerCount: 1, canMessage: true });
+  expect(JSON.stringify(profile)).not.toMatch(/gpa|@|needFlag/);
+  expect([names(await amara.call(listFollowing)), names(await mei.call(listFollowers))]).toEqual([
+    ['Mei'],
+    ['Amara'],
+  ]);
+
+  await amara.call(unfollowPerson, about(mei));
+  expect(await amara.call(getPerson, about(mei))).toMatchObject({ following: false, followerCount: 0 });
+  await expect(amara.call(followPerson, about(amara))).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+});
+
+test('a block ends follows both ways, also one made at the same moment, and hides each from the other', async () => {
+  const [blocker, blocked] = [
+    await server.signUp({ name: 'Wary One' }),
+    await server.signUp({ name: 'Wary Two' }),
+  ];
+  await blocker.call(followPerson, about(blocked));
+  await Promise.allSettled([
+    blocked.call(followPerson, about(blocker)),
+    blocker.call(blockPerson, about(blocked)),
+  ]);
+
+  const profile = await blocker.call(getPerson, about(blocked));
+  expect(profile).toMatchObject({ blocked: true, following: false, followsYou: false, canMessage: false });
+  await expect(blocked.call(getPerson, about(blocker))).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  await expect(blocked.call(followPerson, about(blocker))).rejects.toMatchObject({ code: 'BLOCKED' });
+  expect([await search(blocker, 'wary'), await search(blocked, 'wary')]).toEqual([[], []]);
+  expect(names(await blocker.call(listBlocked))).toEqual(['Wary Two']);
+
+  await blocker.call(unblockPerson, about(blocked));
+  expect(await search(blocked, 'wary')).toEqual(['Wary One']);
+  await updateAccount(server.ctx, blocker.id, { suspendedAt: server.now });
+  expect(await search(blocked, 'wary')).toEqual([]);
+});
+
+test('an educator finds a student only when verified and asked for', async () => {
+  const [verified, unverified] = [
+    await signUpEmployer(server, { type: 'university' }),
+    await server.signUp({ role: 'educator' }),
+  ];
+  const shy = await server.signUp({ name: 'Prospect Shy' });
+  await server.signUp({ name: 'Prospect Open', openToUniversities: true });
+  expect([await search(verified, 'prospect'), await search(unverified, 'prospect')]).toEqual([
+    ['Prospect Open'],
+    [],
+  ]);
+  expect(await verified.call(getPerson, about(shy))).toMatchObject({ canMessage: false });
+});
