@@ -8,6 +8,7 @@ import LargeTitleBar from '@/common/LargeTitleBar';
 import ReadView from '@/common/ReadView';
 import Screen from '@/common/Screen';
 import Skeleton from '@/common/Skeleton';
+import DueSoonCard from '@/features/goals/DueSoonCard';
 import MatchesCard from '@/features/home/MatchesCard';
 import ScholarshipsCard from '@/features/home/ScholarshipsCard';
 import Shortcuts from '@/features/home/Shortcuts';
@@ -41,6 +42,7 @@ const HomeScreen = (): ReactElement => {
                 />
               ))}
             </Card>
+            <DueSoonCard />
             <ScholarshipsCard scholarships={home.scholarships} />
           </>
         )}
