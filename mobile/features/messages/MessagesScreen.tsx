@@ -1,11 +1,66 @@
+import type { InboxFilter } from '@student-career/contract/chat';
+import { selectRequestCount } from '@student-career/contract/chat-sync/select';
+import { router, useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import BellButton from '@/common/BellButton';
+import { useChat } from '@/api/chatEngine';
+import EmptyState from '@/common/EmptyState';
+import IconButton from '@/common/IconButton';
 import LargeTitleBar from '@/common/LargeTitleBar';
+import { optionsFrom } from '@/common/options';
 import Screen from '@/common/Screen';
+import SplitView from '@/common/SplitView';
+import UnderlineTabs from '@/common/UnderlineTabs';
+import Inbox from '@/features/messages/Inbox';
+import Thread from '@/features/thread/Thread';
+import { useIsWide } from '@/utils/useIsWide';
+import { dotted } from '@/utils/words';
 
-const MessagesScreen = (): ReactElement => (
-  <Screen header={<LargeTitleBar title="Messages" actions={<BellButton />} />} />
+type Tab = Exclude<InboxFilter, 'archived'>;
+
+const ACTIONS = (
+  <>
+    <IconButton icon="archive-outline" label="Archived" onPress={() => router.push('/messages/archived')} />
+    <IconButton icon="search" label="Search messages" onPress={() => router.push('/messages/search')} />
+    <IconButton icon="create-outline" label="New message" onPress={() => router.push('/messages/new')} />
+  </>
 );
+
+const MessagesScreen = (): ReactElement => {
+  const [tab, setTab] = useState<Tab>('all');
+  const [openId, setOpenId] = useState<string>();
+  const requests = useChat(selectRequestCount);
+  const isWide = useIsWide();
+  // A thread that stayed mounted behind another tab would mark its messages as read.
+  const focused = useIsFocused();
+
+  const tabs = optionsFrom<Tab>({
+    all: 'All',
+    unread: 'Unread',
+    groups: 'Groups',
+    requests: dotted('Requests', requests > 0 && String(requests)),
+  });
+
+  const list = (
+    <>
+      <LargeTitleBar title="Messages" actions={ACTIONS} />
+      <UnderlineTabs options={tabs} value={tab} onChange={setTab} />
+      <Inbox key={tab} filter={tab} {...(isWide && { selectedId: openId, onOpen: setOpenId })} />
+    </>
+  );
+  const detail =
+    openId && focused ? (
+      <Thread key={openId} conversationId={openId} onLeave={() => setOpenId(undefined)} />
+    ) : (
+      <EmptyState icon="chatbubbles-outline" title="Choose a conversation" />
+    );
+
+  return (
+    <Screen wide={isWide}>
+      <SplitView list={list} detail={detail} />
+    </Screen>
+  );
+};
 
 export default MessagesScreen;

@@ -1,0 +1,53 @@
+import type { SharedKind } from '@student-career/contract/chat-messages';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useConversation } from '@/api/inbox';
+import { optionsFrom } from '@/common/options';
+import ReadView from '@/common/ReadView';
+import Screen from '@/common/Screen';
+import Skeleton from '@/common/Skeleton';
+import TitleBar from '@/common/TitleBar';
+import UnderlineTabs from '@/common/UnderlineTabs';
+import ConversationActions from '@/features/conversation-info/ConversationActions';
+import Members from '@/features/conversation-info/Members';
+import SharedMessages from '@/features/conversation-info/SharedMessages';
+
+type Tab = 'details' | SharedKind;
+
+const TABS = optionsFrom<Tab>({
+  details: 'Details',
+  pinned: 'Pinned',
+  images: 'Images',
+  listings: 'Listings',
+});
+
+const ConversationInfoScreen = (): ReactElement => {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const read = useConversation(id);
+  const [tab, setTab] = useState<Tab>('details');
+
+  return (
+    <Screen header={<TitleBar title={read.data?.title} backTo={`/conversations/${id}`} />}>
+      <ReadView read={read} skeleton={<Skeleton />}>
+        {(conversation) => (
+          <>
+            <UnderlineTabs options={TABS} value={tab} onChange={setTab} />
+            {tab === 'details' ? (
+              <ScrollView contentContainerClassName="pb-6">
+                <Members conversation={conversation} />
+                <ConversationActions conversation={conversation} />
+              </ScrollView>
+            ) : (
+              <SharedMessages key={tab} conversationId={id} kind={tab} />
+            )}
+          </>
+        )}
+      </ReadView>
+    </Screen>
+  );
+};
+
+export default ConversationInfoScreen;

@@ -1,0 +1,95 @@
+import type { Conversation, Member } from '@student-career/contract/chat';
+import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat-messages';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+
+import { useMe } from '@/api/account';
+import { removeMember, setAdmin } from '@/api/conversations';
+import Avatar from '@/common/Avatar';
+import ListHeading from '@/common/ListHeading';
+import Row from '@/common/Row';
+import Tag from '@/common/Tag';
+import EditGroupSheet from '@/features/conversation-info/EditGroupSheet';
+import PersonRow from '@/features/people/PersonRow';
+import { confirm } from '@/utils/confirm';
+import { attempt } from '@/utils/useAction';
+import { useMenu } from '@/utils/useMenu';
+import { plural } from '@/utils/words';
+
+const openProfile = ({ id }: Member): void => router.push(`/people/${id}`);
+
+interface MembersProps {
+  conversation: Conversation;
+}
+
+/** Who is in it and, for a group's admins, the ways to change that. */
+const Members = ({ conversation }: MembersProps): ReactElement => {
+  const { id, title, pictureUrl, isGroup, members } = conversation;
+  const myId = useMe().id;
+  const isAdmin = isGroup && members.some((member) => member.id === myId && member.isAdmin);
+  const [editing, setEditing] = useState(false);
+  const showMenu = useMenu();
+
+  const remove = async ({ id: userId, name }: Member): Promise<void> => {
+    const question = { title: `Remove ${name}?`, message: 'They will no longer see this group.' };
+    if (await confirm({ ...question, confirmLabel: 'Remove', destructive: true }))
+      attempt(() => removeMember(id, userId));
+  };
+
+  const manage = (member: Member): void =>
+    showMenu(
+      [
+        { label: 'View profile', onPress: () => openProfile(member) },
+        {
+          label: member.isAdmin ? 'Remove as admin' : 'Make admin',
+          onPress: () => attempt(() => setAdmin(id, member.id, !member.isAdmin)),
+        },
+        member.id !== myId && {
+          label: 'Remove from group',
+          destructive: true,
+          onPress: () => remove(member),
+        },
+      ],
+      member.name,
+    );
+
+  return (
+    <>
+      {isGroup && (
+        <>
+          <Row
+            leading={<Avatar name={title} url={pictureUrl} size={64} />}
+            title={title}
+            {...(isAdmin && {
+              detail: 'Change name or picture',
+              chevron: true,
+              onPress: () => setEditing(true),
+            })}
+          />
+          <ListHeading title={plural(members.length, 'member')} />
+        </>
+      )}
+      {isAdmin && members.length < MAX_GROUP_MEMBERS && (
+        <Row
+          icon="person-add-outline"
+          title="Add people"
+          onPress={() => router.push(`/conversations/${id}/add`)}
+        />
+      )}
+      {members
+        .filter((member) => isGroup || member.id !== myId)
+        .map((member) => (
+          <PersonRow
+            key={member.id}
+            person={member}
+            trailing={isGroup && member.isAdmin && <Tag tone="info" label="Admin" />}
+            onPress={() => (isAdmin ? manage(member) : openProfile(member))}
+          />
+        ))}
+      {editing && <EditGroupSheet group={conversation} onClose={() => setEditing(false)} />}
+    </>
+  );
+};
+
+export default Members;

@@ -1,0 +1,63 @@
+import type { Message, SharedKind } from '@student-career/contract/chat-messages';
+import { previewOf } from '@student-career/contract/chat-rules';
+import { router } from 'expo-router';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useSharedMessages } from '@/api/conversations';
+import Avatar from '@/common/Avatar';
+import EmptyState from '@/common/EmptyState';
+import PagedList from '@/common/PagedList';
+import Row from '@/common/Row';
+import MessageRow from '@/features/messages/MessageRow';
+import { dotted } from '@/utils/words';
+
+const EMPTY: Record<SharedKind, ComponentProps<typeof EmptyState>> = {
+  pinned: {
+    icon: 'pin-outline',
+    title: 'Nothing pinned',
+    message: 'Press and hold a message to pin it for everyone.',
+  },
+  images: {
+    icon: 'image-outline',
+    title: 'No images yet',
+    message: 'Those sent in this conversation collect here.',
+  },
+  listings: {
+    icon: 'briefcase-outline',
+    title: 'No listings yet',
+    message: 'Use Share on a listing to send it here.',
+  },
+};
+
+const drawMessage = (message: Message): ReactElement => (
+  <MessageRow message={message} title={message.authorName} detail={previewOf(message)} />
+);
+
+const drawListing = (message: Message): ReactElement => {
+  const { listing, authorName } = message;
+  if (!listing) return drawMessage(message);
+  return (
+    <Row
+      chevron
+      leading={<Avatar square name={listing.orgName} />}
+      title={listing.title}
+      detail={dotted(listing.orgName, `from ${authorName}`)}
+      onPress={() => router.push(`/opportunities/${listing.id}`)}
+    />
+  );
+};
+
+interface SharedMessagesProps {
+  conversationId: string;
+  kind: SharedKind;
+}
+
+const SharedMessages = ({ conversationId, kind }: SharedMessagesProps): ReactElement => (
+  <PagedList
+    list={useSharedMessages(conversationId, kind)}
+    renderItem={kind === 'listings' ? drawListing : drawMessage}
+    empty={<EmptyState {...EMPTY[kind]} />}
+  />
+);
+
+export default SharedMessages;

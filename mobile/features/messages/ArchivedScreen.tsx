@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import Screen from '@/common/Screen';
+import TitleBar from '@/common/TitleBar';
+import Inbox from '@/features/messages/Inbox';
+
+const ArchivedScreen = (): ReactElement => (
+  <Screen header={<TitleBar title="Archived" backTo="/messages" />}>
+    <Inbox filter="archived" />
+  </Screen>
+);
+
+export default ArchivedScreen;

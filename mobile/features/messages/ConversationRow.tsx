@@ -1,0 +1,61 @@
+import type { Conversation } from '@student-career/contract/chat';
+import { peerOf } from '@student-career/contract/chat-rules';
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+
+import { useMe } from '@/api/account';
+import AppText from '@/common/AppText';
+import Avatar from '@/common/Avatar';
+import Row from '@/common/Row';
+import VerifiedBadge from '@/common/VerifiedBadge';
+import { STATUS_TAGS } from '@/features/applications/wording';
+import { conversationActions } from '@/features/messages/conversationActions';
+import ConversationMarks from '@/features/messages/ConversationMarks';
+import ConversationPreview from '@/features/messages/ConversationPreview';
+import { useMenu } from '@/utils/useMenu';
+import { dotted } from '@/utils/words';
+
+interface ConversationRowProps {
+  conversation: Conversation;
+  selected?: boolean;
+  onOpen: (id: string) => void;
+}
+
+const ConversationRow = ({ conversation, selected, onOpen }: ConversationRowProps): ReactElement => {
+  const { id, title, pictureUrl, isGroup, members, applications } = conversation;
+  const [application] = applications;
+  const me = useMe();
+  const showMenu = useMenu();
+
+  return (
+    <Row
+      selected={selected}
+      leading={<Avatar name={title} url={pictureUrl} size={48} />}
+      title={
+        <>
+          {title}{' '}
+          {isGroup && (
+            <AppText variant="detail" color="muted">
+              {members.length}
+            </AppText>
+          )}
+          {peerOf(conversation, me.id)?.verified && <VerifiedBadge />}
+        </>
+      }
+      trailing={<ConversationMarks conversation={conversation} viewerId={me.id} />}
+      onPress={() => onOpen(id)}
+      onLongPress={() => showMenu(Object.values(conversationActions(conversation)), title)}
+    >
+      {application && (
+        <AppText variant="detail" color="info" numberOfLines={1}>
+          {dotted(application.title, STATUS_TAGS[application.status].label)}
+        </AppText>
+      )}
+      <AppText variant="detail" color="muted" numberOfLines={1}>
+        <ConversationPreview conversation={conversation} viewerId={me.id} />
+      </AppText>
+    </Row>
+  );
+};
+
+export default memo(ConversationRow);

@@ -1,0 +1,37 @@
+import type { Message } from '@student-career/contract/chat-messages';
+import type { ReactElement } from 'react';
+
+import AppText from '@/common/AppText';
+import Avatar from '@/common/Avatar';
+import Row from '@/common/Row';
+import { openConversation } from '@/features/messages/openConversation';
+import { rowTime } from '@/utils/dates';
+
+interface MessageRowProps {
+  message: Message;
+  title: string;
+  detail: string;
+}
+
+/** A message away from its thread, to which it jumps. */
+const MessageRow = ({ message, title, detail }: MessageRowProps): ReactElement => (
+  <Row
+    leading={
+      message.imageUrl ? (
+        <Avatar square name="" url={message.imageUrl} size={72} />
+      ) : (
+        <Avatar name={message.authorName} url={message.authorAvatarUrl} />
+      )
+    }
+    title={title}
+    detail={detail}
+    trailing={
+      <AppText variant="detail" color="muted">
+        {rowTime(message.createdAt)}
+      </AppText>
+    }
+    onPress={() => openConversation(message.conversationId, message.seq)}
+  />
+);
+
+export default MessageRow;

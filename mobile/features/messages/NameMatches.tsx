@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useConversationSearch } from '@/api/conversations';
+import { usePeopleSearch } from '@/api/people';
+import ListHeading from '@/common/ListHeading';
+import ConversationRow from '@/features/messages/ConversationRow';
+import { openConversation } from '@/features/messages/openConversation';
+import PersonRow from '@/features/people/PersonRow';
+
+const SHOWN = 4;
+
+interface NameMatchesProps {
+  query: string;
+}
+
+/** The conversations and the people with that name, above the messages that hold it. */
+const NameMatches = ({ query }: NameMatchesProps): ReactElement => {
+  const conversations = useConversationSearch(query).items.slice(0, SHOWN);
+  const listed = new Set(conversations.flatMap(({ isGroup, memberIds }) => (isGroup ? [] : memberIds)));
+  const people = usePeopleSearch(query)
+    .items.filter((person) => !listed.has(person.id))
+    .slice(0, SHOWN);
+
+  return (
+    <>
+      {conversations.length > 0 && <ListHeading title="Conversations" />}
+      {conversations.map((conversation) => (
+        <ConversationRow key={conversation.id} conversation={conversation} onOpen={openConversation} />
+      ))}
+      {people.length > 0 && <ListHeading title="People" />}
+      {people.map((person) => (
+        <PersonRow key={person.id} person={person} onPress={() => router.push(`/people/${person.id}`)} />
+      ))}
+      <ListHeading title="Messages" />
+    </>
+  );
+};
+
+export default NameMatches;

@@ -1,0 +1,57 @@
+import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat-messages';
+import type { Contact } from '@student-career/contract/people';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+
+import { startConversation } from '@/api/conversations';
+import AppText from '@/common/AppText';
+import Button from '@/common/Button';
+import FormScreen from '@/common/form/FormScreen';
+import { useSchemaForm } from '@/common/form/useSchemaForm';
+import Screen from '@/common/Screen';
+import TitleBar from '@/common/TitleBar';
+import GroupFields from '@/features/messages/GroupFields';
+import { groupFormSchema } from '@/features/messages/groupForm';
+import type { GroupForm } from '@/features/messages/groupForm';
+import PeoplePicker from '@/features/people/PeoplePicker';
+import { plural } from '@/utils/words';
+
+/** First who is in it, then what it is called. */
+const NewGroupScreen = (): ReactElement => {
+  const [people, setPeople] = useState<Contact[]>([]);
+  const [naming, setNaming] = useState(false);
+  const form = useSchemaForm(groupFormSchema, { name: '', pictureUrl: null });
+
+  const create = async (group: GroupForm): Promise<void> => {
+    const { id } = await startConversation({ ...group, memberIds: people.map((person) => person.id) });
+    router.replace(`/conversations/${id}`);
+  };
+
+  if (!naming) {
+    return (
+      <Screen
+        header={<TitleBar title="New group" backTo="/messages" />}
+        footer={<Button label="Next" disabled={people.length === 0} onPress={() => setNaming(true)} />}
+      >
+        <PeoplePicker chosen={people} onChange={setPeople} room={MAX_GROUP_MEMBERS - 1} />
+      </Screen>
+    );
+  }
+
+  return (
+    <FormScreen
+      header={<TitleBar title="New group" onBack={() => setNaming(false)} />}
+      form={form}
+      submitLabel="Create group"
+      onSubmit={create}
+    >
+      <GroupFields control={form.control} />
+      <AppText color="muted">
+        {plural(people.length + 1, 'member')}: you, {people.map((person) => person.name).join(', ')}
+      </AppText>
+    </FormScreen>
+  );
+};
+
+export default NewGroupScreen;

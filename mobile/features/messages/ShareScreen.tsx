@@ -1,0 +1,75 @@
+import type { Conversation } from '@student-career/contract/chat';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+
+import { useConversationSearch } from '@/api/conversations';
+import Avatar from '@/common/Avatar';
+import Button from '@/common/Button';
+import CheckMark from '@/common/CheckMark';
+import EmptyState from '@/common/EmptyState';
+import { toggled } from '@/common/options';
+import PagedList from '@/common/PagedList';
+import Row from '@/common/Row';
+import Screen from '@/common/Screen';
+import SearchField from '@/common/SearchField';
+import TitleBar from '@/common/TitleBar';
+import { useShared } from '@/features/messages/useShared';
+import { goBack } from '@/utils/navigation';
+import { showToast } from '@/utils/toast';
+import { useDebounced } from '@/utils/useDebounced';
+import { plural } from '@/utils/words';
+
+/** Sends a listing, or forwards a message, to the chosen conversations. */
+const ShareScreen = (): ReactElement => {
+  const { listing } = useLocalSearchParams<{ listing?: string }>();
+  const shared = useShared();
+  const [text, setText] = useState('');
+  const [chosen, setChosen] = useState<string[]>([]);
+  const found = useConversationSearch(useDebounced(text.trim()));
+
+  const send = (): void => {
+    shared?.sendTo(chosen);
+    showToast(`Sending to ${plural(chosen.length, 'conversation')}`);
+    goBack('/messages');
+  };
+
+  const drawRow = ({ id, title, pictureUrl, isGroup, members }: Conversation): ReactElement => (
+    <Row
+      role="checkbox"
+      aria-checked={chosen.includes(id)}
+      leading={<Avatar name={title} url={pictureUrl} />}
+      title={title}
+      detail={isGroup && plural(members.length, 'member')}
+      trailing={<CheckMark checked={chosen.includes(id)} />}
+      onPress={() => setChosen(toggled(chosen, id))}
+    />
+  );
+
+  const findPeople = (): void => router.replace({ pathname: '/messages/new', params: { listing } });
+
+  return (
+    <Screen
+      header={<TitleBar title="Send to" subtitle={shared?.summary} backTo="/messages" />}
+      footer={<Button label="Send" disabled={!shared || chosen.length === 0} onPress={send} />}
+    >
+      <SearchField
+        label="Search conversations"
+        maxLength={100}
+        value={text}
+        onChangeText={setText}
+        className="mx-5"
+      />
+      <PagedList
+        list={{ ...found, items: found.items.filter((conversation) => conversation.canSend) }}
+        header={
+          !!listing && <Row chevron icon="person-add-outline" title="Somebody new" onPress={findPeople} />
+        }
+        renderItem={drawRow}
+        empty={<EmptyState icon="chatbubbles-outline" title="No conversations found" />}
+      />
+    </Screen>
+  );
+};
+
+export default ShareScreen;
