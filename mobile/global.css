@@ -1,3 +1,12 @@
 @tailwind base;
 @tailwind components;
 @tailwind utilities;
+
+/*
+ * In a browser the navigator takes a covered screen out of the layout. A list there would measure every row as
+ * 0 px, lose its place and draw rows without end, so such a screen is only made invisible.
+ */
+[aria-hidden='true'][style*='display: none']:has([data-testid='paged-list']) {
+  display: flex !important;
+  visibility: hidden;
+}

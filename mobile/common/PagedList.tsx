@@ -74,22 +74,25 @@ const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): Re
   );
 
   return (
-    <LegendList
-      ref={rows}
-      data={list.items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      extraData={renderItem}
-      recycleItems={false}
-      estimatedItemSize={estimatedItemSize}
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={1}
-      refreshControl={refreshControl}
-      ListHeaderComponent={top}
-      ListFooterComponent={<View className="pb-4">{list.hasMore && more}</View>}
-      style={{ flex: 1, minHeight: 0 }}
-      {...KEYBOARD_PROPS}
-    />
+    // global.css finds the list by this id.
+    <View testID="paged-list" className="flex-1">
+      <LegendList
+        ref={rows}
+        data={list.items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        extraData={renderItem}
+        recycleItems={false}
+        estimatedItemSize={estimatedItemSize}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        ListHeaderComponent={top}
+        ListFooterComponent={<View className="pb-4">{list.hasMore && more}</View>}
+        style={{ flex: 1, minHeight: 0 }}
+        {...KEYBOARD_PROPS}
+      />
+    </View>
   );
 };
 

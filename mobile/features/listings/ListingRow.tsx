@@ -5,6 +5,7 @@ import { memo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useMe } from '@/api/account';
 import { rememberSummary } from '@/api/listings';
 import { setSaved } from '@/api/saved';
 import AppText from '@/common/AppText';
@@ -12,7 +13,7 @@ import IconButton from '@/common/IconButton';
 import ResultRow from '@/common/ResultRow';
 import Highlighted from '@/features/listings/Highlighted';
 import { dateNote, isNew, rowTags } from '@/features/listings/tags';
-import { placeText, termsText } from '@/features/listings/wording';
+import { placeSeenFrom, termsText } from '@/features/listings/wording';
 import { tapFeedback } from '@/utils/haptics';
 import { dotted } from '@/utils/words';
 
@@ -31,6 +32,7 @@ interface ListingRowProps {
 
 const ListingRow = ({ listing, onOpen, onMenu, ...rest }: ListingRowProps): ReactElement => {
   const { title, saved, seen } = listing;
+  const home = useMe().country;
 
   const open = (): void => {
     rememberSummary(listing);
@@ -77,7 +79,7 @@ const ListingRow = ({ listing, onOpen, onMenu, ...rest }: ListingRowProps): Reac
       logoUrl={listing.orgLogoUrl}
       title={heading}
       lines={[
-        dotted(listing.orgName, placeText(listing)),
+        dotted(listing.orgName, placeSeenFrom(home, listing)),
         dotted(termsText(listing), dateNote(listing), seen && !listing.applied && 'Seen'),
       ]}
       tags={rowTags(listing)}

@@ -7,6 +7,7 @@ import { daysUntil, relativeDay, shortDate } from '@/utils/dates';
 
 export const CLOSING_SOON_DAYS = 14;
 const NEW_FOR_DAYS = 3;
+const RECENT_DAYS = 60;
 
 export interface ToneTag {
   label: string;
@@ -44,7 +45,9 @@ export const dateNote = (listing: ListingSummary): string | undefined => {
   const { kind, deadline, postedAt } = listing;
   if (hasDistantDeadline(listing)) return closingTag(listing)?.label;
   const ages = kind === 'job' || kind === 'internship';
-  return ages && postedAt && !deadline ? `Posted ${relativeDay(postedAt).replace(/^on /, '')}` : undefined;
+  if (!ages || !postedAt || deadline) return undefined;
+  const longAgo = !dayjs(postedAt).isAfter(dayjs().subtract(RECENT_DAYS, 'day'));
+  return `Posted ${longAgo ? dayjs(postedAt).format('MMM YYYY') : relativeDay(postedAt).replace(/^on /, '')}`;
 };
 
 /** What decides whether a listing is worth opening, most pressing first. */

@@ -22,6 +22,18 @@ export const placeText = (
   return dotted(places, workMode && WORK_MODE_LABELS[workMode]);
 };
 
+const SHORT_NAMES: Record<string, string> = { US: 'US', GB: 'UK' };
+
+/** As `placeText`, but a single town abroad gets its country: "Saint Petersburg, US". */
+export const placeSeenFrom = (home: string | null, listing: ListingSummary): string => {
+  const [place, ...others] = listing.locations;
+  if (!place?.city || !place.country || place.country === home || others.length > 0)
+    return placeText(listing);
+  const country = SHORT_NAMES[place.country] ?? countryName(place.country);
+  const city = [...new Set([place.city, country])].join(', ');
+  return placeText({ ...listing, locations: [{ ...place, city }] });
+};
+
 /** "10 weeks", "18 months", "2 years". */
 export const durationText = (months: number): string => {
   if (months % 12 === 0) return plural(months / 12, 'year');

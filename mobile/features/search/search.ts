@@ -27,7 +27,7 @@ export type Address = Record<string, string | string[] | undefined>;
 const FILTER_KEYS = Object.keys(FILTERS) as Filter[];
 const fieldsSchema = criteriaSchema.concat(universityCriteriaSchema);
 
-const asField = (filter: Filter, values: string[]): unknown => (FILTERS[filter].many ? values : values[0]);
+const asField = (filter: Filter, values: unknown[]): unknown => (FILTERS[filter].many ? values : values[0]);
 
 /** A link can say anything, so whatever the server would refuse is left out. */
 const readField = (name: Filter | 'currency', value: unknown): string[] => {
@@ -43,7 +43,7 @@ const readChosen = (source: Partial<Record<Filter, unknown>>): Chosen =>
   Object.fromEntries(
     FILTER_KEYS.filter((filter) => source[filter] !== undefined).map((filter) => [
       filter,
-      readField(filter, source[filter]),
+      readField(filter, asField(filter, [source[filter]].flat())),
     ]),
   );
 
