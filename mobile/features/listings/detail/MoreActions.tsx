@@ -28,7 +28,7 @@ const MoreActions = ({ listing }: MoreActionsProps): ReactElement => {
           bare
           role="link"
           icon="open-outline"
-          title="See it on their site"
+          title="See the original posting"
           detail={applyUrl.split('/')[2]}
           onPress={() => openLink(applyUrl)}
         />

@@ -1,0 +1,132 @@
+import { BLANK_LISTING, getListing } from '@student-career/contract/listings';
+import type { Listing } from '@student-career/contract/listings';
+import { createReport } from '@student-career/contract/reports';
+import {
+  listReminders,
+  listSaved,
+  markSeen,
+  saveListing,
+  unsaveListing,
+} from '@student-career/contract/saved';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { scheduleNotificationAsync } from 'expo-notifications';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { answer, pageWith, unreachable } from '@/testing/cannedServer';
+import { press, type } from '@/testing/gestures';
+import { answerConfirm, chooseFromMenu, renderApp } from '@/testing/renderApp';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
+
+const LISTING: Listing = {
+  ...BLANK_LISTING,
+  id: '00000000-0000-4000-8000-0000000000a1',
+  title: 'Data Analyst Intern',
+  description: 'Turn numbers into charts.',
+  countries: ['US'],
+  visa: 'none',
+  facts: [{ topic: 'visa', value: 'none', sentence: 'We cannot sponsor visas.' }],
+  orgId: '00000000-0000-4000-8000-0000000000b1',
+  orgName: 'Northwind',
+  orgLogoUrl: null,
+  appliesHere: true,
+  contactId: '00000000-0000-4000-8000-0000000000c1',
+  answers: { rate: 0.92, usualDays: 4 },
+  status: 'open',
+  isSample: false,
+  createdAt: '2026-01-01T00:00:00.000Z',
+  saved: false,
+  applied: false,
+  seen: true,
+};
+const TRACKING = { note: 'Ask Ravi', remind: true, appliedAt: null };
+
+const openDetail = (overrides: Partial<Listing> = {}) => {
+  answer(getListing, { ...LISTING, ...overrides });
+  return renderApp(`/opportunities/${LISTING.id}`);
+};
+
+test('Detail paints from the row while the rest loads, and then marks the listing as seen', async () => {
+  let arrive: (listing: Listing) => void;
+  answer(getListing, () => new Promise<Listing>((resolve) => (arrive = resolve)));
+  const { description, facts, contactId, ...row } = LISTING;
+  answer(listSaved, pageWith({ ...row, ...TRACKING }));
+  const seen = answer(markSeen);
+  await renderApp('/saved');
+  await press(/^Data Analyst Intern/);
+
+  expect(await screen.findByText('Answers 9 in 10, usually within 4 days')).toBeOnTheScreen();
+  expect(screen.queryByText(description)).toBeNull();
+  await act(async () => arrive({ ...LISTING, seen: false }));
+  expect(screen.getByText(description)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Does not fit')).toBeOnTheScreen();
+  await waitFor(() => expect(seen).toHaveBeenCalledTimes(1));
+
+  await press('No visa sponsorship: show the sentence');
+  expect(screen.getByText('We cannot sponsor visas.')).toBeOnTheScreen();
+});
+
+test('a bookmark that fails goes back, and one tapped off and on keeps its note', async () => {
+  answer(unsaveListing, unreachable);
+  await openDetail({ saved: true });
+  await screen.findByText(LISTING.description);
+  // No refetch answers, so the bookmark shows only what the app itself sets.
+  answer(getListing, () => new Promise<Listing>(() => {}));
+  await press('Unsave');
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+
+  answer(unsaveListing, { removed: TRACKING });
+  const save = answer(saveListing);
+  await press('Unsave');
+  expect(await screen.findByText('Removed from Saved, with your note')).toBeOnTheScreen();
+  await press('Save');
+  expect(save.mock.lastCall[0].body).toEqual(TRACKING);
+});
+
+test('a listing with no owner opens its site, hides Message, and can be marked as applied', async () => {
+  const save = answer(saveListing);
+  await openDetail({ appliesHere: false, contactId: null, applyUrl: 'https://jobs.example.com/1' });
+  await screen.findByText(LISTING.description);
+  await press('Apply on their site');
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://jobs.example.com/1');
+  expect(screen.queryByRole('button', { name: /^Message/ })).toBeNull();
+  await press('I applied');
+  expect(save.mock.lastCall[0].body).toEqual({ appliedAt: expect.any(String) });
+});
+
+test('a report needs a reason, and typed details are not lost without a question', async () => {
+  const send = answer(createReport);
+  await openDetail({ status: 'closed' });
+  await press('Report this listing');
+  await press('Send report');
+  expect(await screen.findByText('Choose a reason')).toBeOnTheScreen();
+
+  await press('Wrong details', 'radio');
+  await type('Details', 'The pay is monthly');
+  await press('Close');
+  await answerConfirm('Cancel');
+  await press('Send report');
+  expect(send.mock.lastCall[0].body).toEqual({
+    targetType: 'listing',
+    targetId: LISTING.id,
+    reason: 'Wrong details: The pay is monthly',
+  });
+  expect(screen.getByRole('button', { name: 'Closed to applications' })).toBeDisabled();
+});
+
+test('a reminder is scheduled on the phone, and can be turned off', async () => {
+  const reminder = { title: 'Data Analyst Intern at Northwind', body: 'Closes soon', link: '/saved' };
+  answer(listReminders, { items: [{ ...reminder, at: '2099-01-16T08:00:00.000Z' }] });
+  answer(listSaved, pageWith({ ...LISTING, ...TRACKING, deadline: '2099-01-19' }));
+  const save = answer(saveListing);
+  await renderApp('/saved');
+  await waitFor(() =>
+    expect(scheduleNotificationAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ content: expect.objectContaining({ title: reminder.title }) }),
+    ),
+  );
+
+  await press('More for Data Analyst Intern');
+  await chooseFromMenu('Turn the reminder off');
+  await waitFor(() => expect(save.mock.lastCall[0].body).toEqual({ remind: false }));
+});
