@@ -1,7 +1,8 @@
+#!/usr/bin/env node
 import { Command } from 'commander';
 import { ValidationError } from 'yup';
 
-import { version } from '../../package.json';
+import { version } from '../../../package.json';
 import { Refusal } from '../platform/refusal';
 import { grantModeratorCommand } from './grant-moderator';
 import { importCommand } from './import';

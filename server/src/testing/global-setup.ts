@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import type { TestProject } from 'vitest/node';
 
-import { dependencies } from '../../package.json';
+import { dependencies } from '../../../package.json';
 import { buildServer } from '../../../scripts/setup/steps.js';
 import { openDurablePglite } from '../platform/database/embedded/durable';
 
