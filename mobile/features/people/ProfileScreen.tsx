@@ -4,12 +4,15 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
+import { usePostsBy } from '@/api/community';
 import { usePerson } from '@/api/people';
+import EmptyState from '@/common/EmptyState';
 import IconButton from '@/common/IconButton';
 import ReadView from '@/common/ReadView';
 import Screen from '@/common/Screen';
 import Skeleton from '@/common/Skeleton';
 import TitleBar from '@/common/TitleBar';
+import PostList from '@/features/community/PostList';
 import ProfileHeader from '@/features/people/ProfileHeader';
 import { toggleBlock } from '@/features/people/toggleBlock';
 import ReportSheet from '@/features/reports/ReportSheet';
@@ -18,6 +21,7 @@ import { useMenu } from '@/utils/useMenu';
 const ProfileScreen = (): ReactElement => {
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = usePerson(id);
+  const posts = usePostsBy(id);
   const other = useMe().id === id ? undefined : read.data;
   const [reporting, setReporting] = useState(false);
   const showMenu = useMenu();
@@ -38,7 +42,18 @@ const ProfileScreen = (): ReactElement => {
   return (
     <Screen header={<TitleBar title="Profile" actions={actions} />}>
       <ReadView read={read} skeleton={<Skeleton count={3} />}>
-        {(person) => <ProfileHeader person={person} />}
+        {(person) => (
+          <PostList
+            list={posts}
+            header={<ProfileHeader person={person} />}
+            empty={
+              <EmptyState
+                icon="newspaper-outline"
+                title={person.blocked ? 'You have blocked this person' : 'No posts yet'}
+              />
+            }
+          />
+        )}
       </ReadView>
       <ReportSheet
         target={reporting ? { targetType: 'user', targetId: id } : null}

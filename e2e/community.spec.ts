@@ -1,0 +1,105 @@
+import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { getMe } from '../contract/src/accounts';
+import { createPost, listFeed } from '../contract/src/community';
+import { followPerson } from '../contract/src/people';
+import { createReport } from '../contract/src/reports';
+import { expect, test } from './support/fixtures';
+import { chooseFromMenu } from './support/menu';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last();
+
+const attach = async (page: Page, label: string, names: string[]) => {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, label).click();
+  await (await chooser).setFiles(names.map((name) => join(__dirname, 'files', name)));
+};
+
+test('a post with photos survives being offline, and one with a clip plays', async ({ signUp }) => {
+  const { page, open, api } = await signUp();
+  await open('/community');
+  await button(page, 'New post').click();
+  await page.getByLabel('Your post').fill('Graduation day');
+  await attach(page, 'Add photos', Array(5).fill('wide.png'));
+  await expect(page.getByRole('button', { name: /^Remove photo/ })).toHaveCount(4);
+
+  await page.context().setOffline(true);
+  await button(page, 'Post').click();
+  await expect(page.getByRole('alert').filter({ hasText: "You're offline" }).last()).toBeVisible();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await page.context().setOffline(false);
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Open photo 4 of 4').locator('img')).toHaveJSProperty('naturalWidth', 1600);
+  expect((await api(listFeed)).items.filter(({ text }) => text === 'Graduation day')).toHaveLength(1);
+
+  await button(page, 'New post').click();
+  await expect(page.getByLabel('Your post')).toHaveValue('');
+  await attach(page, 'Add video', ['clip.webm']);
+  await button(page, 'Post').click();
+  await button(page, 'Play clip').click();
+  await expect
+    .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime))
+    .toBeGreaterThan(0);
+});
+
+test('a follower likes, comments on, reposts and reports a post', async ({ signUp, account }) => {
+  const mei = await account({ name: 'Mei Tanaka' });
+  const { id } = await mei.api(createPost, { body: { text: 'I got the internship' } });
+  const { page, open, api } = await signUp({ name: 'Ravi Menon' });
+  await api(followPerson, { params: { userId: mei.user.id } });
+  await open(`/people/${mei.user.id}`);
+  await button(page, 'Like, 0 likes').click();
+  await page.getByRole('link', { name: 'I got the internship' }).click();
+
+  await button(page, 'Add a comment').click();
+  await page.getByLabel('Your comment').fill('Well done!');
+  await button(page, 'Post comment').click();
+  await button(page, 'Options for Ravi Menon’s comment').waitFor();
+  await button(page, 'Share').click();
+  await page.getByLabel('Note (optional)').fill('Proud of her');
+  await button(page, 'Repost').click();
+  await expect(page.getByText('Reposted')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Comment, 1 comment')).toBeVisible();
+  await expect(button(page, 'Unlike, 1 like')).toBeVisible();
+
+  for (const other of [await account(), await account()]) {
+    await other.api(createReport, { body: { targetType: 'post', targetId: id, reason: 'Spam' } });
+  }
+  await open('/community');
+  await button(page, 'Options for Mei Tanaka’s post').click();
+  await chooseFromMenu(page, 'Report post');
+  await page.getByRole('radio').first().click();
+  await button(page, 'Send report').click();
+  await expect(page.getByText('The shared post is no longer available.')).toBeVisible();
+  await expect(page.getByText('I got the internship')).toHaveCount(0);
+
+  await button(page, 'Options for Ravi Menon’s post').click();
+  await chooseFromMenu(page, 'Delete post');
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Proud of her')).toHaveCount(0);
+});
+
+test('acceptance check 12: a deleted account’s posts leave other feeds, and its old session is refused', async ({
+  signUp,
+}) => {
+  const phone = await signUp({ name: 'Sade Okafor' });
+  const laptop = await signUp({ email: phone.email });
+  const reader = await signUp();
+  await phone.api(createPost, { body: { text: 'Leaving for good' } });
+  await reader.api(createPost, { body: { text: 'Still here' } });
+  await reader.api(followPerson, { params: { userId: phone.user.id } });
+  await Promise.all([reader.open('/community'), laptop.open('/community'), phone.open('/settings/delete')]);
+  for (const { page } of [reader, laptop]) await expect(page.getByText('Leaving for good')).toBeVisible();
+
+  await phone.page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await button(phone.page, 'Delete my account').click();
+  for (const { page } of [phone, laptop]) await expect(page).toHaveURL(/\/welcome/);
+  await expect(laptop.api(getMe)).rejects.toThrow('401');
+
+  await reader.page.reload();
+  await expect(reader.page.getByText('Still here')).toBeVisible();
+  await expect(reader.page.getByText('Leaving for good')).toHaveCount(0);
+});

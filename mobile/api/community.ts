@@ -1,0 +1,72 @@
+import {
+  createComment,
+  createPost,
+  deleteComment,
+  deletePost,
+  getPost,
+  likePost,
+  listComments,
+  listFeed,
+  listPostsBy,
+  unlikePost,
+} from '@student-career/contract/community';
+import type { NewPost, Post } from '@student-career/contract/community';
+
+import { invalidate, patchReads } from '@/api/invalidate';
+import { useList } from '@/api/useList';
+import type { ListOf } from '@/api/useList';
+import { useRead } from '@/api/useRead';
+import type { Read } from '@/api/useRead';
+import { request } from '@/utils/http';
+
+export type PagedPosts = ListOf<typeof listFeed>;
+
+const POST_LISTS = [listFeed, listPostsBy];
+
+export const useFeed = (): PagedPosts => useList(listFeed, {}, { offline: true });
+
+export const usePostsBy = (id: string): PagedPosts => useList(listPostsBy, { params: { id } });
+
+export const usePost = (id: string): Read<Post> => useRead(getPost, { params: { id } });
+
+export const useComments = (id: string): ListOf<typeof listComments> =>
+  useList(listComments, { params: { id } });
+
+const markPost = (id: string, change: Partial<Post>): void => {
+  const marked = (post: Post): Post => (post.id === id ? { ...post, ...change } : post);
+  patchReads(getPost, marked);
+  for (const list of POST_LISTS) patchReads(list, (page) => ({ ...page, items: page.items.map(marked) }));
+};
+
+export const refreshPosts = (): void => invalidate(getPost, listComments, ...POST_LISTS);
+
+export const publishPost = async (body: NewPost): Promise<void> => {
+  await request(createPost, { body });
+  invalidate(...POST_LISTS);
+};
+
+export const removePost = async (id: string): Promise<void> => {
+  await request(deletePost, { params: { id } });
+  refreshPosts();
+};
+
+/** Shows at once wherever the post is on screen, and is put back if the server does not take it. */
+export const toggleLike = async ({ id, liked, likeCount }: Post): Promise<void> => {
+  markPost(id, { liked: !liked, likeCount: likeCount + (liked ? -1 : 1) });
+  try {
+    markPost(id, await request(liked ? unlikePost : likePost, { params: { id } }));
+  } catch (error) {
+    markPost(id, { liked, likeCount });
+    throw error;
+  }
+};
+
+export const addComment = async (id: string, text: string): Promise<void> => {
+  await request(createComment, { params: { id }, body: { text } });
+  refreshPosts();
+};
+
+export const removeComment = async (id: string): Promise<void> => {
+  await request(deleteComment, { params: { id } });
+  refreshPosts();
+};

@@ -1,0 +1,36 @@
+import { MAX_COMMENT_LENGTH, newCommentSchema } from '@student-career/contract/community';
+import type { ReactElement } from 'react';
+
+import { addComment } from '@/api/community';
+import FormSheet from '@/common/form/FormSheet';
+import TextField from '@/common/form/TextField';
+import { useSchemaForm } from '@/common/form/useSchemaForm';
+
+interface CommentSheetProps {
+  postId: string;
+  onClose: () => void;
+}
+
+const CommentSheet = ({ postId, onClose }: CommentSheetProps): ReactElement => {
+  const form = useSchemaForm(newCommentSchema, { text: '' });
+  return (
+    <FormSheet
+      title="Add a comment"
+      form={form}
+      submitLabel="Post comment"
+      onSubmit={({ text }) => addComment(postId, text)}
+      onClose={onClose}
+    >
+      <TextField
+        multiline
+        autoFocus
+        control={form.control}
+        name="text"
+        label="Your comment"
+        limit={MAX_COMMENT_LENGTH}
+      />
+    </FormSheet>
+  );
+};
+
+export default CommentSheet;

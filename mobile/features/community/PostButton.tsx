@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import AppText from '@/common/AppText';
+import Icon from '@/common/Icon';
+import type { IconName } from '@/common/Icon';
+import Touchable from '@/common/Touchable';
+
+interface PostButtonProps {
+  icon: IconName;
+  /** For screen readers, with the count in words. */
+  label: string;
+  caption: string;
+  lit?: boolean;
+  onPress: () => void;
+}
+
+const PostButton = ({ icon, label, caption, lit, onPress }: PostButtonProps): ReactElement => (
+  <Touchable
+    aria-label={label}
+    onPress={() => onPress()}
+    className="min-h-11 min-w-[72px] flex-row items-center gap-1.5 pr-4"
+  >
+    <Icon name={icon} size={20} color={lit ? 'danger' : 'muted'} />
+    <AppText variant="detail" weight="medium" color={lit ? 'danger' : 'muted'}>
+      {caption}
+    </AppText>
+  </Touchable>
+);
+
+export default PostButton;

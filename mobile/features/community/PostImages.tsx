@@ -1,0 +1,45 @@
+import type { PostMedia } from '@student-career/contract/community';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import MediaImage from '@/common/MediaImage';
+import Touchable from '@/common/Touchable';
+import { aspectOf } from '@/features/community/frames';
+import ImageViewer from '@/features/thread/ImageViewer';
+
+interface PostImagesProps {
+  images: PostMedia[];
+}
+
+/** One image in its own shape, or several in rows of two. */
+const PostImages = ({ images }: PostImagesProps): ReactElement => {
+  const [openUrl, setOpenUrl] = useState<string>();
+  const rows = [images.slice(0, 2), images.slice(2)].filter((row) => row.length > 0);
+  const [only] = images.length === 1 ? images : [];
+
+  return (
+    <View
+      className="w-full gap-0.5 overflow-hidden rounded-2xl"
+      style={{ aspectRatio: only ? aspectOf(only) : 4 / 3 }}
+    >
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} className="flex-1 flex-row gap-0.5">
+          {row.map(({ url }, index) => (
+            <Touchable
+              key={url}
+              aria-label={`Open photo ${rowIndex * 2 + index + 1} of ${images.length}`}
+              onPress={() => setOpenUrl(url)}
+              className="flex-1 bg-fill"
+            >
+              <MediaImage url={url} alt="" style={{ flex: 1 }} />
+            </Touchable>
+          ))}
+        </View>
+      ))}
+      {openUrl && <ImageViewer url={openUrl} onClose={() => setOpenUrl(undefined)} />}
+    </View>
+  );
+};
+
+export default PostImages;

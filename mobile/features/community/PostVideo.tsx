@@ -1,0 +1,56 @@
+import type { PostMedia } from '@student-career/contract/community';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { temporaryLink } from '@/api/media';
+import AppText from '@/common/AppText';
+import Icon from '@/common/Icon';
+import Touchable from '@/common/Touchable';
+import { aspectOf, runningTime } from '@/features/community/frames';
+import Player from '@/features/community/Player';
+import { showToast } from '@/utils/toast';
+import { useAction } from '@/utils/useAction';
+import { dotted } from '@/utils/words';
+
+interface PostVideoProps {
+  video: PostMedia;
+}
+
+/** Nothing is downloaded until Play is pressed. Leaving the screen stops it. */
+const PostVideo = ({ video }: PostVideoProps): ReactElement => {
+  const [link, setLink] = useState<string>();
+  const play = useAction(async () => setLink(await temporaryLink(video.url)));
+  const inView = useIsFocused();
+  if (link && !inView) setLink(undefined);
+
+  // A link lapses during a long pause, and Retry fetches a new one.
+  const giveUp = (): void => {
+    setLink(undefined);
+    showToast('The video could not be played', { label: 'Retry', onPress: play.run });
+  };
+
+  return (
+    <View className="w-full overflow-hidden rounded-2xl bg-black" style={{ aspectRatio: aspectOf(video) }}>
+      {link ? (
+        <Player link={link} onError={giveUp} />
+      ) : (
+        <Touchable
+          aria-label={`Play ${video.type}`}
+          onPress={() => play.run()}
+          className="flex-1 items-center justify-center gap-2"
+        >
+          <View className="h-14 w-14 items-center justify-center rounded-full bg-button">
+            {play.busy ? <ActivityIndicator color="white" /> : <Icon name="play" size={26} color="white" />}
+          </View>
+          <AppText variant="detail" weight="medium" color="white">
+            {dotted(video.type === 'clip' ? 'Clip' : 'Video', runningTime(video.durationSec ?? 0))}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+export default PostVideo;

@@ -1,0 +1,93 @@
+import { createPost, likePost, listFeed } from '@student-career/contract/community';
+import type { Post } from '@student-career/contract/community';
+import { screen } from '@testing-library/react-native';
+import {
+  getMediaLibraryPermissionsAsync,
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import { answer, pageWith, refuse } from '@/testing/cannedServer';
+import { press, type } from '@/testing/gestures';
+import { aUser, renderApp } from '@/testing/renderApp';
+import { sendFile } from '@/utils/sendFile';
+
+jest.mock('@/utils/sendFile', () => ({ sendFile: jest.fn() }));
+
+const aPost = (overrides: Partial<Post> = {}): Post => ({
+  id: 'post-1',
+  authorId: 'mei',
+  author: aUser({ id: 'mei', name: 'Mei Tanaka' }),
+  text: 'Hello',
+  media: [],
+  repostOf: null,
+  original: null,
+  liked: false,
+  likeCount: 2,
+  commentCount: 0,
+  hidden: false,
+  trending: false,
+  createdAt: '2026-01-01T00:00:00.000Z',
+  ...overrides,
+});
+
+const pickVideoOf = async (seconds: number) => {
+  const assets = [{ uri: 'file:///talk.mp4', duration: seconds * 1000, width: 640, height: 360 }];
+  jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ assets, canceled: false });
+  await press('Add video');
+};
+
+test('refused photo access hides the attach options and links to system settings', async () => {
+  jest.mocked(requestMediaLibraryPermissionsAsync).mockResolvedValueOnce({ granted: false } as never);
+  await renderApp('/posts/new');
+  await press('Add photos');
+  expect(screen.queryByRole('button', { name: /^Add / })).toBeNull();
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('access that was refused earlier hides them from the start', async () => {
+  jest
+    .mocked(getMediaLibraryPermissionsAsync)
+    .mockResolvedValueOnce({ granted: false, canAskAgain: false } as never);
+  await renderApp('/posts/new');
+  await screen.findByText('Photo access is off.');
+  expect(screen.queryByRole('button', { name: /^Add / })).toBeNull();
+});
+
+test('a failed upload keeps the draft, and Retry sends the file only until it has arrived', async () => {
+  jest
+    .mocked(sendFile)
+    .mockRejectedValueOnce(new Error('Dropped'))
+    .mockResolvedValue({ status: 200, data: { url: '/media/talk' } });
+  answer(listFeed, pageWith());
+  answer(createPost, refuse('UNAVAILABLE', 'Try again in a moment'));
+  await renderApp('/posts/new');
+  await type('Your post', 'My talk');
+  await pickVideoOf(181);
+  expect(screen.getByText('A video can last 3 minutes at most.')).toBeOnTheScreen();
+  await pickVideoOf(180);
+  expect(screen.getByRole('button', { name: 'Add photos' })).toBeDisabled();
+
+  await press('Post');
+  expect(await screen.findByRole('alert', { name: "You're offline" })).toBeOnTheScreen();
+  await press('Retry');
+  await screen.findByText('Try again in a moment');
+  const create = answer(createPost, aPost());
+  await press('Retry');
+  await screen.findByText('Posted');
+  expect(create.mock.lastCall[0].body).toEqual({ text: 'My talk', mediaUrls: ['/media/talk'] });
+  expect(sendFile).toHaveBeenCalledTimes(2);
+});
+
+test('a like that fails is put back, and a repost of what has gone cannot be shared', async () => {
+  answer(listFeed, pageWith(aPost({ repostOf: 'gone' })));
+  answer(likePost, refuse('NOT_FOUND', 'That post was not found.'));
+  await renderApp('/community');
+  await press('Like, 2 likes');
+  await screen.findByText('That post was not found.');
+  expect(screen.getByRole('button', { name: 'Like, 2 likes' })).toBeOnTheScreen();
+  expect(screen.getByText('The shared post is no longer available.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+});

@@ -1,0 +1,86 @@
+import { MAX_POST_IMAGES } from '@student-career/contract/community';
+import { MAX_UPLOAD_BYTES, MAX_VIDEO_SECONDS } from '@student-career/contract/media';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import AppText from '@/common/AppText';
+import Button from '@/common/Button';
+import FormError from '@/common/form/FormError';
+import Icon from '@/common/Icon';
+import IconButton from '@/common/IconButton';
+import MediaImage from '@/common/MediaImage';
+import PhotoAccessNote from '@/common/PhotoAccessNote';
+import type { Attachments } from '@/features/community/composer/useAttachments';
+import { runningTime } from '@/features/community/frames';
+
+const LIMITS = `Up to ${MAX_POST_IMAGES} photos, or one video of up to ${MAX_VIDEO_SECONDS / 60} minutes and ${MAX_UPLOAD_BYTES.video / 2 ** 20} MB.`;
+
+interface AttachmentTrayProps {
+  attachments: Attachments;
+  locked: boolean;
+}
+
+const AttachmentTray = ({ attachments, locked }: AttachmentTrayProps): ReactElement => {
+  const { files, accessRefused, problem, addImages, addVideo, remove } = attachments;
+  const pickers = [
+    { label: 'Add photos', icon: 'image-outline', pick: addImages },
+    { label: 'Add video', icon: 'videocam-outline', pick: addVideo },
+  ] as const;
+
+  return (
+    <View className="gap-3">
+      {files.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {files.map((file, index) => (
+            <View key={file.uri} className="h-[104px] w-[104px] overflow-hidden rounded-xl bg-fill">
+              {file.kind === 'image' ? (
+                <MediaImage url={file.uri} alt={`Photo ${index + 1}`} style={{ flex: 1 }} />
+              ) : (
+                <View className="flex-1 justify-end p-2.5">
+                  <Icon name="videocam" color="muted" />
+                  <AppText variant="caption" color="muted" numberOfLines={1}>
+                    {file.durationSec ? runningTime(file.durationSec) : file.name}
+                  </AppText>
+                </View>
+              )}
+              <View className="absolute right-2.5 top-2.5 h-6 w-6 rounded-full bg-black/70" />
+              <IconButton
+                icon="close"
+                size={16}
+                color="white"
+                label={file.kind === 'image' ? `Remove photo ${index + 1}` : 'Remove video'}
+                disabled={locked}
+                onPress={() => remove(file)}
+                className="absolute right-0 top-0"
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      {accessRefused ? (
+        <PhotoAccessNote />
+      ) : (
+        <>
+          <View className="flex-row flex-wrap gap-2.5">
+            {pickers.map(({ pick, ...look }) => (
+              <Button
+                key={look.label}
+                small
+                variant="tinted"
+                disabled={locked || !pick}
+                onPress={() => void pick?.()}
+                {...look}
+              />
+            ))}
+          </View>
+          <FormError message={problem} />
+          <AppText variant="detail" color="muted">
+            {LIMITS}
+          </AppText>
+        </>
+      )}
+    </View>
+  );
+};
+
+export default AttachmentTray;

@@ -1,0 +1,81 @@
+import { MAX_POST_LENGTH, postTextSchema } from '@student-career/contract/community';
+import { useNavigation } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { publishPost } from '@/api/community';
+import Button from '@/common/Button';
+import FormError from '@/common/form/FormError';
+import KeyboardScreen from '@/common/form/KeyboardScreen';
+import TextField from '@/common/form/TextField';
+import { useLeaveGuard } from '@/common/form/useLeaveGuard';
+import { useSchemaForm } from '@/common/form/useSchemaForm';
+import ProgressBar from '@/common/ProgressBar';
+import TitleBar from '@/common/TitleBar';
+import AttachmentTray from '@/features/community/composer/AttachmentTray';
+import { useAttachments } from '@/features/community/composer/useAttachments';
+import { useDraft } from '@/stores/drafts';
+import { isRetryable, messageOf } from '@/utils/errors';
+import { goBack } from '@/utils/navigation';
+import { showToast } from '@/utils/toast';
+import { useAction } from '@/utils/useAction';
+
+const ComposerScreen = (): ReactElement => {
+  const [draft, saveDraft] = useDraft('new-post');
+  const form = useSchemaForm(postTextSchema, { text: draft });
+  const text = useWatch({ control: form.control, name: 'text' });
+  useEffect(() => saveDraft(text), [saveDraft, text]);
+
+  const attachments = useAttachments();
+  const hasFiles = attachments.files.length > 0;
+  const navigation = useNavigation();
+  const posted = useRef(false);
+  // The text is kept as a draft, so only files would be lost by leaving.
+  useLeaveGuard(hasFiles, () => posted.current);
+
+  const { run, busy, error } = useAction(
+    () =>
+      form.handleSubmit(async (values) => {
+        await publishPost({ ...values, mediaUrls: await attachments.upload() });
+        posted.current = true;
+        saveDraft('');
+        showToast('Posted');
+        // A slow upload can end after its screen was left.
+        if (navigation.isFocused()) goBack('/community');
+      })(),
+    { inline: true },
+  );
+
+  const footer = (
+    <>
+      {busy && hasFiles && <ProgressBar value={attachments.progress} label="Upload" />}
+      <FormError message={error ? messageOf(error) : undefined} />
+      <Button
+        label={isRetryable(error) ? 'Retry' : 'Post'}
+        busy={busy}
+        disabled={!hasFiles && !text.trim()}
+        onPress={run}
+      />
+    </>
+  );
+
+  return (
+    <KeyboardScreen header={<TitleBar title="New post" backTo="/community" />} footer={footer}>
+      <TextField
+        multiline
+        autoFocus
+        readOnly={busy}
+        control={form.control}
+        name="text"
+        label="Your post"
+        placeholder="Share news, a question or some advice"
+        limit={MAX_POST_LENGTH}
+        style={{ minHeight: 180 }}
+      />
+      <AttachmentTray attachments={attachments} locked={busy} />
+    </KeyboardScreen>
+  );
+};
+
+export default ComposerScreen;
