@@ -84,7 +84,7 @@ export const managedRowSchema = listingSummarySchema.shape({
   /** Withdrawn applications are not counted. */
   applicants: integer,
   unreviewed: integer,
-  /** A moderator closed it, so its owner cannot reopen it. */
+  /** A moderator has hidden it, so its owner cannot open it. */
   hidden: flag,
   expiresAt: instant.nullable(),
 });
@@ -138,6 +138,13 @@ export const publishListing = endpoint({
   path: '/console/listings/:id/publish',
   summary: 'Open a draft, or reopen a closed listing. Refused with NOT_VERIFIED until your claim is approved',
   response: managedListingSchema,
+});
+
+export const publishDrafts = endpoint({
+  method: 'POST',
+  path: '/console/organisations/:id/publish-drafts',
+  summary: 'Open all your drafts, as after an import, except those whose deadline has passed',
+  response: object({ published: integer }),
 });
 
 export const unpublishListing = endpoint({

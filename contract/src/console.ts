@@ -52,7 +52,7 @@ const managedOrganisationSchema = object({
 
 export const workspaceSchema = managedOrganisationSchema.shape({
   page: pageFormSchema,
-  /** Applications that nobody has answered yet. */
+  /** Applications that nobody has answered, and that have not been refunded. */
   unreviewed: integer,
   /** Listings with no deadline that are about to close unless they are renewed. */
   endingIds: listOf(id),

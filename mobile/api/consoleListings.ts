@@ -3,6 +3,7 @@ import {
   deleteDraft,
   getManagedListing,
   listManagedListings,
+  publishDrafts,
   publishListing,
   unpublishListing,
   updateListing,
@@ -42,6 +43,10 @@ export const saveListing = (id: string, body: ListingForm): Promise<ManagedListi
 
 export const publish = (id: string): Promise<unknown> =>
   request(publishListing, { params: { id } }).then(show);
+
+/** Gives how many were published. */
+export const publishAllDrafts = async (orgId: string): Promise<number> =>
+  (await request(publishDrafts, { params: { id: orgId } }).finally(invalidateAll)).published;
 
 export const unpublish = (id: string): Promise<unknown> =>
   request(unpublishListing, { params: { id } }).then(show);

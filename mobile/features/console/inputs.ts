@@ -1,5 +1,6 @@
 export const PROSE_INPUT = {
   multiline: true,
+  style: { minHeight: 220 },
   hint: 'Start a line with ## for a heading, or with - for a list.',
 } as const;
 

@@ -25,6 +25,7 @@ const drawRow = (takedown: Takedown): ReactElement => (
       <Button
         small
         variant="secondary"
+        className="ml-2 mr-2.5"
         label="Restore"
         accessibilityLabel={`Restore ${takedown.title}`}
         onPress={() => attempt(() => bringBack(takedown))}

@@ -39,7 +39,11 @@ const ReportItem = ({ report, askReason }: ReportItemProps): ReactElement => {
   return (
     <QueueItem
       title={`Reported ${targetType}`}
-      detail={dotted(author?.name, plural(count, 'report'), timeAgo(createdAt))}
+      detail={dotted(
+        author && !isAccount && `Posted by ${author.name}`,
+        plural(count, 'report'),
+        timeAgo(createdAt),
+      )}
       actions={
         <>
           <Button

@@ -20,6 +20,7 @@ const drawRow = ({ id, name, avatarUrl, suspendedAt }: Suspension): ReactElement
       <Button
         small
         variant="secondary"
+        className="ml-2 mr-2.5"
         label="Unsuspend"
         accessibilityLabel={`Unsuspend ${name}`}
         onPress={() => attempt(() => unsuspend(id).then(() => showToast(`${name} can sign in again`)))}

@@ -4,6 +4,7 @@ import type { Page, PageQuery } from '@student-career/contract/paging';
 import { PERSON_COLUMNS, toPerson } from '../accounts/present';
 import type { PersonRow } from '../accounts/present';
 import type { Account } from '../accounts/tables';
+import { isReachableBy } from '../people/conditions';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { mentions } from './mentions';
@@ -38,7 +39,7 @@ export const readProspects = async (
     .selectFrom('users')
     .select([...CANDIDATE_COLUMNS, 'createdAt'])
     .where((eb) => eb.and({ openToUniversities: true, role: 'student', country, educationLevel }))
-    .where('suspendedAt', 'is', null)
+    .where(isReachableBy(educator))
     .where('name', '<>', '')
     .where(mentions('name', q))
     .where((eb) => (interest ? eb(eb.val<string>(interest), '=', eb.fn.any('interests')) : eb.lit(true)));

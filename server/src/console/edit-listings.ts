@@ -1,15 +1,17 @@
 import type { ListingForm } from '@student-career/contract/console-listings';
+import { BLANK_LISTING } from '@student-career/contract/listings';
 import type { ListingContent } from '@student-career/contract/listings';
+import { sql } from 'kysely';
 
 import type { Account } from '../accounts/tables';
-import { listingExpiry } from '../listings/expiry';
+import { listingExpiry, undatedExpiry } from '../listings/expiry';
 import { contentColumns } from '../listings/row';
-import type { ListingRow } from '../listings/tables';
 import { ownedOrganisations } from '../organisations/ownership';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { contentOfForm } from './listing-form';
-import { hasApplications, lockOwnListing } from './read-listings';
+import { hasApplications, IS_HIDDEN, lockOwnListing } from './read-listings';
+import type { OwnListing } from './read-listings';
 import { requireEditable } from './workspace';
 
 const ownedNow = (ctx: Context) => ({ owned: true, now: ctx.now() });
@@ -23,8 +25,8 @@ const futureExpiry = (ctx: Context, content: ListingContent): string | null => {
   return expiresAt;
 };
 
-const refuseHidden = ({ closedBy }: ListingRow): void => {
-  if (closedBy === 'moderator') {
+const refuseHidden = ({ hidden }: OwnListing): void => {
+  if (hidden) {
     throw new Refusal('FORBIDDEN', 'A moderator has hidden this listing, and only they can restore it.');
   }
 };
@@ -37,7 +39,7 @@ export const addDraft = async (
   form: ListingForm,
 ): Promise<string> => {
   await requireEditable(ctx, poster.id, orgId);
-  const content = contentOfForm(form, { timeZone: poster.timeZone, postedAt: null });
+  const content = contentOfForm(form, { ...BLANK_LISTING, timeZone: poster.timeZone });
   const now = ctx.now();
   const { id } = await ctx.db
     .insertInto('opportunities')
@@ -72,7 +74,7 @@ export const editListing = async (
   // A colleague in another zone who mends a typo must not move the deadline.
   const movesDeadline = form.deadline !== stored.deadline;
   const timeZone = movesDeadline ? poster.timeZone : stored.timeZone;
-  const content = contentOfForm(form, { timeZone, postedAt: stored.postedAt });
+  const content = contentOfForm(form, { ...stored, timeZone });
   if (movesDeadline && stored.status === 'open') futureExpiry(ctx, content);
   await ctx.db
     .updateTable('opportunities')
@@ -81,16 +83,20 @@ export const editListing = async (
     .execute();
 };
 
-export const publish = async (ctx: Context, userId: string, id: string): Promise<void> => {
-  const stored = await lockOwnListing(ctx, userId, id);
-  // The lock makes an owner who is leaving wait, and so close this listing with the rest.
+const requireVerified = async (ctx: Context, userId: string, orgId: string): Promise<void> => {
+  // The lock makes an owner who is leaving wait, and so close what is published with the rest.
   const ownership = await ownedOrganisations(ctx, userId)
-    .where('orgId', '=', stored.orgId)
+    .where('orgId', '=', orgId)
     .forShare()
     .executeTakeFirst();
   if (!ownership) {
     throw new Refusal('NOT_VERIFIED', 'This stays a draft until a moderator has verified your organisation.');
   }
+};
+
+export const publish = async (ctx: Context, userId: string, id: string): Promise<void> => {
+  const stored = await lockOwnListing(ctx, userId, id);
+  await requireVerified(ctx, userId, stored.orgId);
   refuseHidden(stored);
   const expiresAt = futureExpiry(ctx, stored);
   await ctx.db
@@ -98,6 +104,25 @@ export const publish = async (ctx: Context, userId: string, id: string): Promise
     .set({ status: 'open', closedBy: null, expiresAt, postedAt: stored.postedAt ?? ctx.now() })
     .where('id', '=', id)
     .execute();
+};
+
+/** Opens every draft that could be published by itself, and returns how many that was. */
+export const publishAll = async (ctx: Context, userId: string, orgId: string): Promise<number> => {
+  await requireEditable(ctx, userId, orgId);
+  await requireVerified(ctx, userId, orgId);
+  const now = ctx.now();
+  const { numUpdatedRows } = await ctx.db
+    .updateTable('opportunities')
+    .set({
+      status: 'open',
+      postedAt: sql`coalesce(posted_at, ${now})`,
+      expiresAt: sql`case when deadline is null then ${undatedExpiry(now, 'owned')} else expires_at end`,
+    })
+    .where((eb) => eb.and({ orgId, status: 'draft' }))
+    .where((eb) => eb('deadline', 'is', null).or('expiresAt', '>', now.toISOString()))
+    .where((eb) => eb.not(IS_HIDDEN))
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
 };
 
 export const unpublish = async (ctx: Context, userId: string, id: string): Promise<void> => {

@@ -9,6 +9,7 @@ import {
   deleteDraft,
   getManagedListing,
   listManagedListings,
+  publishDrafts,
   publishListing,
   unpublishListing,
   updateListing,
@@ -27,7 +28,7 @@ import type { Api } from '../platform/http/api';
 import { readAllApplicants, readApplicant, readApplicants } from './applicants';
 import { readProspects } from './candidates';
 import { applicantsAsCsv } from './csv';
-import { addDraft, editListing, publish, removeDraft, unpublish } from './edit-listings';
+import { addDraft, editListing, publish, publishAll, removeDraft, unpublish } from './edit-listings';
 import { announceApplicants, mailNewApplicants } from './news';
 import { readManagedListing, readManagedListings } from './read-listings';
 import { readManagedOrganisations, readWorkspace, requireEditable, savePage } from './workspace';
@@ -63,6 +64,9 @@ const listingRoutes = (api: Api): void => {
     await publish(ctx, user.id, id);
     return readManagedListing(ctx, user.id, id);
   });
+  api.handle(publishDrafts, async ({ ctx, user, params }) => ({
+    published: await publishAll(ctx, user.id, params.id),
+  }));
   api.handle(unpublishListing, async ({ ctx, user, params: { id } }) => {
     await unpublish(ctx, user.id, id);
     return readManagedListing(ctx, user.id, id);

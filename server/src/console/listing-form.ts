@@ -20,18 +20,21 @@ export const formOfContent = (content: ListingContent, reading: Reading): Listin
   return listingFormSchema.cast({ ...content, ...Object.fromEntries(fromText) }, { stripUnknown: true });
 };
 
-export const contentOfForm = (
-  form: ListingForm,
-  dates: Pick<ListingContent, 'timeZone' | 'postedAt'>,
-): ListingContent => {
+/** Stored text is clean already, and cleaning it twice can change it. */
+export const cleanIfEdited = (text: string, stored: string): string =>
+  text === stored ? text : cleanMarkdown(text);
+
+/** `before` gives what the form does not hold. */
+export const contentOfForm = (form: ListingForm, before: ListingContent): ListingContent => {
   const locations = form.locations.filter(({ city, region, country }) => city ?? region ?? country);
   const countries =
     form.kind === 'scholarship' ? form.countries : locations.flatMap(({ country }) => country ?? []);
   return {
     ...form,
-    ...dates,
-    description: cleanMarkdown(form.description),
-    requirements: cleanMarkdown(form.requirements),
+    timeZone: before.timeZone,
+    postedAt: before.postedAt,
+    description: cleanIfEdited(form.description, before.description),
+    requirements: cleanIfEdited(form.requirements, before.requirements),
     locations,
     countries: [...new Set(countries)],
     remoteAnywhere: form.remoteAnywhere && form.workMode === 'remote',

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
-import type { RawBuilder } from 'kysely';
 
-/** The condition that a column holds the typed text, in any letter case. With no text, every row does. */
-export const mentions = (column: string, typed: string | undefined): RawBuilder<boolean> =>
-  typed ? sql`strpos(lower(${sql.ref(column)}), lower(${typed})) > 0` : sql`true`;
+import { hasWordsStarting } from '../people/conditions';
+import type { Condition } from '../people/conditions';
+
+/** The condition of a search field. While it is empty, every row passes. */
+export const mentions = (column: string, typed: string | undefined): Condition =>
+  typed ? hasWordsStarting(column, typed) : sql`true`;

@@ -20,12 +20,20 @@ import { requireEditable } from './workspace';
 
 const ITS_APPLICATIONS = sql`from applications where opportunity_id = opportunities.id`;
 
+/** Hiding closes a listing but leaves a draft as it is, and going back to draft must be no way to dodge it. */
+export const IS_HIDDEN = sql<boolean>`(closed_by is not distinct from 'moderator'
+  or exists (select from takedowns where target_id = opportunities.id))`;
+
+export type OwnListing = ListingRow & { hidden: boolean };
+
 const selectRows = (ctx: Context, userId: string) =>
   selectSummaries(ctx, userId).select([
     'expiresAt',
-    sql<boolean>`closed_by is not distinct from 'moderator'`.as('hidden'),
+    IS_HIDDEN.as('hidden'),
     sql<number>`(select count(*) ${ITS_APPLICATIONS} and status <> 'withdrawn')`.as('applicants'),
-    sql<number>`(select count(*) ${ITS_APPLICATIONS} and status = 'submitted')`.as('unreviewed'),
+    sql<number>`(select count(*) ${ITS_APPLICATIONS} and status = 'submitted' and not refunded)`.as(
+      'unreviewed',
+    ),
   ]);
 
 export const readManagedListings = async (
@@ -51,11 +59,12 @@ const selectOwn = (ctx: Context, userId: string, id: string) =>
   ctx.db
     .selectFrom('opportunities')
     .selectAll()
+    .select(IS_HIDDEN.as('hidden'))
     .where('id', '=', id)
     .where('orgId', 'in', editableOrganisations(ctx, userId));
 
 /** Holds the listing, so that no application arrives and no moderator hides it between a check and a change. */
-export const lockOwnListing = (ctx: Context, userId: string, id: string): Promise<ListingRow> =>
+export const lockOwnListing = (ctx: Context, userId: string, id: string): Promise<OwnListing> =>
   selectOwn(ctx, userId, id).forNoKeyUpdate().executeTakeFirstOrThrow(notFound('listing'));
 
 export const hasApplications = async (ctx: Context, listingId: string): Promise<boolean> => {

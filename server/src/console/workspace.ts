@@ -4,7 +4,6 @@ import type { Page, PageQuery } from '@student-career/contract/paging';
 import { DAY_MS } from '@student-career/contract/time';
 import { tuple } from 'yup';
 
-import { cleanMarkdown } from '../import/markdown/clean';
 import { DAYS_OF_WARNING } from '../listings/ageing';
 import { publishOwnMedia } from '../media/access';
 import { editableOrganisations } from '../organisations/ownership';
@@ -13,6 +12,7 @@ import type { Context } from '../platform/context';
 import { shifted } from '../platform/local-time';
 import { decodeCursor, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
+import { cleanIfEdited } from './listing-form';
 import { mentions } from './mentions';
 
 /** As many as one request can renew. */
@@ -66,7 +66,7 @@ export const readWorkspace = async (ctx: Context, userId: string, orgId: string)
     .selectFrom('applications')
     .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
     .select((eb) => eb.fn.countAll<number>().as('unreviewed'))
-    .where((eb) => eb.and({ orgId, 'applications.status': 'submitted' }))
+    .where((eb) => eb.and({ orgId, 'applications.status': 'submitted', refunded: false }))
     .executeTakeFirstOrThrow();
   const ending = await ctx.db
     .selectFrom('opportunities')
@@ -97,8 +97,8 @@ export const savePage = async (
     .updateTable('organisations')
     .set({
       ...page,
-      about: cleanMarkdown(page.about),
-      requirements: cleanMarkdown(page.requirements),
+      about: cleanIfEdited(page.about, stored.about),
+      requirements: cleanIfEdited(page.requirements, stored.requirements),
       editedAt: ctx.now(),
     })
     .where('id', '=', orgId)

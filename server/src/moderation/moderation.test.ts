@@ -2,7 +2,12 @@ import { getMe } from '@student-career/contract/accounts';
 import { createApplication } from '@student-career/contract/applications';
 import { createClaim, listClaims } from '@student-career/contract/claims';
 import { getWorkspace, updatePage } from '@student-career/contract/console';
-import { createListing, publishListing, unpublishListing } from '@student-career/contract/console-listings';
+import {
+  createListing,
+  publishDrafts,
+  publishListing,
+  unpublishListing,
+} from '@student-career/contract/console-listings';
 import { BLANK_LISTING, getListing } from '@student-career/contract/listings';
 import * as queue from '@student-career/contract/moderation';
 import { listNotifications } from '@student-career/contract/notifications';
@@ -12,8 +17,8 @@ import { beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { readAccount } from '../accounts/store';
 import { openSession } from '../auth/sessions';
-import { deliverQueuedMail } from '../notifications/outbox';
 import { reportableListing } from '../listings/reportable';
+import { deliverQueuedMail } from '../notifications/outbox';
 import { A_PDF, signUpEmployer } from '../testing/listings';
 import { useTestServer } from '../testing/server';
 import type { Tester } from '../testing/server';
@@ -62,6 +67,7 @@ describe('verification', () => {
     expect(await waiting(claim.id)).toMatchObject({ email: educator.email, organisation: { isNew: true } });
     expect((await moderator.fetch(claim.evidenceUrl!)).status).toBe(200);
     await refused(educator.call(publishListing, program), 'NOT_VERIFIED');
+    await refused(educator.call(publishDrafts, { params: { id: claim.orgId } }), 'NOT_VERIFIED');
 
     const params = { id: claim.id };
     await refused(moderator.call(queue.rejectClaim, { params, body: { reason: ' ' } }), 'INVALID_INPUT');
@@ -138,6 +144,20 @@ describe('reports', () => {
     await moderator.call(queue.restoreTakedown, { params: { id } });
     expect((await moderator.call(queue.listTakedowns)).items).toEqual([]);
     expect((await owner.call(publishListing, listing)).status).toBe('open');
+  });
+
+  test('going back to draft before the verdict does not dodge it, even by publishing all drafts', async () => {
+    const owner = await signUpEmployer(server);
+    const listing = { params: { id: await owner.post() } };
+    const { id } = await report('listing', listing.params.id);
+    await owner.call(unpublishListing, listing);
+    await decide(id, 'hide');
+    await refused(owner.call(publishListing, listing), 'FORBIDDEN');
+
+    await owner.post({ status: 'draft', deadline: '2027-01-01' });
+    const ready = { params: { id: await owner.post({ status: 'draft' }) } };
+    expect(await owner.call(publishDrafts, { params: { id: owner.orgId } })).toEqual({ published: 1 });
+    expect((await owner.call(getListing, ready)).status).toBe('open');
   });
 
   test('dismissing brings back what enough reports had hidden, but not what a moderator hid', async () => {

@@ -1,48 +1,54 @@
 import { createAccount } from '../accounts/create';
+import type { NewAccount } from '../accounts/create';
 import { claimOrganisation } from '../claims/claim';
 import type { Context } from '../platform/context';
 import { fileReport } from '../reports/report';
 import { sampleAccount } from '../samples/accounts';
 
-const CLAIMANTS = [
-  {
-    handle: 'claimant',
-    name: 'Priya Raman',
-    role: 'educator',
-    country: 'AU',
-    orgName: 'Coral Banks University',
-  },
-  {
-    handle: 'founder',
+/** Returns its id. */
+const addSample = async (ctx: Context, handle: string, profile: NewAccount): Promise<string> => {
+  const values = { email: `${handle}@sample.example`, educationLevel: 'graduated', isSample: true } as const;
+  return String((await createAccount(ctx, { ...profile, ...values }))?.id);
+};
+
+const seedClaims = async (ctx: Context): Promise<void> => {
+  const educator = await addSample(ctx, 'claimant', { name: 'Priya Raman', role: 'educator', country: 'AU' });
+  await claimOrganisation(ctx, educator, { orgName: 'Coral Banks University' });
+
+  const founder = await addSample(ctx, 'founder', {
     name: 'Oskar Lind',
     role: 'professional',
     country: 'SE',
-    orgName: 'Brightfjord Robotics',
-  },
-] as const;
+  });
+  const { orgId } = await claimOrganisation(ctx, founder, { orgName: 'Brightfjord Robotics' });
+  await ctx.db.updateTable('organisations').set({ isSample: true }).where('id', '=', orgId).execute();
+};
 
-/** A claim to a page that exists, a claim that starts one, and a reported listing. */
-export const seedQueue = async (ctx: Context): Promise<void> => {
-  for (const { handle, orgName, ...profile } of CLAIMANTS) {
-    const email = `${handle}@sample.example`;
-    const account = await createAccount(ctx, {
-      ...profile,
-      email,
-      educationLevel: 'graduated',
-      isSample: true,
-    });
-    if (account) await claimOrganisation(ctx, account.id, { orgName });
-  }
-  await ctx.db.updateTable('organisations').set({ isSample: true }).where('status', '=', 'draft').execute();
-
+/** The listing has no owner and the account owns nothing, so trying any verdict leaves the other samples be. */
+const seedReports = async (ctx: Context): Promise<void> => {
+  const reporter = await sampleAccount(ctx, 'ravi');
   const listing = await ctx.db
     .selectFrom('opportunities')
     .select('id')
-    .where('title', '=', 'Entry-Level Operations Planner')
+    .where('title', '=', 'Customs Documentation Officer')
     .executeTakeFirstOrThrow();
-  await fileReport(ctx, await sampleAccount(ctx, 'ravi'), {
+  await fileReport(ctx, reporter, {
     targetType: 'listing',
     targetId: listing.id,
-    reason: 'It says entry level, but asks for three years of experience.',
+    reason: 'Their own site says that this job has been filled.',
   });
+  await fileReport(ctx, reporter, {
+    targetType: 'user',
+    targetId: await addSample(ctx, 'agent', {
+      name: 'Sure Visa Offers',
+      role: 'professional',
+      country: 'GB',
+    }),
+    reason: 'Asked me for a fee in return for a guaranteed offer.',
+  });
+};
+
+export const seedQueue = async (ctx: Context): Promise<void> => {
+  await seedClaims(ctx);
+  await seedReports(ctx);
 };

@@ -11,7 +11,7 @@ import { plural } from '@/utils/words';
 
 const CHOICES = [
   { status: 'rejected', label: 'Reject', variant: 'danger' },
-  { status: 'reviewed', label: 'Mark reviewed', variant: 'secondary' },
+  { status: 'reviewed', label: 'Mark reviewed', variant: 'tinted' },
   { status: 'accepted', label: 'Accept', variant: 'primary' },
 ] as const;
 
@@ -26,7 +26,7 @@ const AnswerButtons = ({ ids, current, onAnswered }: AnswerButtonsProps): ReactE
     const applications = plural(ids.length, 'application');
     const question = {
       title: `${label} ${applications}?`,
-      message: 'The applicant is told at once.',
+      message: 'They are told at once.',
       confirmLabel: label,
       destructive: status === 'rejected',
     };

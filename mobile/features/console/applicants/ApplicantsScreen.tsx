@@ -1,4 +1,4 @@
-import { APPLICATION_STATUSES } from '@student-career/contract/applications';
+import { ANSWERS, APPLICATION_STATUSES } from '@student-career/contract/applications';
 import type { ApplicationStatus } from '@student-career/contract/applications';
 import type { Applicant } from '@student-career/contract/console-people';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -37,7 +37,9 @@ const ApplicantsScreen = (): ReactElement => {
   const listing = useManagedListing(listingId).data;
   const download = useAction(downloadApplicants);
 
-  const answerable = list.items.filter(({ status }) => status !== 'withdrawn').map(({ id }) => id);
+  const idsWith = (...statuses: ApplicationStatus[]): string[] =>
+    list.items.filter(({ status }) => statuses.includes(status)).map(({ id }) => id);
+  const answerable = idsWith('submitted', ...ANSWERS);
 
   const drawRow = (applicant: Applicant): ReactElement => {
     const { id, status } = applicant;
@@ -80,7 +82,7 @@ const ApplicantsScreen = (): ReactElement => {
           // Only what is on screen is answered, whatever was picked under another tab.
           <SelectionBar
             ids={answerable.filter((id) => picked.includes(id))}
-            onSelectAll={() => setPicked(answerable)}
+            onSelectAll={() => setPicked(idsWith('submitted', 'reviewed'))}
             onDone={() => setPicked(null)}
           />
         )

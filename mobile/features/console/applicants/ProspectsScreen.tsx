@@ -56,7 +56,7 @@ const ProspectsScreen = (): ReactElement => {
   const list = useProspects({ ...filter, q: useDebounced(typed) });
 
   return (
-    <Screen header={<TitleBar title="Prospective students" backTo="/console" />}>
+    <Screen header={<TitleBar title="Find students" backTo="/console" />}>
       <SearchField label="Search by name" value={typed} onChangeText={setTyped} className="mx-5" />
       <ChipStrip>
         {FILTERS.map(({ name, label, options }) => (

@@ -15,7 +15,7 @@ const SelectionBar = ({ ids, onSelectAll, onDone }: SelectionBarProps): ReactEle
   <>
     <View className="flex-row items-center justify-between">
       <AppText variant="label" aria-live="polite">{`${ids.length} selected`}</AppText>
-      <Button small variant="plain" label="Select all shown" onPress={onSelectAll} />
+      <Button small variant="plain" label="Select all undecided" onPress={onSelectAll} />
     </View>
     <AnswerButtons ids={ids} onAnswered={onDone} />
   </>

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useManagedListings } from '@/api/consoleListings';
+import { publishAllDrafts, useManagedListings } from '@/api/consoleListings';
 import Button from '@/common/Button';
 import EmptyState from '@/common/EmptyState';
 import { optionsFrom } from '@/common/options';
@@ -17,6 +17,9 @@ import Tag from '@/common/Tag';
 import TitleBar from '@/common/TitleBar';
 import UnderlineTabs from '@/common/UnderlineTabs';
 import { listingLine, listingTag } from '@/features/console/wording';
+import { confirm } from '@/utils/confirm';
+import { showToast } from '@/utils/toast';
+import { useAction } from '@/utils/useAction';
 import { useDebounced } from '@/utils/useDebounced';
 import { plural } from '@/utils/words';
 
@@ -37,6 +40,12 @@ const drawRow = (listing: ManagedRow): ReactElement => (
   </Row>
 );
 
+const askToPublishAll = async (orgId: string): Promise<void> => {
+  const message = 'Every draft opens for applications, unless its deadline has passed.';
+  if (!(await confirm({ title: 'Publish all drafts?', message, confirmLabel: 'Publish all' }))) return;
+  showToast(`${plural(await publishAllDrafts(orgId), 'listing')} published`);
+};
+
 interface ManagedListingsProps {
   workspace: Workspace;
 }
@@ -46,6 +55,20 @@ const ManagedListings = ({ workspace }: ManagedListingsProps): ReactElement => {
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed);
   const list = useManagedListings(workspace.id, { q, status: tab === 'all' ? undefined : tab });
+  const publishing = useAction(askToPublishAll);
+  const footer = (
+    <>
+      {tab === 'draft' && !q && list.items.length > 1 && (
+        <Button
+          variant="secondary"
+          label="Publish all drafts"
+          busy={publishing.busy}
+          onPress={() => publishing.run(workspace.id)}
+        />
+      )}
+      <Button icon="add" label="New listing" onPress={() => router.push('/console/listings/new')} />
+    </>
+  );
   const empty =
     tab === 'all' && !q
       ? { title: 'No listings yet', message: 'Write one here, or import a file from the console.' }
@@ -54,7 +77,7 @@ const ManagedListings = ({ workspace }: ManagedListingsProps): ReactElement => {
   return (
     <Screen
       header={<TitleBar title="Listings" subtitle={workspace.name} backTo="/console" />}
-      footer={<Button icon="add" label="New listing" onPress={() => router.push('/console/listings/new')} />}
+      footer={footer}
     >
       <SearchField label="Search titles" value={typed} onChangeText={setTyped} className="mx-5 mb-1" />
       <UnderlineTabs options={TABS} value={tab} onChange={setTab} />

@@ -1,0 +1,97 @@
+import { answerApplications } from '@student-career/contract/applications';
+import { listClaims } from '@student-career/contract/claims';
+import { getManagedListing, publishListing, updateListing } from '@student-career/contract/console-listings';
+import { listApplicants } from '@student-career/contract/console-people';
+import { BLANK_LISTING } from '@student-career/contract/listings';
+import { listWaitingClaims, rejectClaim } from '@student-career/contract/moderation';
+import { screen } from '@testing-library/react-native';
+
+import { answer, pageWith, refuse } from '@/testing/cannedServer';
+import { press, type } from '@/testing/gestures';
+import { answerConfirm, aUser, renderApp } from '@/testing/renderApp';
+
+const poster = aUser({ role: 'professional' });
+const createdAt = '2027-01-01T00:00:00.000Z';
+const form = { ...BLANK_LISTING, title: 'Analyst' };
+const aDraft = (values = {}) =>
+  ({ ...form, id: 'l1', status: 'draft', warning: null, form, ...values }) as never;
+
+test('a rejected claim shows its reason, until a later one takes its place', async () => {
+  const claim = { userId: poster.id, evidenceUrl: null, createdAt, status: 'rejected' as const };
+  answer(
+    listClaims,
+    pageWith(
+      { ...claim, id: 'c3', orgId: 'o1', orgName: 'Alder', status: 'pending', reason: null },
+      { ...claim, id: 'c2', orgId: 'o2', orgName: 'Birch', reason: 'The letter is unsigned' },
+      { ...claim, id: 'c1', orgId: 'o1', orgName: 'Alder', reason: 'No evidence' },
+    ),
+  );
+  await renderApp('/console', poster);
+  expect(await screen.findByText('The letter is unsigned')).toBeTruthy();
+  expect(screen.queryByText('No evidence')).toBeNull();
+});
+
+test('the editor marks a wrong range, and sends an empty amount as not stated', async () => {
+  answer(getManagedListing, aDraft());
+  const save = answer(updateListing, refuse('CONFLICT', 'The deadline has passed.'));
+  await renderApp('/console/listings/l1/edit', poster);
+  await type('From', '30');
+  await type('Up to', '20');
+  await press('Save');
+  expect(await screen.findByText('The highest amount is below the lowest')).toBeTruthy();
+  expect(screen.getByText('Enter a currency code such as EUR')).toBeTruthy();
+  expect(save).not.toHaveBeenCalled();
+
+  await type('From', '');
+  await type('Up to', '');
+  await type('Title', 'Junior Analyst');
+  await press('Save');
+  expect(await screen.findByText('The deadline has passed.')).toBeTruthy();
+  expect(save.mock.lastCall[0].body).toMatchObject({ title: 'Junior Analyst', pay: null, award: null });
+  expect(screen.getByLabelText('Title').props.value).toBe('Junior Analyst');
+});
+
+test('an entry-level listing that asks for years is published only after a question', async () => {
+  answer(getManagedListing, aDraft({ warning: 'It asks for 5+ years.' }));
+  const publish = answer(publishListing, aDraft({ status: 'open' }));
+  await renderApp('/console/listings/l1', poster);
+  await press('Publish');
+  await answerConfirm('Cancel');
+  expect(publish).not.toHaveBeenCalled();
+  await press('Publish');
+  await answerConfirm('Publish anyway');
+  expect(publish).toHaveBeenCalledTimes(1);
+});
+
+test('answering several leaves out a withdrawn application', async () => {
+  const applicant = { listingTitle: 'Analyst', createdAt, person: null, status: 'submitted' };
+  const rows = [
+    { ...applicant, id: 'a1' },
+    { ...applicant, id: 'a2', status: 'withdrawn' },
+  ];
+  answer(listApplicants, pageWith(...rows) as never);
+  const setStatus = answer(answerApplications);
+  await renderApp('/console/applicants', poster);
+  expect(await screen.findAllByText('Deleted user')).toHaveLength(2);
+  await press('Select several');
+  await press('Select all undecided');
+  await press('Reject');
+  await answerConfirm('Reject');
+  expect(setStatus.mock.lastCall[0].body).toEqual({ ids: ['a1'], status: 'rejected' });
+});
+
+test('a moderator cannot reject a claim without a reason', async () => {
+  const organisation = { id: 'o1', name: 'Alder', country: 'DE', website: null, isNew: false, owners: 1 };
+  answer(
+    listWaitingClaims,
+    pageWith({ id: 'c1', claimant: poster, email: null, evidenceUrl: null, createdAt, organisation }),
+  );
+  const reject = answer(rejectClaim);
+  await renderApp('/moderation', aUser({ role: 'moderator' }));
+  await press('Reject');
+  await press('Reject claim');
+  expect(await screen.findByText('Give a reason')).toBeTruthy();
+  await type('Reason', 'No evidence was sent');
+  await press('Reject claim');
+  expect(reject.mock.calls.map(([{ body }]) => body)).toEqual([{ reason: 'No evidence was sent' }]);
+});
