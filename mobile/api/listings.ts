@@ -1,3 +1,4 @@
+import { listListingCards } from '@student-career/contract/chat-messages';
 import { getProgramCosts } from '@student-career/contract/costs';
 import type { ResponseOf } from '@student-career/contract/endpoint';
 import { getListing } from '@student-career/contract/listings';
@@ -14,7 +15,7 @@ import { onAccountChange } from '@/utils/accountStorage';
 import { request } from '@/utils/http';
 
 /** Every read whose `items` are listing rows. */
-const ROW_LISTS = [searchListings, listSimilar, listSaved, listScholarshipMatches] as const;
+const ROW_LISTS = [searchListings, listSimilar, listSaved, listScholarshipMatches, listListingCards] as const;
 
 type Marks = Partial<Pick<ListingSummary, 'saved' | 'applied' | 'seen'>>;
 
