@@ -74,7 +74,7 @@ test('Saved goes by deadline and side by side, and opens offline after a reload'
   for (const title of byDeadline) await rows.filter({ hasText: title }).click();
   await expect(shown(page, 'Side by side holds 3')).toBeVisible();
   await button(page, 'Show 3 side by side').click();
-  await expect(page.getByRole('group', { name: 'Pay' })).toHaveText('PayNot stated$25.50 an hourNot stated');
+  await expect(page.getByRole('row', { name: 'Pay' })).toHaveText('Not stated$25.50 an hourNot stated');
 
   // The app's own files still load, as they do from a phone's disk.
   await page.route(

@@ -3,24 +3,25 @@ import { howYouFit } from '@student-career/contract/fit';
 import type { Listing } from '@student-career/contract/listings';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useMe } from '@/api/account';
 import { useProgramCosts } from '@/api/listings';
 import AppText from '@/common/AppText';
-import Touchable from '@/common/Touchable';
-import FactValue from '@/features/listings/detail/FactValue';
-import FitLines from '@/features/listings/detail/FitLines';
-import { FACT_LABELS, keyFact } from '@/features/listings/detail/keyFacts';
+import ComparisonTable from '@/common/ComparisonTable';
+import type { ComparedRow } from '@/common/ComparisonTable';
+import Icon from '@/common/Icon';
+import { FIT_MARKS } from '@/features/listings/detail/FitLines';
+import { FACT_LABELS, keyFact, NOT_STATED, SEE_NOTE } from '@/features/listings/detail/keyFacts';
 import { answersText } from '@/features/listings/wording';
 import { dotted } from '@/utils/words';
 
-const NOT_ITS_KIND = <FactValue small value="–" />;
+const NOT_ITS_KIND = '–';
 
-const WholeCost = ({ id }: Pick<Listing, 'id'>): ReactElement => {
+const WholeCost = ({ id }: Pick<Listing, 'id'>): ReactNode => {
   const { data, error } = useProgramCosts(id);
-  const unknown = (data ?? error) && 'Not known';
-  return <FactValue small value={data?.total ? totalText(data.total) : unknown} />;
+  if (data?.total) return totalText(data.total);
+  return data || error ? 'Not known' : '…';
 };
 
 interface SideBySideTableProps {
@@ -30,64 +31,51 @@ interface SideBySideTableProps {
 const SideBySideTable = ({ listings }: SideBySideTableProps): ReactElement => {
   const me = useMe();
   const labels = new Set(listings.flatMap(({ kind }) => FACT_LABELS[kind]));
+  const row = (label: string, cell: (listing: Listing) => ReactNode, long?: boolean): ComparedRow => ({
+    label,
+    cells: listings.map(cell),
+    long,
+  });
 
-  const line = (label: string, cell: (listing: Listing) => ReactNode): ReactElement => (
-    <View key={label} role="group" aria-label={label} className="gap-1 border-b border-line py-3">
-      <AppText variant="caption" color="muted">
-        {label}
+  const fit = (listing: Listing): ReactNode =>
+    howYouFit(listing, me).map(({ verdict, text }) => (
+      <AppText key={text}>
+        <Icon {...FIT_MARKS[verdict]} size={13} /> {`${text}\n`}
       </AppText>
-      <View className="flex-row gap-3">
-        {listings.map((listing) => (
-          <View key={listing.id} className="flex-1">
-            {cell(listing)}
-          </View>
-        ))}
-      </View>
-    </View>
-  );
+    ));
+
+  const rows = [
+    row('Organisation', ({ orgName }) => orgName),
+    ...[...labels].map((label) =>
+      row(label, (listing) => {
+        const value = FACT_LABELS[listing.kind].includes(label) ? keyFact(listing, label) : NOT_ITS_KIND;
+        if (value === SEE_NOTE) return label === 'Apply by' ? listing.deadlineNote : listing.moneyNote;
+        return value === NOT_STATED ? null : value;
+      }),
+    ),
+    labels.has('Tuition') &&
+      row('Whole cost with living', ({ id, kind }) =>
+        kind === 'program' ? <WholeCost id={id} /> : NOT_ITS_KIND,
+      ),
+    listings.some(({ answers }) => answers) &&
+      row('Answer record', ({ answers }) => (answers ? answersText(answers) : 'None yet')),
+    row('How you fit', fit, true),
+  ];
+
+  const columns = listings.map(({ id, title, status, orgName, orgLogoUrl }) => ({
+    id,
+    title: dotted(title, status === 'closed' && 'Closed'),
+    orgName,
+    logoUrl: orgLogoUrl,
+    onOpen: () => router.push(`/opportunities/${id}`),
+    onRemove: () =>
+      router.setParams({ ids: listings.flatMap((other) => (other.id === id ? [] : other.id)).join() }),
+  }));
 
   return (
-    <>
-      <View className="flex-row gap-3 border-b border-line px-5 pb-3">
-        {listings.map(({ id, title, orgName, status }) => (
-          <Touchable
-            key={id}
-            role="link"
-            onPress={() => router.push(`/opportunities/${id}`)}
-            className="min-h-11 flex-1 gap-0.5"
-          >
-            <AppText variant="small" weight="bold" color="info" numberOfLines={4}>
-              {title}
-            </AppText>
-            <AppText variant="caption" color="muted" numberOfLines={2}>
-              {dotted(status === 'closed' && 'Closed', orgName)}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
-      <ScrollView contentContainerClassName="px-5 pb-6">
-        {[...labels].map((label) =>
-          line(label, (listing) =>
-            FACT_LABELS[listing.kind].includes(label) ? (
-              <FactValue small value={keyFact(listing, label)} />
-            ) : (
-              NOT_ITS_KIND
-            ),
-          ),
-        )}
-        {labels.has('Tuition') &&
-          line('Whole cost with living', ({ id, kind }) =>
-            kind === 'program' ? <WholeCost id={id} /> : NOT_ITS_KIND,
-          )}
-        {listings.some(({ answers }) => answers) &&
-          line('Answer record', ({ answers }) => (
-            <FactValue small value={answers ? answersText(answers) : 'None yet'} />
-          ))}
-        {line('How you fit', (listing) => (
-          <FitLines small lines={howYouFit(listing, me)} />
-        ))}
-      </ScrollView>
-    </>
+    <ScrollView contentContainerClassName="px-5 pb-6">
+      <ComparisonTable columns={columns} rows={rows.filter((shown) => !!shown)} />
+    </ScrollView>
   );
 };
 

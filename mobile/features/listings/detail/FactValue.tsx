@@ -7,14 +7,13 @@ import { NOT_STATED } from '@/features/listings/detail/keyFacts';
 interface FactValueProps {
   /** Undefined while it loads. */
   value: string | undefined;
-  small?: boolean;
 }
 
-const FactValue = ({ value, small }: FactValueProps): ReactElement =>
+const FactValue = ({ value }: FactValueProps): ReactElement =>
   value === undefined ? (
     <View className="my-1 h-[13px] w-20 rounded-md bg-line" />
   ) : (
-    <AppText selectable variant={small ? 'small' : 'label'} color={value === NOT_STATED ? 'muted' : 'ink'}>
+    <AppText selectable variant="label" color={value === NOT_STATED ? 'muted' : 'ink'}>
       {value}
     </AppText>
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import AppText from '@/common/AppText';
 import Icon from '@/common/Icon';
 
-const MARKS = {
+export const FIT_MARKS = {
   yes: { name: 'checkmark-circle', color: 'good', label: 'Fits' },
   check: { name: 'help-circle', color: 'warn', label: 'Check' },
   no: { name: 'close-circle', color: 'danger', label: 'Does not fit' },
@@ -13,7 +13,7 @@ const MARKS = {
 
 interface FitLinesProps {
   lines: FitLine[];
-  /** For a narrow column or a row. */
+  /** For a row. */
   small?: boolean;
 }
 
@@ -21,7 +21,7 @@ const FitLines = ({ lines, small }: FitLinesProps): ReactElement => (
   <View className={small ? 'gap-1' : 'gap-1.5'}>
     {lines.map(({ verdict, text }) => (
       <View key={text} className={`flex-row ${small ? 'gap-1' : 'gap-2'}`}>
-        <Icon {...MARKS[verdict]} size={small ? 17 : 19} />
+        <Icon {...FIT_MARKS[verdict]} size={small ? 17 : 19} />
         <AppText variant={small ? 'detail' : 'small'} weight="regular" className="flex-1">
           {text}
         </AppText>

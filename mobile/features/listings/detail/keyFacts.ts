@@ -16,6 +16,7 @@ import { longDate } from '@/utils/dates';
 import { dotted } from '@/utils/words';
 
 export const NOT_STATED = 'Not stated';
+export const SEE_NOTE = 'See the note below';
 export const PLACES_IN_GRID = 3;
 export const COUNTRIES_IN_GRID = 3;
 
@@ -43,7 +44,7 @@ const place: Reader = ({ locations, remoteAnywhere, workMode }) => {
 
 /** A source that gives words in place of a figure or a date has them shown under the grid. */
 const orNote = (value: string | null, note: string | null | undefined): string | null | undefined =>
-  value ?? (note && 'See the note below');
+  value ?? (note && SEE_NOTE);
 
 const money: Reader = (listing) => orNote(moneyText(listing), listing.moneyNote);
 
