@@ -13,7 +13,14 @@ const Player = ({ link, onError }: PlayerProps): ReactElement => {
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
   // In a browser the player can start only once its view is mounted.
   useEffect(() => player.play(), [player]);
-  return <VideoView player={player} playsInline style={{ width: '100%', height: '100%' }} />;
+  return (
+    <VideoView
+      player={player}
+      playsInline
+      fullscreenOptions={{ enable: true }}
+      style={{ width: '100%', height: '100%' }}
+    />
+  );
 };
 
 export default Player;

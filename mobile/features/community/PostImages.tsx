@@ -20,7 +20,7 @@ const PostImages = ({ images }: PostImagesProps): ReactElement => {
 
   return (
     <View
-      className="w-full gap-0.5 overflow-hidden rounded-2xl"
+      className="w-full max-w-[480px] gap-0.5 overflow-hidden rounded-2xl"
       style={{ aspectRatio: only ? aspectOf(only) : 4 / 3 }}
     >
       {rows.map((row, rowIndex) => (

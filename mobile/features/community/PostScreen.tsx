@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useComments, usePost } from '@/api/community';
 import Button from '@/common/Button';
 import EmptyState from '@/common/EmptyState';
+import ListHeading from '@/common/ListHeading';
 import PagedList from '@/common/PagedList';
 import ReadView from '@/common/ReadView';
 import Screen from '@/common/Screen';
@@ -57,7 +58,12 @@ const PostScreen = (): ReactElement => {
         {(post) => (
           <PagedList
             list={{ ...comments, refresh }}
-            header={<PostRow post={post} actions={actions} onComment={startComment} />}
+            header={
+              <>
+                <PostRow post={post} actions={actions} onComment={startComment} />
+                {comments.items.length > 1 && <ListHeading title="Comments, latest first" />}
+              </>
+            }
             renderItem={renderComment}
             empty={<EmptyState icon="chatbubble-outline" title="No comments yet" />}
           />

@@ -32,7 +32,10 @@ const PostVideo = ({ video }: PostVideoProps): ReactElement => {
   };
 
   return (
-    <View className="w-full overflow-hidden rounded-2xl bg-black" style={{ aspectRatio: aspectOf(video) }}>
+    <View
+      className="w-full max-w-[480px] overflow-hidden rounded-2xl bg-black"
+      style={{ aspectRatio: aspectOf(video) }}
+    >
       {link ? (
         <Player link={link} onError={giveUp} />
       ) : (

@@ -27,7 +27,7 @@ const RepostSheet = ({ original, onClose }: RepostSheetProps): ReactElement => {
         control={form.control}
         name="text"
         label="Note (optional)"
-        hint={`Your followers see it above the post by ${original.author.name}.`}
+        hint={`It shows above the post by ${original.author.name}.`}
         limit={MAX_POST_LENGTH}
       />
     </FormSheet>

@@ -1,6 +1,6 @@
 import { createPost, likePost, listFeed } from '@student-career/contract/community';
 import type { Post } from '@student-career/contract/community';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   getMediaLibraryPermissionsAsync,
   launchImageLibraryAsync,
@@ -10,7 +10,7 @@ import { Linking } from 'react-native';
 
 import { answer, pageWith, refuse } from '@/testing/cannedServer';
 import { press, type } from '@/testing/gestures';
-import { aUser, renderApp } from '@/testing/renderApp';
+import { answerConfirm, aUser, renderApp } from '@/testing/renderApp';
 import { sendFile } from '@/utils/sendFile';
 
 jest.mock('@/utils/sendFile', () => ({ sendFile: jest.fn() }));
@@ -79,6 +79,21 @@ test('a failed upload keeps the draft, and Retry sends the file only until it ha
   await screen.findByText('Posted');
   expect(create.mock.lastCall[0].body).toEqual({ text: 'My talk', mediaUrls: ['/media/talk'] });
   expect(sendFile).toHaveBeenCalledTimes(2);
+});
+
+test('discarding a post during its upload does not publish it', async () => {
+  let arrive: (sent: { status: number; data: unknown }) => void;
+  jest.mocked(sendFile).mockReturnValueOnce(new Promise((resolve) => (arrive = resolve)));
+  answer(listFeed, pageWith());
+  const create = answer(createPost, aPost());
+  await renderApp('/community');
+  await press('New post');
+  await pickVideoOf(5);
+  await press('Post');
+  await press('Back');
+  await answerConfirm('Discard');
+  await act(async () => arrive({ status: 200, data: { url: '/media/talk' } }));
+  expect(create).not.toHaveBeenCalled();
 });
 
 test('a like that fails is put back, and a repost of what has gone cannot be shared', async () => {

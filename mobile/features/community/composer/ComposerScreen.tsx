@@ -30,6 +30,11 @@ const ComposerScreen = (): ReactElement => {
   const attachments = useAttachments();
   const hasFiles = attachments.files.length > 0;
   const navigation = useNavigation();
+  const open = useRef(false);
+  useEffect(() => {
+    open.current = true;
+    return () => void (open.current = false);
+  }, []);
   const posted = useRef(false);
   // The text is kept as a draft, so only files would be lost by leaving.
   useLeaveGuard(hasFiles, () => posted.current);
@@ -37,11 +42,13 @@ const ComposerScreen = (): ReactElement => {
   const { run, busy, error } = useAction(
     () =>
       form.handleSubmit(async (values) => {
-        await publishPost({ ...values, mediaUrls: await attachments.upload() });
+        const mediaUrls = await attachments.upload();
+        // Leaving during the upload was the answer Discard.
+        if (!open.current) return;
+        await publishPost({ ...values, mediaUrls });
         posted.current = true;
         saveDraft('');
         showToast('Posted');
-        // A slow upload can end after its screen was left.
         if (navigation.isFocused()) goBack('/community');
       })(),
     { inline: true },
