@@ -32,6 +32,8 @@ export type Receipt = Pick<Member, 'id' | 'deliveredSeq' | 'seenSeq'>;
 
 export type ServerFrame =
   | LogFrame
+  /** This position changed a message from before you joined. */
+  | { type: 'skipped'; conversationId: string; position: number }
   | { type: 'member_added'; conversationId: string; userId: string; addedBy: string | null }
   /** You left or were removed. Nothing more of the conversation follows. */
   | { type: 'removed'; conversationId: string }

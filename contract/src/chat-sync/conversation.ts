@@ -1,8 +1,8 @@
 // What a frame does to a conversation. Nothing here has effects.
 import { MAX_UNREAD_COUNT } from '../chat';
 import type { Conversation } from '../chat';
-import type { LogFrame, Receipt, ServerFrame } from '../chat-frames';
-import { isLogFrame, messageIn, revised } from './window';
+import type { Receipt, ServerFrame } from '../chat-frames';
+import { messageIn, revised } from './window';
 
 /** `stale` means that the frame does not say enough, and the conversation must be fetched. */
 export interface Outcome {
@@ -13,11 +13,13 @@ export interface Outcome {
 const plusOne = (count: number, counts: boolean): number =>
   Math.min(count + Number(counts), MAX_UNREAD_COUNT);
 
-const afterEntry = (held: Conversation, frame: LogFrame, userId: string): Outcome => {
+const afterEntry = (held: Conversation, frame: Extract<ServerFrame, { position: number }>, userId: string): Outcome => {
   if (frame.position <= held.position) return { conversation: held, stale: false };
-  const message = messageIn(frame);
   const moved = { ...held, position: frame.position };
   const missedSome = frame.position > held.position + 1;
+  if (frame.type === 'skipped') return { conversation: moved, stale: missedSome };
+
+  const message = messageIn(frame);
   const isUnread = message.seq > held.readSeq && message.authorId !== userId;
 
   if (frame.type === 'message_changed') {
@@ -61,7 +63,7 @@ const afterReceipts = (held: Conversation, receipts: Receipt[]): Conversation =>
 });
 
 export const afterFrame = (held: Conversation, frame: ServerFrame, userId: string): Outcome => {
-  if (isLogFrame(frame)) return afterEntry(held, frame, userId);
+  if ('position' in frame) return afterEntry(held, frame, userId);
   if (frame.type === 'read') return afterReading(held, frame.seq);
   if (frame.type === 'receipts') return { conversation: afterReceipts(held, frame.members), stale: false };
   return { conversation: held, stale: frame.type === 'conversation_changed' };

@@ -7,7 +7,7 @@ import type { Load } from './lane';
 import type { Parts } from './parts';
 import { withEntry } from './store';
 import type { Thread } from './types';
-import { BLANK_THREAD, covers, isLogFrame, messageIn, withMessage, withPage, withWindow } from './window';
+import { BLANK_THREAD, covers, messageIn, withMessage, withPage, withWindow } from './window';
 
 const GONE = { code: 'NOT_FOUND', message: 'You are no longer in this conversation.' };
 
@@ -143,9 +143,10 @@ export class ThreadSync {
   private applyFrame(frame: ServerFrame): void {
     if (frame.type === 'removed') return this.update({ ...BLANK_THREAD, error: GONE });
     const { loaded, loading, position } = this.thread;
-    if (!isLogFrame(frame) || frame.position <= position) return;
+    if (!('position' in frame) || frame.position <= position) return;
     if (loaded && frame.position === position + 1) {
-      this.update({ ...this.adding(this.thread, messageIn(frame)), position: frame.position });
+      const thread = frame.type === 'skipped' ? this.thread : this.adding(this.thread, messageIn(frame));
+      this.update({ ...thread, position: frame.position });
     } else if (this.views > 0 && (loaded || !loading)) {
       void this.catchUp();
     }

@@ -1,5 +1,5 @@
 // What a page or a change does to a thread. Nothing here has effects.
-import type { LogFrame, ServerFrame } from '../chat-frames';
+import type { LogFrame } from '../chat-frames';
 import type { History, Message } from '../chat-messages';
 import { quoteOf } from '../chat-rules';
 import { reuse } from './store';
@@ -18,8 +18,6 @@ export const BLANK_THREAD: Thread = {
   error: null,
   divider: null,
 };
-
-export const isLogFrame = (frame: ServerFrame): frame is LogFrame => 'position' in frame;
 
 export const messageIn = ({ type, position, ...message }: LogFrame): Message => message;
 

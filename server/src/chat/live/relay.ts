@@ -39,8 +39,11 @@ const deliverEntry = (hub: Hub, row: MessageRow, position: number, roster: Roste
   const frameFor = (joinedSeq: number): Buffer => encode({ type, position, ...toMessage(row, joinedSeq) });
   const whole = frameFor(0);
   for (const [userId, joinedSeq] of roster) {
-    if (joinedSeq > row.seq) continue;
-    hub.send(userId, row.original && joinedSeq > row.original.seq ? frameFor(joinedSeq) : whole);
+    if (joinedSeq <= row.seq) {
+      hub.send(userId, row.original && joinedSeq > row.original.seq ? frameFor(joinedSeq) : whole);
+    } else if (joinedSeq < position) {
+      hub.tell([userId], { type: 'skipped', conversationId: row.conversationId, position });
+    }
   }
 };
 
