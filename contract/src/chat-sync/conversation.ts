@@ -13,7 +13,11 @@ export interface Outcome {
 const plusOne = (count: number, counts: boolean): number =>
   Math.min(count + Number(counts), MAX_UNREAD_COUNT);
 
-const afterEntry = (held: Conversation, frame: Extract<ServerFrame, { position: number }>, userId: string): Outcome => {
+const afterEntry = (
+  held: Conversation,
+  frame: Extract<ServerFrame, { position: number }>,
+  userId: string,
+): Outcome => {
   if (frame.position <= held.position) return { conversation: held, stale: false };
   const moved = { ...held, position: frame.position };
   const missedSome = frame.position > held.position + 1;

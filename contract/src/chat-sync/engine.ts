@@ -12,7 +12,7 @@ import type { ChatEngine, ChatPlatform } from './types';
 import { Typing } from './typing';
 import { messageIn } from './window';
 
-export const RESYNC_PAUSE_MS = 5000;
+const RESYNC_PAUSE_MS = 5000;
 
 /** Once stopped, an engine starts no timer and no request: the device may by then be another account's. */
 const untilStopped = (device: ChatPlatform, isStopped: () => boolean): ChatPlatform => ({

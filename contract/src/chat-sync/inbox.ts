@@ -9,7 +9,7 @@ import { selectInbox } from './select';
 import { reuse, withEntry } from './store';
 import type { InboxList } from './types';
 
-export const INBOX_PAGE_SIZE = 30;
+const INBOX_PAGE_SIZE = 30;
 
 const UNLOADED: InboxList = { loaded: false, loading: false, error: null, nextCursor: null };
 

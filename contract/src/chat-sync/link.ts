@@ -3,8 +3,8 @@ import type { ClientFrame, ServerFrame } from '../chat-frames';
 import { Timer } from './timer';
 import type { ChatPlatform, ChatState, Socket } from './types';
 
-export const FIRST_RETRY_MS = 500;
-export const LONGEST_RETRY_MS = 30_000;
+const FIRST_RETRY_MS = 500;
+const LONGEST_RETRY_MS = 30_000;
 export const QUIET_MS = 25_000;
 export const ANSWER_WAIT_MS = 8000;
 
@@ -28,7 +28,7 @@ export class Link {
   private readonly timers: Record<'retry' | 'quiet' | 'answer' | 'steady', Timer>;
 
   constructor(
-    private readonly platform: ChatPlatform,
+    private readonly platform: Pick<ChatPlatform, 'openSocket' | 'schedule' | 'random'>,
     private readonly events: LinkEvents,
   ) {
     this.timers = {

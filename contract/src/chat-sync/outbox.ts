@@ -3,7 +3,7 @@ import type { Parts } from './parts';
 import { Timer } from './timer';
 import type { Failure, LocalImage, Outgoing, PendingMessage } from './types';
 
-export const CONFIRM_WAIT_MS = 10_000;
+const CONFIRM_WAIT_MS = 10_000;
 
 /** Holds each message until the server shows it back. Its `clientId` makes sending it again harmless. */
 export class Outbox {

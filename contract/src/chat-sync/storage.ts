@@ -95,7 +95,10 @@ export class Storage {
     const { store, platform } = this.parts;
     const cache = new Timer(platform, () => {
       this.write(CACHE_KEY, toCache(store.state));
-      this.write(READS_KEY, [...this.marks.unconfirmedReads]);
+      this.write(
+        READS_KEY,
+        [...this.marks.unconfirmedReads].filter(([id]) => id in store.state.conversations),
+      );
     });
     const drafts = new Timer(platform, () => this.write(DRAFTS_KEY, store.state.drafts));
     this.timers.push(cache, drafts);

@@ -7,7 +7,7 @@ import { withEntry } from './store';
 import { ThreadSync } from './thread-sync';
 
 /** How many threads stay in memory, and in storage, after they are closed. */
-export const MAX_KEPT_THREADS = 12;
+const MAX_KEPT_THREADS = 12;
 
 /** Opens, closes and forgets threads. */
 export class Threads {

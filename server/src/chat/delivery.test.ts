@@ -20,6 +20,7 @@ import { readAccount } from '../accounts/store';
 import { notify } from '../notifications/notify';
 import { POSTGRES_URL } from '../testing/database';
 import { TestServer, useTestServer } from '../testing/server';
+import { encode } from './live/connection';
 import { socketHub } from './live/hub';
 import { postOffice } from './messages/send';
 import { connect, follow, say, signUpCircle, socketUrl, startChat } from './testing/device';
@@ -147,7 +148,7 @@ test('a socket that reads nothing, or answers no ping, is dropped, and others go
   const [connection] = hub.of(mei.id);
   for (let megabytes = 0; connection!.isOpen; megabytes++) {
     expect(megabytes).toBeLessThan(100);
-    connection!.send(Buffer.alloc(2 ** 20, ' '));
+    connection!.send(encode({ type: 'removed', conversationId: 'x'.repeat(2 ** 20) }));
     await new Promise(setImmediate);
   }
 

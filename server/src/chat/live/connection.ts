@@ -1,19 +1,22 @@
 import type { Socket } from 'node:net';
 
-import type { WebSocket } from '@fastify/websocket';
 import type { ServerFrame } from '@student-career/contract/chat-frames';
+import { Sender } from 'ws';
+import type { WebSocket } from 'ws';
 
 /** A device that falls this far behind is dropped, and catches up over HTTP when it is back. */
-export const MAX_BACKLOG_BYTES = 1024 * 1024;
+const MAX_BACKLOG_BYTES = 1024 * 1024;
 
-/** A frame is encoded once, however many sockets it goes to. */
-export const encode = (frame: ServerFrame): Buffer => Buffer.from(JSON.stringify(frame));
+const WHOLE_TEXT = { fin: true, opcode: 1, mask: false };
 
-const AS_TEXT = { binary: false };
+/** The bytes of a frame as they go on the wire. They are made once, however many sockets they go to. */
+export const encode = (frame: ServerFrame): Buffer =>
+  Buffer.concat(Sender.frame(Buffer.from(JSON.stringify(frame)), WHOLE_TEXT));
 
 /** One device's socket. */
 export class Connection {
-  private corked = false;
+  private static readonly unflushed: Connection[] = [];
+  private readonly corked: Buffer[] = [];
   private answeredPing = true;
 
   constructor(
@@ -31,14 +34,11 @@ export class Connection {
 
   /** All that is sent in one turn of the event loop leaves in one write. */
   send(frame: Buffer): void {
-    if (!this.isOpen) return;
-    if (!this.corked) {
-      if (this.socket.bufferedAmount > MAX_BACKLOG_BYTES) return this.socket.terminate();
-      this.corked = true;
-      this.transport.cork();
-      process.nextTick(this.uncork);
-    }
-    this.socket.send(frame, AS_TEXT);
+    if (this.corked.push(frame) > 1) return;
+    if (Connection.unflushed.push(this) > 1) return;
+    process.nextTick(() => {
+      for (const connection of Connection.unflushed.splice(0)) connection.flush();
+    });
   }
 
   /** Drops the socket if it has not answered since the last call. */
@@ -56,8 +56,11 @@ export class Connection {
     this.socket.terminate();
   }
 
-  private readonly uncork = (): void => {
-    this.corked = false;
-    this.transport.uncork();
-  };
+  /** Writing past `ws` is safe while compression is off, since it then writes its own frames whole and at once. */
+  private flush(): void {
+    const [first, ...rest] = this.corked.splice(0);
+    if (!first || !this.isOpen) return;
+    if (this.transport.writableLength > MAX_BACKLOG_BYTES) return this.drop();
+    this.transport.write(rest.length > 0 ? Buffer.concat([first, ...rest]) : first);
+  }
 }

@@ -63,8 +63,8 @@ export const isReadableBy = (userId: string): Condition =>
   sql`exists (select from members reader where reader.conversation_id = messages.conversation_id
     and reader.user_id = ${userId} and reader.joined_seq <= messages.seq)`;
 
-export const isAmong = (
-  keys: readonly (readonly [conversationId: string, seq: number, ...unknown[]])[],
-): Condition =>
-  sql`(messages.conversation_id, messages.seq) in (
-    select * from unnest(${keys.map((key) => key[0])}::uuid[], ${keys.map((key) => key[1])}::integer[]))`;
+/** Each key is looked up by itself. As a join, a planner with old statistics would scan the whole table. */
+export const isAmong = (keys: [conversationId: string, seq: number, ...unknown[]][]): Condition =>
+  sql`messages.id = any(array(
+    select (select id from messages m where m.conversation_id = key.conversation_id and m.seq = key.seq)
+    from unnest(${keys.map((key) => key[0])}::uuid[], ${keys.map((key) => key[1])}::integer[]) as key (conversation_id, seq)))`;

@@ -22,6 +22,8 @@ export const connectDatabase = (connectionString: string, log: Logger): Database
   const pool = new pg.Pool({
     connectionString,
     types,
+    // Compiling a plan takes longer than any of our queries, and a high estimate is enough to set it off.
+    options: '-c jit=off',
     max: POOL_SIZE,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: POOL_WAIT_MS,
