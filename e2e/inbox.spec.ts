@@ -30,7 +30,7 @@ test('the inbox sorts friends from strangers, and pins, mutes, marks and archive
   const { page } = me;
   const badge = page.getByRole('tab', { name: /Messages/ });
   const choose = async (name: RegExp, action: string) => {
-    await button(page, name).click({ delay: 700 });
+    await button(page, name).click({ button: 'right' });
     await chooseFromMenu(page, action);
   };
 

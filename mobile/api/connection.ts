@@ -4,12 +4,19 @@ import { useEffect } from 'react';
 import { invalidateAll } from '@/api/invalidate';
 import { onReconnect, setOnline, useIsOnline } from '@/stores/connection';
 import { onForeground } from '@/utils/foreground';
-import { client, exchange } from '@/utils/http';
+import { client } from '@/utils/http';
 
 const PROBE_EVERY_MS = 3000;
 
-/** Any exchange records whether the server was reached, which is all that a probe is for. */
-const probe = (): void => void exchange(() => client.get('/health')).catch(() => undefined);
+/**
+ * Other answers do not count as being back: reconnecting refetches everything, so one request that keeps
+ * failing among those that succeed would start that again at once, for ever.
+ */
+const probe = (): void =>
+  void client.get('/health').then(
+    () => setOnline(true),
+    () => setOnline(false),
+  );
 
 /** Keeps the connection store true, and refetches what is on screen on reconnecting or coming to the front. */
 export const useConnectionWatch = (): void => {

@@ -29,6 +29,14 @@ interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-
   children?: ReactNode;
 }
 
+/** In a browser, a right click or the menu key does what a long press does. A finger has its long press already. */
+const asContextMenu = (open: () => void): object => ({
+  onContextMenu: (event: { nativeEvent: { pointerType?: string }; preventDefault: () => void }) => {
+    event.preventDefault();
+    if (event.nativeEvent.pointerType !== 'touch') open();
+  },
+});
+
 const Row = (props: RowProps): ReactElement => {
   const { title, detail, icon, leading, trailing, action, chevron, bare, selected, destructive, ...rest } =
     props;
@@ -64,6 +72,7 @@ const Row = (props: RowProps): ReactElement => {
           feedback="tint"
           onPress={() => onPress()}
           onLongPress={onLongPress}
+          {...(onLongPress && asContextMenu(onLongPress))}
           className={classes}
           {...accessibility}
         >

@@ -52,7 +52,6 @@ const unreachable = (cause: unknown): never => {
 export const exchange = async (send: () => Promise<Answer>): Promise<unknown> => {
   const token = currentSession()?.token;
   const { status, data } = await send().catch(unreachable);
-  setOnline(true);
   // A late answer must neither show under the next account nor sign it out.
   if (token && token !== currentSession()?.token)
     throw new ApiError('UNAUTHENTICATED', 'You were signed out');

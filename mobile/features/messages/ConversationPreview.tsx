@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useChat } from '@/api/chatEngine';
 import AppText from '@/common/AppText';
-
-const firstName = (name: string): string => name.replace(/\s.*/, '');
+import { firstName } from '@/features/thread/wording';
 
 /** "You: Thanks", "Mei: Photo", or the bare text in a direct conversation. */
 export const withAuthor = (message: Message, isGroup: boolean, viewerId: string): string => {

@@ -1,6 +1,6 @@
 import type { InboxFilter } from '@student-career/contract/chat';
 import { selectRequestCount } from '@student-career/contract/chat-sync/select';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
@@ -32,8 +32,6 @@ const MessagesScreen = (): ReactElement => {
   const [openId, setOpenId] = useState<string>();
   const requests = useChat(selectRequestCount);
   const isWide = useIsWide();
-  // A thread that stayed mounted behind another tab would mark its messages as read.
-  const focused = useIsFocused();
 
   const tabs = optionsFrom<Tab>({
     all: 'All',
@@ -49,12 +47,11 @@ const MessagesScreen = (): ReactElement => {
       <Inbox key={tab} filter={tab} {...(isWide && { selectedId: openId, onOpen: setOpenId })} />
     </>
   );
-  const detail =
-    openId && focused ? (
-      <Thread key={openId} conversationId={openId} onLeave={() => setOpenId(undefined)} />
-    ) : (
-      <EmptyState icon="chatbubbles-outline" title="Choose a conversation" />
-    );
+  const detail = openId ? (
+    <Thread key={openId} conversationId={openId} onLeave={() => setOpenId(undefined)} />
+  ) : (
+    <EmptyState icon="chatbubbles-outline" title="Choose a conversation" />
+  );
 
   return (
     <Screen wide={isWide}>

@@ -8,4 +8,12 @@ export const reports: Feature = {
   routes: (api) => api.handle(createReport, ({ ctx, user, body }) => fileReport(ctx, user, body)),
   reportable: { user: reportableUser },
   sharesMedia: isReportedMedia,
+  // The report still waits for a moderator, without its author's words.
+  forgetAccount: async ({ db }, userId) => {
+    await db
+      .updateTable('reports')
+      .set({ reason: 'Reported by a deleted account' })
+      .where('reporterId', '=', userId)
+      .execute();
+  },
 };
