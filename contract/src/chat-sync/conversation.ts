@@ -57,7 +57,7 @@ const afterReceipts = (held: Conversation, receipts: Receipt[]): Conversation =>
   members: held.members.map((member) => {
     const receipt = receipts.find(({ id }) => id === member.id);
     // One from before the member left and came back no longer holds.
-    if (!receipt || receipt.deliveredSeq < member.joinedSeq - 1) return member;
+    if (!receipt || receipt.deliveredSeq < member.joinedSeq) return member;
     return {
       ...member,
       deliveredSeq: Math.max(member.deliveredSeq, receipt.deliveredSeq),

@@ -44,8 +44,8 @@ const moveMarks = async (ctx: Context, reports: Progress[]): Promise<Moved[]> =>
     )
     update members set
       read_seq = greatest(read_seq, read),
-      delivered_seq = greatest(delivered_seq, case when signals then delivered end),
-      seen_seq = greatest(seen_seq, case when signals and read_receipts then read end)
+      delivered_seq = greatest(delivered_seq, case when signals and delivered >= joined_seq then delivered end),
+      seen_seq = greatest(seen_seq, case when signals and read_receipts and read >= joined_seq then read end)
     from allowed
     where members.conversation_id = allowed.conversation_id and members.user_id = allowed.user_id
     returning members.user_id as id, members.conversation_id, read_seq, delivered_seq, seen_seq, was_read, signals
