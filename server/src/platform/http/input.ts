@@ -31,7 +31,14 @@ export function parseInput<T>(schema: Schema<T> | undefined, input: unknown): T 
 export function parseInput<T>(schema: Schema<T> | undefined, input: unknown): T | undefined {
   if (!schema) return undefined;
   checkShape(input, 0);
-  return schema.validateSync(input ?? {}, { stripUnknown: true });
+  try {
+    return schema.validateSync(input ?? {}, { stripUnknown: true });
+  } catch (error) {
+    // yup transforms a value before it checks its type, so `trim()` throws when it is given a list.
+    if (error instanceof TypeError)
+      throw new Refusal('INVALID_INPUT', 'A field has the wrong type of value.');
+    throw error;
+  }
 }
 
 /** An id that is no UUID names nothing. */
