@@ -55,7 +55,7 @@ export const selectSummaries = (ctx: Context, viewerId: string): SummaryQuery =>
     ]);
 };
 
-/** The listings among `ids`, closed ones included and drafts left out, in one query. */
+/** The listings among `ids`, closed ones included. Drafts are left out, and hidden ones unless the viewer applied. */
 export const readSummaries = async (
   ctx: Context,
   viewerId: string,
@@ -64,6 +64,10 @@ export const readSummaries = async (
   const rows = await selectSummaries(ctx, viewerId)
     .where((eb) => eb('opportunities.id', '=', eb.fn.any(eb.val([...ids]))))
     .where('opportunities.status', '<>', 'draft')
+    .where(
+      sql<boolean>`(closed_by is distinct from 'moderator'
+        or exists (select from applications where user_id = ${viewerId} and opportunity_id = opportunities.id))`,
+    )
     .modifyEnd(PREPARED)
     .execute();
   return new Map(rows.map((row) => [row.id, row]));

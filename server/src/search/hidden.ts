@@ -20,6 +20,7 @@ export const hide = async ({ db }: Context, userId: string, id: string): Promise
         .select('id')
         .where('id', '=', id)
         .where('status', '<>', 'draft')
+        .where('closedBy', 'is distinct from', 'moderator')
         .as('opportunityId'),
       eb
         .selectFrom('organisations')
