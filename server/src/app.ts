@@ -1,8 +1,9 @@
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import type { FastifyBaseLogger, FastifyInstance, FastifyRequest } from 'fastify';
 
+import { serveMetrics } from './operations/metrics';
 import type { Context } from './platform/context';
 import { createApi } from './platform/http/api';
 import { sendError } from './platform/http/errors';
@@ -13,6 +14,8 @@ import { Refusal } from './platform/refusal';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 const MAX_FRAME_BYTES = 64 * 1024;
+/** The close code that tells a socket's client to come back. */
+const SERVICE_RESTART = 1012;
 
 /** The query is left out, because sign-in links and sockets carry tokens in theirs. */
 const describeRequest = ({ method, url, ip }: FastifyRequest): object => ({
@@ -20,6 +23,14 @@ const describeRequest = ({ method, url, ip }: FastifyRequest): object => ({
   path: url.split('?')[0],
   ip,
 });
+
+/** One line a request. Health checks that pass would drown the rest. */
+const logRequests = (app: FastifyInstance): void =>
+  void app.addHook('onResponse', (req, { statusCode: status, elapsedTime }, done) => {
+    const level = req.url === '/health' && status === 200 ? 'debug' : 'info';
+    req.log[level]({ req, status, ms: Math.round(elapsedTime), userId: req.user?.id }, 'Answered');
+    done();
+  });
 
 /** Clients often name JSON as the type of a request that has no body. */
 const allowEmptyJsonBodies = (app: FastifyInstance): void => {
@@ -32,16 +43,31 @@ const allowEmptyJsonBodies = (app: FastifyInstance): void => {
 /** Puts the HTTP server together. Listening is left to the caller. */
 export const buildApp = async (ctx: Context): Promise<FastifyInstance> => {
   const loggerInstance: FastifyBaseLogger = ctx.log.child({}, { serializers: { req: describeRequest } });
-  const app = Fastify({ loggerInstance, bodyLimit: MAX_BODY_BYTES, frameworkErrors: sendError });
+  const app = Fastify({
+    loggerInstance,
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: sendError,
+    trustProxy: ctx.config.trustProxy,
+    // A request that is already on its way when draining starts is served like any other.
+    return503OnClosing: false,
+    logController: new LogController({ disableRequestLogging: true }),
+  });
+  logRequests(app);
   allowEmptyJsonBodies(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal('NOT_FOUND', 'There is no such route.');
   });
 
-  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_FRAME_BYTES },
+    preClose: () => {
+      for (const socket of app.websocketServer.clients) socket.close(SERVICE_RESTART);
+    },
+  });
+  await serveMetrics(app, ctx);
   await app.register(multipart);
-  await guardRequests(app, ctx);
+  guardRequests(app, ctx);
   await serveOpenApi(app);
   await app.register(serveWebApp);
 

@@ -1,15 +1,14 @@
-import type { AddressInfo } from 'node:net';
-
 import type { FastifyInstance } from 'fastify';
 
 import { buildApp } from './app';
 import { FEATURES } from './features';
+import { fileStore } from './media/files/keep';
 import type { Config } from './platform/config';
 import { inTransaction } from './platform/context';
 import type { Context } from './platform/context';
+import { listen } from './platform/http/listen';
 import { openContext } from './platform/open-context';
 import type { ContextOptions, OpenContext } from './platform/open-context';
-import { Refusal } from './platform/refusal';
 
 export interface Server {
   ctx: OpenContext;
@@ -27,12 +26,17 @@ const seedIfEmpty = (root: Context): Promise<void> =>
     for (const feature of ctx.features) await feature.samples?.(ctx);
   });
 
-const listen = async (app: FastifyInstance, { host, port }: Config): Promise<number> => {
-  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EADDRINUSE') throw error;
-    throw new Refusal('CONFLICT', `Port ${port} is in use. Set PORT to another one.`);
-  });
-  return (app.server.address() as AddressInfo).port;
+const DRAIN_MS = 20_000;
+const IDLE_CHECK_MS = 50;
+
+/** Takes no new connections, and lets the requests under way finish. */
+const drain = async (app: FastifyInstance): Promise<void> => {
+  // A kept-alive connection that was busy at the start would otherwise stay open until it timed out.
+  const idle = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
+  const overdue = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close();
+  clearInterval(idle);
+  clearTimeout(overdue);
 };
 
 /** Opens the data and listens. `ctx.close()` stops it all. */
@@ -42,10 +46,11 @@ export const startServer = async (
 ): Promise<Server> => {
   const ctx = await openContext(config, { ...parts, features: FEATURES, role: 'server' });
   try {
+    await fileStore(ctx).check();
     if (config.sampleData) await seedIfEmpty(ctx);
     const app = await buildApp(ctx);
-    ctx.onClose(() => app.close());
-    const port = await listen(app, config);
+    ctx.onClose(() => drain(app));
+    const port = await listen(app, config, 'PORT');
     // With PORT=0 the address is known only now.
     config.publicUrl = config.publicUrl.replace(/:0$/, `:${port}`);
     return { ctx, app, port };

@@ -1,41 +1,26 @@
-import { execFile, spawn } from 'node:child_process';
-import type { ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { promisify } from 'node:util';
+import { join } from 'node:path';
 
 import { getMe, updateMe } from '@student-career/contract/accounts';
 import { requestEmailLink, verifySignIn } from '@student-career/contract/auth';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { shippedFile } from '../platform/files';
 import { Client } from '../testing/client';
 import { createTestData, POSTGRES_URL } from '../testing/database';
 import type { TestData } from '../testing/database';
+import { runCommand, startProcess } from '../testing/process';
+import type { ServerProcess } from '../testing/process';
 
-const CLI = shippedFile('dist/cli.js');
 let data: TestData;
-let serving: ChildProcess;
-let url = '';
+let serving: ServerProcess;
 
 const env = () => ({ ...data.env, PORT: '0', SAMPLE_DATA: '0' });
-const command = (...args: string[]) => promisify(execFile)(process.execPath, [CLI, ...args], { env: env() });
-
-const start = async () => {
-  serving = spawn(process.execPath, [CLI, 'start'], { env: env(), stdio: ['ignore', 'pipe', 'ignore'] });
-  const [line] = await once(createInterface(serving.stdout!), 'line');
-  url = `http://127.0.0.1:${/:(\d+)\/app\//.exec(line)![1]}`;
-};
-
-const stop = async (signal: NodeJS.Signals) => {
-  serving.kill(signal);
-  return (await once(serving, 'exit'))[0];
-};
+const command = (...args: string[]) => runCommand(env(), ...args);
+const start = async () => (serving = await startProcess(env()));
 
 const signIn = async (email: string) => {
-  const nobody = new Client(() => url);
+  const nobody = new Client(() => serving.url);
   const link = await nobody.call(requestEmailLink, { body: { email } });
-  return new Client(() => url, (await nobody.call(verifySignIn, { body: link })).token);
+  return new Client(() => serving.url, (await nobody.call(verifySignIn, { body: link })).token);
 };
 
 beforeAll(async () => {
@@ -44,7 +29,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  serving.kill('SIGKILL');
+  await serving.stop('SIGKILL');
   await data.remove();
 });
 
@@ -69,13 +54,22 @@ test.skipIf(POSTGRES_URL)('a second server is kept out of the data folder', asyn
   });
 });
 
+test('backup works beside a running server, and restore says that it cannot', async () => {
+  const file = join(data.env.DATA_DIR, 'backup.tar.gz');
+  expect((await command('backup', file)).stdout).toContain(`Wrote ${file}`);
+  await expect(command('restore', file)).rejects.toMatchObject({
+    code: 1,
+    stderr: 'A server is running on this data. Stop it, then restore. Nothing was changed.\n',
+  });
+});
+
 test('after kill -9, a command and a new server find every acknowledged write', async () => {
   const me = await signIn('durable@example.org');
   await me.call(updateMe, { body: { name: 'Written just in time' } });
-  await stop('SIGKILL');
+  await serving.stop('SIGKILL');
 
   await command('grant-moderator', 'durable@example.org');
   await start();
   expect(await me.call(getMe)).toMatchObject({ name: 'Written just in time', role: 'moderator' });
-  expect(await stop('SIGTERM')).toBe(0);
+  expect(await serving.stop('SIGTERM')).toBe(0);
 });

@@ -4,6 +4,7 @@ import { ValidationError } from 'yup';
 
 import { version } from '../../../package.json';
 import { Refusal } from '../platform/refusal';
+import { backupCommand, restoreCommand } from './backup';
 import { grantModeratorCommand } from './grant-moderator';
 import { importCommand } from './import';
 import { startCommand } from './start';
@@ -15,7 +16,9 @@ const program = new Command('student-career')
   .version(version)
   .addCommand(startCommand)
   .addCommand(importCommand)
-  .addCommand(grantModeratorCommand);
+  .addCommand(grantModeratorCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand);
 
 try {
   await program.parseAsync();

@@ -1,7 +1,5 @@
-import staticFiles from '@fastify/static';
 import { createMediaLink, MAX_UPLOAD_BYTES, readMedia, uploadMedia } from '@student-career/contract/media';
 import { MINUTE_MS } from '@student-career/contract/time';
-import contentDisposition from 'content-disposition';
 
 import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
@@ -9,15 +7,11 @@ import { shifted } from '../platform/local-time';
 import { notFound, Refusal } from '../platform/refusal';
 import { newToken, sha256 } from '../platform/secrets';
 import { mayReadMedia } from './access';
-import { mediaFolder, removeDiscardedFiles, storeUpload } from './store';
+import { sendMedia } from './send';
+import { removeDiscardedFiles, storeUpload } from './store';
+import { discardUnusedUploads, removeAbandonedParts } from './sweep';
 
 const PASS_LIFETIME_MS = 5 * MINUTE_MS;
-
-/** Whatever a file holds, a browser must not run it as one of our pages. */
-const INERT = {
-  'content-security-policy': "sandbox; default-src 'none'",
-  'x-content-type-options': 'nosniff',
-};
 
 const readableMedia = async (ctx: Context, id: string, userId: string | undefined) => {
   const found = await ctx.db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst();
@@ -37,9 +31,7 @@ const holderOfPass = async (ctx: Context, mediaId: string, pass: string): Promis
 };
 
 export const media: Feature = {
-  routes: async (api) => {
-    await api.app.register(staticFiles, { serve: false });
-
+  routes: (api) => {
     api.handle(
       uploadMedia,
       async ({ ctx, user, request }) => {
@@ -53,14 +45,7 @@ export const media: Feature = {
 
     api.handle(readMedia, async ({ ctx, user, params: { id }, query: { pass }, reply }) => {
       const file = await readableMedia(ctx, id, pass ? await holderOfPass(ctx, id, pass) : user?.id);
-      await reply
-        .type(file.mimeType)
-        .headers({
-          ...INERT,
-          'cache-control': file.isPublic ? 'private, max-age=86400' : 'private, no-cache',
-          ...(file.type === 'document' && { 'content-disposition': contentDisposition(file.name) }),
-        })
-        .sendFile(id, mediaFolder(ctx), { contentType: false, cacheControl: false });
+      await sendMedia(ctx, reply, file);
     });
 
     api.handle(createMediaLink, async ({ ctx, user, params: { id } }) => {
@@ -76,6 +61,8 @@ export const media: Feature = {
   },
   jobs: [
     { name: 'remove-discarded-files', cron: '*/5 * * * *', run: removeDiscardedFiles },
+    { name: 'discard-unused-uploads', cron: '23 4 * * *', run: discardUnusedUploads },
+    { name: 'remove-abandoned-parts', cron: '29 * * * *', run: removeAbandonedParts },
     {
       name: 'forget-media-passes',
       cron: '17 * * * *',

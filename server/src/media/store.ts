@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { appendFile, mkdir, rm } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 
 import type { Media } from '@student-career/contract/media';
 import { DAY_MS } from '@student-career/contract/time';
@@ -12,6 +8,7 @@ import type { Context } from '../platform/context';
 import { shifted } from '../platform/local-time';
 import { Refusal } from '../platform/refusal';
 import { MEDIA_COLUMNS } from './access';
+import { fileStore, withLocalCopy } from './files/keep';
 import { inspectUpload, tooLarge } from './inspect';
 
 const MAX_NAME_LENGTH = 120;
@@ -23,8 +20,6 @@ export interface Upload {
   content: Readable & { truncated?: boolean };
 }
 
-export const mediaFolder = (ctx: Context): string => join(ctx.config.dataDir, 'media');
-
 const checkDailyVolume = async (ctx: Context, ownerId: string): Promise<void> => {
   const { bytes } = await ctx.db
     .selectFrom('media')
@@ -35,7 +30,7 @@ const checkDailyVolume = async (ctx: Context, ownerId: string): Promise<void> =>
   if ((bytes ?? 0) >= MAX_BYTES_PER_DAY) throw new Refusal('RATE_LIMITED', 'You can upload 1 GB a day.');
 };
 
-/** Streams an upload to disk. Its row is written last, so a stored address always has its bytes. */
+/** Streams an upload to the store. Its row is written last, so a stored address always has its bytes. */
 export const storeUpload = async (
   ctx: Context,
   ownerId: string,
@@ -43,28 +38,27 @@ export const storeUpload = async (
 ): Promise<Media> => {
   await checkDailyVolume(ctx, ownerId);
   const id = randomUUID();
-  const path = join(mediaFolder(ctx), id);
-  await mkdir(mediaFolder(ctx), { recursive: true, mode: 0o700 });
-  try {
-    await pipeline(content, createWriteStream(path));
+  const inspection = await withLocalCopy(ctx, content, async (path) => {
     if (content.truncated) throw tooLarge('video');
-    const inspection = await inspectUpload(path);
-    await appendFile(path, '', { flush: true });
-    const shownName = [...name.replace(/\p{C}/gu, '')].slice(-MAX_NAME_LENGTH).join('') || 'file';
-    return await ctx.db
-      .insertInto('media')
-      .values({ ...inspection, id, ownerId, name: shownName, createdAt: ctx.now() })
-      .returning(MEDIA_COLUMNS)
-      .executeTakeFirstOrThrow();
-  } catch (error) {
-    await rm(path, { force: true });
-    throw error;
-  }
+    const found = await inspectUpload(path);
+    await fileStore(ctx).put(id, path);
+    return found;
+  });
+  const shownName = [...name.replace(/\p{C}/gu, '')].slice(-MAX_NAME_LENGTH).join('') || 'file';
+  return ctx.db
+    .insertInto('media')
+    .values({ ...inspection, id, ownerId, name: shownName, createdAt: ctx.now() })
+    .returning(MEDIA_COLUMNS)
+    .executeTakeFirstOrThrow()
+    .catch(async (error: unknown) => {
+      await fileStore(ctx).remove(id);
+      throw error;
+    });
 };
 
 export const removeDiscardedFiles = async (ctx: Context): Promise<void> => {
   for (const { id } of await ctx.db.selectFrom('discardedFiles').select('id').execute()) {
-    await rm(join(mediaFolder(ctx), id), { force: true });
+    await fileStore(ctx).remove(id);
     await ctx.db.deleteFrom('discardedFiles').where('id', '=', id).execute();
   }
 };

@@ -8,6 +8,11 @@ import type { Database } from './database/tables';
 
 const CHANNEL = 'events';
 const RECONNECT_MS = 500;
+const CONNECT_MS = 30_000;
+/** A connection that only listens is idle, and firewalls drop idle connections without a word. */
+const KEEP_ALIVE_MS = 30_000;
+/** Every server shares this advisory lock. The database drops it with the connection. */
+const SERVING_LOCK = 7_140_001;
 const RESUMED = Symbol('resumed');
 
 /** A name that carries the type of its payload: `const topic: Topic<{ id: string }> = 'name'`. */
@@ -22,6 +27,13 @@ export const publish = async <Payload>(
   await sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ topic, payload })})`.execute(db);
 };
 
+export const isAnyServerRunning = async (db: Database): Promise<boolean> => {
+  const { rows } = await sql`
+    select from pg_locks join pg_database on database = pg_database.oid
+    where locktype = 'advisory' and objid = ${SERVING_LOCK} and datname = current_database()`.execute(db);
+  return rows.length > 0;
+};
+
 /** Hears what any process publishes, over one LISTEN connection. */
 export class Bus {
   private readonly listeners = new EventEmitter({ captureRejections: true });
@@ -32,6 +44,7 @@ export class Bus {
   constructor(
     private readonly url: string,
     private readonly log: Logger,
+    private readonly owner: { isServer: boolean },
   ) {
     this.listeners.setMaxListeners(0).on('error', (err) => log.error({ err }, 'A subscriber failed'));
   }
@@ -46,7 +59,12 @@ export class Bus {
   }
 
   async listen(): Promise<void> {
-    const client = new pg.Client({ connectionString: this.url, keepAlive: true });
+    const client = new pg.Client({
+      connectionString: this.url,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+      connectionTimeoutMillis: CONNECT_MS,
+    });
     this.client = client;
     client.on('error', (err) => this.log.warn({ err }, 'The LISTEN connection failed'));
     client.on('end', () => this.reconnect());
@@ -55,6 +73,7 @@ export class Bus {
       this.listeners.emit(topic, payload);
     });
     await client.connect();
+    if (this.owner.isServer) await client.query(`select pg_advisory_lock_shared(${SERVING_LOCK})`);
     await client.query(`LISTEN ${CHANNEL}`);
   }
 

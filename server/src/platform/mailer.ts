@@ -20,14 +20,22 @@ const printMail: Mailer = ({ to, subject, text }) => {
   return Promise.resolve();
 };
 
-export const createMailer = ({ smtpUrl, mailFrom }: Config): Mailer => {
-  if (!smtpUrl) return printMail;
-  const transport = createTransport({
-    url: smtpUrl,
+const openTransport = (url: string) =>
+  createTransport({
+    url,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
+
+/** Connects and signs in, and sends nothing. */
+export const checkMailServer = async ({ smtpUrl }: Config): Promise<void> => {
+  if (smtpUrl) await openTransport(smtpUrl).verify();
+};
+
+export const createMailer = ({ smtpUrl, mailFrom }: Config): Mailer => {
+  if (!smtpUrl) return printMail;
+  const transport = openTransport(smtpUrl);
   return async ({ to, ...mail }) => {
     await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, ...mail });
   };

@@ -1,4 +1,4 @@
-import { pino } from 'pino';
+import { sql } from 'kysely';
 
 import { Bus } from './bus';
 import type { Config } from './config';
@@ -6,8 +6,11 @@ import type { Context } from './context';
 import { connectDatabase } from './database/connect';
 import { openEmbeddedDatabase } from './database/embedded/open';
 import { migrate } from './database/migrate';
+import type { Database } from './database/tables';
 import type { Feature } from './feature';
+import { createLogger } from './log';
 import { createMailer } from './mailer';
+import { Refusal } from './refusal';
 
 export interface OpenContext extends Context {
   /** Where the database answers, embedded or not. */
@@ -21,6 +24,11 @@ export interface ContextOptions extends Partial<Pick<Context, 'now' | 'mailer'>>
   role: 'server' | 'command';
 }
 
+const reach = (db: Database): Promise<unknown> =>
+  sql`select 1`.execute(db).catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new Refusal('UNAVAILABLE', `The database cannot be opened: ${message || code}.`);
+  });
+
 /** Opens and migrates the database, and gathers what logic needs around it. */
 export const openContext = async (
   config: Config,
@@ -31,7 +39,7 @@ export const openContext = async (
   const close = async (): Promise<void> => {
     for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
   };
-  const log = pino({ level: config.logLevel }, process.stderr);
+  const log = createLogger(config);
 
   try {
     const connectionUrl =
@@ -39,9 +47,10 @@ export const openContext = async (
       (await openEmbeddedDatabase(config.dataDir, { mayJoin: role === 'command', onClose }));
     const db = connectDatabase(connectionUrl, log);
     onClose(() => db.destroy());
+    await reach(db);
     await migrate(db, config.mode);
 
-    const bus = new Bus(connectionUrl, log);
+    const bus = new Bus(connectionUrl, log, { isServer: role === 'server' });
     onClose(() => bus.close());
     await bus.listen();
 

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { explainError } from '../../platform/http/errors';
 import { parseInput } from '../../platform/http/input';
+import { createRateLimit } from '../../platform/rate-limit';
 import { Refusal } from '../../platform/refusal';
 import { recordProgress } from '../conversations/receipts';
 import type { Progress } from '../conversations/receipts';
@@ -14,7 +15,6 @@ import { postOffice } from '../messages/send';
 import { Batcher } from './batcher';
 import { encode } from './connection';
 import type { Connection } from './connection';
-import { createRateLimit } from './rate-limit';
 
 /** Receipts gather this long, so that a group of 50 hears of them in one frame and not in 50. */
 const RECEIPT_PAUSE_MS = 200;
@@ -69,11 +69,11 @@ export const createFrameHandler = (
   const post = postOffice(ctx);
   const progress = new Batcher<Progress>(ctx, (reports) => recordProgress(ctx, reports), RECEIPT_PAUSE_MS);
   const typing = new Batcher<Typist>(ctx, (typists) => announceTyping(ctx, typists));
-  const countFrame = createRateLimit(
-    ctx,
-    ctx.config.requestsPerMinute * FRAMES_PER_REQUEST,
-    'Too many frames.',
-  );
+  const countFrame = createRateLimit(ctx, {
+    name: 'frames',
+    perMinute: ctx.config.requestsPerMinute * FRAMES_PER_REQUEST,
+    why: 'Too many frames.',
+  });
 
   const act = async (userId: string, frame: ClientFrame): Promise<ServerFrame | void> => {
     if (frame.type === 'ping') return { type: 'pong' };

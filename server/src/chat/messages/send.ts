@@ -2,9 +2,9 @@ import type { Message, NewMessage } from '@student-career/contract/chat-messages
 
 import { perServer } from '../../platform/context';
 import type { Context } from '../../platform/context';
+import { createRateLimit } from '../../platform/rate-limit';
 import { notFound, Refusal } from '../../platform/refusal';
 import { Batcher } from '../live/batcher';
-import { createRateLimit } from '../live/rate-limit';
 import { requireMembership } from '../membership';
 import { readMessage } from './history';
 import { prepareMessage } from './prepare';
@@ -48,7 +48,11 @@ export class PostOffice {
 
   constructor(private readonly ctx: Context) {
     this.batches = new Batcher(ctx, (batch) => commit(ctx, batch));
-    this.countSend = createRateLimit(ctx, ctx.config.requestsPerMinute / 2, 'You are sending too fast.');
+    this.countSend = createRateLimit(ctx, {
+      name: 'messages',
+      perMinute: ctx.config.requestsPerMinute / 2,
+      why: 'You are sending too fast.',
+    });
   }
 
   /** Resolves once the message is committed. One author's messages keep the order in which they came. */

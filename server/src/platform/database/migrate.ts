@@ -11,13 +11,28 @@ import type { Database } from './tables';
 
 const FOLDER = shippedFile('migrations');
 
-const fromFile = (file: string): [string, Migration] => [
-  basename(file, '.sql'),
-  { up: async (db) => void (await sql.raw(await readFile(join(FOLDER, file), 'utf8')).execute(db)) },
-];
+/** The names of the migrations that this version has, in order. */
+export const knownMigrations = async (): Promise<string[]> =>
+  (await readdir(FOLDER))
+    .filter((file) => file.endsWith('.sql'))
+    .map((file) => basename(file, '.sql'))
+    .sort();
+
+const runFile = async (db: Database, name: string): Promise<void> =>
+  void (await sql.raw(await readFile(join(FOLDER, `${name}.sql`), 'utf8')).execute(db));
 
 const getMigrations = async (): Promise<Record<string, Migration>> =>
-  Object.fromEntries((await readdir(FOLDER)).filter((file) => file.endsWith('.sql')).map(fromFile));
+  Object.fromEntries(
+    (await knownMigrations()).map((name) => [name, { up: (db: Database) => runFile(db, name) }]),
+  );
+
+/** For a restore, which builds an older schema inside its own transaction. Kysely's migrator cannot run in one. */
+export const replayMigrations = async (db: Database, names: string[]): Promise<void> => {
+  for (const name of names) {
+    await runFile(db, name);
+    await sql`insert into kysely_migration values (${name}, ${new Date().toISOString()})`.execute(db);
+  }
+};
 
 /** Local accounts and purchases prove nothing, so the two modes never share a database. */
 const claimForMode = async (db: Database, mode: Mode): Promise<void> => {

@@ -17,6 +17,13 @@ const CODE_BY_STATUS: Record<number, ErrorCode> = {
 /** PostgreSQL's class for values that a column cannot hold, such as a number out of range. */
 const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
 
+/** PostgreSQL's codes for a connection that failed, a shutdown or start, and a full house; then the system's. */
+const UNREACHABLE_CODE =
+  /^(08...|57P0[123]|53300|E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN))$/;
+/** The driver's own errors have no code. */
+const UNREACHABLE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
+
 /** What to tell the caller about an error. Only an `INTERNAL` one is the server's fault. */
 export const explainError = (error: unknown): ErrorBody => {
   if (error instanceof Refusal) return { code: error.code, message: error.message };
@@ -28,11 +35,18 @@ export const explainError = (error: unknown): ErrorBody => {
   const { statusCode = 500, code = '', message } = error as Error & { statusCode?: number; code?: string };
   if (statusCode < 500) return { code: CODE_BY_STATUS[statusCode] ?? 'INVALID_INPUT', message };
   if (DATA_EXCEPTION.test(code)) return { code: 'INVALID_INPUT', message: 'A value is out of range.' };
+  if (UNREACHABLE_CODE.test(code) || UNREACHABLE_MESSAGE.test(message)) {
+    return {
+      code: 'UNAVAILABLE',
+      message: 'The server cannot reach its database. Please try again shortly.',
+    };
+  }
   return { code: 'INTERNAL', message: 'Something went wrong on our side. Please try again.' };
 };
 
 export const sendError = (error: unknown, request: FastifyRequest, reply: FastifyReply): void => {
   const body = explainError(error);
   if (body.code === 'INTERNAL') request.log.error({ err: error }, 'A request failed');
+  if (body.code === 'UNAVAILABLE') request.log.warn({ err: error }, 'A request could not be served');
   void reply.code(ERROR_STATUS[body.code]).type('application/json').send(body);
 };

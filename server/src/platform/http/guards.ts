@@ -1,6 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
 import type { Endpoint } from '@student-career/contract/endpoint';
-import { MINUTE_MS } from '@student-career/contract/time';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Account } from '../../accounts/tables';
@@ -8,6 +6,7 @@ import { findSessionAccount } from '../../auth/sessions';
 import { isPrivateLocal, LOOPBACK_HOSTS } from '../config';
 import type { Config } from '../config';
 import type { Context } from '../context';
+import { createRateLimit, secondsLeftInMinute } from '../rate-limit';
 import { Refusal } from '../refusal';
 
 declare module 'fastify' {
@@ -42,13 +41,15 @@ const refuseWithoutAccess = ({ user, is404, routeOptions }: FastifyRequest): voi
 };
 
 /** What every request passes first. A route needs a signed-in account unless it says otherwise. */
-export const guardRequests = async (app: FastifyInstance, ctx: Context): Promise<void> => {
+export const guardRequests = (app: FastifyInstance, ctx: Context): void => {
   const { config } = ctx;
-  await app.register(rateLimit, { global: false });
-  const countRequest = app.createRateLimit({
-    timeWindow: MINUTE_MS,
-    keyGenerator: ({ user, ip }) => user?.id ?? ip,
-    max: ({ user }) => config.requestsPerMinute * (user ? 1 : ADDRESS_ALLOWANCE_FACTOR),
+  const perMinute = config.requestsPerMinute;
+  const why = 'Too many requests.';
+  const countForAccount = createRateLimit(ctx, { name: 'account', perMinute, why });
+  const countForAddress = createRateLimit(ctx, {
+    name: 'address',
+    perMinute: perMinute * ADDRESS_ALLOWANCE_FACTOR,
+    why,
   });
 
   app.decorateRequest('user', null);
@@ -57,10 +58,12 @@ export const guardRequests = async (app: FastifyInstance, ctx: Context): Promise
     const token = bearerToken(request);
     request.user = token ? await findSessionAccount(ctx, token) : null;
 
-    const limit = await countRequest(request);
-    if (!limit.isAllowed && limit.isExceeded) {
-      void reply.header('retry-after', limit.ttlInSeconds);
-      throw new Refusal('RATE_LIMITED', `Too many requests. Try again in ${limit.ttlInSeconds} seconds.`);
+    try {
+      if (request.user) countForAccount(request.user.id);
+      else countForAddress(request.ip);
+    } catch (refusal) {
+      void reply.header('retry-after', secondsLeftInMinute(ctx));
+      throw refusal;
     }
     refuseWithoutAccess(request);
   });

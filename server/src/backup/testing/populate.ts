@@ -1,0 +1,73 @@
+import { createApplication } from '@student-career/contract/applications';
+import { createComment, createPost, likePost } from '@student-career/contract/community';
+import { createGoal, createTask } from '@student-career/contract/goals';
+import { saveUniversity } from '@student-career/contract/organisations';
+import { verifyReceipt } from '@student-career/contract/plan';
+import { saveListing } from '@student-career/contract/saved';
+import { saveSearch } from '@student-career/contract/saved-searches';
+import { hideFromSearch } from '@student-career/contract/search';
+
+import { follow, say, startChat, uploadImage } from '../../chat/testing/device';
+import { A_PDF, addOrganisation, signUpEmployer } from '../../testing/listings';
+import type { TestServer } from '../../testing/server';
+
+export const AWKWARD_TEXT = 'Zoë’s "note"\\n\t שלום 日本語 🎓 {a,b} \\N';
+
+/** Adds accounts that are not samples, and something of theirs in most features, to a server that has the samples. */
+export const populate = async (server: TestServer) => {
+  const { db } = server.ctx;
+  const student = await server.signUp({ name: 'Test Student', email: 'student@example.org', gpa: 3.3 });
+  const employer = await signUpEmployer(server, { name: 'Test Works' });
+  const listingId = await employer.post({ title: 'Glassblower', description: AWKWARD_TEXT });
+  const sample = await db
+    .selectFrom('opportunities')
+    .select('id')
+    .where((eb) => eb.and({ title: 'Data Analyst Intern', status: 'open' }))
+    .executeTakeFirstOrThrow();
+
+  const cv = await student.upload(A_PDF, 'CV.pdf');
+  for (const opportunityId of [listingId, sample.id]) {
+    await student.call(createApplication, {
+      body: { opportunityId, coverNote: AWKWARD_TEXT, cvUrl: cv.url },
+    });
+  }
+  await student.call(verifyReceipt, { body: { receipt: 'test:backup' } });
+  await student.call(saveListing, { params: { id: listingId }, body: {} });
+  await student.call(saveSearch, { body: { name: 'Glass', criteria: { kind: 'job', q: 'glassblower' } } });
+  await student.call(hideFromSearch, { params: { id: sample.id } });
+  const universityId = await addOrganisation(server.ctx, { type: 'university', name: 'Test University' });
+  await student.call(saveUniversity, { params: { id: universityId } });
+
+  const goal = await student.call(createGoal, { body: { title: 'Find work', category: 'career' } });
+  await student.call(createTask, { params: goal, body: { description: 'Apply', dueDate: '2027-02-01' } });
+
+  await follow(student, employer);
+  const post = await student.call(createPost, {
+    body: { text: AWKWARD_TEXT, mediaUrls: [await uploadImage(student)] },
+  });
+  await employer.call(likePost, { params: post });
+  await employer.call(createComment, { params: post, body: { text: 'Welcome' } });
+
+  const chat = await startChat(employer, [student]);
+  await say(employer, chat, AWKWARD_TEXT);
+  await say(student, chat, { imageUrl: await uploadImage(student) });
+
+  /** What the student can read, as paths. */
+  const paths = [
+    ...[
+      '/me',
+      '/wallet',
+      '/applications',
+      '/saved',
+      '/saved-searches',
+      '/goals',
+      '/conversations',
+      '/notifications',
+    ],
+    `/opportunities/${listingId}`,
+    `/posts/${post.id}`,
+    `/posts/${post.id}/comments`,
+    `/conversations/${chat.id}/messages`,
+  ];
+  return { student, employer, cv, chat, paths };
+};

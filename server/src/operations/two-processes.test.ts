@@ -1,0 +1,172 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+
+import { getMe, updateMe } from '@student-career/contract/accounts';
+import { requestEmailLink, signOut, verifySignIn } from '@student-career/contract/auth';
+import { listMessages } from '@student-career/contract/chat-messages';
+import { createListing, publishListing } from '@student-career/contract/console-listings';
+import { BLANK_LISTING } from '@student-career/contract/listings';
+import { searchListings } from '@student-career/contract/search';
+import { sql } from 'kysely';
+import PgBoss from 'pg-boss';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { connect, say, startChat } from '../chat/testing/device';
+import { queueMail } from '../notifications/outbox';
+import { addOwner } from '../organisations/ownership';
+import { readConfig } from '../platform/config';
+import { openContext } from '../platform/open-context';
+import type { OpenContext } from '../platform/open-context';
+import { createTestData, POSTGRES_URL } from '../testing/database';
+import type { TestData } from '../testing/database';
+import { addOrganisation } from '../testing/listings';
+import { startProcess } from '../testing/process';
+import type { ServerProcess } from '../testing/process';
+import { PRODUCTION } from '../testing/production';
+import type { Tester, TestServer } from '../testing/server';
+
+describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
+  const inbox: { to: string; content: string }[] = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData: async (stream, { envelope }, done) => {
+      inbox.push({ to: envelope.rcptTo[0].address, content: await text(stream) });
+      done();
+    },
+  });
+  const reminders = Array.from({ length: 10 }, (_, number) => `Reminder ${number}`);
+  const secrets: string[] = [];
+  let data: TestData;
+  let ctx: OpenContext;
+  let [one, two]: ServerProcess[] = [];
+  let [student, employer]: Tester[] = [];
+
+  const at = (process: ServerProcess, { id, email, token }: Pick<Tester, 'id' | 'email' | 'token'>): Tester =>
+    Object.assign(process.as(token), { id, email, token });
+  const socketAt = ({ url }: ServerProcess, person: Tester) =>
+    connect({ url, ctx } as unknown as TestServer, person);
+
+  /** Asks `one` for the mail, and gives its code to `two`. */
+  const signIn = async (email: string) => {
+    expect(await one.as().call(requestEmailLink, { body: { email } })).toEqual({});
+    const code = /code: (\d{6})/.exec(inbox.findLast(({ to }) => to === email)!.content)![1];
+    const { token, user } = await two.as().call(verifySignIn, { body: { email, code } });
+    secrets.push(token, email);
+    return at(one, { id: user.id, email, token });
+  };
+
+  beforeAll(async () => {
+    await once(smtp.listen(0, '127.0.0.1'), 'listening');
+    data = await createTestData();
+    const SMTP_URL = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
+    const env = { ...data.env, ...PRODUCTION, SMTP_URL, METRICS_PORT: '0' };
+    [one, two] = await Promise.all([startProcess(env), startProcess(env)]);
+    ctx = await openContext(readConfig({ ...env, LOG_LEVEL: 'silent' }), { features: [], role: 'command' });
+  });
+
+  afterAll(async () => {
+    await Promise.all([one?.stop('SIGKILL'), two?.stop('SIGKILL'), ctx?.close()]);
+    smtp.close();
+    await data.remove();
+  });
+
+  test('a mail from one signs in on the other, and the session works on both', async () => {
+    [student, employer] = [await signIn('student@example.org'), await signIn('employer@example.org')];
+    await student.call(updateMe, { body: { name: 'Test Student', country: 'DE' } });
+    await employer.call(updateMe, { body: { name: 'Test Employer', role: 'professional' } });
+    expect((await at(two, student).call(getMe)).name).toBe('Test Student');
+
+    // Queued now, so that the workers' next poll comes during the tests in between.
+    await queueMail(
+      ctx,
+      reminders.map((subject) => ({ userId: student.id, subject, body: 'Soon' })),
+    );
+    await Promise.all([one.logs('Jobs are scheduled'), two.logs('Jobs are scheduled')]);
+    const boss = await new PgBoss({
+      connectionString: ctx.connectionUrl,
+      schedule: false,
+      supervise: false,
+    }).start();
+    await boss.send('deliver-mail', {}).finally(() => boss.stop({ graceful: false }));
+  });
+
+  test('what one publishes, the other finds at once', async () => {
+    const orgId = await addOrganisation(ctx);
+    await addOwner(ctx, employer.id, orgId);
+    const body = { ...BLANK_LISTING, title: 'Glassblower', description: 'Shape glass.' };
+    const { id } = await employer.call(createListing, { params: { id: orgId }, body });
+    await employer.call(publishListing, { params: { id } });
+    const found = await at(two, student).call(searchListings, { query: { q: 'glassblower' } });
+    expect(found.items).toMatchObject([{ id }]);
+  });
+
+  test('chat crosses between them, also after their LISTEN connections are cut', async () => {
+    const params = await startChat(employer, [student]);
+    const first = await socketAt(two, student);
+    await say(employer, params, 'Before');
+    await first.receives('message', { text: 'Before' });
+
+    const { rows } = await sql`
+      select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where datname = current_database() and query like 'LISTEN %'`.execute(ctx.db);
+    expect(rows.length).toBeGreaterThanOrEqual(2);
+    await say(employer, params, 'During');
+
+    // A server that may have missed something closes its sockets, and the app comes back and catches up.
+    await first.closed;
+    const second = await socketAt(two, student);
+    await say(employer, params, 'After');
+    await second.receives('message', { text: 'After' });
+    const { items } = await at(two, student).call(listMessages, { params, query: { after: 0 } });
+    expect(items.map((message) => message.text)).toEqual(['Before', 'During', 'After']);
+  });
+
+  test('signing out on one closes the socket on the other', async () => {
+    const again = await signIn(employer.email);
+    const device = await socketAt(two, again);
+    await again.call(signOut);
+    await device.closed;
+    await expect(at(two, again).call(getMe)).rejects.toMatchObject({ status: 401 });
+  });
+
+  test('a job sends each mail once', async () => {
+    const waiting = () => ctx.db.selectFrom('outgoingMail').select('id').execute();
+    await expect.poll(waiting, { timeout: 100_000, interval: 250 }).toEqual([]);
+    const subjects = inbox.flatMap(({ content }) => /^Subject: (Reminder \d+)/m.exec(content)?.[1] ?? []);
+    expect(subjects.sort()).toEqual(reminders);
+  });
+
+  test('metrics are on their own port only', async () => {
+    const { port } = await one.logs('Serving metrics');
+    const metrics = await (await fetch(`http://127.0.0.1:${port}/metrics`)).text();
+    expect(metrics).toContain('_count{method="POST",route="/conversations/:id/messages",status="200"} 3');
+    expect((await student.fetch('/metrics')).status).toBe(404);
+  });
+
+  test('on SIGTERM a request under way finishes, and sockets are told to come back', async () => {
+    const device = await socketAt(one, student);
+    const headers = { authorization: `Bearer ${student.token}`, 'content-type': 'application/json' };
+    const slow = request(`${one.url}/me`, {
+      method: 'PATCH',
+      headers: { ...headers, expect: '100-continue' },
+    });
+    await once(slow, 'continue');
+    const exited = one.stop('SIGTERM');
+    expect(await device.closed).toBe(1012);
+
+    const [response] = await once(slow.end('{"name":"Just in time"}'), 'response');
+    expect(response.resume().statusCode).toBe(200);
+    expect(await exited).toBe(0);
+    expect((await at(two, student).call(getMe)).name).toBe('Just in time');
+  });
+
+  test('the logs are JSON, and hold no token or email address', () => {
+    const lines = [...one.log, ...two.log];
+    expect(lines.map((line) => JSON.parse(line).msg)).toContain('Answered');
+    expect(lines.filter((line) => secrets.some((secret) => line.includes(secret)))).toEqual([]);
+  });
+});
