@@ -106,9 +106,9 @@ describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
 
   test('chat crosses between them, also after their LISTEN connections are cut', async () => {
     const params = await startChat(employer, [student]);
-    const first = await socketAt(two, student);
+    const device = await socketAt(two, student);
     await say(employer, params, 'Before');
-    await first.receives('message', { text: 'Before' });
+    await device.receives('message', { text: 'Before' });
 
     const { rows } = await sql`
       select pg_terminate_backend(pid, 5000) from pg_stat_activity
@@ -116,11 +116,10 @@ describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
     expect(rows.length).toBeGreaterThanOrEqual(2);
     await say(employer, params, 'During');
 
-    // A server that may have missed something closes its sockets, and the app comes back and catches up.
-    await first.closed;
-    const second = await socketAt(two, student);
+    // A server that may have missed something tells its sockets, and the app catches up.
+    await device.receives('resync');
     await say(employer, params, 'After');
-    await second.receives('message', { text: 'After' });
+    await device.receives('message', { text: 'After' });
     const { items } = await at(two, student).call(listMessages, { params, query: { after: 0 } });
     expect(items.map((message) => message.text)).toEqual(['Before', 'During', 'After']);
   });
