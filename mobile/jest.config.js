@@ -11,6 +11,7 @@ const SHIPPED_AS_SOURCE = [
   '@flyerhq',
   '@likashefqet',
   'marked',
+  'country-to-currency',
 ];
 
 const project = (platform) => {

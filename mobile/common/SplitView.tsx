@@ -8,14 +8,17 @@ interface SplitViewProps {
   list: ReactNode;
   /** Shown only in a wide window. A Screen here drops its safe areas, and its TitleBar drops Back. */
   detail: ReactNode;
+  listWidth?: number;
 }
 
 /** Goes inside `<Screen wide={useIsWide()}>`. In a narrow window, push the detail's route instead. */
-const SplitView = ({ list, detail }: SplitViewProps): ReactElement => {
+const SplitView = ({ list, detail, listWidth = 420 }: SplitViewProps): ReactElement => {
   const isWide = useIsWide();
   return (
     <View className="flex-1 flex-row">
-      <View className={isWide ? 'w-[420px] border-r border-line' : 'flex-1'}>{list}</View>
+      <View className={isWide ? 'border-r border-line' : 'flex-1'} style={isWide && { width: listWidth }}>
+        {list}
+      </View>
       {isWide && (
         <View className="flex-1">
           <InsidePane value>{detail}</InsidePane>

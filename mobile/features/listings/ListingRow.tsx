@@ -44,6 +44,9 @@ const ListingRow = ({ listing, onOpen, onMenu, ...rest }: ListingRowProps): Reac
     setSaved(listing, !saved);
   };
 
+  // "Seen" takes the place of the listing's age, so that opening a row does not make it taller.
+  const notes =
+    seen && !listing.applied ? [listing.deadline && dateNote(listing), 'Seen'] : [dateNote(listing)];
   const heading = (
     <View className="flex-row gap-1">
       <AppText variant="label" color={seen ? 'muted' : 'ink'} numberOfLines={3} className="shrink">
@@ -78,10 +81,7 @@ const ListingRow = ({ listing, onOpen, onMenu, ...rest }: ListingRowProps): Reac
       orgName={listing.orgName}
       logoUrl={listing.orgLogoUrl}
       title={heading}
-      lines={[
-        dotted(listing.orgName, placeSeenFrom(home, listing)),
-        dotted(termsText(listing), dateNote(listing), seen && !listing.applied && 'Seen'),
-      ]}
+      lines={[dotted(listing.orgName, placeSeenFrom(home, listing)), dotted(termsText(listing), ...notes)]}
       tags={rowTags(listing)}
       actions={actions}
       onPress={open}

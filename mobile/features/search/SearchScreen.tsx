@@ -9,6 +9,9 @@ import { useSearch } from '@/features/search/useSearch';
 import OrganisationPage from '@/features/universities/OrganisationPage';
 import { useIsWide } from '@/utils/useIsWide';
 
+/** All five tabs fit, since a mouse cannot drag them into view. */
+const LIST_WIDTH = 490;
+
 const SearchScreen = (): ReactElement => {
   const control = useSearch();
   const { tab, open } = control.search;
@@ -21,7 +24,7 @@ const SearchScreen = (): ReactElement => {
 
   return (
     <Screen wide={useIsWide()}>
-      <SplitView list={<SearchPane control={control} />} detail={detail} />
+      <SplitView listWidth={LIST_WIDTH} list={<SearchPane control={control} />} detail={detail} />
     </Screen>
   );
 };

@@ -22,6 +22,7 @@ const UniversityRow = ({ university, onOpen, selected }: UniversityRowProps): Re
   const { id, name, logoUrl, programCount, isSample } = university;
   const compared = useIsCompared(id);
   const ranking = rankingText(university);
+  const tuition = tuitionText(university);
   const tags = [
     ranking !== null && ({ tone: 'info', label: `Ranked ${ranking}` } as const),
     programCount > 0 && ({ tone: 'good', label: plural(programCount, 'program') } as const),
@@ -37,7 +38,10 @@ const UniversityRow = ({ university, onOpen, selected }: UniversityRowProps): Re
           {name}
         </AppText>
       }
-      lines={[addressText(university), tuitionText(university) ?? '']}
+      lines={[
+        addressText(university),
+        university.tuitionPerYear && tuition ? `Tuition ${tuition}` : (tuition ?? ''),
+      ]}
       tags={tags.filter((tag) => !!tag)}
       selected={selected}
       onPress={() => (onOpen ? onOpen(university) : router.push(`/organisations/${id}`))}

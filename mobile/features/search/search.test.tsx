@@ -1,0 +1,159 @@
+import { BLANK_LISTING } from '@student-career/contract/listings';
+import { listSavedSearches, markSearchSeen } from '@student-career/contract/saved-searches';
+import { listScholarshipMatches } from '@student-career/contract/scholarships';
+import { searchListings, suggestSearches } from '@student-career/contract/search';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+
+import { plainText } from '@/common/markdown/plainText';
+import { dateNote, rowTags } from '@/features/listings/tags';
+import { placeSeenFrom, termsText } from '@/features/listings/wording';
+import { fromAddress, toAddress, toCriteria, withCriteria } from '@/features/search/search';
+import { answer, pageWith } from '@/testing/cannedServer';
+import { renderApp } from '@/testing/renderApp';
+
+const ORG_ID = '00000000-0000-4000-8000-0000000000aa';
+
+const aHit = (title, more = {}) => ({
+  ...BLANK_LISTING,
+  id: title,
+  title,
+  orgId: ORG_ID,
+  orgName: 'Northwind Labs',
+  answers: null,
+  status: 'open',
+  highlights: [],
+  ...more,
+});
+const found = (items, more = {}) => ({ ...pageWith(...items), total: items.length, nearTotal: 0, ...more });
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const inDays = (days) => dayjs().add(days, 'day').format('YYYY-MM-DD');
+
+describe('the address', () => {
+  test('carries every criterion there and back', () => {
+    const criteria = {
+      kind: 'job',
+      q: 'C++ "100%" -c#',
+      orgId: ORG_ID,
+      country: ['DE', 'FR'],
+      city: ['Washington, DC'],
+      visa: 'possible',
+      paid: true,
+      maxYears: 0,
+      minPay: 53_000,
+      currency: 'EUR',
+    };
+    expect(toCriteria(fromAddress(toAddress(withCriteria(criteria))))).toEqual(criteria);
+  });
+
+  test('loses what the server would refuse, and what does not suit the tab', () => {
+    const address = {
+      tab: 'program',
+      sort: 'pay',
+      country: 'ZZ',
+      intake: '13',
+      paid: 'true',
+      maxTuition: '0',
+    };
+    expect(fromAddress(address).sort).toBe('best');
+    expect(toCriteria(fromAddress(address))).toEqual({ kind: 'program', maxTuition: 0, currency: 'USD' });
+  });
+});
+
+describe("a row's words", () => {
+  test('say what is pressing in tags, and the rest in small print', () => {
+    const pay = { min: 25.5, max: 25.5, currency: 'USD', period: 'hour' };
+    const soon = aHit('A', { pay, durationMonths: 6, deadline: inDays(3), minYears: 5, visa: 'sponsors' });
+    expect(termsText(soon)).toBe('$25.50 an hour · 6 months');
+    expect(rowTags(soon).map(({ label }) => label)).toEqual([
+      'Closes in 3 days',
+      'Sponsors visas',
+      'Asks for 5+ years',
+    ]);
+
+    const yearly = aHit('B', { deadline: '2099-12-31', deadlineRecurs: true });
+    expect([rowTags(yearly), dateNote(yearly)]).toEqual([[], 'Usually closes 31 Dec']);
+  });
+
+  test('name the country of a town abroad', () => {
+    const hit = aHit('A', { locations: [{ city: 'Berlin', country: 'DE' }], workMode: 'hybrid' });
+    expect([placeSeenFrom('DE', hit), placeSeenFrom('IN', hit)]).toEqual([
+      'Berlin · Hybrid',
+      'Berlin, Germany · Hybrid',
+    ]);
+  });
+});
+
+test('Compare shows requirements without their marks', () => {
+  expect(plainText('## Entry\n\n- **IELTS** 6.5\n- GPA \\> 3 & a [CV](https://example.org)')).toBe(
+    'Entry\n• IELTS 6.5\n• GPA > 3 & a CV',
+  );
+});
+
+describe('Search', () => {
+  test('shows the mended query and labels near matches, then offers the query again', async () => {
+    const hits = [aHit('Data Analyst'), aHit('Data Clerk', { near: true })];
+    answer(searchListings, ({ query }) =>
+      query.q ? found(hits, { nearTotal: 1, correctedQuery: 'data analyst' }) : found([]),
+    );
+    await renderApp('/search');
+    const field = screen.getByLabelText('Search jobs');
+    fireEvent.changeText(field, 'data analist');
+    expect(await screen.findByText('1 result for data analyst')).toBeOnTheScreen();
+    expect(screen.getByText('Near matches')).toBeOnTheScreen();
+
+    fireEvent(field, 'submitEditing');
+    await press('Clear search');
+    fireEvent(field, 'focus');
+    await press('Recent search: data analist');
+    expect(field).toHaveDisplayValue('data analist');
+  });
+
+  test('follows a suggested place as a filter', async () => {
+    const search = answer(searchListings, found([aHit('Data Analyst')]));
+    answer(suggestSearches, {
+      items: [{ type: 'place', label: 'Zürich', count: 4, criteria: { q: '', city: ['Zürich'] } }],
+    });
+    await renderApp('/search');
+    fireEvent.changeText(screen.getByLabelText('Search jobs'), 'zur');
+    await press('Suggested place: Zürich, 4 results');
+    expect(await screen.findByRole('checkbox', { name: 'Zürich' })).toBeChecked();
+    await waitFor(() => expect(search.mock.lastCall[0].query).toMatchObject({ city: ['Zürich'] }));
+    expect(search.mock.lastCall[0].query.q).toBeUndefined();
+  });
+
+  test('with no matches, offers the one filter to drop', async () => {
+    answer(searchListings, ({ query }) =>
+      query.workMode
+        ? found([], { dropFilter: { name: 'workMode', count: 1 } })
+        : found([aHit('Data Analyst')]),
+    );
+    await renderApp('/search?country=FR&workMode=remote');
+    expect(await screen.findByText('No matches — clear filters')).toBeOnTheScreen();
+    await press('Drop “Remote” for 1 result');
+    expect(await screen.findByText('Data Analyst')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'France' })).toBeChecked();
+  });
+
+  test('leads Scholarships with the matches and their reasons', async () => {
+    answer(searchListings, found([aHit('Other Award')]));
+    answer(listScholarshipMatches, pageWith(aHit('Horizons Award', { reasons: ['Open to your country'] })));
+    await renderApp('/search?tab=scholarship');
+    expect(await screen.findByText('Open to your country')).toBeOnTheScreen();
+  });
+
+  test('opens a saved search with its new matches first', async () => {
+    const search = answer(searchListings, found([aHit('Data Intern')]));
+    const criteria = { kind: 'internship', q: 'data', paid: true };
+    answer(listSavedSearches, pageWith({ id: 'one', name: 'data · Internships', criteria, newCount: 2 }));
+    const seen = answer(markSearchSeen);
+    await renderApp('/search?country=FR');
+    await press('Saved');
+    await press(/Saved searches/);
+    fireEvent.press(await screen.findByText('2 new'));
+
+    await waitFor(() => expect(search.mock.lastCall[0].query).toMatchObject({ ...criteria, sort: 'newest' }));
+    expect(search.mock.lastCall[0].query.country).toBeUndefined();
+    expect(seen).toHaveBeenCalledTimes(1);
+  });
+});
