@@ -1,17 +1,25 @@
 import type { ExpoConfig } from 'expo/config';
 
-const APP_ID = 'app.studentcareer';
+import { version } from '../package.json';
+
+// Whoever publishes the app gives their own identifier, and a build number that rises with each upload.
+const APP_ID = process.env.APP_ID ?? 'app.studentcareer';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 
 const config: ExpoConfig = {
   name: 'Student Career',
   slug: 'student-career',
   scheme: 'studentcareer',
-  version: '0.1.0',
+  version,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn: true },
+  ios: { bundleIdentifier: APP_ID, buildNumber: BUILD_NUMBER, supportsTablet: true, usesAppleSignIn: true },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    // Cached chats and drafts stay on the phone, and out of its cloud backup.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#1B64DA' },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -19,7 +27,7 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-apple-authentication',
     'expo-notifications',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-video',
     [
       'expo-image-picker',
