@@ -43,19 +43,19 @@ test('the inbox sorts friends from strangers, and pins, mutes, marks and archive
   await expect(page.getByRole('tab', { name: 'Requests · 1' })).toBeVisible();
   await expect(page.getByText('Sam Stranger')).toBeHidden();
 
-  await choose(/Mei Lin.*At noon/, 'Pin');
+  await choose(/Mei Lin.*2 unread/, 'Pin');
   await choose(/Mei Lin.*Pinned/, 'Mute');
   await expect(badge).toContainText('1');
   await choose(/Ravi Rao.*1 unread/, 'Mark as read');
   await expect(badge).not.toContainText(/\d/);
-  await choose(/Ravi Rao.*Got the offer/, 'Mark as unread');
+  await choose(/Ravi Rao Got the offer \d/, 'Mark as unread');
   await expect(button(page, /Ravi Rao.*Marked as unread/)).toBeVisible();
   await choose(/Ravi Rao.*Marked/, 'Archive');
   await expect
     .poll(async () => (await me.api(listConversations)).items)
     .toMatchObject([{ title: 'Mei Lin', pinned: true, muted: true }]);
   await button(page, 'Archived').click();
-  await expect(button(page, /Ravi Rao/)).toBeVisible();
+  await expect(button(page, /Ravi Rao Got the offer \d/)).toBeVisible();
 });
 
 test('searching messages jumps to one that is far back', async ({ signUp, account }) => {
