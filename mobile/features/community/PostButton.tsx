@@ -18,7 +18,7 @@ const PostButton = ({ icon, label, caption, lit, onPress }: PostButtonProps): Re
   <Touchable
     aria-label={label}
     onPress={() => onPress()}
-    className="min-h-11 min-w-[92px] flex-row items-center gap-1.5"
+    className="min-h-11 min-w-[33%] flex-row items-center gap-1.5"
   >
     <Icon name={icon} size={20} color={lit ? 'danger' : 'muted'} />
     <AppText variant="detail" weight="medium" color={lit ? 'danger' : 'muted'}>

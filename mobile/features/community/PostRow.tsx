@@ -57,7 +57,7 @@ const PostRow = ({ post, actions, onComment }: PostRowProps): ReactElement => {
           <Notice tone="warn">This post was reported, and is hidden from other people.</Notice>
         </View>
       ) : (
-        <View className="-mt-1.5 max-w-[340px] flex-row flex-wrap justify-between">
+        <View className="-mt-1.5 max-w-[340px] flex-row flex-wrap">
           <PostButton
             icon={liked ? 'heart' : 'heart-outline'}
             label={`${liked ? 'Unlike' : 'Like'}, ${plural(likeCount, 'like')}`}
