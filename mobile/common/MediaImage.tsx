@@ -14,7 +14,7 @@ interface MediaImageProps extends Omit<ImageProps, 'source' | 'className'> {
 const MediaImage = ({ url, ...rest }: MediaImageProps): ReactElement => {
   // In a browser, a new source object would download the image again.
   const source = useMemo(() => mediaSource(url), [url]);
-  return <Image source={source} recyclingKey={url} contentFit="cover" {...rest} />;
+  return <Image source={source} recyclingKey={url} contentFit="cover" alt="" {...rest} />;
 };
 
 export default MediaImage;

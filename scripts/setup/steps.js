@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { compressFolder } from './compress.js';
 import { refresh } from './freshness.js';
+import { writeOfflineShell } from './offline-shell.js';
 import { ROOT, run, TO_STDERR } from './run.js';
 
 export const installPackages = () =>
@@ -54,6 +55,7 @@ export const buildWebApp = () =>
     output: 'mobile/dist',
     make: async () => {
       await run('npx', ['expo', 'export', '--platform', 'web'], { ...TO_STDERR, cwd: join(ROOT, 'mobile') });
+      await writeOfflineShell(join(ROOT, 'mobile/dist'));
       compressFolder(join(ROOT, 'mobile/dist'));
     },
   });

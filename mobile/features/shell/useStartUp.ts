@@ -7,6 +7,7 @@ import { FONT_FILES } from '@/constants/fonts';
 import { useReturnTo } from '@/features/shell/returnTo';
 import { restoreSession } from '@/stores/session';
 import { useThemeChoice } from '@/stores/theme';
+import { keepAppForOffline } from '@/utils/offlineShell';
 
 void preventAutoHideAsync();
 
@@ -25,7 +26,9 @@ export const useStartUp = (): boolean => {
   }, []);
 
   useEffect(() => {
-    if (ready) hide();
+    if (!ready) return;
+    hide();
+    keepAppForOffline();
   }, [ready]);
 
   return ready;
