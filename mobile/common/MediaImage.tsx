@@ -11,10 +11,11 @@ interface MediaImageProps extends Omit<ImageProps, 'source' | 'className'> {
 }
 
 /** Size it with `style`. */
-const MediaImage = ({ url, ...rest }: MediaImageProps): ReactElement => {
+const MediaImage = ({ url, alt = '', ...rest }: MediaImageProps): ReactElement => {
   // In a browser, a new source object would download the image again.
   const source = useMemo(() => mediaSource(url), [url]);
-  return <Image source={source} recyclingKey={url} contentFit="cover" alt="" {...rest} />;
+  // In a browser, expo-image gives its `alt` only to the placeholder.
+  return <Image source={source} recyclingKey={url} contentFit="cover" accessibilityLabel={alt} {...rest} />;
 };
 
 export default MediaImage;

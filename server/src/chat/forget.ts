@@ -7,11 +7,13 @@ import { removeFromGroup } from './conversations/groups';
 import { announce } from './events';
 import { ERASED, markRewritten } from './log';
 import { holdConversations, selectMemberships } from './membership';
+import { withdrawUnreadMail } from './unread-mail';
 
 const traces = (userId: string) => ({
   written: sql<boolean>`author_id = ${userId}`,
   reacted: sql<boolean>`reactions <> '[]' and reactions @> ${toJson([{ userIds: [userId] }])}`,
   named: sql<boolean>`line is not null and line @> ${toJson({ people: [{ id: userId }] })}`,
+  mentioned: sql<boolean>`mentions <> '{}' and mentions @> array[${userId}]::uuid[]`,
   forwarded: sql<boolean>`image_url = any(array(select url from media where owner_id = ${userId}))`,
 });
 
@@ -23,11 +25,15 @@ const findTraces = (ctx: Context, userId: string) =>
     .execute();
 
 const eraseTraces = async (ctx: Context, userId: string): Promise<void> => {
-  const { written, reacted, named, forwarded } = traces(userId);
+  const { written, reacted, named, mentioned, forwarded } = traces(userId);
   const messages = ctx.db.updateTable('messages');
   await messages.set(ERASED).where(written).where('line', 'is', null).execute();
   await messages.set({ authorId: null, clientId: null }).where(written).execute();
   await messages.set({ imageUrl: null, imageSize: null }).where(forwarded).execute();
+  await messages
+    .set({ mentions: sql`array_remove(mentions, ${userId}::uuid)` })
+    .where(mentioned)
+    .execute();
   await messages
     .set({
       reactions: sql`(
@@ -64,6 +70,13 @@ export const forgetChatAccount = async (ctx: Context, userId: string): Promise<v
   );
   await eraseTraces(ctx, userId);
 
+  await withdrawUnreadMail(ctx, conversationIds);
+  await ctx.db
+    .updateTable('conversations')
+    .set({ pair: sql`id::text` })
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(memberships.map(({ conversationId }) => conversationId)))))
+    .where('pair', 'is not', null)
+    .execute();
   await ctx.db.deleteFrom('members').where('userId', '=', userId).execute();
   await announce(
     ctx,

@@ -14,6 +14,7 @@ export const UNREAD_WAIT_MS = 30 * MINUTE_MS;
 /** Only conversations that moved this lately are looked at, so a run does not grow with the archive. */
 const LOOK_BACK_MS = 3 * DAY_MS;
 const MAX_TITLES = 10;
+const SUBJECT = 'You have unread messages';
 
 /** Marks what is due as mailed. A conversation is not mailed about again until that much of it has been read. */
 const claimDue = async (ctx: Context): Promise<{ userId: string; titles: string[] }[]> => {
@@ -39,7 +40,7 @@ export const mailAboutUnread = (root: Context): Promise<void> =>
   inTransaction(root, async (ctx) => {
     const mails = (await claimDue(ctx)).map(({ userId, titles }) => ({
       userId,
-      subject: 'You have unread messages',
+      subject: SUBJECT,
       body: [
         'Messages are waiting for you in:',
         ...titles.slice(0, MAX_TITLES).map((title) => `- ${title}`),
@@ -50,3 +51,16 @@ export const mailAboutUnread = (root: Context): Promise<void> =>
     }));
     await queueMail(ctx, mails);
   });
+
+/** Takes back the mail that has not yet gone to these conversations' members, since it may name a deleted account. */
+export const withdrawUnreadMail = async (ctx: Context, conversationIds: string[]): Promise<void> => {
+  const members = ctx.db
+    .selectFrom('members')
+    .select('userId')
+    .where((eb) => eb('conversationId', '=', eb.fn.any(eb.val(conversationIds))));
+  await ctx.db
+    .deleteFrom('outgoingMail')
+    .where('subject', '=', SUBJECT)
+    .where('userId', 'in', members)
+    .execute();
+};
