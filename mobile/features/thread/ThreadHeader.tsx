@@ -1,18 +1,16 @@
-import type { Conversation, ConversationSettings } from '@student-career/contract/chat';
+import type { Conversation } from '@student-career/contract/chat';
 import { peerOf } from '@student-career/contract/chat-rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { chatEngine } from '@/api/chatEngine';
 import AppText from '@/common/AppText';
 import IconButton from '@/common/IconButton';
 import TitleBar from '@/common/TitleBar';
 import VerifiedBadge from '@/common/VerifiedBadge';
+import { conversationActions } from '@/features/messages/conversationActions';
 import { interviewable } from '@/features/thread/interview/proposalForm';
 import { useThreadScope } from '@/features/thread/threadContext';
-import { showToast } from '@/utils/toast';
-import { attempt } from '@/utils/useAction';
 import { useMenu } from '@/utils/useMenu';
 
 interface ThreadHeaderProps {
@@ -21,17 +19,12 @@ interface ThreadHeaderProps {
 }
 
 const ThreadHeader = ({ conversation, onLeave }: ThreadHeaderProps): ReactElement => {
-  const { id, title, isGroup, muted, archived } = conversation;
+  const { id, title, isGroup, archived } = conversation;
   const { viewerId, show } = useThreadScope();
   const peer = peerOf(conversation, viewerId);
   const showMenu = useMenu();
 
-  const change = (settings: Partial<ConversationSettings>, done: string): void =>
-    attempt(async () => {
-      await chatEngine().updateSettings(id, settings);
-      if (settings.archived) onLeave();
-      showToast(done);
-    });
+  const { mute, archive } = conversationActions(conversation);
 
   const openMenu = (): void =>
     showMenu([
@@ -44,12 +37,14 @@ const ThreadHeader = ({ conversation, onLeave }: ThreadHeaderProps): ReactElemen
         label: 'Propose interview times',
         onPress: () => show({ kind: 'interview' }),
       },
-      muted
-        ? { label: 'Unmute', onPress: () => change({ muted: false }, 'Unmuted') }
-        : { label: 'Mute', onPress: () => change({ muted: true }, 'Muted. Mentions still reach you') },
-      archived
-        ? { label: 'Unarchive', onPress: () => change({ archived: false }, 'Back in your inbox') }
-        : { label: 'Archive', onPress: () => change({ archived: true }, 'Archived') },
+      mute,
+      {
+        label: archive.label,
+        onPress: () => {
+          archive.onPress();
+          if (!archived) onLeave();
+        },
+      },
     ]);
 
   return (
