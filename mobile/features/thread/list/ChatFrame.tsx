@@ -1,9 +1,10 @@
 import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
 import type { ChatProps, MessageType } from '@flyerhq/react-native-chat-ui';
-import { createContext, use, useImperativeHandle } from 'react';
+import { createContext, memo, use, useImperativeHandle } from 'react';
 import type { ReactElement, Ref, RefObject } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { CellRendererProps, FlatListProps, ScrollViewProps } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import MessageRow from '@/features/thread/list/MessageRow';
 import type { Row } from '@/features/thread/list/rows';
@@ -38,6 +39,9 @@ const Cell = ({ item, style, onLayout }: CellRendererProps<MessageType.Custom>):
   );
 };
 
+// The library wraps every row anew on each render.
+const MemoCell = memo(Cell, (before, after) => shallow(before.item.metadata, after.item.metadata));
+
 interface SharedScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
   shared: RefObject<ScrollView | null>;
@@ -59,7 +63,7 @@ interface ChatFrameProps {
 const ChatFrame = ({ rows, scroller, listProps }: ChatFrameProps): ReactElement => {
   const flatListProps = {
     ...listProps,
-    CellRendererComponent: Cell,
+    CellRendererComponent: MemoCell,
     // Its own would be mirrored on Android, where the list is flipped both ways.
     ListEmptyComponent: null,
     renderScrollComponent: (props: ScrollViewProps) => <SharedScrollView {...props} shared={scroller} />,

@@ -1,0 +1,238 @@
+import { getBadge, getConversation, listConversations } from '@student-career/contract/chat';
+import {
+  editMessage,
+  getHistory,
+  listMessages,
+  listShared,
+  reactToMessage,
+} from '@student-career/contract/chat-messages';
+import { createReport } from '@student-career/contract/reports';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { scheduleNotificationAsync } from 'expo-notifications';
+import fc from 'fast-check';
+import { AppState } from 'react-native';
+
+import { directionOf, mentionsIn, spansOf } from '@/features/thread/bubble/spans';
+import { newestInView } from '@/features/thread/list/geometry';
+import { buildRows } from '@/features/thread/list/rows';
+import { answer, pageWith } from '@/testing/cannedServer';
+import { press, type } from '@/testing/gestures';
+import { aUser, renderApp } from '@/testing/renderApp';
+
+const uuid = (number: number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
+const GROUP = uuid(100);
+const ME = aUser();
+const MEI = aUser({ id: uuid(2), name: 'Mei Lin' });
+
+const aMessage = (seq: number, text: string, author = MEI, more = {}) => ({
+  id: uuid(1000 + seq),
+  conversationId: GROUP,
+  seq,
+  version: seq,
+  authorId: author.id,
+  authorName: author.name,
+  authorAvatarUrl: null,
+  clientId: null,
+  text,
+  imageUrl: null,
+  imageSize: null,
+  listing: null,
+  interview: null,
+  line: null,
+  replyTo: null,
+  mentions: [],
+  reactions: [],
+  forwarded: false,
+  pinned: false,
+  deleted: false,
+  editedAt: null,
+  createdAt: '2026-03-02T12:00:00.000Z',
+  ...more,
+});
+
+const HISTORY = [aMessage(1, 'Can we practise?', ME), aMessage(2, 'Thursday works')];
+
+let socket;
+class TestSocket {
+  sent = [];
+  constructor() {
+    // eslint-disable-next-line @typescript-eslint/no-this-alias
+    socket = this;
+  }
+  send(text) {
+    this.sent.push(JSON.parse(text));
+  }
+  close() {}
+}
+Object.assign(globalThis, { WebSocket: TestSocket });
+
+const receive = (message) =>
+  act(async () =>
+    socket.onmessage({ data: JSON.stringify({ ...message, type: 'message', position: message.seq }) }),
+  );
+
+const openGroup = async (route = `/conversations/${GROUP}`, settings = {}) => {
+  const standing = { position: 2, joinedSeq: 1 };
+  const member = { orgId: null, orgName: null, isAdmin: false, joinedSeq: 1, deliveredSeq: 2, seenSeq: 2 };
+  const group = {
+    id: GROUP,
+    chatServiceId: GROUP,
+    isGroup: true,
+    name: 'Practice',
+    title: 'Practice',
+    pictureUrl: null,
+    memberIds: [ME.id, MEI.id],
+    members: [ME, MEI].map((person) => ({ ...person, ...member })),
+    applications: [],
+    accepted: true,
+    blocked: false,
+    canSend: true,
+    pinned: false,
+    muted: false,
+    archived: false,
+    markedUnread: false,
+    lastMessage: HISTORY[1],
+    unread: 0,
+    unreadMentions: 0,
+    readSeq: 2,
+    activeAt: HISTORY[1].createdAt,
+    ...standing,
+    ...settings,
+  };
+  answer(getBadge, { badge: 0, requests: 0, items: [] });
+  answer(listConversations, pageWith(group));
+  answer(getConversation, group);
+  answer(getHistory, { items: HISTORY, hasOlder: false, hasNewer: false, ...standing });
+  answer(listMessages, { ...pageWith(), ...standing });
+  answer(listShared, pageWith());
+  await renderApp(route);
+  await act(async () => socket.onopen());
+};
+
+const longPress = async (text: string) => fireEvent(await screen.findByText(text), 'longPress');
+
+test('a reply with a mention waits offline, and goes once on reconnecting', async () => {
+  await openGroup();
+  expect(await screen.findByText(/Seen by 1/)).toBeOnTheScreen();
+  await longPress('Thursday works');
+  await press('Reply');
+  await type('Message', 'Good, @me');
+  fireEvent(screen.getByLabelText('Message'), 'selectionChange', {
+    nativeEvent: { selection: { start: 9, end: 9 } },
+  });
+  await press('Mention Mei Lin');
+
+  await act(async () => socket.onclose({ code: 1006 }));
+  await press('Send');
+  await press(/You're offline/);
+  await act(async () => socket.onopen());
+  const sends = () => socket.sent.filter((frame) => frame.type === 'send');
+  await waitFor(() =>
+    expect(sends()).toMatchObject([{ text: 'Good, @Mei Lin', mentions: [MEI.id], replyToId: HISTORY[1].id }]),
+  );
+
+  await receive(aMessage(3, 'Good, @Mei Lin', ME, { clientId: sends()[0].clientId }));
+  expect(screen.getAllByText('Good, @Mei Lin')).toHaveLength(1);
+  expect(screen.getByText(/· Sent/)).toBeOnTheScreen();
+});
+
+test('a long press reacts, edits and reports', async () => {
+  const [react, edit] = [answer(reactToMessage), answer(editMessage)];
+  const report = answer(createReport);
+  await openGroup();
+
+  await longPress('Thursday works');
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+  await press('React with 🎉', 'checkbox');
+  expect(react.mock.lastCall[0]).toMatchObject({ params: { id: HISTORY[1].id }, body: { emoji: '🎉' } });
+
+  await longPress('Can we practise?');
+  await press('Edit');
+  await type('Message', 'Can we practise today?');
+  await press('Save changes');
+  expect(edit.mock.lastCall[0].body).toEqual({ text: 'Can we practise today?', mentions: [] });
+
+  await longPress('Thursday works');
+  await press('Report');
+  await press(/Spam/, 'radio');
+  await press('Send report');
+  expect(report.mock.lastCall[0].body).toMatchObject({ targetType: 'message', targetId: HISTORY[1].id });
+});
+
+test('in a muted group only a mention alerts: by banner in front, by notification behind', async () => {
+  await openGroup('/messages', { muted: true });
+  await screen.findByText(/^Practice/);
+  await receive(aMessage(3, 'Anyone?'));
+  expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
+  await receive(aMessage(4, '@Amara Okoye?', MEI, { mentions: [ME.id] }));
+  await press('Dismiss');
+
+  AppState.currentState = 'background';
+  await receive(aMessage(5, '@Amara Okoye!', MEI, { mentions: [ME.id] }));
+  AppState.currentState = 'active';
+  expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  expect(jest.mocked(scheduleNotificationAsync).mock.lastCall[0].content).toEqual({
+    title: 'Practice',
+    body: 'Mei: @Amara Okoye!',
+    data: { link: `/conversations/${GROUP}` },
+  });
+});
+
+test('rows get one heading a day and one divider, and an unsent message goes last whatever its clock', () => {
+  const nextDay = { createdAt: '2026-03-03T12:00:00.000Z' };
+  const messages = [...HISTORY, aMessage(3, 'Or Friday'), aMessage(4, 'Well?', MEI, nextDay)];
+  const unsent = { clientId: 'c', conversationId: GROUP, text: 'Yes', createdAt: '2020-01-01T00:00:00.000Z' };
+  const rows = buildRows({ messages, hasNewer: false, divider: { afterSeq: 0, count: 3 } }, [unsent], ME.id);
+
+  expect(
+    rows.map((row) => [row.message.text, row.startsDay, row.unread, row.startsRun, row.endsRun]),
+  ).toEqual([
+    ['Yes', false, 0, true, true],
+    ['Well?', true, 0, true, true],
+    ['Or Friday', false, 0, false, true],
+    ['Thursday works', false, 3, true, false],
+    ['Can we practise?', true, 0, true, true],
+  ]);
+  const heights = new Map(rows.map(({ rowKey }) => [rowKey, 50]));
+  expect([0, 80, 90, 200].map((offset) => newestInView(rows, heights, offset))).toEqual([4, 4, 3, 1]);
+});
+
+test('spans lose no text, link only safe addresses, and give a mention to the longest name', () => {
+  const people = [
+    { id: 'short', name: 'Mei' },
+    { id: 'long', name: 'Mei Lin' },
+  ];
+  const piece = fc.constantFrom(
+    '@',
+    'Mei',
+    ' Lin',
+    ' ',
+    'a.com',
+    'ftp://',
+    'javascript:',
+    'https://',
+    '/',
+    '(',
+    'שלום',
+  );
+  fc.assert(
+    fc.property(fc.string({ unit: piece }), (text) => {
+      const spans = spansOf(text, people);
+      expect(spans.map((span) => span.text).join('')).toBe(text);
+      for (const { url } of spans) if (url) expect(url).toMatch(/^(https:\/\/|mailto:)/);
+    }),
+    { seed: 4, numRuns: 500 },
+  );
+  expect(['@Mei Lin!', '@Mei, hi', '@Meier', 'me@Mei.com'].map((text) => mentionsIn(text, people))).toEqual([
+    ['long'],
+    ['short'],
+    [],
+    [],
+  ]);
+  expect(['Zoom בשעה חמש', 'שלום means peace', 'שלום Mei', '12:30'].map(directionOf)).toEqual([
+    'rtl',
+    'ltr',
+    'rtl',
+    'ltr',
+  ]);
+});
