@@ -1,6 +1,33 @@
+import type { Context } from '../platform/context';
 import type { Reportable } from '../reports/reportable';
 import { closeListings } from './close';
 import { readListing } from './detail';
+
+const hide = async (ctx: Context, id: string): Promise<void> => {
+  // Hiding forgets who had closed it, so its time is ended too, and restoring does not reopen it.
+  await ctx.db
+    .updateTable('opportunities')
+    .set({ expiresAt: ctx.now() })
+    .where('id', '=', id)
+    .where('closedBy', '<>', 'moderator')
+    .execute();
+  await closeListings(ctx, [id], 'moderator');
+};
+
+/** An owner reopens their own listing. One that never had an owner reopens here, if its time has not run out. */
+const restore = async (ctx: Context, id: string): Promise<void> => {
+  const hidden = ctx.db.updateTable('opportunities').where((eb) => eb.and({ id, closedBy: 'moderator' }));
+  await hidden
+    .set({ closedBy: 'owner' })
+    .where('orgId', 'in', ctx.db.selectFrom('organisationOwners').select('orgId'))
+    .execute();
+  await hidden
+    .set({ status: 'open', closedBy: null })
+    .where('editedAt', 'is', null)
+    .where((eb) => eb('expiresAt', 'is', null).or('expiresAt', '>', ctx.now().toISOString()))
+    .execute();
+  await hidden.set({ closedBy: 'source' }).execute();
+};
 
 export const reportableListing: Reportable = {
   describe: async (ctx, reporter, id) => {
@@ -14,19 +41,6 @@ export const reportableListing: Reportable = {
       link: `/opportunities/${id}`,
     };
   },
-  hide: (ctx, id) => closeListings(ctx, [id], 'moderator'),
-  // It may have been closed before it was hidden, so it comes back closed, for its owner or source to reopen.
-  restore: (ctx, id) =>
-    ctx.db
-      .updateTable('opportunities')
-      .set((eb) => ({
-        closedBy: eb
-          .case()
-          .when('orgId', 'in', eb.selectFrom('organisationOwners as owners').select('owners.orgId'))
-          .then('owner' as const)
-          .else('source' as const)
-          .end(),
-      }))
-      .where((eb) => eb.and({ id, closedBy: 'moderator' }))
-      .execute(),
+  hide,
+  restore,
 };
