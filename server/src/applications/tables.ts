@@ -13,6 +13,8 @@ declare module '../platform/database/tables' {
       seq: GeneratedAlways<number>;
       /** Null once the applicant has deleted their account. */
       userId: string | null;
+      /** The listing's organisation, filled by a trigger. */
+      receivedBy: GeneratedAlways<string>;
       refunded: Generated<boolean>;
       timeline: Json<Application['timeline']>;
       /** When the organisation first set a status. */

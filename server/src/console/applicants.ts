@@ -21,8 +21,8 @@ const selectReceived = (ctx: Context, ownerId: string, { orgId, listingId, statu
     .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
     .select(['applications.id', 'applications.seq', 'applications.status', 'applications.createdAt'])
     .select(['userId', 'opportunityId', 'boosted', 'coverNote', 'cvUrl', 'title', 'kind', 'basis'])
-    .where('orgId', 'in', ownedOrganisations(ctx, ownerId))
-    .where((eb) => eb.and({ orgId, opportunityId: listingId, 'applications.status': status }))
+    .where('receivedBy', 'in', ownedOrganisations(ctx, ownerId))
+    .where((eb) => eb.and({ receivedBy: orgId, opportunityId: listingId, 'applications.status': status }))
     .orderBy('boosted', 'desc')
     .orderBy('applications.seq', 'desc');
 

@@ -64,9 +64,8 @@ export const readWorkspace = async (ctx: Context, userId: string, orgId: string)
   const row = await requireEditable(ctx, userId, orgId);
   const { unreviewed } = await ctx.db
     .selectFrom('applications')
-    .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
     .select((eb) => eb.fn.countAll<number>().as('unreviewed'))
-    .where((eb) => eb.and({ orgId, 'applications.status': 'submitted', refunded: false }))
+    .where((eb) => eb.and({ receivedBy: orgId, status: 'submitted', refunded: false }))
     .executeTakeFirstOrThrow();
   const ending = await ctx.db
     .selectFrom('opportunities')
