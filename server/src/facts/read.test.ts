@@ -40,6 +40,9 @@ describe('years asked', () => {
     ['4 years of experience, preferably in a museum.', 4],
     ['2 years of experience in coding, Rust preferred.', 2],
     ['5+ years of retail experience; 8+ years is a plus.', 5],
+    ['at least five years', 5],
+    ['An entry-level role. We ask for at least five years.', 5],
+    ['Minimum 3 years required.', 3],
     ['Up to 2 years of experience.', 0],
     ['No prior experience is needed.', 0],
     ['Du hast mindestens drei Jahre Berufserfahrung.', 3],
@@ -62,6 +65,8 @@ describe('years asked', () => {
     'A sabbatical after 5 years, for the experience of a lifetime.',
     'Vetting needs at least 5 years of UK residency.',
     'At least two years of academic experience.',
+    'The contract runs for at least two years.',
+    'You will stay at least two years.',
     'A degree in botany or 4 years of experience.',
     'No experience with lathes is needed.',
   ])('%j asks for none', (text) => {

@@ -70,7 +70,7 @@ export const readSkills = (sentences: Sentence[]): Fact[] => {
   ];
   const facts = new Map<string, Fact>();
   for (const { text } of asking) {
-    const found = skillsIn(text);
+    const found = skillsIn(text).filter(({ skill }) => !facts.has(skill));
     if (found.length === 0 || NOT_ASKED.test(text)) continue;
     for (const { skill, position } of found) {
       if (!facts.has(skill)) facts.set(skill, factFrom('skill', skill, text, position));

@@ -16,6 +16,10 @@ const EXPERIENCE_BEFORE =
   /(?:exp[eé]rience|erfahrung)(?: required| level| needed)?(?: ?[:(–-]| of| von| de| d['’]au moins)? ?(?:minimum |at least |typically |mindestens )?(?:of )?$/i;
 const EXPERIENCE_FOR = /^(?:experience|(?:you )?have (?:worked|been))\b.{0,100} for (?:at least )?$/i;
 const MINIMUM_BEFORE = /\b(?:minimum(?: of)?|min\.?|at least|mindestens|au moins) $/i;
+/** A demand that leaves "of experience" unsaid: "At least five years.", "We ask for at least five years". */
+const BARE_DEMAND =
+  /(?:^|\b(?:asks?|asking|looking) for |\b(?:requires?|needs?|wants?|expects?|have|brings?) |\b(?:requirements?|required): )(?:at least|(?:a )?minimum(?: of)?) $/i;
+const NOTHING_AFTER = /^(?: (?:is |are )?(?:required|needed))?[.!]?$/i;
 const OPENS_CLAUSE =
   /(?:^|[:;,] |\(|\b(?:have|has|brings?|with|and|or|plus|including|you['’]ve spent|\+) )$/i;
 const WORK_AFTER =
@@ -64,6 +68,7 @@ const isWorkExperience = ({ years, isThreshold, inMonths, before, after }: Span)
   if (years > MOST_YEARS_ASKED || NOT_WORK_AFTER.test(after) || NOT_WORK_BEFORE.test(before)) return false;
   if (EMPLOYER_BEFORE.test(before) && !CANDIDATE.test(before + after)) return false;
   if (EXPERIENCE_AFTER.test(after) || EXPERIENCE_BEFORE.test(before)) return true;
+  if (!inMonths && BARE_DEMAND.test(before) && NOTHING_AFTER.test(after)) return true;
   return (
     !inMonths &&
     WORK_AFTER.test(after) &&

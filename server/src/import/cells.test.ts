@@ -197,3 +197,18 @@ describe('kinds', () => {
     expect((await readRow({ ...row, nationalities: 'Narnia' })).refusal).toContain('name no country');
   });
 });
+
+test('accents typed as separate marks read the same', async () => {
+  const cells = { title: 'Chargé de projet', location: 'Zürich', pay: 'De 500€ à 1700€ par mois' };
+  const apart = Object.fromEntries(
+    Object.entries(cells).map(([name, cell]) => [name, cell.normalize('NFD')]),
+  );
+  expect(await readRow(apart)).toMatchObject({ title: cells.title, pay: { min: 500, max: 1700 } });
+});
+
+test('a row of placeholders is refused, even with an organisation given for it', async () => {
+  const file = 'title,sponsor,deadline,amount\nBrowse awards,N/A,N/A,N/A\nBursary,N/A,N/A,$500';
+  const { items, refused } = await read(file, { defaults: { organisation: 'Acme' } });
+  expect(items).toMatchObject([{ title: 'Bursary' }]);
+  expect(refused).toEqual([{ row: 2, reason: expect.stringContaining('only placeholders') }]);
+});

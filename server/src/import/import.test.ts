@@ -115,6 +115,21 @@ describe('repeats', () => {
     expect(await stored()).toMatchObject([{ countries: ['DE', 'FR'] }, { countries: ['ES'] }]);
   });
 
+  test('with no description, one title in several cities is one listing, unless the deadline differs', async () => {
+    const rows = [
+      ['Berlin', '2099-03-01'],
+      ['Paris', '2099-03-01'],
+      ['Madrid', '2099-06-01'],
+    ].map(([location, deadline]) =>
+      job({ location, deadline, description: '', url: `https://a.example/${location}` }),
+    );
+    expect(await run(rows)).toMatchObject({ created: 2, duplicates: 1 });
+    expect(await run([{ ...rows[0], location: 'Rome', url: 'https://a.example/Rome' }])).toMatchObject({
+      duplicates: 1,
+    });
+    expect(await stored()).toMatchObject([{ countries: ['DE', 'FR', 'IT'] }, { countries: ['ES'] }]);
+  });
+
   test('one posting on two boards shows once, whichever is imported last', async () => {
     const one = [job({ url: 'https://a.example/1' })];
     const other = [
@@ -273,6 +288,8 @@ describe('the console', () => {
       draftedBy: poster.id,
     });
     await upload(poster, `${orgId}/imports`, csv([job({ active: 'no' })]));
+    const reading = (await server.signUp()).call(getListing, { params: { id: await idOfFirst() } });
+    await expect(reading).rejects.toMatchObject({ code: 'NOT_FOUND' });
     await upload(poster, `${orgId}/imports`, csv([job(), job({ title: 'Cook' })]));
     expect(await stored()).toMatchObject([{ status: 'draft' }, { status: 'draft' }]);
   });

@@ -12,13 +12,18 @@ export const nameKey = (name: string): string =>
     .replace(/[^\p{L}\p{M}\p{N}+#]+/gu, ' ')
     .trim();
 
-/** A cell as one line of plain text. */
-export const oneLine = (value: string): string =>
-  stripVTControlCharacters(value.includes('&') ? decodeHTMLStrict(value) : value)
+const MAY_NEED_TIDYING = /[^ -~]|[&<]| {2}/;
+
+const tidied = (value: string): string =>
+  stripVTControlCharacters(decodeHTMLStrict(value))
+    .normalize()
     .replace(/[０-９．]/g, (char) => char.normalize('NFKC'))
     .replace(/<\/?(?:a|b|i|u|p|br|em|strong|span|div|ul|ol|li|su[bp]|h\d)\b[^<>]{0,500}>/gi, ' ')
-    .replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, ' ')
-    .trim();
+    .replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, ' ');
+
+/** A cell as one line of plain text. */
+export const oneLine = (value: string): string =>
+  (MAY_NEED_TIDYING.test(value) ? tidied(value) : value).trim();
 
 export const clipped = (value: string, limit: number): string =>
   value.length > limit ? `${value.slice(0, limit - 1).replace(/\p{Cs}$/u, '')}…` : value;

@@ -18,6 +18,8 @@ export type ColumnsByField = ReadonlyMap<ImportField, string[]>;
 
 const PLACEHOLDER = /^(n\/?a|#n\/a|nan|null|undefined|\\n|[-–—.?]*)$/i;
 
+const MIN_FILLER_CELLS = 3;
+
 const blanked = (value: string): string => (value.length < 40 && PLACEHOLDER.test(value.trim()) ? '' : value);
 
 /** The fields whose columns are all used, in the file's order. */
@@ -42,6 +44,16 @@ export class MappedRow {
     private readonly columns: ColumnsByField,
     private readonly defaults: Defaults,
   ) {}
+
+  /** One cell with words and several with "N/A" are a page's furniture, which no default should complete. */
+  isFiller(): boolean {
+    let [said, placeholders] = [0, 0];
+    for (const [value] of this.source.cells.values()) {
+      if (value && blanked(value) && ++said > 1) return false;
+      if (value?.trim() && !blanked(value)) placeholders++;
+    }
+    return placeholders >= MIN_FILLER_CELLS;
+  }
 
   /** The field's filled cells, best first. */
   cells(field: ImportField): Cell[] {

@@ -1,5 +1,5 @@
 import type { DateOrder } from '@student-career/contract/imports';
-import type { ListingKind } from '@student-career/contract/listings';
+import type { ListingContent, ListingKind } from '@student-career/contract/listings';
 
 import type { MappedRow } from '../columns/row';
 import type { Gazetteer } from '../places/gazetteer';
@@ -10,6 +10,7 @@ import { provenDateOrder, readDate } from '../values/dates';
 import type { DateReading } from '../values/dates';
 import { readDeadline } from '../values/deadline';
 import type { DeadlineReading } from '../values/deadline';
+import { newValidator } from './validator';
 
 /** What the whole file settles for each of its rows, with readers that remember repeated cells. */
 export interface FileContext {
@@ -19,6 +20,7 @@ export interface FileContext {
   places: (cell: string, statedCountry: string | undefined) => Whereabouts;
   date: (cell: string) => DateReading;
   deadline: (cell: string) => DeadlineReading;
+  validated: (content: ListingContent) => ListingContent;
 }
 
 const SAMPLE_ROWS = 500;
@@ -59,5 +61,6 @@ export const contextOf = (
     places: (cell, stated) => placesWithin(stated ?? '')(cell),
     date: remembered((cell) => readDate(cell, order, today)),
     deadline: remembered((cell) => readDeadline(cell, order, today)),
+    validated: newValidator(),
   };
 };

@@ -1,11 +1,10 @@
-import { BLANK_LISTING, listingContentSchema } from '@student-career/contract/listings';
+import { BLANK_LISTING } from '@student-career/contract/listings';
 import type { ListingContent, ListingKind } from '@student-career/contract/listings';
 import { SUBJECT_LABELS, SUBJECTS } from '@student-career/contract/subjects';
-import { ValidationError } from 'yup';
 
 import type { MappedRow } from '../columns/row';
 import { quoted, RowProblem } from '../problems';
-import { nameKey, remembered } from '../text';
+import { nameKey } from '../text';
 import type { Deadline } from '../values/deadline';
 import { durationOf, programFrom, scholarshipFrom } from './academic';
 import type { FileContext } from './context';
@@ -77,25 +76,11 @@ const particularsOf = (row: MappedRow, content: ListingContent): Partial<Listing
   return { ...termsOf(row, content.kind), ...payFrom(row, content.countries) };
 };
 
-const FIELDS = Object.keys(BLANK_LISTING) as (keyof ListingContent)[];
-
-const schemaOf = remembered((fields) => listingContentSchema.pick(fields.split(',') as typeof FIELDS));
-
-/** Checks only what the row states, since the blank values are valid. */
-const validated = (content: ListingContent): ListingContent => {
-  try {
-    const stated = FIELDS.filter((field) => content[field] !== BLANK_LISTING[field]);
-    schemaOf(stated.join()).validateSync(content, { strict: true });
-    return content;
-  } catch (error) {
-    throw error instanceof ValidationError ? new RowProblem(`${error.message}.`) : error;
-  }
-};
-
 export const postingOf = (row: MappedRow, file: FileContext): Posting => {
   const title = row.text('title');
   if (!title) throw new RowProblem('The row has no title.');
   if (/^(grand |sub)?totals?:?$/i.test(title)) throw new RowProblem('The row is a total, not a listing.');
+  if (row.isFiller()) throw new RowProblem('The row has a title and only placeholders such as "N/A".');
   const orgName = orgNameOf(row);
   const kind = kindOf(row, file.kind);
   const starts = row.text('starts');
@@ -114,7 +99,7 @@ export const postingOf = (row: MappedRow, file: FileContext): Posting => {
     postedAt: postedAtOf(row, file),
     applyUrl: linkOf(row),
   };
-  const content = validated({ ...common, ...particularsOf(row, common) });
+  const content = file.validated({ ...common, ...particularsOf(row, common) });
   return {
     row: row.source.number,
     orgName,

@@ -8,6 +8,7 @@ describe('cleanMarkdown', () => {
   test.each([
     'GPA > 3.0, team <10',
     'R&D on C++ and C# at 5 * 3 sites, in file_name_style [draft] (50% off-site).',
+    'Know React.Component well, and https://example.org/wiki/Help:Contents too.',
     'First line\nsecond line\n\nNext paragraph, at https://example.org/a?b=1&c=2',
     '## Role\n\nWork **hard** and *well*.\n\n- One\n  - Inner\n- [Two](https://example.org/two)\n\n1. First\n2. Second',
   ])('leaves %j unchanged', (text) => {
@@ -25,6 +26,27 @@ describe('cleanMarkdown', () => {
     ['![tracker](https://example.org/t.gif)Hi', 'Hi'],
     ['<p><a href="javascript:alert(1)">Apply</a></p>', 'Apply'],
     ['The team at\n\n**Acme**\n\nis hiring.', 'The team at **Acme** is hiring.'],
+    [
+      'You can earn up to\n\n**$55 an hour**\n\n, paid weekly.',
+      'You can earn up to **$55 an hour**, paid weekly.',
+    ],
+    [
+      'We pay well.\n\n**Acme**\n\n, a family firm, hires.',
+      'We pay well.\n\n**Acme**, a family firm, hires.',
+    ],
+    [
+      '**Who you work with**\n\n**The team**\n\nTen of us.',
+      '### Who you work with\n\n### The team\n\nTen of us.',
+    ],
+    [
+      'Relocation:Not offered\nWe bake.The ovens are hot.',
+      'Relocation: Not offered\nWe bake. The ovens are hot.',
+    ],
+    [
+      `Starts: OctoberIn a year, see LinkedIn for${' more'.repeat(40)}`,
+      `Starts: October\n\nIn a year, see LinkedIn for${' more'.repeat(40)}`,
+    ],
+    ['Cafe\u0301 work', 'Café work'],
     ['Know List<String> well', 'Know List\\<String> well'],
     ['Weâ€™re hiring', 'We’re hiring'],
   ])('turns %j into %j', (source, stored) => {

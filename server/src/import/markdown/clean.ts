@@ -13,6 +13,8 @@ const UNKNOWN_TAG =
   /(?<!\\)<(?!https?:|\/?(?:a|b|i|u|br|hr|em|strong|span|font|su[bp]|img|script|style|iframe|svg)[\s/>]|!--)(?=[a-z/!?])/gi;
 // eslint-disable-next-line no-control-regex
 const INVISIBLE = /[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\u00ad\u200b\u202a-\u202e\ufeff\p{Cs}]/gu;
+/** Several times quicker to rule out than `INVISIBLE`, which has to tell whole surrogate pairs from halves. */
+const MAY_BE_INVISIBLE = /[^\t\n\r -~\u00a0-\u00ac\u00ae-\u200a\u2010-\u2027]/;
 
 const markdown = new MarkdownIt({ html: true, breaks: true }).disable(['code', 'strikethrough']);
 
@@ -25,7 +27,8 @@ const htmlOfText = (text: string): string =>
  * paragraphs, lists, emphasis and web links, and no HTML or images. Ordinary plain text comes back unchanged.
  */
 export const cleanMarkdown = (source: string): string => {
-  let text = mendPunctuation(source).replace(INVISIBLE, '').trim();
+  let text = mendPunctuation(source.normalize());
+  text = (MAY_BE_INVISIBLE.test(text) ? text.replace(INVISIBLE, '') : text).trim();
   for (let layer = 0; layer < 2 && ESCAPED_TAG.test(text) && !BLOCK_TAG.test(text); layer++) {
     text = decodeHTML(text);
   }

@@ -10,9 +10,22 @@ const GARBLED: Record<string, string> = {
   '¦': '…',
 };
 
+/** Words that open sentences, and that no name such as "LinkedIn" or "React.Component" ends in. */
+const OPENER = String.raw`(?:The|This|These|Those|Our|You|Your|We|Are|If|(?<!Linked|Check|Plug|Sign|Log)In|[BM]Sc)[ '’]`;
 /** Two paragraphs run together: "…resources spent.This is…", "Key informationYou will…". */
-const LOST_BREAK =
-  /(?<=\p{Ll}{2}[.!?:])(?=\p{Lu}\p{Ll}+ |A )|(?<=\p{Ll}{3})(?=(?:The|This|Our|You|Your|We|Are) )|(?<= \p{Ll}{6,20}|(?:Sept|Nov|Dec)ember|October|January)(?=\p{Lu}\p{Ll}{2,} \p{Ll})/gu;
+const LOST_BREAK = new RegExp(
+  [
+    String.raw`(?<=\p{Ll}{2}[.!?:])(?=\p{Lu}\p{Ll}+ |A |[BM]Sc )`,
+    String.raw`(?<=\p{Ll}{3})(?=${OPENER})`,
+    String.raw`(?<= \p{Ll}{6,20}|(?:Sept|Nov|Dec)ember|October|January)(?=\p{Lu}\p{Ll}{2,} \p{Ll})`,
+  ].join('|'),
+  'gu',
+);
+/** The same within a text that has kept its other breaks: "Relocation:Not offered". */
+const LOST_SPACE = new RegExp(
+  String.raw`(?:[.!?](?=${OPENER})|:(?=[A-Z][a-z]+ ))(?<=(?:^|\s)[A-Za-z][a-z]{2,20}.)`,
+  'g',
+);
 const ESCAPED_TWICE = /\\\\(?=[-+&#.()_|=<>~!*[\]])/g;
 const LONG_LINE = 200;
 
@@ -34,5 +47,6 @@ export const mendLayout = (source: string): string => {
       .replace(/ (?=• )/g, '\n')
       .replace(/(?<=\S) {4,}(?=\S)/g, '\n\n');
   }
-  return text.includes('\n* ') ? text.split('\n').map(freeFirstBullet).join('\n') : text;
+  const spaced = text.replace(LOST_SPACE, '$& ');
+  return spaced.includes('\n* ') ? spaced.split('\n').map(freeFirstBullet).join('\n') : spaced;
 };

@@ -44,18 +44,22 @@ const simplified = (runs: Run[]): Run[] => {
   return kept;
 };
 
-const writeText = ({ runs }: Line): string =>
-  simplified(runs)
-    .map(writeRun)
+const MAY_OPEN_BLOCK = /^[->#+*~\d]/;
+
+const writeText = ({ runs }: Line): string => {
+  let text = '';
+  for (const run of simplified(runs).map(writeRun)) {
     // "!" before a link would make it an image.
-    .map((run, at, all) => (run.startsWith('[') && all[at - 1]?.endsWith('!') ? ` ${run}` : run))
-    .join('')
-    // A bare address runs up to the next "<", and would take that bracket's escape with it.
-    .replace(/\\<(?<=(?:\/\/|www\.)\S{0,2000})/gi, ' $&')
-    .replace(/ {2,}/g, ' ')
-    .trim()
+    text += run.startsWith('[') && text.endsWith('!') ? ` ${run}` : run;
+  }
+  // A bare address runs up to the next "<", and would take that bracket's escape with it.
+  if (text.includes('<')) text = text.replace(/\\<(?<=(?:\/\/|www\.)\S{0,2000})/gi, ' $&');
+  text = text.replace(/ {2,}/g, ' ').trim();
+  if (!MAY_OPEN_BLOCK.test(text)) return text;
+  return text
     .replace(/^(?=>|#{1,6}(\s|$)|[-+*](\s|$)|~~~)/, '\\')
     .replace(/^(\d{1,9})(?=[.)](\s|$))/, '$1\\');
+};
 
 export const writeMarkdown = (lines: Line[]): string => {
   /** The marker of the item that is open at each level of nesting. */

@@ -48,6 +48,12 @@ const ON_ANOTHER_BOARD: Rule = {
     (a.site !== b.site || !((a.text && b.text) || conflict(a, b, 'money'))),
 };
 
+/** With no description on either, only the terms could tell one city's posting from another's. */
+const UNDESCRIBED: Rule = {
+  keys: ({ title, text }) => (text ? [] : [title]),
+  agrees: (a, b) => !conflict(a, b, 'variant', 'money', 'deadline'),
+};
+
 /** The file was edited and imported again. */
 const REWORDED: Rule = {
   keys: titleAndPlace,
@@ -66,7 +72,7 @@ const RETITLED: Rule = {
 };
 
 /** Between rows of one file, surest first. */
-export const REPEAT_RULES = [IDENTICAL, SAME_LINK_AND_TITLE, SAME_WORDING, ON_ANOTHER_BOARD];
+export const REPEAT_RULES = [IDENTICAL, SAME_LINK_AND_TITLE, SAME_WORDING, ON_ANOTHER_BOARD, UNDESCRIBED];
 
 /** Between a file's postings and stored listings, where each listing answers to one posting at most. */
 export const RETURN_RULES = [
@@ -78,6 +84,7 @@ export const RETURN_RULES = [
   REWORDED,
   MOVED,
   RETITLED,
+  UNDESCRIBED,
 ];
 
 /** How many postings with one key are compared, so that thousands with one title do not take quadratic time. */

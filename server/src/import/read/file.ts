@@ -22,7 +22,7 @@ const decode = (bytes: Buffer, encoding = 'utf-8'): string => {
     throw new FileProblem('This is not a CSV, xlsx, JSON, XML or HTML file.');
   if (text.includes('\ufffd') && !isUtf8(bytes)) {
     throw new FileProblem(
-      'The text is not UTF-8. Save it as "CSV UTF-8", or name its encoding, as in --encoding windows-1252.',
+      'The text is not UTF-8. Save it as "CSV UTF-8", or set its encoding, such as windows-1252.',
     );
   }
   return text;

@@ -86,7 +86,7 @@ export const readFigures = (text: string, order: DateOrder | undefined): DateRea
   const reading = evident || order || ((separator === '.' || Number(first) === Number(second)) && 'dmy');
   if (!reading) {
     return {
-      problem: `${quoted(text)} could be day first or month first (write it as YYYY-MM-DD, or give --date-order dmy or mdy)`,
+      problem: `${quoted(text)} could be day first or month first (write it as YYYY-MM-DD, or set the date order)`,
     };
   }
   const [month, day] = reading === 'dmy' ? [second, first] : [first, second];
