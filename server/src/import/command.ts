@@ -6,7 +6,7 @@ import type { DateOrder, ImportKind } from '@student-career/contract/imports';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { parseDefaults } from './columns/match';
-import { describeResult, jsonOf, progressOnStderr } from './output';
+import { describeResult, jsonOf, progressOnStderr, withOptions } from './output';
 import type { FileResult } from './output';
 import { FileProblem } from './problems';
 import { checkSize } from './read/table';
@@ -39,7 +39,9 @@ const openPath = async (path: string, options: CommandOptions): Promise<Sheet> =
     requireNames(sheet);
     return sheet;
   } catch (error) {
-    throw error instanceof Refusal ? new Refusal(error.code, `${path}: ${error.message}`) : error;
+    throw error instanceof Refusal
+      ? new Refusal(error.code, `${path}: ${withOptions(error.message)}`)
+      : error;
   }
 };
 

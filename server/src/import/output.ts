@@ -12,6 +12,20 @@ const COUNTS = ['created', 'updated', 'unchanged', 'duplicates'] as const;
 const PROGRESS_EVERY_MS = 2000;
 const EXAMPLES = 3;
 
+/** The console shows the same messages beside its own controls, so only the command names its options. */
+const OPTION_FOR_ADVICE = {
+  'set the date order': '--date-order dmy or mdy',
+  'set its encoding': '--encoding NAME',
+  'Match a column to it': '--map "Their column=title"',
+  'name one for the whole file': '--org NAME',
+};
+
+export const withOptions = (message: string): string =>
+  Object.entries(OPTION_FOR_ADVICE).reduce(
+    (text, [advice, option]) => text.replace(advice, `$& with ${option}`),
+    message,
+  );
+
 const figure = (count: number): string => count.toLocaleString('en');
 
 /** Says nothing about a file that is done within moments. */
@@ -29,7 +43,7 @@ const remarkLines = (label: string, remarks: ImportRemark[]): string[] => {
   const kinds = new Map<string, ImportRemark[]>();
   for (const remark of remarks) addTo(kinds, remark.reason.replace(/".*"/, ''), remark);
   return [...kinds.values()].flatMap((group) => [
-    ...group.slice(0, EXAMPLES).map(({ row, reason }) => `${label} row ${row}: ${reason}`),
+    ...group.slice(0, EXAMPLES).map(({ row, reason }) => `${label} row ${row}: ${withOptions(reason)}`),
     ...(group.length > EXAMPLES
       ? [`  and ${figure(group.length - EXAMPLES)} more like it (--json lists them all)`]
       : []),
@@ -58,7 +72,11 @@ export const describeResult = ({ sheet, report }: FileResult, dryRun = false): s
 export const jsonOf = (results: FileResult[], dryRun = false): object => {
   const remarks = (kind: 'refused' | 'warnings'): ImportRemark[] =>
     results.flatMap(({ sheet, report }) =>
-      report[kind].map((remark) => ({ ...remark, ...(results.length > 1 && { file: sheet.fileName }) })),
+      report[kind].map((remark) => ({
+        ...remark,
+        reason: withOptions(remark.reason),
+        ...(results.length > 1 && { file: sheet.fileName }),
+      })),
     );
   const universities = results.flatMap((result) => result.universities.map(({ row, ...record }) => record));
   return {

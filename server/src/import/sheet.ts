@@ -106,7 +106,5 @@ export const hasNames = ({ kind, columns }: Sheet): boolean =>
 export const requireNames = (sheet: Sheet): void => {
   if (hasNames(sheet)) return;
   const names = clipped(sheet.columns.map(({ name }) => name).join(', '), 500);
-  throw new FileProblem(
-    `No column holds the title. Match one with --map "Their column=title". The columns are ${names}.`,
-  );
+  throw new FileProblem(`No column holds the title. Match a column to it. The columns are ${names}.`);
 };

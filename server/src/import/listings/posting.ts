@@ -35,7 +35,8 @@ export const isWork = (kind: ListingKind): boolean => kind === 'job' || kind ===
 
 export const orgNameOf = (row: MappedRow, name = row.text('organisation')): string => {
   const bare = name.replace(/^(sponsor|provider|company|employer): */i, '');
-  if (!bare) throw new RowProblem('The row names no organisation. Fill it in, or give --org NAME.');
+  if (!bare)
+    throw new RowProblem('The row names no organisation. Fill it in, or name one for the whole file.');
   if (bare.length > MAX_ORG_NAME_LENGTH) {
     throw new RowProblem(`An organisation's name can have at most ${MAX_ORG_NAME_LENGTH} characters.`);
   }

@@ -47,6 +47,8 @@ describe('cleanMarkdown', () => {
       `Starts: October\n\nIn a year, see LinkedIn for${' more'.repeat(40)}`,
     ],
     ['Cafe\u0301 work', 'Café work'],
+    ['<p>You work with data.Fluent in French.</p>', 'You work with data. Fluent in French.'],
+    ['<p>Call </p><p><b>Ana </b></p><p> , our chef.</p>', 'Call **Ana**, our chef.'],
     ['Know List<String> well', 'Know List\\<String> well'],
     ['Weâ€™re hiring', 'We’re hiring'],
   ])('turns %j into %j', (source, stored) => {

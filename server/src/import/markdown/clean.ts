@@ -2,7 +2,7 @@ import { decodeHTML } from 'entities';
 import MarkdownIt from 'markdown-it';
 
 import { linesOfHtml } from './html';
-import { mendLayout, mendPunctuation } from './mend';
+import { mendLayout, mendPunctuation, mendSpacing } from './mend';
 import { withStructure } from './structure';
 import { writeMarkdown } from './write';
 
@@ -34,5 +34,5 @@ export const cleanMarkdown = (source: string): string => {
   }
   if (!text) return '';
   const html = BLOCK_TAG.test(text) ? text : htmlOfText(text);
-  return writeMarkdown(withStructure(linesOfHtml(html)));
+  return mendSpacing(writeMarkdown(withStructure(linesOfHtml(html))));
 };

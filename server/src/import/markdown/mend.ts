@@ -21,9 +21,12 @@ const LOST_BREAK = new RegExp(
   ].join('|'),
   'gu',
 );
-/** The same within a text that has kept its other breaks: "Relocation:Not offered". */
+/** The same within a text that has kept its other breaks: "Relocation:Not offered", "with data.Fluent in…". */
 const LOST_SPACE = new RegExp(
-  String.raw`(?:[.!?](?=${OPENER})|:(?=[A-Z][a-z]+ ))(?<=(?:^|\s)[A-Za-z][a-z]{2,20}.)`,
+  [
+    String.raw`(?:[.!?](?=${OPENER})|:(?=[A-Z][a-z]+ ))(?<=(?:^|\s)[A-Za-z][a-z]{2,20}.)`,
+    String.raw`[.!?](?=[A-Z][a-z]+ )(?<= [a-z]{4,20}.)`,
+  ].join('|'),
   'g',
 );
 const ESCAPED_TWICE = /\\\\(?=[-+&#.()_|=<>~!*[\]])/g;
@@ -32,6 +35,8 @@ const LONG_LINE = 200;
 /** Quotes, dashes and bullets that were once read in the wrong encoding. */
 export const mendPunctuation = (text: string): string =>
   text.replace(/â€(.?)/g, (_all, last: string) => GARBLED[last] ?? `”${last}`);
+
+export const mendSpacing = (text: string): string => text.replace(LOST_SPACE, '$& ');
 
 /** In "Duties:* Write code", the star that pairs with no other is the first bullet of a list. */
 const freeFirstBullet = (line: string): string =>
@@ -47,6 +52,5 @@ export const mendLayout = (source: string): string => {
       .replace(/ (?=• )/g, '\n')
       .replace(/(?<=\S) {4,}(?=\S)/g, '\n\n');
   }
-  const spaced = text.replace(LOST_SPACE, '$& ');
-  return spaced.includes('\n* ') ? spaced.split('\n').map(freeFirstBullet).join('\n') : spaced;
+  return text.includes('\n* ') ? text.split('\n').map(freeFirstBullet).join('\n') : text;
 };

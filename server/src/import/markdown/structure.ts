@@ -52,8 +52,11 @@ const rejoined = (lines: Line[]): Line[] => {
     isOpen = false;
     if (!last || last.heading || line.marker) return void kept.push(line);
     isOpen = interrupts(last, line, lines[at + 1]);
-    if (LEFTOVER.test(opening(line))) last.runs.push(...line.runs);
-    else if (isOpen || (wasOpen && /^\p{Ll}/u.test(opening(line)))) {
+    if (LEFTOVER.test(opening(line))) {
+      const tail = last.runs.at(-1);
+      if (tail) tail.text = tail.text.trimEnd();
+      last.runs.push(...line.runs.map((run, at) => (at > 0 ? run : { ...run, text: opening(line) })));
+    } else if (isOpen || (wasOpen && /^\p{Ll}/u.test(opening(line)))) {
       last.runs.push({ text: ' ', style: '' }, ...line.runs);
     } else kept.push(line);
   });
