@@ -4,6 +4,13 @@ import { ROOT } from './setup/run.js';
 import { buildServer, buildWebApp } from './setup/steps.js';
 
 if (ROOT.includes('_cacache')) {
+  // With --global, npm adds no packages to the clone, and reports success for a link to it, which it then deletes.
+  if (process.env.npm_config_global === 'true') {
+    console.error(
+      'npm cannot install this git URL globally. Leave out --global, or run `npm pack URL` and install the tarball.',
+    );
+    process.exit(1);
+  }
   await buildServer();
   await buildWebApp();
 }
