@@ -67,6 +67,8 @@ export const signInWithApple = endpoint({
   body: object({
     identityToken: text.max(8000),
     nonce: text.min(16).max(200),
+    /** Lets the server revoke the sign-in when the account is deleted. */
+    authorizationCode: text.max(1000).nullable().optional(),
     name: typed('Name', 80).optional(),
   }),
   response: sessionSchema,

@@ -22,7 +22,8 @@ const signIn = async (): Promise<void> => {
   if (!credential?.identityToken) return;
 
   const name = [credential.fullName?.givenName, credential.fullName?.familyName].filter(Boolean).join(' ');
-  await signInWithApple({ identityToken: credential.identityToken, nonce, name: name || undefined });
+  const { identityToken, authorizationCode } = credential;
+  await signInWithApple({ identityToken, authorizationCode, nonce, name: name || undefined });
 };
 
 const AppleButton = (): ReactElement => {

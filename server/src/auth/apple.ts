@@ -9,10 +9,12 @@ import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { sha256 } from '../platform/secrets';
 
-const ISSUER = 'https://appleid.apple.com';
+export const APPLE_ISSUER = 'https://appleid.apple.com';
 
 export interface AppleIdentity {
   subject: string;
+  /** The bundle identifier that the token was issued for. */
+  clientId: string;
   /** Only an address that Apple has verified. */
   email: string | null;
   nonceHash: string;
@@ -31,7 +33,7 @@ const readClaims = async (ctx: Context, identityToken: string): Promise<JWTPaylo
   try {
     const { payload } = await jwtVerify(identityToken, appleKeys(ctx), {
       algorithms: ['RS256'],
-      issuer: ISSUER,
+      issuer: APPLE_ISSUER,
       audience: ctx.config.apple.audiences,
       requiredClaims: ['exp'],
       currentDate: ctx.now(),
@@ -52,11 +54,22 @@ export const verifyAppleToken = async (
   if (ctx.config.apple.audiences.length === 0) {
     throw new Refusal('SIGN_IN_FAILED', 'Apple sign-in is not set up on this server.');
   }
-  const { sub, email, email_verified: verified, nonce: nonceHash } = await readClaims(ctx, identityToken);
+  const {
+    sub,
+    aud,
+    email,
+    email_verified: verified,
+    nonce: nonceHash,
+  } = await readClaims(ctx, identityToken);
   if (!sub || nonceHash !== sha256(nonce)) throw notConfirmed();
   // Apple sends booleans as strings in some tokens.
   const hasVerifiedEmail = typeof email === 'string' && (verified === true || verified === 'true');
-  return { subject: sub, email: hasVerifiedEmail ? email.trim().toLowerCase() : null, nonceHash };
+  return {
+    subject: sub,
+    clientId: String(aud),
+    email: hasVerifiedEmail ? email.trim().toLowerCase() : null,
+    nonceHash,
+  };
 };
 
 /** The account is found by Apple's id alone. On first sight, a verified address joins the account that has it. */

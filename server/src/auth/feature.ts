@@ -18,6 +18,7 @@ import { shifted } from '../platform/local-time';
 import { Refusal } from '../platform/refusal';
 import { listSignInSamples } from '../samples/accounts';
 import { accountForApple, verifyAppleToken } from './apple';
+import { keepAppleGrant, revokeAppleGrants } from './apple-grants';
 import { sendSignInLink, spendCode, spendLink } from './email-link';
 import { endSessions, openSession, SESSION_IDLE_LIMIT_MS } from './sessions';
 
@@ -64,16 +65,22 @@ export const auth: Feature = {
       signInWithApple,
       async ({ ctx: root, body }) => {
         const identity = await verifyAppleToken(root, body.identityToken, body.nonce);
-        return inTransaction(root, async (ctx) =>
+        const session = await inTransaction(root, async (ctx) =>
           openSession(ctx, await accountForApple(ctx, identity, body.name)),
         );
+        if (body.authorizationCode)
+          await keepAppleGrant(root, session.user.id, identity, body.authorizationCode);
+        return session;
       },
       { transaction: false },
     );
 
     api.handle(signOut, ({ ctx, user, request }) => endSessions(ctx, user.id, bearerToken(request)));
   },
-  jobs: [{ name: 'forget-credentials', cron: '13 3 * * *', run: forgetStaleCredentials }],
+  jobs: [
+    { name: 'forget-credentials', cron: '13 3 * * *', run: forgetStaleCredentials },
+    { name: 'revoke-apple-grants', cron: '* * * * *', run: revokeAppleGrants },
+  ],
   forgetAccount: async (ctx, userId) => {
     await endSessions(ctx, userId);
     const address = ctx.db.selectFrom('users').select('email').where('id', '=', userId);

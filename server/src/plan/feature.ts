@@ -1,9 +1,11 @@
 import { cancelSubscription, getPlan, verifyReceipt } from '@student-career/contract/plan';
 
 import { toUser } from '../accounts/present';
+import { inTransaction } from '../platform/context';
 import type { Feature } from '../platform/feature';
-import { takesTestReceipts } from './receipts';
-import { markCancelled, readSubscription, subscribe } from './subscriptions';
+import { followPurchases, redeemStoreReceipt } from '../stores/verify';
+import { isTestReceipt, takesTestReceipts } from './receipts';
+import { markCancelled, readSubscription, redeemTestReceipt } from './subscriptions';
 
 export const plan: Feature = {
   routes: (api) => {
@@ -11,10 +13,18 @@ export const plan: Feature = {
       subscription: await readSubscription(ctx, user.id),
       testPurchases: takesTestReceipts(ctx),
     }));
-    api.handle(verifyReceipt, async ({ ctx, user, body }) =>
-      toUser(ctx, await subscribe(ctx, user.id, body.receipt)),
+    api.handle(
+      verifyReceipt,
+      async ({ ctx: root, user, body: { receipt } }) => {
+        const account = isTestReceipt(root, receipt)
+          ? inTransaction(root, (ctx) => redeemTestReceipt(ctx, user.id, receipt))
+          : redeemStoreReceipt(root, user.id, receipt);
+        return toUser(root, await account);
+      },
+      { transaction: false },
     );
     api.handle(cancelSubscription, ({ ctx, user }) => markCancelled(ctx, user.id));
   },
+  jobs: [{ name: 'follow-purchases', cron: '*/5 * * * *', run: followPurchases }],
   forgetAccount: markCancelled,
 };

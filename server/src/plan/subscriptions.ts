@@ -1,15 +1,22 @@
 import { PREMIUM_GRANT } from '@student-career/contract/economy';
+import { TEST_RECEIPT_PREFIX } from '@student-career/contract/plan';
 import type { Subscription } from '@student-career/contract/plan';
+import dayjs from 'dayjs';
 
 import { lockAccount, updateAccount } from '../accounts/store';
 import type { Account } from '../accounts/tables';
 import type { Context } from '../platform/context';
+import { sha256 } from '../platform/secrets';
 import { addCoins } from '../wallet/ledger';
-import { claimReceipt, readReceipt } from './receipts';
+import { claimReceipt } from './receipts';
+
+export const grantCoins = (ctx: Context, userId: string, amount: number): Promise<void> =>
+  addCoins(ctx, { userId, amount, reason: 'premium_grant', label: 'Monthly coins' });
 
 /** A new receipt within a running period undoes a cancellation. It neither lengthens the period nor pays again. */
-export const subscribe = async (ctx: Context, userId: string, receipt: string): Promise<Account> => {
-  const { providerCustomerId, paidUntil } = readReceipt(ctx, receipt);
+export const redeemTestReceipt = async (ctx: Context, userId: string, receipt: string): Promise<Account> => {
+  const providerCustomerId = TEST_RECEIPT_PREFIX + sha256(receipt);
+  const paidUntil = dayjs(ctx.now()).add(1, 'month').toISOString();
   const account = await lockAccount(ctx, userId);
   if (!(await claimReceipt(ctx, userId, receipt))) return account;
 
@@ -27,12 +34,7 @@ export const subscribe = async (ctx: Context, userId: string, receipt: string): 
     .values({ userId, providerCustomerId, ...period })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(period))
     .execute();
-  await addCoins(ctx, {
-    userId,
-    amount: PREMIUM_GRANT - coinsGranted,
-    reason: 'premium_grant',
-    label: 'Monthly coins',
-  });
+  await grantCoins(ctx, userId, PREMIUM_GRANT - coinsGranted);
   return updateAccount(ctx, userId, { premiumUntil: currentPeriodEnd });
 };
 

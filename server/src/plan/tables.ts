@@ -9,12 +9,14 @@ declare module '../platform/database/tables' {
       id: Generated<string>;
       /** Null once the account has been deleted. */
       userId: string | null;
-      /** Begins with `test:` for a test purchase. */
+      /** The store's name or, for a test purchase, `test:` and a hash. */
       providerCustomerId: string;
       status: Subscription['status'];
       currentPeriodEnd: Timestamp;
       /** In the current period. */
       coinsGranted: number;
+      /** The end of the last period at a store that paid its coins. */
+      grantedUntil: Timestamp | null;
     };
     receipts: { hash: string; userId: string | null };
   }

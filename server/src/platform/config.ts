@@ -1,5 +1,7 @@
 import { resolve } from 'node:path';
 
+import { readStoreSettings } from '../stores/settings';
+import type { StoreSettings } from '../stores/settings';
 import { Refusal } from './refusal';
 import { readSettings, requireSettings } from './settings';
 import type { Settings } from './settings';
@@ -29,6 +31,7 @@ export interface Config {
   smtpUrl: string | undefined;
   mailFrom: string;
   apple: { audiences: string[]; keysUrl: string };
+  stores: StoreSettings;
   operator: { email: string | null; termsUrl: string | null; privacyUrl: string | null };
   requestsPerMinute: number;
   /** The proxies whose `X-Forwarded-For` is believed, as Fastify takes them. */
@@ -76,6 +79,7 @@ export const readConfig = (env: NodeJS.ProcessEnv, { phone = false } = {}): Conf
       audiences: settings.APPLE_CLIENT_IDS.split(/[\s,]+/).filter(Boolean),
       keysUrl: settings.APPLE_KEYS_URL,
     },
+    stores: readStoreSettings(env),
     operator: {
       email: settings.OPERATOR_EMAIL,
       termsUrl: settings.TERMS_URL,
