@@ -15,7 +15,13 @@ export const amount = number().typeError('${path} must be a number').defined();
 export const integer = amount.integer();
 
 /** A moment, in ISO 8601. */
-export const instant = text.datetime({ allowOffset: true });
+export const instant = text
+  .datetime({ allowOffset: true })
+  .test(
+    'moment',
+    '${path} must be a real time',
+    (value) => value == null || !Number.isNaN(Date.parse(value)),
+  );
 
 /** A calendar day, as YYYY-MM-DD. */
 export const day = text.test(

@@ -56,6 +56,10 @@ const goalRules = ({ ids }: World) => {
     rule(goals.createGoal, SIGNED_IN, { body: goal }),
     rule(goals.createGoal, ['student'], { body: { ...goal, id: ids.goal } }),
     rule(goals.updateGoal, ['student'], on(ids.goal, goal)),
+    rule(goals.updateGoal, [], {
+      ...on(ids.goal, { editedAt: '2027-01-01T00:00:00-99:99' }),
+      otherwise: [400],
+    }),
     rule(goals.createTask, ['student'], on(ids.goal, { description: 'Revise' })),
     rule(goals.updateTask, ['student'], on(ids.task, { done: true })),
     rule(goals.deleteTask, ['student'], { ...on(ids.task), otherwise: [204] }),
