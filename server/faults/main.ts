@@ -1,0 +1,89 @@
+import { equal } from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { parseArgs } from 'node:util';
+
+import { deadMail } from './dead-mail';
+import { until, withInstallation } from './installation';
+import type { Installation } from './installation';
+import { underLoad } from './load';
+import { run, withPostgres } from './postgres';
+import type { Postgres } from './postgres';
+
+const OUTAGE_MS = 3000;
+const WRITES_BETWEEN_FAULTS = 20;
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { count: { type: 'string', default: '50' }, database: { type: 'string' } },
+});
+const count = Number(values.count);
+
+const kill = (installation: Installation): Promise<string> =>
+  underLoad(installation, async (load) => {
+    for (let kills = 1; kills <= count; kills++) {
+      installation.kill();
+      await until('the server to start again', () => installation.exits === kills && installation.url);
+      await load.advances(WRITES_BETWEEN_FAULTS);
+    }
+  });
+
+/** With a size limit of zero, the system refuses every write that the server makes to a file. */
+const disk = (installation: Installation): Promise<string> =>
+  underLoad(installation, async (load) => {
+    const server = installation.process;
+    const limitFiles = (bytes: string): Promise<unknown> =>
+      run('prlimit', [`--pid=${server?.pid}`, `--fsize=${bytes}:`]);
+    await limitFiles('0');
+    await until('a write to fail', () => load.retries > 0);
+    await sleep(OUTAGE_MS);
+    if (installation.exits === 0) await limitFiles('unlimited');
+    await load.advances(WRITES_BETWEEN_FAULTS);
+  });
+
+const restart = (installation: Installation, postgres: Postgres): Promise<string> =>
+  underLoad(installation, async (load) => {
+    for (const mode of ['fast', 'immediate'] as const) {
+      await postgres.stop(mode);
+      await sleep(OUTAGE_MS);
+      await postgres.start();
+      await load.advances(WRITES_BETWEEN_FAULTS);
+    }
+    equal(installation.exits, 0, 'The server must outlive its database.');
+  });
+
+const ON_EITHER = { kill, disk, mail: deadMail };
+const FAULTS = [...Object.keys(ON_EITHER), 'restart'];
+const DATABASES = ['embedded', 'postgres'];
+
+const databases = values.database ? [values.database] : DATABASES;
+const known =
+  positionals.every((name) => FAULTS.includes(name)) && databases.every((name) => DATABASES.includes(name));
+if (!known || !Number.isInteger(count) || count < 1) {
+  console.error(
+    `Usage: npm run faults -- [${FAULTS.join('|')}]… [--count KILLS] [--database ${DATABASES.join('|')}]`,
+  );
+  process.exit(2);
+}
+
+const runFaults = async (
+  faults: Record<string, (installation: Installation) => Promise<string>>,
+  DATABASE_URL?: string,
+): Promise<void> => {
+  for (const [name, fault] of Object.entries(faults)) {
+    if (positionals.length > 0 && !positionals.includes(name)) continue;
+    const title = `${name} on ${DATABASE_URL ? 'PostgreSQL' : 'the embedded database'}`;
+    await withInstallation({ DATABASE_URL }, async (installation) =>
+      console.log(`ok      ${title}: ${await fault(installation)}`),
+    ).catch((error: unknown) => {
+      console.log(`FAILED  ${title}:`, error);
+      process.exitCode = 1;
+    });
+  }
+};
+
+if (databases.includes('embedded')) await runFaults(ON_EITHER);
+if (databases.includes('postgres')) {
+  await withPostgres((postgres) =>
+    runFaults({ restart: (installation) => restart(installation, postgres), ...ON_EITHER }, postgres.url),
+  );
+}
