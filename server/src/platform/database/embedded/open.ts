@@ -24,9 +24,14 @@ const startWorker = async (dataDir: string, onClose: Context['onClose']): Promis
   const worker = new Worker(shippedFile('dist/database-worker.js'), {
     workerData: join(dataDir, 'database'),
   });
+  // Only a new start replays the log, so the process ends with its database and leaves that to its supervisor.
+  const endProcess = (): never => {
+    throw new Error(`The database in ${dataDir} has stopped. Check that its disk has room, and start again.`);
+  };
+  worker.once('exit', endProcess);
   const [url] = (await once(worker, 'message')) as [string];
   onClose(async () => {
-    worker.postMessage('close');
+    worker.off('exit', endProcess).postMessage('close');
     await once(worker, 'message');
     await worker.terminate();
   });
