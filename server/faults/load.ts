@@ -28,7 +28,7 @@ export class Load {
 
   constructor(
     private readonly installation: Installation,
-    private readonly people: People,
+    readonly people: People,
   ) {}
 
   /** Waits until the server has taken this many more writes. */

@@ -1,6 +1,8 @@
-import { equal } from 'node:assert/strict';
+import { equal, rejects } from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
+
+import { updateMe } from '@student-career/contract/accounts';
 
 import { deadMail } from './dead-mail';
 import { until, withInstallation } from './installation';
@@ -36,7 +38,15 @@ const disk = (installation: Installation): Promise<string> =>
     await limitFiles('0');
     await until('a write to fail', () => load.retries > 0);
     await sleep(OUTAGE_MS);
-    if (installation.exits === 0) await limitFiles('unlimited');
+    // The students may all be stuck on an upload, which never reaches the database.
+    const commit = installation.call(load.people.owner, updateMe, { body: { name: 'Renamed' } });
+    if (installation.env.DATABASE_URL) {
+      await commit;
+      await limitFiles('unlimited');
+    } else {
+      await rejects(commit);
+      await until('the server to end with its database', () => installation.exits === 1);
+    }
     await load.advances(WRITES_BETWEEN_FAULTS);
   });
 
