@@ -10,6 +10,7 @@ export type FileResult = ImportResult & { sheet: Sheet };
 
 const COUNTS = ['created', 'updated', 'unchanged', 'duplicates'] as const;
 const PROGRESS_EVERY_MS = 2000;
+const PROGRESS_FROM_ROWS = 500;
 const EXAMPLES = 3;
 
 /** The console shows the same messages beside its own controls, so only the command names its options. */
@@ -28,11 +29,11 @@ export const withOptions = (message: string): string =>
 
 const figure = (count: number): string => count.toLocaleString('en');
 
-/** Says nothing about a file that is done within moments. */
+/** Says nothing about a file that is small or done within moments. */
 export const progressOnStderr = (fileName: string): Progress => {
   let shownAt = performance.now();
   return (stage, done, total) => {
-    if (performance.now() - shownAt < PROGRESS_EVERY_MS) return;
+    if (total < PROGRESS_FROM_ROWS || performance.now() - shownAt < PROGRESS_EVERY_MS) return;
     shownAt = performance.now();
     console.error(`${stage} ${fileName}: ${figure(done)} of ${figure(total)}`);
   };
