@@ -14,11 +14,22 @@ import { messageIn } from './window';
 
 const RESYNC_PAUSE_MS = 5000;
 
-/** Once stopped, an engine starts no timer and no request: the device may by then be another account's. */
-const untilStopped = (device: ChatPlatform, isStopped: () => boolean): ChatPlatform => ({
+/** Once stopped, an engine keeps no timer and starts no request: the device may by then be another account's. */
+const untilStopped = (
+  device: ChatPlatform,
+  isStopped: () => boolean,
+  due: Set<() => void>,
+): ChatPlatform => ({
   ...device,
-  schedule: (task, milliseconds) =>
-    isStopped() ? () => undefined : device.schedule(() => isStopped() || task(), milliseconds),
+  schedule: (task, milliseconds) => {
+    if (isStopped()) return () => undefined;
+    const cancel = device.schedule(() => {
+      due.delete(cancel);
+      task();
+    }, milliseconds);
+    due.add(cancel);
+    return () => void (due.delete(cancel) && cancel());
+  },
   request: (endpoint, input) =>
     isStopped()
       ? Promise.reject(Object.assign(new Error('Chat has stopped.'), { code: 'UNAVAILABLE' }))
@@ -28,7 +39,8 @@ const untilStopped = (device: ChatPlatform, isStopped: () => boolean): ChatPlatf
 /** One account's chat on one device. docs/chat-protocol.md explains how it keeps in step. */
 export const createChatEngine = (device: ChatPlatform): ChatEngine => {
   let stopped = false;
-  const platform = untilStopped(device, () => stopped);
+  const timersDue = new Set<() => void>();
+  const platform = untilStopped(device, () => stopped, timersDue);
   const store = new Store();
 
   const resync = (): void => {
@@ -112,6 +124,7 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
       const saved = storage.flush();
       stopped = true;
       link.close();
+      for (const cancel of timersDue) cancel();
       return saved;
     },
     wake: () => link.wake(),
