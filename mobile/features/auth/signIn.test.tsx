@@ -12,7 +12,7 @@ import { signInAsync } from 'expo-apple-authentication';
 import { getMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { getItemAsync } from 'expo-secure-store';
 import { createHash } from 'node:crypto';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { invalidate } from '@/api/invalidate';
 import { answer, pageWith, refuse, unreachable } from '@/testing/cannedServer';
@@ -122,6 +122,19 @@ test('refused photo access hides the attach option and links to the settings', a
   await renderApp('/profile/edit');
   await screen.findByRole('button', { name: 'Open settings' });
   expect(screen.queryByRole('button', { name: 'Choose photo' })).toBeNull();
+});
+
+test('Back on the code step, by the system button on Android, returns to the typed address', async () => {
+  answer(getSignInOptions, options);
+  answer(requestEmailLink, {});
+  await renderApp('/welcome', null);
+  await type('Email', 'amara@example.com');
+  await press('Continue with email');
+  await screen.findByLabelText('Code');
+
+  if (Platform.OS === 'android') act(() => void DeviceEventEmitter.emit('hardwareBackPress'));
+  else await press('Back');
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('amara@example.com');
 });
 
 test('a 401 signs out', async () => {
