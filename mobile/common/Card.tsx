@@ -10,19 +10,11 @@ interface CardProps {
   ground?: 'surface' | 'fill';
   /** Makes the whole card one button, so it must hold no other. */
   onPress?: () => void;
-  accessibilityLabel?: string;
   className?: string;
   children?: ReactNode;
 }
 
-const Card = ({
-  title,
-  ground,
-  onPress,
-  accessibilityLabel,
-  className = '',
-  children,
-}: CardProps): ReactElement => {
+const Card = ({ title, ground, onPress, className = '', children }: CardProps): ReactElement => {
   const classes = `rounded-2xl p-4 ${ground === 'fill' ? 'bg-fill' : 'bg-surface'} ${className}`;
   const content = (
     <>
@@ -36,7 +28,7 @@ const Card = ({
   );
 
   return onPress ? (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} className={classes}>
+    <Touchable onPress={() => onPress()} className={classes}>
       {content}
     </Touchable>
   ) : (

@@ -11,7 +11,7 @@ const CheckMark = ({ checked }: CheckMarkProps): ReactElement => (
   <Icon
     name={checked ? 'checkmark-circle' : 'ellipse-outline'}
     size={24}
-    color={checked ? 'accent' : 'faint'}
+    color={checked ? 'accent' : 'muted'}
   />
 );
 

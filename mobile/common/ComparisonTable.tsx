@@ -5,6 +5,7 @@ import AppText from '@/common/AppText';
 import Avatar from '@/common/Avatar';
 import IconButton from '@/common/IconButton';
 import Touchable from '@/common/Touchable';
+import { NOT_STATED } from '@/constants/labels';
 
 export interface ComparedColumn {
   id: string;
@@ -56,7 +57,7 @@ const ComparisonTable = ({ columns, rows }: ComparisonTableProps): ReactElement 
           {cells.map((cell, index) => (
             <View key={columns[index]?.id} role="cell" className="flex-1">
               <AppText variant={long ? 'detail' : 'small'} color={cell === null ? 'muted' : 'ink'} selectable>
-                {cell ?? 'Not stated'}
+                {cell ?? NOT_STATED}
               </AppText>
             </View>
           ))}

@@ -1,16 +1,25 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import AppText from '@/common/AppText';
 
 interface ListHeadingProps {
   title: string;
+  detail?: string;
 }
 
 /** Names a run of flat rows. */
-const ListHeading = ({ title }: ListHeadingProps): ReactElement => (
-  <AppText role="heading" variant="small" weight="semibold" color="muted" className="px-5 pb-1 pt-4">
-    {title}
-  </AppText>
+const ListHeading = ({ title, detail }: ListHeadingProps): ReactElement => (
+  <View className="px-5 pb-1 pt-4">
+    <AppText role="heading" variant="small" weight="semibold" color="muted">
+      {title}
+    </AppText>
+    {detail ? (
+      <AppText variant="detail" color="muted">
+        {detail}
+      </AppText>
+    ) : null}
+  </View>
 );
 
 export default ListHeading;

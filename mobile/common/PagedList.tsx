@@ -24,7 +24,6 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   /** Scrolls with the rows. It remounts when the list empties, so a search field belongs above the list. */
   header?: ReactNode;
-  skeleton?: ReactNode;
   estimatedItemSize?: number;
   /** Returns to the top when it changes. A new `key` does too, but blinks. */
   resetKey?: string;
@@ -32,15 +31,7 @@ interface PagedListProps<Item> {
 
 /** An infinite list with pull to refresh and every state. */
 const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): ReactElement => {
-  const {
-    list,
-    renderItem,
-    empty,
-    header,
-    skeleton = <Skeleton />,
-    estimatedItemSize = 76,
-    resetKey,
-  } = props;
+  const { list, renderItem, empty, header, estimatedItemSize = 76, resetKey } = props;
   const refreshControl = useRefreshControl(list.refresh);
   const rows = useRef<LegendListRef>(null);
   useEffect(() => {
@@ -54,7 +45,7 @@ const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): Re
   );
 
   if (list.items.length === 0) {
-    const pending = list.error ? <ErrorState error={list.error} onRetry={list.refresh} /> : skeleton;
+    const pending = list.error ? <ErrorState error={list.error} onRetry={list.refresh} /> : <Skeleton />;
     return (
       <ScrollView
         refreshControl={refreshControl}

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { usePalette } from '@/stores/theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -10,6 +13,8 @@ interface ProgressBarProps {
 
 const ProgressBar = ({ value, label, className = '' }: ProgressBarProps): ReactElement => {
   const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
+  const { accent } = usePalette();
+  const fill = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }), [percent]);
   return (
     <View
       accessible
@@ -20,7 +25,7 @@ const ProgressBar = ({ value, label, className = '' }: ProgressBarProps): ReactE
       aria-valuenow={percent}
       className={`h-1.5 overflow-hidden rounded-full bg-line ${className}`}
     >
-      <View className="h-full rounded-full bg-accent" style={{ width: `${percent}%` }} />
+      <Animated.View style={[{ height: '100%', borderRadius: 3, backgroundColor: accent }, fill]} />
     </View>
   );
 };

@@ -9,10 +9,9 @@ interface SwitchRowProps {
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-const SwitchRow = ({ label, hint, value, onChange, disabled }: SwitchRowProps): ReactElement => {
+const SwitchRow = ({ label, hint, value, onChange }: SwitchRowProps): ReactElement => {
   const { accent, faint, white } = usePalette();
   return (
     <View className="flex-row items-center gap-4">
@@ -20,7 +19,6 @@ const SwitchRow = ({ label, hint, value, onChange, disabled }: SwitchRowProps): 
       <Pressable
         accessible={false}
         tabIndex={-1}
-        disabled={disabled}
         onPress={() => onChange(!value)}
         className="min-h-11 flex-1 justify-center gap-0.5"
       >
@@ -35,7 +33,6 @@ const SwitchRow = ({ label, hint, value, onChange, disabled }: SwitchRowProps): 
         aria-label={label}
         value={value}
         onValueChange={onChange}
-        disabled={disabled}
         trackColor={{ true: accent, false: faint }}
         thumbColor={white}
         {...(Platform.OS === 'web' && { activeThumbColor: white, style: { height: 24, width: 44 } })}

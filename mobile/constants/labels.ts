@@ -1,4 +1,8 @@
 import type { EducationLevel, Role } from '@student-career/contract/accounts';
+import { SUBJECT_LABELS } from '@student-career/contract/subjects';
+import type { Subject } from '@student-career/contract/subjects';
+
+export const NOT_STATED = 'Not stated';
 
 export const ROLE_LABELS: Record<Role, string> = {
   student: 'Student',
@@ -14,3 +18,7 @@ export const EDUCATION_LEVEL_LABELS: Record<EducationLevel, string> = {
   doctorate: 'Doctorate',
   graduated: 'Graduated',
 };
+
+/** An interest that is not one of the subjects reads as it is stored. */
+export const interestLabel = (interest: string): string =>
+  Object.hasOwn(SUBJECT_LABELS, interest) ? SUBJECT_LABELS[interest as Subject] : interest;

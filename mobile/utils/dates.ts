@@ -49,3 +49,7 @@ export const rowTime = (moment: ConfigType): string => {
 /** "Today", "Yesterday" or "Monday 4 January". */
 export const dayHeading = (date: ConfigType): string =>
   ['Today', 'Yesterday'][-daysUntil(date)] ?? withYear(date, 'dddd D MMMM');
+
+/** "January" for 1, or "Jan" with the format 'MMM'. */
+export const monthName = (month: number, format = 'MMMM'): string =>
+  dayjs(new Date(2000, month - 1)).format(format);

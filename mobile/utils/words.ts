@@ -1,6 +1,9 @@
+/** "1,200", whatever the device's language. */
+export const numeral = (count: number): string => count.toLocaleString('en');
+
 /** "1 coin", "1,200 coins". */
 export const plural = (count: number, one: string, many = `${one}s`): string =>
-  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  `${numeral(count)} ${count === 1 ? one : many}`;
 
 /** "Berlin · Hybrid", leaving out what is missing. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>

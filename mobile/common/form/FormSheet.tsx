@@ -12,15 +12,27 @@ interface FormSheetProps<Values extends FieldValues> {
   title: string;
   form: UseFormReturn<Values>;
   submitLabel: string;
+  destructive?: boolean;
   /** The sheet closes once this has saved. What it throws is shown above the button. */
   onSubmit: (values: Values) => unknown;
   onClose: () => void;
+  /** Replaces the usual question about leaving changes behind. */
+  confirmLeave?: () => Promise<boolean>;
   children: ReactNode;
 }
 
 /** A form in a sheet, which is open for as long as it is mounted. It asks before changes are left behind. */
 const FormSheet = <Values extends FieldValues>(props: FormSheetProps<Values>): ReactElement => {
-  const { title, form, submitLabel, onSubmit, onClose, children } = props;
+  const {
+    title,
+    form,
+    submitLabel,
+    destructive,
+    onSubmit,
+    onClose,
+    confirmLeave = confirmDiscard,
+    children,
+  } = props;
   const { isDirty } = useFormState({ control: form.control });
   const { submit, busy, failure } = useSubmit(form, async (values) => {
     await onSubmit(values);
@@ -28,13 +40,13 @@ const FormSheet = <Values extends FieldValues>(props: FormSheetProps<Values>): R
   });
 
   const cancel = async (): Promise<void> => {
-    if (!isDirty || (await confirmDiscard())) onClose();
+    if (!isDirty || (await confirmLeave())) onClose();
   };
 
   const footer = (
     <>
       <FormError message={failure} />
-      <Button label={submitLabel} busy={busy} onPress={submit} />
+      <Button variant={destructive ? 'danger' : 'primary'} label={submitLabel} busy={busy} onPress={submit} />
     </>
   );
 

@@ -13,12 +13,11 @@ const parse = (text: string): number | null =>
 
 interface NumberFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   decimal?: boolean;
-  placeholder?: string;
 }
 
 /** Holds a number, or null when it is empty. */
 const NumberField = <Values extends FieldValues>(props: NumberFieldProps<Values>): ReactElement => {
-  const { control, name, label, hint, decimal, placeholder } = props;
+  const { control, name, label, hint, decimal } = props;
   const { field, fieldState } = useController({ control, name });
   const value = (field.value as number | null | undefined) ?? null;
   // "3." and "3" are the same number, so the typed text is shown for as long as it means the value.
@@ -30,7 +29,6 @@ const NumberField = <Values extends FieldValues>(props: NumberFieldProps<Values>
         ref={field.ref}
         label={label}
         invalid={fieldState.invalid}
-        placeholder={placeholder}
         inputMode={decimal ? 'decimal' : 'numeric'}
         value={Object.is(parse(typed), value) ? typed : String(value ?? '')}
         onBlur={field.onBlur}

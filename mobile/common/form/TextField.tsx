@@ -6,6 +6,7 @@ import type { BareInputProps } from '@/common/BareInput';
 import FieldFrame from '@/common/form/FieldFrame';
 import InputBox from '@/common/form/InputBox';
 import type { FieldProps } from '@/common/form/useSchemaForm';
+import { numeral } from '@/utils/words';
 
 interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, BareInputProps {
   /** Shows a counter. The schema refuses longer text, so a long paste is never cut short in silence. */
@@ -17,7 +18,7 @@ const TextField = <Values extends FieldValues>(props: TextFieldProps<Values>): R
   const { control, name, label, hint, limit, ...input } = props;
   const { field, fieldState } = useController({ control, name });
   const text = (field.value as string | null | undefined) ?? '';
-  const counter = limit ? `${text.length.toLocaleString('en')} / ${limit.toLocaleString('en')}` : undefined;
+  const counter = limit ? `${numeral(text.length)} / ${numeral(limit)}` : undefined;
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error} aside={counter}>

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useListing } from '@/api/listings';
-import { openPrivateFile } from '@/api/media';
 import AppText from '@/common/AppText';
 import Card from '@/common/Card';
+import PrivateFileRow from '@/common/PrivateFileRow';
 import Row from '@/common/Row';
 import ApplicationRow from '@/features/applications/ApplicationRow';
 import Timeline from '@/features/applications/Timeline';
-import { attempt } from '@/utils/useAction';
+import { openListing } from '@/features/listings/openListing';
 
 interface ApplicationDetailsProps {
   application: Application;
@@ -22,11 +22,7 @@ const ApplicationDetails = ({ application }: ApplicationDetailsProps): ReactElem
   return (
     <>
       <Card className="py-2">
-        <ApplicationRow
-          bare
-          application={application}
-          onPress={() => router.push(`/opportunities/${listing.id}`)}
-        />
+        <ApplicationRow bare application={application} onPress={() => openListing(listing.id)} />
         {contactId ? (
           <Row
             bare
@@ -44,15 +40,7 @@ const ApplicationDetails = ({ application }: ApplicationDetailsProps): ReactElem
         <AppText selectable color={coverNote ? 'ink' : 'muted'}>
           {coverNote || 'No cover note'}
         </AppText>
-        {cvUrl ? (
-          <Row
-            bare
-            chevron
-            icon="document-text-outline"
-            title="Open your CV"
-            onPress={() => attempt(() => openPrivateFile(cvUrl))}
-          />
-        ) : null}
+        {cvUrl ? <PrivateFileRow title="Open your CV" url={cvUrl} /> : null}
       </Card>
     </>
   );

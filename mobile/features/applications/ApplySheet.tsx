@@ -1,16 +1,108 @@
+import { MAX_COVER_NOTE_LENGTH } from '@student-career/contract/applications';
+import { applicationCost, BOOST_COST, coinsShortMessage } from '@student-career/contract/economy';
 import type { ListingSummary } from '@student-career/contract/listings';
+import type { Media } from '@student-career/contract/media';
+import { router } from 'expo-router';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
-import OpenApplySheet from '@/features/applications/OpenApplySheet';
+import { useMe } from '@/api/account';
+import { submitApplication, useApplyContext } from '@/api/applications';
+import AppText from '@/common/AppText';
+import Button from '@/common/Button';
+import FileField from '@/common/form/FileField';
+import FormError from '@/common/form/FormError';
+import SwitchField from '@/common/form/SwitchField';
+import TextField from '@/common/form/TextField';
+import { useSubmit } from '@/common/form/useSubmit';
+import Notice from '@/common/Notice';
+import Sheet from '@/common/Sheet';
+import DailyLimitNotice from '@/features/applications/DailyLimitNotice';
+import { useApplyForm } from '@/features/applications/useApplyForm';
+import { applicationsLeft, whatIsShared } from '@/features/applications/wording';
+import { successFeedback } from '@/utils/haptics';
+import { showToast } from '@/utils/toast';
+import { dotted, plural } from '@/utils/words';
 
 interface ApplySheetProps {
   listing: ListingSummary;
-  visible: boolean;
   onClose: () => void;
 }
 
-/** Each opening starts from the listing's own draft and a fresh balance. */
-const ApplySheet = ({ listing, visible, onClose }: ApplySheetProps): ReactElement | null =>
-  visible ? <OpenApplySheet key={listing.id} listing={listing} onClose={onClose} /> : null;
+const ApplySheet = ({ listing, onClose }: ApplySheetProps): ReactElement => {
+  const me = useMe();
+  const { coins = me.coins, allowance, lastCv } = useApplyContext().data ?? {};
+  const [newCv, setNewCv] = useState<Media>();
+  const { form, discardDraft } = useApplyForm(listing.id, lastCv?.url);
+  const { control } = form;
+
+  const cost = applicationCost(!!useWatch({ control, name: 'boosted' }));
+  const atLimit = allowance?.left === 0;
+  const { submit, busy, failure } = useSubmit(form, async (values) => {
+    await submitApplication(listing.id, values);
+    discardDraft();
+    successFeedback();
+    onClose();
+    router.push('/applications');
+    showToast('Application sent');
+  });
+
+  const footer = (
+    <>
+      {atLimit ? <DailyLimitNotice coins={coins} /> : <FormError message={failure} />}
+      {coins < cost && !atLimit && (
+        <Notice tone="warn" action={{ label: 'Earn coins in Learn', onPress: () => router.push('/learn') }}>
+          {coinsShortMessage(cost - coins)}
+        </Notice>
+      )}
+      <AppText variant="detail" color="muted" className="text-center">
+        {dotted(
+          `You have ${plural(coins, 'coin')}`,
+          allowance &&
+            (allowance.limit === null
+              ? 'No daily limit'
+              : `${applicationsLeft(allowance)} applications left today`),
+        )}
+      </AppText>
+      <Button
+        label={`Submit · ${cost} coins`}
+        disabled={atLimit || coins < cost}
+        busy={busy}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Sheet open title={`Apply: ${listing.title}`} onClose={onClose} footer={footer}>
+      <TextField
+        multiline
+        control={control}
+        name="coverNote"
+        label="Cover note"
+        placeholder="Why this one, and why you?"
+        limit={MAX_COVER_NOTE_LENGTH}
+      />
+      <FileField
+        control={control}
+        name="cvUrl"
+        label="CV"
+        fileName={(newCv ?? lastCv)?.name}
+        onUploaded={setNewCv}
+      />
+      <SwitchField
+        control={control}
+        name="boosted"
+        label={`Boost for ${BOOST_COST} coins`}
+        hint="The organisation sees it first."
+      />
+      <AppText variant="detail" color="muted">
+        {whatIsShared(listing)} You earn coins by learning. They come back if you withdraw, or if the listing
+        closes before your application is reviewed.
+      </AppText>
+    </Sheet>
+  );
+};
 
 export default ApplySheet;

@@ -1,5 +1,4 @@
 import type { Writing } from '@student-career/contract/community';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +9,7 @@ import PersonName from '@/common/PersonName';
 import Touchable from '@/common/Touchable';
 import { ROLE_LABELS } from '@/constants/labels';
 import { timeAgo } from '@/utils/dates';
+import { openPerson } from '@/utils/navigation';
 import { dotted } from '@/utils/words';
 
 interface BylineProps {
@@ -23,7 +23,7 @@ const Byline = ({ writing: { author, createdAt }, small, options }: BylineProps)
   <View className="flex-row items-center gap-1">
     <Touchable
       role="link"
-      onPress={() => router.push(`/people/${author.id}`)}
+      onPress={() => openPerson(author.id)}
       className="min-h-11 shrink flex-row items-center gap-3"
     >
       <Avatar name={author.name} url={author.avatarUrl} size={small ? 32 : 44} />

@@ -11,7 +11,7 @@ import PostBody from '@/features/community/PostBody';
 import PostButton from '@/features/community/PostButton';
 import type { PostActions } from '@/features/community/usePostActions';
 import { useAction } from '@/utils/useAction';
-import { plural } from '@/utils/words';
+import { numeral, plural } from '@/utils/words';
 
 interface PostRowProps {
   post: Post;
@@ -61,14 +61,14 @@ const PostRow = ({ post, actions, onComment }: PostRowProps): ReactElement => {
           <PostButton
             icon={liked ? 'heart' : 'heart-outline'}
             label={`${liked ? 'Unlike' : 'Like'}, ${plural(likeCount, 'like')}`}
-            caption={likeCount ? likeCount.toLocaleString('en') : 'Like'}
+            caption={likeCount ? numeral(likeCount) : 'Like'}
             lit={liked}
             onPress={() => like.run(post)}
           />
           <PostButton
             icon="chatbubble-outline"
             label={`Comment, ${plural(commentCount, 'comment')}`}
-            caption={commentCount ? commentCount.toLocaleString('en') : 'Comment'}
+            caption={commentCount ? numeral(commentCount) : 'Comment'}
             onPress={onComment ?? (() => router.push(`/posts/${id}`))}
           />
           {shared && (

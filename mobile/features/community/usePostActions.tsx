@@ -57,7 +57,7 @@ export const usePostActions = (
   const sheets = (
     <>
       {reposting && <RepostSheet original={reposting} onClose={() => setReposting(null)} />}
-      <ReportSheet target={reporting} onClose={closeReport} />
+      {reporting && <ReportSheet target={reporting} onClose={closeReport} />}
     </>
   );
 

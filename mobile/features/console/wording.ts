@@ -3,9 +3,8 @@ import type { ManagedRow } from '@student-career/contract/console-listings';
 import type { Candidate } from '@student-career/contract/console-people';
 import { countryName } from '@student-career/contract/countries';
 import type { ListingKind } from '@student-career/contract/listings';
-import { SUBJECT_LABELS } from '@student-career/contract/subjects';
 
-import { EDUCATION_LEVEL_LABELS } from '@/constants/labels';
+import { EDUCATION_LEVEL_LABELS, interestLabel } from '@/constants/labels';
 import type { ToneTag } from '@/features/listings/tags';
 import { deadlineText } from '@/features/listings/wording';
 import { longDate } from '@/utils/dates';
@@ -45,7 +44,4 @@ export const backgroundOf = ({ educationLevel, country, graduationYear }: Candid
     graduationYear !== null && `Class of ${graduationYear}`,
   );
 
-const SUBJECT_NAMES = new Map<string, string>(Object.entries(SUBJECT_LABELS));
-
-export const interestsOf = ({ interests }: Candidate): string =>
-  interests.map((interest) => SUBJECT_NAMES.get(interest) ?? interest).join(', ');
+export const interestsOf = ({ interests }: Candidate): string => interests.map(interestLabel).join(', ');

@@ -13,11 +13,10 @@ import Tag from '@/common/Tag';
 import EditGroupSheet from '@/features/conversation-info/EditGroupSheet';
 import PersonRow from '@/features/people/PersonRow';
 import { confirm } from '@/utils/confirm';
+import { openPerson } from '@/utils/navigation';
 import { attempt } from '@/utils/useAction';
 import { useMenu } from '@/utils/useMenu';
 import { plural } from '@/utils/words';
-
-const openProfile = ({ id }: Member): void => router.push(`/people/${id}`);
 
 interface MembersProps {
   conversation: Conversation;
@@ -40,7 +39,7 @@ const Members = ({ conversation }: MembersProps): ReactElement => {
   const manage = (member: Member): void =>
     showMenu(
       [
-        { label: 'View profile', onPress: () => openProfile(member) },
+        { label: 'View profile', onPress: () => openPerson(member.id) },
         {
           label: member.isAdmin ? 'Remove as admin' : 'Make admin',
           onPress: () => attempt(() => setAdmin(id, member.id, !member.isAdmin)),
@@ -84,7 +83,7 @@ const Members = ({ conversation }: MembersProps): ReactElement => {
             key={member.id}
             person={member}
             trailing={isGroup && member.isAdmin && <Tag tone="info" label="Admin" />}
-            onPress={() => (isAdmin ? manage(member) : openProfile(member))}
+            onPress={() => (isAdmin ? manage(member) : openPerson(member.id))}
           />
         ))}
       {editing && <EditGroupSheet group={conversation} onClose={() => setEditing(false)} />}

@@ -1,6 +1,5 @@
 import type { Message, SharedKind } from '@student-career/contract/chat-messages';
 import { previewOf } from '@student-career/contract/chat-rules';
-import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { useSharedMessages } from '@/api/conversations';
@@ -8,6 +7,7 @@ import Avatar from '@/common/Avatar';
 import EmptyState from '@/common/EmptyState';
 import PagedList from '@/common/PagedList';
 import Row from '@/common/Row';
+import { openListing } from '@/features/listings/openListing';
 import MessageRow from '@/features/messages/MessageRow';
 import { dotted } from '@/utils/words';
 
@@ -42,7 +42,7 @@ const drawListing = (message: Message): ReactElement => {
       leading={<Avatar square name={listing.orgName} />}
       title={listing.title}
       detail={dotted(listing.orgName, `from ${authorName}`)}
-      onPress={() => router.push(`/opportunities/${listing.id}`)}
+      onPress={() => openListing(listing.id)}
     />
   );
 };

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import Card from '@/common/Card';
 import Row from '@/common/Row';
 import Tag from '@/common/Tag';
-import { openListing } from '@/features/home/openListing';
+import { openListing } from '@/features/listings/openListing';
 import { closingTag, isNew } from '@/features/listings/tags';
 import { placeText } from '@/features/listings/wording';
 import { dotted } from '@/utils/words';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import Card from '@/common/Card';
 import Row from '@/common/Row';
-import { openListing } from '@/features/home/openListing';
+import { openListing } from '@/features/listings/openListing';
 import { closingTag } from '@/features/listings/tags';
 import { moneyText } from '@/features/listings/wording';
 import { dotted } from '@/utils/words';

@@ -8,6 +8,7 @@ import Card from '@/common/Card';
 import ProgressBar from '@/common/ProgressBar';
 import { applicationsLeft } from '@/features/applications/wording';
 import { levelText } from '@/features/learn/wording';
+import { numeral } from '@/utils/words';
 
 interface StandingProps {
   home: Home;
@@ -37,7 +38,7 @@ const Standing = ({ home: { allowance, coins, xp } }: StandingProps): ReactEleme
       <AppText variant="detail" color="muted">
         Coins
       </AppText>
-      <AppText variant="display">{coins.toLocaleString('en')}</AppText>
+      <AppText variant="display">{numeral(coins)}</AppText>
       <AppText variant="detail" color="muted">
         {levelText(xp)}
       </AppText>

@@ -1,12 +1,12 @@
 import { levelForXp, xpForLevel } from '@student-career/contract/economy';
 import type { ActivitySummary } from '@student-career/contract/learning';
 
-import { dotted, plural } from '@/utils/words';
+import { dotted, numeral, plural } from '@/utils/words';
 
 /** "Level 3 · 380 XP to go". */
 export const levelText = (xp: number): string => {
   const level = levelForXp(xp);
-  return dotted(`Level ${level}`, `${(xpForLevel(level + 1) - xp).toLocaleString('en')} XP to go`);
+  return dotted(`Level ${level}`, `${numeral(xpForLevel(level + 1) - xp)} XP to go`);
 };
 
 /** "5 questions · 3 min". */

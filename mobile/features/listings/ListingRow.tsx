@@ -1,6 +1,5 @@
 import type { ListingSummary } from '@student-career/contract/listings';
 import type { SearchHit } from '@student-career/contract/search';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import AppText from '@/common/AppText';
 import IconButton from '@/common/IconButton';
 import ResultRow from '@/common/ResultRow';
 import Highlighted from '@/features/listings/Highlighted';
+import { openListing } from '@/features/listings/openListing';
 import { dateNote, isNew, rowTags } from '@/features/listings/tags';
 import { placeSeenFrom, termsText } from '@/features/listings/wording';
 import { tapFeedback } from '@/utils/haptics';
@@ -37,7 +37,7 @@ const ListingRow = ({ listing, onOpen, onMenu, ...rest }: ListingRowProps): Reac
   const open = (): void => {
     rememberSummary(listing);
     if (onOpen) onOpen(listing);
-    else router.push(`/opportunities/${listing.id}`);
+    else openListing(listing.id);
   };
   const toggleSaved = (): void => {
     tapFeedback();

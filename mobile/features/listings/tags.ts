@@ -5,7 +5,7 @@ import type { Tone } from '@/constants/colors';
 import { answerRateText } from '@/features/listings/wording';
 import { daysUntil, relativeDay, shortDate } from '@/utils/dates';
 
-export const CLOSING_SOON_DAYS = 14;
+const CLOSING_SOON_DAYS = 14;
 const NEW_FOR_DAYS = 3;
 const RECENT_DAYS = 60;
 

@@ -8,7 +8,7 @@ import AppText from '@/common/AppText';
 import { firstName } from '@/features/thread/wording';
 
 /** "You: Thanks", "Mei: Photo", or the bare text in a direct conversation. */
-export const withAuthor = (message: Message, isGroup: boolean, viewerId: string): string => {
+const withAuthor = (message: Message, isGroup: boolean, viewerId: string): string => {
   if (message.line) return describeLine(message, message.line, viewerId);
   if (message.authorId === viewerId) return `You: ${previewOf(message)}`;
   return isGroup && message.authorId

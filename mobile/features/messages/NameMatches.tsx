@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useConversationSearch } from '@/api/conversations';
@@ -7,6 +6,7 @@ import ListHeading from '@/common/ListHeading';
 import ConversationRow from '@/features/messages/ConversationRow';
 import { openConversation } from '@/features/messages/openConversation';
 import PersonRow from '@/features/people/PersonRow';
+import { openPerson } from '@/utils/navigation';
 
 const SHOWN = 4;
 
@@ -30,7 +30,7 @@ const NameMatches = ({ query }: NameMatchesProps): ReactElement => {
       ))}
       {people.length > 0 && <ListHeading title="People" />}
       {people.map((person) => (
-        <PersonRow key={person.id} person={person} onPress={() => router.push(`/people/${person.id}`)} />
+        <PersonRow key={person.id} person={person} onPress={() => openPerson(person.id)} />
       ))}
       <ListHeading title="Messages" />
     </>

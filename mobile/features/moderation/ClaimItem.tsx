@@ -3,10 +3,10 @@ import type { WaitingClaim } from '@student-career/contract/moderation';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { openPrivateFile } from '@/api/media';
 import { approve, reject } from '@/api/moderation';
 import Avatar from '@/common/Avatar';
 import Button from '@/common/Button';
+import PrivateFileRow from '@/common/PrivateFileRow';
 import Row from '@/common/Row';
 import Tag from '@/common/Tag';
 import { ROLE_LABELS } from '@/constants/labels';
@@ -15,7 +15,7 @@ import type { AsksReason } from '@/features/moderation/ReasonSheet';
 import { confirm } from '@/utils/confirm';
 import { timeAgo } from '@/utils/dates';
 import { showToast } from '@/utils/toast';
-import { attempt, useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/useAction';
 import { dotted, plural } from '@/utils/words';
 
 const askToApprove = async (claim: WaitingClaim): Promise<void> => {
@@ -72,15 +72,7 @@ const ClaimItem = ({ claim, askReason }: ClaimItemProps): ReactElement => {
           title={claimant.name}
           detail={dotted(ROLE_LABELS[claimant.role], email)}
         />
-        {evidenceUrl ? (
-          <Row
-            bare
-            chevron
-            icon="document-text-outline"
-            title="Open the evidence"
-            onPress={() => attempt(() => openPrivateFile(evidenceUrl))}
-          />
-        ) : null}
+        {evidenceUrl ? <PrivateFileRow title="Open the evidence" url={evidenceUrl} /> : null}
       </View>
     </QueueItem>
   );

@@ -1,15 +1,10 @@
 import { reasonFormSchema } from '@student-career/contract/moderation';
 import { MAX_REASON_LENGTH } from '@student-career/contract/reports';
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 
-import Button from '@/common/Button';
-import FormError from '@/common/form/FormError';
+import FormSheet from '@/common/form/FormSheet';
 import TextField from '@/common/form/TextField';
-import { confirmDiscard } from '@/common/form/useLeaveGuard';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import { useSubmit } from '@/common/form/useSubmit';
-import Sheet from '@/common/Sheet';
 
 export interface ReasonRequest {
   title: string;
@@ -33,20 +28,15 @@ const ReasonSheet = ({
   onClose,
 }: ReasonSheetProps): ReactElement => {
   const form = useSchemaForm(reasonFormSchema, { reason: '' });
-  const { isDirty } = useFormState({ control: form.control });
-  const { submit, busy, failure } = useSubmit(form, ({ reason }) => decide(reason).then(onClose));
-  const leave = async (): Promise<void> => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
-
-  const footer = (
-    <>
-      <FormError message={failure} />
-      <Button variant="danger" label={confirmLabel} busy={busy} onPress={submit} />
-    </>
-  );
   return (
-    <Sheet open guarded={isDirty} title={title} footer={footer} onClose={() => void leave()}>
+    <FormSheet
+      destructive
+      title={title}
+      form={form}
+      submitLabel={confirmLabel}
+      onSubmit={({ reason }) => decide(reason)}
+      onClose={onClose}
+    >
       <TextField
         multiline
         control={form.control}
@@ -55,7 +45,7 @@ const ReasonSheet = ({
         hint={hint}
         limit={MAX_REASON_LENGTH}
       />
-    </Sheet>
+    </FormSheet>
   );
 };
 

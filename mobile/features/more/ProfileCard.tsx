@@ -10,6 +10,7 @@ import IconButton from '@/common/IconButton';
 import PersonName from '@/common/PersonName';
 import Touchable from '@/common/Touchable';
 import { ROLE_LABELS } from '@/constants/labels';
+import { openPerson } from '@/utils/navigation';
 import { dotted } from '@/utils/words';
 
 interface ProfileCardProps {
@@ -20,7 +21,7 @@ const ProfileCard = ({ user }: ProfileCardProps): ReactElement => (
   <Card className="flex-row items-center gap-1 pr-2">
     <Touchable
       aria-label={`Your profile, ${user.name}`}
-      onPress={() => router.push(`/people/${user.id}`)}
+      onPress={() => openPerson(user.id)}
       className="flex-1 flex-row items-center gap-3"
     >
       <Avatar name={user.name} url={user.avatarUrl} size={56} />

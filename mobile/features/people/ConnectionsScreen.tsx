@@ -1,5 +1,4 @@
 import type { ListedPerson } from '@student-career/contract/people';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,11 +12,12 @@ import TitleBar from '@/common/TitleBar';
 import UnderlineTabs from '@/common/UnderlineTabs';
 import PeopleSearch from '@/features/people/PeopleSearch';
 import PersonRow from '@/features/people/PersonRow';
+import { openPerson } from '@/utils/navigation';
 
 const TABS = optionsFrom({ find: 'Find people', following: 'Following', followers: 'Followers' });
 
 const drawPerson = (person: ListedPerson): ReactElement => (
-  <PersonRow chevron person={person} onPress={() => router.push(`/people/${person.id}`)} />
+  <PersonRow chevron person={person} onPress={() => openPerson(person.id)} />
 );
 
 const ConnectionsScreen = (): ReactElement => {

@@ -1,7 +1,5 @@
 import { countryName } from '@student-career/contract/countries';
 import type { PersonProfile } from '@student-career/contract/people';
-import { SUBJECT_LABELS } from '@student-career/contract/subjects';
-import type { Subject } from '@student-career/contract/subjects';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,9 +7,9 @@ import AppText from '@/common/AppText';
 import Avatar from '@/common/Avatar';
 import PersonName from '@/common/PersonName';
 import Tag from '@/common/Tag';
-import { ROLE_LABELS } from '@/constants/labels';
+import { interestLabel, ROLE_LABELS } from '@/constants/labels';
 import ProfileButtons from '@/features/people/ProfileButtons';
-import { dotted, plural } from '@/utils/words';
+import { dotted, numeral, plural } from '@/utils/words';
 
 interface ProfileHeaderProps {
   person: PersonProfile;
@@ -27,10 +25,7 @@ const ProfileHeader = ({ person }: ProfileHeaderProps): ReactElement => (
           {dotted(ROLE_LABELS[person.role], person.orgName, person.country && countryName(person.country))}
         </AppText>
         <AppText variant="detail" color="muted">
-          {dotted(
-            plural(person.followerCount, 'follower'),
-            `${person.followingCount.toLocaleString('en')} following`,
-          )}
+          {dotted(plural(person.followerCount, 'follower'), `${numeral(person.followingCount)} following`)}
         </AppText>
       </View>
     </View>
@@ -39,10 +34,7 @@ const ProfileHeader = ({ person }: ProfileHeaderProps): ReactElement => (
       {person.followsYou && <Tag tone="info" label="Follows you" />}
       {person.isSample && <Tag tone="warn" label="Sample account" />}
       {person.interests.map((interest) => (
-        <Tag
-          key={interest}
-          label={Object.hasOwn(SUBJECT_LABELS, interest) ? SUBJECT_LABELS[interest as Subject] : interest}
-        />
+        <Tag key={interest} label={interestLabel(interest)} />
       ))}
     </View>
     <View className="flex-row gap-2.5">

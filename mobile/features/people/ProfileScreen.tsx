@@ -55,10 +55,9 @@ const ProfileScreen = (): ReactElement => {
           />
         )}
       </ReadView>
-      <ReportSheet
-        target={reporting ? { targetType: 'user', targetId: id } : null}
-        onClose={() => setReporting(false)}
-      />
+      {reporting && (
+        <ReportSheet target={{ targetType: 'user', targetId: id }} onClose={() => setReporting(false)} />
+      )}
     </Screen>
   );
 };

@@ -3,13 +3,9 @@ import type { SavedListing } from '@student-career/contract/saved';
 import type { ReactElement } from 'react';
 
 import { trackListing } from '@/api/saved';
-import Button from '@/common/Button';
-import FormError from '@/common/form/FormError';
+import FormSheet from '@/common/form/FormSheet';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import { useSubmit } from '@/common/form/useSubmit';
-import Sheet from '@/common/Sheet';
-import { confirm } from '@/utils/confirm';
 
 const noteSchema = trackingSchema.pick(['note']);
 
@@ -20,27 +16,13 @@ interface NoteSheetProps {
 
 const NoteSheet = ({ listing: { id, title, note }, onClose }: NoteSheetProps): ReactElement => {
   const form = useSchemaForm(noteSchema, { note });
-  const { submit, busy, failure } = useSubmit(form, async (values) => {
-    await trackListing(id, values);
-    onClose();
-  });
-  const cancel = async (): Promise<void> => {
-    const question = { title: 'Discard your changes?', confirmLabel: 'Discard', destructive: true };
-    if (form.getValues('note') === note || (await confirm(question))) onClose();
-  };
-
   return (
-    <Sheet
-      open
-      guarded
+    <FormSheet
       title={title}
-      onClose={() => void cancel()}
-      footer={
-        <>
-          <FormError message={failure} />
-          <Button label="Save note" busy={busy} onPress={submit} />
-        </>
-      }
+      form={form}
+      submitLabel="Save note"
+      onSubmit={(values) => trackListing(id, values)}
+      onClose={onClose}
     >
       <TextField
         multiline
@@ -50,7 +32,7 @@ const NoteSheet = ({ listing: { id, title, note }, onClose }: NoteSheetProps): R
         hint="Only you can see it."
         limit={MAX_NOTE_LENGTH}
       />
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -2,7 +2,7 @@ import type { ListingSummary } from '@student-career/contract/listings';
 import type { ReactElement } from 'react';
 
 import Avatar from '@/common/Avatar';
-import Icon from '@/common/Icon';
+import CheckMark from '@/common/CheckMark';
 import Row from '@/common/Row';
 import { placeText } from '@/features/listings/wording';
 import { dotted } from '@/utils/words';
@@ -20,13 +20,7 @@ const PickRow = ({ listing, picked, onPress }: PickRowProps): ReactElement => (
     leading={<Avatar square name={listing.orgName} url={listing.orgLogoUrl} />}
     title={listing.title}
     detail={dotted(listing.orgName, placeText(listing), listing.status === 'closed' && 'Closed')}
-    trailing={
-      <Icon
-        name={picked ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={picked ? 'accent' : 'muted'}
-      />
-    }
+    trailing={<CheckMark checked={picked} />}
     onPress={onPress}
   />
 );

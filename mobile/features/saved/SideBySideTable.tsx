@@ -11,8 +11,10 @@ import AppText from '@/common/AppText';
 import ComparisonTable from '@/common/ComparisonTable';
 import type { ComparedRow } from '@/common/ComparisonTable';
 import Icon from '@/common/Icon';
+import { NOT_STATED } from '@/constants/labels';
 import { FIT_MARKS } from '@/features/listings/detail/FitLines';
-import { FACT_LABELS, keyFact, NOT_STATED, SEE_NOTE } from '@/features/listings/detail/keyFacts';
+import { FACT_LABELS, keyFact, SEE_NOTE } from '@/features/listings/detail/keyFacts';
+import { openListing } from '@/features/listings/openListing';
 import { answersText } from '@/features/listings/wording';
 import { dotted } from '@/utils/words';
 
@@ -67,7 +69,7 @@ const SideBySideTable = ({ listings }: SideBySideTableProps): ReactElement => {
     title: dotted(title, status === 'closed' && 'Closed'),
     orgName,
     logoUrl: orgLogoUrl,
-    onOpen: () => router.push(`/opportunities/${id}`),
+    onOpen: () => openListing(id),
     onRemove: () =>
       router.setParams({ ids: listings.flatMap((other) => (other.id === id ? [] : other.id)).join() }),
   }));

@@ -1,17 +1,16 @@
 import type { ScholarshipMatch } from '@student-career/contract/scholarships';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import FitLines from '@/features/listings/detail/FitLines';
 import ListingRow from '@/features/listings/ListingRow';
 
-interface MatchRowProps {
+interface MatchRowProps extends Pick<ComponentProps<typeof ListingRow>, 'bleed' | 'selected' | 'onOpen'> {
   match: ScholarshipMatch;
-  bleed?: boolean;
 }
 
-const MatchRow = ({ match, bleed }: MatchRowProps): ReactElement => (
-  <ListingRow listing={match} bleed={bleed}>
+const MatchRow = ({ match, ...row }: MatchRowProps): ReactElement => (
+  <ListingRow listing={match} {...row}>
     <View className="mt-1.5">
       <FitLines small lines={match.reasons.map((text) => ({ verdict: 'yes', text }))} />
     </View>

@@ -9,7 +9,7 @@ import { FILTERS, isChosen } from '@/features/search/filters';
 import type { Choice, Counts } from '@/features/search/filters';
 import type { FilterGroup } from '@/features/search/tabs';
 import type { SearchControl } from '@/features/search/useSearch';
-import { folded, plural } from '@/utils/words';
+import { folded, numeral, plural } from '@/utils/words';
 
 const SHOWN_AT_FIRST = 6;
 const SHOWN_AT_MOST = 30;
@@ -66,7 +66,7 @@ const FilterSection = ({ group, control, counts, action }: FilterSectionProps): 
         {shown.map(({ choice, count, selected, label }) => (
           <Chip
             key={choice.join()}
-            label={`${label} · ${count.toLocaleString('en')}`}
+            label={`${label} · ${numeral(count)}`}
             accessibilityLabel={`${label}, ${plural(count, 'result')}`}
             selected={selected}
             onPress={() => control.toggle(choice)}

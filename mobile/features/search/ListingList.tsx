@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ListingResults } from '@/api/search';
+import ListHeading from '@/common/ListHeading';
 import Notice from '@/common/Notice';
 import PagedList from '@/common/PagedList';
 import ListingRow from '@/features/listings/ListingRow';
 import ImpliedOffer from '@/features/search/ImpliedOffer';
-import ListLabel from '@/features/search/ListLabel';
 import NoMatches from '@/features/search/NoMatches';
 import Recommendations from '@/features/search/Recommendations';
 import ResultLine from '@/features/search/ResultLine';
@@ -54,7 +54,9 @@ const ListingList = ({ control, results, selectedId, onOpen }: ListingListProps)
       </View>
     ) : (
       <>
-        {row.id === firstNearId && <ListLabel title="Near matches" detail="These lack some of your words." />}
+        {row.id === firstNearId && (
+          <ListHeading title="Near matches" detail="These lack some of your words." />
+        )}
         <ListingRow listing={row} selected={row.id === selectedId} onOpen={onOpen} onMenu={showRowMenu} />
       </>
     );

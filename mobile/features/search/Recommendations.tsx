@@ -4,11 +4,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useScholarshipMatches } from '@/api/scholarships';
-import AppText from '@/common/AppText';
 import Button from '@/common/Button';
-import Icon from '@/common/Icon';
-import ListingRow from '@/features/listings/ListingRow';
-import ListLabel from '@/features/search/ListLabel';
+import ListHeading from '@/common/ListHeading';
+import MatchRow from '@/features/scholarships/MatchRow';
 
 const SHOWN_AT_FIRST = 3;
 const SHOWN_NEXT = 10;
@@ -32,24 +30,15 @@ const Recommendations = ({ selectedId, onOpen }: RecommendationsProps): ReactEle
   return (
     <>
       <View role="group" aria-label="Scholarships you match">
-        <ListLabel title="Scholarships you match" detail="By your profile, the soonest deadline first." />
+        <ListHeading title="Scholarships you match" detail="By your profile, the soonest deadline first." />
         {items.slice(0, shown).map((match) => (
-          <ListingRow key={match.id} listing={match} selected={match.id === selectedId} onOpen={onOpen}>
-            {match.reasons.map((reason) => (
-              <View key={reason} className="mt-0.5 flex-row items-center gap-1.5">
-                <Icon name="checkmark-circle" size={14} color="good" />
-                <AppText variant="detail" className="shrink">
-                  {reason}
-                </AppText>
-              </View>
-            ))}
-          </ListingRow>
+          <MatchRow key={match.id} match={match} selected={match.id === selectedId} onOpen={onOpen} />
         ))}
         {(hasMore || shown < items.length) && (
           <Button small variant="plain" label="Show more matches" onPress={showMore} />
         )}
       </View>
-      <ListLabel title="All scholarships" />
+      <ListHeading title="All scholarships" />
     </>
   );
 };

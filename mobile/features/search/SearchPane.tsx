@@ -10,6 +10,7 @@ import ChipStrip from '@/common/ChipStrip';
 import IconButton from '@/common/IconButton';
 import SearchField from '@/common/SearchField';
 import UnderlineTabs from '@/common/UnderlineTabs';
+import { openListing } from '@/features/listings/openListing';
 import FilterChips from '@/features/search/FilterChips';
 import { choicesOf } from '@/features/search/filters';
 import type { SearchTab } from '@/features/search/filters';
@@ -23,6 +24,7 @@ import { useResults } from '@/features/search/useResults';
 import type { SearchControl } from '@/features/search/useSearch';
 import { useSuggestionChips } from '@/features/search/useSuggestionChips';
 import { useSteady } from '@/features/search/useSteady';
+import { openOrganisation } from '@/utils/navigation';
 import { useIsWide } from '@/utils/useIsWide';
 import { dotted } from '@/utils/words';
 
@@ -54,7 +56,8 @@ const SearchPane = ({ control }: SearchPaneProps): ReactElement => {
   const open = useSteady(({ id }: { id: string }) => {
     settleQuery();
     if (isWide) change({ open: id });
-    else router.push(`/${forUniversities ? 'organisations' : 'opportunities'}/${id}`);
+    else if (forUniversities) openOrganisation(id);
+    else openListing(id);
   });
 
   const suggestions = useSuggestionChips(control, typing, stopTyping);

@@ -3,7 +3,6 @@ import type { ListingKind } from '@student-career/contract/listings';
 import { formatAmount } from '@student-career/contract/money';
 import type { FilterName, ValueCount } from '@student-career/contract/search';
 import { SUBJECT_LABELS } from '@student-career/contract/subjects';
-import dayjs from 'dayjs';
 
 import {
   BASIS_LABELS,
@@ -13,7 +12,8 @@ import {
   WORK_MODE_LABELS,
 } from '@/features/listings/labels';
 import { durationText } from '@/features/listings/wording';
-import { plural } from '@/utils/words';
+import { monthName } from '@/utils/dates';
+import { numeral, plural } from '@/utils/words';
 
 export type SearchTab = ListingKind | 'university';
 export type Filter = Exclude<FilterName, 'kind'> | 'maxRanking';
@@ -52,7 +52,7 @@ export const FILTERS: Record<Filter, FilterKind> = {
   language: { many: true, label: (language) => `In ${language}` },
   intake: {
     many: true,
-    label: (month) => dayjs(new Date(2000, Number(month) - 1)).format('[Starts in] MMMM'),
+    label: (month) => `Starts in ${monthName(Number(month))}`,
   },
   studyMode: { many: true, label: named(STUDY_MODE_LABELS) },
   visa: { label: named({ sponsors: 'Sponsors visas', possible: 'Visa not ruled out' }) },
@@ -64,7 +64,7 @@ export const FILTERS: Record<Filter, FilterKind> = {
   maxMonths: { label: (months) => `${durationText(Number(months))} or less` },
   postedWithinDays: { label: (days) => `Past ${span(days)}` },
   closesWithinDays: { label: (days) => `Closes within ${plural(Number(days), 'day')}` },
-  maxRanking: { label: (rank) => `Top ${Number(rank).toLocaleString('en')}` },
+  maxRanking: { label: (rank) => `Top ${numeral(Number(rank))}` },
   minPay: { money: true, label: (pay, currency) => `${formatAmount(Number(pay), currency)}+ a year` },
   minTuition: { money: true, label: (fee, currency) => `From ${formatAmount(Number(fee), currency)}` },
   maxTuition: {

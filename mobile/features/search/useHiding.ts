@@ -1,10 +1,10 @@
 import type { ListingSummary } from '@student-career/contract/listings';
 import type { SearchHit } from '@student-career/contract/search';
-import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { hide, unhide } from '@/api/search';
 import { useSteady } from '@/features/search/useSteady';
+import { openOrganisation } from '@/utils/navigation';
 import { attempt } from '@/utils/useAction';
 import { useMenu } from '@/utils/useMenu';
 
@@ -39,7 +39,7 @@ export const useHiding = (hits: SearchHit[], listKey: string): Hiding => {
       });
     showMenu(
       [
-        { label: `About ${orgName}`, onPress: () => router.push(`/organisations/${orgId}`) },
+        { label: `About ${orgName}`, onPress: () => openOrganisation(orgId) },
         { label: 'Hide this listing', onPress: () => hideAs(id, `${title} is hidden`) },
         {
           label: `Hide everything from ${orgName}`,

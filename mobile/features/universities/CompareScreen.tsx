@@ -14,6 +14,7 @@ import StaleNote from '@/common/StaleNote';
 import TitleBar from '@/common/TitleBar';
 import { toggleCompared, useCompared } from '@/features/universities/compared';
 import { addressText, UNIVERSITY_FACTS } from '@/features/universities/wording';
+import { openOrganisation } from '@/utils/navigation';
 
 const ROWS: { label: string; read: (university: Organisation) => string | null; long?: true }[] = [
   { label: 'Place', read: (university) => addressText(university) || null },
@@ -37,7 +38,7 @@ const CompareScreen = (): ReactElement => {
     title: university.name,
     orgName: university.name,
     logoUrl: reads[index]?.data?.logoUrl,
-    onOpen: () => router.push(`/organisations/${university.id}`),
+    onOpen: () => openOrganisation(university.id),
     onRemove: () => toggleCompared(university),
   }));
   const rows = ROWS.map(({ read, ...row }) => ({

@@ -7,19 +7,18 @@ import Avatar from '@/common/Avatar';
 import Markdown from '@/common/markdown/Markdown';
 import MediaImage from '@/common/MediaImage';
 import Notice from '@/common/Notice';
+import Section from '@/common/Section';
 import Tag from '@/common/Tag';
 import TextLink from '@/common/TextLink';
+import { NOT_STATED } from '@/constants/labels';
 import { answersText } from '@/features/listings/wording';
-import { addressText, NOT_STATED, UNIVERSITY_FACTS } from '@/features/universities/wording';
+import { addressText, UNIVERSITY_FACTS } from '@/features/universities/wording';
 
 const drawSection = (title: string, source: string): ReactElement | false =>
   source !== '' && (
-    <View className="gap-2">
-      <AppText role="heading" variant="heading">
-        {title}
-      </AppText>
+    <Section title={title}>
       <Markdown source={source} />
-    </View>
+    </Section>
   );
 
 interface OrganisationIntroProps {

@@ -9,7 +9,7 @@ import ChipStrip from '@/common/ChipStrip';
 import PagedList from '@/common/PagedList';
 import { KIND_LABELS } from '@/features/listings/labels';
 import ListingRow from '@/features/listings/ListingRow';
-import { dotted } from '@/utils/words';
+import { dotted, numeral } from '@/utils/words';
 
 interface OrganisationListingsProps {
   orgId: string;
@@ -22,7 +22,7 @@ const OrganisationListings = ({ orgId, intro }: OrganisationListingsProps): Reac
   const list = useListingSearch({ orgId, kind });
   const kinds = (list.data?.counts?.kind ?? []).map(({ value, count }) => {
     const name = value as ListingKind;
-    return { name, label: dotted(KIND_LABELS[name], count.toLocaleString('en')) };
+    return { name, label: dotted(KIND_LABELS[name], numeral(count)) };
   });
 
   const header = (

@@ -1,14 +1,13 @@
 import type { ListingSummary } from '@student-career/contract/listings';
 import type { Organisation } from '@student-career/contract/organisations';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { rememberSummary } from '@/api/listings';
 import Button from '@/common/Button';
 import Sheet from '@/common/Sheet';
 import ApplySheet from '@/features/applications/ApplySheet';
+import { openListing } from '@/features/listings/openListing';
 import { showCompare, toggleCompared, useIsCompared } from '@/features/universities/compared';
 import ProgramChoices from '@/features/universities/ProgramChoices';
 import { openLink } from '@/utils/links';
@@ -30,8 +29,7 @@ const UniversityActions = ({ university }: UniversityActionsProps): ReactElement
   const pick = (program: ListingSummary): void => {
     setChoosing(false);
     if (program.appliesHere && !program.applied) return setApplyingTo(program);
-    rememberSummary(program);
-    router.push(`/opportunities/${program.id}`);
+    openListing(program);
   };
 
   return (
@@ -49,7 +47,7 @@ const UniversityActions = ({ university }: UniversityActionsProps): ReactElement
       <Sheet open={choosing} tall={many} title="Which program?" onClose={() => setChoosing(false)}>
         <ProgramChoices orgId={id} searchable={many} onPick={pick} />
       </Sheet>
-      {applyingTo && <ApplySheet visible listing={applyingTo} onClose={() => setApplyingTo(undefined)} />}
+      {applyingTo && <ApplySheet listing={applyingTo} onClose={() => setApplyingTo(undefined)} />}
     </View>
   );
 };

@@ -1,5 +1,4 @@
 import type { OrganisationSummary } from '@student-career/contract/organisations';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 
@@ -9,6 +8,7 @@ import ResultRow from '@/common/ResultRow';
 import { toggleCompared, useIsCompared } from '@/features/universities/compared';
 import SaveUniversityButton from '@/features/universities/SaveUniversityButton';
 import { addressText, rankingText, tuitionText } from '@/features/universities/wording';
+import { openOrganisation } from '@/utils/navigation';
 import { plural } from '@/utils/words';
 
 interface UniversityRowProps {
@@ -44,7 +44,7 @@ const UniversityRow = ({ university, onOpen, selected }: UniversityRowProps): Re
       ]}
       tags={tags.filter((tag) => !!tag)}
       selected={selected}
-      onPress={() => (onOpen ? onOpen(university) : router.push(`/organisations/${id}`))}
+      onPress={() => (onOpen ? onOpen(university) : openOrganisation(id))}
       actions={
         <>
           <SaveUniversityButton inRow university={university} />

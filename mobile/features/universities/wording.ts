@@ -2,14 +2,14 @@ import { countryName } from '@student-career/contract/countries';
 import { formatAmount } from '@student-career/contract/money';
 import type { OrganisationSummary } from '@student-career/contract/organisations';
 
-export const NOT_STATED = 'Not stated';
+import { numeral } from '@/utils/words';
 
 /** "Munich, Germany". */
 export const addressText = ({ city, country }: OrganisationSummary): string =>
   [city, country && countryName(country)].filter(Boolean).join(', ');
 
 export const rankingText = ({ ranking }: OrganisationSummary): string | null =>
-  ranking === null ? null : `#${ranking.toLocaleString('en')}`;
+  ranking === null ? null : `#${numeral(ranking)}`;
 
 const yearly = (cost: number | null, currency: string | null): string | null =>
   cost === null || currency === null ? null : `${formatAmount(Math.round(cost), currency)} a year`;
@@ -26,5 +26,5 @@ export const UNIVERSITY_FACTS: { label: string; read: (university: OrganisationS
     { label: 'Ranking', read: rankingText },
     { label: 'Tuition', read: tuitionText },
     { label: 'Living cost', read: livingText },
-    { label: 'Open programs', read: ({ programCount }) => programCount.toLocaleString('en') },
+    { label: 'Open programs', read: ({ programCount }) => numeral(programCount) },
   ];

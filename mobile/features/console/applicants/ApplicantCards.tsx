@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { openPrivateFile } from '@/api/media';
 import AppText from '@/common/AppText';
 import Card from '@/common/Card';
 import Notice from '@/common/Notice';
+import PrivateFileRow from '@/common/PrivateFileRow';
 import Row from '@/common/Row';
 import ApplicantRow from '@/features/console/applicants/ApplicantRow';
 import { backgroundOf, interestsOf } from '@/features/console/wording';
-import { attempt } from '@/utils/useAction';
+import { openPerson } from '@/utils/navigation';
 
 const factsOf = ({ email, gpa, needFlag }: Applicant, person: Candidate): [string, string | null][] => [
   ['Background', backgroundOf(person)],
@@ -43,11 +43,7 @@ const ApplicantCards = ({ applicant }: ApplicantCardsProps): ReactElement => {
   return (
     <>
       <Card className="py-2">
-        <ApplicantRow
-          bare
-          applicant={applicant}
-          onPress={person ? () => router.push(`/people/${person.id}`) : undefined}
-        />
+        <ApplicantRow bare applicant={applicant} onPress={person ? () => openPerson(person.id) : undefined} />
         {person && (
           <Row
             bare
@@ -57,15 +53,7 @@ const ApplicantCards = ({ applicant }: ApplicantCardsProps): ReactElement => {
             onPress={() => router.push(`/messages/new?to=${person.id}&listing=${listingId}`)}
           />
         )}
-        {cvUrl ? (
-          <Row
-            bare
-            chevron
-            icon="document-text-outline"
-            title="Open CV"
-            onPress={() => attempt(() => openPrivateFile(cvUrl))}
-          />
-        ) : null}
+        {cvUrl ? <PrivateFileRow title="Open CV" url={cvUrl} /> : null}
       </Card>
       {person && status !== 'withdrawn' ? (
         <Card title="Cover note">

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import Avatar from '@/common/Avatar';
-import Icon from '@/common/Icon';
+import CheckMark from '@/common/CheckMark';
 import Row from '@/common/Row';
 import Tag from '@/common/Tag';
 import { STATUS_TAGS } from '@/features/applications/wording';
@@ -26,9 +26,7 @@ const ApplicantRow = ({ applicant, bare, checked, onPress }: ApplicantRowProps):
     role: 'checkbox' as const,
     'aria-checked': checked,
     chevron: false,
-    trailing: (
-      <Icon name={checked ? 'checkmark-circle' : 'ellipse-outline'} color={checked ? 'info' : 'muted'} />
-    ),
+    trailing: <CheckMark checked={checked} />,
   };
 
   return (

@@ -20,6 +20,7 @@ import TitleBar from '@/common/TitleBar';
 import { EDUCATION_LEVEL_LABELS } from '@/constants/labels';
 import OptionChip from '@/features/console/OptionChip';
 import { backgroundOf, interestsOf } from '@/features/console/wording';
+import { openPerson } from '@/utils/navigation';
 import { useDebounced } from '@/utils/useDebounced';
 
 const FILTERS = [
@@ -33,7 +34,7 @@ const drawRow = (student: Candidate): ReactElement => (
     leading={<Avatar name={student.name} url={student.avatarUrl} />}
     title={student.name}
     detail={backgroundOf(student)}
-    onPress={() => router.push(`/people/${student.id}`)}
+    onPress={() => openPerson(student.id)}
     action={
       <IconButton
         icon="chatbubble-outline"

@@ -17,7 +17,7 @@ import Tag from '@/common/Tag';
 import OrganisationPicker from '@/features/console/home/OrganisationPicker';
 import { standingOf } from '@/features/console/wording';
 import { attempt } from '@/utils/useAction';
-import { plural } from '@/utils/words';
+import { numeral, plural } from '@/utils/words';
 
 const link = (
   title: string,
@@ -37,7 +37,7 @@ const WorkspaceCards = ({ workspace }: WorkspaceCardsProps): ReactElement => {
   const { role, verified } = useMe();
   const hasSeveral = useManagedOrganisations().items.length > 1;
   const [switching, setSwitching] = useState(false);
-  const waiting = unreviewed > 0 && <Tag label={`${unreviewed.toLocaleString('en')} new`} tone="info" />;
+  const waiting = unreviewed > 0 && <Tag label={`${numeral(unreviewed)} new`} tone="info" />;
 
   return (
     <>

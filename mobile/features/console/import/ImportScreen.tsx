@@ -14,10 +14,11 @@ import InWorkspace from '@/features/console/InWorkspace';
 import { pickDocument } from '@/utils/pickFiles';
 import type { PickedFile } from '@/utils/pickFiles';
 import { attempt } from '@/utils/useAction';
+import { numeral } from '@/utils/words';
 
 const TITLE = 'Import listings';
 const { bytes, rows } = IMPORT_UPLOAD_LIMITS;
-const LIMITS = `${bytes / 2 ** 20} MB and ${rows.toLocaleString('en')} rows`;
+const LIMITS = `${bytes / 2 ** 20} MB and ${numeral(rows)} rows`;
 
 const ImportScreen = (): ReactElement => {
   const [file, setFile] = useState<PickedFile>();

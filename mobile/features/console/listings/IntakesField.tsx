@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -7,9 +6,10 @@ import Chip from '@/common/Chip';
 import FieldFrame from '@/common/form/FieldFrame';
 import { toggled } from '@/common/options';
 import type { SectionProps } from '@/features/console/listings/FormSection';
+import { monthName } from '@/utils/dates';
 
 const LABEL = 'Starts in';
-const MONTHS = Array.from({ length: 12 }, (_unused, index) => dayjs(new Date(2000, index)).format('MMM'));
+const MONTHS = Array.from({ length: 12 }, (_unused, index) => monthName(index + 1, 'MMM'));
 
 const IntakesField = ({ control }: Pick<SectionProps, 'control'>): ReactElement => {
   const { value, onChange } = useController({ control, name: 'intakes' }).field;

@@ -10,6 +10,7 @@ import Notice from '@/common/Notice';
 import Row from '@/common/Row';
 import Tag from '@/common/Tag';
 import { listingLine, listingTag } from '@/features/console/wording';
+import { openListing } from '@/features/listings/openListing';
 import { confirm } from '@/utils/confirm';
 import { goBack } from '@/utils/navigation';
 import { showToast } from '@/utils/toast';
@@ -70,13 +71,7 @@ const ListingControls = ({ listing }: ListingControlsProps): ReactElement => {
             onPress={() => router.push(`/console/applicants?listing=${id}`)}
           />
         )}
-        <Row
-          bare
-          chevron
-          icon="eye-outline"
-          title="Preview"
-          onPress={() => router.push(`/opportunities/${id}`)}
-        />
+        <Row bare chevron icon="eye-outline" title="Preview" onPress={() => openListing(id)} />
         <Row
           bare
           chevron

@@ -21,7 +21,7 @@ import { confirm } from '@/utils/confirm';
 import { showToast } from '@/utils/toast';
 import { useAction } from '@/utils/useAction';
 import { useDebounced } from '@/utils/useDebounced';
-import { plural } from '@/utils/words';
+import { numeral, plural } from '@/utils/words';
 
 const TABS = optionsFrom({ all: 'All', open: 'Open', draft: 'Drafts', closed: 'Closed' });
 
@@ -35,7 +35,7 @@ const drawRow = (listing: ManagedRow): ReactElement => (
     <View className="mt-1 flex-row flex-wrap gap-1.5">
       <Tag {...listingTag(listing)} />
       {listing.applicants > 0 && <Tag label={plural(listing.applicants, 'applicant')} />}
-      {listing.unreviewed > 0 && <Tag label={`${listing.unreviewed.toLocaleString('en')} new`} tone="info" />}
+      {listing.unreviewed > 0 && <Tag label={`${numeral(listing.unreviewed)} new`} tone="info" />}
     </View>
   </Row>
 );

@@ -63,7 +63,7 @@ const ApplyBar = ({ listing }: ApplyBarProps): ReactElement => {
         />
       )}
       <View className="flex-1">{mainButton()}</View>
-      {appliesHere && <ApplySheet listing={listing} visible={applying} onClose={() => setApplying(false)} />}
+      {appliesHere && applying && <ApplySheet listing={listing} onClose={() => setApplying(false)} />}
     </View>
   );
 };

@@ -6,13 +6,14 @@ import { useSimilarListings } from '@/api/listings';
 import AppText from '@/common/AppText';
 import Markdown from '@/common/markdown/Markdown';
 import Notice from '@/common/Notice';
+import Section from '@/common/Section';
 import Tag from '@/common/Tag';
+import { NOT_STATED } from '@/constants/labels';
 import { skillTags } from '@/features/listings/detail/detailTags';
 import FitCard from '@/features/listings/detail/FitCard';
 import MoreActions from '@/features/listings/detail/MoreActions';
 import ProgramCosts from '@/features/listings/detail/ProgramCosts';
 import ScholarshipsThere from '@/features/listings/detail/ScholarshipsThere';
-import Section from '@/features/listings/detail/Section';
 import SourcedTags from '@/features/listings/detail/SourcedTags';
 import ListingRow from '@/features/listings/ListingRow';
 
@@ -47,7 +48,7 @@ const DetailBody = ({ listing }: DetailBodyProps): ReactElement => {
         <Markdown source={requirements} />
       ) : requirements || isProgram ? (
         <Section title={isProgram ? 'Entry requirements' : 'Requirements'}>
-          {requirements ? <Markdown source={requirements} /> : <AppText color="muted">Not stated</AppText>}
+          {requirements ? <Markdown source={requirements} /> : <AppText color="muted">{NOT_STATED}</AppText>}
         </Section>
       ) : null}
       {skills.length > 0 && (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +10,7 @@ import FactGrid from '@/features/listings/detail/FactGrid';
 import type { ShownListing } from '@/features/listings/detail/shown';
 import SourcedTags from '@/features/listings/detail/SourcedTags';
 import { answersText } from '@/features/listings/wording';
+import { openOrganisation } from '@/utils/navigation';
 
 const recordOf = ({ answers, appliesHere }: ShownListing): string => {
   if (!appliesHere) return 'Applications go to them and cost no coins';
@@ -27,7 +27,7 @@ const DetailHead = ({ listing }: DetailHeadProps): ReactElement => (
     <Touchable
       role="link"
       feedback="tint"
-      onPress={() => router.push(`/organisations/${listing.orgId}`)}
+      onPress={() => openOrganisation(listing.orgId)}
       className="flex-row items-center gap-3 rounded-xl"
     >
       <Avatar square size={48} name={listing.orgName} url={listing.orgLogoUrl} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@/common/AppText';
-import { NOT_STATED } from '@/features/listings/detail/keyFacts';
+import { NOT_STATED } from '@/constants/labels';
 
 interface FactValueProps {
   /** Undefined while it loads. */

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { setSaved } from '@/api/saved';
 import IconButton from '@/common/IconButton';
 import { calendarAction } from '@/features/listings/detail/calendarAction';
+import { listingRoute } from '@/features/listings/openListing';
 import { tapFeedback } from '@/utils/haptics';
 import { shareRoute } from '@/utils/links';
 import { attempt } from '@/utils/useAction';
@@ -22,7 +23,7 @@ const HeaderActions = ({ listing }: HeaderActionsProps): ReactElement => {
     showMenu([
       {
         label: 'Share a link',
-        onPress: () => attempt(() => shareRoute(`/opportunities/${id}`, `${title} at ${orgName}`)),
+        onPress: () => attempt(() => shareRoute(listingRoute(id), `${title} at ${orgName}`)),
       },
       { label: 'Send in a chat', onPress: () => router.push(`/messages/share?listing=${id}`) },
       calendarAction(listing),

@@ -34,10 +34,9 @@ const MoreActions = ({ listing }: MoreActionsProps): ReactElement => {
         />
       ) : null}
       <Row bare icon="flag-outline" title="Report this listing" onPress={() => setReporting(true)} />
-      <ReportSheet
-        target={reporting ? { targetType: 'listing', targetId: id } : null}
-        onClose={() => setReporting(false)}
-      />
+      {reporting && (
+        <ReportSheet target={{ targetType: 'listing', targetId: id }} onClose={() => setReporting(false)} />
+      )}
     </View>
   );
 };

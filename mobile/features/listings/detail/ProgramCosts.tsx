@@ -1,7 +1,6 @@
 import { totalText } from '@student-career/contract/costs';
 import { countryName } from '@student-career/contract/countries';
 import type { Listing } from '@student-career/contract/listings';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useProgramCosts } from '@/api/listings';
@@ -9,9 +8,10 @@ import AppText from '@/common/AppText';
 import Avatar from '@/common/Avatar';
 import Card from '@/common/Card';
 import Row from '@/common/Row';
+import Section from '@/common/Section';
 import Skeleton from '@/common/Skeleton';
-import Section from '@/features/listings/detail/Section';
 import { messageOf } from '@/utils/errors';
+import { openOrganisation } from '@/utils/navigation';
 import { dotted } from '@/utils/words';
 
 interface ProgramCostsProps {
@@ -49,7 +49,7 @@ const ProgramCosts = ({ listing: { id, orgId, orgName, orgLogoUrl } }: ProgramCo
           leading={<Avatar square name={orgName} url={orgLogoUrl} />}
           title={orgName}
           detail={dotted(!!ranking && `Ranked ${ranking}`, city, country && countryName(country))}
-          onPress={() => router.push(`/organisations/${orgId}`)}
+          onPress={() => openOrganisation(orgId)}
         />
       </Section>
     </>

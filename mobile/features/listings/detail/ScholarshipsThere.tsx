@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useScholarshipMatches } from '@/api/scholarships';
 import Button from '@/common/Button';
 import Row from '@/common/Row';
-import Section from '@/features/listings/detail/Section';
+import Section from '@/common/Section';
 import MatchRow from '@/features/scholarships/MatchRow';
 
 interface ScholarshipsThereProps {

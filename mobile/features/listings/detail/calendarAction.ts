@@ -1,6 +1,7 @@
 import { CALENDAR_MIME_TYPE, calendarFile } from '@student-career/contract/calendar';
 import type { ListingSummary } from '@student-career/contract/listings';
 
+import { listingRoute } from '@/features/listings/openListing';
 import type { MenuItem } from '@/utils/useMenu';
 import { saveFile } from '@/utils/saveFile';
 import { publicLink } from '@/utils/serverUrl';
@@ -14,7 +15,7 @@ export const calendarAction = (listing: ListingSummary): MenuItem | null => {
   const event = {
     id: `deadline-${id}`,
     title: `${deadlineRecurs ? 'Usual deadline' : 'Deadline'}: ${title} at ${orgName}`,
-    description: publicLink(`/opportunities/${id}`),
+    description: publicLink(listingRoute(id)),
     when: { day: deadline },
   };
   return {

@@ -1,7 +1,7 @@
 import { countryName } from '@student-career/contract/countries';
 import type { ListingKind, Place } from '@student-career/contract/listings';
-import dayjs from 'dayjs';
 
+import { NOT_STATED } from '@/constants/labels';
 import type { ShownListing } from '@/features/listings/detail/shown';
 import {
   BASIS_LABELS,
@@ -12,10 +12,9 @@ import {
 } from '@/features/listings/labels';
 import { VISA_TAGS } from '@/features/listings/tags';
 import { deadlineText, durationText, moneyText, placeText } from '@/features/listings/wording';
-import { longDate } from '@/utils/dates';
+import { longDate, monthName } from '@/utils/dates';
 import { dotted } from '@/utils/words';
 
-export const NOT_STATED = 'Not stated';
 export const SEE_NOTE = 'See the note below';
 export const PLACES_IN_GRID = 3;
 export const COUNTRIES_IN_GRID = 3;
@@ -67,9 +66,7 @@ const READERS = {
   Level: ({ degreeLevel }) => degreeLevel && DEGREE_LEVEL_LABELS[degreeLevel],
   Duration: length,
   Intakes: ({ intakes, startsOn }) =>
-    startsOn
-      ? longDate(startsOn)
-      : intakes?.map((month) => dayjs(new Date(2000, month - 1)).format('MMMM')).join(', '),
+    startsOn ? longDate(startsOn) : intakes?.map((month) => monthName(month)).join(', '),
   Language: ({ languages }) => languages?.join(', '),
   Study: ({ studyModes }) => studyModes?.map((mode) => STUDY_MODE_LABELS[mode]).join(', '),
   Basis: ({ basis }) => basis && BASIS_LABELS[basis],
