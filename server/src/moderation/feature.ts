@@ -13,7 +13,7 @@ import {
 
 import type { Feature } from '../platform/feature';
 import { readCases, readTakedowns } from './cases';
-import { readLog } from './log';
+import { forgetInLog, readLog } from './log';
 import { seedQueue } from './samples';
 import { readSuspensions, unsuspend } from './suspensions';
 import { decide, restoreHidden } from './verdicts';
@@ -32,5 +32,6 @@ export const moderation: Feature = {
     api.handle(liftSuspension, ({ ctx, user, params }) => unsuspend(ctx, user.id, params.userId));
     api.handle(listModerationLog, ({ ctx, query }) => readLog(ctx, query));
   },
+  forgetAccount: forgetInLog,
   samples: seedQueue,
 };

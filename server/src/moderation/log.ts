@@ -15,6 +15,15 @@ export const record = async (ctx: Context, decision: Decision): Promise<void> =>
     .execute();
 };
 
+/** A claim's subject and a moderator's reason can name the person. What was decided, by whom and when, stays. */
+export const forgetInLog = async (ctx: Context, userId: string): Promise<void> => {
+  await ctx.db
+    .updateTable('moderationLog')
+    .set({ subject: null, reason: null })
+    .where('personId', '=', userId)
+    .execute();
+};
+
 export const readLog = (ctx: Context, page: PageQuery): Promise<Page<LogEntry>> => {
   const entries = ctx.db
     .selectFrom('moderationLog as log')

@@ -23,6 +23,7 @@ import { say, signUpCircle, startChat } from '../chat/testing/device';
 import { closeListings } from '../listings/close';
 import { deliverQueuedMail } from '../notifications/outbox';
 import { toJson } from '../platform/database/tables';
+import { deleteAccount } from '../privacy/delete-account';
 import { A_PDF, addListing, addOrganisation, signUpEmployer } from '../testing/listings';
 import { useTestServer } from '../testing/server';
 import type { Tester } from '../testing/server';
@@ -248,8 +249,13 @@ describe('reports', () => {
     await moderator.call(queue.liftSuspension, { params: { userId: owner.id } });
     const { user } = await openSession(server.ctx, await readAccount(server.ctx, owner.id));
     expect(user).toMatchObject({ verified: false, orgId: null });
-    await server.ctx.db.deleteFrom('users').where('id', '=', owner.id).execute();
+    await deleteAccount(server.ctx, owner.id);
     expect(await lastEntry()).toMatchObject({ action: 'unsuspend', moderatorName: 'Noor', personName: null });
+    const { items } = await moderator.call(queue.listModerationLog);
+    expect(items.slice(1, 3)).toMatchObject([
+      { action: 'suspend', reason: null },
+      { action: 'hide', subject: null, reason: null },
+    ]);
   });
 
   test('a moderator is not suspended, and the report stays open', async () => {
