@@ -6,7 +6,7 @@ import { PREMIUM_GRANT } from '@student-career/contract/economy';
 import { getPlan, verifyReceipt } from '@student-career/contract/plan';
 import { DELETE_WORD, deleteMe } from '@student-career/contract/privacy';
 import { DAY_MS } from '@student-career/contract/time';
-import { afterEach, describe, expect, test } from 'vitest';
+import { afterEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import { sha256 } from '../platform/secrets';
 import { useTestServer } from '../testing/server';
@@ -118,6 +118,14 @@ describe.each(Object.entries(SELLERS))('%s', (_store, sell) => {
       await refused(redeem(buyer, await sell({ ...terms, ...wrong })));
     }
     expect(await afterDays(0, buyer)).toEqual(['free', undefined, 0]);
+  });
+
+  test('a sandbox purchase counts where the operator allows it', async () => {
+    const { buyer, terms } = await newBuyer();
+    const settings = server.ctx.config.stores;
+    settings.sandbox = true;
+    onTestFinished(() => void (settings.sandbox = false));
+    expect(await redeem(buyer, await sell({ ...terms, sandbox: true }))).toMatchObject({ plan: 'premium' });
   });
 
   test('a store that is down takes nothing away, and is asked again', async () => {

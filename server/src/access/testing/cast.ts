@@ -29,6 +29,8 @@ export const SECRETS: Record<string, readonly Actor[]> = {
   'secretclaimant@': ['claimant', 'moderator'],
   '3.8765': ['student', 'owner'],
   '2.3456': ['friend'],
+  // Both applied to a job, which shares no need flag.
+  '"needFlag":true': ['student', 'friend'],
   secretcovernote: ['student', 'owner'],
   secretwithdrawnnote: ['friend'],
   secretdraft: ['owner'],

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 
 /** Bookkeeping that a read or a refusal may change. */
-const UNWATCHED = ['search_changes', 'rate_limits'];
+const UNWATCHED = ['search_changes'];
 
 const WATCH = `
   create schema rewind;
