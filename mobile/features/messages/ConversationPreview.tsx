@@ -1,20 +1,9 @@
 import type { Conversation } from '@student-career/contract/chat';
-import type { Message } from '@student-career/contract/chat-messages';
-import { describeLine, previewOf } from '@student-career/contract/chat-rules';
 import type { ReactNode } from 'react';
 
 import { useChat } from '@/api/chatEngine';
 import AppText from '@/common/AppText';
-import { firstName } from '@/features/thread/wording';
-
-/** "You: Thanks", "Mei: Photo", or the bare text in a direct conversation. */
-const withAuthor = (message: Message, isGroup: boolean, viewerId: string): string => {
-  if (message.line) return describeLine(message, message.line, viewerId);
-  if (message.authorId === viewerId) return `You: ${previewOf(message)}`;
-  return isGroup && message.authorId
-    ? `${firstName(message.authorName)}: ${previewOf(message)}`
-    : previewOf(message);
-};
+import { firstName, withAuthor } from '@/features/thread/wording';
 
 interface ConversationPreviewProps {
   conversation: Conversation;

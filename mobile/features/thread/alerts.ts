@@ -1,10 +1,9 @@
 import type { Conversation } from '@student-career/contract/chat';
 import type { Message } from '@student-career/contract/chat-messages';
-import { previewOf } from '@student-career/contract/chat-rules';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
-import { firstName } from '@/features/thread/wording';
+import { withAuthor } from '@/features/thread/wording';
 import { onAccountChange } from '@/utils/accountStorage';
 import { notifyNow } from '@/utils/notifications';
 
@@ -33,7 +32,7 @@ export const markInView = (conversationId: string): (() => void) => {
 };
 
 export const alertOfMessage = (message: Message, { id, title, pictureUrl, isGroup }: Conversation): void => {
-  const body = (isGroup ? `${firstName(message.authorName)}: ` : '') + previewOf(message);
+  const body = withAuthor(message, isGroup);
   if (AppState.currentState === 'background') void notifyNow({ title, body, link: `/conversations/${id}` });
   else if (id !== inView) useBanner.setState({ banner: { conversationId: id, title, body, pictureUrl } });
 };

@@ -1,6 +1,6 @@
 import type { Conversation } from '@student-career/contract/chat';
 import type { Message } from '@student-career/contract/chat-messages';
-import { DELETED_USER, deliveryOf } from '@student-career/contract/chat-rules';
+import { DELETED_USER, deliveryOf, describeLine, previewOf } from '@student-career/contract/chat-rules';
 
 import { deviceTimeZone } from '@/utils/dates';
 
@@ -22,3 +22,12 @@ export const typingText = ({ members }: Conversation, userIds: string[]): string
 
 /** "New York time", for the device's zone. */
 export const zoneName = (): string => `${deviceTimeZone().replace(/.*\//, '').replaceAll('_', ' ')} time`;
+
+/** "You: Thanks", "Mei: Photo", or the bare text in a direct conversation. */
+export const withAuthor = (message: Message, isGroup: boolean, viewerId = ''): string => {
+  if (message.line) return describeLine(message, message.line, viewerId);
+  if (message.authorId === viewerId) return `You: ${previewOf(message)}`;
+  return isGroup && message.authorId
+    ? `${firstName(message.authorName)}: ${previewOf(message)}`
+    : previewOf(message);
+};

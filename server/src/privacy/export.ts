@@ -28,6 +28,7 @@ export const EXPORTED_TABLES: Record<string, string> = {
   saved_listings: 'user_id',
   saved_searches: 'user_id',
   saved_universities: 'user_id',
+  store_purchases: 'user_id',
   subscriptions: 'user_id',
   tasks: 'user_id',
 };

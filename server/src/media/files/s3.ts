@@ -32,7 +32,7 @@ export const s3Store = ({ bucketUrl, ...credentials }: S3Settings): FileStore =>
     read: async (id, range) => {
       const headers = range && { range: `bytes=${range.start}-${range.end}` };
       const { ok, body } = await call(`/${id}`, { method: 'GET', headers }, NOT_FOUND);
-      return ok && body ? Readable.fromWeb(body) : null;
+      return ok && body ? Readable.from(body, { objectMode: false }) : null;
     },
     remove: async (id) => void (await call(`/${id}`, { method: 'DELETE' }, NOT_FOUND)),
     check: async () => {
