@@ -6,7 +6,7 @@ import type { Account } from '../accounts/tables';
 import { publish } from '../platform/bus';
 import type { Topic } from '../platform/bus';
 import type { Context } from '../platform/context';
-import { PREPARED } from '../platform/database/prepared';
+import { builtOnce } from '../platform/database/prepared';
 import { shifted } from '../platform/local-time';
 import { Refusal } from '../platform/refusal';
 import { newToken, sha256 } from '../platform/secrets';
@@ -26,19 +26,21 @@ export const openSession = async (ctx: Context, account: Account): Promise<Sessi
   return { token, user: toUser(ctx, account) };
 };
 
-export const findSessionAccount = async (ctx: Context, token: string): Promise<Account | null> => {
-  const tokenHash = sha256(token);
-  const now = ctx.now();
-  const found = await ctx.db
+const readSession = builtOnce((ctx, tokenHash: string, usedSince: string) =>
+  ctx.db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select('lastUsedAt')
     .where('tokenHash', '=', tokenHash)
-    .where('lastUsedAt', '>', shifted(now, -SESSION_IDLE_LIMIT_MS))
-    .where('suspendedAt', 'is', null)
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+    .where('lastUsedAt', '>', usedSince)
+    .where('suspendedAt', 'is', null),
+);
+
+export const findSessionAccount = async (ctx: Context, token: string): Promise<Account | null> => {
+  const tokenHash = sha256(token);
+  const now = ctx.now();
+  const [found] = await readSession(ctx, tokenHash, shifted(now, -SESSION_IDLE_LIMIT_MS));
   if (!found) return null;
 
   const { lastUsedAt, ...account } = found;

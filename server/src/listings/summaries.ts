@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../platform/context';
-import { PREPARED } from '../platform/database/prepared';
+import { builtOnce } from '../platform/database/prepared';
 import type { Tables } from '../platform/database/tables';
 
 export type SummaryQuery = SelectQueryBuilder<Tables, 'opportunities' | 'organisations', ListingSummary>;
@@ -55,20 +55,20 @@ export const selectSummaries = (ctx: Context, viewerId: string): SummaryQuery =>
     ]);
 };
 
+const readAmong = builtOnce((ctx, viewerId: string, ids: readonly string[]) =>
+  selectSummaries(ctx, viewerId)
+    .where(sql<boolean>`opportunities.id = any(${ids})`)
+    .where('opportunities.status', '<>', 'draft')
+    .where(
+      sql<boolean>`(closed_by is distinct from 'moderator'
+        or exists (select from applications where user_id = ${viewerId} and opportunity_id = opportunities.id))`,
+    ),
+);
+
 /** The listings among `ids`, closed ones included. Drafts are left out, and hidden ones unless the viewer applied. */
 export const readSummaries = async (
   ctx: Context,
   viewerId: string,
   ids: readonly string[],
-): Promise<Map<string, ListingSummary>> => {
-  const rows = await selectSummaries(ctx, viewerId)
-    .where((eb) => eb('opportunities.id', '=', eb.fn.any(eb.val([...ids]))))
-    .where('opportunities.status', '<>', 'draft')
-    .where(
-      sql<boolean>`(closed_by is distinct from 'moderator'
-        or exists (select from applications where user_id = ${viewerId} and opportunity_id = opportunities.id))`,
-    )
-    .modifyEnd(PREPARED)
-    .execute();
-  return new Map(rows.map((row) => [row.id, row]));
-};
+): Promise<Map<string, ListingSummary>> =>
+  new Map((await readAmong(ctx, viewerId, ids)).map((row) => [row.id, row]));

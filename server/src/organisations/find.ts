@@ -8,6 +8,7 @@ import type {
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import { tuple } from 'yup';
+import type { Schema } from 'yup';
 
 import { perServer } from '../platform/context';
 import type { Context } from '../platform/context';
@@ -22,7 +23,7 @@ import { selectOrganisations } from './read';
 
 const ratesOf = perServer((ctx) => loadRates(ctx.config.dataDir));
 
-const positionSchema = tuple([amount, text, id]).defined();
+const positionSchema: Schema<[number, string, string]> = tuple([amount, text, id]).defined();
 
 /** What comes before the name in the order. Whatever is not stated comes last. */
 const leadOf = (sort: UniversitySort, q: string | undefined, { dollars }: Scale): RawBuilder<number> => {

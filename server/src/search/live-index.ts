@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import { perServer } from '../platform/context';
 import type { Context } from '../platform/context';
-import { PREPARED } from '../platform/database/prepared';
+import { builtOnce } from '../platform/database/prepared';
 import { loadRates } from '../rates/rates';
 import { ListingIndex } from './engine/listing-index';
 import { catchUp, loggedSince } from './replica';
@@ -19,6 +19,14 @@ const LONGEST_WAIT_MS = 1000;
 const MANY_CHANGES = 1000;
 
 export const snapshotPath = (ctx: Context): string => join(ctx.config.dataDir, 'search.snapshot');
+
+const readStanding = builtOnce((ctx, position: string | null, userId: string | null) => {
+  const hidden = sql`select coalesce(opportunity_id, org_id) from hidden_from_search where user_id = ${userId}`;
+  return ctx.db.selectNoFrom([
+    sql<boolean>`exists (select from search_changes where ${loggedSince(position)})`.as('behind'),
+    sql<string[]>`array(${hidden})`.as('hidden'),
+  ]);
+});
 
 /** This process's index, kept current. */
 export class LiveIndex {
@@ -53,19 +61,7 @@ export class LiveIndex {
    * One query asks both. Never call it inside a transaction.
    */
   async viewFor(userId: string | null): Promise<{ index: ListingIndex; hidden: string[] }> {
-    const { behind, hidden } = await this.ctx.db
-      .selectNoFrom([
-        sql<boolean>`exists (select from search_changes where ${loggedSince(this.replica.position)})`.as(
-          'behind',
-        ),
-        sql<
-          string[]
-        >`array(select coalesce(opportunity_id, org_id) from hidden_from_search where user_id = ${userId})`.as(
-          'hidden',
-        ),
-      ])
-      .modifyEnd(PREPARED)
-      .executeTakeFirstOrThrow();
+    const [{ behind = true, hidden = [] } = {}] = await readStanding(this.ctx, this.replica.position, userId);
     if (behind) await Promise.race([this.refresh(), sleep(LONGEST_WAIT_MS, null, { ref: false })]);
     return { index: this.replica.index, hidden };
   }

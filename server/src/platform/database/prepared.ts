@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
+import type { Compilable, CompiledQuery } from 'kysely';
 import type { DatabaseError, PoolClient } from 'pg';
+
+import type { Context } from '../context';
 
 const MARK = '/* prepared */';
 /** Another process has migrated a table since the statement was prepared. */
@@ -12,6 +15,27 @@ const RESULT_TYPE_CHANGED = '0A000';
  * Each connection then parses and plans it once, which is about half the cost of a small query.
  */
 export const PREPARED = sql.raw(MARK);
+
+/**
+ * A prepared query whose text is also built only once. `build` gets stand-ins for the clock and the values,
+ * so it may pass them to the query whole, and must not look inside them.
+ */
+export const builtOnce = <Values extends unknown[], Row>(
+  build: (ctx: Context, ...values: Values) => Compilable<Row>,
+): ((ctx: Context, ...values: Values) => Promise<Row[]>) => {
+  const standIns: unknown[] = Array.from({ length: build.length }, () => ({}));
+  const [now, ...standInValues] = standIns;
+  let built: CompiledQuery<Row> | undefined;
+
+  return async (ctx, ...values) => {
+    built ??= build({ ...ctx, now: () => now as Date }, ...(standInValues as Values)).compile();
+    const given = [ctx.now(), ...values];
+    const parameters = built.parameters.map((value) =>
+      standIns.includes(value) ? given[standIns.indexOf(value)] : value,
+    );
+    return (await ctx.db.executeQuery<Row>({ ...built, sql: `${built.sql} ${MARK}`, parameters })).rows;
+  };
+};
 
 export const prepareMarkedStatements = (client: PoolClient): void => {
   const query = client.query.bind(client);

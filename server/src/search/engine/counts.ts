@@ -26,12 +26,29 @@ interface Counter {
   countIn: (slots: Slots) => number;
 }
 
-/** A few listings are quicker to look up one by one than two whole sets are to compare. */
+/** The standard bit trick. The bit set library's own is not exported. */
+const bitsIn = (word: number): number => {
+  const pairs = word - ((word >>> 1) & 0x55555555);
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+};
+
+/** The matches are compared with a hundred sets, so the words of theirs that hold any are found once. */
 const counterOf = (within: Slots): Counter => {
-  if (within.size() > within.words.length / 4)
-    return { within, countIn: (slots) => within.intersection_size(slots) };
-  const few = within.array();
-  return { within, countIn: (slots) => few.reduce((count, slot) => count + Number(slots.has(slot)), 0) };
+  const own = new Int32Array(within.words.buffer, within.words.byteOffset, within.words.length);
+  const used: number[] = [];
+  own.forEach((word, at) => word !== 0 && used.push(at));
+
+  const countIn = ({ words }: Slots): number => {
+    let count = 0;
+    for (const at of used) {
+      if (at >= words.length) break;
+      const shared = (own[at] ?? 0) & (words[at] ?? 0);
+      if (shared !== 0) count += bitsIn(shared);
+    }
+    return count;
+  };
+  return { within, countIn };
 };
 
 const passingOthers = (matches: Slots, chosen: Chosen, except?: FilterName): Slots =>
