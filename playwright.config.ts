@@ -4,7 +4,8 @@ import { findChromium } from './scripts/setup/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e',
-  workers: 2,
+  // Files share a worker's server, so one worker gives every run the same data in the same order.
+  workers: 1,
   retries: 0,
   forbidOnly: !!process.env.CI,
   timeout: 90_000,

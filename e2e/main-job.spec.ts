@@ -36,7 +36,7 @@ test('an imported internship is found, read, saved and applied to with a CV, and
   await expect(page.getByRole('heading', { name: 'Your work' })).toBeVisible();
   await expect(page.getByText('R&D role', { exact: true })).toBeVisible();
 
-  await button(/^Save/).click();
+  await button(/^Save$/).click();
   await button('Apply · 5 coins').click();
   await page.getByLabel(/Cover note/).fill('I like rivers.');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button('Attach a file').click()]);
