@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { FILTER_NAMES } from '@student-career/contract/search';
 import type {
   FilterCounts,
@@ -6,15 +8,19 @@ import type {
   SearchResult,
   ValueCount,
 } from '@student-career/contract/search';
+import { HOUR_MS } from '@student-career/contract/time';
+import { LRUCache } from 'lru-cache';
 
 import { borderless, chosenValues, FILTERS } from './filters';
 import type { Scope } from './filters';
 import { keyOf } from './groups';
+import type { ListingIndex } from './listing-index';
 import { intersectionOf } from './slots';
 import type { Slots } from './slots';
 
 const MOST_CITIES = 30;
 const MOST_VALUES = 300;
+const MOST_REMEMBERED = 500;
 
 type Chosen = Map<FilterName, Slots>;
 
@@ -97,8 +103,7 @@ const countFilter = (
   );
 };
 
-/** How many of the matches each filter value would leave, with the other filters as they are. */
-export const countFilters = (
+const countAfresh = (
   scope: Scope,
   criteria: SearchCriteria,
   matches: Slots,
@@ -110,6 +115,23 @@ export const countFilters = (
     return [name, countFilter(scope, name, counter, chosenValues(criteria, name))];
   });
   return Object.fromEntries(counts) as FilterCounts;
+};
+
+const remembered = new WeakMap<ListingIndex, LRUCache<string, FilterCounts>>();
+
+/**
+ * How many of the matches each filter value would leave, with the other filters as they are. The searches
+ * that cost most to count are the ones that everybody makes, so answers are remembered by their set of
+ * matches. A slot never changes, so only the hour can outdate one.
+ */
+export const countFilters: typeof countAfresh = (scope, criteria, matches, chosen) => {
+  const known = remembered.get(scope.index) ?? new LRUCache({ max: MOST_REMEMBERED });
+  remembered.set(scope.index, known);
+  const hour = Math.floor(scope.now / HOUR_MS);
+  const key = JSON.stringify([hash('sha1', matches.words), { ...criteria, q: undefined }, hour]);
+  const counts = known.get(key) ?? countAfresh(scope, criteria, matches, chosen);
+  known.set(key, counts);
+  return counts;
 };
 
 /** Leaving the tab is offered only when no other filter is in the way. */
