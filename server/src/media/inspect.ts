@@ -13,6 +13,7 @@ import { FilePathSource, Input, MP4, QTFF, WEBM } from 'mediabunny';
 import sharp from 'sharp';
 
 import { Refusal } from '../platform/refusal';
+import { removeVideoTags } from './video-tags';
 
 export type Inspection = Omit<Media, 'url' | 'name'> & { mimeType: string };
 type Kind = keyof typeof MAX_UPLOAD_BYTES;
@@ -88,5 +89,6 @@ export const inspectUpload = async (path: string): Promise<Inspection> => {
   if (video.durationSec > MAX_VIDEO_SECONDS) {
     throw new Refusal('TOO_LARGE', `A video can last ${MAX_VIDEO_SECONDS / 60} minutes at most.`);
   }
+  if (mimeType !== 'video/webm') await removeVideoTags(path).catch(unreadable('video'));
   return { type: video.durationSec <= MAX_CLIP_SECONDS ? 'clip' : 'video', mimeType, bytes, ...video };
 };

@@ -110,6 +110,14 @@ describe('uploads', () => {
     expect([part.status, (await part.arrayBuffer()).byteLength]).toEqual([206, 10]);
   });
 
+  test("a phone's video loses the place where it was filmed, and nothing else", async () => {
+    const me = await server.signUp();
+    const filmed = Buffer.from(await aVideo(5, '+52.5200+013.4050/'));
+    const stored = Buffer.from(await (await me.fetch((await me.upload(filmed)).url)).arrayBuffer());
+    expect([filmed, stored].map((bytes) => bytes.includes('+52.5200'))).toEqual([true, false]);
+    expect(await me.upload(stored)).toMatchObject({ bytes: filmed.length, durationSec: 5, width: 320 });
+  });
+
   test('a page, a script-bearing picture, a damaged file and an oversized one are refused', async () => {
     const me = await server.signUp();
     for (const content of [
