@@ -72,7 +72,7 @@ test('refused notifications turn reminders off, with no error', async () => {
     openToUniversities: false,
   });
   await renderApp('/settings');
-  const alerts = await screen.findByRole('switch', { name: 'Alerts on this device' });
+  const alerts = await screen.findByLabelText('Alerts on this device');
   await act(async () => void fireEvent(alerts, 'valueChange', true));
 
   await screen.findByText('Notifications are turned off in your system settings.');
