@@ -4,6 +4,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { blockedEitherWay, knows } from '../people/conditions';
 import type { Condition } from '../people/conditions';
 import type { Context } from '../platform/context';
+import { PREPARED } from '../platform/database/prepared';
 import type { Tables } from '../platform/database/tables';
 import { notFound, Refusal } from '../platform/refusal';
 
@@ -71,6 +72,7 @@ export const holdConversations = async (ctx: Context, ids: string[]): Promise<Ma
     .where((eb) => eb('id', '=', eb.fn.any(eb.val([...new Set(ids)]))))
     .orderBy('id')
     .forNoKeyUpdate()
+    .modifyEnd(PREPARED)
     .execute();
   return new Map(rows.map(({ id, position }) => [id, position]));
 };

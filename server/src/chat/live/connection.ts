@@ -7,6 +7,9 @@ import type { WebSocket } from 'ws';
 /** A device that falls this far behind is dropped, and catches up over HTTP when it is back. */
 const MAX_BACKLOG_BYTES = 1024 * 1024;
 
+/** Each write is a system call. Between turns of this many, the next batch's queries get their answers. */
+const WRITES_PER_TURN = 50;
+
 const WHOLE_TEXT = { fin: true, opcode: 1, mask: false };
 
 /** The bytes of a frame as they go on the wire. They are made once, however many sockets they go to. */
@@ -32,13 +35,10 @@ export class Connection {
     return this.socket.readyState === this.socket.OPEN;
   }
 
-  /** All that is sent in one turn of the event loop leaves in one write. */
+  /** Sockets are written to in turn, and all that one is sent while it waits leaves in one write. */
   send(frame: Buffer): void {
     if (this.corked.push(frame) > 1) return;
-    if (Connection.unflushed.push(this) > 1) return;
-    process.nextTick(() => {
-      for (const connection of Connection.unflushed.splice(0)) connection.flush();
-    });
+    if (Connection.unflushed.push(this) === 1) setImmediate(Connection.flushSome);
   }
 
   /** Drops the socket if it has not answered since the last call. */
@@ -56,11 +56,18 @@ export class Connection {
     this.socket.terminate();
   }
 
+  private static flushSome(this: void): void {
+    const due = Connection.unflushed.splice(0, WRITES_PER_TURN);
+    if (Connection.unflushed.length > 0) setImmediate(Connection.flushSome);
+    for (const connection of due) connection.flush();
+  }
+
   /** Writing past `ws` is safe while compression is off, since it then writes its own frames whole and at once. */
   private flush(): void {
-    const [first, ...rest] = this.corked.splice(0);
-    if (!first || !this.isOpen) return;
+    const bytes = this.corked.length > 1 ? Buffer.concat(this.corked) : this.corked[0];
+    this.corked.length = 0;
+    if (!bytes || !this.isOpen) return;
     if (this.transport.writableLength > MAX_BACKLOG_BYTES) return this.drop();
-    this.transport.write(rest.length > 0 ? Buffer.concat([first, ...rest]) : first);
+    this.transport.write(bytes);
   }
 }

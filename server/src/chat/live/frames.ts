@@ -35,7 +35,14 @@ const readJson = (text: string): Loose => {
   }
 };
 
+/** Most frames are bare text, and checking the fields that they leave out would double the cost. */
+const BARE_TEXT = CLIENT_FRAMES.send.pick(['type', 'conversationId', 'text', 'mentions', 'clientId']);
+
+const isBareText = (input: Loose): boolean =>
+  input?.type === 'send' && Object.keys(input).every((key) => Object.hasOwn(BARE_TEXT.fields, key));
+
 const parseFrame = (input: Loose): ClientFrame => {
+  if (isBareText(input)) return parseInput(BARE_TEXT, input);
   const type = input?.type;
   if (typeof type !== 'string' || !Object.hasOwn(CLIENT_FRAMES, type)) {
     const types = Object.keys(CLIENT_FRAMES).join(', ');

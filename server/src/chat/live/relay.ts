@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { relationChanged } from '../../people/relations';
 import type { Context } from '../../platform/context';
+import { builtOnce } from '../../platform/database/prepared';
 import { IS_LISTED } from '../conversations/inbox';
 import { changedFor, chatEvents } from '../events';
 import type { ChatEvent, LogEntry } from '../events';
@@ -22,15 +23,23 @@ const readEntries = async (ctx: Context, entries: LogEntry[]): Promise<Map<strin
   return new Map(rows.map((row) => [row.conversationId + row.seq, row]));
 };
 
+const selectRosters = builtOnce((ctx, ids: string[]) =>
+  ctx.db
+    .selectFrom(sql<{ id: string }>`unnest(${ids}::uuid[])`.as<'given'>(sql`given (id)`))
+    .select('id')
+    .select(
+      sql<Roster | null>`(select json_agg(json_build_array(user_id, joined_seq)) from members where conversation_id = id)`.as(
+        'roster',
+      ),
+    ),
+);
+
 const readRosters = async (ctx: Context, events: ChatEvent[]): Promise<Map<string, Roster>> => {
   const ids = events.flatMap((event) =>
     isEntry(event) ? event[0] : 'userId' in event ? [] : event.conversationId,
   );
   if (ids.length === 0) return new Map();
-  const { rows } = await sql<{ id: string; roster: Roster | null }>`
-    select id, (select json_agg(json_build_array(user_id, joined_seq)) from members where conversation_id = id) as roster
-    from unnest(${[...new Set(ids)]}::uuid[]) as id
-  `.execute(ctx.db);
+  const rows = await selectRosters(ctx, [...new Set(ids)]);
   return new Map(rows.map(({ id, roster }) => [id, roster ?? []]));
 };
 

@@ -89,7 +89,8 @@ export const prepareMessage = async (
   const { text, imageUrl, listingId, interview, replyToId, clientId, forwarded } = given;
   if (!text && !imageUrl && !listingId && !interview) throw emptyMessage();
   return {
-    ...sender,
+    conversationId: sender.conversationId,
+    authorId: sender.authorId,
     clientId,
     forwarded,
     text: text ?? '',
