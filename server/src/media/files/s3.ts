@@ -1,5 +1,6 @@
 import { openAsBlob } from 'node:fs';
 import { Readable } from 'node:stream';
+import type { ReadableStream } from 'node:stream/web';
 
 import { AwsClient } from 'aws4fetch';
 
@@ -32,7 +33,7 @@ export const s3Store = ({ bucketUrl, ...credentials }: S3Settings): FileStore =>
     read: async (id, range) => {
       const headers = range && { range: `bytes=${range.start}-${range.end}` };
       const { ok, body } = await call(`/${id}`, { method: 'GET', headers }, NOT_FOUND);
-      return ok && body ? Readable.from(body, { objectMode: false }) : null;
+      return ok && body ? Readable.fromWeb(body as ReadableStream) : null;
     },
     remove: async (id) => void (await call(`/${id}`, { method: 'DELETE' }, NOT_FOUND)),
     check: async () => {
