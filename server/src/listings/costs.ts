@@ -6,15 +6,12 @@ import type { Fee } from '@student-career/contract/money';
 import { sql } from 'kysely';
 
 import type { Account } from '../accounts/tables';
-import { perServer } from '../platform/context';
 import type { Context } from '../platform/context';
 import { notFound } from '../platform/refusal';
-import { loadRates } from '../rates/rates';
+import { ratesOf } from '../rates/rates';
 import { isVisibleTo } from './detail';
 import { estimateCost } from './estimate';
 import type { CostInputs } from './estimate';
-
-const ratesOf = perServer((ctx) => loadRates(ctx.config.dataDir));
 
 const yearly = (amount: number | null, currency: string | null): Fee | null =>
   amount === null || !currency ? null : { min: amount, max: amount, currency, period: 'year' };

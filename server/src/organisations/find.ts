@@ -10,18 +10,14 @@ import type { RawBuilder } from 'kysely';
 import { tuple } from 'yup';
 import type { Schema } from 'yup';
 
-import { perServer } from '../platform/context';
 import type { Context } from '../platform/context';
 import { decodeCursor, toPage } from '../platform/paging';
-import { Refusal } from '../platform/refusal';
-import { loadRates } from '../rates/rates';
+import { ratesOf, requireRate } from '../rates/rates';
 import { allOf, IS_LISTED, nameMatches, tuitionInDollars, withinLimits } from './conditions';
 import type { Scale } from './conditions';
 import { countUniversities } from './counts';
 import { organisationKey } from './key';
 import { selectOrganisations } from './read';
-
-const ratesOf = perServer((ctx) => loadRates(ctx.config.dataDir));
 
 const positionSchema: Schema<[number, string, string]> = tuple([amount, text, id]).defined();
 
@@ -40,8 +36,7 @@ export const findUniversities = async (
 ): Promise<UniversityResult> => {
   const { q, country = [], currency = 'USD' } = criteria;
   const rates = await ratesOf(ctx);
-  if (!rates.perDollar[currency])
-    throw new Refusal('INVALID_INPUT', `There is no exchange rate for ${currency}.`);
+  requireRate(rates, currency);
   const scale = { rates, currency, dollars: tuitionInDollars(rates) };
   const lead = leadOf(sort, q, scale);
 

@@ -5,6 +5,8 @@ import { join } from 'node:path';
 import { day, text } from '@student-career/contract/fields';
 import { object } from 'yup';
 
+import { perServer } from '../platform/context';
+import { Refusal } from '../platform/refusal';
 import shipped from './reference-rates.json';
 
 /** For comparing amounts only. Money is always shown in its own currency. */
@@ -37,6 +39,13 @@ export const loadRates = async (dataDir: string): Promise<Rates> => {
   } catch (cause) {
     throw new Error(`${file} is not a table of rates: ${String(cause)}`, { cause });
   }
+};
+
+/** Read once for each server. */
+export const ratesOf = perServer((ctx) => loadRates(ctx.config.dataDir));
+
+export const requireRate = ({ perDollar }: Rates, currency: string): void => {
+  if (!perDollar[currency]) throw new Refusal('INVALID_INPUT', `There is no exchange rate for ${currency}.`);
 };
 
 /** NaN where the table lacks the currency. */
