@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
 
 import { getMe, updateMe } from '@student-career/contract/accounts';
 import { requestEmailLink, signInWithApple, signOut, verifySignIn } from '@student-career/contract/auth';
@@ -9,12 +8,12 @@ import { createClaim, listClaims } from '@student-career/contract/claims';
 import { MINUTE_MS } from '@student-career/contract/time';
 import { getWallet } from '@student-career/contract/wallet';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { createMailer } from '../platform/mailer';
 import { newToken, sha256 } from '../platform/secrets';
 import { A_PDF, signUpEmployer } from '../testing/listings';
+import { startMailServer } from '../testing/mail';
 import { useTestServer } from '../testing/server';
 import { MAX_TRIES_PER_CODE, MAX_WAITING_LINKS } from './email-link';
 
@@ -114,31 +113,19 @@ describe('email sign-in', () => {
   });
 
   test('mail goes over SMTP when that is set up, and a dead mail server is reported', async () => {
-    const received: { to: string[]; data: string }[] = [];
-    const smtp = new SMTPServer({
-      disabledCommands: ['AUTH', 'STARTTLS'],
-      disableReverseLookup: true,
-      onData: async (stream, { envelope }, done) => {
-        received.push({ to: envelope.rcptTo.map((to) => to.address), data: await text(stream) });
-        done();
-      },
-    });
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
+    const { url, inbox, close } = await startMailServer();
     const { ctx } = server;
     const { mailer } = ctx;
-    ctx.mailer = createMailer({
-      ...ctx.config,
-      smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
-    });
+    ctx.mailer = createMailer({ ...ctx.config, smtpUrl: url });
     const ask = () => server.nobody.call(requestEmailLink, { body: { email: 'smtp@example.org' } });
 
     try {
       await ask();
-      expect(received).toMatchObject([{ to: ['smtp@example.org'] }]);
-      const code = /code: (\d{6})/.exec(received[0].data)![1];
+      expect(inbox).toMatchObject([{ to: 'smtp@example.org' }]);
+      const code = /code: (\d{6})/.exec(inbox[0].content)![1];
       expect((await verify({ email: 'smtp@example.org', code })).user.email).toBe('smtp@example.org');
 
-      await new Promise<void>((resolve) => smtp.close(resolve));
+      await close();
       ctx.log.level = 'silent';
       await expect(ask()).rejects.toMatchObject({ code: 'UNAVAILABLE' });
     } finally {

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@student-career/contract/time';
 import type { Context } from '../platform/context';
 import { inBatches } from '../platform/database/batches';
 import { shifted } from '../platform/local-time';
+import { sha256 } from '../platform/secrets';
 
 export interface QueuedMail {
   userId: string;
@@ -48,13 +49,15 @@ const claim = (ctx: Context, { id, tries }: { id: number; tries: number }) =>
 export const deliverQueuedMail = async (ctx: Context): Promise<void> => {
   for (let mail = await nextDueMail(ctx); mail; mail = await nextDueMail(ctx)) {
     if (!(await claim(ctx, mail))) continue;
+    const { id, email, subject, body } = mail;
+    // The id alone would not do: after a restore, the same ids go to other mails.
+    const key = sha256(JSON.stringify([id, email, subject, body]));
     try {
-      if (mail.email && !mail.isSample)
-        await ctx.mailer({ to: mail.email, subject: mail.subject, text: mail.body });
+      if (email && !mail.isSample) await ctx.mailer({ to: email, subject, text: body, key });
     } catch (err) {
-      ctx.log.warn({ err, mailId: mail.id }, 'A mail could not be sent');
+      ctx.log.warn({ err, mailId: id }, 'A mail could not be sent');
       if (mail.tries + 1 < MAX_TRIES) continue;
     }
-    await ctx.db.deleteFrom('outgoingMail').where('id', '=', mail.id).execute();
+    await ctx.db.deleteFrom('outgoingMail').where('id', '=', id).execute();
   }
 };

@@ -6,14 +6,18 @@ import { pipeline } from 'node:stream';
 import { getMe, updateMe } from '@student-career/contract/accounts';
 import { createApplication } from '@student-career/contract/applications';
 import { MINUTE_MS } from '@student-career/contract/time';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { pino } from 'pino';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { say, startChat, uploadImage } from '../chat/testing/device';
 import { UNUSED_LIFETIME_MS } from '../media/sweep';
+import { deliverQueuedMail, queueMail } from '../notifications/outbox';
 import { readConfig } from '../platform/config';
+import { createMailer } from '../platform/mailer';
 import { createRateLimit } from '../platform/rate-limit';
 import { startScheduler } from '../platform/scheduler';
 import { A_PDF, signUpEmployer } from '../testing/listings';
+import { startMailServer } from '../testing/mail';
 import { PRODUCTION } from '../testing/production';
 import { TestServer, useTestServer } from '../testing/server';
 
@@ -57,6 +61,28 @@ test('an upload that nothing uses is removed after a week, and no other', async 
     [unused.url, cv.url, imageUrl, avatarUrl, recent.url].map((url) => student.fetch(url)),
   );
   expect(answers.map(({ status }) => status)).toEqual([404, 200, 200, 200, 200]);
+});
+
+test('a mail whose acceptance was not recorded comes again with the same Message-ID', async () => {
+  let isHeard = false;
+  const { url, inbox, close } = await startMailServer(() => (isHeard ? null : new Error('Not heard')));
+  onTestFinished(close);
+  const ctx = {
+    ...server.ctx,
+    log: pino({ level: 'silent' }),
+    mailer: createMailer({ ...server.ctx.config, smtpUrl: url }),
+  };
+  const mail = { userId: (await server.signUp()).id, subject: 'Twins', body: 'The same words' };
+  await queueMail(ctx, [mail, mail]);
+  await deliverQueuedMail(ctx);
+  isHeard = true;
+  server.advance(2 * MINUTE_MS);
+  await deliverQueuedMail(ctx);
+
+  const ids = inbox.map(({ content }) => /^Message-ID:\s+(<\w+@careers\.example\.org>)/m.exec(content)![1]);
+  expect(ids).toHaveLength(4);
+  expect(ids[0]).not.toBe(ids[1]);
+  expect(ids.slice(2).sort()).toEqual(ids.slice(0, 2).sort());
 });
 
 describe('a second server, whose way to the database can be cut', () => {

@@ -1,7 +1,5 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
 
 import { getMe, updateMe } from '@student-career/contract/accounts';
 import { requestEmailLink, signOut, verifySignIn } from '@student-career/contract/auth';
@@ -11,7 +9,6 @@ import { BLANK_LISTING } from '@student-career/contract/listings';
 import { searchListings } from '@student-career/contract/search';
 import { sql } from 'kysely';
 import PgBoss from 'pg-boss';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { connect, say, startChat } from '../chat/testing/device';
@@ -23,23 +20,17 @@ import type { OpenContext } from '../platform/open-context';
 import { createTestData, POSTGRES_URL } from '../testing/database';
 import type { TestData } from '../testing/database';
 import { addOrganisation } from '../testing/listings';
+import { startMailServer } from '../testing/mail';
+import type { MailServer } from '../testing/mail';
 import { startProcess } from '../testing/process';
 import type { ServerProcess } from '../testing/process';
 import { PRODUCTION } from '../testing/production';
 import type { Tester, TestServer } from '../testing/server';
 
 describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
-  const inbox: { to: string; content: string }[] = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData: async (stream, { envelope }, done) => {
-      inbox.push({ to: envelope.rcptTo[0].address, content: await text(stream) });
-      done();
-    },
-  });
   const reminders = Array.from({ length: 10 }, (_, number) => `Reminder ${number}`);
   const secrets: string[] = [];
+  let mail: MailServer;
   let data: TestData;
   let ctx: OpenContext;
   let [one, two]: ServerProcess[] = [];
@@ -53,24 +44,23 @@ describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
   /** Asks `one` for the mail, and gives its code to `two`. */
   const signIn = async (email: string) => {
     expect(await one.as().call(requestEmailLink, { body: { email } })).toEqual({});
-    const code = /code: (\d{6})/.exec(inbox.findLast(({ to }) => to === email)!.content)![1];
+    const code = /code: (\d{6})/.exec(mail.inbox.findLast(({ to }) => to === email)!.content)![1];
     const { token, user } = await two.as().call(verifySignIn, { body: { email, code } });
     secrets.push(token, email);
     return at(one, { id: user.id, email, token });
   };
 
   beforeAll(async () => {
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
+    mail = await startMailServer();
     data = await createTestData();
-    const SMTP_URL = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
-    const env = { ...data.env, ...PRODUCTION, SMTP_URL, METRICS_PORT: '0' };
+    const env = { ...data.env, ...PRODUCTION, SMTP_URL: mail.url, METRICS_PORT: '0' };
     [one, two] = await Promise.all([startProcess(env), startProcess(env)]);
     ctx = await openContext(readConfig({ ...env, LOG_LEVEL: 'silent' }), { features: [], role: 'command' });
   });
 
   afterAll(async () => {
     await Promise.all([one?.stop('SIGKILL'), two?.stop('SIGKILL'), ctx?.close()]);
-    smtp.close();
+    await mail.close();
     await data.remove();
   });
 
@@ -135,7 +125,9 @@ describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
   test('a job sends each mail once', async () => {
     const waiting = () => ctx.db.selectFrom('outgoingMail').select('id').execute();
     await expect.poll(waiting, { timeout: 100_000, interval: 250 }).toEqual([]);
-    const subjects = inbox.flatMap(({ content }) => /^Subject: (Reminder \d+)/m.exec(content)?.[1] ?? []);
+    const subjects = mail.inbox.flatMap(
+      ({ content }) => /^Subject: (Reminder \d+)/m.exec(content)?.[1] ?? [],
+    );
     expect(subjects.sort()).toEqual(reminders);
   });
 

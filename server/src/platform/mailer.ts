@@ -7,6 +7,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** The same for each try of one mail, so that a mailbox can tell a repeat. It goes into the Message-ID. */
+  key?: string;
 }
 
 export type Mailer = (mail: Mail) => Promise<void>;
@@ -33,11 +35,12 @@ export const checkMailServer = async ({ smtpUrl }: Config): Promise<void> => {
   if (smtpUrl) await openTransport(smtpUrl).verify();
 };
 
-export const createMailer = ({ smtpUrl, mailFrom }: Config): Mailer => {
+export const createMailer = ({ smtpUrl, mailFrom, publicUrl }: Config): Mailer => {
   if (!smtpUrl) return printMail;
   const transport = openTransport(smtpUrl);
-  return async ({ to, ...mail }) => {
-    await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, ...mail });
+  return async ({ to, key, ...mail }) => {
+    const messageId = key && `<${key}@${new URL(publicUrl).hostname}>`;
+    await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, messageId, ...mail });
   };
 };
 
