@@ -1,4 +1,5 @@
 // Runs before anything is installed, so packages are imported only inside the steps that follow the install.
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { compressFolder } from './compress.js';
@@ -17,6 +18,8 @@ export const installPackages = () =>
 /** Leaves packages to Node, apart from the contract, which is TypeScript source. */
 export const bundleForNode = async (entryPoints, outdir) => {
   const { build } = await import('esbuild');
+  // Chunks are named by their content, so those of earlier builds would pile up and be packed.
+  rmSync(join(ROOT, outdir), { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
     entryPoints,
