@@ -12,6 +12,9 @@ import type { Installation } from './installation';
 import { addPeople } from './people';
 import type { People } from './people';
 
+export const OUTAGE_MS = 3000;
+
+const WRITES_BETWEEN_FAULTS = 20;
 const REQUEST_TIMEOUT_MS = 15_000;
 const PAUSE_MS = 10;
 const MAX_ROUNDS = 10_000;
@@ -22,6 +25,8 @@ const AUTHOR_COLUMNS = { messages: 'author_id', posts: 'author_id', applications
 export class Load {
   acknowledged = 0;
   retries = 0;
+  /** Answers of 500, which blame the server's code. */
+  internalErrors = 0;
   private readonly ids = { messages: [] as string[], posts: [] as string[], applications: [] as string[] };
   private readonly files: { owner: Caller; url: string; content: string }[] = [];
   private ended = false;
@@ -31,15 +36,15 @@ export class Load {
     readonly people: People,
   ) {}
 
-  /** Waits until the server has taken this many more writes. */
-  async advances(writes: number): Promise<void> {
-    const goal = this.acknowledged + writes;
+  /** Waits until the server has taken some more writes. */
+  async advances(): Promise<void> {
+    const goal = this.acknowledged + WRITES_BETWEEN_FAULTS;
     await until('the server to take writes', () => this.ended || this.acknowledged >= goal);
   }
 
   async during(fault: () => Promise<void>): Promise<void> {
     const work = this.people.students.map((student) => this.work(student));
-    const faulted = this.advances(20).then(fault);
+    const faulted = this.advances().then(fault);
     await Promise.all([...work, faulted].map((part) => part.finally(() => (this.ended = true))));
   }
 
@@ -108,6 +113,7 @@ export class Load {
         .then(async (response) => ({ status: response.status, text: await response.text() }))
         .catch(() => ({ status: 503, text: '' }));
       if (answer.status >= 500) this.retries++;
+      if (answer.status === 500) this.internalErrors++;
       return answer.status < 500;
     });
     equal(answer.status, 200, `${path} was refused: ${answer.text}`);

@@ -5,14 +5,14 @@ import { parseArgs } from 'node:util';
 import { updateMe } from '@student-career/contract/accounts';
 
 import { deadMail } from './dead-mail';
+import { fullDatabaseDisk } from './full-database-disk';
 import { until, withInstallation } from './installation';
 import type { Installation } from './installation';
-import { underLoad } from './load';
-import { run, withPostgres } from './postgres';
+import { OUTAGE_MS, underLoad } from './load';
+import { IS_ROOT, run, withPostgres } from './postgres';
 import type { Postgres } from './postgres';
 
-const OUTAGE_MS = 3000;
-const WRITES_BETWEEN_FAULTS = 20;
+const SMALL_DISK = '160m';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -25,7 +25,7 @@ const kill = (installation: Installation): Promise<string> =>
     for (let kills = 1; kills <= count; kills++) {
       installation.kill();
       await until('the server to start again', () => installation.exits === kills && installation.url);
-      await load.advances(WRITES_BETWEEN_FAULTS);
+      await load.advances();
     }
   });
 
@@ -47,7 +47,7 @@ const disk = (installation: Installation): Promise<string> =>
       await rejects(commit);
       await until('the server to end with its database', () => installation.exits === 1);
     }
-    await load.advances(WRITES_BETWEEN_FAULTS);
+    await load.advances();
   });
 
 const restart = (installation: Installation, postgres: Postgres): Promise<string> =>
@@ -56,13 +56,13 @@ const restart = (installation: Installation, postgres: Postgres): Promise<string
       await postgres.stop(mode);
       await sleep(OUTAGE_MS);
       await postgres.start();
-      await load.advances(WRITES_BETWEEN_FAULTS);
+      await load.advances();
     }
     equal(installation.exits, 0, 'The server must outlive its database.');
   });
 
 const ON_EITHER = { kill, disk, mail: deadMail };
-const FAULTS = [...Object.keys(ON_EITHER), 'restart'];
+const FAULTS = [...Object.keys(ON_EITHER), 'restart', 'database-disk'];
 const DATABASES = ['embedded', 'postgres'];
 
 const databases = values.database ? [values.database] : DATABASES;
@@ -75,12 +75,14 @@ if (!known || !Number.isInteger(count) || count < 1) {
   process.exit(2);
 }
 
+const isChosen = (fault: string): boolean => positionals.length === 0 || positionals.includes(fault);
+
 const runFaults = async (
   faults: Record<string, (installation: Installation) => Promise<string>>,
   DATABASE_URL?: string,
 ): Promise<void> => {
   for (const [name, fault] of Object.entries(faults)) {
-    if (positionals.length > 0 && !positionals.includes(name)) continue;
+    if (!isChosen(name)) continue;
     const title = `${name} on ${DATABASE_URL ? 'PostgreSQL' : 'the embedded database'}`;
     await withInstallation({ DATABASE_URL }, async (installation) =>
       console.log(`ok      ${title}: ${await fault(installation)}`),
@@ -96,4 +98,10 @@ if (databases.includes('postgres')) {
   await withPostgres((postgres) =>
     runFaults({ restart: (installation) => restart(installation, postgres), ...ON_EITHER }, postgres.url),
   );
+}
+if (databases.includes('postgres') && isChosen('database-disk')) {
+  const fill = (postgres: Postgres): Promise<void> =>
+    runFaults({ 'database-disk': (installation) => fullDatabaseDisk(installation, postgres) }, postgres.url);
+  if (IS_ROOT) await withPostgres(fill, SMALL_DISK);
+  else console.log('skipped database-disk on PostgreSQL: only root can mount the small disk that it fills');
 }

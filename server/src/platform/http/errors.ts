@@ -24,6 +24,9 @@ const UNREACHABLE_CODE =
 const UNREACHABLE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
 
+/** PostgreSQL's code for a full disk, and the system's. */
+const DISK_FULL_CODE = /^(53100|ENOSPC|EDQUOT)$/;
+
 /** What to tell the caller about an error. Only an `INTERNAL` one is the server's fault. */
 export const explainError = (error: unknown): ErrorBody => {
   if (error instanceof Refusal) return { code: error.code, message: error.message };
@@ -40,6 +43,9 @@ export const explainError = (error: unknown): ErrorBody => {
       code: 'UNAVAILABLE',
       message: 'The server cannot reach its database. Please try again shortly.',
     };
+  }
+  if (DISK_FULL_CODE.test(code)) {
+    return { code: 'UNAVAILABLE', message: 'The server has no room to save that. Please try again later.' };
   }
   return { code: 'INTERNAL', message: 'Something went wrong on our side. Please try again.' };
 };
