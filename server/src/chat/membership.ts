@@ -4,7 +4,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { blockedEitherWay, knows } from '../people/conditions';
 import type { Condition } from '../people/conditions';
 import type { Context } from '../platform/context';
-import { PREPARED } from '../platform/database/prepared';
+import { builtOnce } from '../platform/database/prepared';
 import type { Tables } from '../platform/database/tables';
 import { notFound, Refusal } from '../platform/refusal';
 
@@ -64,16 +64,18 @@ export const requireMembership = (
     .where('conversationId', '=', conversationId)
     .executeTakeFirstOrThrow(conversationNotFound);
 
-/** Holds conversations to the end of the transaction, always in one order, and gives their positions. */
-export const holdConversations = async (ctx: Context, ids: string[]): Promise<Map<string, number>> => {
-  const rows = await ctx.db
+const lockConversations = builtOnce((ctx, ids: string[]) =>
+  ctx.db
     .selectFrom('conversations')
     .select(['id', 'position'])
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val([...new Set(ids)]))))
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
     .orderBy('id')
-    .forNoKeyUpdate()
-    .modifyEnd(PREPARED)
-    .execute();
+    .forNoKeyUpdate(),
+);
+
+/** Holds conversations to the end of the transaction, always in one order, and gives their positions. */
+export const holdConversations = async (ctx: Context, ids: string[]): Promise<Map<string, number>> => {
+  const rows = await lockConversations(ctx, [...new Set(ids)]);
   return new Map(rows.map(({ id, position }) => [id, position]));
 };
 

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { number } from 'yup';
 
 import type { Context } from '../platform/context';
-import { PREPARED } from '../platform/database/prepared';
+import { builtOnce } from '../platform/database/prepared';
 import { decodeCursor, toPage } from '../platform/paging';
 import { readShownPosts } from './read';
 import { isShownTo } from './visibility';
@@ -19,13 +19,11 @@ const seqCursor = number().integer().min(0).max(Number.MAX_SAFE_INTEGER).defined
  * pages cannot come twice. A page can only hold posts of the authors whose next post is latest, so the rest
  * cost one index probe each, however much anybody has written.
  */
-export const readFeed = async (ctx: Context, viewerId: string, page: PageQuery): Promise<Page<Post>> => {
-  const before = decodeCursor(page.cursor, seqCursor) ?? Number.MAX_SAFE_INTEGER;
-  const wanted = page.limit + 1;
+const findNextPosts = builtOnce((_ctx, viewerId: string, before: number, wanted: number) => {
   const nextPosts = sql`
     select id, seq from posts where author_id = author.id and seq < ${before} and not hidden order by seq desc`;
 
-  const { rows } = await sql<{ id: string; seq: number; trending: boolean }>`
+  return sql<{ id: string; seq: number; trending: boolean }>`
     with authors as (
       select followee_id as id from follows
       where follower_id = ${viewerId} and (select suspended_at is null from users where id = followee_id)
@@ -42,8 +40,12 @@ export const readFeed = async (ctx: Context, viewerId: string, page: PageQuery):
     union all
     select id, seq, true from hottest posts
     where seq < ${before} and author_id not in (select id from authors) and ${isShownTo(viewerId, 'posts')}
-    order by seq desc limit ${wanted} ${PREPARED}`.execute(ctx.db);
+    order by seq desc limit ${wanted}`;
+});
 
+export const readFeed = async (ctx: Context, viewerId: string, page: PageQuery): Promise<Page<Post>> => {
+  const before = decodeCursor(page.cursor, seqCursor) ?? Number.MAX_SAFE_INTEGER;
+  const rows = await findNextPosts(ctx, viewerId, before, page.limit + 1);
   const { items, nextCursor } = toPage(rows, page.limit, (row) => row.seq);
   const trending = new Map(items.map((row) => [row.id, row.trending]));
   const posts = await readShownPosts(ctx, viewerId, [...trending.keys()]);

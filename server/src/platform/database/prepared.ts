@@ -1,34 +1,29 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { CompiledQuery } from 'kysely';
 import type { DatabaseError, PoolClient } from 'pg';
 
 import type { Context } from '../context';
+import type { Database } from './tables';
 
 const MARK = '/* prepared */';
 /** Another process has migrated a table since the statement was prepared. */
 const RESULT_TYPE_CHANGED = '0A000';
 
 /**
- * For `modifyEnd`, on a query that runs on most requests and whose text never varies.
- * Each connection then parses and plans it once, which is about half the cost of a small query.
- */
-export const PREPARED = sql.raw(MARK);
-
-/**
- * A prepared query whose text is also built only once. `build` gets stand-ins for the clock and the values,
- * so it may pass them to the query whole, and must not look inside them.
+ * For a query that runs on most requests and whose text never varies. It is built once, and each connection
+ * parses and plans it once, which together is over half the cost of a small query. `build` gets stand-ins for
+ * the clock and the values, so it may pass them to the query whole, and must not look inside them.
  */
 export const builtOnce = <Values extends unknown[], Row>(
-  build: (ctx: Context, ...values: Values) => Compilable<Row>,
+  build: (ctx: Context, ...values: Values) => { compile: (db: Database) => CompiledQuery<Row> },
 ): ((ctx: Context, ...values: Values) => Promise<Row[]>) => {
   const standIns: unknown[] = Array.from({ length: build.length }, () => ({}));
   const [now, ...standInValues] = standIns;
   let built: CompiledQuery<Row> | undefined;
 
   return async (ctx, ...values) => {
-    built ??= build({ ...ctx, now: () => now as Date }, ...(standInValues as Values)).compile();
+    built ??= build({ ...ctx, now: () => now as Date }, ...(standInValues as Values)).compile(ctx.db);
     const given = [ctx.now(), ...values];
     const parameters = built.parameters.map((value) =>
       standIns.includes(value) ? given[standIns.indexOf(value)] : value,
