@@ -97,7 +97,7 @@ test('acceptance check 12: a deleted account’s posts leave other feeds, and it
   await phone.page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await button(phone.page, 'Delete my account').click();
   for (const { page } of [phone, laptop]) await expect(page).toHaveURL(/\/welcome/);
-  await expect(laptop.api(getMe)).rejects.toThrow('401');
+  await expect(laptop.api(getMe)).rejects.toMatchObject({ status: 401 });
 
   await reader.page.reload();
   await expect(reader.page.getByText('Still here')).toBeVisible();

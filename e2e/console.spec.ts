@@ -46,7 +46,7 @@ test('acceptance check 10: an unverified educator’s program stays a draft unti
   await shown(page, 'This stays a draft until a moderator has verified your organisation.');
   await shown(page, /^Draft$/);
   const params = { id: page.url().split('/').at(-1)! };
-  await expect(student.api(getListing, { params })).rejects.toThrow('NOT_FOUND');
+  await expect(student.api(getListing, { params })).rejects.toMatchObject({ code: 'NOT_FOUND' });
 
   await moderator.open('/moderation');
   await moderator.page

@@ -3,11 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { updateMe } from '../../contract/src/accounts';
 import type { Profile, User } from '../../contract/src/accounts';
 import { requestEmailLink, verifySignIn } from '../../contract/src/auth';
-import { fillPath } from '../../contract/src/endpoint';
-import type { Endpoint, InputOf, ResponseOf } from '../../contract/src/endpoint';
+import { Client } from '../../server/src/testing/client';
 
-/** Calls an endpoint as one account. A refusal throws, with its code in the message. */
-export type Api = <E extends Endpoint>(endpoint: E, input?: InputOf<E>) => Promise<ResponseOf<E>>;
+export type Api = Client['call'];
 
 export interface Account {
   email: string;
@@ -19,25 +17,10 @@ export interface Account {
 /** With `email`, an existing account is signed in again, as on a second device. */
 export type AccountDetails = Partial<Profile> & { email?: string };
 
-const apiAs =
-  (origin: string, token?: string): Api =>
-  async (endpoint, input) => {
-    const url = new URL(fillPath(endpoint.path, input?.params), origin);
-    for (const [name, values] of Object.entries(input?.query ?? {})) {
-      for (const value of [values ?? []].flat()) url.searchParams.append(name, String(value));
-    }
-    const response = await fetch(url, {
-      method: endpoint.method,
-      body: JSON.stringify(input?.body),
-      headers: {
-        ...(token ? { authorization: `Bearer ${token}` } : {}),
-        ...(input?.body ? { 'content-type': 'application/json' } : {}),
-      },
-    });
-    const text = await response.text();
-    if (!response.ok) throw new Error(`${endpoint.method} ${url.pathname}: ${response.status} ${text}`);
-    return text ? JSON.parse(text) : undefined;
-  };
+const apiAs = (origin: string, token?: string): Api => {
+  const client = new Client(() => origin, token);
+  return client.call.bind(client);
+};
 
 export const freshEmail = () => `${randomUUID()}@example.com`;
 

@@ -14,7 +14,7 @@ import type { Context } from '../platform/context';
 import { openContext } from '../platform/open-context';
 import type { OpenContext } from '../platform/open-context';
 import { createTestData } from '../testing/database';
-import type { TestData } from '../testing/database';
+import type { ThrowawayData } from '../testing/throwaway';
 import { A_PDF } from '../testing/listings';
 import { PRODUCTION } from '../testing/production';
 import { TestServer, useTestServer } from '../testing/server';
@@ -50,7 +50,7 @@ const restoreInto = async (ctx: Context, path: string) => {
 
 /** Data that a command has open, and that a server can be started on. */
 const useTarget = (env = {}, options = {}) => {
-  const target = {} as { data: TestData; ctx: OpenContext; serve: typeof serve };
+  const target = {} as { data: ThrowawayData; ctx: OpenContext; serve: typeof serve };
   const open = async () => {
     target.ctx = await openContext(readConfig({ ...target.data.env, ...env }), {
       features: [],

@@ -6,11 +6,11 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { Client } from '../testing/client';
 import { createTestData, POSTGRES_URL } from '../testing/database';
-import type { TestData } from '../testing/database';
+import type { ThrowawayData } from '../testing/throwaway';
 import { runCommand, startProcess } from '../testing/process';
 import type { ServerProcess } from '../testing/process';
 
-let data: TestData;
+let data: ThrowawayData;
 let serving: ServerProcess;
 
 const env = () => ({ ...data.env, PORT: '0', SAMPLE_DATA: '0' });

@@ -18,7 +18,7 @@ import { readConfig } from '../platform/config';
 import { openContext } from '../platform/open-context';
 import type { OpenContext } from '../platform/open-context';
 import { createTestData, POSTGRES_URL } from '../testing/database';
-import type { TestData } from '../testing/database';
+import type { ThrowawayData } from '../testing/throwaway';
 import { addOrganisation } from '../testing/listings';
 import { startMailServer } from '../testing/mail';
 import type { MailServer } from '../testing/mail';
@@ -31,7 +31,7 @@ describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
   const reminders = Array.from({ length: 10 }, (_, number) => `Reminder ${number}`);
   const secrets: string[] = [];
   let mail: MailServer;
-  let data: TestData;
+  let data: ThrowawayData;
   let ctx: OpenContext;
   let [one, two]: ServerProcess[] = [];
   let [student, employer]: Tester[] = [];

@@ -13,7 +13,7 @@ import type { Server } from '../server';
 import { addCoins } from '../wallet/ledger';
 import { Client } from './client';
 import { createTestData } from './database';
-import type { TestData } from './database';
+import type { ThrowawayData } from './throwaway';
 
 export type Tester = Client & { id: string; email: string; token: string };
 
@@ -87,7 +87,7 @@ export class TestServer {
 /** One server for all the tests of a file or a `describe` block. */
 export const useTestServer = (env: NodeJS.ProcessEnv = {}): TestServer => {
   const server = new TestServer(env);
-  let data: TestData;
+  let data: ThrowawayData;
   beforeAll(async () => {
     data = await createTestData();
     server.env = { ...data.env, ...server.env };
