@@ -7,7 +7,7 @@ const MAX_DEPTH = 10;
 const MAX_LIST_LENGTH = 1000;
 
 /** Refuses, before any costlier check, what no schema allows and what yup or PostgreSQL would choke on. */
-const checkShape = (value: unknown, depth: number): void => {
+export const checkShape = (value: unknown, depth = 0): void => {
   if (typeof value === 'string' && /\0|\p{Surrogate}/u.test(value)) {
     throw new Refusal('INVALID_INPUT', 'The text holds a character that cannot be stored.');
   }
@@ -30,7 +30,7 @@ export function parseInput<T>(schema: Schema<T>, input: unknown): T;
 export function parseInput<T>(schema: Schema<T> | undefined, input: unknown): T | undefined;
 export function parseInput<T>(schema: Schema<T> | undefined, input: unknown): T | undefined {
   if (!schema) return undefined;
-  checkShape(input, 0);
+  checkShape(input);
   try {
     return schema.validateSync(input ?? {}, { stripUnknown: true });
   } catch (error) {
@@ -43,7 +43,7 @@ export function parseInput<T>(schema: Schema<T> | undefined, input: unknown): T 
 
 /** An id that is no UUID names nothing. */
 export const checkParams = (params: Record<string, string>): Record<string, string> => {
-  checkShape(params, 0);
+  checkShape(params);
   const entries = Object.entries(params).map(([name, value]): [string, string] => {
     if (!/^id$|Id$/.test(name)) return [name, value];
     if (!UUID_PATTERN.test(value)) throw new Refusal('NOT_FOUND', 'Nothing has that id.');
