@@ -1,11 +1,16 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('woff2');
+const defaults = getDefaultConfig(__dirname);
+defaults.resolver.assetExts.push('woff2');
 
-module.exports = withNativeWind(config, {
+const config = withNativeWind(defaults, {
   input: './global.css',
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });
+
+// NativeWind gives an absolute path here, which goes into Metro's cache key. By name, every clone shares one cache.
+config.transformer.cssInterop_transformerPath = '@expo/metro-config/build/transform-worker/transform-worker';
+
+module.exports = config;
