@@ -9,6 +9,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import WebSocket from 'ws';
 
 import { connect, socketUrl } from '../chat/testing/device';
+import { listRoutes } from '../testing/routes';
 import { useTestServer } from '../testing/server';
 import { mangled, misdirected, spoiled } from './testing/bad-input';
 import { ANYONE, SECRETS, SIGNED_IN, SIGNED_OUT } from './testing/cast';
@@ -67,14 +68,10 @@ const framesFor = (conversationId: string): Record<keyof typeof CLIENT_FRAMES, o
 
 describe('access', () => {
   test('the table has every route', async () => {
-    const { paths } = (await (await server.nobody.fetch('/openapi.json')).json()) as { paths: object };
-    const served = Object.entries(paths).flatMap(([path, methods]) =>
-      Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`),
-    );
     const listed = Object.values(RULES).flatMap((rules) =>
       rules(world).map(({ endpoint }) => nameOf(endpoint)),
     );
-    expect(new Set(listed)).toEqual(new Set(served));
+    expect(new Set(listed)).toEqual(new Set(await listRoutes(server.url)));
   });
 
   test.each(Object.entries(RULES))(

@@ -1,13 +1,9 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-
 import { getMe, updateMe } from '@student-career/contract/accounts';
 import { requestEmailLink, signInWithApple, signOut, verifySignIn } from '@student-career/contract/auth';
 import { createClaim, listClaims } from '@student-career/contract/claims';
 import { MINUTE_MS } from '@student-career/contract/time';
 import { getWallet } from '@student-career/contract/wallet';
-import { exportJWK, generateKeyPair, SignJWT } from 'jose';
+import { generateKeyPair, SignJWT } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { createMailer } from '../platform/mailer';
@@ -16,17 +12,12 @@ import { A_PDF, signUpEmployer } from '../testing/listings';
 import { startMailServer } from '../testing/mail';
 import { useTestServer } from '../testing/server';
 import { MAX_TRIES_PER_CODE, MAX_WAITING_LINKS } from './email-link';
+import { serveAppleKeys } from './testing/apple-keys';
 
-const appleKey = await generateKeyPair('RS256');
-const publishedKeys = { keys: [{ ...(await exportJWK(appleKey.publicKey)), kid: 'current', alg: 'RS256' }] };
-const keyServer = createServer((_request, response) => response.end(JSON.stringify(publishedKeys)));
-await once(keyServer.listen(0, '127.0.0.1'), 'listening');
-afterAll(() => void keyServer.close());
+const appleKey = await serveAppleKeys();
+afterAll(appleKey.close);
 
-const server = useTestServer({
-  APPLE_CLIENT_IDS: 'org.example.app',
-  APPLE_KEYS_URL: `http://127.0.0.1:${(keyServer.address() as AddressInfo).port}/keys`,
-});
+const server = useTestServer(appleKey.env);
 
 const askForLink = async (email: string) => {
   const { token } = await server.nobody.call(requestEmailLink, { body: { email } });

@@ -7,7 +7,7 @@ import type { Feature } from '../platform/feature';
 import { forgetOldKeys } from '../platform/http/idempotency';
 import { Refusal } from '../platform/refusal';
 
-const getHealth = endpoint({
+export const getHealth = endpoint({
   method: 'GET',
   path: '/health',
   summary: 'Whether the server can serve',
