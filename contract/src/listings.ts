@@ -20,6 +20,7 @@ import { feeSchema, paySchema } from './money';
 import { SUBJECTS } from './subjects';
 
 export const LISTING_KINDS = ['job', 'internship', 'program', 'scholarship'] as const;
+export const isWork = (kind: ListingKind): boolean => kind === 'job' || kind === 'internship';
 export const LISTING_STATUSES = ['draft', 'open', 'closed'] as const;
 export const EMPLOYMENT_TYPES = ['fulltime', 'parttime'] as const;
 export const DEGREE_LEVELS = ['undergrad', 'postgrad'] as const;

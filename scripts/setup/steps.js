@@ -46,6 +46,7 @@ export const buildServer = () =>
         {
           cli: 'server/src/cli/main.ts',
           'database-worker': 'server/src/platform/database/embedded/worker.ts',
+          'import-worker': 'server/src/import/threads/tasks.ts',
         },
         'server/dist',
       ),

@@ -17,7 +17,7 @@ const MAX_QUOTE_LENGTH = 320;
 const WRAPPED_LINE = /\n {0,3}(?=\*{0,2}[a-z])(?<=[^\n:]\n {0,3})/g;
 const ODD_SPACING = /[\t\u00a0][\t\u00a0 ]*| [\t\u00a0 ]+/g;
 const LINE_MARKER = /^(?:#{1,6} |[-+*>] |[•·▪●➢] ?|\d{1,2}\\?[.)] )+/;
-const ANY_MARKUP = /[\\[*`_]/;
+const MORE_THAN_EMPHASIS = /[\\[`_]/;
 const INLINE_MARKUP = /\\{1,2}([!-/:-@[-`{-~])|\[([^[\]]{1,200})\]\([^\s()]{1,500}\)|[*`]+|\b_+|_\b/g;
 /** A stop between a word and a capital, unless the word is an abbreviation such as "U.S." or "min.". */
 const SENTENCE_END = /[.!?] (?=[A-ZÄÖÜÉ])(?<!\b(?:[A-Za-z]|[Mm]in|[Mm]ind|vs|Inc|Ph|Sc|incl|ca)\. )|。/g;
@@ -49,14 +49,17 @@ const sectionUnder = (heading: string): Section => {
 
 const plainText = (line: string): string => {
   const content = line.slice(LINE_MARKER.exec(line)?.[0].length);
-  return ANY_MARKUP.test(content) ? content.replace(INLINE_MARKUP, '$1$2').trim() : content;
+  if (MORE_THAN_EMPHASIS.test(content)) return content.replace(INLINE_MARKUP, '$1$2').trim();
+  return content.includes('*') ? content.replaceAll('*', '').trim() : content;
 };
 
 /** Splits Markdown into plain sentences. A list item or a heading counts as one. */
 export const sentencesOf = (markdown: string, opening: Section): Sentence[] => {
   const sentences: Sentence[] = [];
   let section = opening;
-  for (const rawLine of markdown.replace(WRAPPED_LINE, ' ').replace(ODD_SPACING, ' ').split('\n')) {
+  const unwrapped = markdown.replace(WRAPPED_LINE, ' ');
+  const hasOddSpacing = ['  ', '\t', '\u00a0'].some((spacing) => unwrapped.includes(spacing));
+  for (const rawLine of (hasOddSpacing ? unwrapped.replace(ODD_SPACING, ' ') : unwrapped).split('\n')) {
     const line = rawLine.trim();
     const plain = line && plainText(line);
     if (!plain || plain.startsWith('---')) continue;

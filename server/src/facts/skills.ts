@@ -44,22 +44,12 @@ const ABOUT_ABILITY = anyOf(
 );
 const NOT_ASKED = anyOf(WISHED_FOR, /\b(?:teach|will learn|['’]ll learn)\b/);
 
-const skillsIn = (text: string): { skill: string; position: number }[] => {
-  const aboutProgramming = (match: RegExpExecArray): boolean =>
-    Object.values(around(text, match, 60)).some((words) => PROGRAMMING.test(words));
-
-  return matchesIn(text, SPELLING).flatMap((match) => {
-    const [, written = ''] = match;
-    const skill = SKILL_BY_SPELLING.get(written.toLowerCase());
-    if (!skill) return [];
-    const isAmbiguous = written.length === skill.length && (CAPITALISED.has(skill) || TINY.has(skill));
-    const isSomethingElse =
-      isAmbiguous &&
-      (written !== skill ||
-        NOT_THE_SKILL_AFTER.test(around(text, match, 12).after) ||
-        (TINY.has(skill) && !aboutProgramming(match)));
-    return isSomethingElse ? [] : [{ skill, position: match.index }];
-  });
+const isSomethingElse = (skill: string, written: string, match: RegExpExecArray): boolean => {
+  if (written.length !== skill.length || !(CAPITALISED.has(skill) || TINY.has(skill))) return false;
+  if (written !== skill || NOT_THE_SKILL_AFTER.test(around(match.input, match, 12).after)) return true;
+  return (
+    TINY.has(skill) && !Object.values(around(match.input, match, 60)).some((words) => PROGRAMMING.test(words))
+  );
 };
 
 /** The skills asked for, each once. A sentence from the requirements is quoted before any other. */
@@ -70,10 +60,12 @@ export const readSkills = (sentences: Sentence[]): Fact[] => {
   ];
   const facts = new Map<string, Fact>();
   for (const { text } of asking) {
-    const found = skillsIn(text).filter(({ skill }) => !facts.has(skill));
-    if (found.length === 0 || NOT_ASKED.test(text)) continue;
-    for (const { skill, position } of found) {
-      if (!facts.has(skill)) facts.set(skill, factFrom('skill', skill, text, position));
+    let isAsked: boolean | undefined;
+    for (const match of matchesIn(text, SPELLING)) {
+      const written = match[1] ?? '';
+      const skill = SKILL_BY_SPELLING.get(written.toLowerCase());
+      if (!skill || facts.has(skill) || isSomethingElse(skill, written, match)) continue;
+      if ((isAsked ??= !NOT_ASKED.test(text))) facts.set(skill, factFrom('skill', skill, text, match.index));
     }
   }
   return [...facts.values()].slice(0, MAX_SKILLS);

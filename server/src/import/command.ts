@@ -10,7 +10,9 @@ import { describeResult, jsonOf, progressOnStderr, withOptions } from './output'
 import type { FileResult } from './output';
 import { FileProblem } from './problems';
 import { checkSize } from './read/table';
-import { importSheet } from './run';
+import { readInParts } from './read-in-parts';
+import { todayOf } from './report';
+import { importReading } from './run';
 import { openSheet, requireNames } from './sheet';
 import type { Sheet } from './sheet';
 
@@ -56,9 +58,10 @@ export const importSheets = async (ctx: Context, sheets: Sheet[], options: Comma
   const results: FileResult[] = [];
   for (const sheet of sheets) {
     const progress = progressOnStderr(sheet.fileName);
+    const reading = await readInParts(sheet, { today: todayOf(ctx), dateOrder: options.dateOrder, progress });
     const result = {
       sheet,
-      ...(await importSheet(ctx, sheet, { ...options, progress, patienceMs: Infinity })),
+      ...(await importReading(ctx, reading, { ...options, progress, patienceMs: Infinity })),
     };
     if (!options.json) console.log(describeResult(result, options.dryRun));
     results.push(result);

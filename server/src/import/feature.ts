@@ -26,7 +26,7 @@ const receive = async ({ ctx, user, params, query, request }: UploadCall): Promi
   return { file: { name: part.filename, bytes: await part.toBuffer() }, query, only };
 };
 
-/** The readers and the gazetteer are large, so a server loads them only when somebody imports. */
+/** A server loads the importer only when somebody imports. */
 const pipeline = () => import('./upload');
 
 export const imports: Feature = {

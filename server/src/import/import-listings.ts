@@ -1,6 +1,7 @@
 import type { ImportReport } from '@student-career/contract/imports';
 
 import type { Context } from '../platform/context';
+import { inBatches } from '../platform/database/batches';
 import type { Posting } from './listings/posting';
 import { byName, toOnly } from './matching/assign';
 import { Candidates } from './matching/merge';
@@ -8,18 +9,20 @@ import { planChanges } from './matching/plan';
 import type { Change } from './matching/plan';
 import { inTurns } from './report';
 import type { Progress } from './report';
+import { rowsToWrite, statusOf } from './store/content';
+import type { Destination } from './store/content';
 import type { KnownOrganisation } from './store/directory';
 import type { Step } from './store/lease';
-import { prepareBatch, saveListings, statusOf } from './store/listings';
-import type { Batch, Destination } from './store/listings';
+import { saveListings } from './store/listings';
+import type { Batch } from './store/listings';
 import { saveOrganisations } from './store/organisations';
 import { loadStored } from './store/stored';
+import { inOrder } from './threads/pool';
 
 export interface Run {
   ctx: Context;
   step: Step;
   report: ImportReport;
-  fileName: string;
   /** The address of the account that is to own every organisation in the file. */
   owner?: string;
   /** The only organisation that may be imported into. */
@@ -29,12 +32,14 @@ export interface Run {
 
 export type Item = Posting['content'] & { orgName: string; status: ReturnType<typeof statusOf> };
 
-const BATCH_SIZE = 200;
+/** The embedded database runs one transaction at a time, so requests wait for the whole of a batch. */
+const BATCH_SIZE = 50;
+const BATCHES_AHEAD = 2;
 
 const tally = (report: ImportReport, changes: Change[]): void => {
-  for (const { outcome, candidate, stored, digest } of changes) {
+  for (const { outcome, candidate, stored } of changes) {
     report[outcome]++;
-    if (outcome === 'unchanged' && stored.digest !== digest) {
+    if (outcome === 'unchanged' && stored.digest !== candidate.digest) {
       const who = stored.closedBy === 'moderator' ? 'A moderator has hidden' : 'Its owner has edited';
       report.warnings.push({
         row: candidate.row,
@@ -44,20 +49,20 @@ const tally = (report: ImportReport, changes: Change[]): void => {
   }
 };
 
-/** While the database writes one batch, the next is prepared. */
+/** While the database writes one batch, threads read the facts of the next ones. */
 const saveChanges = async (
   { ctx, step, progress }: Run,
   changes: Change[],
   to: Destination,
 ): Promise<void> => {
-  const prepare = (start: number): Promise<Batch> =>
-    prepareBatch(changes.slice(start, start + BATCH_SIZE), to, ctx.now());
-  let next = await prepare(0);
-  for (let done = 0; done < changes.length;) {
-    const batch = next;
-    done += batch.changes.length;
-    [next] = await Promise.all([prepare(done), step((inside) => saveListings(inside, batch, to))]);
-    progress?.('Storing', done, changes.length);
+  const prepare = async (batch: Change[]): Promise<Batch> => ({
+    changes: batch,
+    rows: await rowsToWrite(batch, to, ctx.now()),
+  });
+  let done = 0;
+  for await (const batch of inOrder(inBatches(changes, BATCH_SIZE), BATCHES_AHEAD, prepare)) {
+    await step((inside) => saveListings(inside, batch, to));
+    progress?.('Storing', (done += batch.changes.length), changes.length);
   }
 };
 
@@ -66,7 +71,7 @@ export const importListings = async (run: Run, postings: Posting[]): Promise<Ite
   const { ctx, step, report, owner, only } = run;
   const assign = only ? toOnly(only) : await byName(ctx, postings, owner);
   const organisations = new Map<string, KnownOrganisation>();
-  const candidates = new Candidates(run.fileName);
+  const candidates = new Candidates();
   const collect = (posting: Posting): void => {
     const organisation = assign(posting);
     if (typeof organisation === 'string') {

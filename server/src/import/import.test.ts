@@ -12,9 +12,9 @@ import { closeListings } from '../listings/close';
 import { addOrganisation, signUpEmployer } from '../testing/listings';
 import { useTestServer } from '../testing/server';
 import type { Tester } from '../testing/server';
-import { importSheet } from './run';
+import { importReading } from './run';
 import type { ImportOptions } from './run';
-import { csv, sheetOf } from './testing/files';
+import { csv, read } from './testing/files';
 
 const server = useTestServer();
 let organisation: string;
@@ -29,7 +29,7 @@ const job = (cells: Row = {}): Row => ({
   ...cells,
 });
 const run = async (rows: Row[], { name, ...options }: Partial<ImportOptions> & { name?: string } = {}) =>
-  (await importSheet(server.ctx, await sheetOf(csv(rows), { name }), { patienceMs: 10_000, ...options }))
+  (await importReading(server.ctx, await read(csv(rows), { name }), { patienceMs: 10_000, ...options }))
     .report;
 const stored = () =>
   server.ctx.db
@@ -91,7 +91,7 @@ describe('importing again', () => {
         id: `cook-1${odd}`,
       }),
     ]);
-    await importSheet(server.ctx, await sheetOf(file), { patienceMs: 0 });
+    await importReading(server.ctx, await read(file), { patienceMs: 0 });
     expect(await stored()).toMatchObject([{ title: 'Cook', description: 'Use SQL.' }]);
   });
 

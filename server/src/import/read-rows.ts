@@ -1,44 +1,57 @@
-import type { DateOrder, ImportReport } from '@student-career/contract/imports';
+import type { DateOrder, ImportRemark } from '@student-career/contract/imports';
 
-import type { MappedRow } from './columns/row';
-import { contextOf } from './listings/context';
-import type { FileContext } from './listings/context';
+import { MappedRow } from './columns/row';
+import { contextOf, settingsOf } from './listings/context';
+import type { FileSettings } from './listings/context';
+import { postingOf } from './listings/posting';
+import type { Posting } from './listings/posting';
 import { loadGazetteer } from './places/gazetteer';
 import { RowProblem } from './problems';
-import { inTurns } from './report';
-import type { Progress } from './report';
 import { requireNames } from './sheet';
 import type { Sheet } from './sheet';
+import { universityOf } from './universities/record';
+import type { UniversityRecord } from './universities/record';
 
 export interface ReadOptions {
   today: string;
   dateOrder?: DateOrder;
-  progress?: Progress;
 }
 
-/** Reads each of a sheet's rows with `read`. A bad row is noted in the report and the rest go on. */
-export const readRows = async <T>(
-  sheet: Sheet,
-  read: (row: MappedRow, file: FileContext) => T,
-  report: ImportReport,
-  options: ReadOptions,
-): Promise<T[]> => {
+/** What a sheet's rows became. A sheet holds either postings or universities. */
+export interface SheetReading {
+  postings: Posting[];
+  universities: UniversityRecord[];
+  refused: ImportRemark[];
+  warnings: ImportRemark[];
+}
+
+const mappedRows = ({ rows, byField, defaults }: Sheet): MappedRow[] =>
+  rows.map((row) => new MappedRow(row, byField, defaults));
+
+export const settleFile = async (sheet: Sheet, options: ReadOptions): Promise<FileSettings> => {
   requireNames(sheet);
   const kind = sheet.kind === 'university' ? undefined : sheet.kind;
-  const file = contextOf(sheet.rows, await loadGazetteer(), { ...options, kind });
+  return settingsOf(mappedRows(sheet), await loadGazetteer(), { ...options, kind, name: sheet.fileName });
+};
 
-  const results: T[] = [];
-  const visit = (row: MappedRow): void => {
+/** Reads a sheet, or a part of one. A bad row is noted and the rest go on. */
+export const readRows = async (sheet: Sheet, settings: FileSettings): Promise<SheetReading> => {
+  const file = contextOf(settings, await loadGazetteer());
+  const reading: SheetReading = { postings: [], universities: [], refused: [], warnings: [] };
+  for (const row of mappedRows(sheet)) {
     const { number, fault } = row.source;
     try {
       if (fault) throw new RowProblem(fault);
-      results.push(read(row, file));
-      report.warnings.push(...row.warnings.map((reason) => ({ row: number, reason })));
+      if (sheet.kind === 'university') reading.universities.push(universityOf(row, file));
+      else reading.postings.push(postingOf(row, file));
+      reading.warnings.push(...row.warnings.map((reason) => ({ row: number, reason })));
     } catch (error) {
       if (!(error instanceof RowProblem)) throw error;
-      report.refused.push({ row: number, reason: error.message });
+      reading.refused.push({ row: number, reason: error.message });
     }
-  };
-  await inTurns(sheet.rows, visit, (done) => options.progress?.('Reading', done, sheet.rows.length));
-  return results;
+  }
+  return reading;
 };
+
+export const readSheet = async (sheet: Sheet, options: ReadOptions): Promise<SheetReading> =>
+  readRows(sheet, await settleFile(sheet, options));

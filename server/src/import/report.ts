@@ -1,20 +1,13 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 
-import type { ImportReport } from '@student-career/contract/imports';
+import type { Context } from '../platform/context';
 
 export type Progress = (stage: 'Reading' | 'Matching' | 'Storing', done: number, total: number) => void;
 
 /** The longest that a loop keeps the event loop from requests and from the database's answers. */
 const TURN_MS = 2;
 
-export const emptyReport = (): ImportReport => ({
-  created: 0,
-  updated: 0,
-  unchanged: 0,
-  duplicates: 0,
-  refused: [],
-  warnings: [],
-});
+export const todayOf = (ctx: Context): string => ctx.now().toISOString().slice(0, 10);
 
 /** Visits each item, letting other work run now and then. */
 export const inTurns = async <T>(

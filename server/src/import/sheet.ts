@@ -1,9 +1,9 @@
-import type { DateOrder, ImportColumn, ImportField, ImportKind } from '@student-career/contract/imports';
+import type { ImportColumn, ImportField, ImportKind } from '@student-career/contract/imports';
 
 import { matchColumn, matchColumns, parseOverrides } from './columns/match';
 import type { ColumnMatch } from './columns/match';
-import { columnsByField, MappedRow } from './columns/row';
-import type { Defaults } from './columns/row';
+import { columnsByField } from './columns/row';
+import type { ColumnsByField, Defaults } from './columns/row';
 import { FileProblem } from './problems';
 import { readTable } from './read/file';
 import type { SourceFile } from './read/file';
@@ -16,17 +16,18 @@ export interface SheetOptions {
   /** Each as "Their column=field". */
   map?: string[];
   defaults?: Defaults;
-  dateOrder?: DateOrder;
   encoding?: string;
 }
 
-/** A file whose columns have been matched to fields. */
+/** A file whose columns have been matched to fields. It is plain data, so that parts of it can go to threads. */
 export interface Sheet {
   fileName: string;
   /** Left out for a file of jobs and internships, where each row's title tells which it is. */
   kind: ImportKind | undefined;
   columns: ImportColumn[];
-  rows: MappedRow[];
+  byField: ColumnsByField;
+  defaults: Defaults;
+  rows: SourceRow[];
 }
 
 const kindOfFile = (fileName: string, matches: ColumnMatch[]): ImportKind | undefined => {
@@ -83,7 +84,9 @@ export const openSheet = async (file: SourceFile, options: SheetOptions): Promis
   return {
     fileName: file.name,
     kind: options.kind ?? kindOfFile(file.name, matches),
-    rows: table.rows.map((row) => new MappedRow(withinBounds(row, matches), byField, defaults)),
+    byField,
+    defaults,
+    rows: table.rows.map((row) => withinBounds(row, matches)),
     columns: table.columns.map((name) => ({
       name,
       field: matches.find((match) => match.name === name)?.field ?? null,

@@ -1,16 +1,21 @@
 import type { QueryOf } from '@student-career/contract/endpoint';
 import { IMPORT_UPLOAD_LIMITS, PREVIEW_ITEMS } from '@student-career/contract/imports';
-import type { ImportPreview, ImportReport, previewImport } from '@student-career/contract/imports';
+import type {
+  ImportColumn,
+  ImportPreview,
+  ImportReport,
+  previewImport,
+} from '@student-career/contract/imports';
 
-import { readListing } from '../facts/read';
+import type { Reading } from '../facts/read';
 import type { Context } from '../platform/context';
+import { Refusal } from '../platform/refusal';
 import type { Run } from './import-listings';
-import { FileProblem } from './problems';
 import type { SourceFile } from './read/file';
-import { emptyReport } from './report';
-import { importSheet } from './run';
-import { hasNames, openSheet } from './sheet';
-import type { Sheet } from './sheet';
+import { todayOf } from './report';
+import { importReading } from './run';
+import type { ImportResult } from './run';
+import { inThread } from './threads/pool';
 
 export interface Upload {
   file: SourceFile;
@@ -21,34 +26,39 @@ export interface Upload {
 /** Well inside the app's time-out. */
 const PATIENCE_MS = 5000;
 
-const sheetOf = async ({ file, query, only }: Upload): Promise<Sheet> => {
-  const defaults = { organisation: only.name };
-  const sheet = await openSheet(file, { ...query, defaults, limits: IMPORT_UPLOAD_LIMITS });
-  if (sheet.kind === 'university') {
-    throw new FileProblem('This looks like a list of universities. If it holds listings, choose their kind.');
-  }
-  return sheet;
+/** A thread reads the file, so the server answers others meanwhile and never loads the readers or the towns. */
+const importUpload = async (
+  ctx: Context,
+  { file, query, only }: Upload,
+  isPreview: boolean,
+): Promise<ImportResult & { columns: ImportColumn[] }> => {
+  const read = await inThread('readUpload', {
+    ...query,
+    ...file,
+    isPreview,
+    today: todayOf(ctx),
+    defaults: { organisation: only.name },
+    limits: IMPORT_UPLOAD_LIMITS,
+  });
+  if (read.problem) throw new Refusal(read.problem.code, read.problem.message);
+  const options = { only, dryRun: isPreview, patienceMs: PATIENCE_MS };
+  return { ...(await importReading(ctx, read.reading, options)), columns: read.columns };
 };
 
 export const previewUpload = async (ctx: Context, upload: Upload): Promise<ImportPreview> => {
-  const { only, query } = upload;
-  const sheet = await sheetOf(upload);
-  // With no column for the title yet, the columns are all there is to show.
-  const { report, items } = hasNames(sheet)
-    ? await importSheet(ctx, sheet, { only, dateOrder: query.dateOrder, dryRun: true, patienceMs: 0 })
-    : { report: emptyReport(), items: [] };
+  const { report, items, columns } = await importUpload(ctx, upload, true);
+  const contents = items.slice(0, PREVIEW_ITEMS).map(({ orgName, status, ...content }) => content);
+  const readings = await inThread('readFacts', contents);
   return {
     ...report,
-    columns: sheet.columns,
-    asDrafts: only.asDrafts,
-    items: items.slice(0, PREVIEW_ITEMS).map(({ orgName, status, ...content }) => {
-      const { facts, ...read } = readListing(content);
+    columns,
+    asDrafts: upload.only.asDrafts,
+    items: contents.map((content, at) => {
+      const { facts, ...read } = readings[at] as Reading;
       return { ...content, ...read };
     }),
   };
 };
 
-export const commitUpload = async (ctx: Context, upload: Upload): Promise<ImportReport> => {
-  const options = { only: upload.only, dateOrder: upload.query.dateOrder, patienceMs: PATIENCE_MS };
-  return (await importSheet(ctx, await sheetOf(upload), options)).report;
-};
+export const commitUpload = async (ctx: Context, upload: Upload): Promise<ImportReport> =>
+  (await importUpload(ctx, upload, false)).report;

@@ -2,6 +2,7 @@ import type { ListingContent } from '@student-career/contract/listings';
 import type { Insertable } from 'kysely';
 
 import { readListing } from '../facts/read';
+import type { Reading } from '../facts/read';
 import { toJson } from '../platform/database/tables';
 import type { Tables } from '../platform/database/tables';
 import { listingExpiry } from './expiry';
@@ -12,17 +13,24 @@ export type ContentColumns = Pick<
   keyof ListingContent | 'facts' | 'expiresAt'
 >;
 
-/** The columns that follow from a listing's content. Every writer goes through this: imports, owners and samples. */
+type ContentValues = ListingContent & Reading & { expiresAt: string | null };
+
+/** What is stored for a listing's content. Every writer goes through this: imports, owners and samples. */
+export const contentValues = (content: ListingContent, standing: Standing): ContentValues => ({
+  ...content,
+  ...readListing(content),
+  expiresAt: listingExpiry(content, standing),
+});
+
+/** The same, as the parameters of a statement. */
 export const contentColumns = (content: ListingContent, standing: Standing): ContentColumns => {
-  const { facts, ...read } = readListing(content);
+  const values = contentValues(content, standing);
   return {
-    ...content,
-    ...read,
-    locations: toJson(content.locations),
-    pay: toJson(content.pay),
-    tuition: toJson(content.tuition),
-    award: toJson(content.award),
-    facts: toJson(facts),
-    expiresAt: listingExpiry(content, standing),
+    ...values,
+    locations: toJson(values.locations),
+    pay: toJson(values.pay),
+    tuition: toJson(values.tuition),
+    award: toJson(values.award),
+    facts: toJson(values.facts),
   };
 };

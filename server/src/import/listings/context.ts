@@ -12,11 +12,18 @@ import { readDeadline } from '../values/deadline';
 import type { DeadlineReading } from '../values/deadline';
 import { newValidator } from './validator';
 
-/** What the whole file settles for each of its rows, with readers that remember repeated cells. */
-export interface FileContext {
+/** What the whole file settles for each of its rows. */
+export interface FileSettings {
+  name: string;
   /** The kind of rows that state none. Left out, each is a job or an internship, as its title says. */
   kind: ListingKind | undefined;
   usualCountry: string | undefined;
+  dateOrder: DateOrder | undefined;
+  today: string;
+}
+
+/** The settings, with readers that remember repeated cells. */
+export interface FileContext extends FileSettings {
   places: (cell: string, statedCountry: string | undefined) => Whereabouts;
   date: (cell: string) => DateReading;
   deadline: (cell: string) => DeadlineReading;
@@ -42,22 +49,27 @@ const usualCountryOf = (rows: MappedRow[], gazetteer: Gazetteer): string | undef
     : undefined;
 };
 
-export const contextOf = (
+export const settingsOf = (
   rows: MappedRow[],
   gazetteer: Gazetteer,
-  options: { kind?: ListingKind; dateOrder?: DateOrder; today: string },
-): FileContext => {
-  const { kind, today } = options;
-  const usual = usualCountryOf(rows, gazetteer);
-  const order =
-    options.dateOrder ??
-    provenDateOrder(rows.flatMap((row) => [row.text('deadline'), row.text('posted'), row.text('starts')]));
+  { name, kind, today, dateOrder }: Pick<FileSettings, 'name' | 'kind' | 'today'> & { dateOrder?: DateOrder },
+): FileSettings => ({
+  name,
+  kind,
+  today,
+  usualCountry: usualCountryOf(rows, gazetteer),
+  dateOrder:
+    dateOrder ??
+    provenDateOrder(rows.flatMap((row) => [row.text('deadline'), row.text('posted'), row.text('starts')])),
+});
+
+export const contextOf = (settings: FileSettings, gazetteer: Gazetteer): FileContext => {
+  const { usualCountry: usual, dateOrder: order, today } = settings;
   const placesWithin = remembered((stated) =>
     remembered((cell) => parsePlaces(cell, { gazetteer, usual, stated: stated || undefined })),
   );
   return {
-    kind,
-    usualCountry: usual,
+    ...settings,
     places: (cell, stated) => placesWithin(stated ?? '')(cell),
     date: remembered((cell) => readDate(cell, order, today)),
     deadline: remembered((cell) => readDeadline(cell, order, today)),

@@ -1,8 +1,10 @@
-import { BLANK_LISTING } from '@student-career/contract/listings';
+import { BLANK_LISTING, isWork } from '@student-career/contract/listings';
 import type { ListingContent, ListingKind } from '@student-career/contract/listings';
 import { SUBJECT_LABELS, SUBJECTS } from '@student-career/contract/subjects';
 
 import type { MappedRow } from '../columns/row';
+import { digestOf, identityOf } from '../matching/identity';
+import type { Identity } from '../matching/identity';
 import { quoted, RowProblem } from '../problems';
 import { nameKey } from '../text';
 import type { Deadline } from '../values/deadline';
@@ -19,8 +21,8 @@ export interface Posting {
   orgName: string;
   content: ListingContent;
   active: boolean;
-  /** The source's own id for it, or ''. */
-  reference: string;
+  identity: Identity;
+  digest: string;
 }
 
 const MAX_ORG_NAME_LENGTH = 200;
@@ -30,8 +32,6 @@ const SUBJECT_BY_NAME = new Map(
     [subject, nameKey(SUBJECT_LABELS[subject])].map((name) => [name, subject] as const),
   ),
 );
-
-export const isWork = (kind: ListingKind): boolean => kind === 'job' || kind === 'internship';
 
 export const orgNameOf = (row: MappedRow, name = row.text('organisation')): string => {
   const bare = name.replace(/^(sponsor|provider|company|employer): */i, '');
@@ -101,11 +101,13 @@ export const postingOf = (row: MappedRow, file: FileContext): Posting => {
     applyUrl: linkOf(row),
   };
   const content = file.validated({ ...common, ...particularsOf(row, common) });
+  const active = isActive(row);
   return {
     row: row.source.number,
     orgName,
     content,
-    active: isActive(row),
-    reference: row.text('reference'),
+    active,
+    digest: digestOf(content, active),
+    identity: identityOf(content, row.text('reference'), file.name),
   };
 };

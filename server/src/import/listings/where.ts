@@ -1,21 +1,14 @@
-import type { ListingContent, Place } from '@student-career/contract/listings';
+import type { ListingContent } from '@student-career/contract/listings';
 
 import type { MappedRow } from '../columns/row';
 import { countryOf } from '../places/countries';
-import { placeKey } from '../places/parse';
+import { countriesOf, joinPlaces } from '../places/lists';
 import type { Whereabouts } from '../places/parse';
-import { unique, uniqueBy } from '../text';
+import { unique } from '../text';
 import { isYes } from '../values/flags';
 import type { FileContext } from './context';
 
 type Where = Pick<ListingContent, 'locations' | 'countries' | 'workMode' | 'remoteAnywhere'>;
-
-const MAX_PLACES = 100;
-
-export const joinPlaces = (places: Place[]): Place[] => uniqueBy(places, placeKey).slice(0, MAX_PLACES);
-
-export const countriesOf = (places: Place[]): string[] =>
-  unique(places.flatMap(({ country }) => country ?? []));
 
 const statedCountries = (row: MappedRow): (string | undefined)[] =>
   row

@@ -18,8 +18,14 @@ export interface Line {
   continues: boolean;
 }
 
-const BLOCK = /^(p|div|section|article|header|footer|blockquote|pre|table|tr|dl|dt|dd|hr|h[1-6]|ul|ol|li)$/;
-const HIDDEN = /^(script|style|head|title|svg|iframe|object|noscript|template|button|select|textarea)$/;
+const HEADINGS = new Set('h1 h2 h3 h4 h5 h6'.split(' '));
+const BLOCKS = new Set([
+  ...HEADINGS,
+  ...'p div section article header footer blockquote pre table tr dl dt dd hr ul ol li'.split(' '),
+]);
+const HIDDEN = new Set(
+  'script style head title svg iframe object noscript template button select textarea'.split(' '),
+);
 const SAFE_LINK = /^(https?:\/\/|mailto:)\S+$/i;
 const MAX_LIST_DEPTH = 4;
 
@@ -30,7 +36,7 @@ export const linesOfHtml = (html: string): Line[] => {
   const lists: (number | null)[] = [];
   const open = { bold: 0, italic: 0, hidden: 0, items: 0 };
   let line: Line | undefined;
-  let next: Pick<Line, 'heading' | 'marker' | 'continues'> = { continues: false };
+  const next: Pick<Line, 'heading' | 'marker' | 'continues'> = { continues: false };
   let href: string | undefined;
 
   const write = (raw: string): void => {
@@ -38,9 +44,10 @@ export const linesOfHtml = (html: string): Line[] => {
     if (open.hidden > 0 || (!line && text === ' ')) return;
     if (!line) {
       const depth = open.items > 0 ? Math.min(lists.length || 1, MAX_LIST_DEPTH) : 0;
-      line = { runs: [], depth, ...next };
+      line = { runs: [], depth, heading: next.heading, marker: next.marker, continues: next.continues };
       lines.push(line);
-      next = { heading: next.heading, continues: false };
+      next.marker = undefined;
+      next.continues = false;
     }
     const style = (open.bold > 0 && '**') || (open.italic > 0 && '*') || '';
     const last = line.runs.at(-1);
@@ -52,11 +59,11 @@ export const linesOfHtml = (html: string): Line[] => {
     if (name === 'b' || name === 'strong') open.bold += change;
     else if (name === 'i' || name === 'em') open.italic += change;
     else if (name === 'li') open.items += change;
-    else if (HIDDEN.test(name)) open.hidden += change;
-    if (!BLOCK.test(name)) return;
+    else if (HIDDEN.has(name)) open.hidden += change;
+    if (!BLOCKS.has(name)) return;
     line = undefined;
     next.continues = false;
-    if (/^h\d$/.test(name)) next.heading = change < 0 ? undefined : name < 'h3' ? 2 : 3;
+    if (HEADINGS.has(name)) next.heading = change < 0 ? undefined : name < 'h3' ? 2 : 3;
   };
 
   const nextMarker = (): string => {

@@ -30,6 +30,7 @@ const LOST_SPACE = new RegExp(
   'g',
 );
 const ESCAPED_TWICE = /\\\\(?=[-+&#.()_|=<>~!*[\]])/g;
+const HEADING_MID_LINE = /#(?<=[^\s#\\]#)#{1,5} /g;
 const LONG_LINE = 200;
 
 /** Quotes, dashes and bullets that were once read in the wrong encoding. */
@@ -40,12 +41,12 @@ export const mendSpacing = (text: string): string => text.replace(LOST_SPACE, '$
 
 /** In "Duties:* Write code", the star that pairs with no other is the first bullet of a list. */
 const freeFirstBullet = (line: string): string =>
-  line.replace(/^\s*\* /, '').split('*').length % 2 === 0
+  line.includes('* ', 1) && line.replace(/^\s*\* /, '').split('*').length % 2 === 0
     ? line.replace(/(?<=[:.]|[^\s*]\*\*)\* (?=\**[\p{Lu}\d])/u, '\n\n* ')
     : line;
 
 export const mendLayout = (source: string): string => {
-  const text = source.replace(ESCAPED_TWICE, '\\').replace(/(?<=[^\s#\\])(?=#{2,6} )/g, '\n\n');
+  const text = source.replace(ESCAPED_TWICE, '\\').replace(HEADING_MID_LINE, '\n\n$&');
   if (text.length > LONG_LINE && !text.includes('\n')) {
     return text
       .replace(LOST_BREAK, '\n\n')

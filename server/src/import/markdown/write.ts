@@ -17,8 +17,8 @@ const linked = (text: string, href: string): string => {
 const WORD_CHARACTER = /[^\s\p{P}\p{S}]/u;
 
 const writeRun = ({ text, style, href }: Run, at: number, runs: Run[]): string => {
-  const core = text.trim();
   if (!style && !href) return escaped(text);
+  const core = text.trim();
   const [before, after] = [text.startsWith(' ') ? ' ' : '', text.endsWith(' ') ? ' ' : ''];
   if (href) return before + linked(core, href) + after;
 
@@ -36,7 +36,7 @@ const simplified = (runs: Run[]): Run[] => {
   for (const run of runs) {
     const { text, style, href } = run;
     const isPlain =
-      !WORD_CHARACTER.test(text) || (href ? href.replace(/^mailto:/i, '') === text.trim() : !style);
+      (href ? href.replace(/^mailto:/i, '') === text.trim() : !style) || !WORD_CHARACTER.test(text);
     const last = kept.at(-1);
     if (isPlain && last && !last.style && !last.href) last.text += text;
     else kept.push(isPlain ? { text, style: '' } : run);
@@ -54,7 +54,7 @@ const writeText = ({ runs }: Line): string => {
   }
   // A bare address runs up to the next "<", and would take that bracket's escape with it.
   if (text.includes('<')) text = text.replace(/\\<(?<=(?:\/\/|www\.)\S{0,2000})/gi, ' $&');
-  text = text.replace(/ {2,}/g, ' ').trim();
+  text = (text.includes('  ') ? text.replace(/ {2,}/g, ' ') : text).trim();
   if (!MAY_OPEN_BLOCK.test(text)) return text;
   return text
     .replace(/^(?=>|#{1,6}(\s|$)|[-+*](\s|$)|~~~)/, '\\')

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 
+import { isWork } from '@student-career/contract/listings';
 import type { ListingContent } from '@student-career/contract/listings';
 
-import { isWork } from '../listings/posting';
-import { placeKey } from '../places/parse';
+import { placeKey } from '../places/lists';
 import { nameKey } from '../text';
 
 /** What tells one posting from another within an organisation. It is stored beside each imported listing. */
@@ -28,7 +28,10 @@ export interface Identity {
 
 const TRACKING = /^(utm_\w+|ref|refid|src|source|gh_src|trk|trackingid|fbclid|gclid)$/i;
 
-export const digestOf = (value: unknown): string => hash('sha1', JSON.stringify(value), 'base64url');
+const hashOf = (value: unknown): string => hash('sha1', JSON.stringify(value), 'base64url');
+
+/** Changes whenever the source changes anything about a posting. */
+export const digestOf = (content: ListingContent, active: boolean): string => hashOf([content, active]);
 
 const wordingOf = (markdown: string): string =>
   markdown
@@ -50,7 +53,7 @@ export const identityOf = (content: ListingContent, reference: string, file: str
     title: `${isWork(content.kind) ? 'work' : content.kind} ${nameKey(content.title)}`,
     variant:
       content.kind === 'program' ? [content.degreeLevel, content.durationMonths].filter(Boolean).join() : '',
-    text: wording && digestOf(wording),
+    text: wording && hashOf(wording),
     links: link ? [link] : [],
     // Small numbers may only count the rows, and then they move when a row is added.
     references: /^\d{0,4}$/.test(reference) ? [] : [`${link ?? file} ${reference}`],

@@ -1,16 +1,14 @@
 import type { ListingContent, Place } from '@student-career/contract/listings';
 
 import type { Posting } from '../listings/posting';
-import { countriesOf, joinPlaces } from '../listings/where';
+import { countriesOf, joinPlaces } from '../places/lists';
 import { unique } from '../text';
-import { identityOf } from './identity';
-import type { Identity } from './identity';
+import { digestOf } from './identity';
 import { REPEAT_RULES, RuleIndex } from './rules';
 
 /** A posting with its organisation settled and its repeats folded in. */
 export interface Candidate extends Posting {
   orgId: string;
-  identity: Identity;
 }
 
 /** A scholarship's countries are its applicants', not its places'. */
@@ -54,7 +52,7 @@ const combined = (first: Candidate, repeat: Candidate): Candidate => {
     references: both('references'),
     places: both('places'),
   };
-  return { ...lead, content, identity };
+  return { ...lead, content, identity, digest: digestOf(content, lead.active) };
 };
 
 /** Collects a file's postings, in order, as one candidate for each distinct posting. */
@@ -62,11 +60,9 @@ export class Candidates {
   readonly all: Candidate[] = [];
   private readonly indexes = REPEAT_RULES.map((rule) => new RuleIndex<Candidate>(rule));
 
-  constructor(private readonly file: string) {}
-
   add(posting: Posting, orgId: string): 'new' | 'repeat' {
-    const identity = identityOf(posting.content, posting.reference, this.file);
-    const candidate = { ...posting, orgId, identity };
+    const { identity } = posting;
+    const candidate = { ...posting, orgId };
     let kept: Candidate | undefined;
     for (const index of this.indexes) kept ??= index.find(orgId, identity);
     if (kept) Object.assign(kept, combined(kept, candidate));

@@ -1,10 +1,9 @@
 import { inTurns } from '../report';
 import type { Stored } from '../store/stored';
-import { digestOf } from './identity';
 import type { Candidate } from './merge';
 import { inSamePlace, RETURN_RULES, RuleIndex, share } from './rules';
 
-export type Change = { candidate: Candidate; digest: string } & (
+export type Change = { candidate: Candidate } & (
   | { outcome: 'created'; stored?: undefined }
   | { outcome: 'updated' | 'unchanged' | 'duplicates'; stored: Stored }
 );
@@ -51,12 +50,12 @@ export const planChanges = async (candidates: Candidate[], existing: Stored[]): 
   const pairs = await pairUp(candidates, existing);
   const changes: Change[] = [];
   await inTurns(candidates, (candidate) => {
-    const digest = digestOf([candidate.content, candidate.active]);
+    const { digest } = candidate;
     const stored = pairs.get(candidate);
-    if (!stored) return void changes.push({ candidate, digest, outcome: 'created' });
+    if (!stored) return void changes.push({ candidate, outcome: 'created' });
     const isCopy = stored.digest !== digest && (stored.digest === null || !supersedes(candidate, stored));
     const revision = stored.digest === digest || isProtected(stored) ? 'unchanged' : 'updated';
-    changes.push({ candidate, digest, stored, outcome: isCopy ? 'duplicates' : revision });
+    changes.push({ candidate, stored, outcome: isCopy ? 'duplicates' : revision });
   });
   return changes;
 };

@@ -3,6 +3,7 @@ import type { Place } from '@student-career/contract/listings';
 
 import { clipped, nameKey, uniqueBy } from '../text';
 import { countryNamed, countryOf } from './countries';
+import { placeKey } from './lists';
 import { settle } from './settle';
 import type { Setting } from './settle';
 
@@ -24,9 +25,6 @@ const FILLER =
 const BETWEEN_PLACES = /[;/|\n•]| or | and | & | Or | And |(?<!,) OR /;
 /** Commas, brackets, spaced dashes, the space in "Aurora CO", and the dash in "US-Chicago" but not in "Saint-Denis". */
 const BETWEEN_NAMES = /[,():]|\s[-–]|[-–]\s|(?<=\b[A-Z]{2,3}|Canada)-|(?<=[a-z]) (?=[A-Z]{1,2}$)/;
-
-export const placeKey = ({ city, region, country }: Place): string =>
-  `${country ?? ''}:${nameKey(city ?? region ?? '')}`;
 
 /** Keeps "Trinidad and Tobago" whole while a list is split at "and". */
 const segmentsOf = (text: string): string[] =>
