@@ -1,3 +1,4 @@
+import { listingSummarySchema } from '@student-career/contract/listings';
 import type { ListingStatus, ListingSummary } from '@student-career/contract/listings';
 import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
@@ -55,20 +56,37 @@ export const selectSummaries = (ctx: Context, viewerId: string): SummaryQuery =>
     ]);
 };
 
-const readAmong = builtOnce((ctx, viewerId: string, ids: readonly string[]) =>
-  selectSummaries(ctx, viewerId)
-    .where(sql<boolean>`opportunities.id = any(${ids})`)
+const FIELDS = Object.keys(listingSummarySchema.fields).map(
+  (name) => sql`${sql.ref(name)} as ${sql.raw(`"${name}"`)}`,
+);
+
+/** As one JSON value, which both the database and the driver handle twice as fast as rows of this width. */
+const readAmong = builtOnce((ctx, viewerId: string, ids: readonly string[]) => {
+  const summaries = selectSummaries(ctx, viewerId)
+    // A planner that saw how many ids there are would plan afresh each time, which costs more than the reading.
+    .where(sql<boolean>`opportunities.id = any((select ${ids}::uuid[])::uuid[])`)
     .where('opportunities.status', '<>', 'draft')
     .where(
       sql<boolean>`(closed_by is distinct from 'moderator'
         or exists (select from applications where user_id = ${viewerId} and opportunity_id = opportunities.id))`,
-    ),
-);
+    );
+  return sql<{ rows: ListingSummary[] | null }>`
+    select json_agg(named) as rows from (select ${sql.join(FIELDS)} from ${summaries} as summaries) as named`;
+});
+
+/** JSON gives a time as PostgreSQL writes it. */
+const withApiTimes = (row: ListingSummary): ListingSummary =>
+  Object.assign(row, {
+    createdAt: new Date(row.createdAt).toISOString(),
+    postedAt: row.postedAt && new Date(row.postedAt).toISOString(),
+  });
 
 /** The listings among `ids`, closed ones included. Drafts are left out, and hidden ones unless the viewer applied. */
 export const readSummaries = async (
   ctx: Context,
   viewerId: string,
   ids: readonly string[],
-): Promise<Map<string, ListingSummary>> =>
-  new Map((await readAmong(ctx, viewerId, ids)).map((row) => [row.id, row]));
+): Promise<Map<string, ListingSummary>> => {
+  const [found] = await readAmong(ctx, viewerId, ids);
+  return new Map(found?.rows?.map((row) => [row.id, withApiTimes(row)]));
+};

@@ -30,7 +30,7 @@ const ratesSchema = object({
 });
 
 /** The operator's `rates.json` in the data folder, or else the shipped table. */
-export const loadRates = async (dataDir: string): Promise<Rates> => {
+const loadRates = async (dataDir: string): Promise<Rates> => {
   const file = join(dataDir, 'rates.json');
   if (!existsSync(file)) return SHIPPED_RATES;
   try {

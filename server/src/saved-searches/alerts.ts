@@ -41,7 +41,8 @@ const noticeFor = (
 export const alertNewMatches = async (root: Context): Promise<void> => {
   const { index } = await viewFor(root, null);
   const upTo = index.latestArrival;
-  const alreadyHere = (): Slots => index.where(`arrived up to ${upTo}`, ({ arrival }) => arrival <= upTo);
+  const alreadyHere = (): Slots =>
+    index.where({ key: `arrived up to ${upTo}`, isMet: ({ arrival }) => arrival <= upTo });
 
   for (let after = '00000000-0000-0000-0000-000000000000'; ;) {
     const due = await root.db

@@ -6,7 +6,7 @@ import type { Context } from '../platform/context';
 import type { ListingIndex } from '../search/engine/listing-index';
 import { splitByPreference, takeRanked } from '../search/engine/rank';
 import { fullMatches, visibleTo } from '../search/engine/search';
-import { forEachLatestFirst, noSlots, unionOf } from '../search/engine/slots';
+import { latestFirst, noSlots, unionOf } from '../search/engine/slots';
 import type { Slots } from '../search/engine/slots';
 import { preferencesOf } from '../search/engine/suits';
 import { readOpen } from '../search/find';
@@ -25,10 +25,10 @@ export const matchesSince = (
   now: number,
 ): Slots => {
   const arrived = noSlots(index.entries.length);
-  forEachLatestFirst(visible, (slot) => {
-    if ((index.ranks.arrival[slot] ?? 0) > since) arrived.add(slot);
-  });
-  return arrived.isEmpty() ? arrived : fullMatches(index, criteria, arrived, now);
+  if (index.latestArrival <= since) return arrived;
+  const matches = fullMatches(index, criteria, visible, now);
+  for (const slot of latestFirst(matches)) if ((index.ranks.arrival[slot] ?? 0) > since) arrived.add(slot);
+  return arrived;
 };
 
 /** For Home: unseen matches of the viewer's saved searches, then the newest jobs and internships that suit them. */

@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import type { QueryOf } from '@student-career/contract/endpoint';
 import { amount, flag, integer, listOf, text } from '@student-career/contract/fields';
 import type { ListingSummary } from '@student-career/contract/listings';
@@ -10,9 +12,11 @@ import type { Context } from '../platform/context';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import { Refusal } from '../platform/refusal';
 import { sha256 } from '../platform/secrets';
+import { requireRate } from '../rates/rates';
 import { correctedQuery, highlighter } from './engine/explain';
 import { impliedCriteria } from './engine/implied';
 import type { ListingIndex } from './engine/listing-index';
+import { withPhrase } from './engine/operators';
 import { search } from './engine/search';
 import { viewFor } from './live-index';
 import { parseQuery } from './text/query';
@@ -34,8 +38,16 @@ export const checkCriteria = (
   { q = '', currency = 'USD' }: SearchCriteria,
 ): void => {
   parseQuery(q);
-  if (!rates.perDollar[currency])
-    throw new Refusal('INVALID_INPUT', `There is no exchange rate for ${currency}.`);
+  requireRate(rates, currency);
+};
+
+/** A new phrase of common words takes a pass over much of the text, so other requests get a turn after each. */
+const findPhrases = async (index: ListingIndex, { q = '' }: SearchCriteria): Promise<void> => {
+  const { phrases, excluded } = parseQuery(q);
+  for (const words of [...phrases, ...excluded.map((each) => each.words)]) {
+    withPhrase(index, words);
+    await nextTurn();
+  }
 };
 
 /** The rows for what the index found, in order. The database has the last word on what is still open. */
@@ -57,16 +69,15 @@ export const findListings = async (
 
   const { index, hidden } = await viewFor(ctx, viewer.id);
   checkCriteria(index, criteria);
+  await findPhrases(index, criteria);
   // Asking for an organisation by id overrules having hidden it.
   const searcher = { profile: viewer, hidden: hidden.filter((id) => id !== criteria.orgId) };
   const found = search(index, { criteria, sort, limit, bookmark, searcher, now: ctx.now().getTime() });
-  const { hits, next, total, nearTotal, counts, dropFilter } = found;
+  const { hits, next, total, nearTotal, count, dropFilter } = found;
 
-  const rows = await readOpen(
-    ctx,
-    viewer.id,
-    hits.map(({ id }) => id),
-  );
+  const ids = hits.map(({ id }) => id);
+  // By the next turn the query has been sent.
+  const [rows, counts] = await Promise.all([readOpen(ctx, viewer.id, ids), nextTurn().then(count)]);
   const highlight = highlighter(found);
   const near = new Set(hits.filter((hit) => hit.near).map(({ id }) => id));
   return {

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { perServer } from '../platform/context';
 import type { Context } from '../platform/context';
 import { builtOnce } from '../platform/database/prepared';
-import { loadRates } from '../rates/rates';
+import { ratesOf } from '../rates/rates';
 import { ListingIndex } from './engine/listing-index';
 import { catchUp, loggedSince } from './replica';
 import type { Replica } from './replica';
@@ -41,7 +41,7 @@ export class LiveIndex {
   ) {}
 
   static async start(ctx: Context): Promise<LiveIndex> {
-    const rates = await loadRates(ctx.config.dataDir);
+    const rates = await ratesOf(ctx);
     const index = await readSnapshot(snapshotPath(ctx), rates).catch((err: unknown) => {
       ctx.log.debug({ err }, 'No usable search snapshot, so the index is built from the database');
       return new ListingIndex(rates);

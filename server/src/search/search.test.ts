@@ -222,8 +222,8 @@ describe('a restart', () => {
 
     const restored = await readSnapshot(path, index.rates);
     for (const q of ['', 'coper', 'cartog', '"kept cooper"', 'weaver luthier']) {
-      const { hits, counts } = ask(index, { q });
-      expect(ask(restored, { q })).toMatchObject({ hits, counts });
+      const [original, copy] = [ask(index, { q }), ask(restored, { q })];
+      expect([copy.hits, copy.count()]).toEqual([original.hits, original.count()]);
     }
 
     await employer.call(closeListing, { params: { id: closed } });

@@ -8,7 +8,7 @@ import type { Vocabulary, Word } from './vocabulary';
 const CLOSENESS = { same: 1, equivalent: 0.85, completion: 0.6, longerWord: 0.2, lookalike: 0.8 };
 const LEAST_LIKENESS = 0.4;
 
-export interface Alternative {
+interface Alternative {
   closeness: number;
   titlesOnly: boolean;
 }
@@ -25,7 +25,8 @@ const looseClause = (vocabulary: Vocabulary, query: Query, readings: Reading[], 
   const alternatives = new Map<Word, Alternative>();
   const allow = (words: (Word | undefined)[], closeness: number, titlesOnly = false): void => {
     for (const word of words)
-      if (word && !alternatives.has(word)) alternatives.set(word, { closeness, titlesOnly });
+      if (word && (word.inTitle || !titlesOnly) && !alternatives.has(word))
+        alternatives.set(word, { closeness, titlesOnly });
   };
 
   allow([vocabulary.find(text), vocabulary.find(query.words[at] ?? text)], CLOSENESS.same);
@@ -43,12 +44,16 @@ const looseClause = (vocabulary: Vocabulary, query: Query, readings: Reading[], 
   return { rarity, alternatives };
 };
 
+export const exactly = (words: Word[], rarity: number): Clause => ({
+  rarity,
+  alternatives: new Map(words.map((word) => [word, { closeness: CLOSENESS.same, titlesOnly: false }])),
+});
+
 export const clausesOf = (vocabulary: Vocabulary, query: Query, readings: Reading[]): Clause[] =>
   readings.map((reading, at) => {
     if (at < query.words.length) return looseClause(vocabulary, query, readings, reading);
     const word = vocabulary.find(reading.text);
-    const exactly: Alternative = { closeness: CLOSENESS.same, titlesOnly: false };
-    return { rarity: reading.rarity, alternatives: new Map(word && [[word, exactly]]) };
+    return exactly(word ? [word] : [], reading.rarity);
   });
 
 /** For near matches: the clause, widened to title words that look like it, such as compounds that hold it. */

@@ -9,53 +9,25 @@ import type {
   ValueCount,
 } from '@student-career/contract/search';
 import { HOUR_MS } from '@student-career/contract/time';
-import { LRUCache } from 'lru-cache';
 
+import { countMeeting } from './census';
 import { borderless, chosenValues, FILTERS } from './filters';
 import type { Scope } from './filters';
 import { keyOf } from './groups';
 import type { ListingIndex } from './listing-index';
-import { intersectionOf } from './slots';
+import { remembering } from './remember';
+import { intersectionOf, latestFirst } from './slots';
 import type { Slots } from './slots';
 
 const MOST_CITIES = 30;
 const MOST_VALUES = 300;
-const MOST_REMEMBERED = 500;
 
 type Chosen = Map<FilterName, Slots>;
 
 const commonestFirst = (a: ValueCount, b: ValueCount): number =>
   b.count - a.count || (a.value < b.value ? -1 : 1);
 
-interface Counter {
-  within: Slots;
-  countIn: (slots: Slots) => number;
-}
-
-/** The standard bit trick. The bit set library's own is not exported. */
-const bitsIn = (word: number): number => {
-  const pairs = word - ((word >>> 1) & 0x55555555);
-  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
-  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
-};
-
-/** The matches are compared with a hundred sets, so the words of theirs that hold any are found once. */
-const counterOf = (within: Slots): Counter => {
-  const own = new Int32Array(within.words.buffer, within.words.byteOffset, within.words.length);
-  const used: number[] = [];
-  own.forEach((word, at) => word !== 0 && used.push(at));
-
-  const countIn = ({ words }: Slots): number => {
-    let count = 0;
-    for (const at of used) {
-      if (at >= words.length) break;
-      const shared = (own[at] ?? 0) & (words[at] ?? 0);
-      if (shared !== 0) count += bitsIn(shared);
-    }
-    return count;
-  };
-  return { within, countIn };
-};
+const rising = (a: ValueCount, b: ValueCount): number => Number(a.value) - Number(b.value);
 
 const passingOthers = (matches: Slots, chosen: Chosen, except?: FilterName): Slots =>
   intersectionOf(
@@ -63,44 +35,58 @@ const passingOthers = (matches: Slots, chosen: Chosen, except?: FilterName): Slo
     [...chosen].filter(([name]) => name !== except).map(([, slots]) => slots),
   );
 
+const COUNTED = FILTER_NAMES.filter((name) => name !== 'orgId');
+
+/** Nothing for a filter whose values are fixed. */
 const countGroups = (
-  { index }: Scope,
-  name: 'country' | 'city' | 'language',
+  index: ListingIndex,
+  name: FilterName,
   within: Slots,
+  list: Int32Array,
 ): ValueCount[] => {
+  if (name !== 'country' && name !== 'city' && name !== 'language') return [];
   const everywhere = name === 'country' ? within.intersection_size(borderless(index)) : 0;
   const most = name === 'city' ? MOST_CITIES : MOST_VALUES;
   return index.groups[name]
-    .count(within, most)
+    .count(list, most)
     .map(([{ id, label }, count]) => ({ value: name === 'country' ? id : label, count: count + everywhere }))
     .sort(commonestFirst)
     .slice(0, most);
 };
 
-const countFilter = (
-  scope: Scope,
-  name: FilterName,
-  { within, countIn }: Counter,
-  chosen: string[],
-): ValueCount[] => {
-  const { select, values, stepped } = FILTERS[name];
+/** Every filter at once, which takes few passes over the listings. */
+const countUnchosen = (scope: Scope, within: Slots): ValueCount[][] => {
+  const list = latestFirst(within);
+  const offers = COUNTED.map((name) => FILTERS[name].offers?.(scope));
+  const counts = countMeeting(
+    scope.index,
+    offers.flatMap((own) => own ?? []),
+    list,
+  );
+  return COUNTED.map(
+    (name, at) =>
+      offers[at]?.map(({ value }) => ({ value, count: counts.shift() ?? 0 })) ??
+      countGroups(scope.index, name, within, list),
+  );
+};
+
+/** A filter in use, among the listings that pass the others. Its chosen values are counted even if not offered. */
+const countChosen = (scope: Scope, name: FilterName, within: Slots, chosen: string[]): ValueCount[] => {
+  const { select, offers } = FILTERS[name];
   const count = (value: string): ValueCount => ({
     value,
-    count: countIn(select(scope, value)),
+    count: within.intersection_size(select(scope, value)),
   });
   const offered =
-    name === 'country' || name === 'city' || name === 'language'
-      ? countGroups(scope, name, within)
-      : (values?.(scope) ?? []).map(String).map(count);
+    offers?.(scope).map(({ value }) => count(value)) ??
+    countGroups(scope.index, name, within, latestFirst(within));
   // A city or a language may be chosen in another spelling than the one offered.
   const identify = name === 'city' || name === 'language' ? keyOf : String;
   const chosenIds = chosen.map((value) => identify(value));
-  const isChosen = ({ value }: ValueCount): boolean =>
-    chosen.length > 0 && chosenIds.includes(identify(value));
-
-  return [...offered.filter((offer) => offer.count > 0 && !isChosen(offer)), ...chosen.map(count)].sort(
-    stepped ? (a, b) => Number(a.value) - Number(b.value) : commonestFirst,
-  );
+  return [
+    ...offered.filter(({ value, count }) => count > 0 && !chosenIds.includes(identify(value))),
+    ...chosen.map(count),
+  ];
 };
 
 const countAfresh = (
@@ -109,15 +95,17 @@ const countAfresh = (
   matches: Slots,
   chosen: Chosen,
 ): FilterCounts => {
-  const passingAll = counterOf(passingOthers(matches, chosen));
-  const counts = FILTER_NAMES.filter((name) => name !== 'orgId').map((name) => {
-    const counter = chosen.has(name) ? counterOf(passingOthers(matches, chosen, name)) : passingAll;
-    return [name, countFilter(scope, name, counter, chosenValues(criteria, name))];
+  const unchosen = countUnchosen(scope, passingOthers(matches, chosen));
+  const counts = COUNTED.map((name, at) => {
+    const values = chosen.has(name)
+      ? countChosen(scope, name, passingOthers(matches, chosen, name), chosenValues(criteria, name))
+      : unchosen[at]?.filter(({ count }) => count > 0);
+    return [name, values?.sort(FILTERS[name].stepped ? rising : commonestFirst)];
   });
   return Object.fromEntries(counts) as FilterCounts;
 };
 
-const remembered = new WeakMap<ListingIndex, LRUCache<string, FilterCounts>>();
+const rememberCounts = remembering<FilterCounts>(500);
 
 /**
  * How many of the matches each filter value would leave, with the other filters as they are. The searches
@@ -125,13 +113,9 @@ const remembered = new WeakMap<ListingIndex, LRUCache<string, FilterCounts>>();
  * matches. A slot never changes, so only the hour can outdate one.
  */
 export const countFilters: typeof countAfresh = (scope, criteria, matches, chosen) => {
-  const known = remembered.get(scope.index) ?? new LRUCache({ max: MOST_REMEMBERED });
-  remembered.set(scope.index, known);
   const hour = Math.floor(scope.now / HOUR_MS);
   const key = JSON.stringify([hash('sha1', matches.words), { ...criteria, q: undefined }, hour]);
-  const counts = known.get(key) ?? countAfresh(scope, criteria, matches, chosen);
-  known.set(key, counts);
-  return counts;
+  return rememberCounts(scope.index, key, () => countAfresh(scope, criteria, matches, chosen));
 };
 
 /** Leaving the tab is offered only when no other filter is in the way. */

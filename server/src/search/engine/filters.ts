@@ -16,7 +16,7 @@ import { yearlyPay, yearlyTuition } from '../../rates/yearly';
 import type { Traits } from './entry';
 import { keyOf } from './groups';
 import { isBorderless } from './listing-index';
-import type { ListingIndex } from './listing-index';
+import type { Condition, ListingIndex } from './listing-index';
 import { unionOf } from './slots';
 import type { Slots } from './slots';
 
@@ -31,23 +31,39 @@ interface Filter {
   /** The listings that pass with this one value. */
   select: (scope: Scope, value: string) => Slots;
   /** The values to count. Left out where they come from the listings themselves. */
-  values?: (scope: Scope) => readonly (string | number)[];
+  offers?: (scope: Scope) => Offer[];
   /** Its values are limits, which keep their order. */
   stepped?: true;
 }
+
+interface Offer extends Condition {
+  value: string;
+}
+
+const offering = (
+  values: (scope: Scope) => readonly (string | number)[],
+  offerOf: (scope: Scope, value: string) => Offer,
+): Filter => ({
+  select: (scope, value) => scope.index.where(offerOf(scope, value)),
+  offers: (scope) => values(scope).map((value) => offerOf(scope, String(value))),
+});
 
 const oneOf = (
   name: FilterName,
   values: readonly (string | number)[],
   read: (traits: Traits) => unknown,
-): Filter => ({
-  values: () => values,
-  select: ({ index }, value) =>
-    index.where(`${name} ${value}`, (traits) => {
-      const own = read(traits);
-      return Array.isArray(own) ? own.map(String).includes(value) : String(own) === value;
+): Filter =>
+  offering(
+    () => values,
+    (_scope, value) => ({
+      value,
+      key: `${name} ${value}`,
+      isMet: (traits) => {
+        const own = read(traits);
+        return Array.isArray(own) ? own.some((each) => String(each) === value) : String(own) === value;
+      },
     }),
-});
+  );
 
 /** `toBound` turns the chosen value into what `passes` compares against. */
 const limit = (
@@ -56,12 +72,11 @@ const limit = (
   passes: (traits: Traits, bound: number, scope: Scope) => boolean,
   toBound: (value: number, scope: Scope) => number = (value) => value,
 ): Filter => ({
-  values,
   stepped: true,
-  select: (scope, value) => {
+  ...offering(values, (scope, value) => {
     const bound = toBound(Number(value), scope);
-    return scope.index.where(`${name} ${bound}`, (traits) => passes(traits, bound, scope));
-  },
+    return { value, key: `${name} ${bound}`, isMet: (traits) => passes(traits, bound, scope) };
+  }),
 });
 
 const moneyLimit = (name: FilterName, dollarSteps: number[], passes: Parameters<typeof limit>[2]): Filter =>
@@ -73,7 +88,8 @@ const moneyLimit = (name: FilterName, dollarSteps: number[], passes: Parameters<
     (value, { index, currency }) => toDollars(index.rates, value, currency),
   );
 
-export const borderless = (index: ListingIndex): Slots => index.where('borderless', isBorderless);
+export const borderless = (index: ListingIndex): Slots =>
+  index.where({ key: 'borderless', isMet: isBorderless });
 
 export const FILTERS: Record<FilterName, Filter> = {
   kind: oneOf('kind', LISTING_KINDS, ({ kind }) => kind),

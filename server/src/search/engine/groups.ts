@@ -1,9 +1,12 @@
 import { wordsOf } from '../text/words';
-import { forEachLatestFirst, noSlots } from './slots';
+import { noSlots, tallyCodes } from './slots';
 import type { Slots } from './slots';
 
 /** A name's folded words, each after a space, so that `includes` finds where a word begins. */
 export const keyOf = (name: string): string => ` ${wordsOf(name).join(' ')}`;
+
+/** A group is filed under the beginnings of its words, up to this length. */
+const LONGEST_START = 3;
 
 export interface Group {
   number: number;
@@ -33,25 +36,32 @@ export const countWithin = ({ combinations }: Group, within: Slots): number => {
 export class Groups {
   readonly all = new Map<string, Group>();
   private readonly numbered: Group[] = [];
-  private readonly combinations: Combination[] = [];
+  private readonly byStart = new Map<string, Group[]>();
+  /** The first is that of listings with no name. */
+  private readonly combinations: Combination[] = [{ code: 0, members: [], slots: [] }];
   private readonly byNames = new Map<string, Combination>();
   /** By slot, the code of its combination. */
   private readonly codes: number[] = [];
-  private readonly grouped = noSlots();
 
   /** `labelOf` is given where the names are ids. Other names are one group when their words are the same. */
   add(slot: number, names: readonly string[], labelOf?: (id: string) => string): void {
+    while (this.codes.length <= slot) this.codes.push(0);
     if (names.length === 0) return;
     const combination = this.byNames.get(names.join('\n')) ?? this.combine(names, labelOf);
     combination.slots.push(slot);
     for (const number of combination.members) (this.numbered[number] as Group).size++;
-    while (this.codes.length <= slot) this.codes.push(combination.code);
-    this.grouped.add(slot);
+    this.codes[slot] = combination.code;
   }
 
   rename(id: string, label: string): void {
     const group = this.all.get(id);
-    if (group && group.label !== label) Object.assign(group, { label, key: keyOf(label) });
+    if (group && group.label !== label) this.file(Object.assign(group, { label, key: keyOf(label) }));
+  }
+
+  /** Every group whose key includes this one, among others. A renamed group may come twice. */
+  candidatesFor(key: string): readonly Group[] {
+    const [, firstWord = ''] = key.split(' ');
+    return this.byStart.get(firstWord.slice(0, LONGEST_START)) ?? [];
   }
 
   /** A new set. */
@@ -62,32 +72,34 @@ export class Groups {
     return selected;
   }
 
-  /** How many of the listings each group has, for the `most` largest and any that tie with them. */
-  count(within: Slots, most: number): [Group, number][] {
-    const { codes } = this;
-    const tallies = new Uint32Array(this.combinations.length);
-    forEachLatestFirst(within.new_intersection(this.grouped), (slot) => {
-      const code = codes[slot] ?? 0;
-      tallies[code] = (tallies[code] ?? 0) + 1;
-    });
-
+  /** How many of the listed slots each group has, for the `most` largest and any that tie with them. */
+  count(list: Int32Array, most: number): [Group, number][] {
+    const tallies = tallyCodes(list, this.codes, this.combinations.length);
     const counts = new Uint32Array(this.numbered.length);
+    const found: number[] = [];
     for (let code = 0; code < tallies.length; code++) {
       const tally = tallies[code];
       if (!tally) continue;
-      for (const number of this.combinations[code]?.members ?? [])
+      for (const number of this.combinations[code]?.members ?? []) {
+        if (counts[number] === 0) found.push(number);
         counts[number] = (counts[number] ?? 0) + tally;
+      }
     }
-    const least =
-      counts
-        .filter((count) => count > 0)
-        .sort()
-        .at(-most) ?? 1;
-    const counted: [Group, number][] = [];
-    counts.forEach((count, number) => {
-      if (count >= least) counted.push([this.numbered[number] as Group, count]);
-    });
-    return counted;
+    const countOf = (number: number): number => counts[number] ?? 0;
+    const least = new Uint32Array(found.map(countOf)).sort().at(-most) ?? 1;
+    return found
+      .filter((number) => countOf(number) >= least)
+      .map((number) => [this.numbered[number] as Group, countOf(number)]);
+  }
+
+  private file(group: Group): void {
+    for (const word of group.key.split(' ')) {
+      for (let length = Math.min(word.length, LONGEST_START); length > 0; length--) {
+        const filed = this.byStart.get(word.slice(0, length));
+        if (!filed) this.byStart.set(word.slice(0, length), [group]);
+        else if (filed.at(-1) !== group) filed.push(group);
+      }
+    }
   }
 
   private combine(names: readonly string[], labelOf?: (id: string) => string): Combination {
@@ -106,6 +118,7 @@ export class Groups {
       };
       this.all.set(id, group);
       this.numbered.push(group);
+      this.file(group);
       return group;
     });
     const distinct = [...new Set(groups)];

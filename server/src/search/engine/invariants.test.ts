@@ -133,7 +133,7 @@ test('a count is the number of results that choosing its value gives', () => {
       const [index, stored] = [indexOf(), new Map()];
       apply(index, stored, list);
       fc.pre(scan([...stored.values()], { ...asked, filters: {} }, NOW).length > 0);
-      for (const [name, counts] of Object.entries(ask(index, criteriaOf(asked)).counts)) {
+      for (const [name, counts] of Object.entries(ask(index, criteriaOf(asked)).count())) {
         for (const { value, count } of counts) {
           const { total, nearTotal } = ask(index, { ...criteriaOf(asked), [name]: value });
           expect(total - nearTotal, `${name}=${value}`).toBe(count);

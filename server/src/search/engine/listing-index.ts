@@ -14,6 +14,12 @@ import { weighWords } from './weigh';
 
 const REMEMBERED = { max: 4000, maxSize: 64 * 1024 * 1024 };
 
+/** Something that is true of a listing or not. Two with the same key are the same. */
+export interface Condition {
+  key: string;
+  isMet: (traits: Traits, slot: number) => boolean;
+}
+
 /** Anyone may apply, wherever they live. */
 export const isBorderless = (listing: Traits): boolean =>
   listing.remoteAnywhere || (listing.kind === 'scholarship' && listing.countries.length === 0);
@@ -127,15 +133,14 @@ export class ListingIndex {
   }
 
   /**
-   * The slots that meet a condition, emptied ones included. The answer is remembered under `key`, so only
-   * newer slots are checked the next time. Callers must not change it.
+   * The slots that meet a condition, emptied ones included. The answer is remembered, so only newer slots are checked the next time. Callers must not change it.
    */
-  where(key: string, condition: (traits: Traits, slot: number) => boolean): Slots {
+  where({ key, isMet }: Condition): Slots {
     const known = this.conditions.get(key) ?? { slots: noSlots(this.entries.length), checked: 0 };
     if (known.checked === 0) this.conditions.set(key, known);
     for (; known.checked < this.entries.length; known.checked++) {
       const entry = this.entries[known.checked];
-      if (entry && condition(entry.traits, known.checked)) known.slots.add(known.checked);
+      if (entry && isMet(entry.traits, known.checked)) known.slots.add(known.checked);
     }
     return known.slots;
   }
@@ -151,7 +156,7 @@ export class ListingIndex {
     }
     const { from } = this.lull;
     const open = this.filled.new_intersection(
-      this.where(`open at ${from}`, ({ expiresAt }) => (expiresAt ?? Infinity) > from),
+      this.where({ key: `open at ${from}`, isMet: ({ expiresAt }) => (expiresAt ?? Infinity) > from }),
     );
     open.trim();
     return open;

@@ -1,125 +1,108 @@
-import type { Query } from '../text/query';
 import type { Clause } from './clauses';
 import type { ListingIndex } from './listing-index';
 import { IMPACT_BITS, MAX_IMPACT } from './postings';
-import { hasPhrase, packIds } from './sequence';
-import { forEachLatestFirst, intersectionOf, noSlots, unionOf } from './slots';
+import { remembering } from './remember';
+import { latestFirst, noSlots, unionOf } from './slots';
 import type { Slots } from './slots';
-import type { Word } from './vocabulary';
 
 /** A near match earns at least this share of the highest score that the query could give. */
 const LEAST_NEAR_SHARE = 0.1;
 
-export interface Scored {
-  /** By slot. Whole numbers, so that the order of addition cannot change them. */
-  scores: Uint32Array;
-  /** For each clause, the listings that meet it. */
-  meeting: Slots[];
+/** The listings that have any of a clause's words. Callers must not change it. */
+interface Holders {
+  slots: Slots;
+  /** By slot, the best impact among those words, each scaled by its closeness. */
+  strengths: Uint8Array;
 }
 
-/** What the clause in hand has given each slot so far, the sums over all clauses, and the slots that meet it. */
-interface Tally {
-  best: Uint16Array;
-  scores: Uint32Array;
-  met: Uint32Array;
+export interface Met extends Holders {
+  weight: number;
 }
 
-const raiseScores = (
-  { best, scores, met }: Tally,
-  weight: number,
+const raise = (
+  { slots: { words }, strengths }: Holders,
+  closeness: number,
   pool: Uint32Array,
   from: number,
   to: number,
 ): void => {
+  const scale = Math.round(closeness * (MAX_IMPACT + 1));
   for (let at = from; at < to; at++) {
     const entry = pool[at] ?? 0;
     const slot = entry >>> IMPACT_BITS;
-    const score = (entry & MAX_IMPACT) * weight;
-    const gain = score - (best[slot] ?? 0);
-    if (gain <= 0) continue;
-    best[slot] = score;
-    scores[slot] = (scores[slot] ?? 0) + gain;
-    met[slot >>> 5] = (met[slot >>> 5] ?? 0) | (1 << slot);
+    const strength = ((entry & MAX_IMPACT) * scale + MAX_IMPACT) >>> IMPACT_BITS;
+    if (strength > (strengths[slot] ?? 0)) strengths[slot] = strength;
+    words[slot >>> 5] = (words[slot >>> 5] ?? 0) | (1 << slot);
   }
 };
 
-const weightOf = (rarity: number, closeness: number): number => Math.ceil(rarity * closeness * 10);
+/** Words in a smaller share of the listings are quick to read again. */
+const COMMON_SHARE = 0.05;
+/** Each takes a byte for every listing. */
+const rememberHolders = remembering<Holders>(200);
 
-// Reused by every search, since allocating this much each time would keep the collector busy.
-let scratch = { scores: new Uint32Array(0), best: new Uint16Array(0) };
+const noHolders = (): Holders => ({ slots: noSlots(), strengths: new Uint8Array(0) });
 
-/** The scores hold until the next call. */
-export const scoreClauses = (index: ListingIndex, clauses: Clause[]): Scored => {
-  const capacity = clauses.length > 0 ? index.entries.length : 0;
-  if (scratch.scores.length < capacity) {
-    scratch = { scores: new Uint32Array(capacity * 2), best: new Uint16Array(capacity * 2) };
-  }
-  const scores = scratch.scores.subarray(0, capacity).fill(0);
-  const best = scratch.best.subarray(0, capacity);
-  const meeting = clauses.map(({ rarity, alternatives }) => {
-    const met = noSlots(capacity);
-    const tally = { best: best.fill(0), scores, met: met.words };
-    for (const [word, { closeness, titlesOnly }] of alternatives) {
-      const weight = weightOf(rarity, closeness);
+const keyOf = (alternatives: Clause['alternatives']): string =>
+  [...alternatives].map(([{ id }, { closeness, titlesOnly }]) => `${id} ${closeness} ${titlesOnly}`).join();
+
+/** For common words, only the slots taken since they were last asked for are read. */
+export const meet = (index: ListingIndex, { rarity, alternatives }: Clause): Met => {
+  const isCommon = index.listingsWith([...alternatives.keys()]) > index.size * COMMON_SHARE;
+  const holders = isCommon ? rememberHolders(index, keyOf(alternatives), noHolders) : noHolders();
+  const { slots, strengths } = holders;
+  if (strengths.length < index.entries.length) {
+    holders.slots = noSlots(index.entries.length).union(slots);
+    holders.strengths = new Uint8Array(index.entries.length);
+    holders.strengths.set(strengths);
+    for (const [{ id }, { closeness, titlesOnly }] of alternatives) {
       for (const postings of titlesOnly ? [index.titles] : [index.titles, index.bodies]) {
-        postings.forEachBlock(word.id, (pool, from, to) => raiseScores(tally, weight, pool, from, to));
+        postings.forEachBlock(id, strengths.length, (pool, from, to) =>
+          raise(holders, closeness, pool, from, to),
+        );
       }
     }
-    return met;
-  });
-  return { scores, meeting };
-};
-
-const holding = (index: ListingIndex, word: Word): Slots => {
-  const slots = noSlots(index.entries.length);
-  for (const postings of [index.titles, index.bodies]) {
-    postings.forEachBlock(word.id, (pool, from, to) => {
-      for (let at = from; at < to; at++) slots.add((pool[at] ?? 0) >>> IMPACT_BITS);
-    });
   }
-  return slots;
+  return { ...holders, weight: Math.round(rarity * 10) };
 };
 
-const withPhrase = (index: ListingIndex, texts: string[]): Slots => {
-  const words = texts.flatMap((text) => index.vocabulary.find(text) ?? []);
-  if (words.length < texts.length) return noSlots();
+export const slotsOf = (meeting: Met[]): Slots[] => meeting.map(({ slots }) => slots);
 
-  const phrase = packIds(words.map(({ id }) => id));
-  let candidates: Slots[] | undefined;
-  return index.where(`phrase ${texts.join(' ')}`, (_traits, slot) => {
-    candidates ??= words.map((word) => holding(index, word));
-    const entry = candidates.every((slots) => slots.has(slot)) && index.entries[slot];
-    return !!entry && (words.length === 1 || hasPhrase(entry.sequence, phrase));
-  });
-};
+// Reused by every search, since allocating this much each time would keep the collector busy.
+let scratch = new Uint32Array(0);
 
-/** What quotes and minus leave. They bind near matches too. */
-export const applyOperators = (index: ListingIndex, query: Query, within: Slots): Slots => {
-  if (query.wordless) return noSlots();
-  const allowed = intersectionOf(
-    within,
-    query.phrases.map((phrase) => withPhrase(index, phrase)),
-  );
-  for (const { words, quoted } of query.excluded) {
-    const forms = !quoted && words.length === 1 && index.vocabulary.forms(words[0] ?? '');
-    allowed.difference(forms ? unionOf(forms.map((word) => holding(index, word))) : withPhrase(index, words));
+/** By slot, for those of `within` only. Whole numbers, so the same on any process. They hold until the next call. */
+export const scoresOf = (meeting: Met[], within: Slots): Uint32Array => {
+  const list = latestFirst(within);
+  const capacity = (list[0] ?? 0) + 1;
+  if (scratch.length < capacity) scratch = new Uint32Array(Math.ceil(capacity * 1.25));
+  const scores = scratch.fill(0, 0, capacity);
+  for (const { strengths, weight } of meeting) {
+    for (let at = 0; at < list.length; at++) {
+      const slot = list[at] ?? 0;
+      scores[slot] = (scores[slot] ?? 0) + (strengths[slot] ?? 0) * weight;
+    }
   }
-  return allowed;
+  return scores;
 };
 
 /** Listings that score well without every word, or that lack only one of three or more. */
-export const nearMatches = (clauses: Clause[], { scores, meeting }: Scored, within: Slots): Slots => {
-  const all = within.clone();
-  const near = noSlots(scores.length);
-  if (clauses.length >= 3) {
-    for (const met of meeting) {
-      near.intersection(met).union(all);
-      all.intersection(met);
+export const nearMatches = (meeting: Met[], within: Slots): Slots => {
+  const candidates = unionOf(slotsOf(meeting)).intersection(within);
+  const near = noSlots();
+  if (meeting.length >= 3) {
+    const all = candidates.clone();
+    for (const { slots } of meeting) {
+      near.intersection(slots).union(all);
+      all.intersection(slots);
     }
   }
-  const highest = clauses.reduce((sum, { rarity }) => sum + weightOf(rarity, 1) * MAX_IMPACT, 0);
-  forEachLatestFirst(unionOf(meeting).intersection(within), (slot) => {
-    if ((scores[slot] ?? 0) >= highest * LEAST_NEAR_SHARE) near.add(slot);
-  });
+  const least = meeting.reduce((sum, { weight }) => sum + weight * MAX_IMPACT, 0) * LEAST_NEAR_SHARE;
+  const scores = scoresOf(meeting, candidates);
+  const list = latestFirst(candidates);
+  for (let at = 0; at < list.length; at++) {
+    const slot = list[at] ?? 0;
+    if ((scores[slot] ?? 0) >= least) near.add(slot);
+  }
   return near;
 };

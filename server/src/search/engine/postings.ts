@@ -53,12 +53,17 @@ export class Postings {
     this.rows[word * ROW + LISTINGS] = this.listingsWith(word) - 1;
   }
 
-  /** Visits the stretches of `pool` that hold the word's entries. */
-  forEachBlock(word: number, visit: (pool: Uint32Array, from: number, to: number) => void): void {
+  /** Visits the stretches of `pool` that hold the word's entries for the slots from `since` on, and maybe a few more. */
+  forEachBlock(
+    word: number,
+    since: number,
+    visit: (pool: Uint32Array, from: number, to: number) => void,
+  ): void {
     const { rows, pool } = this;
     let start = rows[word * ROW + START] ?? 0;
     for (let end = rows[word * ROW + FILLED] ?? 0; end > 0;) {
       visit(pool, start + LINK, end);
+      if ((pool[start + LINK] ?? 0) >>> IMPACT_BITS < since) return;
       end = pool[start + 1] ?? 0;
       start = pool[start] ?? 0;
     }

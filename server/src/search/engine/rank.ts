@@ -1,5 +1,5 @@
 import type { ListingIndex } from './listing-index';
-import { forEachLatestFirst } from './slots';
+import { latestFirst } from './slots';
 import type { Slots } from './slots';
 
 /** A listing's place in the results, which no other listing's arrival or departure can change. */
@@ -32,19 +32,21 @@ const bestOfTier = (
 ): Ranked[] => {
   const kept: Ranked[] = [];
   let cutoff: Position | undefined;
-  forEachLatestFirst(slots, (slot) => {
+  const list = latestFirst(slots);
+  for (let at = 0; at < list.length; at++) {
+    const slot = list[at] ?? 0;
     const stated = ranks[slot] ?? NaN;
     const rank = Number.isNaN(stated) ? UNSTATED : stated;
-    if (cutoff && rank < cutoff.rank) return;
+    if (cutoff && rank < cutoff.rank) continue;
     const postedAt = newest[slot] ?? 0;
     const tiebreak = tiebreaks[slot] ?? 0;
-    if (cutoff && follows(rank, postedAt, tiebreak, cutoff)) return;
-    if (after && !follows(rank, postedAt, tiebreak, after)) return;
+    if (cutoff && follows(rank, postedAt, tiebreak, cutoff)) continue;
+    if (after && !follows(rank, postedAt, tiebreak, after)) continue;
     if (kept.push({ tier, rank, postedAt, tiebreak, slot }) >= count * 2) {
       kept.sort(byPosition).length = count;
       cutoff = kept.at(-1);
     }
-  });
+  }
   return kept.sort(byPosition).slice(0, count);
 };
 

@@ -9,12 +9,13 @@ import { countFilters, filterToDrop } from './counts';
 import { selectChosen } from './filters';
 import type { Scope } from './filters';
 import type { ListingIndex } from './listing-index';
-import { applyOperators, nearMatches, scoreClauses } from './match';
+import { meet, nearMatches, scoresOf, slotsOf } from './match';
+import { applyOperators } from './operators';
 import { splitByPreference, takeRanked } from './rank';
 import type { Position } from './rank';
 import { readQuery } from './reading';
 import type { Reading } from './reading';
-import { intersectionOf } from './slots';
+import { intersectionOf, unionOf } from './slots';
 import type { Slots } from './slots';
 import { preferencesOf } from './suits';
 
@@ -44,7 +45,9 @@ export interface SearchRequest {
   bookmark?: Bookmark;
 }
 
-export interface Found extends Pick<SearchResult, 'total' | 'nearTotal' | 'counts' | 'dropFilter'> {
+export interface Found extends Pick<SearchResult, 'total' | 'nearTotal' | 'dropFilter'> {
+  /** Put off, so that it can be done while the rows are being read. */
+  count: () => SearchResult['counts'];
   hits: { id: string; near: boolean }[];
   next: Bookmark | null;
   query: Query;
@@ -76,7 +79,8 @@ export const fullMatches = (
   now: number,
 ): Slots => {
   const query = parseQuery(criteria.q ?? '');
-  const { meeting } = scoreClauses(index, clausesOf(index.vocabulary, query, readQuery(index, query)));
+  const clauses = clausesOf(index.vocabulary, query, readQuery(index, query));
+  const meeting = slotsOf(clauses.map((clause) => meet(index, clause)));
   const passing = selectChosen(scopeOf(index, criteria, now), criteria).values();
   return applyOperators(index, query, intersectionOf(visible, [...meeting, ...passing]));
 };
@@ -92,8 +96,8 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
   const readings = bookmark?.readings ?? readQuery(index, query);
   const allowed = applyOperators(index, query, visibleTo(index, searcher.hidden, now));
   let clauses = clausesOf(index.vocabulary, query, readings);
-  let scored = scoreClauses(index, clauses);
-  let counted = intersectionOf(allowed, scored.meeting);
+  let meeting = clauses.map((clause) => meet(index, clause));
+  let counted = intersectionOf(allowed, slotsOf(meeting));
 
   const full = filtered(counted);
   const fullTotal = full.size();
@@ -101,8 +105,8 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
   const tiers = [full];
   if (withNear) {
     clauses = clauses.map((clause, at) => widen(index.vocabulary, clause, readings[at]?.text ?? ''));
-    scored = scoreClauses(index, clauses);
-    const near = nearMatches(clauses, scored, allowed).difference(counted);
+    meeting = clauses.map((clause) => meet(index, clause));
+    const near = nearMatches(meeting, allowed).difference(counted);
     tiers.push(filtered(near));
     if (counted.isEmpty()) counted = near;
   }
@@ -113,7 +117,7 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
   const ranked = takeRanked(
     index,
     browsing ? splitByPreference(full, preferencesOf(index, searcher.profile)) : tiers,
-    sort === 'best' ? (browsing ? index.ranks.newest : scored.scores) : index.ranks[sort],
+    sort === 'best' ? (browsing ? index.ranks.newest : scoresOf(meeting, unionOf(tiers))) : index.ranks[sort],
     limit + 1,
     bookmark?.after,
   );
@@ -125,7 +129,7 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
     next: last ? { startedAt, readings, withNear, after: last } : null,
     total,
     nearTotal,
-    counts: bookmark ? null : countFilters(scope, criteria, counted, chosen),
+    count: () => (bookmark ? null : countFilters(scope, criteria, counted, chosen)),
     dropFilter: total === 0 ? filterToDrop(counted, chosen) : null,
     query,
     readings,

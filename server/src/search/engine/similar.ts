@@ -6,10 +6,10 @@ import { wordsOf } from '../text/words';
 import { clausesOf } from './clauses';
 import { FILTERS } from './filters';
 import type { ListingIndex } from './listing-index';
-import { nearMatches, scoreClauses } from './match';
+import { meet, nearMatches, scoresOf } from './match';
 import { takeRanked } from './rank';
 import { readQuery } from './reading';
-import { forEachLatestFirst, unionOf } from './slots';
+import { latestFirst, unionOf } from './slots';
 import type { Slots } from './slots';
 
 const MOST_SIMILAR = 6;
@@ -28,17 +28,15 @@ export const similarTo = (index: ListingIndex, model: Model, visible: Slots): st
   const words = withoutFillers(wordsOf(model.title)).slice(0, MOST_WORDS);
   const query: Query = { words, unfinished: false, phrases: [], excluded: [], wordless: false };
   const clauses = clausesOf(index.vocabulary, query, readQuery(index, query));
-  const scored = scoreClauses(index, clauses);
-  const near = nearMatches(clauses, scored, candidates);
-  const { scores } = scored;
-  const nearby = unionOf(model.countries.map((code) => FILTERS.country.select(scope, code))).intersection(
-    candidates,
-  );
-  forEachLatestFirst(nearby, (slot) => {
-    scores[slot] = (scores[slot] ?? 0) * SAME_COUNTRY_GAIN;
-  });
-
+  const meeting = clauses.map((clause) => meet(index, clause));
+  const near = nearMatches(meeting, candidates);
   const sameField = unionOf(model.subject ? [FILTERS.subject.select(scope, model.subject)] : []);
   const tiers = [near, sameField.intersection(candidates).difference(near)];
+
+  const ranked = unionOf(tiers);
+  const scores = scoresOf(meeting, ranked);
+  const nearby = unionOf(model.countries.map((code) => FILTERS.country.select(scope, code)));
+  for (const slot of latestFirst(nearby.intersection(ranked)))
+    scores[slot] = (scores[slot] ?? 0) * SAME_COUNTRY_GAIN;
   return takeRanked(index, tiers, scores, MOST_SIMILAR).map(({ slot }) => index.idAt(slot));
 };

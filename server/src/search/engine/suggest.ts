@@ -34,14 +34,14 @@ export const suggest = (index: ListingIndex, typed: string, visible: Slots): Sug
 
   return SOURCES.flatMap(({ group: name, type, most, follow }) => {
     const best: { group: Group; count: number; merit: number }[] = [];
-    for (const group of index.groups[name].all.values()) {
+    for (const group of index.groups[name].candidatesFor(start)) {
       const toBeat = best[most - 1]?.merit ?? 0;
       if (group.size <= toBeat || group.label.length > LONGEST_SUGGESTION || !group.key.includes(start))
         continue;
       const count = countWithin(group, visible);
       // Between equally common names, the shorter wins.
       const merit = count - group.label.length / 100;
-      if (merit <= toBeat) continue;
+      if (merit <= toBeat || best.some((kept) => kept.group === group)) continue;
       best.push({ group, count, merit });
       best.sort((a, b) => b.merit - a.merit).splice(most);
     }

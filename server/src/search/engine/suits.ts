@@ -21,7 +21,10 @@ export const preferencesOf = (index: ListingIndex, profile: Searcher['profile'])
   const scope = { index, now: 0, currency: 'USD' };
   const subjects = SUBJECTS.filter((subject) => interests.includes(subject));
   return [
-    index.where(`within reach of ${educationLevel}`, (listing) => isWithinReach(listing, educationLevel)),
+    index.where({
+      key: `within reach of ${educationLevel}`,
+      isMet: (listing) => isWithinReach(listing, educationLevel),
+    }),
     unionOf(subjects.map((subject) => FILTERS.subject.select(scope, subject))),
     unionOf(country ? [FILTERS.country.select(scope, country)] : []),
   ];

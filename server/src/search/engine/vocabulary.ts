@@ -4,11 +4,14 @@ import { PAIRS } from '../text/synonyms';
 import { familyOf, isUnspaced, trigramsOf } from '../text/words';
 import { Reader } from './reader';
 
-const SHORT_PREFIX = 2;
+/** Words are filed under each of their beginnings, up to this length. */
+const LONGEST_START = 4;
 
 export interface Word {
   id: number;
   text: string;
+  /** Some title has held it. */
+  inTitle: boolean;
 }
 
 const append = <Key>(lists: Map<Key, Word[]>, key: Key, word: Word): void => {
@@ -36,7 +39,6 @@ export class Vocabulary {
   private readonly byStart = new Map<string, Word[]>();
   private readonly byLength: { words: Word[]; letters: number[] }[] = [];
   private readonly titleWordsByTrigram = new Map<string, Word[]>();
-  private readonly titleWordsByInitial = new Map<string, Word[]>();
   /** The two-word synonyms and their halves take the ids below this. */
   private readonly reserved: number;
   private readonly pairs = new Map<number, number>();
@@ -66,8 +68,10 @@ export class Vocabulary {
   /** Called once for a word, when it first turns up in a title. */
   noteInTitle(id: number): void {
     const word = this.words[id];
-    if (!word || word.text.includes(' ')) return;
-    append(this.titleWordsByInitial, word.text.charAt(0), word);
+    if (!word) return;
+    word.inTitle = true;
+    if (word.text.includes(' ')) return;
+    if (!isUnspaced(word.text)) append(this.byStart, word.text.charAt(0), word);
     for (const trigram of trigramsOf(word.text)) append(this.titleWordsByTrigram, trigram, word);
   }
 
@@ -77,11 +81,8 @@ export class Vocabulary {
 
   /** Longer words that start with the text. One Latin letter is completed from titles only. */
   completions(text: string): Word[] {
-    const candidates =
-      text.length < SHORT_PREFIX && !isUnspaced(text)
-        ? this.titleWordsByInitial.get(text)
-        : this.byStart.get(this.startOf(text));
-    return (candidates ?? []).filter((word) => word.text.length > text.length && word.text.startsWith(text));
+    const candidates = this.byStart.get(text.slice(0, LONGEST_START)) ?? [];
+    return candidates.filter((word) => word.text.length > text.length && word.text.startsWith(text));
   }
 
   /** Wanted words that are exactly `edits` insertions, deletions, changes or swaps away. */
@@ -111,20 +112,18 @@ export class Vocabulary {
     return likeness;
   }
 
-  private startOf(text: string): string {
-    return text.slice(0, isUnspaced(text) ? 1 : SHORT_PREFIX);
-  }
-
   private intern(text: string): Word {
     const known = this.byText.get(text);
     if (known) return known;
 
-    const word = { id: this.words.length, text: detached(text) };
+    const word = { id: this.words.length, text: detached(text), inTitle: false };
     this.words.push(word);
     this.byText.set(word.text, word);
     append(this.byFamily, familyOf(word.text), word);
     if (!text.includes(' ')) {
-      append(this.byStart, this.startOf(text), word);
+      for (let length = isUnspaced(text) ? 1 : 2; length <= LONGEST_START && length < text.length; length++) {
+        append(this.byStart, word.text.slice(0, length), word);
+      }
       const sameLength = (this.byLength[text.length] ??= { words: [], letters: [] });
       sameLength.words.push(word);
       sameLength.letters.push(lettersOf(text));

@@ -1,0 +1,15 @@
+import { LRUCache } from 'lru-cache';
+
+/** A memory of the `max` answers last used. Each index has its own, which goes when the index does. */
+export const remembering = <Answer extends object>(
+  max: number,
+): ((index: object, key: string, workOut: () => Answer) => Answer) => {
+  const memories = new WeakMap<object, LRUCache<string, Answer>>();
+  return (index, key, workOut) => {
+    const memory = memories.get(index) ?? new LRUCache({ max });
+    memories.set(index, memory);
+    const answer = memory.get(key) ?? workOut();
+    memory.set(key, answer);
+    return answer;
+  };
+};
