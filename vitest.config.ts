@@ -6,7 +6,7 @@ export default defineConfig({
   test: {
     include: ['{contract,server}/src/**/*.test.ts'],
     globalSetup: 'server/src/testing/global-setup.ts',
-    setupFiles: 'server/src/testing/properties.ts',
+    setupFiles: ['server/src/testing/properties.ts', 'server/src/testing/compiled-database.ts'],
     // Each file has its own server and database, so files can share a process and load the code once.
     isolate: false,
     maxWorkers: Math.min(4, availableParallelism()),
