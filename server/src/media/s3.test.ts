@@ -9,18 +9,13 @@ import { backUp } from '../backup/backup';
 import { restore } from '../backup/restore';
 import { openContext } from '../platform/open-context';
 import { A_PDF } from '../testing/listings';
+import { S3 } from '../testing/production';
 import { useTestServer } from '../testing/server';
 import { fileStore, mediaFolder } from './files/keep';
 import { s3Store } from './files/s3';
 
-const { TEST_S3_BUCKET_URL, TEST_S3_ACCESS_KEY_ID, TEST_S3_SECRET_ACCESS_KEY } = process.env;
-
-describe.runIf(TEST_S3_BUCKET_URL)('uploads in an S3-compatible store', () => {
-  const server = useTestServer({
-    S3_BUCKET_URL: TEST_S3_BUCKET_URL,
-    S3_ACCESS_KEY_ID: TEST_S3_ACCESS_KEY_ID,
-    S3_SECRET_ACCESS_KEY: TEST_S3_SECRET_ACCESS_KEY,
-  });
+describe.runIf(S3.S3_BUCKET_URL)('uploads in an S3-compatible store', () => {
+  const server = useTestServer(S3);
   const stored = (url: string) => fileStore(server.ctx).read(url.replace('/media/', ''));
 
   test('are served whole and in ranges, never stay on disk, and go with their account', async () => {

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { join } from 'node:path';
 
 import { getMe, updateMe } from '@student-career/contract/accounts';
 import { requestEmailLink, signOut, verifySignIn } from '@student-career/contract/auth';
@@ -19,12 +20,12 @@ import { openContext } from '../platform/open-context';
 import type { OpenContext } from '../platform/open-context';
 import { createTestData, POSTGRES_URL } from '../testing/database';
 import type { ThrowawayData } from '../testing/throwaway';
-import { addOrganisation } from '../testing/listings';
+import { A_PDF, addOrganisation } from '../testing/listings';
 import { startMailServer } from '../testing/mail';
 import type { MailServer } from '../testing/mail';
 import { startProcess } from '../testing/process';
 import type { ServerProcess } from '../testing/process';
-import { PRODUCTION } from '../testing/production';
+import { PRODUCTION, S3 } from '../testing/production';
 import type { Tester, TestServer } from '../testing/server';
 
 describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
@@ -53,8 +54,10 @@ describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
   beforeAll(async () => {
     mail = await startMailServer();
     data = await createTestData();
-    const env = { ...data.env, ...PRODUCTION, SMTP_URL: mail.url, METRICS_PORT: '0' };
-    [one, two] = await Promise.all([startProcess(env), startProcess(env)]);
+    const env = { ...data.env, ...PRODUCTION, ...S3, SMTP_URL: mail.url, METRICS_PORT: '0' };
+    // With a bucket they share no folder, as on two hosts.
+    const apart = S3.S3_BUCKET_URL && { DATA_DIR: join(data.env.DATA_DIR, 'second') };
+    [one, two] = await Promise.all([startProcess(env), startProcess({ ...env, ...apart })]);
     ctx = await openContext(readConfig({ ...env, LOG_LEVEL: 'silent' }), { features: [], role: 'command' });
   });
 
@@ -92,6 +95,12 @@ describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
     await employer.call(publishListing, { params: { id } });
     const found = await at(two, student).call(searchListings, { query: { q: 'glassblower' } });
     expect(found.items).toMatchObject([{ id }]);
+  });
+
+  test('what is uploaded to one, the other serves, and only to its owner', async () => {
+    const { url } = await student.upload(A_PDF);
+    expect(await (await at(two, student).fetch(url)).text()).toBe(A_PDF);
+    expect((await at(two, employer).fetch(url)).status).toBe(404);
   });
 
   test('chat crosses between them, also after their LISTEN connections are cut', async () => {
