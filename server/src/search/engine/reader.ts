@@ -3,8 +3,9 @@ import { packIds, SECTION_BREAK } from './sequence';
 
 const SPACE = 32;
 const SHELF_BYTES = 64 * 1024;
-const BREAK = packIds([SECTION_BREAK]);
-const HASH_BITS = 17;
+const HASH_BITS = 19;
+/** No text has more words than bytes. */
+const MOST_BYTES_PER_ID = 4;
 /** A cell holds the length of a run, the length of its packed ids, then the bytes of both. */
 const CELL_BYTES = 32;
 const CELL_HEADER = 2;
@@ -23,10 +24,7 @@ export class Reader {
 
   read(sections: string[]): Buffer {
     this.length = 0;
-    for (const section of sections) {
-      this.readBytes(Buffer.from(`${section} `));
-      this.append(BREAK);
-    }
+    for (const section of sections) this.readBytes(Buffer.from(`${section} `));
     // Node's own pool would mix these few lasting bytes with passing ones, and keep both.
     if (this.shelf.length < this.length) this.shelf = Buffer.alloc(Math.max(SHELF_BYTES, this.length));
     const sequence = this.shelf.subarray(0, this.output.copy(this.shelf, 0, 0, this.length));
@@ -35,35 +33,39 @@ export class Reader {
   }
 
   private readBytes(text: Buffer): void {
-    for (let at = 0, start = 0, hash = 0; at < text.length; at++) {
-      const byte = text[at] ?? SPACE;
-      if (byte > SPACE) hash = Math.imul(hash ^ byte, 0x9e3779b1);
-      else {
-        if (at > start) this.readRun(text, start, at - start, (hash >>> (32 - HASH_BITS)) * CELL_BYTES);
-        start = at + 1;
-        hash = 0;
-      }
-    }
-  }
-
-  private readRun(text: Buffer, start: number, size: number, cell: number): void {
     const { cells } = this;
-    const run = cell + CELL_HEADER;
-    let same = 0;
-    if (cells[cell] === size) while (same < size && cells[run + same] === text[start + same]) same++;
-    if (same === size) return this.append(cells, run + size, cells[cell + 1]);
+    const needed = this.length + text.length * MOST_BYTES_PER_ID;
+    if (needed > this.output.length) this.output = Buffer.concat([this.output], needed * 2);
+    const { output } = this;
+    let { length } = this;
 
-    const packed = packIds(wordsOf(text.toString('utf8', start, start + size)).map(this.idOf));
-    this.append(packed);
-    if (CELL_HEADER + size + packed.length > CELL_BYTES) return;
-    cells.set([size, packed.length], cell);
-    text.copy(cells, run, start, start + size);
-    cells.set(packed, run + size);
+    for (let at = 0; at < text.length; at++) {
+      const start = at;
+      let hash = 0;
+      for (let byte = text[at] ?? SPACE; byte > SPACE; byte = text[++at] ?? SPACE) {
+        hash = Math.imul(hash ^ byte, 0x9e3779b1);
+      }
+      const size = at - start;
+      if (size === 0) continue;
+
+      const cell = (hash >>> (32 - HASH_BITS)) * CELL_BYTES;
+      const run = cell + CELL_HEADER;
+      let same = 0;
+      if (cells[cell] === size) while (same < size && cells[run + same] === text[start + same]) same++;
+      if (same === size) {
+        const end = run + size + (cells[cell + 1] ?? 0);
+        for (let from = run + size; from < end; from++) output[length++] = cells[from] ?? 0;
+      } else length += this.learn(text.subarray(start, at), cell).copy(output, length);
+    }
+    output[length] = SECTION_BREAK;
+    this.length = length + 1;
   }
 
-  private append(source: Buffer, start = 0, size = source.length): void {
-    if (this.length + size > this.output.length)
-      this.output = Buffer.concat([this.output], (this.length + size) * 2);
-    for (let at = 0; at < size; at++) this.output[this.length++] = source[start + at] ?? 0;
+  private learn(run: Buffer, cell: number): Buffer {
+    const packed = packIds(wordsOf(run.toString()).map(this.idOf));
+    if (CELL_HEADER + run.length + packed.length <= CELL_BYTES) {
+      this.cells.set([run.length, packed.length, ...run, ...packed], cell);
+    }
+    return packed;
   }
 }
