@@ -132,6 +132,14 @@ describe('words', () => {
   });
 
   test.each([
+    ['デザナイー', 'デザイナー', 'ドライバー'],
+    ['看師護', '看護師', '運転手'],
+    ['개자발', '개발자', '간호사'],
+  ])('%s, with two characters swapped, is near %s', (q, meant, other) => {
+    expect(titles(indexOf(meant, other), q)).toEqual([`~${meant}`]);
+  });
+
+  test.each([
     ['zurich anal', 'Analyst, Zürich office', ['Analyst', 'Zürich']],
     ['ml', 'İş: Machine Learning', ['Machine', 'Learning']],
     ['エンジニア', 'バックエンドエンジニア募集', ['エンジニア']],

@@ -1,7 +1,7 @@
 import editDistance from 'damerau-levenshtein';
 
 import { PAIRS } from '../text/synonyms';
-import { familyOf, isUnspaced, trigramsOf } from '../text/words';
+import { familyOf, isUnspaced, gramsOf } from '../text/words';
 import { Reader } from './reader';
 
 /** Words are filed under each of their beginnings, up to this length. */
@@ -38,7 +38,7 @@ export class Vocabulary {
   private readonly byFamily = new Map<string, Word[]>();
   private readonly byStart = new Map<string, Word[]>();
   private readonly byLength: { words: Word[]; letters: number[] }[] = [];
-  private readonly titleWordsByTrigram = new Map<string, Word[]>();
+  private readonly titleWordsByGram = new Map<string, Word[]>();
   /** The two-word synonyms and their halves take the ids below this. */
   private readonly reserved: number;
   private readonly pairs = new Map<number, number>();
@@ -72,7 +72,7 @@ export class Vocabulary {
     word.inTitle = true;
     if (word.text.includes(' ')) return;
     if (!isUnspaced(word.text)) append(this.byStart, word.text.charAt(0), word);
-    for (const trigram of trigramsOf(word.text)) append(this.titleWordsByTrigram, trigram, word);
+    for (const gram of gramsOf(word.text)) append(this.titleWordsByGram, gram, word);
   }
 
   forms(text: string): Word[] {
@@ -101,12 +101,12 @@ export class Vocabulary {
     return found;
   }
 
-  /** Title words that share trigrams with the text, each with Dice's coefficient of the two. */
+  /** Title words that share grams with the text, each with Dice's coefficient of the two. */
   lookalikes(text: string): Map<Word, number> {
     const likeness = new Map<Word, number>();
-    for (const trigram of trigramsOf(text)) {
-      for (const word of this.titleWordsByTrigram.get(trigram) ?? []) {
-        likeness.set(word, (likeness.get(word) ?? 0) + 2 / (text.length + word.text.length));
+    for (const gram of gramsOf(text)) {
+      for (const word of this.titleWordsByGram.get(gram) ?? []) {
+        likeness.set(word, Math.min(1, (likeness.get(word) ?? 0) + 2 / (text.length + word.text.length)));
       }
     }
     return likeness;

@@ -40,8 +40,16 @@ export const wordsOf = (text: string): string[] => tokensOf(text).flatMap(wordsO
 /** Words with the same family are forms of one another. */
 export const familyOf = (word: string): string => UNSTEMMED.exec(word)?.[0] ?? stem(word);
 
-export const trigramsOf = (word: string): Set<string> =>
-  new Set(Array.from({ length: word.length }, (_, at) => ` ${word} `.slice(at, at + 3)));
+/**
+ * The parts by which words resemble one another: runs of three letters. A pair from an unspaced script has itself
+ * in either order, and each character that means something alone, as kana and Thai letters do not.
+ */
+export const gramsOf = (word: string): Set<string> =>
+  new Set(
+    isUnspaced(word)
+      ? [[...word].sort().join(''), ...(word.match(/[\p{sc=Han}\p{sc=Hangul}]/gu) ?? [])]
+      : Array.from({ length: word.length }, (_, at) => ` ${word} `.slice(at, at + 3)),
+  );
 
 /** Markdown without the parts that a reader never sees as words: addresses and escapes. */
 export const proseOf = (markdown: string): string => markdown.replace(/https?:\/\/[^\s)]+|\\/g, '');
