@@ -49,6 +49,7 @@ export class ListingIndex {
     tuition: [] as number[],
     tiebreak: [] as number[],
     arrival: [] as number[],
+    expiry: [] as number[],
   };
   latestArrival = 0;
 
@@ -57,8 +58,8 @@ export class ListingIndex {
     ...REMEMBERED,
     sizeCalculation: ({ slots }) => slots.words.byteLength,
   });
-  /** No listing expires from `from` up to `until`. */
-  private lull = { from: 0, until: 0 };
+  /** No listing expires from `from` up to `until`, and `expired` did so before. */
+  private lull = { from: 0, until: 0, expired: noSlots() };
 
   constructor(
     readonly rates: Rates,
@@ -109,10 +110,9 @@ export class ListingIndex {
     // Slots differ between processes, and a cursor must work on any of them.
     this.ranks.tiebreak.push(parseInt(traits.id.slice(-12), 16));
     this.ranks.arrival.push(traits.arrival);
+    this.ranks.expiry.push(traits.expiresAt ?? NaN);
     this.latestArrival = Math.max(this.latestArrival, traits.arrival);
-    if (traits.expiresAt !== null && traits.expiresAt > this.lull.from) {
-      this.lull.until = Math.min(this.lull.until, traits.expiresAt);
-    }
+    this.noteExpiry(slot);
   }
 
   skipSlot(): void {
@@ -148,18 +148,19 @@ export class ListingIndex {
   /** A new set of the listings that have not expired. */
   openAt(now: number): Slots {
     if (now < this.lull.from || now >= this.lull.until) {
-      const until = this.entries.reduce((next, entry) => {
-        const expiry = entry?.traits.expiresAt ?? Infinity;
-        return expiry > now ? Math.min(next, expiry) : next;
-      }, Infinity);
-      this.lull = { from: now, until };
+      this.lull = { from: now, until: Infinity, expired: noSlots() };
+      for (let slot = 0; slot < this.entries.length; slot++) this.noteExpiry(slot);
     }
-    const { from } = this.lull;
-    const open = this.filled.new_intersection(
-      this.where({ key: `open at ${from}`, isMet: ({ expiresAt }) => (expiresAt ?? Infinity) > from }),
-    );
+    const open = this.filled.new_difference(this.lull.expired);
     open.trim();
     return open;
+  }
+
+  private noteExpiry(slot: number): void {
+    const { lull } = this;
+    const expiry = this.ranks.expiry[slot] ?? NaN;
+    if (expiry <= lull.from) lull.expired.add(slot);
+    else if (expiry < lull.until) lull.until = expiry;
   }
 
   private group(slot: number, traits: Traits): void {

@@ -36,11 +36,16 @@ export const suggest = (index: ListingIndex, typed: string, visible: Slots): Sug
     const best: { group: Group; count: number; merit: number }[] = [];
     for (const group of index.groups[name].candidatesFor(start)) {
       const toBeat = best[most - 1]?.merit ?? 0;
-      if (group.size <= toBeat || group.label.length > LONGEST_SUGGESTION || !group.key.includes(start))
+      // Between equally common names, the shorter wins.
+      const handicap = group.label.length / 100;
+      if (
+        group.size - handicap <= toBeat ||
+        group.label.length > LONGEST_SUGGESTION ||
+        !group.key.includes(start)
+      )
         continue;
       const count = countWithin(group, visible);
-      // Between equally common names, the shorter wins.
-      const merit = count - group.label.length / 100;
+      const merit = count - handicap;
       if (merit <= toBeat || best.some((kept) => kept.group === group)) continue;
       best.push({ group, count, merit });
       best.sort((a, b) => b.merit - a.merit).splice(most);
