@@ -36,7 +36,7 @@ export const useList = <E extends Endpoint>(
   const key = input && readKey(endpoint, input);
   const { params, query }: LooseInput = input ?? {};
 
-  const { data, error, size, setSize, isValidating, mutate } = useSWRInfinite<Answer, ApiError>(
+  const { data, error, size, setSize, mutate } = useSWRInfinite<Answer, ApiError>(
     (_index, previous: Answer | null): PageKey | null =>
       key && previous?.nextCursor !== null ? [key, previous?.nextCursor ?? null] : null,
     ([list, cursor]: PageKey) => {
@@ -49,16 +49,16 @@ export const useList = <E extends Endpoint>(
 
   // swr never refetches the pages that it holds, and these may date from before a write.
   const { cache } = useSWRConfig();
-  const isHeld = (list: string): boolean =>
-    !!cache.get(unstable_serialize((): PageKey => [list, null]))?.data;
-  const held = key !== null && isHeld(key);
+  const cacheKey = key && unstable_serialize((): PageKey => [key, null]);
+  const held = !!cacheKey && !!cache.get(cacheKey)?.data;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- once for each list, not when its first page arrives
   useEffect(() => void (held && mutate()), [key]);
 
   useWatcher(endpoint, (change) => {
     if (!change) void mutate();
     else if (held) {
-      void mutate((old) => old?.map((page) => change(page as never) as Answer), { revalidate: isValidating });
+      const revalidate = !!cache.get(cacheKey)?.isValidating;
+      void mutate((old) => old?.map((page) => change(page as never) as Answer), { revalidate });
     }
   });
 

@@ -1,5 +1,5 @@
 import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/endpoint';
-import useSWR from 'swr';
+import useSWR, { useSWRConfig } from 'swr';
 
 import { useWatcher } from '@/api/invalidate';
 import { readKey, saving, SWR_OPTIONS, useSavedCopy } from '@/api/readState';
@@ -19,7 +19,7 @@ export const useRead = <E extends Endpoint>(
   type Data = ResponseOf<E>;
   const key = input && readKey(endpoint, input);
 
-  const { data, error, isValidating, mutate } = useSWR<Data, ApiError>(
+  const { data, error, mutate } = useSWR<Data, ApiError>(
     key,
     (savedAs: string) => {
       const answer = requestLoosely(endpoint, input ?? {}) as Promise<Data>;
@@ -29,7 +29,10 @@ export const useRead = <E extends Endpoint>(
   );
   const saved = useSavedCopy<Data>(offline ? key : null, !!error);
 
+  const { cache } = useSWRConfig();
   useWatcher(endpoint, (change) => {
+    // Taken from the hook, it would draw the screen again at the start and end of every request.
+    const isValidating = !!key && !!cache.get(key)?.isValidating;
     if (!change) void mutate();
     // An edit discards the request that is under way, so that one is made again.
     else if (data) void mutate((old) => old && (change(old) as Data), { revalidate: isValidating });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -52,4 +53,4 @@ const Avatar = ({ name, url, size = 44, square }: AvatarProps): ReactElement => 
   );
 };
 
-export default Avatar;
+export default memo(Avatar);

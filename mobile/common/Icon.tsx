@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 
 import type { ColorName } from '@/constants/colors';
@@ -25,4 +26,4 @@ const Icon = ({ name, size = 22, color = 'ink', label }: IconProps): ReactElemen
   />
 );
 
-export default Icon;
+export default memo(Icon);

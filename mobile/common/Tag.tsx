@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -23,4 +24,4 @@ const Tag = ({ label, tone = 'neutral', icon }: TagProps): ReactElement => (
   </View>
 );
 
-export default Tag;
+export default memo(Tag);

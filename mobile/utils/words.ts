@@ -1,5 +1,7 @@
+const NUMERALS = new Intl.NumberFormat('en');
+
 /** "1,200", whatever the device's language. */
-export const numeral = (count: number): string => count.toLocaleString('en');
+export const numeral = (count: number): string => NUMERALS.format(count);
 
 /** "1 coin", "1,200 coins". */
 export const plural = (count: number, one: string, many = `${one}s`): string =>
