@@ -81,8 +81,10 @@ test('words become filters, and going back keeps them and the place in the list'
     await expect(farDown).toBeInViewport({ ratio: 1, timeout: 150 });
   }).toPass({ intervals: [0] });
   expect(await rows(page).count()).toBeLessThan(30);
+  const marked = page.waitForRequest(/\/seen/);
   await farDown.click();
   await expect(page.getByRole('heading', { name: 'Glaciology Intern 20' })).toBeVisible();
+  await marked;
 
   await page.goBack();
   await expect(farDown).toBeInViewport();

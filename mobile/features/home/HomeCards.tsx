@@ -1,0 +1,32 @@
+import type { Home } from '@student-career/contract/home';
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+
+import Card from '@/common/Card';
+import DueSoonCard from '@/features/goals/DueSoonCard';
+import MatchesCard from '@/features/home/MatchesCard';
+import ScholarshipsCard from '@/features/home/ScholarshipsCard';
+import Shortcuts from '@/features/home/Shortcuts';
+import Standing from '@/features/home/Standing';
+import ActivityRow from '@/features/learn/ActivityRow';
+
+interface HomeCardsProps {
+  home: Home;
+}
+
+const HomeCards = ({ home }: HomeCardsProps): ReactElement => (
+  <>
+    <Standing home={home} />
+    <Shortcuts />
+    <MatchesCard matches={home.matches} />
+    <Card title="Today's challenge" className="pb-2">
+      {home.challenges.map((challenge) => (
+        <ActivityRow key={challenge.id} activity={challenge} hidePeriod={challenge.period === 'daily'} />
+      ))}
+    </Card>
+    <DueSoonCard />
+    <ScholarshipsCard scholarships={home.scholarships} />
+  </>
+);
+
+export default memo(HomeCards);

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import Chip from '@/common/Chip';
+import ChipStrip from '@/common/ChipStrip';
+import FilterChips from '@/features/search/FilterChips';
+import { choicesOf } from '@/features/search/filters';
+import type { Counts } from '@/features/search/filters';
+import { activeFilters } from '@/features/search/search';
+import type { SearchControl } from '@/features/search/useSearch';
+import { useSuggestionChips } from '@/features/search/useSuggestionChips';
+import { dotted } from '@/utils/words';
+
+interface SearchChipsProps {
+  control: SearchControl;
+  counts: Counts | undefined;
+  typing: boolean;
+  onPicked: () => void;
+  onFilters: () => void;
+}
+
+/** The way to the filter sheet, then suggestions while the user types, and filters otherwise. */
+const SearchChips = ({ control, counts, typing, onPicked, onFilters }: SearchChipsProps): ReactElement => {
+  const { search } = control;
+  const suggestions = useSuggestionChips(control, typing, onPicked);
+  const filterCount = choicesOf(activeFilters(search)).length;
+
+  return (
+    <ChipStrip key={search.tab + String(suggestions.length > 0)}>
+      <Chip
+        icon="options-outline"
+        label={dotted('Filters', filterCount > 0 && String(filterCount))}
+        onPress={onFilters}
+      />
+      {suggestions.length > 0 ? suggestions : <FilterChips control={control} counts={counts} />}
+    </ChipStrip>
+  );
+};
+
+export default SearchChips;
