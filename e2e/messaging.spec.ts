@@ -106,6 +106,13 @@ test('a request gives no alert or receipt until it is accepted', async ({ signUp
   await expect(amara.page.getByText('Tomás Medina wants to message you.')).toBeVisible();
   expect(await seenByAmara()).toBe(0);
 
+  await amara.page.getByRole('button', { name: 'Decline' }).click();
+  await expect(amara.page.getByRole('heading', { name: 'No requests' })).toBeVisible();
+  await amara.page.getByRole('button', { name: 'Archived' }).click();
+  await amara.page.getByRole('button', { name: /Hello from the fair/ }).click();
+  await expect(amara.page.getByText('Tomás Medina wants to message you.')).toBeVisible();
+  expect(await seenByAmara()).toBe(0);
+
   await amara.page.getByRole('button', { name: 'Accept' }).click();
   await expect(amara.page.getByRole('button', { name: 'Accept' })).toBeHidden();
   await expect.poll(seenByAmara).toBe(seq);

@@ -54,6 +54,13 @@ test('the keyboard: Enter, an input method, Hebrew, and every action on a messag
   expect((await own.boundingBox()).x).toBeGreaterThan(195);
   expect((await theirs.boundingBox()).x).toBeLessThan(40);
 
+  await composer(page).focus();
+  await page.keyboard.press('Shift+Tab');
+  for (const text of ['נתראה ב Zoom מחר', 'Zoom בשעה חמש מחר']) {
+    await page.keyboard.press('Shift+Tab');
+    await expect(messageWith(page, text).getByRole('button', { name: 'Message actions' })).toBeFocused();
+  }
+
   await composer(page).fill('x'.repeat(4001));
   await expect(page.getByText('1 character over the limit of 4,000.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();
@@ -68,6 +75,12 @@ test('the keyboard: Enter, an input method, Hebrew, and every action on a messag
   await write(page, 'Interview');
   await expect(messageWith(page, 'Interview')).toContainText('Edited');
   await expect(composer(page)).toHaveValue('A draft');
+
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await actOn(page, 'soon', 'Copy');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('See example.com/jobs.\n<b>soon</b>');
 
   await actOn(page, 'Interview', 'React with 👍');
   await expect(page.getByRole('checkbox', { name: '👍 1' })).toBeChecked();
@@ -196,7 +209,7 @@ test('a long thread opens at the first unread, stays put under "3 new", and jump
   await expect(messageWith(page, 'Two, with a picture').locator('img')).toHaveJSProperty('naturalWidth', 300);
   await page.getByRole('button', { name: 'In reply to You: The first question' }).click();
   await expect(page.getByText('Note 1.', { exact: true })).toBeInViewport();
-  await expect(messageWith(page, 'The first question').last()).toBeInViewport();
+  await expect(messageWith(page, 'The first question').first()).toBeInViewport();
 
   await page.mouse.move(195, 400);
   await page.mouse.wheel(0, 700);

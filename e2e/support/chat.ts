@@ -40,12 +40,11 @@ export const messageWith = (page: Page, text: string | RegExp) =>
 
 /** Checks every message on the page, from top to bottom. */
 export const expectThread = async (page: Page, texts: string[]) => {
-  // The list is upside down, so the page holds the newest first.
-  await expect(page.getByRole('article')).toContainText([...texts].reverse());
+  await expect(page.getByRole('article')).toContainText(texts);
   await expect(page.getByRole('article')).toHaveCount(texts.length);
 };
 
 export const actOn = async (page: Page, text: string, action: string) => {
-  await messageWith(page, text).last().getByRole('button', { name: 'Message actions' }).click();
+  await messageWith(page, text).first().getByRole('button', { name: 'Message actions' }).click();
   await page.getByRole('dialog').getByLabel(action, { exact: true }).click();
 };

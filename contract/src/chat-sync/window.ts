@@ -6,6 +6,8 @@ import { reuse } from './store';
 import type { Thread } from './types';
 
 export const MAX_WINDOW = 150;
+/** Each new message moves every row above it, so a window that follows the end is kept to a few screens. */
+const FOLLOWING_WINDOW = 50;
 
 export const BLANK_THREAD: Thread = {
   messages: [],
@@ -46,7 +48,10 @@ export const withMessage = (thread: Thread, message: Message, follows: boolean):
   const messages = thread.messages.map((held) => revised(held, message));
   const isNext =
     !thread.hasNewer && message.seq > (messages.at(-1)?.seq ?? 0) && message.seq >= thread.joinedSeq;
-  if (isNext) return trimmed({ ...thread, messages: [...messages, message] }, follows ? 'oldest' : 'newest');
+  if (isNext) {
+    const longer = { ...thread, messages: [...messages, message] };
+    return follows ? trimmed(longer, 'oldest', FOLLOWING_WINDOW) : trimmed(longer, 'newest');
+  }
   return messages.some((held, index) => held !== thread.messages[index]) ? { ...thread, messages } : thread;
 };
 

@@ -8,7 +8,7 @@ import EmptyState from '@/common/EmptyState';
 import PagedList from '@/common/PagedList';
 import Row from '@/common/Row';
 import { openListing } from '@/features/listings/openListing';
-import MessageRow from '@/features/messages/MessageRow';
+import FoundMessage from '@/features/messages/FoundMessage';
 import { dotted } from '@/utils/words';
 
 const EMPTY: Record<SharedKind, ComponentProps<typeof EmptyState>> = {
@@ -30,7 +30,7 @@ const EMPTY: Record<SharedKind, ComponentProps<typeof EmptyState>> = {
 };
 
 const drawMessage = (message: Message): ReactElement => (
-  <MessageRow message={message} title={message.authorName} detail={previewOf(message)} />
+  <FoundMessage message={message} title={message.authorName} detail={previewOf(message)} />
 );
 
 const drawListing = (message: Message): ReactElement => {

@@ -6,15 +6,14 @@ import { View } from 'react-native';
 
 import { useMe } from '@/api/account';
 import { rememberSummary } from '@/api/listings';
-import { setSaved } from '@/api/saved';
 import AppText from '@/common/AppText';
 import IconButton from '@/common/IconButton';
 import ResultRow from '@/common/ResultRow';
+import BookmarkButton from '@/features/listings/BookmarkButton';
 import Highlighted from '@/features/listings/Highlighted';
 import { openListing } from '@/features/listings/openListing';
 import { dateNote, isNew, rowTags } from '@/features/listings/tags';
 import { placeSeenFrom, termsText } from '@/features/listings/wording';
-import { tapFeedback } from '@/utils/haptics';
 import { dotted } from '@/utils/words';
 
 interface ListingRowProps {
@@ -39,10 +38,6 @@ const ListingRow = ({ listing, onOpen, onMenu, ...rest }: ListingRowProps): Reac
     if (onOpen) onOpen(listing);
     else openListing(listing.id);
   };
-  const toggleSaved = (): void => {
-    tapFeedback();
-    setSaved(listing, !saved);
-  };
 
   // "Seen" takes the place of the listing's age, so that opening a row does not make it taller.
   const notes =
@@ -57,13 +52,7 @@ const ListingRow = ({ listing, onOpen, onMenu, ...rest }: ListingRowProps): Reac
   );
   const actions = (
     <>
-      <IconButton
-        icon={saved ? 'bookmark' : 'bookmark-outline'}
-        label={`${saved ? 'Unsave' : 'Save'} ${title}`}
-        color={saved ? 'accent' : 'muted'}
-        size={20}
-        onPress={toggleSaved}
-      />
+      <BookmarkButton id={listing.id} title={title} saved={saved} />
       {onMenu && (
         <IconButton
           icon="ellipsis-horizontal"

@@ -2,6 +2,7 @@ import type { Conversation } from '@student-career/contract/chat';
 import { peerOf } from '@student-career/contract/chat-rules';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useMe } from '@/api/account';
 import AppText from '@/common/AppText';
@@ -13,7 +14,6 @@ import { conversationActions } from '@/features/messages/conversationActions';
 import ConversationMarks from '@/features/messages/ConversationMarks';
 import ConversationPreview from '@/features/messages/ConversationPreview';
 import { useMenu } from '@/utils/useMenu';
-import { dotted } from '@/utils/words';
 
 interface ConversationRowProps {
   conversation: Conversation;
@@ -47,9 +47,15 @@ const ConversationRow = ({ conversation, selected, onOpen }: ConversationRowProp
       onLongPress={() => showMenu(Object.values(conversationActions(conversation)), title)}
     >
       {application && (
-        <AppText variant="detail" color="info" numberOfLines={1}>
-          {dotted(application.title, STATUS_TAGS[application.status].label)}
-        </AppText>
+        <View className="flex-row">
+          <AppText variant="detail" color="info" numberOfLines={1} className="shrink">
+            {application.title}
+          </AppText>
+          <AppText variant="detail" color="info" className="shrink-0">
+            {' '}
+            · {STATUS_TAGS[application.status].label}
+          </AppText>
+        </View>
       )}
       <AppText variant="detail" color="muted" numberOfLines={1}>
         <ConversationPreview conversation={conversation} viewerId={me.id} />

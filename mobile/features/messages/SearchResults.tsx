@@ -5,7 +5,7 @@ import { useMessageSearch } from '@/api/conversations';
 import EmptyState from '@/common/EmptyState';
 import PagedList from '@/common/PagedList';
 import { excerpt } from '@/features/messages/excerpt';
-import MessageRow from '@/features/messages/MessageRow';
+import FoundMessage from '@/features/messages/FoundMessage';
 import NameMatches from '@/features/messages/NameMatches';
 import { dotted } from '@/utils/words';
 
@@ -20,7 +20,7 @@ const SearchResults = ({ query, conversationId }: SearchResultsProps): ReactElem
   const items = hits.items.map((hit) => ({ ...hit, id: hit.message.id }));
 
   const drawHit = ({ message, conversationTitle }: MessageHit): ReactElement => (
-    <MessageRow
+    <FoundMessage
       message={message}
       title={dotted(conversationTitle, message.authorName !== conversationTitle && message.authorName)}
       detail={excerpt(message.text, query)}

@@ -87,7 +87,7 @@ const SavedList = ({ group }: SavedListProps): ReactElement => {
           <EmptyState
             icon="bookmark-outline"
             {...EMPTY[group]}
-            action={{ label: 'Search listings', onPress: () => router.navigate('/search') }}
+            action={{ label: 'Search listings', onPress: () => router.dismissTo('/search') }}
           />
         }
       />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
@@ -8,6 +7,7 @@ import AppText from '@/common/AppText';
 import Avatar from '@/common/Avatar';
 import IconButton from '@/common/IconButton';
 import Touchable from '@/common/Touchable';
+import { openConversation } from '@/features/messages/openConversation';
 import { hideBanner, useBanner } from '@/features/thread/alerts';
 
 const SHOWN_MS = 5000;
@@ -28,7 +28,7 @@ const MessageBanner = (): ReactElement | null => {
   const { conversationId, title, body, pictureUrl } = banner;
   const open = (): void => {
     hideBanner();
-    router.push(`/conversations/${conversationId}`);
+    openConversation(conversationId);
   };
 
   return (

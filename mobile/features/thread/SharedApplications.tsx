@@ -23,15 +23,13 @@ const SharedApplications = ({ applications }: SharedApplicationsProps): ReactEle
   return (
     <View className="max-h-[112px] border-y border-line">
       <ScrollView>
-        {applications.map(({ id, applicantId, opportunityId, title, status }) => (
+        {applications.map(({ id, applicantId, title, status }) => (
           <Touchable
             key={id}
             feedback="tint"
             aria-label={`Application for ${title}: ${STATUS_TAGS[status].label}`}
             onPress={() =>
-              router.push(
-                applicantId === viewerId ? `/applications/${id}` : `/opportunities/${opportunityId}`,
-              )
+              router.push(applicantId === viewerId ? `/applications/${id}` : `/console/applicants/${id}`)
             }
             className="min-h-11 flex-row items-center gap-2.5 px-4"
           >

@@ -11,6 +11,7 @@ import VerifiedBadge from '@/common/VerifiedBadge';
 import { conversationActions } from '@/features/messages/conversationActions';
 import { interviewable } from '@/features/thread/interview/proposalForm';
 import { useThreadScope } from '@/features/thread/threadContext';
+import { openPerson } from '@/utils/navigation';
 import { useMenu } from '@/utils/useMenu';
 
 interface ThreadHeaderProps {
@@ -32,7 +33,7 @@ const ThreadHeader = ({ conversation, onLeave }: ThreadHeaderProps): ReactElemen
         label: isGroup ? 'Group info' : 'Conversation info',
         onPress: () => router.push(`/conversations/${id}/info`),
       },
-      peer && { label: 'View profile', onPress: () => router.push(`/people/${peer.id}`) },
+      peer && { label: 'View profile', onPress: () => openPerson(peer.id) },
       interviewable(conversation, viewerId).length > 0 && {
         label: 'Propose interview times',
         onPress: () => show({ kind: 'interview' }),

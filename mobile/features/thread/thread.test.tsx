@@ -12,12 +12,16 @@ import { scheduleNotificationAsync } from 'expo-notifications';
 import fc from 'fast-check';
 import { AppState } from 'react-native';
 
+import { chatEngine } from '@/api/chatEngine';
 import { directionOf, mentionsIn, spansOf } from '@/features/thread/bubble/spans';
 import { newestInView } from '@/features/thread/list/geometry';
 import { buildRows } from '@/features/thread/list/rows';
 import { answer, pageWith } from '@/testing/cannedServer';
 import { press, type } from '@/testing/gestures';
 import { aUser, renderApp } from '@/testing/renderApp';
+import { sendFile } from '@/utils/sendFile';
+
+jest.mock('@/utils/sendFile');
 
 const uuid = (number: number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 const GROUP = uuid(100);
@@ -134,6 +138,20 @@ test('a reply with a mention waits offline, and goes once on reconnecting', asyn
   await receive(aMessage(3, 'Good, @Mei Lin', ME, { clientId: sends()[0].clientId }));
   expect(screen.getAllByText('Good, @Mei Lin')).toHaveLength(1);
   expect(screen.getByText(/· Sent/)).toBeOnTheScreen();
+});
+
+test('a photo shows how far its upload is, and is sent once that is done', async () => {
+  let finish;
+  jest.mocked(sendFile).mockImplementation(() => new Promise((resolve) => (finish = resolve)));
+  await openGroup();
+  await act(async () => chatEngine().send(GROUP, { image: { uri: 'file:///a.jpg', width: 4, height: 3 } }));
+  await waitFor(() => expect(sendFile).toHaveBeenCalled());
+
+  await act(async () => jest.mocked(sendFile).mock.lastCall[2](0.4));
+  expect(screen.getByRole('progressbar', { name: 'Uploading' })).toHaveAccessibilityValue({ now: 40 });
+  await act(async () => finish({ status: 201, data: { url: '/media/a', type: 'image' } }));
+  await waitFor(() => expect(socket.sent.at(-1)).toMatchObject({ type: 'send', imageUrl: '/media/a' }));
+  expect(screen.queryByRole('progressbar', { name: 'Uploading' })).toBeNull();
 });
 
 test('a long press reacts, edits and reports', async () => {

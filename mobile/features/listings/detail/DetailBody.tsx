@@ -1,72 +1,29 @@
 import type { Listing } from '@student-career/contract/listings';
+import { useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { useSimilarListings } from '@/api/listings';
 import AppText from '@/common/AppText';
 import Markdown from '@/common/markdown/Markdown';
-import Notice from '@/common/Notice';
-import Section from '@/common/Section';
-import Tag from '@/common/Tag';
-import { NOT_STATED } from '@/constants/labels';
-import { skillTags } from '@/features/listings/detail/detailTags';
+import AfterDescription from '@/features/listings/detail/AfterDescription';
 import FitCard from '@/features/listings/detail/FitCard';
-import MoreActions from '@/features/listings/detail/MoreActions';
-import ProgramCosts from '@/features/listings/detail/ProgramCosts';
-import ScholarshipsThere from '@/features/listings/detail/ScholarshipsThere';
-import SourcedTags from '@/features/listings/detail/SourcedTags';
-import ListingRow from '@/features/listings/ListingRow';
 
 interface DetailBodyProps {
   listing: Listing;
 }
 
 const DetailBody = ({ listing }: DetailBodyProps): ReactElement => {
-  const { id, kind, description, requirements, modules } = listing;
-  const isProgram = kind === 'program';
-  const skills = skillTags(listing);
-  const similar = useSimilarListings(id);
+  // What starts out of sight is drawn once the top has been painted.
+  const later = useDeferredValue<Listing | null>(listing, null);
 
   return (
     <>
       <FitCard listing={listing} />
-      {description ? (
-        <Markdown source={description} />
+      {listing.description ? (
+        <Markdown source={listing.description} />
       ) : (
         <AppText color="muted">No description was given.</AppText>
       )}
-      {modules.length > 0 && (
-        <Section title="Modules">
-          <View className="flex-row flex-wrap gap-1.5">
-            {[...new Set(modules)].map((name) => (
-              <Tag key={name} label={name} tone="info" />
-            ))}
-          </View>
-        </Section>
-      )}
-      {requirements.startsWith('#') ? (
-        <Markdown source={requirements} />
-      ) : requirements || isProgram ? (
-        <Section title={isProgram ? 'Entry requirements' : 'Requirements'}>
-          {requirements ? <Markdown source={requirements} /> : <AppText color="muted">{NOT_STATED}</AppText>}
-        </Section>
-      ) : null}
-      {skills.length > 0 && (
-        <Section title="Skills it names">
-          <SourcedTags tags={skills} />
-        </Section>
-      )}
-      {isProgram && <ProgramCosts listing={listing} />}
-      {isProgram && <ScholarshipsThere orgId={listing.orgId} />}
-      {listing.isSample && <Notice>This is a sample. The organisation and its offer are invented.</Notice>}
-      <MoreActions listing={listing} />
-      {similar.length > 0 && (
-        <Section title="Similar listings">
-          {similar.map((other) => (
-            <ListingRow key={other.id} bleed listing={other} />
-          ))}
-        </Section>
-      )}
+      {later && <AfterDescription listing={later} />}
     </>
   );
 };

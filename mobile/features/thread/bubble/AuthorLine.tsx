@@ -23,7 +23,7 @@ const AuthorLine = ({ message }: AuthorLineProps): ReactElement => {
         {authorName}
       </AppText>
       {verified && <VerifiedBadge />}
-      <AppText variant="detail" color="muted">
+      <AppText variant="detail" color="muted" className="shrink-0">
         · {clockTime(createdAt)}
       </AppText>
     </View>

@@ -1,9 +1,9 @@
 import type { Message } from '@student-career/contract/chat-messages';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import Avatar from '@/common/Avatar';
 import Touchable from '@/common/Touchable';
+import { openPerson } from '@/utils/navigation';
 
 interface AuthorPictureProps {
   message: Message;
@@ -15,7 +15,7 @@ const AuthorPicture = ({
   <Touchable
     aria-label={`${authorName}'s profile`}
     disabled={!authorId}
-    onPress={() => router.push(`/people/${authorId}`)}
+    onPress={() => authorId && openPerson(authorId)}
     className="-m-[7px] h-11 w-11 items-center justify-center"
   >
     <Avatar name={authorName} url={authorAvatarUrl} size={30} />

@@ -14,7 +14,7 @@ import type { Composition } from '@/features/thread/composer/useComposition';
 import type { MentionPicker } from '@/features/thread/composer/useMentionPicker';
 import { useThreadScope } from '@/features/thread/threadContext';
 import type { Subject } from '@/features/thread/threadContext';
-import { plural } from '@/utils/words';
+import { numeral, plural } from '@/utils/words';
 
 interface TrayProps {
   composition: Composition;
@@ -82,7 +82,7 @@ const Tray = ({ composition, subject, mentions }: TrayProps): ReactElement => {
       )}
       {excess > 0 && (
         <Notice tone="danger">
-          {plural(excess, 'character')} over the limit of {MAX_MESSAGE_LENGTH.toLocaleString('en')}.
+          {plural(excess, 'character')} over the limit of {numeral(MAX_MESSAGE_LENGTH)}.
         </Notice>
       )}
     </>

@@ -10,16 +10,14 @@ import AppText from '@/common/AppText';
 import Button from '@/common/Button';
 import ChoiceField from '@/common/form/ChoiceField';
 import DateField from '@/common/form/DateField';
-import FormError from '@/common/form/FormError';
+import FormSheet from '@/common/form/FormSheet';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import { useSubmit } from '@/common/form/useSubmit';
 import IconButton from '@/common/IconButton';
-import Sheet from '@/common/Sheet';
 import { interviewable, proposalFormSchema, toProposal } from '@/features/thread/interview/proposalForm';
+import type { ProposalForm } from '@/features/thread/interview/proposalForm';
 import { useThreadScope } from '@/features/thread/threadContext';
 import { zoneName } from '@/features/thread/wording';
-import { confirm } from '@/utils/confirm';
 import { today } from '@/utils/dates';
 
 const LENGTHS = [15, 30, 45, 60].map((minutes) => ({ value: String(minutes), label: `${minutes} min` }));
@@ -41,32 +39,26 @@ const ProposalSheet = ({ conversation, onClose }: ProposalSheetProps): ReactElem
     place: '',
   });
   const { control } = form;
-  const { isDirty } = form.formState;
   const { fields, append, remove } = useFieldArray({ control, name: 'slots' });
 
-  const { submit, busy, failure } = useSubmit(form, async (values) => {
+  const send = async (values: ProposalForm): Promise<void> => {
     await proposeInterview(conversation.id, toProposal(values));
-    onClose();
     reveal();
-  });
+  };
+
   const addSlot = (): void => {
     const last = form.getValues('slots').at(-1);
     append({ date: dayAfter(last?.date ?? undefined), time: last?.time ?? '' }, { shouldFocus: false });
   };
-  const cancel = async (): Promise<void> => {
-    const question = { title: 'Discard these times?', confirmLabel: 'Discard', destructive: true };
-    if (!isDirty || (await confirm(question))) onClose();
-  };
-
-  const footer = (
-    <>
-      <FormError message={failure} />
-      <Button label="Send times" busy={busy} onPress={submit} />
-    </>
-  );
 
   return (
-    <Sheet open guarded title="Propose interview times" onClose={() => void cancel()} footer={footer}>
+    <FormSheet
+      title="Propose interview times"
+      form={form}
+      submitLabel="Send times"
+      onSubmit={send}
+      onClose={onClose}
+    >
       <AppText variant="detail" color="muted">
         Write them in {zoneName()}. {conversation.title} sees them in their own time zone, and picks one.
       </AppText>
@@ -107,7 +99,7 @@ const ProposalSheet = ({ conversation, onClose }: ProposalSheetProps): ReactElem
       )}
       <ChoiceField control={control} name="minutes" label="Length" options={LENGTHS} />
       <TextField control={control} name="place" label="Place" placeholder="An address, or a link to a call" />
-    </Sheet>
+    </FormSheet>
   );
 };
 

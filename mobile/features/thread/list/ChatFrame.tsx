@@ -1,12 +1,13 @@
 import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
 import type { ChatProps, MessageType } from '@flyerhq/react-native-chat-ui';
-import { createContext, memo, use, useImperativeHandle } from 'react';
-import type { ReactElement, Ref, RefObject } from 'react';
-import { ScrollView, View } from 'react-native';
-import type { CellRendererProps, FlatListProps, ScrollViewProps } from 'react-native';
+import { createContext, memo, use } from 'react';
+import type { ReactElement, RefObject } from 'react';
+import { View } from 'react-native';
+import type { CellRendererProps, FlatListProps, ScrollView, ScrollViewProps } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import MessageRow from '@/features/thread/list/MessageRow';
+import RowScroller from '@/features/thread/list/RowScroller';
 import type { Row } from '@/features/thread/list/rows';
 
 const THEME = { ...defaultTheme, colors: { ...defaultTheme.colors, background: 'transparent' } };
@@ -42,17 +43,6 @@ const Cell = ({ item, style, onLayout }: CellRendererProps<MessageType.Custom>):
 // The library wraps every row anew on each render.
 const MemoCell = memo(Cell, (before, after) => shallow(before.item.metadata, after.item.metadata));
 
-interface SharedScrollViewProps extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
-  shared: RefObject<ScrollView | null>;
-}
-
-/** The library keeps its list's ref to itself, so the scroll view under the list answers to two. */
-const SharedScrollView = ({ ref, shared, ...props }: SharedScrollViewProps): ReactElement => {
-  useImperativeHandle(ref, () => shared.current as ScrollView, [shared]);
-  return <ScrollView ref={shared} {...props} />;
-};
-
 interface ChatFrameProps {
   rows: Row[];
   scroller: RefObject<ScrollView | null>;
@@ -66,7 +56,7 @@ const ChatFrame = ({ rows, scroller, listProps }: ChatFrameProps): ReactElement 
     CellRendererComponent: MemoCell,
     // Its own would be mirrored on Android, where the list is flipped both ways.
     ListEmptyComponent: null,
-    renderScrollComponent: (props: ScrollViewProps) => <SharedScrollView {...props} shared={scroller} />,
+    renderScrollComponent: (props: ScrollViewProps) => <RowScroller {...props} shared={scroller} />,
     // The engine bounds the rows, and a jump needs all of them measured.
     initialNumToRender: Math.max(rows.length, 1),
   };

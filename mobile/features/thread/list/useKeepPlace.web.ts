@@ -17,8 +17,8 @@ export const useKeepPlace: UseKeepPlace = (scroller, follow) => {
     let anchor: { row: HTMLElement; top: number; follows: boolean } | undefined;
 
     const remember = (): void => {
-      // The first child is the list's header, which never moves.
-      const rows = [...content.children].slice(1) as HTMLElement[];
+      // The last child is the list's header, which never moves.
+      const rows = [...content.children].reverse().slice(1) as HTMLElement[];
       const row = rows.find(({ offsetTop, offsetHeight }) => offsetTop + offsetHeight > view.scrollTop);
       anchor = row && { row, top: row.offsetTop, follows: following.current };
     };

@@ -7,14 +7,14 @@ import Row from '@/common/Row';
 import { openConversation } from '@/features/messages/openConversation';
 import { rowTime } from '@/utils/dates';
 
-interface MessageRowProps {
+interface FoundMessageProps {
   message: Message;
   title: string;
   detail: string;
 }
 
 /** A message away from its thread, to which it jumps. */
-const MessageRow = ({ message, title, detail }: MessageRowProps): ReactElement => (
+const FoundMessage = ({ message, title, detail }: FoundMessageProps): ReactElement => (
   <Row
     leading={
       message.imageUrl ? (
@@ -34,4 +34,4 @@ const MessageRow = ({ message, title, detail }: MessageRowProps): ReactElement =
   />
 );
 
-export default MessageRow;
+export default FoundMessage;
