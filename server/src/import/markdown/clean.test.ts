@@ -9,6 +9,7 @@ describe('cleanMarkdown', () => {
     'GPA > 3.0, team <10',
     'R&D on C++ and C# at 5 * 3 sites, in file_name_style [draft] (50% off-site).',
     'Know React.Component well, and https://example.org/wiki/Help:Contents too.',
+    'Use localStorage, querySelector and className in JavaScript, as elasticStage does.',
     'First line\nsecond line\n\nNext paragraph, at https://example.org/a?b=1&c=2',
     '## Role\n\nWork **hard** and *well*.\n\n- One\n  - Inner\n- [Two](https://example.org/two)\n\n1. First\n2. Second',
   ])('leaves %j unchanged', (text) => {
@@ -45,6 +46,19 @@ describe('cleanMarkdown', () => {
     [
       `Starts: OctoberIn a year, see LinkedIn for${' more'.repeat(40)}`,
       `Starts: October\n\nIn a year, see LinkedIn for${' more'.repeat(40)}`,
+    ],
+    ['Shift: Days;Evenings;Non-standard', 'Shift: Days; Evenings; Non-standard'],
+    [
+      '**Plan and****Manage the work** for the**Leeds**team',
+      '**Plan and Manage the work** for the **Leeds** team',
+    ],
+    [
+      'Fix real problemsCompetitive salaryGenerous leave and dental coverParental leave',
+      'Fix real problems\nCompetitive salary\nGenerous leave and dental cover\nParental leave',
+    ],
+    [
+      `OverviewLearn to bake.Secondly, to sell.AssessmentOne exam${' more'.repeat(40)}`,
+      `### Overview\n\nLearn to bake.\n\nSecondly, to sell.\n\nAssessment\n\nOne exam${' more'.repeat(40)}`,
     ],
     ['Cafe\u0301 work', 'Café work'],
     ['<p>You work with data.Fluent in French.</p>', 'You work with data. Fluent in French.'],

@@ -18,9 +18,15 @@ const MAY_BE_INVISIBLE = /[^\t\n\r -~\u00a0-\u00ac\u00ae-\u200a\u2010-\u2027]/;
 
 const markdown = new MarkdownIt({ html: true, breaks: true }).disable(['code', 'strikethrough']);
 
+/** Scrapers drop the spaces around bold words: "By**submitting**your", "Prepare and****Manage". */
+const BOLD_BETWEEN_WORDS = /[A-Za-z][a-z](?:<\/?strong>(?=[A-Za-z]{2})|\*{2,4}(?=[A-Z]))/g;
+
 /** Bold marks that are left once the text is parsed did not pair up. */
 const htmlOfText = (text: string): string =>
-  markdown.render(mendLayout(text).replace(UNKNOWN_TAG, '\\<')).replace(/\*{2,}/g, '');
+  markdown
+    .render(mendLayout(text).replace(UNKNOWN_TAG, '\\<'))
+    .replace(BOLD_BETWEEN_WORDS, '$& ')
+    .replace(/\*{2,}/g, '');
 
 /**
  * Turns HTML, escaped HTML, Markdown or plain text into the one form that is stored: Markdown with headings,
