@@ -212,3 +212,19 @@ test('a row of placeholders is refused, even with an organisation given for it',
   expect(items).toMatchObject([{ title: 'Bursary' }]);
   expect(refused).toEqual([{ row: 2, reason: expect.stringContaining('only placeholders') }]);
 });
+
+test('a code for the level is learned from the titles that name theirs', async () => {
+  const courses = (courseType: string, ...titles: string[]) =>
+    titles.map((courseName) => ({ courseName, courseType, academy: 'Acme' }));
+  const five = (degree: string) => [...'ABCDE'].map((subject) => `${subject} (${degree})`);
+  const { items } = await read(
+    csv([
+      ...courses('1', 'Plain', ...five('BSc')),
+      ...courses('2', 'Plain', ...five('MA')),
+      ...courses('3', 'Plain', ...five('BSc'), ...five('MA')),
+      ...courses('4', 'Plain', 'Master Class'),
+    ]),
+  );
+  const levels = items.filter(({ title }) => title === 'Plain').map(({ degreeLevel }) => degreeLevel);
+  expect(levels).toEqual(['undergrad', 'postgrad', null, null]);
+});

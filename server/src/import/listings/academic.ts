@@ -6,7 +6,9 @@ import { quoted, RowProblem } from '../problems';
 import { clipped, oneLine } from '../text';
 import { isYes } from '../values/flags';
 import { degreeLevelIn, intakesIn, languagesIn, monthsIn, studyModesIn } from '../values/study';
+import type { FileSettings } from './context';
 import { awardFrom, tuitionFrom } from './cost';
+import { levelCodeOf } from './level-codes';
 
 const ANY_COUNTRY = /^(unrestricted|any|all|world(wide)?|international|(all|any) (countr|nationalit)\w+|)$/i;
 const NEED =
@@ -29,9 +31,14 @@ const modulesOf = (row: MappedRow): string[] =>
 export const programFrom = (
   row: MappedRow,
   { title, countries }: ListingContent,
+  file: FileSettings,
 ): Partial<ListingContent> => ({
   ...tuitionFrom(row, countries),
-  degreeLevel: degreeLevelIn(row.all('level')) ?? degreeLevelIn(title),
+  degreeLevel:
+    degreeLevelIn(row.all('level')) ??
+    degreeLevelIn(title) ??
+    file.levelsByCode.get(levelCodeOf(row)) ??
+    null,
   intakes: intakesIn(row.all('starts'), countries),
   languages: languagesIn(row.list('languages').join(',')),
   modules: modulesOf(row),

@@ -10,6 +10,7 @@ import { provenDateOrder, readDate } from '../values/dates';
 import type { DateReading } from '../values/dates';
 import { readDeadline } from '../values/deadline';
 import type { DeadlineReading } from '../values/deadline';
+import { levelsByCode } from './level-codes';
 import { newValidator } from './validator';
 
 /** What the whole file settles for each of its rows. */
@@ -20,6 +21,7 @@ export interface FileSettings {
   usualCountry: string | undefined;
   dateOrder: DateOrder | undefined;
   today: string;
+  levelsByCode: ReturnType<typeof levelsByCode>;
 }
 
 /** The settings, with readers that remember repeated cells. */
@@ -58,6 +60,7 @@ export const settingsOf = (
   kind,
   today,
   usualCountry: usualCountryOf(rows, gazetteer),
+  levelsByCode: levelsByCode(rows),
   dateOrder:
     dateOrder ??
     provenDateOrder(rows.flatMap((row) => [row.text('deadline'), row.text('posted'), row.text('starts')])),

@@ -71,8 +71,12 @@ export const linkOf = (row: MappedRow): string | null => {
   return url?.href ?? null;
 };
 
-const particularsOf = (row: MappedRow, content: ListingContent): Partial<ListingContent> => {
-  if (content.kind === 'program') return programFrom(row, content);
+const particularsOf = (
+  row: MappedRow,
+  content: ListingContent,
+  file: FileContext,
+): Partial<ListingContent> => {
+  if (content.kind === 'program') return programFrom(row, content, file);
   if (content.kind === 'scholarship') return scholarshipFrom(row, content);
   return { ...termsOf(row, content.kind), ...payFrom(row, content.countries) };
 };
@@ -100,7 +104,7 @@ export const postingOf = (row: MappedRow, file: FileContext): Posting => {
     postedAt: postedAtOf(row, file),
     applyUrl: linkOf(row),
   };
-  const content = file.validated({ ...common, ...particularsOf(row, common) });
+  const content = file.validated({ ...common, ...particularsOf(row, common, file) });
   const active = isActive(row);
   return {
     row: row.source.number,
