@@ -63,6 +63,8 @@ export const universityResultSchema = pageOf(organisationSummarySchema).shape({
   }).nullable(),
   /** With no results: the one filter whose removal brings back the most. */
   dropFilter: object({ name: choice(UNIVERSITY_FILTERS), count: integer }).nullable(),
+  /** The query as it was understood, where a typo was mended. */
+  correctedQuery: text.nullable(),
 });
 
 export type OrganisationSummary = InferType<typeof organisationSummarySchema>;

@@ -28,7 +28,7 @@ const UniversityList = ({ control, results, selectedId, onOpen }: UniversityList
         control={control}
         outdated={results.outdated}
         count={data && plural(data.total ?? 0, 'university', 'universities')}
-        query={search.q}
+        query={data?.correctedQuery ?? search.q}
       />
       <PagedList
         list={results}

@@ -5,6 +5,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { lockAccount, updateAccount } from '../accounts/store';
 import type { Account } from '../accounts/tables';
 import { requireOwnMedia } from '../media/access';
+import { isNamed } from '../organisations/conditions';
 import { organisationKey } from '../organisations/key';
 import { ownsOrganisation } from '../organisations/ownership';
 import type { Context } from '../platform/context';
@@ -33,10 +34,11 @@ const findOrganisation = (ctx: Context, account: Account, name: string) =>
   ctx.db
     .selectFrom('organisations')
     .select('id')
-    .where('nameKey', '=', organisationKey(name))
+    .where(isNamed(name))
     .where((eb) => eb('status', '=', 'published').or('draftedBy', '=', account.id))
     .orderBy((eb) => eb('status', '=', 'published'))
     .orderBy((eb) => eb('country', 'is distinct from', account.country))
+    .orderBy((eb) => eb('nameKey', '!=', organisationKey(name)))
     .executeTakeFirst();
 
 const draftOrganisation = async (ctx: Context, account: Account, name: string): Promise<{ id: string }> => {

@@ -77,7 +77,7 @@ const savePages = async (ctx: Context, pages: (Facts & KnownOrganisation)[]): Pr
   await ctx.db
     .insertInto('organisations')
     .values(
-      pages.map(({ ownerEmails, isNew, ...page }) => ({
+      pages.map(({ ownerEmails, isNew, namesInFile, ...page }) => ({
         ...page,
         nameKey: organisationKey(page.name),
         createdAt: ctx.now(),

@@ -2,19 +2,23 @@ import { randomUUID } from 'node:crypto';
 
 import { getMe } from '@student-career/contract/accounts';
 import { createApplication } from '@student-career/contract/applications';
+import { createClaim } from '@student-career/contract/claims';
 import { importPreviewSchema } from '@student-career/contract/imports';
 import { closeListing, getListing } from '@student-career/contract/listings';
+import { searchUniversities } from '@student-career/contract/organisations';
 import { DAY_MS } from '@student-career/contract/time';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { closeListings } from '../listings/close';
-import { addOrganisation, signUpEmployer } from '../testing/listings';
+import { addListing, addOrganisation, signUpEmployer } from '../testing/listings';
 import { useTestServer } from '../testing/server';
 import type { Tester } from '../testing/server';
+import { PART_ROWS, readInParts } from './read-in-parts';
+import { readSheet } from './read-rows';
 import { importReading } from './run';
 import type { ImportOptions } from './run';
-import { csv, read } from './testing/files';
+import { csv, read, sheetOf } from './testing/files';
 
 const server = useTestServer();
 let organisation: string;
@@ -89,6 +93,7 @@ describe('importing again', () => {
         location: `Nowhere${odd}`,
         description: `Use SQL${odd}.`,
         id: `cook-1${odd}`,
+        pay: `${'x'.repeat(999)}😀`,
       }),
     ]);
     await importReading(server.ctx, await read(file), { patienceMs: 0 });
@@ -147,6 +152,12 @@ describe('repeats', () => {
     );
     const degrees = ['BSc', 'MSc'].map((level) => job({ kind: 'program', description: '', level }));
     expect((await run([...vacancies, ...degrees])).created).toBe(4);
+  });
+
+  test('a posting that the owner has already written is a duplicate', async () => {
+    const orgId = await addOrganisation(server.ctx, { name: organisation });
+    await addListing(server.ctx, orgId, { title: 'ANALYST', description: 'Count things.' });
+    expect(await run([job(), job({ title: 'Cook' })])).toMatchObject({ created: 1, duplicates: 1 });
   });
 
   test('samples are never merged with', async () => {
@@ -248,6 +259,39 @@ test('universities that share only an acronym or a label stay apart', async () =
       )
     ).created,
   ).toBe(4);
+});
+
+test('a university is one record in any language, and is found and claimed by each name', async () => {
+  const list = (...names: string[]) => run(names.map((university) => ({ university, country: 'Germany' })));
+  const local = [
+    'Freie Universität Ulm',
+    'Karl-Otto-Universität Jena',
+    'Hochschule Jena',
+    'Jacobs University Hof',
+  ];
+  await list(...local, 'Anna Maria Universität Kiel', 'Universität Kiel');
+  const english = ['Free University of Ulm', 'University of Jena', 'Jena University of Applied Sciences'];
+  expect(await list(...english)).toMatchObject({ created: 0, unchanged: 3 });
+  expect((await list('University of Ulm', 'University of Hof', 'Technical University of Jena')).created).toBe(
+    3,
+  );
+
+  const educator = await server.signUp({ role: 'educator' });
+  const found = async (q: string) => (await educator.call(searchUniversities, { query: { q } })).items;
+  expect(await found('kiel')).toHaveLength(2);
+  for (const [at, name] of english.entries()) expect((await found(name))[0]?.name).toBe(local[at]);
+  const claim = await educator.call(createClaim, { body: { orgName: 'University of Jena' } });
+  expect(claim.orgName).toBe('Karl-Otto-Universität Jena');
+});
+
+test('a long file is read by threads as it would be in one go', async () => {
+  const rows = Array.from({ length: PART_ROWS + 1 }, (_, at) =>
+    job({ title: at % 500 === 1 ? '' : `Cook ${at}`, deadline: at === 0 ? '25/03/2099' : '04/03/2099' }),
+  );
+  const sheet = await sheetOf(csv(rows), { limits: { bytes: 2 ** 20, rows: rows.length } });
+  const reading = await readInParts(sheet, { today: '2027-01-06' });
+  expect(reading).toEqual(await readSheet(sheet, { today: '2027-01-06' }));
+  expect(reading.postings.at(-1)?.content.deadline).toBe('2099-03-04');
 });
 
 describe('the console', () => {

@@ -21,10 +21,10 @@ export const allOf = (conditions: Condition[]): Condition =>
 const SMALL_WORDS = ['of', 'and', 'the', 'at', 'for', 'in', 'de'];
 
 /** Every typed word begins a word of the name, or the one typed word is the name's initials (MIT, UCL). */
-export const nameMatches = (q = ''): Condition => {
+const keyMatches = (q: string): Condition => {
   // Only letters and digits remain, so nothing here means anything to `like` or to a pattern.
   const typed = organisationKey(q).match(/[\p{L}\p{M}\p{N}]+/gu);
-  if (!typed) return q === '' ? sql`true` : sql`false`;
+  if (!typed) return sql`false`;
   const telling = typed.filter((word, index) => index === typed.length - 1 || !SMALL_WORDS.includes(word));
   const byWords = allOf(
     telling.map((word) =>
@@ -39,6 +39,19 @@ export const nameMatches = (q = ''): Condition => {
   if (typed.length > 1 || !/^[a-z]{3,6}$/.test(initials)) return byWords;
   const pattern = `^${[...initials].join(`[^ ]* ((${SMALL_WORDS.join('|')}) )*`)}[^ ]*( and .*)?$`;
   return sql`(${byWords} or (name_key like ${`${[...initials].join('% ')}%`} and name_key ~ ${pattern}))`;
+};
+
+/** By the name on the page, or by another that a file has given it. Both tables call the column `name_key`. */
+export const nameMatches = (q = ''): Condition => {
+  if (q === '') return sql`true`;
+  const matches = keyMatches(q);
+  return sql`(${matches} or id in (select org_id from organisation_names where ${matches}))`;
+};
+
+/** Has exactly this name, on its page or among its others. */
+export const isNamed = (name: string): Condition => {
+  const key = organisationKey(name);
+  return sql`(name_key = ${key} or id = any(array(select org_id from organisation_names where name_key = ${key})))`;
 };
 
 /** Null where the tuition or its rate is unknown, which passes no limit. */

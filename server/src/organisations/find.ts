@@ -13,11 +13,11 @@ import type { Schema } from 'yup';
 import type { Context } from '../platform/context';
 import { decodeCursor, toPage } from '../platform/paging';
 import { ratesOf, requireRate } from '../rates/rates';
-import { allOf, IS_LISTED, nameMatches, tuitionInDollars, withinLimits } from './conditions';
+import { allOf, IS_LISTED, isNamed, nameMatches, tuitionInDollars, withinLimits } from './conditions';
 import type { Scale } from './conditions';
 import { countUniversities } from './counts';
-import { organisationKey } from './key';
 import { selectOrganisations } from './read';
+import { withoutTypos } from './typos';
 
 const positionSchema: Schema<[number, string, string]> = tuple([amount, text, id]).defined();
 
@@ -26,14 +26,16 @@ const leadOf = (sort: UniversitySort, q: string | undefined, { dollars }: Scale)
   if (sort === 'name') return sql`0::int`;
   if (sort === 'tuition') return sql`coalesce(${dollars}, 1e18)`;
   const ranking = sql<number>`coalesce(ranking::float8, 1e18)`;
-  return q ? sql`case when name_key = ${organisationKey(q)} then 0 else ${ranking} end` : ranking;
+  return q ? sql`case when ${isNamed(q)} then 0 else ${ranking} end` : ranking;
 };
 
-export const findUniversities = async (
+type Query = QueryOf<typeof searchUniversities>;
+
+const findAsTyped = async (
   ctx: Context,
   viewerId: string,
-  { cursor, limit, sort, ...criteria }: QueryOf<typeof searchUniversities>,
-): Promise<UniversityResult> => {
+  { cursor, limit, sort, ...criteria }: Query,
+): Promise<Omit<UniversityResult, 'correctedQuery'>> => {
   const { q, country = [], currency = 'USD' } = criteria;
   const rates = await ratesOf(ctx);
   requireRate(rates, currency);
@@ -62,4 +64,16 @@ export const findUniversities = async (
       ? { total: null, counts: null, dropFilter: null }
       : await countUniversities(ctx, criteria, scale)),
   };
+};
+
+/** Typos are mended only where the query as typed finds nothing. */
+export const findUniversities = async (
+  ctx: Context,
+  viewerId: string,
+  query: Query,
+): Promise<UniversityResult> => {
+  const found = await findAsTyped(ctx, viewerId, query);
+  const correctedQuery = query.q && found.items.length === 0 ? await withoutTypos(ctx, query.q) : null;
+  if (!correctedQuery) return { ...found, correctedQuery };
+  return { ...(await findAsTyped(ctx, viewerId, { ...query, q: correctedQuery })), correctedQuery };
 };

@@ -59,11 +59,20 @@ describe('searching universities', () => {
     ['york', ['New York University', 'York University']],
     ['York University', ['York University', 'New York University']],
     ['university of york', ['New York University', 'York University']],
+    ['masachusets institue', ['Massachusetts Institute of Technology']],
+    ['new yrok', ['New York University']],
     ['ork', []],
     ['%', []],
     ["_' or (", []],
   ])('%s finds %j', async (q, expected) => {
     expect(await names({ q })).toEqual(expected);
+  });
+
+  test('a mended query is reported, and pages like any other', async () => {
+    const first = await search({ q: 'York Univrsity', limit: 1 });
+    expect(first).toMatchObject({ correctedQuery: 'york university', total: 2 });
+    expect(await names({ q: 'York Univrsity', cursor: first.nextCursor })).toEqual(['New York University']);
+    expect(await search({ q: 'york', country: ['JP'] })).toMatchObject({ correctedQuery: null, items: [] });
   });
 
   test('tuition is compared across currencies, and an unknown one passes no limit', async () => {

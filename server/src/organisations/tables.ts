@@ -36,6 +36,8 @@ export type OrganisationRow = Selectable<OrganisationsTable>;
 declare module '../platform/database/tables' {
   interface Tables {
     organisations: OrganisationsTable;
+    /** What imported files call it besides `name`, each from `organisationKey`. */
+    organisationNames: { orgId: string; nameKey: string };
     /** Verified owners only. */
     organisationOwners: { orgId: string; userId: string; createdAt: Timestamp };
   }

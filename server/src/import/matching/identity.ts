@@ -44,13 +44,16 @@ const linkOf = (url: URL): string => {
   return `${url.host}${url.pathname.replace(/\/$/, '')}?${query.join('&')}${url.hash}`;
 };
 
+export const titleOf = ({ kind, title }: Pick<ListingContent, 'kind' | 'title'>): string =>
+  `${isWork(kind) ? 'work' : kind} ${nameKey(title)}`;
+
 export const identityOf = (content: ListingContent, reference: string, file: string): Identity => {
   const url = content.applyUrl ? new URL(content.applyUrl) : undefined;
   const wording = wordingOf(content.description + content.requirements);
   const link = url && linkOf(url);
   const money = content.pay ?? content.tuition ?? content.award;
   return {
-    title: `${isWork(content.kind) ? 'work' : content.kind} ${nameKey(content.title)}`,
+    title: titleOf(content),
     variant:
       content.kind === 'program' ? [content.degreeLevel, content.durationMonths].filter(Boolean).join() : '',
     text: wording && hashOf(wording),

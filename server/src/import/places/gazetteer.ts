@@ -34,7 +34,8 @@ const SHORT_FORMS = pairs(`sf=San Francisco, sfo=San Francisco, sf bay=San Franc
 const OTHER_NAMES = pairs(`new york=new york city, munchen=munich, cologne=koln, nuremberg=nurnberg,
   hanover=hannover, frankfurt=frankfurt am main, freiburg im breisgau=freiburg, wien=vienna, geneva=geneve,
   warszawa=warsaw, cracow=krakow, praha=prague, moskva=moscow, kiev=kyiv, roma=rome, milano=milan,
-  torino=turin, lisboa=lisbon, seville=sevilla, bruxelles=brussels, antwerp=antwerpen, ghent=gent,
+  torino=turin, napoli=naples, padua=padova, firenze=florence, venezia=venice, genova=genoa,
+  lucerne=luzern, lisboa=lisbon, seville=sevilla, bruxelles=brussels, antwerp=antwerpen, ghent=gent,
   den haag=the hague, kobenhavn=copenhagen, gothenburg=goteborg, gurugram=gurgaon, tel aviv yafo=tel aviv,
   quebec city=quebec, st petersburg=saint petersburg, saint louis=st louis, 東京=tokyo, 서울=seoul`);
 

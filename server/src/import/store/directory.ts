@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import { inTurns } from '../report';
 import { addTo, unique } from '../text';
 import { hasAcronym, orgKey, otherKeys } from '../universities/names';
+import { gistOf, shortGistsOf } from '../universities/translation';
 
 export interface KnownOrganisation {
   id: string;
@@ -15,7 +16,12 @@ export interface KnownOrganisation {
   ownerEmails: (string | null)[];
   /** Not in the database yet. */
   isNew?: boolean;
+  /** What this import's file calls it. */
+  namesInFile?: string[];
 }
+
+const called = (organisation: KnownOrganisation, { name }: Wanted): KnownOrganisation =>
+  Object.assign(organisation, { namesInFile: unique([...(organisation.namesInFile ?? []), name]) });
 
 const LONGEST_ACRONYM = 12;
 
@@ -25,6 +31,8 @@ type Wanted = Pick<KnownOrganisation, 'type' | 'name' | 'country'>;
 export class Directory {
   private readonly byKey = new Map<string, KnownOrganisation[]>();
   private readonly byAlias = new Map<string, KnownOrganisation[]>();
+  private readonly byGist = new Map<string, KnownOrganisation[]>();
+  private readonly byShortGist = new Map<string, KnownOrganisation[]>();
 
   static async load(ctx: Context): Promise<Directory> {
     const rows = await ctx.db
@@ -34,6 +42,9 @@ export class Directory {
         sql<(string | null)[]>`array(
           select email from organisation_owners o join users on users.id = o.user_id where o.org_id = organisations.id
         )`.as('ownerEmails'),
+        sql<string[]>`array(select name_key from organisation_names where org_id = organisations.id)`.as(
+          'names',
+        ),
         sql<string[]>`array(select key from organisation_aliases where org_id = organisations.id)`.as(
           'aliases',
         ),
@@ -43,7 +54,9 @@ export class Directory {
       .orderBy('id')
       .execute();
     const directory = new Directory();
-    await inTurns(rows, ({ aliases, ...organisation }) => directory.add(organisation, aliases));
+    await inTurns(rows, ({ aliases, names, ...organisation }) =>
+      directory.add(organisation, [...aliases, ...names.map(orgKey)]),
+    );
     return directory;
   }
 
@@ -52,15 +65,16 @@ export class Directory {
     const namesakes = this.byKey.get(orgKey(wanted.name)) ?? [];
     const unplaced = namesakes.find(({ type, country }) => type === 'university' && !country);
     if (unplaced && !this.inCountry(wanted)) unplaced.country = wanted.country;
-    return this.inCountry(wanted) ?? this.create(wanted);
+    return called(this.inCountry(wanted) ?? this.create(wanted), wanted);
   }
 
   /** The organisation behind a listing, which may well be abroad from it. */
   publisher(wanted: Wanted): KnownOrganisation {
     const namesakes = this.byKey.get(orgKey(wanted.name)) ?? [];
     const alike = namesakes.filter(({ type }) => type === wanted.type);
+    const university = wanted.type === 'university' && this.inCountry(wanted);
+    if (university) return called(university, wanted);
     return (
-      (wanted.type === 'university' ? this.inCountry(wanted) : undefined) ??
       namesakes.find(({ country }) => country === wanted.country || !country) ??
       (alike.length === 1 ? alike[0] : undefined) ??
       this.create(wanted)
@@ -81,8 +95,16 @@ export class Directory {
     return (
       local(this.byKey.get(key))[0] ??
       (aliased.length === 1 ? aliased[0] : undefined) ??
-      aliases.flatMap((alias) => local(this.byKey.get(alias)))[0]
+      aliases.flatMap((alias) => local(this.byKey.get(alias)))[0] ??
+      this.translated(gistOf(name, country))
     );
+  }
+
+  /** A list that has both a full name and its short form means two universities, so only stored ones have one. */
+  private translated(gist: string | undefined): KnownOrganisation | undefined {
+    if (!gist) return undefined;
+    const found = this.byGist.get(gist) ?? this.byShortGist.get(gist)?.filter(({ isNew }) => !isNew) ?? [];
+    return found.length === 1 ? found[0] : undefined;
   }
 
   private create(wanted: Wanted): KnownOrganisation {
@@ -93,6 +115,11 @@ export class Directory {
     const aliases = otherKeys(organisation.name, organisation.country);
     addTo(this.byKey, orgKey(organisation.name), organisation);
     for (const alias of new Set([...aliases, ...stored])) addTo(this.byAlias, alias, organisation);
+    const gist = organisation.type === 'university' && gistOf(organisation.name, organisation.country);
+    if (!gist) return organisation;
+    addTo(this.byGist, gist, organisation);
+    for (const short of unique(shortGistsOf(organisation.name, organisation.country)))
+      addTo(this.byShortGist, short, organisation);
     return organisation;
   }
 }

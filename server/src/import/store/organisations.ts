@@ -16,6 +16,25 @@ export const ownershipProblem = (
 ): string | undefined =>
   owner && ownerEmails.length > 0 && !ownerEmails.includes(owner) ? `${name} has another owner.` : undefined;
 
+/** So that a university is found, and claimed, under each name that it has been imported by. */
+const saveOtherNames = async (step: Step, organisations: KnownOrganisation[]): Promise<void> => {
+  const names = organisations.flatMap(({ id, name, namesInFile = [] }) =>
+    namesInFile
+      .map(organisationKey)
+      .filter((nameKey) => nameKey !== organisationKey(name))
+      .map((nameKey) => ({ orgId: id, nameKey })),
+  );
+  for (const batch of inBatches(names, INSERT_BATCH)) {
+    await step((ctx) =>
+      ctx.db
+        .insertInto('organisationNames')
+        .values(batch)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute(),
+    );
+  }
+};
+
 /** Creates those that are new, and hands them all to the account at `owner`, if one is named. */
 export const saveOrganisations = async (
   step: Step,
@@ -42,6 +61,7 @@ export const saveOrganisations = async (
         .execute(),
     );
   }
+  await saveOtherNames(step, organisations);
   if (!owner) return;
 
   const role = organisations.every(({ type }) => type === 'university') ? 'educator' : 'professional';

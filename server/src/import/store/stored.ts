@@ -2,7 +2,7 @@ import type { ListingContent, ListingStatus } from '@student-career/contract/lis
 
 import type { ClosedBy } from '../../listings/tables';
 import type { Context } from '../../platform/context';
-import { identityOf } from '../matching/identity';
+import { identityOf, titleOf } from '../matching/identity';
 import type { Identity } from '../matching/identity';
 
 /** A listing in the database, as much of it as matching needs. */
@@ -28,6 +28,8 @@ const storedAfter = (ctx: Context, orgIds: string[], seq: number) =>
       'seq',
       'orgId',
       'kind',
+      'title',
+      'applyUrl',
       'locations',
       'countries',
       'status',
@@ -49,13 +51,17 @@ const identitiesOf = async (ctx: Context, ids: string[]): Promise<Map<string, Id
   return new Map(rows.map((row) => [row.id, identityOf(row, '', '')]));
 };
 
-export const loadStored = async (ctx: Context, orgIds: string[]): Promise<Stored[]> => {
+/** A listing that its owner wrote has no stored identity. Only one that shares a title, or has a link, can match. */
+export const loadStored = async (ctx: Context, orgIds: string[], titles: string[]): Promise<Stored[]> => {
+  const titleKeys = new Set(titles);
   const stored: Stored[] = [];
   for (let after: number | undefined = 0; after !== undefined;) {
     const page = await storedAfter(ctx, orgIds, after);
     const written = await identitiesOf(
       ctx,
-      page.filter(({ identity }) => !identity).map(({ id }) => id),
+      page
+        .filter((row) => !row.identity && (row.applyUrl || titleKeys.has(titleOf(row))))
+        .map(({ id }) => id),
     );
     for (const row of page) {
       const identity = row.identity ?? written.get(row.id);
