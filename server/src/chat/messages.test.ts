@@ -1,11 +1,14 @@
+import { addMembers } from '@student-career/contract/chat';
 import * as messages from '@student-career/contract/chat-messages';
 import { DAY_MS, MINUTE_MS } from '@student-career/contract/time';
+import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
 import { useTestServer } from '../testing/server';
 import type { Tester } from '../testing/server';
 import { MAX_APPROACHES_PER_DAY } from './conversations/invite';
+import { findMessages } from './messages/search';
 import { PostOffice } from './messages/send';
 import { found, history, refused } from './testing/calls';
 import { say, signUpCircle, startChat, uploadImage } from './testing/device';
@@ -97,6 +100,40 @@ describe('messages', () => {
     for (const text of Object.values(texts)) await say(amara, params, text);
     for (const [q, text] of Object.entries(texts)) expect(await found(mei, q), q).toEqual([text]);
     for (const q of ['', "' & !( :* \\", 'urich', '%']) expect(await found(mei, q), q).toEqual([]);
+  });
+
+  test('search pages through the same hits, newest first, however far back it reads before it asks the index', async () => {
+    const [amara, mei, ravi] = await signUpCircle(server, 'Amara', 'Mei', 'Ravi');
+    const joinedLate = await startChat(amara, [ravi], 'Late');
+    await say(amara, joinedLate, 'red green blue');
+    await amara.call(addMembers, { params: joinedLate, body: { memberIds: [mei.id] } });
+    const threads = [joinedLate, await startChat(amara, [mei]), await startChat(amara, [mei], 'Early')];
+    const word = fc.constantFrom('red', 'red', 'red', 'green', 'blue');
+    const sent: messages.Message[] = [];
+    for (const [params, text] of fc.sample(fc.tuple(fc.constantFrom(...threads), word), 30))
+      sent.unshift(await say(amara, params, text));
+
+    const upTo = (max: number) => fc.integer({ min: 1, max });
+    const thread = fc.constantFrom(undefined, ...threads.map(({ id }) => id));
+    const reach = fc.record({ perThread: upTo(15), inAll: upTo(40) });
+    const pagesAgree = fc.asyncProperty(
+      word,
+      thread,
+      upTo(8),
+      reach,
+      async (q, conversationId, limit, recent) => {
+        const hits: messages.Message[] = [];
+        for (let cursor: string | null | undefined; cursor !== null;) {
+          const page = await findMessages(server.ctx, mei.id, { q, conversationId, limit, cursor }, recent);
+          hits.push(...page.items.map(({ message }) => message));
+          cursor = page.nextCursor;
+        }
+        const isInScope = (message: messages.Message) =>
+          [undefined, message.conversationId].includes(conversationId);
+        expect(hits).toEqual(sent.filter((message) => message.text === q && isInScope(message)));
+      },
+    );
+    await fc.assert(pagesAgree, { numRuns: 25 });
   });
 
   test('an account may send at least 300 messages a minute, and start 100 conversations with strangers a day', async () => {
