@@ -7,6 +7,8 @@ import { listingSummarySchema } from './listings';
 import { MAX_PAGE_SIZE, pageOf, pageQuery } from './paging';
 
 export const MAX_MESSAGE_LENGTH = 4000;
+export const MAX_CLIENT_ID_LENGTH = 100;
+export const MAX_POSITION = 2 ** 31 - 1;
 export const MAX_GROUP_MEMBERS = 50;
 export const MAX_INTERVIEW_SLOTS = 5;
 export const QUICK_REACTIONS = ['👍', '❤️', '😂', '🎉', '😮', '🙏'] as const;
@@ -23,7 +25,7 @@ export const LINE_EVENTS = [
 ] as const;
 
 /** A place in a conversation's log. The first entry has 1. */
-export const position = integer.min(0).max(2 ** 31 - 1);
+export const position = integer.min(0).max(MAX_POSITION);
 
 /** A change to a group, shown between the messages. The message's author made it. */
 export const lineSchema = object({
@@ -105,7 +107,7 @@ export const newMessageSchema = object({
   mentions,
   forwarded: flag.optional(),
   /** Chosen by the device. Sending it again stores nothing, and answers with the first message. */
-  clientId: text.min(1).max(100).nullable().optional(),
+  clientId: text.min(1).max(MAX_CLIENT_ID_LENGTH).nullable().optional(),
 });
 
 /** `position` is how far the log had come before the answer was read. `joinedSeq` is where yours starts. */

@@ -73,8 +73,9 @@ describe('who may read', () => {
   test('a member with two open devices who is removed gets nothing newer, and cannot send', async () => {
     const [amara, mei] = await signUpCircle(server, 'Amara', 'Mei');
     const params = await startChat(amara, [mei], 'Class');
-    const { id } = await say(amara, params, 'Earlier');
     const devices = [await connect(server, mei), await connect(server, mei)];
+    const { id } = await say(amara, params, 'Earlier');
+    await devices[0]!.receives('message');
     await remove(amara, params, mei);
     await say(amara, params, 'Newer');
     await amara.call(messages.editMessage, { params: { id }, body: { text: 'Newer still' } });

@@ -9,8 +9,9 @@ import {
   listConversations,
   markConversationRead,
 } from '@student-career/contract/chat';
-import { SESSION_ENDED } from '@student-career/contract/chat-frames';
+import { CLIENT_FRAMES, SESSION_ENDED } from '@student-career/contract/chat-frames';
 import { listMessages, MAX_MESSAGE_LENGTH } from '@student-career/contract/chat-messages';
+import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import WebSocket from 'ws';
@@ -18,12 +19,14 @@ import WebSocket from 'ws';
 import { openSession } from '../auth/sessions';
 import { readAccount } from '../accounts/store';
 import { notify } from '../notifications/notify';
+import { parseInput } from '../platform/http/input';
 import { POSTGRES_URL } from '../testing/database';
 import { TestServer, useTestServer } from '../testing/server';
 import { encode } from './live/connection';
 import { socketHub } from './live/hub';
+import { isPlainFrame } from './live/parse';
 import { postOffice } from './messages/send';
-import { connect, follow, say, signUpCircle, socketUrl, startChat } from './testing/device';
+import { connect, follow, say, signUpCircle, socketUrl, startChat, uploadImage } from './testing/device';
 
 const server = useTestServer();
 
@@ -114,6 +117,76 @@ test('a refused frame is answered with its client id, and the socket stays open'
   device.send({ type: 'send', conversationId, text: 'x'.repeat(MAX_MESSAGE_LENGTH) });
   await device.receives('message');
   expect(device.all('error').filter(({ clientId }) => clientId === null)).toHaveLength(4);
+});
+
+test('a frame is spared its schema only where the schema would hand it back unchanged', () => {
+  const id = '0b1c6a52-5c1e-4f0a-9d55-7e1b2a3c4d5e';
+  const plain = [
+    { type: 'send', conversationId: id, text: 'Hi', clientId: 'a', mentions: [] },
+    { type: 'send', conversationId: id, text: 'x'.repeat(MAX_MESSAGE_LENGTH), clientId: 'a'.repeat(100) },
+    { type: 'read', conversationId: id, seq: 0 },
+    { type: 'delivered', conversationId: id, seq: 2 ** 31 - 1 },
+  ];
+  expect(plain.map(isPlainFrame)).not.toContain(false);
+
+  const field = fc.constantFrom(
+    'other',
+    ...Object.values(CLIENT_FRAMES).flatMap(({ fields }) => Object.keys(fields)),
+  );
+  const texts = [
+    '',
+    ' Hi',
+    '7',
+    'send',
+    'read',
+    'ping',
+    id.toUpperCase(),
+    'a'.repeat(101),
+    'x'.repeat(MAX_MESSAGE_LENGTH + 1),
+  ];
+  const value = fc.constantFrom<unknown>(...texts, id, [id], ['x'], [], {}, null, true, -1, 1.5, 7, 2 ** 31);
+  const agrees = fc.property(fc.constantFrom(...plain), field, value, (frame, key, changed) => {
+    const input = { ...frame, [key]: changed };
+    if (isPlainFrame(input)) expect(parseInput<object>(CLIENT_FRAMES[input.type], input)).toEqual(input);
+  });
+  fc.assert(agrees, { numRuns: 5000 });
+});
+
+test('a message arrives as a fetch gives it, whether its notice holds a copy or it is too long for one', async () => {
+  const [amara, mei] = await signUpCircle(server, 'Amara', 'Mei');
+  const params = await startChat(amara, [mei]);
+  const device = await connect(server, mei);
+  const contents = [
+    { text: 'Two\nlines, "quoted" \\ \u2028 🎉', mentions: [mei.id], clientId: 'a' },
+    { imageUrl: await uploadImage(amara), forwarded: true },
+    ...[2300, 2400, MAX_MESSAGE_LENGTH].map((length) => ({ text: '面'.repeat(length) })),
+  ];
+  for (const content of contents) {
+    const stored = await say(amara, params, content);
+    expect(await device.receives('message', { id: stored.id })).toEqual({
+      type: 'message',
+      position: stored.seq,
+      ...stored,
+    });
+    // Another server's clock may be behind.
+    server.advance(-1);
+  }
+  server.advance(contents.length);
+});
+
+test('repeats in a batch are answered with their first copies, and the rest of it is stored in order', async () => {
+  const [amara, mei] = await signUpCircle(server, 'Amara', 'Mei');
+  const { id: conversationId } = await startChat(amara, [mei]);
+  const send = (clientId?: string) =>
+    postOffice(server.ctx).send({ conversationId, authorId: amara.id }, { text: 'Hi', clientId });
+  await send('old');
+  expect(await Promise.all(['undefined', 'old', undefined, 'undefined', 'new'].map(send))).toEqual([
+    { seq: 2, repeated: false },
+    { seq: 1, repeated: true },
+    { seq: 3, repeated: false },
+    { seq: 2, repeated: true },
+    { seq: 4, repeated: false },
+  ]);
 });
 
 test('a message that cannot be stored fails alone', async () => {

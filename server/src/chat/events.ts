@@ -1,36 +1,48 @@
 import type { ServerFrame } from '@student-career/contract/chat-frames';
+import type { Message } from '@student-career/contract/chat-messages';
 
-import { publish } from '../platform/bus';
+import { MAX_PAYLOAD_BYTES, publishing, toNotices } from '../platform/bus';
 import type { Topic } from '../platform/bus';
 import type { Context } from '../platform/context';
+import type { NewEntry } from './log';
+
+/** All that it takes to deliver a new message without reading it back. */
+export type MessageCopy = NewEntry &
+  Pick<Message, 'id' | 'createdAt' | 'authorName' | 'authorAvatarUrl'> & { rosterVersion: number };
 
 /** A position in a log was taken by the message at `seq`: by its arrival, if the two are equal. */
-export type LogEntry = [conversationId: string, seq: number, position: number];
+export type LogEntry = [conversationId: string, seq: number, position: number, copy?: MessageCopy];
 
 /** A frame for one person's devices, or for those of a conversation's members. It holds no message text. */
-export type Signal = { frame: ServerFrame } & ({ userId: string } | { conversationId: string });
+export type Signal = { frame: ServerFrame } & (
+  { userId: string } | { conversationId: string; rosterVersion?: number }
+);
 
 export type ChatEvent = LogEntry | Signal;
 
 export const chatEvents: Topic<ChatEvent[]> = 'chat';
 
-/** Under the bus's limit. Events are ASCII, so characters are bytes. */
-const MAX_PAYLOAD_BYTES = 7500;
+export const isEntry = (event: ChatEvent): event is LogEntry => Array.isArray(event);
+
+/** Packs events into as few notices as hold them. A message too long for one goes without its copy. */
+export const noticesOf = (events: ChatEvent[]): string => {
+  const payloads: ChatEvent[][] = [];
+  let room = 0;
+  for (const event of events) {
+    const size = Buffer.byteLength(JSON.stringify(event)) + 1;
+    if (size > room) {
+      payloads.push([]);
+      room = MAX_PAYLOAD_BYTES;
+    }
+    payloads.at(-1)?.push(size > room && isEntry(event) ? [event[0], event[1], event[2]] : event);
+    room -= size;
+  }
+  return toNotices(chatEvents, payloads);
+};
 
 /** Tells every process, once the transaction commits. Events arrive in the order of their commits. */
 export const announce = async (ctx: Context, events: ChatEvent[]): Promise<void> => {
-  let payload: ChatEvent[] = [];
-  let bytes = 0;
-  for (const event of events) {
-    const size = JSON.stringify(event).length + 1;
-    if (bytes + size > MAX_PAYLOAD_BYTES) {
-      await publish(ctx.db, chatEvents, payload);
-      [payload, bytes] = [[], 0];
-    }
-    payload.push(event);
-    bytes += size;
-  }
-  if (payload.length > 0) await publish(ctx.db, chatEvents, payload);
+  if (events.length > 0) await publishing(noticesOf(events)).execute(ctx.db);
 };
 
 export const changedFor = ({

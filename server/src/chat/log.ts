@@ -1,15 +1,15 @@
 // The only writer of positions. Callers hold the conversation, which gives its log one order.
-import { randomUUID } from 'node:crypto';
-
 import type { Line, Message } from '@student-career/contract/chat-messages';
 import { sql } from 'kysely';
 import type { Updateable } from 'kysely';
 
+import { publishing } from '../platform/bus';
 import type { Context } from '../platform/context';
+import { builtOnce } from '../platform/database/prepared';
 import { toJson } from '../platform/database/tables';
 import type { Tables } from '../platform/database/tables';
-import { announce } from './events';
-import type { LogEntry } from './events';
+import { announce, noticesOf } from './events';
+import type { LogEntry, MessageCopy } from './events';
 import type { Membership } from './membership';
 
 export type Content = Partial<
@@ -29,32 +29,41 @@ export type Content = Partial<
 
 export type NewEntry = Content & { conversationId: string; authorId: string; seq: number };
 
-/** Stores any number of messages in one statement. Each `seq` must be its conversation's next position. */
-export const append = async (ctx: Context, entries: NewEntry[]): Promise<void> => {
-  if (entries.length === 0) return;
-  const now = ctx.now();
-  await sql`
+/** A thread's times never run backwards, whatever the servers' clocks say. */
+const insertEntries = builtOnce(
+  (ctx, entries: string, conversationIds: string[], notices: string) => sql`
     with stored as (
       insert into messages (id, conversation_id, seq, version, author_id, client_id, text, image_url, image_size,
         listing, interview, line, reply_to_seq, mentions, forwarded, created_at)
-      select given.id, "conversationId", seq, seq, "authorId", "clientId", coalesce(text, ''), "imageUrl", "imageSize",
+      select coalesce(given.id, gen_random_uuid()), "conversationId", seq, seq, "authorId", "clientId", coalesce(text, ''), "imageUrl", "imageSize",
         listing, interview, line, "replyToSeq", coalesce(mentions, '{}'), coalesce(forwarded, false),
-        (select greatest(active_at, ${now}) from conversations where id = "conversationId")
-      from json_to_recordset(${toJson(entries.map((entry) => ({ ...entry, id: randomUUID() })))}) as given (
+        (select greatest(active_at, coalesce("createdAt", ${ctx.now()})) from conversations where id = "conversationId")
+      from json_to_recordset(${entries}) as given (
         id uuid, "conversationId" uuid, seq integer, "authorId" uuid, "clientId" text, text text, "imageUrl" text,
         "imageSize" jsonb, listing jsonb, interview jsonb, line jsonb, "replyToSeq" integer, mentions uuid[],
-        forwarded boolean)
-      returning conversation_id, seq
+        forwarded boolean, "createdAt" timestamptz)
+      returning conversation_id, seq, created_at
+    ), moved as (
+      update conversations set position = latest.seq, last_message_seq = latest.seq, active_at = latest.created_at
+      from (select conversation_id, max(seq) as seq, max(created_at) as created_at from stored group by 1) as latest
+      where conversations.id = latest.conversation_id and conversations.id = any(${conversationIds})
     )
-    update conversations set position = latest.seq, last_message_seq = latest.seq, active_at = greatest(active_at, ${now})
-    from (select conversation_id, max(seq) as seq from stored group by conversation_id) as latest
-    where conversations.id = latest.conversation_id
-      and conversations.id = any(${[...new Set(entries.map((entry) => entry.conversationId))]})
-  `.execute(ctx.db);
-  await announce(
-    ctx,
-    entries.map(({ conversationId, seq }): LogEntry => [conversationId, seq, seq]),
-  );
+    ${publishing(notices)}`,
+);
+
+/** A quote is not copied, since each reader's view of it is worked out from the original. */
+const arrivalOf = (entry: NewEntry | MessageCopy): LogEntry => {
+  const { conversationId, seq, replyToSeq } = entry;
+  return 'rosterVersion' in entry && !replyToSeq
+    ? [conversationId, seq, seq, entry]
+    : [conversationId, seq, seq];
+};
+
+/** Stores and announces any number of messages in one statement. Each `seq` must be its conversation's next position. */
+export const append = async (ctx: Context, entries: (NewEntry | MessageCopy)[]): Promise<void> => {
+  if (entries.length === 0) return;
+  const conversationIds = [...new Set(entries.map((entry) => entry.conversationId))];
+  await insertEntries(ctx, toJson(entries), conversationIds, noticesOf(entries.map(arrivalOf)));
 };
 
 /** Shows a member's changes to a group in its thread, from the position after `actor.position`. */

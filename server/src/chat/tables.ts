@@ -17,6 +17,8 @@ declare module '../platform/database/tables' {
       /** The last position taken in the log. Whoever takes the next must hold this row. */
       position: Generated<number>;
       lastMessageSeq: Generated<number>;
+      /** A trigger raises it when the members change. */
+      rosterVersion: Generated<number>;
       activeAt: Timestamp;
     };
     members: SettingColumns & {

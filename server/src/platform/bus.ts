@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -18,13 +19,24 @@ const RESUMED = Symbol('resumed');
 /** A name that carries the type of its payload: `const topic: Topic<{ id: string }> = 'name'`. */
 export type Topic<Payload> = string & { readonly payload?: Payload };
 
-/** Tells every server process, this one included, once `db` commits. The payload must stay under 8,000 bytes. */
+/** PostgreSQL refuses a notice of 8,000 bytes, and the topic takes some. */
+export const MAX_PAYLOAD_BYTES = 7500;
+
+/** Payloads made ready for `publishing`, a line each. */
+export const toNotices = <Payload>(topic: Topic<Payload>, payloads: Payload[]): string =>
+  payloads.map((payload) => JSON.stringify({ topic, payload })).join('\n');
+
+/** The query that publishes. A statement that writes can end with it, and so save a round trip. */
+export const publishing = (notices: string): RawBuilder<unknown> =>
+  sql`select pg_notify(${CHANNEL}, notice) from unnest(string_to_array(${notices}, chr(10))) as notice`;
+
+/** Tells every server process, this one included, once `db` commits. */
 export const publish = async <Payload>(
   db: Database,
   topic: Topic<Payload>,
   payload: Payload,
 ): Promise<void> => {
-  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ topic, payload })})`.execute(db);
+  await publishing(toNotices(topic, [payload])).execute(db);
 };
 
 export const isAnyServerRunning = async (db: Database): Promise<boolean> => {

@@ -18,6 +18,7 @@ export interface Progress {
 
 interface Moved extends Receipt {
   conversationId: string;
+  rosterVersion: number;
   readSeq: number;
   wasRead: boolean;
   signals: boolean;
@@ -34,7 +35,7 @@ const moveMarks = async (ctx: Context, reports: Progress[]): Promise<Moved[]> =>
       select member.*, least(delivered, position) as delivered, least(coalesce(read, 0), position) as read,
         read is not null as was_read
       from reported, lateral (
-        select members.conversation_id, members.user_id, position, read_receipts, ${GIVES_SIGNALS} as signals
+        select members.conversation_id, members.user_id, position, roster_version, read_receipts, ${GIVES_SIGNALS} as signals
         from members
         join conversations on conversations.id = members.conversation_id
         join users on users.id = members.user_id
@@ -48,7 +49,8 @@ const moveMarks = async (ctx: Context, reports: Progress[]): Promise<Moved[]> =>
       seen_seq = greatest(seen_seq, case when signals and read_receipts and read >= joined_seq then read end)
     from allowed
     where members.conversation_id = allowed.conversation_id and members.user_id = allowed.user_id
-    returning members.user_id as id, members.conversation_id, read_seq, delivered_seq, seen_seq, was_read, signals
+    returning members.user_id as id, members.conversation_id, roster_version, read_seq, delivered_seq, seen_seq,
+      was_read, signals
   `.execute(ctx.db);
   return rows;
 };
@@ -58,12 +60,14 @@ export const recordProgress = (root: Context, reports: Progress[]): Promise<void
   inTransaction(root, async (ctx) => {
     const events: Signal[] = [];
     const receipts = new Map<string, Receipt[]>();
-    for (const { conversationId, readSeq, wasRead, signals, ...receipt } of await moveMarks(ctx, reports)) {
-      if (wasRead) events.push({ userId: receipt.id, frame: { type: 'read', conversationId, seq: readSeq } });
-      if (signals) receipts.set(conversationId, [...(receipts.get(conversationId) ?? []), receipt]);
-    }
-    for (const [conversationId, members] of receipts) {
-      events.push({ conversationId, frame: { type: 'receipts', conversationId, members } });
+    for (const moved of await moveMarks(ctx, reports)) {
+      const { id, conversationId, rosterVersion, readSeq, deliveredSeq, seenSeq } = moved;
+      if (moved.wasRead) events.push({ userId: id, frame: { type: 'read', conversationId, seq: readSeq } });
+      if (!moved.signals) continue;
+      const members = receipts.get(conversationId) ?? [];
+      receipts.set(conversationId, members);
+      if (members.push({ id, deliveredSeq, seenSeq }) > 1) continue;
+      events.push({ conversationId, rosterVersion, frame: { type: 'receipts', conversationId, members } });
     }
     await announce(ctx, events);
   });

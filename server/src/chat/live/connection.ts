@@ -8,7 +8,10 @@ import type { WebSocket } from 'ws';
 const MAX_BACKLOG_BYTES = 1024 * 1024;
 
 /** Each write is a system call. Between turns of this many, the next batch's queries get their answers. */
-const WRITES_PER_TURN = 50;
+const WRITES_PER_TURN = 10;
+
+/** How long an unhurried frame waits for company. */
+const PATIENCE_MS = 100;
 
 const WHOLE_TEXT = { fin: true, opcode: 1, mask: false };
 
@@ -20,6 +23,8 @@ export const encode = (frame: ServerFrame): Buffer =>
 export class Connection {
   private static readonly unflushed: Connection[] = [];
   private readonly corked: Buffer[] = [];
+  private isQueued = false;
+  private patience: NodeJS.Timeout | undefined;
   private answeredPing = true;
 
   constructor(
@@ -37,8 +42,14 @@ export class Connection {
 
   /** Sockets are written to in turn, and all that one is sent while it waits leaves in one write. */
   send(frame: Buffer): void {
-    if (this.corked.push(frame) > 1) return;
-    if (Connection.unflushed.push(this) === 1) setImmediate(Connection.flushSome);
+    this.corked.push(frame);
+    this.joinQueue();
+  }
+
+  /** For a frame that nobody is waiting for. In a busy conversation it leaves with the next message, at no cost. */
+  sendUnhurried(frame: Buffer): void {
+    if (this.corked.push(frame) === 1)
+      this.patience = setTimeout(() => this.joinQueue(), PATIENCE_MS).unref();
   }
 
   /** Drops the socket if it has not answered since the last call. */
@@ -56,6 +67,13 @@ export class Connection {
     this.socket.terminate();
   }
 
+  private joinQueue(): void {
+    if (this.isQueued) return;
+    this.isQueued = true;
+    clearTimeout(this.patience);
+    if (Connection.unflushed.push(this) === 1) setImmediate(Connection.flushSome);
+  }
+
   private static flushSome(this: void): void {
     const due = Connection.unflushed.splice(0, WRITES_PER_TURN);
     if (Connection.unflushed.length > 0) setImmediate(Connection.flushSome);
@@ -66,6 +84,7 @@ export class Connection {
   private flush(): void {
     const bytes = this.corked.length > 1 ? Buffer.concat(this.corked) : this.corked[0];
     this.corked.length = 0;
+    this.isQueued = false;
     if (!bytes || !this.isOpen) return;
     if (this.transport.writableLength > MAX_BACKLOG_BYTES) return this.drop();
     this.transport.write(bytes);

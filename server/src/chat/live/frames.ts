@@ -1,12 +1,9 @@
-import { CLIENT_FRAMES } from '@student-career/contract/chat-frames';
 import type { ClientFrame, ServerFrame } from '@student-career/contract/chat-frames';
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import { explainError } from '../../platform/http/errors';
-import { parseInput } from '../../platform/http/input';
 import { createRateLimit } from '../../platform/rate-limit';
-import { Refusal } from '../../platform/refusal';
 import { recordProgress } from '../conversations/receipts';
 import type { Progress } from '../conversations/receipts';
 import { announce } from '../events';
@@ -15,6 +12,7 @@ import { postOffice } from '../messages/send';
 import { Batcher } from './batcher';
 import { encode } from './connection';
 import type { Connection } from './connection';
+import { parseFrame, readJson } from './parse';
 
 /** Receipts gather this long, so that a group of 50 hears of them in one frame and not in 50. */
 const RECEIPT_PAUSE_MS = 200;
@@ -24,32 +22,6 @@ interface Typist {
   userId: string;
   conversationId: string;
 }
-
-type Loose = { type?: unknown; clientId?: unknown } | null;
-
-const readJson = (text: string): Loose => {
-  try {
-    return JSON.parse(text) as Loose;
-  } catch {
-    return null;
-  }
-};
-
-/** Most frames are bare text, and checking the fields that they leave out would double the cost. */
-const BARE_TEXT = CLIENT_FRAMES.send.pick(['type', 'conversationId', 'text', 'mentions', 'clientId']);
-
-const isBareText = (input: Loose): boolean =>
-  input?.type === 'send' && Object.keys(input).every((key) => Object.hasOwn(BARE_TEXT.fields, key));
-
-const parseFrame = (input: Loose): ClientFrame => {
-  if (isBareText(input)) return parseInput(BARE_TEXT, input);
-  const type = input?.type;
-  if (typeof type !== 'string' || !Object.hasOwn(CLIENT_FRAMES, type)) {
-    const types = Object.keys(CLIENT_FRAMES).join(', ');
-    throw new Refusal('INVALID_INPUT', `A frame is a JSON object whose type is one of: ${types}.`);
-  }
-  return parseInput<ClientFrame>(CLIENT_FRAMES[type as ClientFrame['type']], input);
-};
 
 const announceTyping = async (ctx: Context, typists: Typist[]): Promise<void> => {
   const allowed = await selectMemberships(ctx)

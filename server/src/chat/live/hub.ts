@@ -65,7 +65,8 @@ export class Hub {
 
   tell(userIds: Iterable<string>, frame: ServerFrame): void {
     const encoded = encode(frame);
-    for (const userId of userIds) this.send(userId, encoded);
+    const how = frame.type === 'receipts' ? 'sendUnhurried' : 'send';
+    for (const userId of userIds) this.byUser.get(userId)?.forEach((connection) => connection[how](encoded));
   }
 
   /** For when events may have been lost: the end of a session among them. */

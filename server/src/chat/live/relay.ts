@@ -1,47 +1,19 @@
 import type { LogFrame } from '@student-career/contract/chat-frames';
-import { sql } from 'kysely';
 
 import { relationChanged } from '../../people/relations';
 import type { Context } from '../../platform/context';
-import { builtOnce } from '../../platform/database/prepared';
 import { IS_LISTED } from '../conversations/inbox';
-import { changedFor, chatEvents } from '../events';
-import type { ChatEvent, LogEntry } from '../events';
+import { changedFor, chatEvents, isEntry } from '../events';
+import type { ChatEvent } from '../events';
 import { selectMemberships } from '../membership';
-import { isAmong, selectMessages, toMessage } from '../messages/select';
+import { toMessage } from '../messages/select';
 import type { MessageRow } from '../messages/select';
 import { Batcher } from './batcher';
 import { encode } from './connection';
+import { readEntries } from './entries';
 import type { Hub } from './hub';
-
-type Roster = [userId: string, joinedSeq: number][];
-
-const isEntry = (event: ChatEvent): event is LogEntry => Array.isArray(event);
-
-const readEntries = async (ctx: Context, entries: LogEntry[]): Promise<Map<string, MessageRow>> => {
-  const rows = entries.length > 0 ? await selectMessages(ctx).where(isAmong(entries)).execute() : [];
-  return new Map(rows.map((row) => [row.conversationId + row.seq, row]));
-};
-
-const selectRosters = builtOnce((ctx, ids: string[]) =>
-  ctx.db
-    .selectFrom(sql<{ id: string }>`unnest(${ids}::uuid[])`.as<'given'>(sql`given (id)`))
-    .select('id')
-    .select(
-      sql<Roster | null>`(select json_agg(json_build_array(user_id, joined_seq)) from members where conversation_id = id)`.as(
-        'roster',
-      ),
-    ),
-);
-
-const readRosters = async (ctx: Context, events: ChatEvent[]): Promise<Map<string, Roster>> => {
-  const ids = events.flatMap((event) =>
-    isEntry(event) ? event[0] : 'userId' in event ? [] : event.conversationId,
-  );
-  if (ids.length === 0) return new Map();
-  const rows = await selectRosters(ctx, [...new Set(ids)]);
-  return new Map(rows.map(({ id, roster }) => [id, roster ?? []]));
-};
+import { Rosters } from './rosters';
+import type { Roster } from './rosters';
 
 const deliverEntry = (hub: Hub, row: MessageRow, position: number, roster: Roster): void => {
   const type: LogFrame['type'] = position > row.seq ? 'message_changed' : row.line ? 'line' : 'message';
@@ -56,14 +28,17 @@ const deliverEntry = (hub: Hub, row: MessageRow, position: number, roster: Roste
   }
 };
 
-/** Members are read after the messages, never cached, so whoever was removed gets nothing newer. */
-const deliver = async (ctx: Context, hub: Hub, events: ChatEvent[]): Promise<void> => {
+/** No message goes by a roster older than itself, so whoever was removed gets nothing newer. */
+const deliver = async (ctx: Context, hub: Hub, known: Rosters, events: ChatEvent[]): Promise<void> => {
   const messages = await readEntries(ctx, events.filter(isEntry));
-  const rosters = await readRosters(ctx, events);
+  const rosters = await known.read([
+    ...messages.values(),
+    ...events.filter((event) => 'conversationId' in event),
+  ]);
   for (const event of events) {
     if (isEntry(event)) {
-      const [conversationId, seq, position] = event;
-      const row = messages.get(conversationId + seq);
+      const [conversationId, , position] = event;
+      const row = messages.get(event)?.row;
       if (row) deliverEntry(hub, row, position, rosters.get(conversationId) ?? []);
     } else if ('userId' in event) {
       hub.tell([event.userId], event.frame);
@@ -93,8 +68,9 @@ const readAffected = (ctx: Context, people: [string, string]) =>
 
 /** Passes what any process has committed on to this process's sockets, in the order of the commits. */
 export const startRelay = (ctx: Context, hub: Hub): void => {
+  const rosters = new Rosters(ctx);
   const relay = new Batcher<ChatEvent>(ctx, (events) =>
-    deliver(ctx, hub, events).catch((error: unknown) => {
+    deliver(ctx, hub, rosters, events).catch((error: unknown) => {
       hub.resync();
       throw error;
     }),

@@ -2,7 +2,7 @@ import type { Message, Quote } from '@student-career/contract/chat-messages';
 import { DELETED_USER, quoteOf } from '@student-career/contract/chat-rules';
 import type { Previewable } from '@student-career/contract/chat-rules';
 import { sql } from 'kysely';
-import type { SelectQueryBuilder } from 'kysely';
+import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 
 import type { Condition } from '../../people/conditions';
 import type { Context } from '../../platform/context';
@@ -12,7 +12,7 @@ export type MessageRow = Omit<Message, 'replyTo'> & {
   original: (Previewable & Omit<Quote, 'preview'>) | null;
 };
 
-const authorName = (table: string) =>
+export const authorName = (table: string): RawBuilder<string> =>
   sql<string>`coalesce(${sql.table(table)}.name, ${sql.lit(DELETED_USER)})`;
 
 /** A quote is read from its original each time, so it holds nothing that was edited away or deleted. */

@@ -1,4 +1,6 @@
 import type { Message, NewMessage } from '@student-career/contract/chat-messages';
+import { sql } from 'kysely';
+import type { DatabaseError } from 'pg';
 
 import { perServer } from '../../platform/context';
 import type { Context } from '../../platform/context';
@@ -11,13 +13,48 @@ import { prepareMessage } from './prepare';
 import type { PreparedMessage, Sender } from './prepare';
 import { storeMessages } from './store';
 import type { Stored } from './store';
+import { createWordFiler } from './word-filer';
 
 interface Waiting {
   message: PreparedMessage;
   settle: (outcome: Stored | Error | undefined) => void;
 }
 
+/** For each message, the `seq` under which it was stored before, if it was. */
+const findFirsts = async (
+  ctx: Context,
+  messages: (Sender & Pick<NewMessage, 'clientId'>)[],
+): Promise<(number | null)[]> => {
+  const { rows } = await sql<{ seq: number | null }>`
+    select (
+      select seq from messages
+      where author_id = given.author_id and conversation_id = given.conversation_id and client_id = given.client_id
+    )
+    from unnest(
+      ${messages.map((message) => message.authorId)}::uuid[],
+      ${messages.map((message) => message.conversationId)}::uuid[],
+      ${messages.map((message) => message.clientId ?? null)}::text[]
+    ) as given (author_id, conversation_id, client_id)
+  `.execute(ctx.db);
+  return rows.map(({ seq }) => seq);
+};
+
+/** Answers the messages that are already stored, and returns the others. */
+const settleRepeats = async (ctx: Context, batch: Waiting[]): Promise<Waiting[]> => {
+  const firsts = await findFirsts(
+    ctx,
+    batch.map(({ message }) => message),
+  );
+  return batch.filter(({ settle }, index) => {
+    const seq = firsts[index];
+    if (seq) settle({ seq, repeated: true });
+    return !seq;
+  });
+};
+
+/** Settles every message of the batch. */
 const commit = async (ctx: Context, batch: Waiting[]): Promise<void> => {
+  if (batch.length === 0) return;
   try {
     const outcomes = await storeMessages(
       ctx,
@@ -25,19 +62,16 @@ const commit = async (ctx: Context, batch: Waiting[]): Promise<void> => {
     );
     batch.forEach(({ settle }, index) => settle(outcomes[index]));
   } catch (error) {
+    const { code = '', constraint } = error as DatabaseError;
+    const rest =
+      constraint === 'once_per_client_id' ? await settleRepeats(ctx, batch).catch(() => batch) : batch;
+    if (rest.length < batch.length) return commit(ctx, rest);
     // A message that breaks a constraint, as when its image was just deleted, must not take others with it.
-    const isOnesFault = batch.length > 1 && /^2[23]/.test((error as { code?: string }).code ?? '');
+    const isOnesFault = batch.length > 1 && /^2[23]/.test(code);
     if (isOnesFault) for (const waiting of batch) await commit(ctx, [waiting]);
     else for (const { settle } of batch) settle(error as Error);
   }
 };
-
-const findRepeat = (ctx: Context, sender: Sender, clientId: string) =>
-  ctx.db
-    .selectFrom('messages')
-    .select('seq')
-    .where((eb) => eb.and({ ...sender, clientId }))
-    .executeTakeFirst();
 
 /** Takes messages from every socket and request of this process, and commits them in batches. */
 export class PostOffice {
@@ -47,7 +81,11 @@ export class PostOffice {
   private readonly queued = new Map<string, Promise<unknown>>();
 
   constructor(private readonly ctx: Context) {
-    this.batches = new Batcher(ctx, (batch) => commit(ctx, batch));
+    const noteStored = createWordFiler(ctx);
+    this.batches = new Batcher(ctx, async (batch) => {
+      await commit(ctx, batch);
+      noteStored(batch.length);
+    });
     this.countSend = createRateLimit(ctx, {
       name: 'messages',
       perMinute: ctx.config.requestsPerMinute / 2,
@@ -61,11 +99,12 @@ export class PostOffice {
     try {
       return await this.enqueue(sender, given);
     } catch (error) {
-      // What a message refers to may have gone since its first try was stored.
-      const first =
-        error instanceof Refusal && given.clientId && (await findRepeat(this.ctx, sender, given.clientId));
-      if (!first) throw error;
-      return { seq: first.seq, repeated: true };
+      // What a message refers to, or the right to send it, may have gone since its first try was stored.
+      const { clientId } = given;
+      const [seq] =
+        error instanceof Refusal && clientId ? await findFirsts(this.ctx, [{ ...sender, clientId }]) : [];
+      if (!seq) throw error;
+      return { seq, repeated: true };
     }
   }
 

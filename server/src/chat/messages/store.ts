@@ -1,13 +1,19 @@
+import { randomUUID } from 'node:crypto';
+
 import { sql } from 'kysely';
 
 import { inTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
+import { builtOnce } from '../../platform/database/prepared';
+import { toJson } from '../../platform/database/tables';
 import type { Refusal } from '../../platform/refusal';
 import { announce, changedFor } from '../events';
+import type { MessageCopy } from '../events';
 import { append } from '../log';
 import type { NewEntry } from '../log';
 import { CAN_SEND, cannotSend, conversationNotFound, holdConversations } from '../membership';
 import type { PreparedMessage } from './prepare';
+import { authorName } from './select';
 
 /** `repeated` means that the message was stored before, under the same `clientId`. */
 export interface Stored {
@@ -15,37 +21,35 @@ export interface Stored {
   repeated: boolean;
 }
 
-interface Standing {
-  /** Null for somebody who is not a member. */
-  canSend: boolean | null;
-  storedSeq: number | null;
+/** What it takes to store and deliver a member's message, besides what they wrote. */
+interface Standing extends Pick<
+  MessageCopy,
+  'authorName' | 'authorAvatarUrl' | 'rosterVersion' | 'createdAt'
+> {
+  canSend: boolean;
   /** The sender has yet to accept, or some member has archived it. */
   wakes: boolean;
 }
 
-const readStandings = async (ctx: Context, messages: PreparedMessage[]): Promise<Standing[]> => {
-  const { rows } = await sql<Standing>`
-    select sender.*, (
-      select seq from messages
-      where author_id = given.author_id and conversation_id = given.conversation_id and client_id = given.client_id
-    ) as stored_seq
-    from unnest(
-      ${messages.map((message) => message.conversationId)}::uuid[],
-      ${messages.map((message) => message.authorId)}::uuid[],
-      ${messages.map((message) => message.clientId ?? null)}::text[]
-    ) with ordinality as given (conversation_id, author_id, client_id, turn)
+/** One row for each sender, in order. It is null for somebody who is not a member. */
+const readStandings = builtOnce(
+  (ctx, senders: string) => sql<Standing | Record<keyof Standing, null>>`
+    select sender.*
+    from rows from (json_to_recordset(${senders}) as ("conversationId" uuid, "authorId" uuid))
+      with ordinality as given (conversation_id, author_id, turn)
     left join lateral (
-      select ${CAN_SEND} as can_send,
+      select ${authorName('users')} as author_name, users.avatar_url as author_avatar_url, roster_version,
+        greatest(active_at, ${ctx.now()}) as created_at, ${CAN_SEND} as can_send,
         not members.accepted or exists (select from members other where other.conversation_id = given.conversation_id
           and other.archived and (not other.muted or other.user_id = given.author_id)) as wakes
-      from members join conversations on conversations.id = members.conversation_id
+      from members
+      join conversations on conversations.id = members.conversation_id
+      join users on users.id = members.user_id
       where members.conversation_id = given.conversation_id and members.user_id = given.author_id
       limit 1
     ) as sender on true
-    order by turn
-  `.execute(ctx.db);
-  return rows;
-};
+    order by turn`,
+);
 
 /** Replying accepts a conversation, and a new message brings it out of the archive. */
 const wakeMembers = async (ctx: Context, entries: NewEntry[]): Promise<void> => {
@@ -65,29 +69,33 @@ const wakeMembers = async (ctx: Context, entries: NewEntry[]): Promise<void> => 
   await announce(ctx, woken.map(changedFor));
 };
 
-/** Commits a batch of messages, for any conversations, in one transaction. Answers come in the same order. */
+/**
+ * Commits a batch of messages, for any conversations, in one transaction. Answers come in the same order.
+ * One that an earlier batch stored breaks `once_per_client_id`, which is cheaper than looking for each beforehand.
+ */
 export const storeMessages = (root: Context, messages: PreparedMessage[]): Promise<(Stored | Refusal)[]> =>
   inTransaction(root, async (ctx) => {
     const positions = await holdConversations(
       ctx,
       messages.map((message) => message.conversationId),
     );
-    const standings = await readStandings(ctx, messages);
-    const entries: NewEntry[] = [];
+    const senders = messages.map(({ conversationId, authorId }) => ({ conversationId, authorId }));
+    const standings = await readStandings(ctx, toJson(senders));
+    const entries: MessageCopy[] = [];
     const waking: NewEntry[] = [];
     const inThisBatch = new Map<string, number>();
 
     const outcomes = messages.map((message, index): Stored | Refusal => {
       const { conversationId, authorId, clientId } = message;
-      const { canSend = null, storedSeq, wakes } = standings[index] ?? {};
-      const position = positions.get(conversationId);
-      if (canSend === null || position === undefined) return conversationNotFound();
+      const [standing, position] = [standings[index], positions.get(conversationId)];
+      if (!standing?.createdAt || position === undefined) return conversationNotFound();
       const key = conversationId + authorId + clientId;
-      const firstSeq = storedSeq ?? inThisBatch.get(key);
-      if (clientId && firstSeq) return { seq: firstSeq, repeated: true };
+      const firstSeq = clientId && inThisBatch.get(key);
+      if (firstSeq) return { seq: firstSeq, repeated: true };
+      const { canSend, wakes, ...stamp } = standing;
       if (!canSend) return cannotSend();
 
-      const entry = { ...message, seq: position + 1 };
+      const entry = { id: randomUUID(), seq: position + 1, ...message, ...stamp };
       positions.set(conversationId, entry.seq);
       if (clientId) inThisBatch.set(key, entry.seq);
       entries.push(entry);
