@@ -1,14 +1,16 @@
 import type { Allowance } from '@student-career/contract/applications';
 import { EXTRA_SLOT_COST, FREE_DAILY_APPLICATIONS } from '@student-career/contract/economy';
+import { sql } from 'kysely';
 
 import { isPremium } from '../accounts/present';
 import type { Account } from '../accounts/tables';
 import type { Context } from '../platform/context';
+import { builtOnce } from '../platform/database/prepared';
 import { nextDayEnd } from '../platform/counted-day';
 import { Refusal } from '../platform/refusal';
 
-const lastCountedDay = async (ctx: Context, userId: string) => {
-  const day = await ctx.db
+const findCountedDay = builtOnce((ctx, userId: string) =>
+  ctx.db
     .selectFrom('allowanceDays')
     .select(['endsAt', 'extraSlots'])
     .select((eb) =>
@@ -17,11 +19,14 @@ const lastCountedDay = async (ctx: Context, userId: string) => {
         .select(eb.fn.countAll<number>().as('count'))
         .where('applications.userId', '=', userId)
         .whereRef('createdAt', '>=', 'startsAt')
-        .where('status', '<>', 'withdrawn')
+        .where('status', '<>', sql.lit('withdrawn'))
         .as('used'),
     )
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+    .where('userId', '=', userId),
+);
+
+const lastCountedDay = async (ctx: Context, userId: string) => {
+  const [day] = await findCountedDay(ctx, userId);
   return { endsAt: day?.endsAt, today: day && new Date(day.endsAt) > ctx.now() ? day : undefined };
 };
 

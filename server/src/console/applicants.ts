@@ -14,17 +14,42 @@ import { CANDIDATE_COLUMNS, toCandidate } from './candidates';
 
 const orderCursor = tuple([flag, integer]).defined();
 
-/** Every read of applicants starts here, so none can reach past the organisations that the reader owns. */
-const selectReceived = (ctx: Context, ownerId: string, { orgId, listingId, status }: ApplicantFilter) =>
-  ctx.db
+type Selection = ApplicantFilter & { id?: string; after?: [boosted: boolean, seq: number] };
+
+/**
+ * Every read of applicants starts here, so none can reach past the organisations that the reader owns.
+ * Each of those gives its first `count` from an index, and only these are sorted.
+ */
+const selectReceived = (ctx: Context, ownerId: string, selection: Selection, count: number) => {
+  const { orgId, listingId, status, id, after } = selection;
+  const listed = ctx.db
+    .selectFrom('opportunities')
+    .select('orgId')
+    .where('id', '=', listingId ?? null);
+  const owned = ownedOrganisations(ctx, ownerId)
+    .where((eb) => eb.and({ orgId }))
+    .$if(!!listingId, (all) => all.where('orgId', '=', listed));
+  const first = ctx.db
     .selectFrom('applications')
-    .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
-    .select(['applications.id', 'applications.seq', 'applications.status', 'applications.createdAt'])
-    .select(['userId', 'opportunityId', 'boosted', 'coverNote', 'cvUrl', 'title', 'kind', 'basis'])
-    .where('receivedBy', 'in', ownedOrganisations(ctx, ownerId))
-    .where((eb) => eb.and({ receivedBy: orgId, opportunityId: listingId, 'applications.status': status }))
+    .select(['id', 'seq', 'status', 'createdAt', 'userId', 'opportunityId', 'boosted', 'coverNote', 'cvUrl'])
+    .where((eb) =>
+      listingId ? eb('opportunityId', '=', listingId) : eb('receivedBy', '=', sql.ref<string>('owned.orgId')),
+    )
+    .where((eb) => eb.and({ id, status }))
+    .where(after ? sql<boolean>`(boosted, seq) < (${sql.join(after)})` : sql.lit(true))
     .orderBy('boosted', 'desc')
-    .orderBy('applications.seq', 'desc');
+    .orderBy('seq', 'desc')
+    .limit(count);
+  return ctx.db
+    .selectFrom(owned.as('owned'))
+    .crossJoinLateral(first.as('received'))
+    .innerJoin('opportunities', 'opportunities.id', 'received.opportunityId')
+    .selectAll('received')
+    .select(['title', 'kind', 'basis'])
+    .orderBy('boosted', 'desc')
+    .orderBy('received.seq', 'desc')
+    .limit(count);
+};
 
 type Received = InferResult<ReturnType<typeof selectReceived>>[number];
 
@@ -62,17 +87,14 @@ export const readApplicants = async (
   ownerId: string,
   { cursor, limit, ...filter }: PageQuery & ApplicantFilter,
 ): Promise<Page<Applicant>> => {
-  const from = decodeCursor<[boolean, number]>(cursor, orderCursor);
-  const rows = await selectReceived(ctx, ownerId, filter)
-    .where(from ? sql<boolean>`(boosted, applications.seq) < (${sql.join(from)})` : sql.lit(true))
-    .limit(limit + 1)
-    .execute();
+  const after = decodeCursor<[boolean, number]>(cursor, orderCursor);
+  const rows = await selectReceived(ctx, ownerId, { ...filter, after }, limit + 1).execute();
   const { items, nextCursor } = toPage(rows, limit, (row) => [row.boosted, row.seq]);
   return { items: await withPeople(ctx, items), nextCursor };
 };
 
 export const readApplicant = async (ctx: Context, ownerId: string, id: string): Promise<Applicant> => {
-  const rows = await selectReceived(ctx, ownerId, {}).where('applications.id', '=', id).execute();
+  const rows = await selectReceived(ctx, ownerId, { id }, 1).execute();
   const [applicant] = await withPeople(ctx, rows);
   if (!applicant) throw notFound('application')();
   return applicant;
@@ -83,11 +105,10 @@ export const readAllApplicants = async (
   ownerId: string,
   filter: ApplicantFilter,
 ): Promise<Applicant[]> => {
-  const received = selectReceived(ctx, ownerId, filter);
-  const oneTooMany = received.clearSelect().clearOrderBy().select('applications.id');
-  if (await oneTooMany.offset(MAX_EXPORTED_APPLICANTS).limit(1).executeTakeFirst()) {
+  const rows = await selectReceived(ctx, ownerId, filter, MAX_EXPORTED_APPLICANTS + 1).execute();
+  if (rows.length > MAX_EXPORTED_APPLICANTS) {
     const limit = MAX_EXPORTED_APPLICANTS.toLocaleString('en');
     throw new Refusal('TOO_LARGE', `An export holds ${limit} applicants. Choose one listing or one status.`);
   }
-  return withPeople(ctx, await received.execute());
+  return withPeople(ctx, rows);
 };

@@ -6,9 +6,9 @@ import type { PersonRow } from '../accounts/present';
 import type { Account } from '../accounts/tables';
 import { isReachableBy } from '../people/conditions';
 import type { Context } from '../platform/context';
+import { pageByMoment } from '../platform/paging';
 import { Refusal } from '../platform/refusal';
 import { mentions } from './mentions';
-import { pageByMoment } from './page-by-moment';
 
 const PROFILE_COLUMNS = ['country', 'educationLevel', 'interests', 'skills', 'graduationYear'] as const;
 
@@ -38,7 +38,8 @@ export const readProspects = async (
   const students = ctx.db
     .selectFrom('users')
     .select([...CANDIDATE_COLUMNS, 'createdAt'])
-    .where((eb) => eb.and({ openToUniversities: true, role: 'student', country, educationLevel }))
+    .where('openToUniversities', '=', true)
+    .where((eb) => eb.and({ role: 'student', country, educationLevel }))
     .where(isReachableBy(educator))
     .where('name', '<>', '')
     .where(mentions('name', q))

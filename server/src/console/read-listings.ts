@@ -12,29 +12,28 @@ import { selectSummaries } from '../listings/summaries';
 import type { ListingRow } from '../listings/tables';
 import { editableOrganisations } from '../organisations/ownership';
 import type { Context } from '../platform/context';
+import { probe } from '../platform/database/probe';
 import { pageBySeq } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { experienceWarning, formOfContent, readTextAlone } from './listing-form';
 import { mentions } from './mentions';
 import { requireEditable } from './workspace';
 
-const ITS_APPLICATIONS = sql`from applications where opportunity_id = opportunities.id`;
-
 /** Hiding closes a listing but leaves a draft as it is, and going back to draft must be no way to dodge it. */
 export const IS_HIDDEN = sql<boolean>`(closed_by is not distinct from 'moderator'
-  or exists (select from takedowns where target_id = opportunities.id))`;
+  or ${probe(sql`from takedowns where target_id = opportunities.id`)})`;
 
 export type OwnListing = ListingRow & { hidden: boolean };
 
 const selectRows = (ctx: Context, userId: string) =>
-  selectSummaries(ctx, userId).select([
-    'expiresAt',
-    IS_HIDDEN.as('hidden'),
-    sql<number>`(select count(*) ${ITS_APPLICATIONS} and status <> 'withdrawn')`.as('applicants'),
-    sql<number>`(select count(*) ${ITS_APPLICATIONS} and status = 'submitted' and not refunded)`.as(
-      'unreviewed',
-    ),
-  ]);
+  selectSummaries(ctx, userId)
+    .leftJoin('applicantCounts as counts', 'counts.opportunityId', 'opportunities.id')
+    .select((eb) => [
+      'expiresAt',
+      IS_HIDDEN.as('hidden'),
+      eb.fn.coalesce('applicants', eb.lit(0)).as('applicants'),
+      eb.fn.coalesce('unreviewed', eb.lit(0)).as('unreviewed'),
+    ]);
 
 export const readManagedListings = async (
   ctx: Context,

@@ -63,9 +63,9 @@ const pageOfRow = (row: OrganisationRow): PageForm => ({
 export const readWorkspace = async (ctx: Context, userId: string, orgId: string): Promise<Workspace> => {
   const row = await requireEditable(ctx, userId, orgId);
   const { unreviewed } = await ctx.db
-    .selectFrom('applications')
-    .select((eb) => eb.fn.countAll<number>().as('unreviewed'))
-    .where((eb) => eb.and({ receivedBy: orgId, status: 'submitted', refunded: false }))
+    .selectFrom('applicantCounts')
+    .select((eb) => eb.fn.coalesce(eb.fn.sum<number>('unreviewed'), eb.lit(0)).as('unreviewed'))
+    .where('orgId', '=', orgId)
     .executeTakeFirstOrThrow();
   const ending = await ctx.db
     .selectFrom('opportunities')

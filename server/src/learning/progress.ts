@@ -4,6 +4,7 @@ import { DAY_MS, MINUTE_MS } from '@student-career/contract/time';
 import { isPremium } from '../accounts/present';
 import type { Account } from '../accounts/tables';
 import type { Context } from '../platform/context';
+import { builtOnce } from '../platform/database/prepared';
 import { nextDayEnd } from '../platform/counted-day';
 import { endOfDay, localDay, shifted } from '../platform/local-time';
 import { notFound, Refusal } from '../platform/refusal';
@@ -31,7 +32,7 @@ interface FirstAttempt {
 }
 
 /** Where one account stands with learning. */
-export class Progress {
+class Progress {
   constructor(
     private readonly ctx: Context,
     private readonly account: Account,
@@ -96,17 +97,18 @@ export class Progress {
   }
 }
 
-/** Leaves out old challenges, so it stays as small after years of them. */
-export const readProgress = async (ctx: Context, account: Account): Promise<Progress> => {
-  const attempts = await ctx.db
+const findFirstAttempts = builtOnce((ctx, userId: string, since: string) =>
+  ctx.db
     .selectFrom('activityAttempts')
     .select(['activityId', 'score', 'coinsAwarded', 'countsUntil'])
-    .where((eb) => eb.and({ userId: account.id, isRetake: false }))
-    .where((eb) => eb('countsUntil', 'is', null).or('countsUntil', '>', shifted(ctx.now(), -REMEMBERED_MS)))
-    .orderBy('countsUntil', 'desc')
-    .execute();
-  return new Progress(ctx, account, attempts);
-};
+    .where((eb) => eb.and({ userId, isRetake: false }))
+    .where((eb) => eb('countsUntil', 'is', null).or('countsUntil', '>', since))
+    .orderBy('countsUntil', 'desc'),
+);
+
+/** Leaves out old challenges, so it stays as small after years of them. */
+export const readProgress = async (ctx: Context, account: Account): Promise<Progress> =>
+  new Progress(ctx, account, await findFirstAttempts(ctx, account.id, shifted(ctx.now(), -REMEMBERED_MS)));
 
 export const readChallenges = async (ctx: Context, account: Account): Promise<ActivitySummary[]> => {
   const progress = await readProgress(ctx, account);

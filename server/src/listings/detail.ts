@@ -4,15 +4,16 @@ import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Account } from '../accounts/tables';
 import { editableOrganisations } from '../organisations/ownership';
 import type { Context } from '../platform/context';
+import { builtOnce } from '../platform/database/prepared';
 import type { Tables } from '../platform/database/tables';
 import { notFound } from '../platform/refusal';
 import { selectSummaries } from './summaries';
 
 /** A closed listing still opens. A draft is for its editors; one that was hidden, for them and moderators. */
 export const isVisibleTo =
-  (ctx: Context, viewer: Account) =>
+  (ctx: Context, viewer: Pick<Account, 'id' | 'role'>) =>
   (eb: ExpressionBuilder<Tables, 'opportunities'>): Expression<SqlBool> => {
-    const shown = eb('closedBy', 'is distinct from', 'moderator').or(eb.lit(viewer.role === 'moderator'));
+    const shown = eb('closedBy', 'is distinct from', 'moderator').or(eb.val(viewer.role), '=', 'moderator');
     return eb.or([
       eb('opportunities.status', '<>', 'draft').and(shown),
       eb('opportunities.orgId', 'in', editableOrganisations(ctx, viewer.id)),
@@ -27,8 +28,8 @@ export const requireVisible = (ctx: Context, viewer: Account, id: string): Promi
     .where(isVisibleTo(ctx, viewer))
     .executeTakeFirstOrThrow(notFound('listing'));
 
-export const readListing = (ctx: Context, viewer: Account, id: string): Promise<Listing> =>
-  selectSummaries(ctx, viewer.id)
+const findListing = builtOnce((ctx, viewerId: string, role: Account['role'], id: string) =>
+  selectSummaries(ctx, viewerId)
     .select([
       'opportunities.description',
       'opportunities.requirements',
@@ -53,5 +54,11 @@ export const readListing = (ctx: Context, viewer: Account, id: string): Promise<
         .as('contactId'),
     )
     .where('opportunities.id', '=', id)
-    .where(isVisibleTo(ctx, viewer))
-    .executeTakeFirstOrThrow(notFound('listing'));
+    .where(isVisibleTo(ctx, { id: viewerId, role })),
+);
+
+export const readListing = async (ctx: Context, viewer: Account, id: string): Promise<Listing> => {
+  const [listing] = await findListing(ctx, viewer.id, viewer.role, id);
+  if (!listing) throw notFound('listing')();
+  return listing;
+};

@@ -1,5 +1,6 @@
 import type { ListingContent } from '@student-career/contract/listings';
 import { DAY_MS } from '@student-career/contract/time';
+import { sql } from 'kysely';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
 import type { Tables } from '../platform/database/tables';
@@ -34,5 +35,5 @@ export const isOpenAt =
   (now: Date) =>
   (eb: ExpressionBuilder<Tables, 'opportunities'>): Expression<SqlBool> =>
     eb('opportunities.status', '=', 'open').and(
-      eb('opportunities.expiresAt', 'is', null).or('opportunities.expiresAt', '>', now.toISOString()),
+      eb('opportunities.expiresAt', 'is', null).or('opportunities.expiresAt', '>', sql<string>`${now}`),
     );

@@ -5,9 +5,10 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../platform/context';
 import { builtOnce } from '../platform/database/prepared';
+import { probe } from '../platform/database/probe';
 import type { Tables } from '../platform/database/tables';
 
-export type SummaryQuery = SelectQueryBuilder<Tables, 'opportunities' | 'organisations', ListingSummary>;
+type SummaryQuery = SelectQueryBuilder<Tables, 'opportunities' | 'organisations', ListingSummary>;
 
 /** Listings as rows for one viewer. It checks no access: add a `where` for what the viewer may see. */
 export const selectSummaries = (ctx: Context, viewerId: string): SummaryQuery => {
@@ -46,13 +47,11 @@ export const selectSummaries = (ctx: Context, viewerId: string): SummaryQuery =>
       'organisations.answers',
       sql<ListingStatus>`case when opportunities.status = 'open' and expires_at <= ${ctx.now()}
         then 'closed' else opportunities.status end`.as('status'),
-      sql<boolean>`exists (select from organisation_owners where org_id = opportunities.org_id)`.as(
-        'appliesHere',
-      ),
-      sql<boolean>`exists (select from saved_listings ${byViewer})`.as('saved'),
-      sql<boolean>`exists (select from listing_views ${byViewer})`.as('seen'),
-      sql<boolean>`exists (select from applications ${byViewer} and status <> 'withdrawn')
-        or exists (select from saved_listings ${byViewer} and applied_at is not null)`.as('applied'),
+      probe(sql`from organisation_owners where org_id = opportunities.org_id`).as('appliesHere'),
+      probe(sql`from saved_listings ${byViewer}`).as('saved'),
+      probe(sql`from listing_views ${byViewer}`).as('seen'),
+      sql<boolean>`${probe(sql`from applications ${byViewer} and status <> 'withdrawn'`)}
+        or ${probe(sql`from saved_listings ${byViewer} and applied_at is not null`)}`.as('applied'),
     ]);
 };
 
@@ -68,7 +67,7 @@ const readAmong = builtOnce((ctx, viewerId: string, ids: readonly string[]) => {
     .where('opportunities.status', '<>', 'draft')
     .where(
       sql<boolean>`(closed_by is distinct from 'moderator'
-        or exists (select from applications where user_id = ${viewerId} and opportunity_id = opportunities.id))`,
+        or ${probe(sql`from applications where user_id = ${viewerId} and opportunity_id = opportunities.id`)})`,
     );
   return sql<{ rows: ListingSummary[] | null }>`
     select json_agg(named) as rows from (select ${sql.join(FIELDS)} from ${summaries} as summaries) as named`;

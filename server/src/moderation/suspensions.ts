@@ -3,9 +3,9 @@ import type { Page, PageQuery } from '@student-career/contract/paging';
 
 import { PERSON_COLUMNS, toPerson } from '../accounts/present';
 import { readAccount } from '../accounts/store';
-import { pageByMoment } from '../console/page-by-moment';
 import { queueMail } from '../notifications/outbox';
 import type { Context } from '../platform/context';
+import { pageByMoment } from '../platform/paging';
 import { Refusal } from '../platform/refusal';
 import { reportableOf } from '../reports/reportable';
 import { record } from './log';

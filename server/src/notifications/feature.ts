@@ -9,7 +9,8 @@ const countUnread = async (ctx: Context, userId: string): Promise<number> => {
   const { count } = await ctx.db
     .selectFrom('notifications')
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where((eb) => eb.and({ userId, read: false }))
+    .where('userId', '=', userId)
+    .where('read', '=', false)
     .executeTakeFirstOrThrow();
   return count;
 };
@@ -28,7 +29,8 @@ export const notifications: Feature = {
       await ctx.db
         .updateTable('notifications')
         .set({ read: true })
-        .where((eb) => eb.and({ userId: user.id, read: false, id }))
+        .where((eb) => eb.and({ userId: user.id, id }))
+        .where('read', '=', false)
         .execute();
     });
   },

@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import type { Expression, RawBuilder } from 'kysely';
 
 import type { Account } from '../accounts/tables';
+import { probe } from '../platform/database/probe';
 
 /** An account's id, or a column that holds one: `sql.ref('posts.authorId')`. */
-export type Who = string | Expression<unknown>;
+type Who = string | Expression<unknown>;
 export type Condition = RawBuilder<boolean>;
 
 export const follows = (follower: Who, followee: Who): Condition =>
@@ -17,12 +18,11 @@ export const blockedEitherWay = (one: Who, other: Who): Condition =>
   sql`(${hasBlocked(one, other)} or ${hasBlocked(other, one)})`;
 
 /** A withdrawn application does not count: it is free, so it would be a way round Requests. */
-export const hasAppliedTo = (applicant: Who, owner: Who): Condition =>
-  sql`exists (
-    select from applications a
-    join opportunities o on o.id = a.opportunity_id
-    join organisation_owners w on w.org_id = o.org_id
-    where a.user_id = ${applicant} and w.user_id = ${owner} and a.status <> 'withdrawn')`;
+const hasAppliedTo = (applicant: Who, owner: Who): Condition =>
+  probe(
+    sql`from organisation_owners w where w.user_id = ${owner} and ${probe(sql`from applications a
+    where a.user_id = ${applicant} and a.received_by = w.org_id and a.status <> 'withdrawn'`)}`,
+  );
 
 /** Whether a conversation from `sender` reaches `recipient` without being accepted first. */
 export const knows = (recipient: Who, sender: Who): Condition =>

@@ -37,13 +37,16 @@ export const findPeople = async (
 ): Promise<Page<ListedPerson>> => {
   const order = sql`not ${follows(viewer.id, USER)}, users.name, users.id`;
   const from = decodeCursor(cursor, searchCursor);
-  const rows = await selectListed(ctx, viewer.id)
+  // A letter matches thousands, so only the page that is chosen gets its details.
+  const chosen = ctx.db
+    .selectFrom('users')
+    .select('id')
     .where(q ? hasWordsStarting('users.name', q) : follows(viewer.id, USER))
     .where(isReachableBy(viewer))
     .where(from ? sql<boolean>`(${order}) > (${sql.join(from)})` : sql.lit(true))
     .orderBy(order)
-    .limit(limit + 1)
-    .execute();
+    .limit(limit + 1);
+  const rows = await selectListed(ctx, viewer.id).where('users.id', 'in', chosen).orderBy(order).execute();
   return present(
     ctx,
     toPage(rows, limit, (row) => [!row.following, row.name, row.id]),

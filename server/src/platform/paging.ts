@@ -1,7 +1,8 @@
+import { id, instant } from '@student-career/contract/fields';
 import type { Page, PageQuery } from '@student-career/contract/paging';
 import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
-import { number } from 'yup';
+import { number, tuple } from 'yup';
 import type { Schema } from 'yup';
 
 import { Refusal } from './refusal';
@@ -48,4 +49,23 @@ export const pageBySeq = async <DB, Table extends keyof DB, Row>(
     .execute();
   const { items, nextCursor } = toPage(rows, limit, (row) => row.pagePosition);
   return { items: items.map(({ pagePosition, ...row }) => row as Row), nextCursor };
+};
+
+const momentCursor = tuple([instant, id]).defined();
+
+/** One page, newest first, of a table that has no `seq`. The query selects `id` and the column. */
+export const pageByMoment = async <DB, Table extends keyof DB, Row extends { id: string }>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  column: keyof Row & string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Row>> => {
+  const from = decodeCursor<[string, string]>(cursor, momentCursor);
+  const rest = from ? query.where(sql<boolean>`(${sql.ref(column)}, id) < (${sql.join(from)})`) : query;
+  const rows = await rest
+    .orderBy(sql.ref(column), 'desc')
+    .orderBy(sql.ref('id'), 'desc')
+    .limit(limit + 1)
+    .$castTo<Row>()
+    .execute();
+  return toPage(rows, limit, (row) => [row[column], row.id]);
 };

@@ -11,7 +11,7 @@ export const deleteAccount = async (root: Context, userId: string): Promise<void
     // Answers that are kept for other people's retries can hold this person's name or words.
     await ctx.db
       .deleteFrom('idempotencyKeys')
-      .where(sql<string>`response::text`, 'like', `%${userId}%`)
+      .where(sql<boolean>`response is not null and ids_in(response) @> array[${userId}]`)
       .execute();
     await ctx.db.deleteFrom('users').where('id', '=', userId).execute();
   });

@@ -36,13 +36,15 @@ export const EXPORTED_TABLES: Record<string, string> = {
 /** Other people's words and doings, and what only the server has a use for. */
 const PRIVATE_COLUMNS = ['snapshot', 'author_id', 'reactions', 'words', 'edit_times'];
 
+/** One statement reads every table, so they agree with each other. */
 export const exportAccount = async (ctx: Context, userId: string): Promise<Record<string, object[]>> => {
-  const data: Record<string, object[]> = {};
-  for (const [table, column] of Object.entries(EXPORTED_TABLES)) {
-    const { rows } = await sql<{ own: object }>`
-      select to_jsonb(stored) - ${PRIVATE_COLUMNS}::text[] as own
-      from ${sql.table(table)} as stored where ${sql.ref(column)} = ${userId}`.execute(ctx.db);
-    data[table] = rows.map((row) => row.own);
-  }
-  return data;
+  const tables = Object.entries(EXPORTED_TABLES).map(
+    ([table, column]) => sql`
+      select ${sql.lit(table)} as name, coalesce(json_agg(to_jsonb(stored) - ${PRIVATE_COLUMNS}::text[]), '[]') as own
+      from ${sql.table(table)} as stored where ${sql.ref(column)} = ${userId}`,
+  );
+  const { rows } = await sql<{ name: string; own: object[] }>`${sql.join(tables, sql` union all `)}`.execute(
+    ctx.db,
+  );
+  return Object.fromEntries(rows.map(({ name, own }) => [name, own]));
 };

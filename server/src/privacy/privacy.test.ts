@@ -178,6 +178,15 @@ test('the leaver has rows in every table that refers to people, so that a new ta
   expect((await tablesAboutPeople()).filter((name) => !used.includes(name))).toEqual([]);
 });
 
+test('every foreign key has an index, so that no deletion reads a whole table', async () => {
+  const unindexed = sql`
+    select conname from pg_constraint
+    where contype = 'f' and connamespace = current_schema()::regnamespace and not exists (
+      select from pg_index where indrelid = conrelid and indkey[0] = conkey[1]
+        and (indpred is null or pg_get_expr(indpred, indrelid) like '%IS NOT NULL)'))`;
+  expect(await rowsOf(unindexed)).toEqual([]);
+});
+
 test('the download covers each of those tables that is not withheld, and nothing of other people', async () => {
   const classified = [...Object.keys(EXPORTED_TABLES), ...NOT_EXPORTED];
   expect((await tablesAboutPeople()).filter((name) => !classified.includes(name))).toEqual([]);

@@ -2,6 +2,7 @@ import { REMINDER_DAYS } from '@student-career/contract/saved';
 import type { DeadlineReminder } from '@student-career/contract/saved';
 import { DAY_MS, HOUR_MS } from '@student-career/contract/time';
 import dayjs from 'dayjs';
+import { sql } from 'kysely';
 import type { InferResult } from 'kysely';
 
 import { isOpenAt } from '../listings/expiry';
@@ -21,10 +22,10 @@ const selectWaiting = (ctx: Context) =>
   ctx.db
     .selectFrom('savedListings as saved')
     .innerJoin('opportunities', 'opportunities.id', 'saved.opportunityId')
-    .innerJoin('organisations', 'organisations.id', 'opportunities.orgId')
     .innerJoin('users', 'users.id', 'saved.userId')
-    .select(['opportunities.id', 'title', 'deadline', 'deadlineRecurs', 'organisations.name as orgName'])
+    .select(['opportunities.id', 'title', 'deadline', 'deadlineRecurs'])
     .select(['saved.userId', 'savedAt', 'users.timeZone'])
+    .select(sql<string>`(select name from organisations where id = opportunities.org_id)`.as('orgName'))
     .where(isOpenAt(ctx.now()))
     .where('remind', '=', true)
     .where('appliedAt', 'is', null)

@@ -11,6 +11,7 @@ import {
   listApplications,
   withdrawApplication,
 } from '@student-career/contract/applications';
+import { getManagedListing } from '@student-career/contract/console-listings';
 import { closeListing } from '@student-career/contract/listings';
 import { cancelSubscription, getPlan, verifyReceipt } from '@student-career/contract/plan';
 import { DAY_MS } from '@student-career/contract/time';
@@ -198,7 +199,7 @@ describe('50 at once', () => {
   });
 });
 
-test('after any run of actions a balance equals its ledger, and has never been below zero', async () => {
+test('after any run of actions a balance equals its ledger and has never been below zero, and the console counts right', async () => {
   const kinds = ['apply', 'apply', 'boost', 'withdraw', 'review', 'close', 'slot', 'quiz', 'buy', 'wait'];
   const steps = fc.array(fc.tuple(fc.constantFrom(...kinds), fc.nat(2)), { minLength: 15, maxLength: 25 });
 
@@ -227,6 +228,15 @@ test('after any run of actions a balance equals its ledger, and has never been b
     for (const { id, coinCost, refunded } of (await student.call(listApplications)).items) {
       const net = items.filter((entry) => entry.refId === id).reduce((sum, entry) => sum + entry.amount, 0);
       expect(net).toBe(refunded ? 0 : -coinCost);
+    }
+
+    const { items: applications } = await student.call(listApplications, { query: { limit: 100 } });
+    for (const id of listings) {
+      const live = applications.filter((own) => own.opportunityId === id && own.status !== 'withdrawn');
+      expect(await employer.call(getManagedListing, { params: { id } })).toMatchObject({
+        applicants: live.length,
+        unreviewed: live.filter((own) => own.status === 'submitted' && !own.refunded).length,
+      });
     }
   });
   await fc.assert(holds, { numRuns: 12 });

@@ -23,7 +23,8 @@ export const connectDatabase = (connectionString: string, log: Logger): Database
     connectionString,
     types,
     // Compiling a plan takes longer than any of our queries, and a high estimate is enough to set it off.
-    options: '-c jit=off',
+    // The default cost of a random read is a spinning disk's, which makes it scan a table to find a thousand rows.
+    options: '-c jit=off -c random_page_cost=1.1',
     max: POOL_SIZE,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: POOL_WAIT_MS,
