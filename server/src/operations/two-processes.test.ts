@@ -51,6 +51,16 @@ describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
     return at(one, { id: user.id, email, token });
   };
 
+  const publishAndFind = async (title: string) => {
+    const orgId = await addOrganisation(ctx);
+    await addOwner(ctx, employer.id, orgId);
+    const body = { ...BLANK_LISTING, title, description: 'Work by hand.' };
+    const { id } = await employer.call(createListing, { params: { id: orgId }, body });
+    await employer.call(publishListing, { params: { id } });
+    const found = await at(two, student).call(searchListings, { query: { q: title } });
+    expect(found.items).toMatchObject([{ id }]);
+  };
+
   beforeAll(async () => {
     mail = await startMailServer();
     data = await createTestData();
@@ -87,15 +97,7 @@ describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
     await boss.send('deliver-mail', {}).finally(() => boss.stop({ graceful: false }));
   });
 
-  test('what one publishes, the other finds at once', async () => {
-    const orgId = await addOrganisation(ctx);
-    await addOwner(ctx, employer.id, orgId);
-    const body = { ...BLANK_LISTING, title: 'Glassblower', description: 'Shape glass.' };
-    const { id } = await employer.call(createListing, { params: { id: orgId }, body });
-    await employer.call(publishListing, { params: { id } });
-    const found = await at(two, student).call(searchListings, { query: { q: 'glassblower' } });
-    expect(found.items).toMatchObject([{ id }]);
-  });
+  test('what one publishes, the other finds at once', () => publishAndFind('Glassblower'));
 
   test('what is uploaded to one, the other serves, and only to its owner', async () => {
     const { url } = await student.upload(A_PDF);
@@ -103,17 +105,23 @@ describe.runIf(POSTGRES_URL)('two server processes in production mode', () => {
     expect((await at(two, employer).fetch(url)).status).toBe(404);
   });
 
-  test('chat crosses between them, also after their LISTEN connections are cut', async () => {
+  test('chat, search and sessions stay right when their LISTEN connections are cut', async () => {
     const params = await startChat(employer, [student]);
     const device = await socketAt(two, student);
     await say(employer, params, 'Before');
     await device.receives('message', { text: 'Before' });
+    // A session that ends unannounced, as one does whose notice falls into the gap.
+    const leaver = await signIn('leaver@example.org');
+    const left = await socketAt(two, leaver);
+    await ctx.db.deleteFrom('sessions').where('userId', '=', leaver.id).execute();
 
     const { rows } = await sql`
       select pg_terminate_backend(pid, 5000) from pg_stat_activity
       where datname = current_database() and query like 'LISTEN %'`.execute(ctx.db);
     expect(rows.length).toBeGreaterThanOrEqual(2);
     await say(employer, params, 'During');
+    await publishAndFind('Bookbinder');
+    await left.closed;
 
     // A server that may have missed something tells its sockets, and the app catches up.
     await device.receives('resync');
