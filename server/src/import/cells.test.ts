@@ -228,3 +228,10 @@ test('a code for the level is learned from the titles that name theirs', async (
   const levels = items.filter(({ title }) => title === 'Plain').map(({ degreeLevel }) => degreeLevel);
   expect(levels).toEqual(['undergrad', 'postgrad', null, null]);
 });
+
+test('a spreadsheet error is no amount', async () => {
+  expect((await readRow({ kind: 'program', tuition: '#DIV/0!', currency: 'EUR' })).tuition).toBeNull();
+  const { universities, warnings } = await read('university,country,rank,tuition_eur\nElm,Peru,1,#DIV/0!');
+  expect(universities).toMatchObject([{ tuitionPerYear: null }]);
+  expect(warnings).toHaveLength(1);
+});

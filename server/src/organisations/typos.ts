@@ -17,6 +17,8 @@ interface NameWords {
 const KEPT_MS = 10 * MINUTE_MS;
 /** Shorter words are one edit away from too many others. */
 const LETTERS_FOR_EDITS = [4, 8];
+/** Lists have typos of their own, so a word that is in some name still gives way to a far commoner one. */
+const TIMES_AS_COMMON = 200;
 
 const readWords = async (ctx: Context): Promise<NameWords> => {
   const { rows } = await sql<{ word: string; uses: number }>`
@@ -40,16 +42,19 @@ const wordsOf = async (ctx: Context): Promise<NameWords> => {
 
 const mended = ({ vocabulary, uses }: NameWords, typed: string): string => {
   const usesOf = ({ text }: { text: string }): number => uses.get(text) ?? 0;
-  if (uses.has(typed) || vocabulary.completions(typed).some(usesOf)) return typed;
+  const own = [{ text: typed }, ...vocabulary.completions(typed)].reduce(
+    (sum, word) => sum + usesOf(word),
+    0,
+  );
   const nearest = LETTERS_FOR_EDITS.filter((letters) => typed.length >= letters).flatMap((_, at) =>
     vocabulary
-      .neighbours(typed, at + 1, (word) => usesOf(word) > 0)
+      .neighbours(typed, at + 1, (word) => usesOf(word) > own * TIMES_AS_COMMON)
       .sort((a, b) => usesOf(b) - usesOf(a) || a.text.localeCompare(b.text)),
   );
   return nearest[0]?.text ?? typed;
 };
 
-/** The query with each word that is in no name replaced by the nearest that is, or null if none changes. */
+/** The query with each misspelled word replaced by the nearest in a name, or null if none changes. */
 export const withoutTypos = async (ctx: Context, q: string): Promise<string | null> => {
   const [typed, words] = [organisationKey(q), await wordsOf(ctx)];
   const corrected = typed.replace(/\S+/g, (word) => mended(words, word));

@@ -47,6 +47,7 @@ describe('cleanMarkdown', () => {
       `Starts: OctoberIn a year, see LinkedIn for${' more'.repeat(40)}`,
       `Starts: October\n\nIn a year, see LinkedIn for${' more'.repeat(40)}`,
     ],
+    ['Knowledge* Bread\n* Cake', 'Knowledge\n\n- Bread\n- Cake'],
     ['Shift: Days;Evenings;Non-standard', 'Shift: Days; Evenings; Non-standard'],
     [
       '**Plan and****Manage the work** for the**Leeds**team',

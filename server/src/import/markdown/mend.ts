@@ -42,6 +42,8 @@ const MIN_JOINED = 3;
 const JOINED_PHRASE = /[A-Z](?<= [a-z]{4,20}.)[a-z]{2,} (?!and |or )[a-z]+/g;
 const ESCAPED_TWICE = /\\\\(?=[-+&#.()_|=<>~!*[\]])/g;
 const HEADING_MID_LINE = /#(?<=[^\s#\\]#)#{1,5} /g;
+const STAR_AFTER_STOP = /(?<=[:.]|[^\s*]\*\*)\* (?=\**[\p{Lu}\d])/u;
+const STAR_AFTER_WORD_OR_STOP = /(?<=[:.\p{Ll}]|[^\s*]\*\*)\* (?=\**[\p{Lu}\d])/u;
 const LONG_LINE = 200;
 
 /** Quotes, dashes and bullets that were once read in the wrong encoding. */
@@ -51,10 +53,12 @@ export const mendPunctuation = (text: string): string =>
 export const mendSpacing = (text: string): string => text.replace(LOST_SPACE, '$& ');
 
 /** In "Duties:* Write code", the star that pairs with no other is the first bullet of a list. */
-const freeFirstBullet = (line: string): string =>
-  line.includes('* ', 1) && line.replace(/^\s*\* /, '').split('*').length % 2 === 0
-    ? line.replace(/(?<=[:.]|[^\s*]\*\*)\* (?=\**[\p{Lu}\d])/u, '\n\n* ')
-    : line;
+const freeFirstBullet = (line: string, at: number, lines: string[]): string => {
+  if (!line.includes('* ', 1) || line.replace(/^\s*\* /, '').split('*').length % 2 === 1) return line;
+  // Straight after a word, it could be a footnote's, unless the list goes on below.
+  const star = /^\s*\* /.test(lines[at + 1] ?? '') ? STAR_AFTER_WORD_OR_STOP : STAR_AFTER_STOP;
+  return line.replace(star, '\n\n* ');
+};
 
 /** One such join is a name. Several different ones are a list whose items were run together. */
 const withItemsApart = (text: string): string =>

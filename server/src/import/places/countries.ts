@@ -1,9 +1,17 @@
+import { createRequire } from 'node:module';
+
 import { COUNTRY_CODES, COUNTRY_NAMES } from '@student-career/contract/countries';
-import isoCountries from 'i18n-iso-countries';
+import type { LocaleData } from 'i18n-iso-countries';
+import isoCountries from 'i18n-iso-countries/index.js';
 
 import { nameKey } from '../text';
 
 const LANGUAGES = ['nl', 'pl', 'it', 'pt', 'es', 'fr', 'de', 'en'];
+
+// The package's main entry loads every language, which would hold up a running server.
+const load = createRequire(import.meta.url);
+for (const language of LANGUAGES)
+  isoCountries.registerLocale(load(`i18n-iso-countries/langs/${language}.json`) as LocaleData);
 
 const OTHER_NAMES: Record<string, string> = {
   GB: 'England,Scotland,Wales,Northern Ireland,Britain',

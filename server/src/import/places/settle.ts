@@ -2,7 +2,7 @@ import type { Place } from '@student-career/contract/listings';
 
 import { nameKey } from '../text';
 import { countryNamed, countryOf } from './countries';
-import { spelledOut } from './gazetteer';
+import { spelledOut } from './spellings';
 import type { Gazetteer, Region, Town } from './gazetteer';
 
 /** What else is known about where a place is. */

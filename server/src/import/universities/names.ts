@@ -1,5 +1,5 @@
 import { countryNamed } from '../places/countries';
-import { usualSpelling } from '../places/gazetteer';
+import { usualSpelling } from '../places/spellings';
 import { nameKey, unique } from '../text';
 
 const SMALL_WORDS = /\b(the|of|at|in|and|for|de|di|del|der|zu|degli studi)\b/g;

@@ -1,4 +1,4 @@
-import { usualSpelling } from '../places/gazetteer';
+import { usualSpelling } from '../places/spellings';
 import { nameKey, unique } from '../text';
 
 /** Where lists give a name now in the local language and now in English, with its words in another order. */
@@ -58,7 +58,8 @@ export const gistOf = (name: string, country: string | null): string | undefined
  * Universität Frankfurt" is also "Goethe University", with or without its town, and "University of Frankfurt".
  */
 export const shortGistsOf = (name: string, country: string | null): string[] => {
-  if (!country || !TRANSLATED_IN.has(country)) return [];
+  // Initials, as in "SRH University Heidelberg", name a chain whose other campuses are elsewhere.
+  if (!country || !TRANSLATED_IN.has(country) || /^\p{Lu}{2}/u.test(name)) return [];
   const words = wordsOf(name);
   const at = words.indexOf('university');
   const [person, town] = [words.slice(0, Math.max(at, 0)), words.slice(at + 1)];

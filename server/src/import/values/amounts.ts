@@ -32,6 +32,8 @@ const MULTIPLIERS: Record<string, number> = {
 };
 /** Not a sign that belongs to the next figure, as in "2024 €900". */
 const SIGN_AFTER = /^ ?(?:\p{L}+|[^\s\d](?! ?\d))/u;
+/** The one spreadsheet error with a figure in it, in any language: "#DIV/0!" does not mean free. */
+const DIVISION_ERROR = /#\p{L}+\/0!/u;
 const RANGE_WORD = /^\D{0,16}?(?:[-–—~〜]|\b(?:to|and|bis|do)\b|à)\D{0,6}$/i;
 
 const PERIODS: [Period, RegExp][] = [
@@ -55,6 +57,7 @@ export const periodIn = (text: string): Period | undefined =>
 
 /** Money has at most two decimals, so "1.234" and "1,234" are both over a thousand. */
 export const figuresIn = (text: string): Figure[] => {
+  if (DIVISION_ERROR.test(text)) return [];
   const matches = [...text.slice(0, MAX_TEXT_LENGTH).matchAll(NUMBER)];
   const endOf = (match?: RegExpExecArray): number => (match ? match.index + match[0].length : 0);
   return matches.map((match, at) => {
