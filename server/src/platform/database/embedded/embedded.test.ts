@@ -1,37 +1,61 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { PassThrough } from 'node:stream';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 
 import fc from 'fast-check';
 import pg from 'pg';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createTestData, POSTGRES_URL } from '../../../testing/database';
 import { useTestServer } from '../../../testing/server';
 import { openDurablePglite } from './durable';
+import { SharedSession } from './shared-session';
 import { RequestReader } from './wire';
 
-test.skipIf(POSTGRES_URL)('a commit reaches the disk before it returns', async () => {
-  const data = await createTestData();
-  const database = await openDurablePglite(join(data.env.DATA_DIR, 'database'));
-  const fsync = vi.spyOn(fs, 'fsyncSync');
-  onTestFinished(async () => {
-    fsync.mockRestore();
-    await database.close();
-    await data.remove();
+const message = (type: string, content: Uint8Array) => {
+  const bytes = Buffer.concat([Buffer.from(type), Buffer.alloc(4), content]);
+  bytes.writeUInt32BE(content.length + 4, 1);
+  return bytes;
+};
+
+describe.skipIf(POSTGRES_URL)('PGlite', () => {
+  let database;
+  beforeAll(async () => {
+    const data = await createTestData();
+    database = await openDurablePglite(join(data.env.DATA_DIR, 'database'));
+    return () => database.close().then(data.remove);
   });
 
-  await database.exec('begin; create table kept (n int); insert into kept values (1)');
-  fsync.mockClear();
-  await database.exec('commit');
-  expect(fsync).toHaveBeenCalled();
+  test('a commit reaches the disk before it returns', async () => {
+    const fsync = vi.spyOn(fs, 'fsyncSync');
+    onTestFinished(() => fsync.mockRestore());
+    await database.exec('begin; create table kept (n int); insert into kept values (1)');
+    fsync.mockClear();
+    await database.exec('commit');
+    expect(fsync).toHaveBeenCalled();
+  });
+
+  test('answers are not kept once they are sent', () => {
+    setFlagsFromString('--expose-gc');
+    const heapInUse = () => {
+      runInNewContext('gc')();
+      return process.memoryUsage().heapUsed;
+    };
+    let sent = 0;
+    const socket = Object.assign(new PassThrough(), { write: (answer) => (sent += answer.length) });
+    new SharedSession(database).attach(socket as never);
+
+    const before = heapInUse();
+    const query = message('Q', Buffer.from("select repeat('x', 100000)\0"));
+    for (let round = 0; round < 500; round++) socket.emit('data', query);
+    expect(sent).toBeGreaterThan(50e6);
+    expect(heapInUse() - before).toBeLessThan(10e6);
+  });
 });
 
 test('requests are read the same however their bytes are cut up', () => {
-  const message = (type: string, content: Uint8Array) => {
-    const bytes = Buffer.concat([Buffer.from(type), Buffer.alloc(4), content]);
-    bytes.writeUInt32BE(content.length + 4, 1);
-    return bytes;
-  };
   const request = fc
     .array(fc.uint8Array(), { maxLength: 3 })
     .map((parts) =>
