@@ -37,7 +37,9 @@ test('a post with photos survives being offline, and one with a clip plays', asy
   await button(page, 'New post').click();
   await expect(page.getByLabel('Your post')).toHaveValue('');
   await attach(page, 'Add video', ['clip.webm']);
+  await button(page, 'Remove video').locator('..').locator('img').waitFor();
   await button(page, 'Post').click();
+  await expect(button(page, 'Play clip').locator('img')).toHaveJSProperty('naturalWidth', 160);
   await button(page, 'Play clip').click();
   await expect
     .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime))

@@ -12,9 +12,11 @@ export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_POST_IMAGES = 4;
 export const POST_MEDIA_TYPES = ['image', 'video', 'clip'] as const;
 
-const postMediaSchema = mediaSchema
-  .pick(['url', 'width', 'height', 'durationSec'])
-  .shape({ type: choice(POST_MEDIA_TYPES) });
+const postMediaSchema = mediaSchema.pick(['url', 'width', 'height', 'durationSec']).shape({
+  type: choice(POST_MEDIA_TYPES),
+  /** A picture that stands for a video until it plays. */
+  posterUrl: text.nullable(),
+});
 
 const writingSchema = object({ id, authorId: id, author: personSchema, text, createdAt: instant });
 
@@ -45,6 +47,8 @@ const newPostSchema = postTextSchema.partial().shape({
   mediaUrls: listOf(text.max(100))
     .max(MAX_POST_IMAGES, `A post can have at most ${MAX_POST_IMAGES} images`)
     .optional(),
+  /** With a video: an image to show until it plays. */
+  posterUrl: text.max(100).optional(),
   repostOf: id.nullable().optional(),
 });
 

@@ -30,7 +30,7 @@ const PostScreen = (): ReactElement => {
   const refresh = (): Promise<unknown> => Promise.all([read.refresh(), comments.refresh()]);
 
   const renderComment = (comment: Comment): ReactElement => (
-    <View className="px-5 pt-3">
+    <View className="gap-1 px-5 pt-3">
       <Byline
         small
         writing={comment}

@@ -5,20 +5,19 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { temporaryLink } from '@/api/media';
-import AppText from '@/common/AppText';
 import Icon from '@/common/Icon';
 import Touchable from '@/common/Touchable';
-import { aspectOf, runningTime } from '@/features/community/frames';
+import { aspectOf } from '@/features/community/frames';
 import Player from '@/features/community/Player';
+import VideoStill from '@/features/community/VideoStill';
 import { showToast } from '@/utils/toast';
 import { useAction } from '@/utils/useAction';
-import { dotted } from '@/utils/words';
 
 interface PostVideoProps {
   video: PostMedia;
 }
 
-/** Nothing is downloaded until Play is pressed. Leaving the screen stops it. */
+/** Only its poster is downloaded until Play is pressed. Leaving the screen stops it. */
 const PostVideo = ({ video }: PostVideoProps): ReactElement => {
   const [link, setLink] = useState<string>();
   const play = useAction(async () => setLink(await temporaryLink(video.url)));
@@ -42,14 +41,12 @@ const PostVideo = ({ video }: PostVideoProps): ReactElement => {
         <Touchable
           aria-label={`Play ${video.type}`}
           onPress={() => play.run()}
-          className="flex-1 items-center justify-center gap-2"
+          className="flex-1 items-center justify-center"
         >
+          <VideoStill posterUrl={video.posterUrl} seconds={video.durationSec} />
           <View className="h-14 w-14 items-center justify-center rounded-full bg-button">
             {play.busy ? <ActivityIndicator color="white" /> : <Icon name="play" size={26} color="white" />}
           </View>
-          <AppText variant="detail" weight="medium" color="white">
-            {dotted(video.type === 'clip' ? 'Clip' : 'Video', runningTime(video.durationSec ?? 0))}
-          </AppText>
         </Touchable>
       )}
     </View>

@@ -6,7 +6,3 @@ const WIDEST = 2;
 /** The media's own shape, within bounds that keep one post from filling the screen. */
 export const aspectOf = ({ width, height }: PostMedia): number =>
   Math.min(Math.max((width || 1) / (height || 1), TALLEST), WIDEST);
-
-/** "2:05". */
-export const runningTime = (seconds: number): string =>
-  `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;

@@ -159,6 +159,9 @@ test('a post takes 3,000 characters and four images or one video, all its own', 
     { mediaUrls: [spare, clip.url] },
     { mediaUrls: [clip.url, video.url] },
     { mediaUrls: [theirs] },
+    { mediaUrls: [clip.url], posterUrl: theirs },
+    { mediaUrls: [clip.url], posterUrl: video.url },
+    { text: 'No video', posterUrl: spare },
     { mediaUrls: [(await mei.upload(A_PDF)).url] },
     { mediaUrls: [spare], repostOf: (await post(ravi, 'His')).id },
   ];
@@ -170,11 +173,15 @@ test('a post takes 3,000 characters and four images or one video, all its own', 
   expect(media.map(({ url }) => url)).toEqual(images);
   expect(media[0]).toMatchObject({ type: 'image', width: 1600 });
   expect((await post(mei, { mediaUrls: [clip.url] })).media).toMatchObject([
-    { type: 'clip', durationSec: 60 },
+    { type: 'clip', durationSec: 60, posterUrl: null },
   ]);
-  expect((await post(mei, { mediaUrls: [video.url] })).media).toMatchObject([{ type: 'video' }]);
+  const filmed = await post(mei, { mediaUrls: [video.url], posterUrl: spare });
+  expect(filmed.media).toMatchObject([{ type: 'video', posterUrl: spare }]);
+  expect(await statusOf(ravi, spare)).toBe(200);
   expect((await ravi.fetch(video.url, { headers: { range: 'bytes=0-9' } })).status).toBe(206);
   expect(await statusOf(server.nobody, video.url)).toBe(404);
+  await mei.call(deletePost, at(filmed));
+  expect(await statusOf(mei, spare)).toBe(404);
 });
 
 test('a third reporter hides a post, in reposts too, until it is restored', async () => {

@@ -9,7 +9,9 @@ import { pageBySeq } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { canOpenPost, isShownTo } from './visibility';
 
-const ATTACHED = sql<PostMedia[]>`(
+type AttachedFile = Omit<PostMedia, 'posterUrl'>;
+
+const ATTACHED = sql<AttachedFile[]>`(
   select coalesce(json_agg(json_build_object(
     'url', m.url, 'type', m.type, 'width', m.width, 'height', m.height, 'durationSec', m.duration_sec
   ) order by a.position), '[]')
@@ -31,12 +33,19 @@ const selectPosts = (ctx: Context, viewerId: string) =>
 
 type PostRow = Awaited<ReturnType<ReturnType<typeof selectPosts>['executeTakeFirstOrThrow']>>;
 
+/** A video's poster is stored as the file after it, so that it is shown, hidden and deleted with the post. */
+const toMedia = (files: AttachedFile[]): PostMedia[] => {
+  const [first, poster] = files;
+  if (first && first.type !== 'image') return [{ ...first, posterUrl: poster?.url ?? null }];
+  return files.map((image) => ({ ...image, posterUrl: null }));
+};
+
 const toOriginal = (ctx: Context, row: PostRow): Original => ({
   id: row.postId,
   authorId: row.id,
   author: toPerson(ctx, row),
   text: row.text,
-  media: row.media,
+  media: toMedia(row.media),
   createdAt: row.createdAt,
 });
 

@@ -19,7 +19,7 @@ export const reportablePost: Reportable = {
       authorId: author.id,
       title: `${repostOf ? 'Repost' : 'Post'} by ${author.name}`,
       text,
-      mediaUrls: media.map(({ url }) => url),
+      mediaUrls: media.flatMap(({ url, posterUrl }) => (posterUrl ? [url, posterUrl] : url)),
       link: `/posts/${id}`,
     };
   },

@@ -6,12 +6,28 @@ import type { Context } from '../platform/context';
 import { notFound, Refusal } from '../platform/refusal';
 import { holdShownPost } from './visibility';
 
-const attach = async (ctx: Context, authorId: string, postId: string, urls: string[]): Promise<void> => {
-  for (const [position, url] of urls.entries()) {
+/** Gives the post's files in their stored order. */
+const checkFiles = async (
+  ctx: Context,
+  authorId: string,
+  { mediaUrls = [], posterUrl }: NewPost,
+): Promise<string[]> => {
+  let hasVideo = false;
+  for (const url of mediaUrls) {
     const { type } = await requireOwnMedia(ctx, authorId, url, [...POST_MEDIA_TYPES]);
-    if (type !== 'image' && urls.length > 1) {
-      throw new Refusal('INVALID_INPUT', 'A post can have images or one video, not more.');
-    }
+    hasVideo ||= type !== 'image';
+  }
+  if (hasVideo && mediaUrls.length > 1) {
+    throw new Refusal('INVALID_INPUT', 'A post can have images or one video, not more.');
+  }
+  if (!posterUrl) return mediaUrls;
+  if (!hasVideo) throw new Refusal('INVALID_INPUT', 'Only a video takes a poster.');
+  await requireOwnMedia(ctx, authorId, posterUrl, ['image']);
+  return [...mediaUrls, posterUrl];
+};
+
+const attach = async (ctx: Context, postId: string, urls: string[]): Promise<void> => {
+  for (const [position, url] of urls.entries()) {
     await ctx.db
       .insertInto('postMedia')
       .values({ url, postId, position })
@@ -44,7 +60,7 @@ export const addPost = async (ctx: Context, authorId: string, post: NewPost): Pr
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await attach(ctx, authorId, id, mediaUrls);
+  await attach(ctx, id, await checkFiles(ctx, authorId, post));
   return id;
 };
 

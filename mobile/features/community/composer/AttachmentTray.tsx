@@ -6,12 +6,11 @@ import { View } from 'react-native';
 import AppText from '@/common/AppText';
 import Button from '@/common/Button';
 import FormError from '@/common/form/FormError';
-import Icon from '@/common/Icon';
 import IconButton from '@/common/IconButton';
 import MediaImage from '@/common/MediaImage';
 import PhotoAccessNote from '@/common/PhotoAccessNote';
 import type { Attachments } from '@/features/community/composer/useAttachments';
-import { runningTime } from '@/features/community/frames';
+import VideoStill from '@/features/community/VideoStill';
 
 const LIMITS = `Up to ${MAX_POST_IMAGES} photos, or one video of up to ${MAX_VIDEO_SECONDS / 60} minutes and ${MAX_UPLOAD_BYTES.video / 2 ** 20} MB.`;
 
@@ -21,7 +20,7 @@ interface AttachmentTrayProps {
 }
 
 const AttachmentTray = ({ attachments, locked }: AttachmentTrayProps): ReactElement => {
-  const { files, accessRefused, problem, addImages, addVideo, remove } = attachments;
+  const { files, poster, accessRefused, problem, addImages, addVideo, remove } = attachments;
   const pickers = [
     { label: 'Add photos', icon: 'image-outline', pick: addImages },
     { label: 'Add video', icon: 'videocam-outline', pick: addVideo },
@@ -36,12 +35,7 @@ const AttachmentTray = ({ attachments, locked }: AttachmentTrayProps): ReactElem
               {file.kind === 'image' ? (
                 <MediaImage url={file.uri} alt={`Photo ${index + 1}`} style={{ flex: 1 }} />
               ) : (
-                <View className="flex-1 justify-end p-2.5">
-                  <Icon name="videocam" color="muted" />
-                  <AppText variant="caption" color="muted" numberOfLines={1}>
-                    {file.durationSec ? runningTime(file.durationSec) : file.name}
-                  </AppText>
-                </View>
+                <VideoStill posterUrl={poster?.uri} seconds={file.durationSec} />
               )}
               <View className="absolute right-2.5 top-2.5 h-6 w-6 rounded-full bg-black/70" />
               <IconButton

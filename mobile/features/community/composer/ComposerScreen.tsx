@@ -42,10 +42,10 @@ const ComposerScreen = (): ReactElement => {
   const { run, busy, error } = useAction(
     () =>
       form.handleSubmit(async (values) => {
-        const mediaUrls = await attachments.upload();
+        const files = await attachments.upload();
         // Leaving during the upload was the answer Discard.
         if (!open.current) return;
-        await publishPost({ ...values, mediaUrls });
+        await publishPost({ ...values, ...files });
         posted.current = true;
         saveDraft('');
         showToast('Posted');

@@ -1,13 +1,23 @@
 import { MAX_POST_IMAGES } from '@student-career/contract/community';
+import type { NewPost } from '@student-career/contract/community';
 import { MAX_VIDEO_SECONDS } from '@student-career/contract/media';
 import { useRef, useState } from 'react';
 
 import { uploadFile } from '@/api/media';
+import { frameAt } from '@/features/community/composer/videoFrame';
+import { shrinkImage } from '@/utils/pickFiles';
 import type { PickedFile } from '@/utils/pickFiles';
 import { usePhotoLibrary } from '@/utils/usePhotoLibrary';
 
+/** Far enough in to pass a fade from black. */
+const POSTER_SECOND = 1;
+
+type PostFiles = Pick<NewPost, 'mediaUrls' | 'posterUrl'>;
+
 export interface Attachments {
   files: PickedFile[];
+  /** A frame of the video, where this device could take one. */
+  poster: PickedFile | undefined;
   accessRefused: boolean;
   /** Why the last pick was not taken. */
   problem: string | undefined;
@@ -18,36 +28,51 @@ export interface Attachments {
   addVideo?: () => Promise<void>;
   remove: (file: PickedFile) => void;
   /** Gives the files' addresses. After a failure, only those that did not arrive are sent again. */
-  upload: () => Promise<string[]>;
+  upload: () => Promise<PostFiles>;
 }
 
 export const useAttachments = (): Attachments => {
   const library = usePhotoLibrary();
   const [files, setFiles] = useState<PickedFile[]>([]);
+  const [posters, setPosters] = useState(new Map<PickedFile, PickedFile>());
   const [problem, setProblem] = useState<string>();
   const [progress, setProgress] = useState(0);
   const uploaded = useRef(new Map<PickedFile, string>());
+  const poster = files[0] && posters.get(files[0]);
   const room = files[0]?.kind === 'video' ? 0 : MAX_POST_IMAGES - files.length;
+
+  const takePoster = async (video: PickedFile): Promise<void> => {
+    const frame = await shrinkImage(
+      await frameAt(video.uri, Math.min(POSTER_SECOND, (video.durationSec ?? 0) / 2)),
+    );
+    setPosters((held) => new Map(held).set(video, frame));
+  };
 
   const add = (picked: PickedFile[]): void => {
     const tooLong = picked.some(({ durationSec = 0 }) => Math.round(durationSec) > MAX_VIDEO_SECONDS);
     setProblem(tooLong ? `A video can last ${MAX_VIDEO_SECONDS / 60} minutes at most.` : undefined);
-    if (!tooLong) setFiles((held) => [...held, ...picked].slice(0, MAX_POST_IMAGES));
+    if (tooLong) return;
+    setFiles((held) => [...held, ...picked].slice(0, MAX_POST_IMAGES));
+    // A video that this device cannot decode is still posted, without a picture.
+    if (picked[0]?.kind === 'video') takePoster(picked[0]).catch(() => undefined);
   };
 
-  const upload = async (): Promise<string[]> => {
-    const urls: string[] = [];
-    const showProgress = (share: number): void => setProgress((urls.length + share) / files.length);
-    for (const file of files) {
-      const url = uploaded.current.get(file) ?? (await uploadFile(file, showProgress)).url;
-      uploaded.current.set(file, url);
-      urls.push(url);
-    }
-    return urls;
+  const uploadOnce = async (file: PickedFile, onProgress?: (share: number) => void): Promise<string> => {
+    const url = uploaded.current.get(file) ?? (await uploadFile(file, onProgress)).url;
+    uploaded.current.set(file, url);
+    return url;
+  };
+
+  const upload = async (): Promise<PostFiles> => {
+    const mediaUrls: string[] = [];
+    const showProgress = (share: number): void => setProgress((mediaUrls.length + share) / files.length);
+    for (const file of files) mediaUrls.push(await uploadOnce(file, showProgress));
+    return { mediaUrls, posterUrl: poster && (await uploadOnce(poster)) };
   };
 
   return {
     files,
+    poster,
     accessRefused: library.refused,
     problem,
     progress,
