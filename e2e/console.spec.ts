@@ -32,7 +32,7 @@ test('acceptance check 10: an unverified educator’s program stays a draft unti
 
   await open('/console');
   await press(page, 'Claim an organisation');
-  await fill(page, 'Organisation', university);
+  await fill(page, 'University', university);
   await press(page, 'Send claim');
   await press(page, /^Listings/);
   await press(page, 'New listing');

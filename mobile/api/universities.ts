@@ -7,6 +7,7 @@ import {
   unsaveUniversity,
 } from '@student-career/contract/organisations';
 import type { Organisation, OrganisationSummary } from '@student-career/contract/organisations';
+import { MAX_QUERY_LENGTH } from '@student-career/contract/search';
 
 import { invalidate, patchReads } from '@/api/invalidate';
 import { useList } from '@/api/useList';
@@ -21,6 +22,13 @@ export const useUniversitySearch = (
   query: Partial<QueryOf<typeof searchUniversities>> | null,
 ): UniversityResults =>
   useList(searchUniversities, query && { query }, { offline: true, keepPrevious: true });
+
+/** The first few that match what has been typed of a name. */
+export const useUniversitiesNamed = (typed: string): OrganisationSummary[] => {
+  const query = { q: typed.slice(0, MAX_QUERY_LENGTH), limit: 3 };
+  const found = useRead(searchUniversities, typed ? { query } : null, { keepPrevious: true }).data;
+  return typed ? (found?.items ?? []) : [];
+};
 
 export const useOrganisation = (id: string | undefined): Read<Organisation> =>
   useRead(getOrganisation, id ? { params: { id } } : null, { offline: true });

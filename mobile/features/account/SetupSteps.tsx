@@ -1,16 +1,14 @@
 import type { Profile, User } from '@student-career/contract/accounts';
-import { EVIDENCE_MIME_TYPES } from '@student-career/contract/claims';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { completeProfile } from '@/api/account';
 import { signOut } from '@/api/auth';
-import FileField from '@/common/form/FileField';
 import FormScreen from '@/common/form/FormScreen';
 import SwitchField from '@/common/form/SwitchField';
-import TextField from '@/common/form/TextField';
 import TitleBar from '@/common/TitleBar';
+import ClaimFields from '@/features/account/ClaimFields';
 import ProfileFields from '@/features/account/ProfileFields';
 import { useProfileForm } from '@/features/account/profileForm';
 import type { ProfileValues } from '@/features/account/profileForm';
@@ -54,23 +52,7 @@ const SetupSteps = ({ user }: SetupStepsProps): ReactElement => {
       {role === 'professional' && !roleIsGiven && (
         <SwitchField control={control} name="claiming" label="I post jobs for my organisation" />
       )}
-      {claiming && (
-        <>
-          <TextField
-            control={control}
-            name="orgName"
-            label={role === 'educator' ? 'University' : 'Organisation'}
-            hint="A moderator verifies it. Until then your page and listings are drafts."
-          />
-          <FileField
-            control={control}
-            name="evidenceUrl"
-            label="Evidence (optional)"
-            hint="A staff card or a letter. Only moderators see it."
-            mimeTypes={EVIDENCE_MIME_TYPES}
-          />
-        </>
-      )}
+      {claiming && <ClaimFields control={control} role={role} />}
     </FormScreen>
   );
 };

@@ -7,6 +7,7 @@ import {
 } from '@student-career/contract/auth';
 import { createClaim } from '@student-career/contract/claims';
 import { listNotifications } from '@student-career/contract/notifications';
+import { searchUniversities } from '@student-career/contract/organisations';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
 import { getMediaLibraryPermissionsAsync } from 'expo-image-picker';
@@ -88,7 +89,12 @@ test('an educator’s claim that fails keeps the form, and is repeated under the
   await type('Search', 'turk');
   await press(/rkiye/, 'radio');
   await press('Doctorate', 'radio');
-  await type('University', 'Lakeside University');
+  answer(
+    searchUniversities,
+    pageWith({ id: 'lakeside', name: 'Lakeside University', city: null, country: 'CA' }),
+  );
+  await type('University', 'lakes');
+  await press(/^Lakeside University/);
   await press('Finish');
   await screen.findByText("You're offline");
 
