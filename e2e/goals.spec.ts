@@ -31,6 +31,10 @@ test('acceptance check 9: a task ticked offline shows on another device after re
   await laptop.open(`/goals/${id}`);
   await expect(laptop.page.getByRole('checkbox', { name: 'Write the outline' })).toBeChecked();
   await expect(laptop.page.getByText('1 of 2 tasks done')).toBeVisible();
+
+  await laptop.page.getByRole('checkbox', { name: 'Run the study' }).click();
+  await press(laptop.page, 'Mark as reached');
+  await expect(laptop.page.getByText('Reached', { exact: true })).toBeVisible();
 });
 
 test('goals made, edited and deleted with no server survive a restart, then sync once', async ({

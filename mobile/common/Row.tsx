@@ -23,6 +23,8 @@ interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-
   /** The row whose detail a SplitView shows. */
   selected?: boolean;
   destructive?: boolean;
+  /** Shows all of the title, which is otherwise cut after two lines. */
+  whole?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
   /** More lines under the detail. */
@@ -40,7 +42,7 @@ const asContextMenu = (open: () => void): object => ({
 const Row = (props: RowProps): ReactElement => {
   const { title, detail, icon, leading, trailing, action, chevron, bare, selected, destructive, ...rest } =
     props;
-  const { onPress, onLongPress, children, ...accessibility } = rest;
+  const { whole, onPress, onLongPress, children, ...accessibility } = rest;
   const padding = bare
     ? '-mx-2 min-h-12 rounded-xl px-2 py-2'
     : `min-h-14 py-3.5 pl-5 ${action ? 'pr-1' : 'pr-5'}`;
@@ -50,7 +52,7 @@ const Row = (props: RowProps): ReactElement => {
     <>
       {icon ? <Icon name={icon} color={destructive ? 'danger' : 'muted'} /> : leading}
       <View className="flex-1 gap-0.5">
-        <AppText variant="label" color={destructive ? 'danger' : 'ink'} numberOfLines={2}>
+        <AppText variant="label" color={destructive ? 'danger' : 'ink'} numberOfLines={whole ? undefined : 2}>
           {title}
         </AppText>
         {detail ? (

@@ -1,6 +1,6 @@
 import { goalFieldsSchema, MAX_GOAL_DESCRIPTION_LENGTH } from '@student-career/contract/goals';
 import type { GoalFields } from '@student-career/contract/goals';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
@@ -44,6 +44,9 @@ const EditGoalScreen = (): ReactElement => {
     changeGoal(goal, fields);
     goBack('/goals');
   };
+
+  // The goal's own screen waits for it to sync, or says that it is gone.
+  if (id && !goal) return <Redirect href={`/goals/${id}`} />;
 
   return (
     <FormScreen

@@ -9,6 +9,7 @@ import AppText from '@/common/AppText';
 import Button from '@/common/Button';
 import EmptyState from '@/common/EmptyState';
 import IconButton from '@/common/IconButton';
+import Notice from '@/common/Notice';
 import ReadView from '@/common/ReadView';
 import Screen from '@/common/Screen';
 import TitleBar from '@/common/TitleBar';
@@ -43,6 +44,9 @@ const menuFor = (goal: Goal): (MenuItem | false)[] => {
   ];
 };
 
+const isReadyToClose = ({ status, tasks }: Goal): boolean =>
+  status === 'active' && tasks.length > 0 && tasks.every(({ done }) => done);
+
 const GoalScreen = (): ReactElement => {
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = useSyncedGoals();
@@ -72,6 +76,14 @@ const GoalScreen = (): ReactElement => {
               </AppText>
               {goal.description ? <AppText selectable>{goal.description}</AppText> : null}
               <GoalProgress goal={goal} />
+              {isReadyToClose(goal) && (
+                <Notice
+                  tone="good"
+                  action={{ label: 'Mark as reached', onPress: () => changeGoal(goal, { status: 'done' }) }}
+                >
+                  Every task is done.
+                </Notice>
+              )}
               <View>
                 {goal.tasks.map((task) => (
                   <TaskRow key={task.id} task={task} onEdit={() => setEditing({ task })} />
@@ -84,6 +96,7 @@ const GoalScreen = (): ReactElement => {
               icon="flag-outline"
               title="This goal is gone"
               message="It may have been deleted on another device."
+              action={{ label: 'See your goals', onPress: () => router.dismissTo('/goals') }}
             />
           )
         }

@@ -23,22 +23,23 @@ interface TaskRowProps {
 /** The whole row is the toggle, so the box itself only shows the state. */
 const TaskRow = ({ task, onEdit }: TaskRowProps): ReactElement => {
   const { description, done, doneAt, dueDate } = task;
-  const { button, muted } = usePalette();
+  const { button } = usePalette();
 
   return (
     <Row
       bare
+      whole
       role="checkbox"
       aria-checked={done}
       aria-label={description}
       onPress={() => changeTask(task, { done: !done })}
       leading={
-        <View {...DECORATIVE}>
-          <Checkbox
-            value={done}
-            color={done ? button : muted}
-            style={{ width: 22, height: 22, borderRadius: 6 }}
-          />
+        // In a browser an unticked Checkbox is always filled white, so the outline is ours.
+        <View
+          {...DECORATIVE}
+          className={`h-[22px] w-[22px] items-center justify-center overflow-hidden rounded-md ${done ? '' : 'border-2 border-muted'}`}
+        >
+          <Checkbox value={done} color={button} style={{ width: 22, height: 22, opacity: done ? 1 : 0 }} />
         </View>
       }
       title={

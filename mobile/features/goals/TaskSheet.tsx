@@ -40,7 +40,14 @@ const TaskSheet = ({ goal, task, onClose }: TaskSheetProps): ReactElement => {
       onSubmit={(fields) => (task ? changeTask(task, fields) : addTask(goal, fields))}
       onClose={onClose}
     >
-      <TextField control={form.control} name="description" label="Task" />
+      <TextField
+        multiline
+        autoFocus={!task}
+        control={form.control}
+        name="description"
+        label="Task"
+        style={{ minHeight: 88 }}
+      />
       <DateField control={form.control} name="dueDate" label="Due date (optional)" />
       {task && <Button small variant="danger" label="Delete task" onPress={() => void remove(task)} />}
     </FormSheet>

@@ -58,6 +58,12 @@ test('a task is ticked at once with no server, and its reminder goes', async () 
   );
 });
 
+test('a link to edit a goal that is gone starts no new one', async () => {
+  answer(listGoals, pageWith());
+  await renderApp('/goals/edit?id=thesis');
+  await screen.findByText('This goal is gone');
+});
+
 test('refused notifications turn reminders off, with no error', async () => {
   for (const check of [getPermissionsAsync, requestPermissionsAsync]) {
     jest.mocked(check).mockResolvedValue({ granted: false } as never);
