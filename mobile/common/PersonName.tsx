@@ -10,12 +10,14 @@ import type { TextVariant } from '@/constants/typography';
 interface PersonNameProps {
   person: Pick<Person, 'name' | 'verified' | 'plan'>;
   variant?: TextVariant;
+  /** Wraps the name, which is otherwise cut to one line. */
+  whole?: boolean;
 }
 
 /** A name with its badges. */
-const PersonName = ({ person, variant = 'label' }: PersonNameProps): ReactElement => (
+const PersonName = ({ person, variant = 'label', whole }: PersonNameProps): ReactElement => (
   <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
-    <AppText variant={variant} numberOfLines={1} className="max-w-full">
+    <AppText variant={variant} numberOfLines={whole ? undefined : 1} className="max-w-full">
       {person.name}
     </AppText>
     {person.verified && <VerifiedBadge />}

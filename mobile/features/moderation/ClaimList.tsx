@@ -14,8 +14,8 @@ const ClaimList = ({ askReason }: AsksReason): ReactElement => (
     empty={
       <EmptyState
         icon="shield-checkmark-outline"
-        title="No requests waiting"
-        message="Claims to organisations appear here."
+        title="No claims waiting"
+        message="Requests to be verified for an organisation appear here."
       />
     }
   />

@@ -20,7 +20,7 @@ const bringBack = async ({ id, targetType }: Takedown): Promise<void> => {
 const drawRow = (takedown: Takedown): ReactElement => (
   <Row
     title={takedown.title}
-    detail={dotted(`Hidden ${takedown.targetType}`, takedown.author?.name, timeAgo(takedown.createdAt))}
+    detail={dotted(`Hidden ${takedown.targetType}`, timeAgo(takedown.createdAt))}
     action={
       <Button
         small

@@ -26,6 +26,7 @@ const deedOf = ({ action, subject, personName }: LogEntry): string => {
 
 const drawRow = (entry: LogEntry): ReactElement => (
   <Row
+    whole
     title={deedOf(entry)}
     detail={dotted(
       entry.moderatorName ?? 'A former moderator',

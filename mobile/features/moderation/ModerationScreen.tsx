@@ -14,7 +14,7 @@ import ReportList from '@/features/moderation/ReportList';
 import SuspendedList from '@/features/moderation/SuspendedList';
 
 const TABS = optionsFrom({
-  claims: 'Verification',
+  claims: 'Claims',
   reports: 'Reports',
   hidden: 'Hidden',
   suspended: 'Suspended',

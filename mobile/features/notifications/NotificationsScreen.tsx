@@ -21,6 +21,7 @@ const open = ({ id, read, link }: InboxNotification): void => {
 
 const drawRow = (notification: InboxNotification): ReactElement => (
   <Row
+    whole
     title={notification.title}
     onPress={() => open(notification)}
     trailing={

@@ -6,10 +6,17 @@ import { View } from 'react-native';
 import AppText from '@/common/AppText';
 import Avatar from '@/common/Avatar';
 import PersonName from '@/common/PersonName';
+import Row from '@/common/Row';
 import Tag from '@/common/Tag';
 import { interestLabel, ROLE_LABELS } from '@/constants/labels';
 import ProfileButtons from '@/features/people/ProfileButtons';
+import { openOrganisation } from '@/utils/navigation';
 import { dotted, numeral, plural } from '@/utils/words';
+
+const drawOrganisation = ({ orgId, orgName }: PersonProfile): ReactElement | null =>
+  orgId ? (
+    <Row bare chevron icon="business-outline" title={orgName} onPress={() => openOrganisation(orgId)} />
+  ) : null;
 
 interface ProfileHeaderProps {
   person: PersonProfile;
@@ -20,15 +27,16 @@ const ProfileHeader = ({ person }: ProfileHeaderProps): ReactElement => (
     <View className="flex-row items-center gap-4">
       <Avatar name={person.name} url={person.avatarUrl} size={72} />
       <View className="flex-1 gap-0.5">
-        <PersonName person={person} variant="title" />
+        <PersonName whole person={person} variant="title" />
         <AppText variant="detail" color="muted">
-          {dotted(ROLE_LABELS[person.role], person.orgName, person.country && countryName(person.country))}
+          {dotted(ROLE_LABELS[person.role], person.country && countryName(person.country))}
         </AppText>
         <AppText variant="detail" color="muted">
           {dotted(plural(person.followerCount, 'follower'), `${numeral(person.followingCount)} following`)}
         </AppText>
       </View>
     </View>
+    {drawOrganisation(person)}
     <View className="flex-row flex-wrap gap-1.5">
       <Tag tone="good" label={`Level ${person.level}`} />
       {person.followsYou && <Tag tone="info" label="Follows you" />}

@@ -26,7 +26,7 @@ const Checkout = ({ billing, isPremium, isCancelled }: CheckoutProps): ReactElem
   });
 
   if (isPremium && !isCancelled) {
-    return <Button variant="secondary" label="Manage or cancel" busy={manage.busy} onPress={manage.run} />;
+    return <Button variant="tinted" label="Manage or cancel" busy={manage.busy} onPress={manage.run} />;
   }
   return (
     <>

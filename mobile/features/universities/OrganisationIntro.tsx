@@ -12,7 +12,10 @@ import Tag from '@/common/Tag';
 import TextLink from '@/common/TextLink';
 import { NOT_STATED } from '@/constants/labels';
 import { answersText } from '@/features/listings/wording';
+import OwnerCard from '@/features/universities/OwnerCard';
 import { addressText, UNIVERSITY_FACTS } from '@/features/universities/wording';
+
+const OWNERS_SHOWN = 3;
 
 const drawSection = (title: string, source: string): ReactElement | false =>
   source !== '' && (
@@ -73,6 +76,9 @@ const OrganisationIntro = ({ organisation }: OrganisationIntroProps): ReactEleme
       {website ? <TextLink url={website}>{website.replace(/^https?:\/\/(www\.)?|\/$/g, '')}</TextLink> : null}
       {drawSection('About', organisation.about)}
       {drawSection('Requirements', organisation.requirements)}
+      {ownerIds.slice(0, OWNERS_SHOWN).map((id) => (
+        <OwnerCard key={id} id={id} />
+      ))}
     </View>
   );
 };

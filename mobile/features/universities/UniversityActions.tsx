@@ -38,11 +38,11 @@ const UniversityActions = ({ university }: UniversityActionsProps): ReactElement
         variant={compared ? 'tinted' : 'secondary'}
         label={compared ? 'See compare' : 'Add to compare'}
         onPress={() => (compared ? showCompare() : toggleCompared(university))}
-        className="flex-1"
+        className="shrink grow"
       />
-      {programCount > 0 && <Button label="Apply" onPress={() => setChoosing(true)} className="flex-1" />}
+      {programCount > 0 && <Button label="Apply" onPress={() => setChoosing(true)} className="shrink grow" />}
       {programCount === 0 && website ? (
-        <Button label="Visit their site" onPress={() => openLink(website)} className="flex-1" />
+        <Button label="Website" onPress={() => openLink(website)} className="shrink grow" />
       ) : null}
       <Sheet open={choosing} tall={many} title="Which program?" onClose={() => setChoosing(false)}>
         <ProgramChoices orgId={id} searchable={many} onPick={pick} />

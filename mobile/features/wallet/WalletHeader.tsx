@@ -59,7 +59,10 @@ const WalletHeader = ({ coins, onBoost }: WalletHeaderProps): ReactElement => {
           bare
           icon="add-circle-outline"
           title="Extra slot, for today only"
-          detail={dotted(allowance && `${applicationsLeft(allowance)} left`, shortOf(EXTRA_SLOT_COST))}
+          detail={dotted(
+            allowance && `${applicationsLeft(allowance)} applications left`,
+            shortOf(EXTRA_SLOT_COST),
+          )}
           action={<ExtraSlotButton coins={coins} label={`${EXTRA_SLOT_COST} coins`} />}
         />
       )}

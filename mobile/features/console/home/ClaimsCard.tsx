@@ -1,6 +1,7 @@
 import type { Claim } from '@student-career/contract/claims';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import AppText from '@/common/AppText';
 import Card from '@/common/Card';
@@ -31,15 +32,16 @@ const ClaimsCard = ({ claims }: ClaimsCardProps): ReactElement => (
         bare
         title={claim.orgName}
         detail={`Sent ${timeAgo(claim.createdAt)}`}
-        trailing={
-          claim.status === 'pending' ? (
+
+        onPress={() => router.push({ pathname: '/console/claim', params: { name: claim.orgName } })}
+      >
+        <View className="my-1 flex-row">
+          {claim.status === 'pending' ? (
             <Tag label="Waiting" tone="warn" />
           ) : (
             <Tag label="Rejected" tone="danger" />
-          )
-        }
-        onPress={() => router.push({ pathname: '/console/claim', params: { name: claim.orgName } })}
-      >
+          )}
+        </View>
         {claim.reason ? <AppText variant="small">{claim.reason}</AppText> : null}
         <AppText variant="detail" weight="semibold" color="info">
           {nextStep(claim)}

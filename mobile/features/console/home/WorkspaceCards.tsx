@@ -67,12 +67,13 @@ const WorkspaceCards = ({ workspace }: WorkspaceCardsProps): ReactElement => {
         </Notice>
       )}
       <Card className="py-2">
+        {link('New listing', 'add-outline', '/console/listings/new')}
         {link('Listings', 'list-outline', '/console/listings')}
         {status === 'published' &&
           link('Applicants', 'people-outline', `/console/applicants?org=${id}`, waiting)}
         {role === 'educator' &&
           verified &&
-          link('Prospective students', 'school-outline', '/console/prospects')}
+          link('Find prospective students', 'school-outline', '/console/prospects')}
         {link('Import listings', 'cloud-upload-outline', '/console/import')}
       </Card>
       <Sheet tall open={switching} title="Switch organisation" onClose={() => setSwitching(false)}>
