@@ -18,7 +18,7 @@ import { useRead } from '@/api/useRead';
 import type { Read } from '@/api/useRead';
 import { request } from '@/utils/http';
 
-export type PeopleList = ListOf<typeof searchPeople>;
+type PeopleList = ListOf<typeof searchPeople>;
 
 export const usePeopleSearch = (q: string): PeopleList =>
   useList(searchPeople, { query: { q } }, { keepPrevious: true });

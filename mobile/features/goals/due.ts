@@ -10,7 +10,7 @@ const MAX_REMINDERS = 60;
 const REMINDER_HOUR = 9;
 const URGENT_DAYS = 3;
 
-export interface DueItem {
+interface DueItem {
   id: string;
   goal: Goal;
   /** The task, or nothing where the goal itself is due. */

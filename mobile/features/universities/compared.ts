@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { createAccountStore } from '@/stores/createAccountStore';
 import { showToast } from '@/utils/toast';
 
-export type Compared = Pick<OrganisationSummary, 'id' | 'name'>;
+type Compared = Pick<OrganisationSummary, 'id' | 'name'>;
 
 /** The universities in Compare. They stay on this device. */
 export const useCompared = createAccountStore<{ universities: Compared[] }>('compared', { universities: [] });
