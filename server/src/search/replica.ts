@@ -11,8 +11,8 @@ import type { SourceListing, Traits } from './engine/entry';
 import type { ListingIndex } from './engine/listing-index';
 
 const BATCH_SIZE = 100;
-/** Chat shares the event loop, so indexing gives way this often. */
-const TURN_MS = 4;
+/** Chat shares the event loop, and a message takes several turns of it, so indexing gives way this often. */
+const TURN_MS = 1;
 
 const inTurns = async (items: string[], work: (item: string) => void): Promise<void> => {
   let turnStart = performance.now();

@@ -4,11 +4,10 @@ import type { ServerFrame } from '@student-career/contract/chat-frames';
 import { Sender } from 'ws';
 import type { WebSocket } from 'ws';
 
+import { inShortTurns } from './turns';
+
 /** A device that falls this far behind is dropped, and catches up over HTTP when it is back. */
 const MAX_BACKLOG_BYTES = 1024 * 1024;
-
-/** Each write is a system call. Between turns of this many, the next batch's queries get their answers. */
-const WRITES_PER_TURN = 10;
 
 /** How long an unhurried frame waits for company. */
 const PATIENCE_MS = 100;
@@ -21,7 +20,7 @@ export const encode = (frame: ServerFrame): Buffer =>
 
 /** One device's socket. */
 export class Connection {
-  private static readonly unflushed: Connection[] = [];
+  private static readonly queue = inShortTurns<Connection>((connection) => connection.flush());
   private readonly corked: Buffer[] = [];
   private isQueued = false;
   private patience: NodeJS.Timeout | undefined;
@@ -71,13 +70,7 @@ export class Connection {
     if (this.isQueued) return;
     this.isQueued = true;
     clearTimeout(this.patience);
-    if (Connection.unflushed.push(this) === 1) setImmediate(Connection.flushSome);
-  }
-
-  private static flushSome(this: void): void {
-    const due = Connection.unflushed.splice(0, WRITES_PER_TURN);
-    if (Connection.unflushed.length > 0) setImmediate(Connection.flushSome);
-    for (const connection of due) connection.flush();
+    Connection.queue(this);
   }
 
   /** Writing past `ws` is safe while compression is off, since it then writes its own frames whole and at once. */
