@@ -1,7 +1,7 @@
 import { countryName } from '@student-career/contract/countries';
 import type { Place } from '@student-career/contract/listings';
 
-import { clipped, nameKey, uniqueBy } from '../text';
+import { clipped, uniqueBy } from '../text';
 import { countryNamed, countryOf } from './countries';
 import { placeKey } from './lists';
 import { settle } from './settle';
