@@ -38,7 +38,7 @@ const ComparisonTable = ({ columns, rows }: ComparisonTableProps): ReactElement 
         <View key={id} role="columnheader" className="flex-1">
           <Touchable onPress={onOpen} className="gap-2">
             <Avatar square name={orgName} url={logoUrl} />
-            <AppText variant="small" weight="semibold">
+            <AppText variant="small" weight="semibold" numberOfLines={6}>
               {title}
             </AppText>
           </Touchable>
