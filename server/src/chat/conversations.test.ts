@@ -81,6 +81,24 @@ describe('groups', () => {
     await refused(startChat(amara, [mei], 'Once more'), 'FORBIDDEN');
   });
 
+  test('a deleted account leaves all its groups at once, handing over or ending each as leaving would', async () => {
+    const [amara, mei, ravi] = await signUpCircle(server, 'Amara', 'Mei', 'Ravi');
+    const [first, second, shared, alone] = await Promise.all(
+      [mei, ravi, mei, mei].map((other) => startChat(amara, [other], 'Class')),
+    );
+    await amara.call(chat.updateMember, { params: { ...shared!, userId: mei.id }, body: { isAdmin: true } });
+    await remove(mei, alone!, mei);
+    await inTransaction(server.ctx, (ctx) => forgetChatAccount(ctx, amara.id));
+
+    const handedOver = ['Deleted user left', 'You are now an admin'];
+    expect((await lines(mei, first!)).slice(1)).toEqual(handedOver);
+    expect((await lines(ravi, second!)).slice(1)).toEqual(handedOver);
+    expect((await lines(mei, shared!)).at(-1)).toBe('Deleted user left');
+    await ravi.call(chat.updateGroup, { params: second!, body: { name: 'Mine' } });
+    const left = server.ctx.db.selectFrom('conversations').select('id').where('id', '=', alone!.id);
+    expect(await left.execute()).toEqual([]);
+  });
+
   test('a deleted account leaves no text, image, reaction or name, also where it had left', async () => {
     const [amara, mei, ravi] = await signUpCircle(server, 'Amara', 'Mei', 'Ravi');
     const [led, left] = [await startChat(amara, [mei], 'Led'), await startChat(mei, [ravi], 'Left')];

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../platform/context';
 import { toJson } from '../platform/database/tables';
-import { removeFromGroup } from './conversations/groups';
+import { unseat } from './conversations/seats';
 import { announce } from './events';
 import { ERASED, markRewritten } from './log';
 import { holdConversations, selectMemberships } from './membership';
@@ -55,14 +55,19 @@ const eraseTraces = async (ctx: Context, userId: string): Promise<void> => {
 
 /** Takes an account's text, images, reactions and name out of every conversation, also those that it had left. */
 export const forgetChatAccount = async (ctx: Context, userId: string): Promise<void> => {
-  const memberships = await selectMemberships(ctx, userId).select(['conversationId', 'isGroup']).execute();
+  const memberships = await selectMemberships(ctx, userId).select('conversationId').execute();
   const touched = [...memberships, ...(await findTraces(ctx, userId))];
   const conversationIds = [...new Set(touched.map(({ conversationId }) => conversationId))];
   await holdConversations(ctx, conversationIds);
 
-  for (const { conversationId: id, isGroup } of memberships) {
-    if (isGroup) await removeFromGroup(ctx, userId, { id, userId });
-  }
+  // Read again now that they are held, since an admin may have removed the account meanwhile.
+  const groups = await selectMemberships(ctx, userId)
+    .select(['conversationId', 'position'])
+    .where('isGroup', '=', true)
+    .where((eb) => eb('conversationId', '=', eb.fn.any(eb.val(conversationIds))))
+    .execute();
+  const positions = new Map(groups.map(({ conversationId, position }) => [conversationId, position]));
+  await unseat(ctx, { actorId: userId, memberId: userId }, positions);
   // Looked for again now that the conversations are held, and with the lines that leaving has added.
   await markRewritten(
     ctx,

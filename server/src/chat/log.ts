@@ -66,21 +66,21 @@ export const append = async (ctx: Context, entries: (NewEntry | MessageCopy)[]):
   await insertEntries(ctx, toJson(entries), conversationIds, noticesOf(entries.map(arrivalOf)));
 };
 
-/** Shows a member's changes to a group in its thread, from the position after `actor.position`. */
-export const appendLines = (
-  ctx: Context,
-  actor: Pick<Membership, 'userId' | 'conversationId' | 'position'>,
-  lines: (Partial<Line> & Pick<Line, 'event'>)[],
-): Promise<void> =>
-  append(
-    ctx,
-    lines.map((line, index) => ({
-      conversationId: actor.conversationId,
-      authorId: actor.userId,
-      seq: actor.position + 1 + index,
-      line: { people: [], name: null, ...line },
-    })),
-  );
+export type NewLine = Partial<Line> & Pick<Line, 'event'>;
+
+type Actor = Pick<Membership, 'userId' | 'conversationId' | 'position'>;
+
+/** The entries that show a member's changes to a group in its thread, from the position after `actor.position`. */
+export const linesBy = (actor: Actor, lines: NewLine[]): NewEntry[] =>
+  lines.map((line, index) => ({
+    conversationId: actor.conversationId,
+    authorId: actor.userId,
+    seq: actor.position + 1 + index,
+    line: { people: [], name: null, ...line },
+  }));
+
+export const appendLines = (ctx: Context, actor: Actor, lines: NewLine[]): Promise<void> =>
+  append(ctx, linesBy(actor, lines));
 
 export type MessageChanges = Updateable<Tables['messages']>;
 

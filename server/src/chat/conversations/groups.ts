@@ -1,5 +1,4 @@
 import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat-messages';
-import type { Line } from '@student-career/contract/chat-messages';
 
 import { lockAccount } from '../../accounts/store';
 import { requireOwnMedia } from '../../media/access';
@@ -8,11 +7,11 @@ import { notFound, Refusal } from '../../platform/refusal';
 import { announce } from '../events';
 import { discardImage } from '../images';
 import { appendLines } from '../log';
+import type { NewLine } from '../log';
 import { holdMembership } from '../membership';
 import type { Membership } from '../membership';
 import { checkInvitees, seatInvitees } from './invite';
-
-type NewLines = Parameters<typeof appendLines>[2];
+import { named, readSeats, setAdmins, unseat } from './seats';
 
 export const requireRoomFor = (memberCount: number): void => {
   if (memberCount > MAX_GROUP_MEMBERS) {
@@ -45,35 +44,6 @@ const holdGroup = async (
   return actor;
 };
 
-/** Those who accepted come first, and among them the longest-standing. */
-const readRoster = (ctx: Context, conversationId: string) =>
-  ctx.db
-    .selectFrom('members')
-    .innerJoin('users', 'users.id', 'members.userId')
-    .select(['users.id', 'name', 'isAdmin'])
-    .where('conversationId', '=', conversationId)
-    .orderBy((eb) => eb('suspendedAt', 'is not', null))
-    .orderBy('accepted', 'desc')
-    .orderBy('joinedSeq')
-    .orderBy('users.id')
-    .execute();
-
-const named = (people: Line['people']): Line['people'] => people.map(({ id, name }) => ({ id, name }));
-
-const setAdmin = async (
-  ctx: Context,
-  conversationId: string,
-  person: Line['people'][number],
-  isAdmin: boolean,
-): Promise<NewLines> => {
-  await ctx.db
-    .updateTable('members')
-    .set({ isAdmin })
-    .where((eb) => eb.and({ conversationId, userId: person.id }))
-    .execute();
-  return [{ event: isAdmin ? 'promoted' : 'demoted', people: named([person]) }];
-};
-
 export const changeGroup = async (
   ctx: Context,
   userId: string,
@@ -89,7 +59,7 @@ export const changeGroup = async (
   const name = changes.name ?? stored.name;
   const pictureUrl = changes.pictureUrl === undefined ? stored.pictureUrl : changes.pictureUrl || null;
 
-  const lines: NewLines = [];
+  const lines: NewLine[] = [];
   if (name !== stored.name) lines.push({ event: 'renamed', name });
   if (pictureUrl !== stored.pictureUrl) {
     if (pictureUrl) await requireOwnMedia(ctx, userId, pictureUrl, ['image']);
@@ -109,7 +79,7 @@ export const addToGroup = async (
 ): Promise<void> => {
   const inviter = await lockAccount(ctx, userId);
   const actor = await holdGroup(ctx, userId, id, 'admin');
-  const present = new Set((await readRoster(ctx, id)).map((member) => member.id));
+  const present = new Set((await readSeats(ctx, [id])).map((member) => member.id));
   const newIds = [...new Set(memberIds)].filter((memberId) => !present.has(memberId));
   if (newIds.length === 0) return;
   requireRoomFor(present.size + newIds.length);
@@ -127,39 +97,22 @@ export const changeAdmin = async (
   isAdmin: boolean,
 ): Promise<void> => {
   const actor = await holdGroup(ctx, userId, id, 'admin');
-  const roster = await readRoster(ctx, id);
+  const roster = await readSeats(ctx, [id]);
   const member = roster.find((found) => found.id === memberId);
   if (!member) throw notFound('member')();
   if (member.isAdmin === isAdmin) return;
   if (!isAdmin && !roster.some((other) => other.isAdmin && other !== member)) {
     throw new Refusal('CONFLICT', 'Make somebody else an admin first.');
   }
-  await appendLines(ctx, actor, await setAdmin(ctx, id, member, isAdmin));
+  await setAdmins(ctx, [member], isAdmin);
+  await appendLines(ctx, actor, [{ event: isAdmin ? 'promoted' : 'demoted', people: named([member]) }]);
 };
 
-/** When the last admin goes, the longest-standing member takes over. The last member takes the group along. */
 export const removeFromGroup = async (
   ctx: Context,
   userId: string,
   { id, userId: memberId }: { id: string; userId: string },
 ): Promise<void> => {
-  const leaving = memberId === userId;
-  const actor = await holdGroup(ctx, userId, id, leaving ? 'member' : 'admin');
-  const roster = await readRoster(ctx, id);
-  const member = roster.find((found) => found.id === memberId);
-  if (!member) throw notFound('member')();
-
-  await ctx.db
-    .deleteFrom('members')
-    .where((eb) => eb.and({ conversationId: id, userId: memberId }))
-    .execute();
-  await announce(ctx, [{ userId: memberId, frame: { type: 'removed', conversationId: id } }]);
-
-  const rest = roster.filter((other) => other !== member);
-  const [heir] = rest;
-  if (!heir) return void (await ctx.db.deleteFrom('conversations').where('id', '=', id).execute());
-  await appendLines(ctx, actor, [
-    leaving ? { event: 'left' } : { event: 'removed', people: named([member]) },
-    ...(rest.some((other) => other.isAdmin) ? [] : await setAdmin(ctx, id, heir, true)),
-  ]);
+  const { position } = await holdGroup(ctx, userId, id, memberId === userId ? 'member' : 'admin');
+  await unseat(ctx, { actorId: userId, memberId }, new Map([[id, position]]));
 };
