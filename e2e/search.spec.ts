@@ -81,6 +81,7 @@ test('words become filters, and going back keeps them and the place in the list'
     await expect(farDown).toBeInViewport({ ratio: 1, timeout: 150 });
   }).toPass({ intervals: [0] });
   expect(await rows(page).count()).toBeLessThan(30);
+  // It is marked once it has loaded, which is after its heading shows.
   const marked = page.waitForRequest(/\/seen/);
   await farDown.click();
   await expect(page.getByRole('heading', { name: 'Glaciology Intern 20' })).toBeVisible();

@@ -1,5 +1,7 @@
 import type { Endpoint, ResponseOf } from '@student-career/contract/endpoint';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+
+import { useSteady } from '@/utils/useSteady';
 
 type Change = (answer: never) => unknown;
 
@@ -13,12 +15,13 @@ interface Watcher {
 const watchers = new Set<Watcher>();
 
 export const useWatcher = (endpoint: Endpoint, onUpdate: Watcher['update']): void => {
-  const update = useEffectEvent(onUpdate);
+  // Not useEffectEvent, which React 19.2 never updates inside `memo`.
+  const update = useSteady<Change | undefined>(onUpdate);
   useEffect(() => {
     const watcher: Watcher = { endpoint, update: (change) => update(change) };
     watchers.add(watcher);
     return () => void watchers.delete(watcher);
-  }, [endpoint]);
+  }, [endpoint, update]);
 };
 
 /** After a write: refetches every read and list of these endpoints, whatever its input. */

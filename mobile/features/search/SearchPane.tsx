@@ -16,9 +16,9 @@ import SearchTabs from '@/features/search/SearchTabs';
 import UniversityList from '@/features/search/UniversityList';
 import { useResults } from '@/features/search/useResults';
 import type { SearchControl } from '@/features/search/useSearch';
-import { useSteady } from '@/features/search/useSteady';
 import { openOrganisation } from '@/utils/navigation';
 import { useIsWide } from '@/utils/useIsWide';
+import { useSteady } from '@/utils/useSteady';
 
 const ACTIONS = (
   <>

@@ -3,10 +3,10 @@ import type { SearchHit } from '@student-career/contract/search';
 import { useMemo, useState } from 'react';
 
 import { hide, unhide } from '@/api/search';
-import { useSteady } from '@/features/search/useSteady';
 import { openOrganisation } from '@/utils/navigation';
 import { attempt } from '@/utils/useAction';
 import { useMenu } from '@/utils/useMenu';
+import { useSteady } from '@/utils/useSteady';
 
 /** Stands where a hidden row was. Unlike a toast it waits, so a keyboard or a screen reader can reach Undo. */
 export interface HiddenNote {

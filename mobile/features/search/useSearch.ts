@@ -9,7 +9,7 @@ import { FILTERS, hasMoneyLimit } from '@/features/search/filters';
 import type { Choice } from '@/features/search/filters';
 import { fromAddress, toAddress, withToggled } from '@/features/search/search';
 import type { Address, Search } from '@/features/search/search';
-import { useSteady } from '@/features/search/useSteady';
+import { useSteady } from '@/utils/useSteady';
 
 /** A new address draws every navigator again, and Safari allows only some a second. */
 const ADDRESS_PAUSE_MS = 600;
