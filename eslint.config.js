@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -12,6 +14,15 @@ const layer = (files, group, message) => ({
   ignores: TESTS,
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
+
+const OUTSIDE_MOBILE = ['@student-career/server*', '**/server/src/**'];
+const OUTSIDE_SERVER = ['@student-career/mobile*', '**/mobile/**'];
+const NOT_SHIPPED = ['**/testing/*', '**/bench/*', '**/faults/*'];
+const SERVER_FEATURES = readdirSync(new URL('server/src', import.meta.url), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory() && entry.name !== 'platform')
+  .map(({ name }) => `../**/${name}/*`);
+/** Who is calling, what can be reported, and the app stores' settings. */
+const KNOWN_TO_PLATFORM = ['accounts/tables', 'auth/sessions', 'reports/reportable', 'stores/settings'];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '.data/', 'test-results/', '**/expo-env.d.ts']),
@@ -41,16 +52,35 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
-  layer(['contract/**'], ['node:*', 'react*', '@student-career/*'], 'The contract runs on both sides.'),
-  layer(['server/**'], ['@student-career/mobile*', '**/mobile/**'], 'Imports point towards the contract.'),
+  layer(
+    ['contract/**'],
+    ['node:*', 'react*', '@student-career/*', ...OUTSIDE_MOBILE, ...OUTSIDE_SERVER],
+    'The contract runs on both sides.',
+  ),
+  layer(['server/**'], OUTSIDE_SERVER, 'Imports point towards the contract.'),
+  layer(
+    ['server/src/**'],
+    [...OUTSIDE_SERVER, ...NOT_SHIPPED],
+    'The server imports neither the app nor its tests.',
+  ),
+  layer(
+    ['server/src/platform/**'],
+    [
+      ...OUTSIDE_SERVER,
+      ...NOT_SHIPPED,
+      ...SERVER_FEATURES,
+      ...KNOWN_TO_PLATFORM.map((file) => `!../**/${file}`),
+    ],
+    'The platform imports no feature.',
+  ),
   layer(
     ['mobile/{app,features}/**'],
-    ['axios', 'swr', 'swr/*', '@student-career/server*'],
+    ['axios', 'swr', 'swr/*', ...OUTSIDE_MOBILE],
     'Screens reach the server through mobile/api.',
   ),
   layer(
     ['mobile/{api,common,constants,stores,utils}/**'],
-    ['@/features/*', '@/app/*', '@student-career/server*'],
+    ['@/features/*', '@/app/*', ...OUTSIDE_MOBILE],
     'Shared code imports no feature.',
   ),
 );
