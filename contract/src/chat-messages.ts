@@ -13,7 +13,7 @@ export const MAX_GROUP_MEMBERS = 50;
 export const MAX_INTERVIEW_SLOTS = 5;
 export const QUICK_REACTIONS = ['👍', '❤️', '😂', '🎉', '😮', '🙏'] as const;
 export const SHARED_KINDS = ['pinned', 'images', 'listings'] as const;
-export const LINE_EVENTS = [
+const LINE_EVENTS = [
   'created',
   'added',
   'removed',

@@ -55,7 +55,7 @@ type Standing = Pick<
 >;
 
 /** A group from a stranger is not one: it shows in the inbox at once. */
-export const isRequest = ({ isGroup, accepted }: Standing): boolean => !isGroup && !accepted;
+const isRequest = ({ isGroup, accepted }: Standing): boolean => !isGroup && !accepted;
 
 export const attentionOf = (conversation: Standing): Attention => {
   const { id, accepted, muted, archived, markedUnread, unread, unreadMentions } = conversation;

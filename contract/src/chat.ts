@@ -8,7 +8,7 @@ import { choice, flag, id, instant, integer, listOf, text, typed } from './field
 import { pageOf, pageQuery } from './paging';
 import { contactSchema } from './people';
 
-export const MAX_GROUP_NAME_LENGTH = 80;
+const MAX_GROUP_NAME_LENGTH = 80;
 
 /** Counting stops here, so that a long-ignored group costs no more than any other. */
 export const MAX_UNREAD_COUNT = 999;

@@ -6,7 +6,7 @@ import { endpoint } from './endpoint';
 import { amount, choice, countryCode, id, integer, listOf, text, typed } from './fields';
 import { pageOf, pageQuery } from './paging';
 
-export const MAX_PAGE_TEXT_LENGTH = 20_000;
+const MAX_PAGE_TEXT_LENGTH = 20_000;
 
 /** A field that a form leaves empty is stored as "Not stated". */
 export const emptyAsNull = (value: string | null): string | null => value?.trim() || null;

@@ -5,7 +5,7 @@ import { endpoint } from './endpoint';
 import { choice, day, flag, id, instant, integer, listOf, text } from './fields';
 import { pageOf } from './paging';
 
-export const ACTIVITY_TYPES = ['module', 'quiz', 'questionnaire', 'challenge'] as const;
+const ACTIVITY_TYPES = ['module', 'quiz', 'questionnaire', 'challenge'] as const;
 export const ACTIVITY_TIERS = ['basic', 'advanced'] as const;
 
 export const activitySummarySchema = object({

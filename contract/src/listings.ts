@@ -28,7 +28,7 @@ export const SCHOLARSHIP_BASES = ['merit', 'need', 'other'] as const;
 export const WORK_MODES = ['onsite', 'hybrid', 'remote'] as const;
 export const STUDY_MODES = ['fulltime', 'parttime', 'campus', 'online'] as const;
 export const VISA_TERMS = ['sponsors', 'none', 'citizens'] as const;
-export const MAX_DESCRIPTION_LENGTH = 50_000;
+const MAX_DESCRIPTION_LENGTH = 50_000;
 
 export type ListingKind = (typeof LISTING_KINDS)[number];
 export type ListingStatus = (typeof LISTING_STATUSES)[number];

@@ -5,7 +5,7 @@ import { endpoint } from './endpoint';
 import { choice, id, instant, integer, text } from './fields';
 import { pageOf, pageQuery } from './paging';
 
-export const COIN_REASONS = ['activity', 'apply', 'boost', 'redeem', 'premium_grant', 'refund'] as const;
+const COIN_REASONS = ['activity', 'apply', 'boost', 'redeem', 'premium_grant', 'refund'] as const;
 
 export const coinTransactionSchema = object({
   id,

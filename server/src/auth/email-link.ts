@@ -2,9 +2,8 @@ import { randomInt } from 'node:crypto';
 
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_MINUTES } from '@student-career/contract/auth';
 import { DAY_MS, MINUTE_MS } from '@student-career/contract/time';
-import { sql } from 'kysely';
 
-import { inTransaction } from '../platform/context';
+import { inTransaction, lockName } from '../platform/context';
 import type { Context } from '../platform/context';
 import { shifted } from '../platform/local-time';
 import { appLink } from '../platform/mailer';
@@ -15,7 +14,7 @@ import { newToken, sha256 } from '../platform/secrets';
 export const MAX_WAITING_LINKS = 5;
 export const MAX_TRIES_PER_CODE = 5;
 /** Past this, asking for more mails gives a guesser no more tries. Links still work. */
-export const MAX_WRONG_CODES_PER_DAY = 15;
+const MAX_WRONG_CODES_PER_DAY = 15;
 
 const oldestValid = (ctx: Context): string => shifted(ctx.now(), -SIGN_IN_MINUTES * MINUTE_MS);
 
@@ -23,7 +22,7 @@ const hashCode = (email: string, code: string): string => sha256(`${email} ${cod
 
 /** The last day's links for an address, newest first. Requests for one address take turns from here on. */
 const lockRecentLinks = async (ctx: Context, email: string) => {
-  await sql`select pg_advisory_xact_lock(hashtext(${email}))`.execute(ctx.db);
+  await lockName(ctx, email);
   return ctx.db
     .selectFrom('signInLinks')
     .select(['tokenHash', 'codeHash', 'wrongTries'])

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 
 import { blockedEitherWay, knows } from '../people/conditions';
-import type { Condition } from '../people/conditions';
 import type { Context } from '../platform/context';
+import type { Condition } from '../platform/database/conditions';
 import { builtOnce } from '../platform/database/prepared';
 import type { Tables } from '../platform/database/tables';
 import { notFound, Refusal } from '../platform/refusal';

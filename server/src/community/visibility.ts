@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 
 import type { Account } from '../accounts/tables';
 import { blockedEitherWay } from '../people/conditions';
-import type { Condition } from '../people/conditions';
 import type { Context } from '../platform/context';
+import type { Condition } from '../platform/database/conditions';
 import { notFound } from '../platform/refusal';
 
 /** Whether the row of `table` is on show to the viewer: not hidden, and by nobody suspended or blocked. */

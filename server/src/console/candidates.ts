@@ -6,9 +6,9 @@ import type { PersonRow } from '../accounts/present';
 import type { Account } from '../accounts/tables';
 import { isReachableBy } from '../people/conditions';
 import type { Context } from '../platform/context';
+import { hasWordsStarting } from '../platform/database/conditions';
 import { pageByMoment } from '../platform/paging';
 import { Refusal } from '../platform/refusal';
-import { mentions } from './mentions';
 
 const PROFILE_COLUMNS = ['country', 'educationLevel', 'interests', 'skills', 'graduationYear'] as const;
 
@@ -42,7 +42,7 @@ export const readProspects = async (
     .where((eb) => eb.and({ role: 'student', country, educationLevel }))
     .where(isReachableBy(educator))
     .where('name', '<>', '')
-    .where(mentions('name', q))
+    .where(hasWordsStarting('name', q))
     .where((eb) => (interest ? eb(eb.val<string>(interest), '=', eb.fn.any('interests')) : eb.lit(true)));
   const { items, nextCursor } = await pageByMoment(students, 'createdAt', page);
   return { items: items.map((row) => toCandidate(ctx, row)), nextCursor };

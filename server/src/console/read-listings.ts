@@ -12,11 +12,10 @@ import { selectSummaries } from '../listings/summaries';
 import type { ListingRow } from '../listings/tables';
 import { editableOrganisations } from '../organisations/ownership';
 import type { Context } from '../platform/context';
-import { probe } from '../platform/database/probe';
+import { hasWordsStarting, probe } from '../platform/database/conditions';
 import { pageBySeq } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { experienceWarning, formOfContent, readTextAlone } from './listing-form';
-import { mentions } from './mentions';
 import { requireEditable } from './workspace';
 
 /** Hiding closes a listing but leaves a draft as it is, and going back to draft must be no way to dodge it. */
@@ -45,7 +44,7 @@ export const readManagedListings = async (
   const isOpen = isOpenAt(ctx.now());
   const rows = selectRows(ctx, userId)
     .where('opportunities.orgId', '=', orgId)
-    .where(mentions('title', q))
+    .where(hasWordsStarting('title', q))
     .$if(status === 'open', (all) => all.where(isOpen))
     .$if(status === 'draft', (all) => all.where('opportunities.status', '=', 'draft'))
     .$if(status === 'closed', (all) =>

@@ -9,11 +9,11 @@ import { publishOwnMedia } from '../media/access';
 import { editableOrganisations } from '../organisations/ownership';
 import type { OrganisationRow } from '../organisations/tables';
 import type { Context } from '../platform/context';
+import { hasWordsStarting } from '../platform/database/conditions';
 import { shifted } from '../platform/local-time';
 import { decodeCursor, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { cleanIfEdited } from './listing-form';
-import { mentions } from './mentions';
 
 /** As many as one request can renew. */
 const MAX_ENDING = 1000;
@@ -37,7 +37,7 @@ export const readManagedOrganisations = async (
   const from = decodeCursor<[string, string]>(cursor, nameCursor);
   const rows = await selectEditable(ctx, userId)
     .select(['id', 'name', 'type', 'logoUrl', 'status'])
-    .where(mentions('name', q))
+    .where(hasWordsStarting('name', q))
     .where((eb) => (from ? eb(eb.refTuple('name', 'id'), '>', eb.tuple(...from)) : eb.lit(true)))
     .orderBy('name')
     .orderBy('id')

@@ -57,7 +57,7 @@ const findListing = builtOnce((ctx, viewerId: string, role: Account['role'], id:
     .where(isVisibleTo(ctx, { id: viewerId, role })),
 );
 
-export const readListing = async (ctx: Context, viewer: Account, id: string): Promise<Listing> => {
+export const readDetail = async (ctx: Context, viewer: Account, id: string): Promise<Listing> => {
   const [listing] = await findListing(ctx, viewer.id, viewer.role, id);
   if (!listing) throw notFound('listing')();
   return listing;

@@ -7,22 +7,22 @@ import { Refusal } from '../platform/refusal';
 import { ageListings } from './ageing';
 import { closeListings } from './close';
 import { readProgramCosts } from './costs';
-import { readListing } from './detail';
+import { readDetail } from './detail';
 import { undatedExpiry } from './expiry';
 import { reportableListing } from './reportable';
 
 export const listings: Feature = {
   routes: (api) => {
-    api.handle(getListing, ({ ctx, user, params }) => readListing(ctx, user, params.id));
+    api.handle(getListing, ({ ctx, user, params }) => readDetail(ctx, user, params.id));
     api.handle(getProgramCosts, ({ ctx, user, params }) => readProgramCosts(ctx, user, params.id));
 
     api.handle(closeListing, async ({ ctx, user, params: { id } }) => {
-      const { orgId } = await readListing(ctx, user, id);
+      const { orgId } = await readDetail(ctx, user, id);
       if (!(await ownsOrganisation(ctx, user.id, orgId))) {
         throw new Refusal('FORBIDDEN', 'Only its organisation can close a listing.');
       }
       await closeListings(ctx, [id], 'owner');
-      return readListing(ctx, user, id);
+      return readDetail(ctx, user, id);
     });
 
     api.handle(renewListings, async ({ ctx, user, body }) => {

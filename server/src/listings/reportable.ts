@@ -1,7 +1,7 @@
 import type { Context } from '../platform/context';
 import type { Reportable } from '../reports/reportable';
 import { closeListings } from './close';
-import { readListing } from './detail';
+import { readDetail } from './detail';
 
 const hide = async (ctx: Context, id: string): Promise<void> => {
   // Hiding forgets who had closed it, so its time is ended too, and restoring does not reopen it.
@@ -31,7 +31,7 @@ const restore = async (ctx: Context, id: string): Promise<void> => {
 
 export const reportableListing: Reportable = {
   describe: async (ctx, reporter, id) => {
-    const { title, orgName, description, requirements, applyUrl } = await readListing(ctx, reporter, id);
+    const { title, orgName, description, requirements, applyUrl } = await readDetail(ctx, reporter, id);
     return {
       // A listing is its organisation's, and outlives the account that posted it.
       authorId: null,

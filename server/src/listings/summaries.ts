@@ -5,7 +5,7 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../platform/context';
 import { builtOnce } from '../platform/database/prepared';
-import { probe } from '../platform/database/probe';
+import { probe } from '../platform/database/conditions';
 import type { Tables } from '../platform/database/tables';
 
 type SummaryQuery = SelectQueryBuilder<Tables, 'opportunities' | 'organisations', ListingSummary>;

@@ -46,7 +46,7 @@ export const requireOwnMedia = async (
   return media;
 };
 
-/** For what everyone sees: avatars, logos and posts. */
+/** For what everyone sees: avatars, logos and covers. */
 export const publishOwnMedia: typeof requireOwnMedia = async (ctx, ownerId, url, types) => {
   const media = await requireOwnMedia(ctx, ownerId, url, types);
   await ctx.db.updateTable('media').set({ isPublic: true }).where('url', '=', url).execute();

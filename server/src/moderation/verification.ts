@@ -6,6 +6,7 @@ import { PERSON_COLUMNS, toPerson } from '../accounts/present';
 import { mergeDraft } from '../claims/merge';
 import { notify } from '../notifications/notify';
 import { addOwner } from '../organisations/ownership';
+import { lockName } from '../platform/context';
 import type { Context } from '../platform/context';
 import { pageBySeq } from '../platform/paging';
 import { Refusal } from '../platform/refusal';
@@ -66,7 +67,7 @@ export const approve = async (
 ): Promise<void> => {
   const { userId, orgId, name, nameKey } = await lockPending(ctx, id);
   // Two drafts of one name that are approved together would each miss the other.
-  await sql`select pg_advisory_xact_lock(hashtext(${`organisation ${nameKey}`}))`.execute(ctx.db);
+  await lockName(ctx, `organisation ${nameKey}`);
   const { grantedId } = await selectPending(ctx)
     .select(GRANTED.as('grantedId'))
     .where('claims.id', '=', id)

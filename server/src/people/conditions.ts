@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import type { Expression, RawBuilder } from 'kysely';
+import type { Expression } from 'kysely';
 
 import type { Account } from '../accounts/tables';
-import { probe } from '../platform/database/probe';
+import { probe } from '../platform/database/conditions';
+import type { Condition } from '../platform/database/conditions';
 
 /** An account's id, or a column that holds one: `sql.ref('posts.authorId')`. */
 type Who = string | Expression<unknown>;
-export type Condition = RawBuilder<boolean>;
 
 export const follows = (follower: Who, followee: Who): Condition =>
   sql`exists (select from follows f where f.follower_id = ${follower} and f.followee_id = ${followee})`;
@@ -42,7 +42,3 @@ export const isOpenTo = (viewer: Account): Condition => {
 export const isReachableBy = (viewer: Account): Condition =>
   sql`(users.id <> ${viewer.id} and users.suspended_at is null
     and not ${blockedEitherWay(viewer.id, USER)} and ${isOpenTo(viewer)})`;
-
-/** Whether each typed word starts a word of `column`, without regard to case or accents. */
-export const hasWordsStarting = (column: string, typed: string): Condition =>
-  sql`searchable(${sql.ref(column)}) @@ starting_with(${typed})`;

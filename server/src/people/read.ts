@@ -6,9 +6,10 @@ import { tuple } from 'yup';
 
 import type { Account } from '../accounts/tables';
 import type { Context } from '../platform/context';
+import { hasWordsStarting } from '../platform/database/conditions';
 import { decodeCursor, pageBySeq, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
-import { follows, hasBlocked, hasWordsStarting, isReachableBy, USER } from './conditions';
+import { follows, hasBlocked, isReachableBy, USER } from './conditions';
 import { selectContacts, toContact } from './contacts';
 import type { ContactRow } from './contacts';
 

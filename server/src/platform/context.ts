@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Logger } from 'pino';
 
 import type { Bus } from './bus';
@@ -38,6 +39,10 @@ export const inTransaction = async <T>(ctx: Context, work: (ctx: Context) => Pro
     }
   }
 };
+
+/** For what has no row to lock: transactions that give the same name take turns from here to their end. */
+export const lockName = (ctx: Context, name: string): Promise<unknown> =>
+  sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(ctx.db);
 
 /**
  * State that lives as long as one server, such as an index or a hub of sockets.

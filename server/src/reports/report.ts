@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { Account } from '../accounts/tables';
+import { lockName } from '../platform/context';
 import type { Context } from '../platform/context';
 import { toJson } from '../platform/database/tables';
 import type { Tables } from '../platform/database/tables';
@@ -37,7 +38,7 @@ export const fileReport = async (
   if (authorId === reporter.id) throw new Refusal('INVALID_INPUT', 'You cannot report yourself.');
 
   // Reports that arrive together would each miss the others in the count.
-  await sql`select pg_advisory_xact_lock(hashtext(${`report ${target.targetId}`}))`.execute(ctx.db);
+  await lockName(ctx, `report ${target.targetId}`);
   const report = await ctx.db
     .insertInto('reports')
     .values({

@@ -4,6 +4,7 @@ import { MAX_SAVED_SEARCHES } from '@student-career/contract/saved-searches';
 import type { SavedSearch } from '@student-career/contract/saved-searches';
 import type { SearchCriteria } from '@student-career/contract/search';
 
+import { lockAccount } from '../accounts/store';
 import { inTransaction } from '../platform/context';
 import type { Context } from '../platform/context';
 import { toJson } from '../platform/database/tables';
@@ -52,7 +53,7 @@ export const save = async (
 
   const row = await inTransaction(root, async (ctx) => {
     // Saves by one account take turns, so that neither the limit nor a repeat slips through.
-    await ctx.db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+    await lockAccount(ctx, userId);
     const existing = await readSavedSearches(ctx, [userId]);
     const same = existing.find((other) => isDeepStrictEqual(other.criteria, criteria));
     if (same) {

@@ -7,7 +7,7 @@ import {
   unhideFromSearch,
 } from '@student-career/contract/search';
 
-import { readListing } from '../listings/detail';
+import { readDetail } from '../listings/detail';
 import type { Feature } from '../platform/feature';
 import { fullMatches, visibleTo } from './engine/search';
 import { similarTo } from './engine/similar';
@@ -29,7 +29,7 @@ export const search: Feature = {
     });
 
     api.handle(listSimilar, async ({ ctx, user, params }) => {
-      const model = await readListing(ctx, user, params.id);
+      const model = await readDetail(ctx, user, params.id);
       const { index, hidden } = await viewFor(ctx, user.id);
       const ids = similarTo(index, model, visibleTo(index, hidden, ctx.now().getTime()));
       return { items: await readOpen(ctx, user.id, ids) };

@@ -6,8 +6,9 @@ import type { Page } from '@student-career/contract/paging';
 import { sql } from 'kysely';
 import { tuple } from 'yup';
 
-import type { Condition } from '../../people/conditions';
 import type { Context } from '../../platform/context';
+import type { Condition } from '../../platform/database/conditions';
+import { builtOnce } from '../../platform/database/prepared';
 import { decodeCursor, toPage } from '../../platform/paging';
 import { conversationNotFound, IS_ACCEPTED, UNREAD_MESSAGES } from '../membership';
 import { selectConversations, selectStandings, toConversations } from './present';
@@ -34,6 +35,10 @@ const FILTERS: Record<InboxFilter, Condition> = {
   archived: sql`archived`,
 };
 
+/** The join says as much. This makes a member of a thousand look each one up, and not scan everybody's. */
+const isAmongOwn = (userId: string): Condition =>
+  sql`conversations.id = any(array(select conversation_id from members where user_id = ${userId}))`;
+
 const inboxCursor = tuple([flag, instant, id]).defined();
 
 /** A search by title looks in every list, the archive included. */
@@ -44,6 +49,7 @@ export const readInbox = async (
 ): Promise<Page<Conversation>> => {
   const from = decodeCursor(cursor, inboxCursor);
   const rows = await selectConversations(ctx, userId)
+    .where(isAmongOwn(userId))
     .where(IS_LISTED)
     .where(q ? sql<boolean>`searchable(${TITLE}) @@ starting_with(${q})` : FILTERS[filter])
     .where(from ? sql<boolean>`(pinned, active_at, conversations.id) < (${sql.join(from)})` : sql.lit(true))
@@ -56,15 +62,19 @@ export const readInbox = async (
   return { ...page, items: await toConversations(ctx, userId, page.items) };
 };
 
+const findConversation = builtOnce((ctx, userId: string, id: string) =>
+  selectConversations(ctx, userId).where('conversations.id', '=', id),
+);
+
 export const readConversation = async (ctx: Context, userId: string, id: string): Promise<Conversation> => {
-  const rows = await selectConversations(ctx, userId).where('conversations.id', '=', id).execute();
-  const [conversation] = await toConversations(ctx, userId, rows);
+  const [conversation] = await toConversations(ctx, userId, await findConversation(ctx, userId, id));
   if (!conversation) throw conversationNotFound();
   return conversation;
 };
 
 export const readBadge = async (ctx: Context, userId: string): Promise<ResponseOf<typeof getBadge>> => {
   const standings = await selectStandings(ctx, userId)
+    .where(isAmongOwn(userId))
     .where(IS_LISTED)
     .where(sql<boolean>`(marked_unread or last_message_seq > read_seq or not accepted)`)
     .execute();

@@ -4,9 +4,9 @@ import { DELETED_USER } from '@student-career/contract/chat-rules';
 import { sql } from 'kysely';
 
 import { hasBlocked } from '../../people/conditions';
-import type { Condition } from '../../people/conditions';
 import { selectContacts, toContact } from '../../people/contacts';
 import type { Context } from '../../platform/context';
+import type { Condition } from '../../platform/database/conditions';
 import {
   CAN_SEND,
   IS_ACCEPTED,

@@ -10,8 +10,8 @@ import type { QueryOf, ResponseOf } from '@student-career/contract/endpoint';
 import type { Page, PageQuery } from '@student-career/contract/paging';
 import { sql } from 'kysely';
 
-import type { Condition } from '../../people/conditions';
 import type { Context } from '../../platform/context';
+import type { Condition } from '../../platform/database/conditions';
 import { decodeCursor, pageBySeq, toPage } from '../../platform/paging';
 import type { Membership } from '../membership';
 import { selectMessages, toMessage } from './select';

@@ -4,8 +4,8 @@ import type { Previewable } from '@student-career/contract/chat-rules';
 import { sql } from 'kysely';
 import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 
-import type { Condition } from '../../people/conditions';
 import type { Context } from '../../platform/context';
+import type { Condition } from '../../platform/database/conditions';
 import type { Tables } from '../../platform/database/tables';
 
 export type MessageRow = Omit<Message, 'replyTo'> & {
