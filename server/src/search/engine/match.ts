@@ -15,7 +15,10 @@ interface Holders {
   strengths: Uint8Array;
 }
 
-export interface Met extends Holders {
+export interface Met {
+  slots: Slots;
+  /** The answer holds until the next call for any clause. */
+  strengths: () => Uint8Array;
   weight: number;
 }
 
@@ -36,48 +39,68 @@ const raise = (
   }
 };
 
+const read = (index: ListingIndex, { alternatives }: Clause, since: number, into: Holders): Holders => {
+  for (const [{ id }, { closeness, titlesOnly }] of alternatives) {
+    for (const postings of titlesOnly ? [index.titles] : [index.titles, index.bodies]) {
+      postings.forEachBlock(id, since, (pool, from, to) => raise(into, closeness, pool, from, to));
+    }
+  }
+  return into;
+};
+
 /** Words in a smaller share of the listings are quick to read again. */
 const COMMON_SHARE = 0.05;
 /** Each takes a byte for every listing. */
 const rememberHolders = remembering<Holders>(200);
 
-const noHolders = (): Holders => ({ slots: noSlots(), strengths: new Uint8Array(0) });
-
-const keyOf = (alternatives: Clause['alternatives']): string =>
-  [...alternatives].map(([{ id }, { closeness, titlesOnly }]) => `${id} ${closeness} ${titlesOnly}`).join();
-
-/** For common words, only the slots taken since they were last asked for are read. */
-export const meet = (index: ListingIndex, { rarity, alternatives }: Clause): Met => {
-  const isCommon = index.listingsWith([...alternatives.keys()]) > index.size * COMMON_SHARE;
-  const holders = isCommon ? rememberHolders(index, keyOf(alternatives), noHolders) : noHolders();
+/** Reads only the slots taken since the same words were last asked for. */
+const commonHolders = (index: ListingIndex, clause: Clause): Holders => {
+  const key = [...clause.alternatives]
+    .map(([{ id }, { closeness, titlesOnly }]) => `${id} ${closeness} ${titlesOnly}`)
+    .join();
+  const holders = rememberHolders(index, key, () => ({ slots: noSlots(), strengths: new Uint8Array(0) }));
   const { slots, strengths } = holders;
-  if (strengths.length < index.entries.length) {
-    holders.slots = noSlots(index.entries.length).union(slots);
-    holders.strengths = new Uint8Array(index.entries.length);
-    holders.strengths.set(strengths);
-    for (const [{ id }, { closeness, titlesOnly }] of alternatives) {
-      for (const postings of titlesOnly ? [index.titles] : [index.titles, index.bodies]) {
-        postings.forEachBlock(id, strengths.length, (pool, from, to) =>
-          raise(holders, closeness, pool, from, to),
-        );
-      }
-    }
+  if (strengths.length === index.entries.length) return holders;
+  holders.slots = noSlots(index.entries.length).union(slots);
+  holders.strengths = new Uint8Array(index.entries.length);
+  holders.strengths.set(strengths);
+  return read(index, clause, strengths.length, holders);
+};
+
+// Reused by every search, since allocating this much each time would keep the collector busy.
+let spare = { strengths: new Uint8Array(0), scores: new Uint32Array(0) };
+
+const spareFor = (capacity: number): typeof spare => {
+  const room = Math.ceil(capacity * 1.25);
+  if (spare.scores.length < capacity)
+    spare = { strengths: new Uint8Array(room), scores: new Uint32Array(room) };
+  return spare;
+};
+
+/** The answer holds until the index changes. */
+export const meet = (index: ListingIndex, clause: Clause): Met => {
+  const weight = Math.round(clause.rarity * 10);
+  if (index.listingsWith([...clause.alternatives.keys()]) > index.size * COMMON_SHARE) {
+    const { slots, strengths } = commonHolders(index, clause);
+    return { slots, strengths: () => strengths, weight };
   }
-  return { ...holders, weight: Math.round(rarity * 10) };
+  const capacity = index.entries.length;
+  const slots = noSlots(capacity);
+  const strengths = (): Uint8Array =>
+    read(index, clause, 0, { slots, strengths: spareFor(capacity).strengths.fill(0, 0, capacity) }).strengths;
+  strengths();
+  return { slots, strengths, weight };
 };
 
 export const slotsOf = (meeting: Met[]): Slots[] => meeting.map(({ slots }) => slots);
-
-// Reused by every search, since allocating this much each time would keep the collector busy.
-let scratch = new Uint32Array(0);
 
 /** By slot, for those of `within` only. Whole numbers, so the same on any process. They hold until the next call. */
 export const scoresOf = (meeting: Met[], within: Slots): Uint32Array => {
   const list = latestFirst(within);
   const capacity = (list[0] ?? 0) + 1;
-  if (scratch.length < capacity) scratch = new Uint32Array(Math.ceil(capacity * 1.25));
-  const scores = scratch.fill(0, 0, capacity);
-  for (const { strengths, weight } of meeting) {
+  const scores = spareFor(capacity).scores.fill(0, 0, capacity);
+  for (const { strengths: strengthsNow, weight } of meeting) {
+    const strengths = strengthsNow();
     for (let at = 0; at < list.length; at++) {
       const slot = list[at] ?? 0;
       scores[slot] = (scores[slot] ?? 0) + (strengths[slot] ?? 0) * weight;
@@ -89,7 +112,7 @@ export const scoresOf = (meeting: Met[], within: Slots): Uint32Array => {
 /** Listings that score well without every word, or that lack only one of three or more. */
 export const nearMatches = (meeting: Met[], within: Slots): Slots => {
   const candidates = unionOf(slotsOf(meeting)).intersection(within);
-  const near = noSlots();
+  const near = noSlots(candidates.words.length * 32);
   if (meeting.length >= 3) {
     const all = candidates.clone();
     for (const { slots } of meeting) {

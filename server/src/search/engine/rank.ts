@@ -53,24 +53,27 @@ const bestOfTier = (
 /** The first `count` listings past `after`: tier by tier, and within a tier by `ranks`, highest first. */
 export const takeRanked = (
   index: ListingIndex,
-  tiers: Slots[],
+  tiers: Iterable<Slots>,
   ranks: ArrayLike<number>,
   count: number,
   after?: Position,
 ): Ranked[] => {
   const taken: Ranked[] = [];
-  for (const [tier, slots] of tiers.entries()) {
-    if (taken.length === count || tier < (after?.tier ?? 0)) continue;
+  let tier = -1;
+  for (const slots of tiers) {
+    if (++tier < (after?.tier ?? 0)) continue;
     const wanted = { tier, count: count - taken.length, after: tier === after?.tier ? after : undefined };
-    taken.push(...bestOfTier(index, slots, ranks, wanted));
+    if (taken.push(...bestOfTier(index, slots, ranks, wanted)) === count) break;
   }
   return taken;
 };
 
-/** Tiers in which an earlier preference outweighs all the later ones. */
-export const splitByPreference = (slots: Slots, preferences: Slots[]): Slots[] =>
-  preferences.reduce(
-    (tiers, preferred) =>
-      tiers.flatMap((tier) => [tier.new_intersection(preferred), tier.new_difference(preferred)]),
-    [slots],
-  );
+/** Tiers in which an earlier preference outweighs all the later ones. Most pages need only the first. */
+export function* splitByPreference(
+  slots: Slots,
+  [preferred, ...later]: Slots[],
+): Generator<Slots, void, void> {
+  if (!preferred) return yield slots;
+  yield* splitByPreference(slots.new_intersection(preferred), later);
+  yield* splitByPreference(slots.new_difference(preferred), later);
+}

@@ -6,7 +6,11 @@ export type Slots = TypedFastBitSet;
 export const noSlots = (capacity = 0): Slots =>
   TypedFastBitSet.fromWords(new Uint32Array((capacity >>> 5) + 1));
 
-export const unionOf = (sets: Slots[]): Slots => sets.reduce((all, set) => all.union(set), noSlots());
+/** A new set. It is made at its full size, since one that grows takes twice that. */
+export const unionOf = (sets: Slots[]): Slots => {
+  const room = new Uint32Array(Math.max(1, ...sets.map(({ words }) => words.length)));
+  return sets.reduce((all, set) => all.union(set), TypedFastBitSet.fromWords(room));
+};
 
 /** The result is a new set. */
 export const intersectionOf = (first: Slots, others: Slots[]): Slots =>
