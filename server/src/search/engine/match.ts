@@ -49,7 +49,7 @@ const read = (index: ListingIndex, { alternatives }: Clause, since: number, into
 };
 
 /** Words in a smaller share of the listings are quick to read again. */
-const COMMON_SHARE = 0.05;
+const COMMON_SHARE = 1 / 8;
 /** Each takes a byte for every listing. */
 const rememberHolders = remembering<Holders>(200);
 
