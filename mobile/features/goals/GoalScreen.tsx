@@ -76,6 +76,11 @@ const GoalScreen = (): ReactElement => {
               </AppText>
               {goal.description ? <AppText selectable>{goal.description}</AppText> : null}
               <GoalProgress goal={goal} />
+              <View>
+                {goal.tasks.map((task) => (
+                  <TaskRow key={task.id} task={task} onEdit={() => setEditing({ task })} />
+                ))}
+              </View>
               {isReadyToClose(goal) && (
                 <Notice
                   tone="good"
@@ -84,11 +89,6 @@ const GoalScreen = (): ReactElement => {
                   Every task is done.
                 </Notice>
               )}
-              <View>
-                {goal.tasks.map((task) => (
-                  <TaskRow key={task.id} task={task} onEdit={() => setEditing({ task })} />
-                ))}
-              </View>
               {editing && <TaskSheet goal={goal} task={editing.task} onClose={() => setEditing(undefined)} />}
             </>
           ) : (

@@ -6,9 +6,8 @@ import AppText from '@/common/AppText';
 import Avatar from '@/common/Avatar';
 import Card from '@/common/Card';
 import Row from '@/common/Row';
-import { ROLE_LABELS } from '@/constants/labels';
 import { openPerson } from '@/utils/navigation';
-import { dotted, plural } from '@/utils/words';
+import { dotted } from '@/utils/words';
 
 interface OwnerCardProps {
   id: string;
@@ -28,7 +27,7 @@ const OwnerCard = ({ id }: OwnerCardProps): ReactElement | null => {
         chevron
         leading={<Avatar name={person.name} url={person.avatarUrl} />}
         title={person.name}
-        detail={dotted(ROLE_LABELS[person.role], plural(person.followerCount, 'follower'))}
+        detail={dotted('Runs this page', person.isSample && 'Sample')}
         onPress={() => openPerson(id)}
       >
         {latest && (

@@ -32,6 +32,7 @@ const ApplicantRow = ({ applicant, bare, checked, onPress }: ApplicantRowProps):
   return (
     <Row
       bare={bare}
+      whole={bare}
       chevron={!!onPress}
       leading={<Avatar name={name} url={person?.avatarUrl} />}
       title={name}
