@@ -3,8 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getMe } from '@student-career/contract/accounts';
 import { listNotifications } from '@student-career/contract/notifications';
 import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
-import { cancelAllScheduledNotificationsAsync, scheduleNotificationAsync } from 'expo-notifications';
+import {
+  cancelAllScheduledNotificationsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 import fc from 'fast-check';
+import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { invalidate } from '@/api/invalidate';
@@ -21,7 +26,7 @@ import { press } from '@/testing/gestures';
 import { aUser, chooseFromMenu } from '@/testing/renderApp';
 import { accountStorage } from '@/utils/accountStorage';
 import { request } from '@/utils/http';
-import { replaceReminders } from '@/utils/notifications';
+import { notifyNow, replaceReminders } from '@/utils/notifications';
 import { useMenu } from '@/utils/useMenu';
 
 const signIn = (id: string) => startSession({ token: `token of ${id}`, user: aUser({ id }) });
@@ -118,6 +123,13 @@ test('only the soonest 64 reminders of all groups are scheduled', async () => {
   await waitFor(() =>
     expect([scheduled.length, scheduled[0], scheduled.at(-1)]).toEqual([64, 'deadline', 'goal 62']),
   );
+});
+
+test('an alert goes to the app’s own channel, also where Android never had to ask', async () => {
+  jest.mocked(setNotificationChannelAsync).mockClear();
+  await notifyNow({ title: 'Mei', body: 'Hello' });
+  expect(jest.mocked(scheduleNotificationAsync).mock.lastCall[0].trigger).toEqual({ channelId: 'default' });
+  expect(setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 test('Markdown keeps text as text, and links only to the web and to mail', () => {

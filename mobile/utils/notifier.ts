@@ -15,26 +15,30 @@ Notifications.setNotificationHandler({
     }),
 });
 
+/** Android 13 prompts only once a channel exists. Older ones never prompt, so posting opens it too. */
+const openChannel = async (): Promise<void> => {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Messages and reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+};
+
 export const notifier: Notifier = {
   isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
 
   ask: async () => {
-    // Android shows its permission prompt only once a channel exists.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(CHANNEL, {
-        name: 'Messages and reminders',
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    await openChannel();
     return (await Notifications.requestPermissionsAsync()).granted;
   },
 
   post: async ({ title, body, link }, at) => {
+    await openChannel();
     await Notifications.scheduleNotificationAsync({
       content: { title, body, data: { link } },
       trigger: at
         ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL }
-        : null,
+        : { channelId: CHANNEL },
     });
   },
 

@@ -17,7 +17,8 @@ export const sendFile: SendFile = async (path, { uri, name, mimeType }, onProgre
   const folder = new Directory(Paths.cache, randomUUID());
   folder.create();
   try {
-    const named = new File(folder, name.replaceAll('/', '-'));
+    // iOS writes the name into the part's header as it is.
+    const named = new File(folder, name.replace(/[/\\"\p{Cc}]/gu, '-'));
     await new File(uri).copy(named);
     const { status, body } = await named.upload(SERVER_URL + path, {
       uploadType: UploadType.MULTIPART,
