@@ -24,7 +24,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
     'expo-notifications',
     ['expo-secure-store', { faceIDPermission: false }],

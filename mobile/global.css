@@ -10,3 +10,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A tab that is not shown only lies behind the one that is, where the Tab key would still find its controls. */
+[aria-hidden='true'] [role='main'] {
+  visibility: hidden;
+}

@@ -1,11 +1,5 @@
-import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
-/** Picks an item of an open menu, which ignores clicks while it slides in. */
-export const chooseFromMenu = async (page: Page, label: string) => {
-  const menu = page.getByRole('dialog').filter({ hasText: 'Cancel' }).last();
-  const item = await menu.getByText(label, { exact: true }).elementHandle();
-  await expect
-    .poll(() => item?.evaluate((element: HTMLElement) => (element.click(), element.isConnected)))
-    .toBe(false);
-};
+/** Picks an item of the open menu. */
+export const chooseFromMenu = (page: Page, label: string) =>
+  page.getByRole('dialog').last().getByRole('button', { name: label, exact: true }).click();

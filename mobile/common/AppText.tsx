@@ -1,11 +1,12 @@
 import { createContext, use } from 'react';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
-import type { TextProps } from 'react-native';
+import { Platform, Text } from 'react-native';
+import type { TextProps, TextStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { TYPE_SCALE } from '@/constants/typography';
+import { MAX_FONT_SCALE, REM, TYPE_SCALE } from '@/constants/typography';
 import type { FontWeight, TextVariant } from '@/constants/typography';
+import { LARGE_TEXT } from '@/utils/largeText';
 
 export type TextColor = Extract<
   ColorName,
@@ -43,6 +44,12 @@ const COLORS: Record<TextColor, string> = {
   danger: 'text-danger',
 };
 
+/** react-native-web ignores `maxFontSizeMultiplier`. */
+const cappedInBrowser = (variant: TextVariant, multiplier: number): TextStyle => {
+  const capped = (px: number): never => `min(${px / REM}rem, ${px * multiplier}px)` as never;
+  return { fontSize: capped(TYPE_SCALE[variant].size), lineHeight: capped(TYPE_SCALE[variant].line) };
+};
+
 const InsideText = createContext(false);
 
 interface AppTextProps extends TextProps {
@@ -52,16 +59,34 @@ interface AppTextProps extends TextProps {
 }
 
 /** All text. Set size, colour and weight by prop, not by class. Nested, it inherits what is not set. */
-const AppText = ({ variant, color, weight, className, ...rest }: AppTextProps): ReactElement => {
+const AppText = ({
+  variant,
+  color,
+  weight,
+  className,
+  style,
+  numberOfLines,
+  ...rest
+}: AppTextProps): ReactElement => {
   const nested = use(InsideText);
   const size = variant ?? (nested ? undefined : 'body');
   const family = weight ?? (size && TYPE_SCALE[size].weight);
   const shade = color ?? (nested ? undefined : 'ink');
   const classes = [size && SIZES[size], family && WEIGHTS[family], shade && COLORS[shade], className];
+  // Large text gets twice the lines, so that it says as much.
+  const lines =
+    LARGE_TEXT && numberOfLines && !rest.maxFontSizeMultiplier ? numberOfLines * 2 : numberOfLines;
+  const cap = Platform.OS === 'web' && rest.maxFontSizeMultiplier;
 
   return (
     <InsideText value>
-      <Text className={classes.filter(Boolean).join(' ')} {...rest} />
+      <Text
+        className={classes.filter(Boolean).join(' ')}
+        style={cap && size ? [cappedInBrowser(size, cap), style] : style}
+        maxFontSizeMultiplier={nested ? undefined : MAX_FONT_SCALE}
+        numberOfLines={lines}
+        {...rest}
+      />
     </InsideText>
   );
 };

@@ -4,14 +4,14 @@ import { Platform, TextInput } from 'react-native';
 import type { TextInputProps, TextStyle } from 'react-native';
 
 import { SheetInput } from '@/common/sheetInput';
-import { FONT_FAMILIES } from '@/constants/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/constants/typography';
 import { usePalette } from '@/stores/theme';
 
 export const InsideSheet = createContext(false);
 
 const BASE: TextStyle = {
   // Below 16 px, Safari on a phone zooms the page on focus.
-  fontSize: 16,
+  fontSize: Platform.select({ web: '1rem' as never, default: 16 }),
   fontFamily: Platform.select({
     web: `${FONT_FAMILIES.regular}, sans-serif`,
     default: FONT_FAMILIES.regular,
@@ -30,7 +30,14 @@ export interface BareInputProps extends Omit<TextInputProps, 'className'> {
 const BareInput = ({ style, ...rest }: BareInputProps): ReactElement => {
   const { ink, muted } = usePalette();
   const Input = use(InsideSheet) ? (SheetInput as unknown as typeof TextInput) : TextInput;
-  return <Input placeholderTextColor={muted} style={[BASE, { color: ink }, style]} {...rest} />;
+  return (
+    <Input
+      placeholderTextColor={muted}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[BASE, { color: ink }, style]}
+      {...rest}
+    />
+  );
 };
 
 export default BareInput;

@@ -34,7 +34,7 @@ const Chip = ({
       aria-checked={selected}
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
-      className="min-h-11 min-w-11 max-w-full justify-center"
+      className="min-h-11 min-w-11 max-w-full justify-center py-[5px]"
     >
       <View
         className={`min-h-[34px] flex-row items-center gap-1.5 rounded-[20px] px-3.5 ${selected ? 'bg-ink' : 'bg-fill'}`}

@@ -1,11 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import AppText from '@/common/AppText';
 import Avatar from '@/common/Avatar';
 import IconButton from '@/common/IconButton';
 import Touchable from '@/common/Touchable';
 import { NOT_STATED } from '@/constants/labels';
+import { LARGE_TEXT } from '@/utils/largeText';
+
+/** Wide enough for an amount of money in large text. */
+const COLUMN = LARGE_TEXT ? 'w-44' : 'flex-1';
 
 export interface ComparedColumn {
   id: string;
@@ -31,11 +35,11 @@ interface ComparisonTableProps {
 }
 
 /** Each label sits above its row and not beside it, so that three columns fit on a phone. */
-const ComparisonTable = ({ columns, rows }: ComparisonTableProps): ReactElement => (
+const Table = ({ columns, rows }: ComparisonTableProps): ReactElement => (
   <View role="table">
     <View role="row" className="flex-row gap-3 pb-3">
       {columns.map(({ id, title, orgName, logoUrl, onOpen, onRemove }) => (
-        <View key={id} role="columnheader" className="flex-1">
+        <View key={id} role="columnheader" className={COLUMN}>
           <Touchable onPress={onOpen} className="gap-2">
             <Avatar square name={orgName} url={logoUrl} />
             <AppText variant="small" weight="semibold" numberOfLines={6}>
@@ -55,7 +59,7 @@ const ComparisonTable = ({ columns, rows }: ComparisonTableProps): ReactElement 
         </AppText>
         <View role="row" aria-label={label} className="flex-row gap-3">
           {cells.map((cell, index) => (
-            <View key={columns[index]?.id} role="cell" className="flex-1">
+            <View key={columns[index]?.id} role="cell" className={COLUMN}>
               <AppText variant={long ? 'detail' : 'small'} color={cell === null ? 'muted' : 'ink'} selectable>
                 {cell ?? NOT_STATED}
               </AppText>
@@ -66,5 +70,14 @@ const ComparisonTable = ({ columns, rows }: ComparisonTableProps): ReactElement 
     ))}
   </View>
 );
+
+const ComparisonTable = (props: ComparisonTableProps): ReactElement =>
+  LARGE_TEXT ? (
+    <ScrollView horizontal>
+      <Table {...props} />
+    </ScrollView>
+  ) : (
+    <Table {...props} />
+  );
 
 export default ComparisonTable;

@@ -23,6 +23,8 @@ const describe = (error: unknown): { icon: IconName; title: string; message: str
   return { icon: 'alert-circle-outline', title, message: messageOf(error) };
 };
 
+const isFinal = (error: unknown): boolean => hasCode(error, 'NOT_FOUND') || hasCode(error, 'FORBIDDEN');
+
 interface ErrorStateProps {
   error: unknown;
   onRetry: () => unknown;
@@ -30,7 +32,10 @@ interface ErrorStateProps {
 
 /** Fills the place of something that failed to load: offline, server down, or refused. */
 const ErrorState = ({ error, onRetry }: ErrorStateProps): ReactElement => (
-  <EmptyState {...describe(error)} action={{ label: 'Retry', onPress: () => void onRetry() }} />
+  <EmptyState
+    {...describe(error)}
+    action={isFinal(error) ? undefined : { label: 'Retry', onPress: () => void onRetry() }}
+  />
 );
 
 export default ErrorState;

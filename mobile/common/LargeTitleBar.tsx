@@ -12,7 +12,7 @@ interface LargeTitleBarProps {
 /** The header of a tab. */
 const LargeTitleBar = ({ title, actions }: LargeTitleBarProps): ReactElement => (
   <View className="min-h-[60px] flex-row items-center pl-5 pr-2.5">
-    <AppText role="heading" variant="title" numberOfLines={1} className="flex-1">
+    <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} className="flex-1">
       {title}
     </AppText>
     {actions}

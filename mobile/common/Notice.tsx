@@ -5,6 +5,7 @@ import AppText from '@/common/AppText';
 import { TONES } from '@/common/tones';
 import Touchable from '@/common/Touchable';
 import type { Tone } from '@/constants/colors';
+import { LARGE_TEXT } from '@/utils/largeText';
 
 interface NoticeProps {
   tone?: Tone;
@@ -16,9 +17,9 @@ interface NoticeProps {
 const Notice = ({ tone = 'neutral', action, children }: NoticeProps): ReactElement => (
   <View
     role={tone === 'danger' ? 'alert' : undefined}
-    className={`flex-row items-center rounded-xl ${TONES[tone].ground}`}
+    className={`rounded-xl ${LARGE_TEXT ? 'items-start' : 'flex-row items-center'} ${TONES[tone].ground}`}
   >
-    <AppText variant="small" color={TONES[tone].text} className="flex-1 px-3.5 py-3">
+    <AppText variant="small" color={TONES[tone].text} className="shrink grow px-3.5 py-3">
       {children}
     </AppText>
     {action && (

@@ -7,14 +7,15 @@ import { Platform, ScrollView, View } from 'react-native';
 import type { List } from '@/api/useList';
 import Button from '@/common/Button';
 import ErrorState from '@/common/ErrorState';
+import { SCROLLS_BY_KEY } from '@/common/scrollsByKey';
 import Skeleton from '@/common/Skeleton';
 import StaleNote from '@/common/StaleNote';
 import { useRefreshControl } from '@/common/useRefreshControl';
 
-// In a browser the list is a plain element, which does not know these props.
+// In a browser the list is a plain element, which does not know the props for a phone's keyboard.
 const KEYBOARD_PROPS =
   Platform.OS === 'web'
-    ? {}
+    ? SCROLLS_BY_KEY
     : ({ keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const);
 
 interface PagedListProps<Item> {

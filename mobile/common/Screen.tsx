@@ -6,7 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import OfflineBanner from '@/common/OfflineBanner';
 import { InsidePane } from '@/common/paneContext';
+import { SCROLLS_BY_KEY } from '@/common/scrollsByKey';
 import { useRefreshControl } from '@/common/useRefreshControl';
+import { useScreenFocus } from '@/utils/useScreenFocus';
 
 interface ScreenProps {
   /** A LargeTitleBar or a TitleBar. */
@@ -32,6 +34,7 @@ const Screen = (props: ScreenProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const inPane = use(InsidePane);
   const refreshControl = useRefreshControl(onRefresh);
+  const frame = useScreenFocus();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
 
   const safeArea = {
@@ -43,7 +46,10 @@ const Screen = (props: ScreenProps): ReactElement => {
 
   return (
     <View
-      className={`flex-1 ${ground === 'canvas' ? 'bg-canvas' : 'bg-surface'}`}
+      ref={frame}
+      role={inPane ? undefined : 'main'}
+      tabIndex={-1}
+      className={`flex-1 web:outline-none ${ground === 'canvas' ? 'bg-canvas' : 'bg-surface'}`}
       style={inPane ? undefined : safeArea}
     >
       {!inPane && <OfflineBanner />}
@@ -51,6 +57,7 @@ const Screen = (props: ScreenProps): ReactElement => {
         {header}
         {scroll ? (
           <ScrollView
+            {...SCROLLS_BY_KEY}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerClassName={`grow px-5 pb-6 ${className}`}
@@ -60,7 +67,7 @@ const Screen = (props: ScreenProps): ReactElement => {
         ) : (
           <View className={`flex-1 ${className}`}>{children}</View>
         )}
-        {footer ? <View className="gap-2 border-t border-line px-5 py-3">{footer}</View> : null}
+        {footer ? <View className="gap-2 border-t border-line bg-surface px-5 py-3">{footer}</View> : null}
       </View>
     </View>
   );

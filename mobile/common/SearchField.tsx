@@ -15,7 +15,9 @@ interface SearchFieldProps extends BareInputProps {
 }
 
 const SearchField = ({ label, className = '', ...input }: SearchFieldProps): ReactElement => (
-  <View className={`flex-row items-center gap-2 rounded-xl bg-fill pl-3.5 ${className}`}>
+  <View
+    className={`flex-row items-center gap-2 rounded-xl bg-fill pl-3.5 web:-outline-offset-1 web:outline-accent web:has-[input:focus]:outline web:has-[input:focus]:outline-1 ${className}`}
+  >
     <Icon name="search" size={18} color="muted" />
     <BareInput
       role="searchbox"

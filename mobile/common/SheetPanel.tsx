@@ -2,10 +2,11 @@ import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/b
 import type { BottomSheetFooterProps } from '@gorhom/bottom-sheet';
 import { createContext, use, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@/common/AppText';
+import Backdrop from '@/common/Backdrop';
 import IconButton from '@/common/IconButton';
 import { SHEET_MAX_WIDTH } from '@/constants/layout';
 
@@ -56,12 +57,7 @@ const SheetPanel = ({ title, onClose, footer, tall, guarded, children }: SheetPa
 
   return (
     <FooterContent value={footerContent}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onClose()}
-        className="absolute inset-0 bg-black/50"
-      />
+      <Backdrop onPress={onClose} />
       <BottomSheet
         accessible={false}
         accessibilityRole="none"

@@ -33,7 +33,7 @@ const Skeleton = ({ shape = 'rows', count = 5, bare }: SkeletonProps): ReactElem
     accessible
     role="progressbar"
     aria-label="Loading"
-    className={`overflow-hidden web:animate-pulse ${bare ? '' : 'px-5'}`}
+    className={`overflow-hidden web:motion-safe:animate-pulse ${bare ? '' : 'px-5'}`}
   >
     {Array.from({ length: count }, (_unused, index) => (
       <View key={index}>{SHAPES[shape]}</View>

@@ -13,7 +13,7 @@ const ThemePicker = (): ReactElement => {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       <AppText variant="label">Theme</AppText>
-      <View role="radiogroup" aria-label="Theme" className="flex-row gap-1.5">
+      <View role="radiogroup" aria-label="Theme" className="shrink flex-row flex-wrap gap-x-1.5">
         {CHOICES.map(({ value, label }) => (
           <Chip
             key={value}

@@ -7,6 +7,7 @@ import IconButton from '@/common/IconButton';
 import { InsidePane } from '@/common/paneContext';
 import { goBack } from '@/utils/navigation';
 import { useHardwareBack } from '@/utils/useHardwareBack';
+import { usePageTitle } from '@/utils/usePageTitle';
 
 interface TitleBarProps {
   title?: string;
@@ -21,23 +22,37 @@ interface TitleBarProps {
 
 /** The header of an inner screen. */
 const TitleBar = ({ title, subtitle, actions, backTo, onBack }: TitleBarProps): ReactElement => {
+  const inPane = use(InsidePane);
   useHardwareBack(onBack);
+  usePageTitle(inPane ? undefined : title);
 
   return (
     <View className="min-h-14 flex-row items-center px-2">
       <View className="min-w-11 shrink-0 grow basis-0">
-        {!use(InsidePane) && (
+        {!inPane && (
           <IconButton icon="chevron-back" label="Back" onPress={onBack ?? (() => goBack(backTo))} />
         )}
       </View>
-      <View className="max-w-[54%] shrink px-1">
+      <View className={`shrink px-1 ${actions ? 'max-w-[54%]' : ''}`}>
         {title ? (
-          <AppText role="heading" variant="header" numberOfLines={1} className="text-center">
+          <AppText
+            role="heading"
+            variant="header"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="text-center"
+          >
             {title}
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="caption" color="muted" numberOfLines={1} className="text-center">
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="text-center"
+          >
             {subtitle}
           </AppText>
         ) : null}

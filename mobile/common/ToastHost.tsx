@@ -1,6 +1,7 @@
 import { useEffect, useId } from 'react';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ToastContainer } from 'react-native-root-toast';
 
 import AppText from '@/common/AppText';
@@ -8,12 +9,14 @@ import { usePalette } from '@/stores/theme';
 import { hideToast, useToast } from '@/utils/toast';
 
 /** Clear of the tab bar and of a footer's button. */
-const ABOVE_BOTTOM = -88;
+const ABOVE_BOTTOM = 88;
 
 const ToastHost = (): ReactElement | null => {
   const id = useId();
   const toast = useToast((state) => (state.hosts.at(-1) === id ? state.toast : null));
   const { ink } = usePalette();
+  // The library notices only a keyboard that opens after the toast, and only on iOS.
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 
   useEffect(() => {
     useToast.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
@@ -36,7 +39,8 @@ const ToastHost = (): ReactElement | null => {
       key={toast.id}
       visible
       duration={0}
-      position={ABOVE_BOTTOM}
+      position={-(keyboard + ABOVE_BOTTOM)}
+      keyboardAvoiding={false}
       opacity={1}
       shadow={false}
       hideOnPress={false}

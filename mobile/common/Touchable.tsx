@@ -2,6 +2,9 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Animated, Platform, Pressable } from 'react-native';
 import type { PressableProps, StyleProp, View, ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const SPRING = { speed: 40, bounciness: 4, useNativeDriver: Platform.OS !== 'web' };
 
 const PRESSED = {
   dim: { scale: 0.95, className: 'active:opacity-75' },
@@ -25,13 +28,10 @@ const SpringPressable = Animated.createAnimatedComponent(StyledPressable);
 /** Whatever can be tapped. It is a button unless `role` says otherwise. */
 const Touchable = ({ feedback = 'dim', className = '', style, ...rest }: TouchableProps): ReactElement => {
   const [scale] = useState(() => new Animated.Value(1));
-  const springTo = (toValue: number): void =>
-    Animated.spring(scale, {
-      toValue,
-      speed: 40,
-      bounciness: 4,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
+  const still = useReducedMotion();
+  const springTo = (toValue: number): void => {
+    if (!still) Animated.spring(scale, { ...SPRING, toValue }).start();
+  };
 
   return (
     <SpringPressable

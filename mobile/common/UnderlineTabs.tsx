@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import AppText from '@/common/AppText';
 import type { Option } from '@/common/options';
@@ -23,10 +24,11 @@ const UnderlineTabs = <Value extends string>({
   const strip = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
   const offset = offsets[value] ?? 0;
+  const animated = !useReducedMotion();
 
   useEffect(() => {
-    strip.current?.scrollTo({ x: Math.max(0, offset - LEAD_IN) });
-  }, [offset]);
+    strip.current?.scrollTo({ x: Math.max(0, offset - LEAD_IN), animated });
+  }, [offset, animated]);
 
   return (
     <View className="border-b border-line">

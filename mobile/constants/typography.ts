@@ -5,6 +5,12 @@ export const FONT_FAMILIES = {
   bold: 'Pretendard-Bold',
 } as const;
 
+/** A browser's default text size. */
+export const REM = 16;
+
+/** The largest text setting that the layouts are made for. */
+export const MAX_FONT_SCALE = 2;
+
 export const TYPE_SCALE = {
   /** A figure on a card. */
   display: { size: 26, line: 32, weight: 'bold' },

@@ -1,5 +1,6 @@
 import { Alert, Platform } from 'react-native';
-import { create } from 'zustand';
+
+import { useDialogs } from '@/stores/dialogs';
 
 export interface Question {
   title: string;
@@ -10,22 +11,13 @@ export interface Question {
   destructive?: boolean;
 }
 
-interface OpenQuestion extends Question {
-  cancelLabel: string;
-  answer: (yes: boolean) => void;
-}
-
-/** On the web, where `Alert.alert` does nothing, ConfirmDialog shows what is asked here. */
-export const useOpenQuestion = create<{ open: OpenQuestion | null }>(() => ({
-  open: null,
-}));
-
+/** The system's alert. In a browser, where `Alert.alert` does nothing, ConfirmDialog. */
 export const confirm = (question: Question): Promise<boolean> =>
   new Promise((answer) => {
     const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive } = question;
     if (Platform.OS === 'web') {
-      useOpenQuestion.getState().open?.answer(false);
-      useOpenQuestion.setState({ open: { ...question, cancelLabel, answer } });
+      useDialogs.getState().question?.answer(false);
+      useDialogs.setState({ question: { ...question, cancelLabel, answer } });
       return;
     }
     Alert.alert(

@@ -12,7 +12,7 @@ interface MastheadProps {
 
 const Masthead = ({ title, message }: MastheadProps): ReactElement => (
   <View className="gap-2 pb-2 pt-10">
-    <Image source={mark} alt="" style={{ width: 56, height: 56, marginBottom: 12 }} />
+    <Image source={mark} accessibilityLabel="" style={{ width: 56, height: 56, marginBottom: 12 }} />
     <AppText role="heading" variant="display">
       {title}
     </AppText>

@@ -1,12 +1,11 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useConnectionWatch } from '@/api/connection';
-import ConfirmDialog from '@/common/ConfirmDialog';
 import ToastHost from '@/common/ToastHost';
+import DialogProvider from '@/features/shell/DialogProvider';
 import Themed from '@/features/shell/Themed';
 import { useStartUp } from '@/features/shell/useStartUp';
 
@@ -19,11 +18,10 @@ const AppRoot = (): ReactElement | null => {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <KeyboardProvider>
         <Themed>
-          <ActionSheetProvider>
+          <DialogProvider>
             <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
-          </ActionSheetProvider>
+          </DialogProvider>
           <ToastHost />
-          <ConfirmDialog />
         </Themed>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -8,6 +8,7 @@ import Icon from '@/common/Icon';
 import Touchable from '@/common/Touchable';
 import { useTabBadges } from '@/stores/tabBadges';
 import { tapFeedback } from '@/utils/haptics';
+import { usePageTitle } from '@/utils/usePageTitle';
 
 /** `ground` is the colour of the tab's screen, which shows around the bar's rounded corners. */
 export const TABS = [
@@ -21,6 +22,7 @@ export const TABS = [
 const MainTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
   const unread = useTabBadges((badges) => badges.messages);
   const current = TABS.find(({ name }) => name === state.routes[state.index]?.name);
+  usePageTitle(current?.label);
 
   const open = (name: string): void => {
     tapFeedback();
@@ -54,7 +56,7 @@ const MainTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElem
                   weight={chosen ? 'bold' : 'medium'}
                   color={chosen ? 'ink' : 'muted'}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={1.1}
                 >
                   {label}
                 </AppText>

@@ -7,9 +7,11 @@ import { FONT_FILES } from '@/constants/fonts';
 import { useReturnTo } from '@/features/shell/returnTo';
 import { restoreSession } from '@/stores/session';
 import { useThemeChoice } from '@/stores/theme';
+import { bindControlKeys } from '@/utils/controlKeys';
 import { keepAppForOffline } from '@/utils/offlineShell';
 
 void preventAutoHideAsync();
+bindControlKeys();
 
 /** Holds the splash screen until the first frame can be right. A step that fails does not stop the app. */
 export const useStartUp = (): boolean => {

@@ -1,12 +1,12 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
 import type { ReactElement } from 'react';
-import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@/common/AppText';
 import IconButton from '@/common/IconButton';
 import MediaImage from '@/common/MediaImage';
+import ModalLayer from '@/common/ModalLayer';
 
 interface ImageViewerProps {
   url: string;
@@ -18,14 +18,8 @@ interface ImageViewerProps {
 const ImageViewer = ({ url, caption, onClose }: ImageViewerProps): ReactElement => {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Photo"
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'black', overflow: 'hidden' }}>
+    <ModalLayer label="Photo" onClose={onClose}>
+      <View className="flex-1 overflow-hidden bg-black">
         <Zoomable isDoubleTapEnabled>
           <MediaImage url={url} alt={caption || 'Photo'} contentFit="contain" style={{ flex: 1 }} />
         </Zoomable>
@@ -42,8 +36,8 @@ const ImageViewer = ({ url, caption, onClose }: ImageViewerProps): ReactElement 
             </AppText>
           </View>
         ) : null}
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </ModalLayer>
   );
 };
 

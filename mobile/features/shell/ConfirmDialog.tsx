@@ -1,40 +1,41 @@
 import type { ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 
 import AppText from '@/common/AppText';
 import Button from '@/common/Button';
-import { useOpenQuestion } from '@/utils/confirm';
+import ModalLayer from '@/common/ModalLayer';
+import { useDialogs } from '@/stores/dialogs';
 
 /** Shows `confirm`'s question in a browser. Phones use the system's alert. */
 const ConfirmDialog = (): ReactElement | null => {
-  const question = useOpenQuestion((state) => state.open);
+  const question = useDialogs((state) => state.question);
   if (!question) return null;
 
   const { title, message, confirmLabel, cancelLabel, destructive } = question;
   const answer = (yes: boolean): void => {
-    useOpenQuestion.setState({ open: null });
+    useDialogs.setState({ question: null });
     question.answer(yes);
   };
 
   return (
-    <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
+    <ModalLayer label={title} onClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-black/50 p-6">
         <View className="w-full max-w-[360px] gap-2 rounded-[20px] border border-line bg-surface p-5">
           <AppText role="heading" variant="heading">
             {title}
           </AppText>
           {message ? <AppText color="muted">{message}</AppText> : null}
-          <View className="mt-3 flex-row gap-2">
+          <View className="mt-3 flex-row flex-wrap gap-2">
             <Button
               small
-              className="flex-1"
+              className="grow"
               variant="secondary"
               label={cancelLabel}
               onPress={() => answer(false)}
             />
             <Button
               small
-              className="flex-1"
+              className="grow"
               variant={destructive ? 'danger' : 'primary'}
               label={confirmLabel}
               onPress={() => answer(true)}
@@ -42,7 +43,7 @@ const ConfirmDialog = (): ReactElement | null => {
           </View>
         </View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 };
 

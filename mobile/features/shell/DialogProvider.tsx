@@ -1,0 +1,1 @@
+export { ActionSheetProvider as default } from '@expo/react-native-action-sheet';

@@ -1,0 +1,2 @@
+/** Phones give their controls the keys of a hardware keyboard by themselves. */
+export const bindControlKeys = (): void => {};
