@@ -6,6 +6,8 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
+import { MISSING_IN_HERMES } from './mobile/testing/hermes.cjs';
+
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/testing/**', 'e2e/**', '*.config.ts'];
 
 /** Forbids the given imports in the source files that `files` matches. */
@@ -23,6 +25,15 @@ const SERVER_FEATURES = readdirSync(new URL('server/src', import.meta.url), { wi
   .map(({ name }) => `../**/${name}/*`);
 /** Who is calling, what can be reported, and the app stores' settings. */
 const KNOWN_TO_PLATFORM = ['accounts/tables', 'auth/sessions', 'reports/reportable', 'stores/settings'];
+
+const HTTP = ['axios', 'swr', 'swr/*', '@/utils/http'];
+const SCREENS = ['@/features/*', '@/app/*'];
+
+/** One folder of mobile/. A relative path could lead around the rule, so none may leave its folder. */
+const appLayer = (folder, group, message) =>
+  layer([`mobile/${folder}/**`], [...group, '../*', '@/testing/*', ...OUTSIDE_MOBILE], message);
+
+const NOT_ON_PHONES = 'Hermes, which runs the app on phones, does not have it.';
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '.data/', 'test-results/', '**/expo-env.d.ts']),
@@ -73,14 +84,35 @@ export default defineConfig(
     ],
     'The platform imports no feature.',
   ),
-  layer(
-    ['mobile/{app,features}/**'],
-    ['axios', 'swr', 'swr/*', ...OUTSIDE_MOBILE],
-    'Screens reach the server through mobile/api.',
+  appLayer('app', ['@/*', '!@/features', '!@/global.css'], 'A route only shows a screen.'),
+  appLayer('features', [...HTTP, '@/app/*'], 'Screens reach the server through mobile/api.'),
+  appLayer(
+    'common',
+    [...HTTP, ...SCREENS],
+    'The kit imports no feature, and reaches the server through mobile/api.',
   ),
-  layer(
-    ['mobile/{api,common,constants,stores,utils}/**'],
-    ['@/features/*', '@/app/*', ...OUTSIDE_MOBILE],
-    'Shared code imports no feature.',
+  appLayer('api', [...SCREENS, '@/common/*'], 'The data layer draws nothing.'),
+  appLayer(
+    '{stores,utils}',
+    [...SCREENS, '@/common/*', '@/api/*'],
+    'Stores and utilities lie below the kit and the data layer.',
   ),
+  appLayer('constants', ['@/*', '!@/constants'], 'Constants import only constants.'),
+  {
+    files: ['{contract,mobile}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((missing) => ({ ...missing, message: NOT_ON_PHONES })),
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'FinalizationRegistry', 'Iterator', 'localStorage'].map((name) => ({
+          name,
+          message: NOT_ON_PHONES,
+        })),
+      ],
+    },
+  },
 );

@@ -1,6 +1,8 @@
 // Stands in for the native modules. Everything above them, the HTTP client included, is the app's own code.
 import { configure } from '@testing-library/react-native';
 
+import { MISSING_IN_HERMES } from './hermes.cjs';
+
 configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -60,3 +62,8 @@ globalThis.WebSocket = class extends EventTarget {
   send() {}
   close() {}
 };
+
+// What Hermes lacks is taken away, so that a library which needs it fails here too.
+for (const { object, property } of MISSING_IN_HERMES) {
+  delete (object ? globalThis[object] : Array.prototype)[property];
+}
