@@ -1,10 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
+import type { Locator, Page } from '@playwright/test';
 
-import { listConversations } from '../contract/src/chat';
-import { listGoals } from '../contract/src/goals';
-import { searchListings } from '../contract/src/search';
+import { freshEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
-import type { Visitor } from './support/fixtures';
+import { tabTo } from './support/keyboard';
+import { prepareTour, routesLeftOut, STOPS } from './support/tour';
 
 test.use({ samples: true });
 
@@ -28,52 +28,98 @@ test('a repeat visit opens with the server gone, and shows what was read with it
   }
 });
 
-const seriousFaults = async ({ page, open }: Visitor, routes: string[]) => {
-  const faults: string[] = [];
-  for (const route of routes) {
-    await open(route);
-    await expect(page.getByRole('button').first()).toBeVisible();
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    for (const { id, impact, nodes } of violations) {
-      if (impact === 'serious' || impact === 'critical')
-        faults.push(`${route}: ${id} at ${nodes[0].html.slice(0, 200)}`);
-    }
-  }
-  return faults;
+/** As the history buttons do. Loading the page for each screen would double the time. */
+const goWithoutLoading = (page: Page, route: string) =>
+  page.evaluate((path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/app${route}`);
+
+const seriousFaults = async (page: Page) => {
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  return (await axe.analyze()).violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id} at ${nodes[0].html.slice(0, 200)}`);
 };
 
-test('axe finds nothing serious on the main screens', async ({ signUp }) => {
-  test.slow();
-  const student = await signUp({ email: 'student@sample.example' });
-  const [program] = (await student.api(searchListings, { query: { q: 'MSc data science' } })).items;
-  const [group] = (await student.api(listConversations, { query: { q: 'interview' } })).items;
-  const [goal] = (await student.api(listGoals)).items;
-  const routes = [
-    ...[
-      '/',
-      '/search?tab=scholarship&q=award',
-      '/community',
-      '/messages',
-      '/more',
-      '/applications',
-      '/learn',
-      '/wallet',
-    ],
-    ...[
-      '/plan',
-      '/settings',
-      '/profile/edit',
-      `/opportunities/${program.id}`,
-      `/organisations/${program.orgId}`,
-    ],
-    ...[`/conversations/${group.id}`, `/goals/${goal.id}`],
-  ];
-  expect(await seriousFaults(student, routes)).toEqual([]);
+test('axe finds nothing serious on any screen', async ({ server, browse }) => {
+  test.setTimeout(6 * 60_000);
+  expect(routesLeftOut()).toEqual([]);
+  const tour = await prepareTour(server.url);
 
-  const dark = { colorScheme: 'dark' } as const;
-  const educator = await signUp({ email: 'educator@sample.example' }, dark);
-  expect(await seriousFaults(educator, ['/console', `/opportunities/${program.id}`])).toEqual([]);
-  const moderator = await signUp({ email: 'moderator@sample.example' }, dark);
-  expect(await seriousFaults(moderator, ['/moderation'])).toEqual([]);
+  for (const [who, account] of Object.entries(tour.accounts)) {
+    const { page, open } = await browse(
+      account,
+      { colorScheme: who === 'student' ? 'light' : 'dark' },
+      tour.stored,
+    );
+    for (const [index, { route, address, shows }] of STOPS.filter(({ as }) => as === who).entries()) {
+      if (index === 0) await open(address(tour));
+      else await goWithoutLoading(page, address(tour));
+      await expect(page.getByText(shows).filter({ visible: true }).first(), route).toBeVisible();
+      await expect(page.getByRole('progressbar', { name: 'Loading' }), route).toHaveCount(0);
+      expect.soft(await seriousFaults(page), route).toEqual([]);
+    }
+  }
+});
+
+test('the keyboard alone signs up, finds a listing, applies and writes to its owner', async ({ page }) => {
+  const { keyboard } = page;
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const press = (control: Locator, key = 'Enter') => tabTo(page, control).then(() => keyboard.press(key));
+  const type = (field: Locator, text: string) => tabTo(page, field).then(() => keyboard.type(text));
+  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
+  const dialog = page.getByRole('dialog');
+
+  await page.goto('/app/');
+  await type(field('Email'), `${freshEmail()}\n`);
+  await press(button('Continue without the code'), 'Space');
+  await press(button(/Student/));
+  await type(field('Name'), 'Kaito Mori');
+  await press(button(/^Country/));
+  await type(dialog.getByRole('searchbox'), 'japan');
+  await press(page.getByRole('radio', { name: 'Japan' }), 'Space');
+  await expect(button('Country: Japan')).toBeFocused();
+  await press(page.getByRole('radio', { name: 'Secondary school' }), 'ArrowRight');
+  await keyboard.press('Space');
+  await expect(page.getByRole('radio', { name: 'Undergraduate' })).toBeChecked();
+  await press(page.getByRole('checkbox', { name: 'Data and AI' }), 'Space');
+  await expect(page.getByRole('checkbox', { name: 'Data and AI' })).toBeChecked();
+  await press(button('Finish'));
+
+  await press(page.getByRole('tab', { name: 'Search' }), 'Space');
+  await expect(page).toHaveTitle('Search · Student Career');
+  await press(page.getByRole('tab', { name: 'Internships' }));
+  await type(page.getByRole('searchbox'), 'data analyst northwind\n');
+  await expect(page.getByText(/results? for/)).toBeVisible();
+  const result = button(/^Data Analyst Intern/);
+  await press(result);
+
+  await press(button(/^More/));
+  expect(await seriousFaults(page)).toEqual([]);
+  await tabTo(page, button('Cancel'), 'Shift+Tab');
+  await keyboard.press('Escape');
+  await expect(button(/^More/)).toBeFocused();
+
+  await press(button('Apply · 5 coins'));
+  await tabTo(page, button(/^Submit/));
+  await keyboard.press('Tab');
+  await expect(button('Close')).toBeFocused();
+  await keyboard.press('Escape');
+  await expect(button('Apply · 5 coins')).toBeFocused();
+  await keyboard.press('Space');
+  await type(field('Cover note'), 'I like charts.');
+  await press(page.getByRole('switch', { name: /^Boost/ }), 'Space');
+  expect(await seriousFaults(page)).toEqual([]);
+  await press(button('Submit · 15 coins'));
+  await expect(page.getByRole('heading', { name: 'My applications' })).toBeVisible();
+
+  await press(button('Back'));
+  await press(button('Message Northwind Labs'));
+  await type(field('Message'), 'When does it start?\n');
+  await expect(page.getByRole('article').filter({ hasText: 'When does it start?' })).toBeVisible();
+  await press(button('Back'));
+  await expect(button('Message Northwind Labs')).toBeFocused();
+  await press(button('Back'));
+  await expect(result).toBeFocused();
 });

@@ -2,11 +2,14 @@ import { join } from 'node:path';
 
 import { installChromium } from './setup/chromium.js';
 import { ROOT, run } from './setup/run.js';
-import { buildEverything, installPackages } from './setup/steps.js';
+import { buildEverything, buildServer, installPackages } from './setup/steps.js';
 
 const LEVELS = {
   server: () => run('npx', ['vitest', 'run']),
-  screens: () => run('npx', ['jest'], { cwd: join(ROOT, 'mobile') }),
+  screens: async () => {
+    await buildServer();
+    await run('npx', ['jest'], { cwd: join(ROOT, 'mobile') });
+  },
   journeys: async () => {
     await installChromium();
     await buildEverything();

@@ -24,11 +24,16 @@ const apiAs = (origin: string, token?: string): Api => {
 
 export const freshEmail = () => `${randomUUID()}@example.com`;
 
+/** A new address gets an account with no profile yet. */
+export const signIn = async (origin: string, email: string): Promise<Account> => {
+  const link = await apiAs(origin)(requestEmailLink, { body: { email } });
+  const { token, user } = await apiAs(origin)(verifySignIn, { body: link });
+  return { email, token, user, api: apiAs(origin, token) };
+};
+
 export const createAccount = async (origin: string, details: AccountDetails = {}): Promise<Account> => {
   const { email = freshEmail(), ...profile } = details;
-  const link = await apiAs(origin)(requestEmailLink, { body: { email } });
-  const session = await apiAs(origin)(verifySignIn, { body: link });
-  const api = apiAs(origin, session.token);
+  const account = await signIn(origin, email);
 
   const basics = {
     name: 'Amara Okoye',
@@ -36,6 +41,6 @@ export const createAccount = async (origin: string, details: AccountDetails = {}
     educationLevel: 'undergrad',
     timeZone: 'Europe/Berlin',
   } as const;
-  const user = await api(updateMe, { body: { ...(session.user.profileComplete ? {} : basics), ...profile } });
-  return { email, token: session.token, user, api };
+  const body = { ...(account.user.profileComplete ? {} : basics), ...profile };
+  return { ...account, user: await account.api(updateMe, { body }) };
 };

@@ -5,14 +5,22 @@ import { createAccount } from './accounts';
 import type { Account, AccountDetails } from './accounts';
 import { TestServer } from './server';
 
-export interface Visitor extends Account {
-  /** Signed in, in a browser context of its own. It is blank until `open`. */
+interface Browsing {
+  /** It is blank until `open`. */
   page: Page;
   /** Loads one of the app's routes, such as `/search`. */
   open: (route: string) => Promise<void>;
 }
 
+export type Visitor = Account & Browsing;
+
 interface TestFixtures {
+  /** A browser of its own, signed in as this account if there is one. `stored` is already in its storage. */
+  browse: (
+    person: Account | null,
+    device?: BrowserContextOptions,
+    stored?: Record<string, string>,
+  ) => Promise<Browsing>;
   /** An account with a complete profile and no browser, for the other side of a journey. */
   account: (details?: AccountDetails) => Promise<Account>;
   signUp: (details?: AccountDetails, device?: BrowserContextOptions) => Promise<Visitor>;
@@ -56,14 +64,17 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   account: ({ server }, provide) => provide((details) => createAccount(server.url, details)),
 
-  signUp: async ({ browser, server, account, watchErrors }, provide) => {
+  browse: async ({ browser, server, watchErrors }, provide) => {
     const contexts: BrowserContext[] = [];
-    await provide(async (details, device) => {
-      const person = await account(details);
-      const localStorage = [
-        { name: 'session-token', value: person.token },
-        { name: 'session-user', value: JSON.stringify(person.user) },
-      ];
+    await provide(async (person, device, stored) => {
+      const session = person && {
+        'session-token': person.token,
+        'session-user': JSON.stringify(person.user),
+      };
+      const localStorage = Object.entries({ ...stored, ...session }).map(([name, value]) => ({
+        name,
+        value,
+      }));
       const context = await browser.newContext({
         ...device,
         storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
@@ -71,10 +82,16 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       contexts.push(context);
       watchErrors(context);
       const page = await context.newPage();
-      return { ...person, page, open: async (route) => void (await page.goto(`${server.url}/app${route}`)) };
+      return { page, open: async (route) => void (await page.goto(`${server.url}/app${route}`)) };
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
+
+  signUp: ({ account, browse }, provide) =>
+    provide(async (details, device) => {
+      const person = await account(details);
+      return { ...person, ...(await browse(person, device)) };
+    }),
 });
 
 export { expect };

@@ -43,17 +43,20 @@ export const aUser = (overrides: Partial<User> = {}): User => ({
 /** The real routes, each loaded only when it is opened. Timers are real. */
 const routes = getMockContext(`${__dirname}/../app`);
 
+export const openApp = (route: string) =>
+  render(
+    <ReadCache>
+      <ExpoRoot context={routes} location={route} />
+    </ReadCache>,
+  );
+
 /** Opens the whole app at a route, signed in as `user`, or signed out with `null`. */
 export const renderApp = async (route: string, user: User | null = aUser()) => {
   if (user) {
     answer(getMe, user);
     await startSession({ token: 'test-token', user });
   }
-  render(
-    <ReadCache>
-      <ExpoRoot context={routes} location={route} />
-    </ReadCache>,
-  );
+  openApp(route);
   await waitFor(() => expect(screen.queryAllByRole('button').length).toBeGreaterThan(0));
 };
 
