@@ -13,6 +13,9 @@ import { endSession, startSession } from '@/stores/session';
 import { answer, forgetAnswers } from '@/testing/cannedServer';
 import { hideToast } from '@/utils/toast';
 
+// The router's test library brings reanimated's mock, which leaves this out.
+require('react-native-reanimated').useReducedMotion = () => false;
+
 export const aUser = (overrides: Partial<User> = {}): User => ({
   id: '00000000-0000-4000-8000-000000000001',
   name: 'Amara Okoye',
