@@ -8,7 +8,10 @@ import Card from '@/common/Card';
 import ProgressBar from '@/common/ProgressBar';
 import { applicationsLeft } from '@/features/applications/wording';
 import { levelText } from '@/features/learn/wording';
+import { LARGE_TEXT } from '@/utils/largeText';
 import { numeral } from '@/utils/words';
+
+const CARD = LARGE_TEXT ? 'gap-1' : 'flex-1 gap-1 pr-2';
 
 interface StandingProps {
   home: Home;
@@ -16,8 +19,8 @@ interface StandingProps {
 
 /** The half-width pair at the top of Home. */
 const Standing = ({ home: { allowance, coins, xp } }: StandingProps): ReactElement => (
-  <View className="flex-row gap-2.5">
-    <Card className="flex-1 gap-1 pr-2" onPress={() => router.push('/applications')}>
+  <View className={`gap-2.5 ${LARGE_TEXT ? '' : 'flex-row'}`}>
+    <Card className={CARD} onPress={() => router.push('/applications')}>
       <AppText variant="detail" color="muted">
         Applications left today
       </AppText>
@@ -34,7 +37,7 @@ const Standing = ({ home: { allowance, coins, xp } }: StandingProps): ReactEleme
         />
       )}
     </Card>
-    <Card className="flex-1 gap-1 pr-2" onPress={() => router.push('/wallet')}>
+    <Card className={CARD} onPress={() => router.push('/wallet')}>
       <AppText variant="detail" color="muted">
         Coins
       </AppText>

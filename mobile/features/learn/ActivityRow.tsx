@@ -1,10 +1,12 @@
 import type { ActivitySummary } from '@student-career/contract/learning';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import Row from '@/common/Row';
 import Tag from '@/common/Tag';
 import { effortText, rewardText } from '@/features/learn/wording';
+import { LARGE_TEXT } from '@/utils/largeText';
 import { dotted } from '@/utils/words';
 
 const PERIOD_LABELS = { none: null, daily: 'Today', monthly: 'This month' };
@@ -31,9 +33,11 @@ const ActivityRow = ({ activity, hidePeriod }: ActivityRowProps): ReactElement =
       activity.tier === 'advanced' && 'Advanced',
       effortText(activity),
     )}
-    trailing={drawTag(activity)}
+    trailing={!LARGE_TEXT && drawTag(activity)}
     onPress={() => router.push(`/learn/${activity.id}`)}
-  />
+  >
+    {LARGE_TEXT && <View className="flex-row">{drawTag(activity)}</View>}
+  </Row>
 );
 
 export default ActivityRow;

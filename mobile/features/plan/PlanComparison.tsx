@@ -40,7 +40,13 @@ const PlanComparison = (): ReactElement => (
         <AppText role="columnheader" variant="detail" color="muted" className="flex-1">
           What you get
         </AppText>
-        <AppText role="columnheader" variant="small" weight="bold" className="w-[24%] text-center">
+        <AppText
+          role="columnheader"
+          variant="small"
+          weight="bold"
+          maxFontSizeMultiplier={1.2}
+          className="w-[24%] text-center"
+        >
           Free
         </AppText>
         <AppText
@@ -48,6 +54,7 @@ const PlanComparison = (): ReactElement => (
           variant="small"
           weight="bold"
           color="info"
+          maxFontSizeMultiplier={1.2}
           className="w-[24%] text-center"
         >
           Premium

@@ -6,6 +6,7 @@ import AppText from '@/common/AppText';
 import MenuButton from '@/features/search/MenuButton';
 import { SORT_LABELS, TABS } from '@/features/search/tabs';
 import type { SearchControl } from '@/features/search/useSearch';
+import { LARGE_TEXT } from '@/utils/largeText';
 import { useDebounced } from '@/utils/useDebounced';
 
 const SLOW_AFTER_MS = 400;
@@ -28,8 +29,14 @@ const ResultLine = ({ control, count, query, outdated, action }: ResultLineProps
   const slow = useDebounced(outdated, SLOW_AFTER_MS) && outdated;
 
   return (
-    <View className="-mt-1.5 flex-row items-center gap-3 px-5">
-      <AppText aria-live="polite" variant="detail" color="muted" numberOfLines={2} className="flex-1">
+    <View className={`flex-row items-center gap-x-3 px-5 ${LARGE_TEXT ? 'flex-wrap' : '-mt-1.5'}`}>
+      <AppText
+        aria-live="polite"
+        variant="detail"
+        color="muted"
+        numberOfLines={2}
+        className={LARGE_TEXT ? 'w-full' : 'flex-1'}
+      >
         {slow ? 'Searching…' : count}
         {!slow && count && answered ? (
           <>

@@ -9,7 +9,7 @@ import Touchable from '@/common/Touchable';
 import type { SourcedTag } from '@/features/listings/detail/detailTags';
 
 // A tag is 22 px high in a 44 px target. The targets of two lines share the gap between them.
-const SLOT = '-my-[5px] min-h-11 max-w-full justify-center';
+const SLOT = '-my-[5px] min-h-11 max-w-full justify-center py-2';
 
 interface SourcedTagsProps {
   tags: SourcedTag[];
