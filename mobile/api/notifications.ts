@@ -6,7 +6,7 @@ import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
 import { request } from '@/utils/http';
 
-export const useNotifications = (): ListOf<typeof listNotifications> =>
+export const useNotificationInbox = (): ListOf<typeof listNotifications> =>
   useList(listNotifications, {}, { offline: true });
 
 export const useUnreadNotifications = (): number =>

@@ -3,6 +3,6 @@ import type { ReportTarget } from '@student-career/contract/reports';
 
 import { request } from '@/utils/http';
 
-export const sendReport = async (target: ReportTarget, reason: string): Promise<void> => {
+export const fileReport = async (target: ReportTarget, reason: string): Promise<void> => {
   await request(createReport, { body: { ...target, reason } });
 };

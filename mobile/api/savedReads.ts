@@ -6,7 +6,7 @@ const INDEX_KEY = `${PREFIX}index`;
 const MAX_CHARACTERS = 1_000_000;
 const MAX_ENTRIES = 200;
 
-export interface SavedRead<Data> {
+interface SavedRead<Data> {
   data: Data;
   savedAt: number;
 }

@@ -11,7 +11,7 @@ import { LARGE_TEXT } from '@/utils/largeText';
 /** Wide enough for an amount of money in large text. */
 const COLUMN = LARGE_TEXT ? 'w-44' : 'flex-1';
 
-export interface ComparedColumn {
+interface ComparedColumn {
   id: string;
   title: string;
   /** Whose logo heads the column. */

@@ -5,7 +5,7 @@ import { AxiosError } from 'axios';
 
 import { client } from '@/utils/http';
 
-export interface Call {
+interface Call {
   params: Record<string, string>;
   query: Record<string, unknown>;
   body: unknown;

@@ -2,7 +2,7 @@ import type { ErrorCode } from '@student-career/contract/errors';
 
 export const OFFLINE_MESSAGE = "You're offline";
 
-export type FailureCode = ErrorCode | 'OFFLINE' | 'TIMEOUT';
+type FailureCode = ErrorCode | 'OFFLINE' | 'TIMEOUT';
 
 const PASSING: FailureCode[] = ['OFFLINE', 'TIMEOUT', 'UNAVAILABLE', 'INTERNAL', 'RATE_LIMITED'];
 

@@ -24,8 +24,7 @@ export interface LooseInput {
 }
 
 /** The input may be left out where the endpoint needs nothing. */
-export type InputArgs<E extends Endpoint> =
-  object extends InputOf<E> ? [input?: InputOf<E>] : [input: InputOf<E>];
+type InputArgs<E extends Endpoint> = object extends InputOf<E> ? [input?: InputOf<E>] : [input: InputOf<E>];
 
 export const client = axios.create({
   baseURL: SERVER_URL,

@@ -29,4 +29,4 @@ export const shareRoute = async (route: string, title: string): Promise<void> =>
 };
 
 /** Only phones ever refuse a permission that the settings app can give back. */
-export const openSystemSettings = (): void => void Linking.openSettings();
+export const openPermissionSettings = (): void => void Linking.openSettings();

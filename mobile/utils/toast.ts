@@ -3,7 +3,7 @@ import { create } from 'zustand';
 const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 7000;
 
-export interface ToastAction {
+interface ToastAction {
   label: string;
   onPress: () => void;
 }

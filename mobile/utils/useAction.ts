@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { isRetryable, messageOf } from '@/utils/errors';
 import { showToast } from '@/utils/toast';
 
-export interface Action<Args extends unknown[]> {
+interface Action<Args extends unknown[]> {
   run: (...args: Args) => void;
   busy: boolean;
   error: unknown;

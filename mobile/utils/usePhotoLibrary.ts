@@ -6,7 +6,7 @@ import { pickFromLibrary } from '@/utils/pickFiles';
 import type { PickedFile } from '@/utils/pickFiles';
 import { showToast } from '@/utils/toast';
 
-export interface PhotoLibrary {
+interface PhotoLibrary {
   /** When true, hide the attach control and show PhotoAccessNote. */
   refused: boolean;
   /** Both give an empty list when the user cancels or refuses. */

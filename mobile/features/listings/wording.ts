@@ -7,7 +7,7 @@ import { BASIS_LABELS, DEGREE_LEVEL_LABELS, WORK_MODE_LABELS } from '@/features/
 import { longDate } from '@/utils/dates';
 import { dotted, plural } from '@/utils/words';
 
-const placeName = ({ city, region, country }: Place): string =>
+const wordPlace = ({ city, region, country }: Place): string =>
   city ?? region ?? (country ? countryName(country) : '');
 
 /** "Berlin · Hybrid", "Remote in Germany", "London, Dublin +3". Empty where nothing is stated. */
@@ -16,7 +16,7 @@ export const placeText = (
   shown = 2,
 ): string => {
   if (remoteAnywhere) return 'Remote, anywhere';
-  const names = [...new Set(locations.map(placeName).filter(Boolean))];
+  const names = [...new Set(locations.map(wordPlace).filter(Boolean))];
   const places = names.slice(0, shown).join(', ') + (names.length > shown ? ` +${names.length - shown}` : '');
   if (workMode === 'remote' && places) return `Remote in ${places}`;
   return dotted(places, workMode && WORK_MODE_LABELS[workMode]);

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { markNotificationsRead, useNotifications } from '@/api/notifications';
+import { markNotificationsRead, useNotificationInbox } from '@/api/notifications';
 import AppText from '@/common/AppText';
 import EmptyState from '@/common/EmptyState';
 import IconButton from '@/common/IconButton';
@@ -42,7 +42,7 @@ const drawRow = (notification: InboxNotification): ReactElement => (
 );
 
 const NotificationsScreen = (): ReactElement => {
-  const list = useNotifications();
+  const list = useNotificationInbox();
   const markAll = !!list.data?.unread && (
     <IconButton
       icon="checkmark-done"

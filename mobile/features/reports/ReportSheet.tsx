@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { object } from 'yup';
 import type { InferType } from 'yup';
 
-import { sendReport } from '@/api/reports';
+import { fileReport } from '@/api/reports';
 import AppText from '@/common/AppText';
 import ChoiceField from '@/common/form/ChoiceField';
 import FormSheet from '@/common/form/FormSheet';
@@ -33,7 +33,7 @@ interface ReportSheetProps {
 const ReportSheet = ({ target, onClose }: ReportSheetProps): ReactElement => {
   const form = useSchemaForm(formSchema, { reason: '', details: '' });
   const send = async ({ reason, details }: InferType<typeof formSchema>): Promise<void> => {
-    await sendReport(target, details ? `${reason}: ${details}` : reason);
+    await fileReport(target, details ? `${reason}: ${details}` : reason);
     showToast('Reported. A moderator will look at it');
   };
   const confirmLeave = async (): Promise<boolean> =>

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import Notice from '@/common/Notice';
 import SwitchRow from '@/common/SwitchRow';
 import { onForeground } from '@/utils/foreground';
-import { openSystemSettings } from '@/utils/links';
+import { openPermissionSettings } from '@/utils/links';
 import { askToNotify, notificationsAllowed, silenceNotifications } from '@/utils/notifications';
 
 const IN_BROWSER = Platform.OS === 'web';
@@ -37,7 +37,7 @@ const DeviceAlertsRow = (): ReactElement => {
         onChange={(wanted) => void change(wanted)}
       />
       {refused && !on && (
-        <Notice action={IN_BROWSER ? undefined : { label: 'Open settings', onPress: openSystemSettings }}>
+        <Notice action={IN_BROWSER ? undefined : { label: 'Open settings', onPress: openPermissionSettings }}>
           Notifications are turned off in your {IN_BROWSER ? 'browser' : 'system'} settings.
         </Notice>
       )}
