@@ -95,11 +95,11 @@ test('the keyboard alone signs up, finds a listing, applies and writes to its ow
   const result = button(/^Data Analyst Intern/);
   await press(result);
 
-  await press(button(/^More/));
+  await press(button('Share'));
   expect(await seriousFaults(page)).toEqual([]);
   await tabTo(page, button('Cancel'), 'Shift+Tab');
   await keyboard.press('Escape');
-  await expect(button(/^More/)).toBeFocused();
+  await expect(button('Share')).toBeFocused();
 
   await press(button('Apply · 5 coins'));
   await tabTo(page, button(/^Submit/));
