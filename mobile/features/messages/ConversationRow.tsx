@@ -13,6 +13,7 @@ import { STATUS_TAGS } from '@/features/applications/wording';
 import { conversationActions } from '@/features/messages/conversationActions';
 import ConversationMarks from '@/features/messages/ConversationMarks';
 import ConversationPreview from '@/features/messages/ConversationPreview';
+import { LARGE_TEXT } from '@/utils/largeText';
 import { useMenu } from '@/utils/useMenu';
 
 interface ConversationRowProps {
@@ -47,7 +48,7 @@ const ConversationRow = ({ conversation, selected, onOpen }: ConversationRowProp
       onLongPress={() => showMenu(Object.values(conversationActions(conversation)), title)}
     >
       {application && (
-        <View className="flex-row">
+        <View className={LARGE_TEXT ? '' : 'flex-row'}>
           <AppText variant="detail" color="info" numberOfLines={1} className="shrink">
             {application.title}
           </AppText>

@@ -14,6 +14,7 @@ import { NOT_STATED } from '@/constants/labels';
 import { answersText } from '@/features/listings/wording';
 import OwnerCard from '@/features/universities/OwnerCard';
 import { addressText, UNIVERSITY_FACTS } from '@/features/universities/wording';
+import { LARGE_TEXT } from '@/utils/largeText';
 
 const OWNERS_SHOWN = 3;
 
@@ -62,7 +63,7 @@ const OrganisationIntro = ({ organisation }: OrganisationIntroProps): ReactEleme
       {organisation.type === 'university' && (
         <View className="flex-row flex-wrap gap-y-3">
           {UNIVERSITY_FACTS.map(({ label, read }) => (
-            <View key={label} className="w-1/2 pr-3">
+            <View key={label} className={LARGE_TEXT ? 'w-full' : 'w-1/2 pr-3'}>
               <AppText variant="detail" color="muted">
                 {label}
               </AppText>
