@@ -63,7 +63,7 @@ test('Detail paints from the row while the rest loads, and then marks the listin
   await waitFor(() => expect(seen).toHaveBeenCalledTimes(1));
 
   await press('No visa sponsorship: show the sentence');
-  expect(screen.getByText('We cannot sponsor visas.')).toBeOnTheScreen();
+  expect(await screen.findByText('We cannot sponsor visas.')).toBeOnTheScreen();
 });
 
 test('a bookmark that fails goes back, and one tapped off and on keeps its note', async () => {
