@@ -90,7 +90,8 @@ test('the keyboard alone signs up, finds a listing, applies and writes to its ow
   await press(page.getByRole('tab', { name: 'Search' }), 'Space');
   await expect(page).toHaveTitle('Search · Student Career');
   await press(page.getByRole('tab', { name: 'Internships' }));
-  await type(page.getByRole('searchbox'), 'data analyst northwind\n');
+  await tabTo(page, page.getByRole('searchbox'), 'Shift+Tab');
+  await keyboard.type('data analyst northwind\n');
   await expect(page.getByText(/results? for/)).toBeVisible();
   const result = button(/^Data Analyst Intern/);
   await press(result);
