@@ -96,7 +96,7 @@ const SCREENS: Record<string, Stop> = {
   '/conversations/[id]/info': { at: '/conversations/{group}/info', shows: /Zofia Nowak/ },
   '/goals': { shows: /Pass Statistics II/ },
   '/goals/[id]': { at: '/goals/{goal}', shows: /Apply to five internships/ },
-  '/goals/edit': { at: '/goals/edit?id={goal}', shows: /Target date/ },
+  '/goals/edit': { shows: /Target date/ },
   '/hidden': { shows: /Accounting Co-op/ },
   '/learn': { shows: /Reading a job offer/ },
   '/learn/[slug]': { at: '/learn/{module}', shows: /Start the questions/ },
