@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from 'expo-router/react-navigation';
 import type { NavigationProp } from 'expo-router/react-navigation';
 import countryToCurrency from 'country-to-currency';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { useMe } from '@/api/account';
 import { useOrganisation } from '@/api/universities';
@@ -33,21 +33,32 @@ export const useSearch = (): SearchControl => {
   const address = useRoute().params as Address | undefined;
   const navigation = useNavigation<NavigationProp<{ search: Address }, 'search'>>();
 
-  const [typed, setTyped] = useState<{ q: string; over: Address | undefined }>();
-  const type = useSteady((q: string) => setTyped({ q, over: address }));
-  const ahead = typed && typed.over === address ? typed.q : undefined;
+  const addressed = fromAddress({ q: address?.q }).q;
+  const [q, type] = useState(addressed);
+  const written = useRef(addressed);
   useEffect(() => {
-    if (ahead === undefined) return;
-    const timer = setTimeout(() => navigation.setParams({ q: ahead || undefined }), ADDRESS_PAUSE_MS);
+    // Only another's query, as from a link, replaces what was typed. Our own may arrive a key late.
+    if (addressed !== written.current) type(addressed);
+    written.current = addressed;
+  }, [addressed]);
+  useEffect(() => {
+    if (q === addressed) return;
+    const timer = setTimeout(() => {
+      written.current = q;
+      navigation.setParams({ q: q || undefined });
+    }, ADDRESS_PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [ahead, navigation]);
+  }, [q, addressed, navigation]);
 
   // The same search stays the same object, so that a visit to another tab draws nothing here.
-  const spelled = JSON.stringify(fromAddress({ ...address, q: ahead ?? address?.q }));
+  const spelled = JSON.stringify(fromAddress({ ...address, q }));
   const search = useMemo(() => JSON.parse(spelled) as Search, [spelled]);
-  const change = useSteady((changes: Partial<Search>) =>
-    navigation.setParams(toAddress({ ...search, ...changes })),
-  );
+  const change = useSteady((changes: Partial<Search>) => {
+    const next = { ...search, ...changes };
+    type(next.q);
+    written.current = next.q;
+    navigation.setParams(toAddress(next));
+  });
 
   const { chosen } = search;
   const home = useMe().country;
@@ -64,6 +75,6 @@ export const useSearch = (): SearchControl => {
       toggle: (choice) => change(withToggled(search, choice, currency)),
       labelOf: ([filter, value]) => (filter === 'orgId' && orgName) || FILTERS[filter].label(value, currency),
     }),
-    [search, currency, type, change, orgName],
+    [search, currency, change, orgName],
   );
 };
