@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { text as readAll } from 'node:stream/consumers';
 
+import { getMe } from '../contract/src/accounts';
 import { answerApplications, createApplication } from '../contract/src/applications';
 import { createConversation, getConversation, removeMember } from '../contract/src/chat';
 import { deleteMessage, editMessage, listMessages } from '../contract/src/chat-messages';
@@ -144,6 +145,8 @@ test('an employer proposes interview times, and the student picks one in her own
     jonas.open(`/conversations/${id}?listing=${pilot.id}`),
     amara.open(`/conversations/${id}`),
   ]);
+
+  await expect.poll(async () => (await jonas.api(getMe)).timeZone).toBe('Africa/Lagos');
 
   await expect(jonas.page.getByRole('button', { name: 'Remove listing' })).toBeVisible();
   await write(jonas.page, 'This may suit you too');

@@ -8,6 +8,8 @@ import { invalidate, invalidateAll, patchReads } from '@/api/invalidate';
 import { useRead } from '@/api/useRead';
 import type { Read } from '@/api/useRead';
 import { setSessionUser, useSession } from '@/stores/session';
+import { deviceTimeZone } from '@/utils/dates';
+import { onForeground } from '@/utils/foreground';
 import { request } from '@/utils/http';
 
 /** The signed-in account, at once and offline too. After a write that changes it, `invalidate(getMe)`. */
@@ -17,18 +19,29 @@ export const useMe = (): User => {
   return user;
 };
 
-/** Keeps `useMe` in step with the server. */
+export const saveProfile = async (body: Partial<Profile>): Promise<void> => {
+  setSessionUser(await request(updateMe, { body }));
+  // Matches, rankings and every row with the user's name depend on the profile.
+  invalidateAll();
+};
+
+/** Daily limits and reminders go by the account's zone. After a failure, the next return to the app tries again. */
+const followDeviceZone = (): void => {
+  const timeZone = deviceTimeZone();
+  if (useSession.getState().session?.user.timeZone !== timeZone)
+    saveProfile({ timeZone }).catch(() => undefined);
+};
+
+/** Keeps `useMe` in step with the server, and the account's time zone with the device. */
 export const useAccountSync = (): void => {
   const { data } = useRead(getMe, {});
   useEffect(() => {
     if (data) setSessionUser(data);
   }, [data]);
-};
-
-export const saveProfile = async (body: Partial<Profile>): Promise<void> => {
-  setSessionUser(await request(updateMe, { body }));
-  // Matches, rankings and every row with the user's name depend on the profile.
-  invalidateAll();
+  useEffect(() => {
+    followDeviceZone();
+    return onForeground(followDeviceZone);
+  }, []);
 };
 
 export const usePreferences = (): Read<Preferences> => useRead(getPreferences, {}, { offline: true });
