@@ -4,6 +4,7 @@ import { listGoals } from '@student-career/contract/goals';
 import type { Goal } from '@student-career/contract/goals';
 import { MAX_PAGE_SIZE } from '@student-career/contract/paging';
 import { useMemo } from 'react';
+import { create } from 'zustand';
 
 import { createAccountStore } from '@/stores/createAccountStore';
 import { hasCode, isRetryable, messageOf } from '@/utils/errors';
@@ -62,11 +63,17 @@ const exchangeEdits = async (): Promise<void> => {
   } while (nextEdit());
 };
 
+/** The last run ended with edits unsent. */
+export const useGoalSyncFailed = create(() => false);
+
 let running: Promise<void> | undefined;
 
 /** Sends the queue in order, then takes in what other devices did. One run goes at a time. */
 export const syncGoals = (): Promise<void> =>
-  (running ??= exchangeEdits().finally(() => (running = undefined)));
+  (running ??= exchangeEdits().finally(() => {
+    running = undefined;
+    useGoalSyncFailed.setState(nextEdit() !== undefined);
+  }));
 
 /** For callers with nobody to tell: after a failure the edits wait for the next try. */
 export const syncGoalsQuietly = (): void => void syncGoals().catch(() => undefined);

@@ -6,7 +6,7 @@ import dayjs from 'dayjs';
 import { getPermissionsAsync, requestPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
 
 import { goalReminders } from '@/features/goals/due';
-import { answer, pageWith, unreachable } from '@/testing/cannedServer';
+import { answer, pageWith, refuse, unreachable } from '@/testing/cannedServer';
 import { press } from '@/testing/gestures';
 import { aUser, renderApp } from '@/testing/renderApp';
 
@@ -56,6 +56,14 @@ test('a task is ticked at once with no server, and its reminder goes', async () 
       [{ content: { title: 'Due today: Chapter 3' } }],
     ]),
   );
+});
+
+test('an edit that the server cannot take yet is shown as waiting', async () => {
+  answer(listGoals, pageWith(aGoal([2])));
+  answer(updateTask, refuse('RATE_LIMITED', 'Too many requests.'));
+  await renderApp('/goals/thesis');
+  await press('Chapter 2', 'checkbox');
+  await screen.findByText(/1 change saved on this device, to sync when the server answers/);
 });
 
 test('a link to edit a goal that is gone starts no new one', async () => {
