@@ -15,3 +15,9 @@
 [aria-hidden='true'] [role='main'] {
   visibility: hidden;
 }
+
+/* A form scrolls to the first field that is wrong, and its error stands below it. */
+input,
+textarea {
+  scroll-margin-block: 56px;
+}

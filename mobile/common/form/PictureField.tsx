@@ -9,12 +9,15 @@ import FieldFrame from '@/common/form/FieldFrame';
 import UploadStatus from '@/common/form/UploadStatus';
 import { useFieldUpload } from '@/common/form/useFieldUpload';
 import type { FieldProps } from '@/common/form/useSchemaForm';
+import MediaImage from '@/common/MediaImage';
 import PhotoAccessNote from '@/common/PhotoAccessNote';
 import { usePhotoLibrary } from '@/utils/usePhotoLibrary';
 
+const WIDE = { width: '100%', aspectRatio: 2.6, borderRadius: 16 } as const;
+
 interface PictureFieldProps<Values extends FieldValues> extends FieldProps<Values> {
-  /** The name whose initials stand in while there is no picture. */
-  monogram: string;
+  /** The name whose initials stand in while there is no picture. Left out, the picture is a wide one. */
+  monogram?: string;
   square?: boolean;
 }
 
@@ -30,7 +33,8 @@ const PictureField = <Values extends FieldValues>(props: PictureFieldProps<Value
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error}>
       <View className="flex-row flex-wrap items-center gap-3">
-        <Avatar name={monogram} url={url} size={64} square={square} />
+        {monogram !== undefined && <Avatar name={monogram} url={url} size={64} square={square} />}
+        {monogram === undefined && url ? <MediaImage url={url} alt={label} style={WIDE} /> : null}
         {!photos.refused && (
           <Button
             small

@@ -40,11 +40,9 @@ const PageEditor = ({ workspace }: PageEditorProps): ReactElement => {
     >
       <PictureField square control={control} name="logoUrl" label="Logo" monogram={name} />
       <PictureField
-        square
         control={control}
         name="coverUrl"
         label="Cover"
-        monogram={name}
         hint="A wide picture for the top of the page."
       />
       <TextField control={control} name="about" label="About" {...PROSE_INPUT} />
