@@ -1,7 +1,7 @@
 import { listingSummarySchema } from '@student-career/contract/listings';
 import type { ListingStatus, ListingSummary } from '@student-career/contract/listings';
 import { sql } from 'kysely';
-import type { SelectQueryBuilder } from 'kysely';
+import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../platform/context';
 import { builtOnce } from '../platform/database/prepared';
@@ -59,8 +59,15 @@ const FIELDS = Object.keys(listingSummarySchema.fields).map(
   (name) => sql`${sql.ref(name)} as ${sql.raw(`"${name}"`)}`,
 );
 
-/** As one JSON value, which both the database and the driver handle twice as fast as rows of this width. */
-const readAmong = builtOnce((ctx, viewerId: string, ids: readonly string[]) => {
+/**
+ * The listings among `ids`, closed ones included. Drafts are left out, and hidden ones unless the viewer applied.
+ * They come as one JSON value, for `summariesById`, which is twice as fast as rows of this width.
+ */
+export const summariesAmong = (
+  ctx: Context,
+  viewerId: string,
+  ids: readonly string[],
+): RawBuilder<ListingSummary[] | null> => {
   const summaries = selectSummaries(ctx, viewerId)
     // A planner that saw how many ids there are would plan afresh each time, which costs more than the reading.
     .where(sql<boolean>`opportunities.id = any((select ${ids}::uuid[])::uuid[])`)
@@ -69,9 +76,8 @@ const readAmong = builtOnce((ctx, viewerId: string, ids: readonly string[]) => {
       sql<boolean>`(closed_by is distinct from 'moderator'
         or ${probe(sql`from applications where user_id = ${viewerId} and opportunity_id = opportunities.id`)})`,
     );
-  return sql<{ rows: ListingSummary[] | null }>`
-    select json_agg(named) as rows from (select ${sql.join(FIELDS)} from ${summaries} as summaries) as named`;
-});
+  return sql`(select json_agg(named) from (select ${sql.join(FIELDS)} from ${summaries} as summaries) as named)`;
+};
 
 /** JSON gives a time as PostgreSQL writes it. */
 const withApiTimes = (row: ListingSummary): ListingSummary =>
@@ -80,12 +86,15 @@ const withApiTimes = (row: ListingSummary): ListingSummary =>
     postedAt: row.postedAt && new Date(row.postedAt).toISOString(),
   });
 
-/** The listings among `ids`, closed ones included. Drafts are left out, and hidden ones unless the viewer applied. */
+export const summariesById = (rows?: ListingSummary[] | null): Map<string, ListingSummary> =>
+  new Map(rows?.map((row) => [row.id, withApiTimes(row)]));
+
+const readAmong = builtOnce((ctx, viewerId: string, ids: readonly string[]) =>
+  ctx.db.selectNoFrom(summariesAmong(ctx, viewerId, ids).as('rows')),
+);
+
 export const readSummaries = async (
   ctx: Context,
   viewerId: string,
   ids: readonly string[],
-): Promise<Map<string, ListingSummary>> => {
-  const [found] = await readAmong(ctx, viewerId, ids);
-  return new Map(found?.rows?.map((row) => [row.id, withApiTimes(row)]));
-};
+): Promise<Map<string, ListingSummary>> => summariesById((await readAmong(ctx, viewerId, ids))[0]?.rows);

@@ -7,8 +7,9 @@ import type { SearchCriteria, searchListings, SearchResult } from '@student-care
 import { object } from 'yup';
 
 import type { Account } from '../accounts/tables';
-import { readSummaries } from '../listings/summaries';
+import { readSummaries, summariesAmong, summariesById } from '../listings/summaries';
 import type { Context } from '../platform/context';
+import { builtOnce } from '../platform/database/prepared';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import { Refusal } from '../platform/refusal';
 import { sha256 } from '../platform/secrets';
@@ -18,7 +19,8 @@ import { impliedCriteria } from './engine/implied';
 import type { ListingIndex } from './engine/listing-index';
 import { withPhrase } from './engine/operators';
 import { search } from './engine/search';
-import { viewFor } from './live-index';
+import { liveIndex, standingColumns } from './live-index';
+import type { View } from './live-index';
 import { parseQuery } from './text/query';
 
 const cursorSchema = object({
@@ -50,24 +52,32 @@ const findPhrases = async (index: ListingIndex, { q = '' }: SearchCriteria): Pro
   }
 };
 
-/** The rows for what the index found, in order. The database has the last word on what is still open. */
-export const readOpen = async (ctx: Context, viewerId: string, ids: string[]): Promise<ListingSummary[]> => {
-  if (ids.length === 0) return [];
-  const rows = await readSummaries(ctx, viewerId, ids);
-  return ids.flatMap((id) => rows.get(id) ?? []).filter(({ status }) => status === 'open');
-};
+/** The database has the last word on what is still open. */
+const openInOrder = (ids: string[], rows: Map<string, ListingSummary>): ListingSummary[] =>
+  ids.flatMap((id) => rows.get(id) ?? []).filter(({ status }) => status === 'open');
 
-export const findListings = async (
+/** The rows for what the index found. */
+export const readOpen = async (ctx: Context, viewerId: string, ids: string[]): Promise<ListingSummary[]> =>
+  ids.length === 0 ? [] : openInOrder(ids, await readSummaries(ctx, viewerId, ids));
+
+const readPage = builtOnce((ctx, viewerId: string, ids: string[], position: string | null) =>
+  ctx.db.selectNoFrom([
+    summariesAmong(ctx, viewerId, ids).as('rows'),
+    ...standingColumns(position, viewerId),
+  ]),
+);
+
+const searchIn = async (
   ctx: Context,
+  { index, hidden, position }: View,
   viewer: Account,
   { cursor, limit, sort, ...criteria }: QueryOf<typeof searchListings>,
-): Promise<SearchResult> => {
+): Promise<{ result: SearchResult; isViewCurrent: boolean }> => {
   const asked = sha256(`${sort} ${criteria.q ?? ''}`).slice(0, 8);
   const bookmark = decodeCursor(cursor, cursorSchema);
   if (bookmark && bookmark.asked !== asked)
     throw new Refusal('INVALID_INPUT', 'That cursor belongs to another search.');
 
-  const { index, hidden } = await viewFor(ctx, viewer.id);
   checkCriteria(index, criteria);
   await findPhrases(index, criteria);
   // Asking for an organisation by id overrules having hidden it.
@@ -77,11 +87,14 @@ export const findListings = async (
 
   const ids = hits.map(({ id }) => id);
   // By the next turn the query has been sent.
-  const [rows, counts] = await Promise.all([readOpen(ctx, viewer.id, ids), nextTurn().then(count)]);
+  const [[page], counts] = await Promise.all([
+    readPage(ctx, viewer.id, ids, position),
+    nextTurn().then(count),
+  ]);
   const highlight = highlighter(found);
   const near = new Set(hits.filter((hit) => hit.near).map(({ id }) => id));
-  return {
-    items: rows.map((row) =>
+  const result = {
+    items: openInOrder(ids, summariesById(page?.rows)).map((row) =>
       Object.assign(row, { highlights: highlight(row.title), near: near.has(row.id) }),
     ),
     nextCursor: next && encodeCursor({ asked, ...next }),
@@ -92,4 +105,17 @@ export const findListings = async (
     correctedQuery: correctedQuery(criteria.q ?? '', found),
     implied: impliedCriteria(index, criteria),
   };
+  return { result, isViewCurrent: page?.behind === false && String(page.hidden) === String(hidden) };
+};
+
+/** Usually nothing has changed since the last search, and the query that reads the rows can confirm it. */
+export const findListings = async (
+  ctx: Context,
+  viewer: Account,
+  query: QueryOf<typeof searchListings>,
+): Promise<SearchResult> => {
+  const live = await liveIndex(ctx);
+  const guessed = await searchIn(ctx, live.guessViewFor(viewer.id), viewer, query);
+  if (guessed.isViewCurrent) return guessed.result;
+  return (await searchIn(ctx, await live.viewFor(viewer.id), viewer, query)).result;
 };

@@ -2,6 +2,8 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { sql } from 'kysely';
+import type { AliasedRawBuilder } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 import { perServer } from '../platform/context';
 import type { Context } from '../platform/context';
@@ -17,16 +19,31 @@ const POLL_MS = 1000;
 const LONGEST_WAIT_MS = 1000;
 /** Fewer changes than this are quicker to redo than a snapshot or a rebuild is to make. */
 const MANY_CHANGES = 1000;
+/** Ids, over all accounts. */
+const REMEMBERED_HIDDEN = 100_000;
 
 export const snapshotPath = (ctx: Context): string => join(ctx.config.dataDir, 'search.snapshot');
 
-const readStanding = builtOnce((ctx, position: string | null, userId: string | null) => {
+/** The index as one account searches it. */
+export interface View extends Replica {
+  hidden: string[];
+}
+
+/** Whether the log has changes past `position`, and what the account has hidden now. */
+export const standingColumns = (
+  position: string | null,
+  userId: string | null,
+): [AliasedRawBuilder<boolean, 'behind'>, AliasedRawBuilder<string[], 'hidden'>] => {
   const hidden = sql`select coalesce(opportunity_id, org_id) from hidden_from_search where user_id = ${userId}`;
-  return ctx.db.selectNoFrom([
+  return [
     sql<boolean>`exists (select from search_changes where ${loggedSince(position)})`.as('behind'),
     sql<string[]>`array(${hidden})`.as('hidden'),
-  ]);
-});
+  ];
+};
+
+const readStanding = builtOnce((ctx, position: string | null, userId: string | null) =>
+  ctx.db.selectNoFrom(standingColumns(position, userId)),
+);
 
 /** This process's index, kept current. */
 export class LiveIndex {
@@ -34,6 +51,10 @@ export class LiveIndex {
   private running: Promise<unknown> = Promise.resolve();
   private queued: Promise<number> | undefined;
   private unsaved = 0;
+  private readonly lastHidden = new LRUCache<string, string[]>({
+    maxSize: REMEMBERED_HIDDEN,
+    sizeCalculation: (ids) => ids.length + 1,
+  });
 
   private constructor(
     private readonly ctx: Context,
@@ -60,10 +81,16 @@ export class LiveIndex {
    * The index, holding whatever was committed before the call, and what an account has hidden from it.
    * One query asks both. Never call it inside a transaction.
    */
-  async viewFor(userId: string | null): Promise<{ index: ListingIndex; hidden: string[] }> {
+  async viewFor(userId: string | null): Promise<View> {
     const [{ behind = true, hidden = [] } = {}] = await readStanding(this.ctx, this.replica.position, userId);
     if (behind) await Promise.race([this.refresh(), sleep(LONGEST_WAIT_MS, null, { ref: false })]);
-    return { index: this.replica.index, hidden };
+    if (userId) this.lastHidden.set(userId, hidden);
+    return { ...this.replica, hidden };
+  }
+
+  /** The view that `viewFor` would most likely give, with no query. Check it with `standingColumns`. */
+  guessViewFor(userId: string): View {
+    return { ...this.replica, hidden: this.lastHidden.get(userId) ?? [] };
   }
 
   /** Readings take turns. One that has begun may have missed the caller's change, so callers share the next. */
@@ -120,5 +147,5 @@ export class LiveIndex {
 
 export const liveIndex = perServer((ctx) => LiveIndex.start(ctx));
 
-export const viewFor = async (ctx: Context, userId: string | null): ReturnType<LiveIndex['viewFor']> =>
+export const viewFor = async (ctx: Context, userId: string | null): Promise<View> =>
   (await liveIndex(ctx)).viewFor(userId);
