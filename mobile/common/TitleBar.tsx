@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { use, useCallback } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,24 +14,24 @@ interface TitleBarProps {
   subtitle?: string;
   /** IconButtons. */
   actions?: ReactNode;
-  /** Where Back leads when the screen was opened by a link. */
+  /** Where Back leads, Android's button included, when the screen was opened by a link. */
   backTo?: string;
-  /** Replaces going back, Android's button included, as between the steps of one screen. */
+  /** Replaces going back, as between the steps of one screen. */
   onBack?: () => void;
 }
 
 /** The header of an inner screen. */
 const TitleBar = ({ title, subtitle, actions, backTo, onBack }: TitleBarProps): ReactElement => {
   const inPane = use(InsidePane);
-  useHardwareBack(onBack);
+  const leave = useCallback(() => goBack(backTo), [backTo]);
+  const back = onBack ?? leave;
+  useHardwareBack(inPane ? undefined : back);
   usePageTitle(inPane ? undefined : title);
 
   return (
     <View className="min-h-14 flex-row items-center px-2">
       <View className="min-w-11 shrink-0 grow basis-0">
-        {!inPane && (
-          <IconButton icon="chevron-back" label="Back" onPress={onBack ?? (() => goBack(backTo))} />
-        )}
+        {!inPane && <IconButton icon="chevron-back" label="Back" onPress={back} />}
       </View>
       <View className={`shrink px-1 ${actions ? 'max-w-[54%]' : ''}`}>
         {title ? (
