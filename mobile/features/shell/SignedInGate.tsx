@@ -7,6 +7,14 @@ import Background from '@/features/shell/Background';
 import { returnTo } from '@/features/shell/returnTo';
 import { useSession } from '@/stores/session';
 
+/** Made once, since the gate draws again at every change of address. */
+const INSIDE = (
+  <>
+    <Stack screenOptions={{ headerShown: false }} />
+    <Background />
+  </>
+);
+
 /** Guards every route under app/(signed-in). */
 const SignedInGate = (): ReactElement => {
   const userId = useSession((state) => state.session?.user.id);
@@ -18,12 +26,7 @@ const SignedInGate = (): ReactElement => {
   useEffect(() => returnTo(resumeAt), [resumeAt]);
 
   if (!admitted) return <Redirect href={userId ? '/setup' : '/welcome'} />;
-  return (
-    <ReadCache key={userId}>
-      <Stack screenOptions={{ headerShown: false }} />
-      <Background />
-    </ReadCache>
-  );
+  return <ReadCache key={userId}>{INSIDE}</ReadCache>;
 };
 
 export default SignedInGate;
