@@ -5,8 +5,8 @@ import type { ClaimForm } from '@student-career/contract/claims';
 import { useEffect } from 'react';
 
 import { invalidate, invalidateAll, patchReads } from '@/api/invalidate';
+import type { ReadState } from '@/api/readState';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { setSessionUser, useSession } from '@/stores/session';
 import { deviceTimeZone } from '@/utils/dates';
 import { onForeground } from '@/utils/foreground';
@@ -44,7 +44,7 @@ export const useAccountSync = (): void => {
   }, []);
 };
 
-export const usePreferences = (): Read<Preferences> => useRead(getPreferences, {}, { offline: true });
+export const usePreferences = (): ReadState<Preferences> => useRead(getPreferences, {}, { offline: true });
 
 export const savePreferences = async (body: Partial<Preferences>): Promise<void> => {
   const saved = await request(updatePreferences, { body });

@@ -10,10 +10,10 @@ import type { Applicant, ApplicantFilter, ProspectFilter } from '@student-career
 import { MAX_PAGE_SIZE } from '@student-career/contract/paging';
 
 import { invalidateAll } from '@/api/invalidate';
+import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { today } from '@/utils/dates';
 import { request } from '@/utils/http';
 import { saveFile } from '@/utils/saveFile';
@@ -23,7 +23,7 @@ import { saveFile } from '@/utils/saveFile';
 export const useApplicants = (query: ApplicantFilter): ListOf<typeof listApplicants> =>
   useList(listApplicants, { query });
 
-export const useApplicant = (id: string): Read<Applicant> => useRead(getApplicant, { params: { id } });
+export const useApplicant = (id: string): ReadState<Applicant> => useRead(getApplicant, { params: { id } });
 
 export const useProspects = (query: ProspectFilter): ListOf<typeof listProspects> =>
   useList(listProspects, { query }, { keepPrevious: true });

@@ -14,10 +14,10 @@ import { listReminders, listSaved } from '@student-career/contract/saved';
 
 import { invalidate } from '@/api/invalidate';
 import { markListing } from '@/api/listings';
+import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { refreshCoins } from '@/api/wallet';
 import { request } from '@/utils/http';
 
@@ -27,10 +27,11 @@ export const useApplications = (): ListOf<typeof listApplications> =>
 export const useBoostableApplications = (): ListOf<typeof listApplications> =>
   useList(listApplications, { query: { boostable: true } });
 
-export const useApplication = (id: string): Read<Application> =>
+export const useApplication = (id: string): ReadState<Application> =>
   useRead(getApplication, { params: { id } }, { offline: true });
 
-export const useApplyContext = (): Read<ResponseOf<typeof getApplyContext>> => useRead(getApplyContext, {});
+export const useApplyContext = (): ReadState<ResponseOf<typeof getApplyContext>> =>
+  useRead(getApplyContext, {});
 
 /** Also after a refusal, which often means that another device has spent the coins or the last slot. */
 const refreshApplications = (): void => {

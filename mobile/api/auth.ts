@@ -1,15 +1,15 @@
 import * as auth from '@student-career/contract/auth';
 import type { BodyOf, ResponseOf } from '@student-career/contract/endpoint';
 
+import type { ReadState } from '@/api/readState';
 import { dropAllReads } from '@/api/savedReads';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { endSession, startSession } from '@/stores/session';
 import { request } from '@/utils/http';
 
 export type SignInOptions = ResponseOf<typeof auth.getSignInOptions>;
 
-export const useSignInOptions = (): Read<SignInOptions> => useRead(auth.getSignInOptions, {});
+export const useSignInOptions = (): ReadState<SignInOptions> => useRead(auth.getSignInOptions, {});
 
 /** In local mode the link's token comes back, so that no mail is needed. */
 export const sendSignInMail = async (email: string): Promise<string | undefined> =>

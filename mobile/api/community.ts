@@ -13,10 +13,10 @@ import {
 import type { NewPost, Post } from '@student-career/contract/community';
 
 import { invalidate, patchReads } from '@/api/invalidate';
+import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { request } from '@/utils/http';
 
 export type PagedPosts = ListOf<typeof listFeed>;
@@ -27,7 +27,7 @@ export const useFeed = (): PagedPosts => useList(listFeed, {}, { offline: true }
 
 export const usePostsBy = (id: string): PagedPosts => useList(listPostsBy, { params: { id } });
 
-export const usePost = (id: string): Read<Post> => useRead(getPost, { params: { id } });
+export const usePost = (id: string): ReadState<Post> => useRead(getPost, { params: { id } });
 
 export const useComments = (id: string): ListOf<typeof listComments> =>
   useList(listComments, { params: { id } });

@@ -11,15 +11,15 @@ import { useEffect } from 'react';
 
 import { useMe } from '@/api/account';
 import { invalidate, invalidateAll, patchReads } from '@/api/invalidate';
+import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { setSessionUser } from '@/stores/session';
 import { request } from '@/utils/http';
 
 /** The organisation that the console shows. It waits for ever where the account has none. */
-export const useWorkspace = (): Read<Workspace> => {
+export const useWorkspace = (): ReadState<Workspace> => {
   const { orgId } = useMe();
   return useRead(getWorkspace, orgId ? { params: { id: orgId } } : null);
 };

@@ -13,10 +13,10 @@ import type { QueryOf } from '@student-career/contract/endpoint';
 import { closeListing, renewListings } from '@student-career/contract/listings';
 
 import { invalidate, invalidateAll, patchReads } from '@/api/invalidate';
+import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { request } from '@/utils/http';
 
 export const useManagedListings = (
@@ -25,7 +25,7 @@ export const useManagedListings = (
 ): ListOf<typeof listManagedListings> =>
   useList(listManagedListings, { params: { id: orgId }, query }, { keepPrevious: true });
 
-export const useManagedListing = (id: string | undefined): Read<ManagedListing> =>
+export const useManagedListing = (id: string | undefined): ReadState<ManagedListing> =>
   useRead(getManagedListing, id ? { params: { id } } : null);
 
 /** A listing also shows in Search, Saved and chats, so a change refreshes everything on screen. */

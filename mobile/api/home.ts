@@ -2,9 +2,9 @@ import { getHome } from '@student-career/contract/home';
 import type { Home } from '@student-career/contract/home';
 import { useIsFocused } from 'expo-router';
 
+import type { ReadState } from '@/api/readState';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 
 /** Almost any write changes Home, so it is fetched each time that it comes into view, and only then. */
-export const useHome = (): Read<Home> =>
+export const useHome = (): ReadState<Home> =>
   useRead(getHome, useIsFocused() ? {} : null, { offline: true, keepPrevious: true });

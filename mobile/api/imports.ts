@@ -7,7 +7,7 @@ import useSWR from 'swr';
 import { invalidateAll } from '@/api/invalidate';
 import { postFile } from '@/api/media';
 import { SWR_OPTIONS } from '@/api/readState';
-import type { Read } from '@/api/useRead';
+import type { ReadState } from '@/api/readState';
 import type { ApiError } from '@/utils/errors';
 import { client } from '@/utils/http';
 import type { PickedFile } from '@/utils/pickFiles';
@@ -22,7 +22,7 @@ const pathOf = ({ path }: Endpoint, { orgId, query }: ImportRequest): string =>
   client.getUri({ baseURL: '', url: fillPath(path, { id: orgId }), params: query });
 
 /** The server keeps nothing between previews, so each change of a setting sends the file again. */
-export const useImportPreview = (upload: ImportRequest): Read<ImportPreview> & { busy: boolean } => {
+export const useImportPreview = (upload: ImportRequest): ReadState<ImportPreview> & { busy: boolean } => {
   const path = pathOf(previewImport, upload);
   const { data, error, isValidating, mutate } = useSWR<ImportPreview, ApiError>(
     [path, upload.file.uri],

@@ -3,15 +3,15 @@ import { createAttempt, getActivity, listActivities } from '@student-career/cont
 import type { Activity, Attempt } from '@student-career/contract/learning';
 
 import { invalidate } from '@/api/invalidate';
+import type { ReadState } from '@/api/readState';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { refreshCoins } from '@/api/wallet';
 import { request } from '@/utils/http';
 
-export const useActivities = (): Read<ResponseOf<typeof listActivities>> =>
+export const useActivities = (): ReadState<ResponseOf<typeof listActivities>> =>
   useRead(listActivities, {}, { offline: true });
 
-export const useActivity = (slug: string): Read<Activity> => useRead(getActivity, { params: { slug } });
+export const useActivity = (slug: string): ReadState<Activity> => useRead(getActivity, { params: { slug } });
 
 export const handIn = async (slug: string, answers: number[]): Promise<Attempt> => {
   const attempt = await request(createAttempt, { params: { slug }, body: { answers } });

@@ -9,8 +9,8 @@ import { listSimilar, searchListings } from '@student-career/contract/search';
 import { create } from 'zustand';
 
 import { patchReads } from '@/api/invalidate';
+import type { ReadState } from '@/api/readState';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { onAccountChange } from '@/utils/accountStorage';
 import { request } from '@/utils/http';
 
@@ -28,10 +28,10 @@ export const rememberSummary = (row: ListingSummary): void => useTappedRow.setSt
 export const useRememberedSummary = (id: string): ListingSummary | undefined =>
   useTappedRow(({ row }) => (row?.id === id ? row : undefined));
 
-export const useListing = (id: string | undefined): Read<Listing> =>
+export const useListing = (id: string | undefined): ReadState<Listing> =>
   useRead(getListing, id ? { params: { id } } : null, { offline: true });
 
-export const useProgramCosts = (id: string): Read<ResponseOf<typeof getProgramCosts>> =>
+export const useProgramCosts = (id: string): ReadState<ResponseOf<typeof getProgramCosts>> =>
   useRead(getProgramCosts, { params: { id } }, { offline: true });
 
 export const useSimilarListings = (id: string): ListingSummary[] =>

@@ -12,10 +12,10 @@ import {
 import type { PersonProfile } from '@student-career/contract/people';
 
 import { invalidateAll } from '@/api/invalidate';
+import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { request } from '@/utils/http';
 
 type PeopleList = ListOf<typeof searchPeople>;
@@ -23,7 +23,7 @@ type PeopleList = ListOf<typeof searchPeople>;
 export const usePeopleSearch = (q: string): PeopleList =>
   useList(searchPeople, { query: { q } }, { keepPrevious: true });
 
-export const usePerson = (id: string): Read<PersonProfile> => useRead(getPerson, { params: { id } });
+export const usePerson = (id: string): ReadState<PersonProfile> => useRead(getPerson, { params: { id } });
 
 export const useFollowing = (): PeopleList => useList(listFollowing, {});
 

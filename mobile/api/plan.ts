@@ -4,14 +4,14 @@ import type { Plan } from '@student-career/contract/plan';
 import useSWR from 'swr';
 
 import { invalidate, invalidateAll } from '@/api/invalidate';
+import type { ReadState } from '@/api/readState';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { setSessionUser } from '@/stores/session';
 import { billingFor } from '@/utils/billing';
 import type { Billing, Offer } from '@/utils/billing';
 import { request } from '@/utils/http';
 
-export const usePlan = (): Read<Plan> => useRead(getPlan, {}, { offline: true });
+export const usePlan = (): ReadState<Plan> => useRead(getPlan, {}, { offline: true });
 
 export const useOffer = (billing: Billing): Offer | undefined =>
   useSWR('premium-offer', billing.getOffer).data;

@@ -10,10 +10,10 @@ import type { Organisation, OrganisationSummary } from '@student-career/contract
 import { MAX_QUERY_LENGTH } from '@student-career/contract/search';
 
 import { invalidate, patchReads } from '@/api/invalidate';
+import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import type { Read } from '@/api/useRead';
 import { request } from '@/utils/http';
 
 export type UniversityResults = ListOf<typeof searchUniversities>;
@@ -30,7 +30,7 @@ export const useUniversitiesNamed = (typed: string): OrganisationSummary[] => {
   return typed ? (found?.items ?? []) : [];
 };
 
-export const useOrganisation = (id: string | undefined): Read<Organisation> =>
+export const useOrganisation = (id: string | undefined): ReadState<Organisation> =>
   useRead(getOrganisation, id ? { params: { id } } : null, { offline: true });
 
 export const useSavedUniversities = (): ListOf<typeof listSavedUniversities> =>

@@ -8,14 +8,12 @@ import { isRetryable } from '@/utils/errors';
 import type { ApiError } from '@/utils/errors';
 import { requestLoosely } from '@/utils/http';
 
-export type Read<Data> = ReadState<Data>;
-
 /** One GET. Pass `{}` where the endpoint takes nothing, and `null` to wait. */
 export const useRead = <E extends Endpoint>(
   endpoint: E,
   input: InputOf<E> | null,
   { offline = false, keepPrevious = false }: ReadOptions = {},
-): Read<ResponseOf<E>> => {
+): ReadState<ResponseOf<E>> => {
   type Data = ResponseOf<E>;
   const key = input && readKey(endpoint, input);
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import type { Read } from '@/api/useRead';
+import type { ReadState } from '@/api/readState';
 import ReadView from '@/common/ReadView';
 import Screen from '@/common/Screen';
 import TitleBar from '@/common/TitleBar';
 
 interface LoadedProps<Data> {
   title: string;
-  read: Read<Data>;
+  read: ReadState<Data>;
   /** A whole screen, such as a form that needs its values before it can start. */
   children: (data: Data) => ReactElement;
 }
