@@ -87,7 +87,11 @@ test('the keyboard alone signs up, finds a listing, applies and writes to its ow
   await expect(page.getByRole('checkbox', { name: 'Data and AI' })).toBeChecked();
   await press(button('Finish'));
 
-  await press(page.getByRole('tab', { name: 'Search' }), 'Space');
+  await expect(page.getByRole('heading', { name: 'Hi, Kaito' })).toBeVisible();
+  await keyboard.press('Shift+Tab');
+  await expect(page.getByRole('tab', { name: 'More' })).toBeFocused();
+  await tabTo(page, page.getByRole('tab', { name: 'Search' }), 'Shift+Tab');
+  await keyboard.press('Space');
   await expect(page).toHaveTitle('Search · Student Career');
   await press(page.getByRole('tab', { name: 'Internships' }));
   await tabTo(page, page.getByRole('searchbox'), 'Shift+Tab');

@@ -32,7 +32,7 @@ const MainTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElem
   };
 
   return (
-    <View className={current?.ground}>
+    <View role="navigation" className={`overflow-hidden web:order-last ${current?.ground}`}>
       <View
         className="-mx-px rounded-t-[25px] border border-b-0 border-line bg-surface"
         style={{ paddingBottom: Math.max(insets.bottom, 6) }}
