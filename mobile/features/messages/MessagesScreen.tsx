@@ -1,7 +1,9 @@
 import type { InboxFilter } from '@student-career/contract/chat';
 import { selectRequestCount } from '@student-career/contract/chat-sync/select';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { UUID_PATTERN } from '@student-career/contract/fields';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import type { NavigationProp } from 'expo-router/react-navigation';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useChat } from '@/api/chatEngine';
@@ -27,9 +29,17 @@ const ACTIONS = (
   </>
 );
 
+/** The thread that a wide window shows beside the list. The address holds it, so a reload keeps it. */
+const useOpenThread = (): [string | undefined, (id: string | undefined) => void] => {
+  const { open = '' } = useLocalSearchParams<{ open?: string }>();
+  const navigation = useNavigation<NavigationProp<{ messages: { open?: string } }, 'messages'>>();
+  const change = useCallback((id: string | undefined) => navigation.setParams({ open: id }), [navigation]);
+  return [UUID_PATTERN.test(open) ? open : undefined, change];
+};
+
 const MessagesScreen = (): ReactElement => {
   const [tab, setTab] = useState<Tab>('all');
-  const [openId, setOpenId] = useState<string>();
+  const [openId, setOpenId] = useOpenThread();
   const requests = useChat(selectRequestCount);
   const isWide = useIsWide();
 
