@@ -16,6 +16,11 @@
   visibility: hidden;
 }
 
+/* As on a phone, text that may shrink can be narrower than its longest word, which then breaks. */
+:where(.shrink, .flex-1) {
+  min-width: 0;
+}
+
 /* A form scrolls to the first field that is wrong, and its error stands below it. */
 input,
 textarea {

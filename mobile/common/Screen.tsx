@@ -36,6 +36,7 @@ const Screen = (props: ScreenProps): ReactElement => {
   const refreshControl = useRefreshControl(onRefresh);
   const frame = useScreenFocus();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const column = `w-full self-center ${wide || inPane ? 'max-w-[1200px]' : 'max-w-[720px]'}`;
 
   const safeArea = {
     paddingTop: insets.top,
@@ -53,7 +54,7 @@ const Screen = (props: ScreenProps): ReactElement => {
       style={inPane ? undefined : safeArea}
     >
       {!inPane && <OfflineBanner />}
-      <View className={`w-full flex-1 self-center ${wide || inPane ? 'max-w-[1200px]' : 'max-w-[720px]'}`}>
+      <View className={`flex-1 ${column}`}>
         {header}
         {scroll ? (
           <ScrollView
@@ -67,8 +68,12 @@ const Screen = (props: ScreenProps): ReactElement => {
         ) : (
           <View className={`flex-1 ${className}`}>{children}</View>
         )}
-        {footer ? <View className="gap-2 border-t border-line bg-surface px-5 py-3">{footer}</View> : null}
       </View>
+      {footer ? (
+        <View className="bg-surface">
+          <View className={`gap-2 border-t border-line px-5 py-3 ${column}`}>{footer}</View>
+        </View>
+      ) : null}
     </View>
   );
 };

@@ -33,14 +33,12 @@ const MoneyFields = ({ control, kind }: SectionProps): ReactElement => {
           <View className="flex-1">
             <NumberField decimal control={control} name={`${name}.max`} label="Up to" />
           </View>
-          <View className="flex-1">
-            <TextField control={control} name={`${name}.currency`} label="Currency" {...CURRENCY_INPUT} />
-          </View>
         </View>
         <AppText variant="detail" color="muted">
           For one exact amount, enter it in both.
         </AppText>
       </View>
+      <TextField control={control} name={`${name}.currency`} label="Currency" {...CURRENCY_INPUT} />
       <ChoiceField
         clearable={name !== 'pay'}
         control={control}
