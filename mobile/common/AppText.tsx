@@ -6,7 +6,7 @@ import type { TextProps, TextStyle } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { MAX_FONT_SCALE, REM, TYPE_SCALE } from '@/constants/typography';
 import type { FontWeight, TextVariant } from '@/constants/typography';
-import { LARGE_TEXT } from '@/utils/largeText';
+import { useLargeText } from '@/utils/largeText';
 
 export type TextColor = Extract<
   ColorName,
@@ -68,14 +68,14 @@ const AppText = ({
   numberOfLines,
   ...rest
 }: AppTextProps): ReactElement => {
+  const largeText = useLargeText();
   const nested = use(InsideText);
   const size = variant ?? (nested ? undefined : 'body');
   const family = weight ?? (size && TYPE_SCALE[size].weight);
   const shade = color ?? (nested ? undefined : 'ink');
   const classes = [size && SIZES[size], family && WEIGHTS[family], shade && COLORS[shade], className];
   // Large text gets twice the lines, so that it says as much.
-  const lines =
-    LARGE_TEXT && numberOfLines && !rest.maxFontSizeMultiplier ? numberOfLines * 2 : numberOfLines;
+  const lines = largeText && numberOfLines && !rest.maxFontSizeMultiplier ? numberOfLines * 2 : numberOfLines;
   const cap = Platform.OS === 'web' && rest.maxFontSizeMultiplier;
 
   return (

@@ -6,10 +6,7 @@ import Avatar from '@/common/Avatar';
 import IconButton from '@/common/IconButton';
 import Touchable from '@/common/Touchable';
 import { NOT_STATED } from '@/constants/labels';
-import { LARGE_TEXT } from '@/utils/largeText';
-
-/** Wide enough for an amount of money in large text. */
-const COLUMN = LARGE_TEXT ? 'w-44' : 'flex-1';
+import { useLargeText } from '@/utils/largeText';
 
 interface ComparedColumn {
   id: string;
@@ -35,44 +32,52 @@ interface ComparisonTableProps {
 }
 
 /** Each label sits above its row and not beside it, so that three columns fit on a phone. */
-const Table = ({ columns, rows }: ComparisonTableProps): ReactElement => (
-  <View role="table">
-    <View role="row" className="flex-row gap-3 pb-3">
-      {columns.map(({ id, title, orgName, logoUrl, onOpen, onRemove }) => (
-        <View key={id} role="columnheader" className={COLUMN}>
-          <Touchable onPress={onOpen} className="gap-2">
-            <Avatar square name={orgName} url={logoUrl} />
-            <AppText variant="small" weight="semibold" numberOfLines={6}>
-              {title}
-            </AppText>
-          </Touchable>
-          <View className="absolute left-12 top-0">
-            <IconButton icon="close" label={`Remove ${title}`} color="muted" size={18} onPress={onRemove} />
+const Table = ({ columns, rows }: ComparisonTableProps): ReactElement => {
+  // Wide enough for an amount of money in large text.
+  const column = useLargeText() ? 'w-44' : 'flex-1';
+  return (
+    <View role="table">
+      <View role="row" className="flex-row gap-3 pb-3">
+        {columns.map(({ id, title, orgName, logoUrl, onOpen, onRemove }) => (
+          <View key={id} role="columnheader" className={column}>
+            <Touchable onPress={onOpen} className="gap-2">
+              <Avatar square name={orgName} url={logoUrl} />
+              <AppText variant="small" weight="semibold" numberOfLines={6}>
+                {title}
+              </AppText>
+            </Touchable>
+            <View className="absolute left-12 top-0">
+              <IconButton icon="close" label={`Remove ${title}`} color="muted" size={18} onPress={onRemove} />
+            </View>
+          </View>
+        ))}
+      </View>
+      {rows.map(({ label, cells, long }) => (
+        <View key={label} role="rowgroup" className="gap-1 border-t border-line py-3">
+          <AppText variant="detail" color="muted">
+            {label}
+          </AppText>
+          <View role="row" aria-label={label} className="flex-row gap-3">
+            {cells.map((cell, index) => (
+              <View key={columns[index]?.id} role="cell" className={column}>
+                <AppText
+                  variant={long ? 'detail' : 'small'}
+                  color={cell === null ? 'muted' : 'ink'}
+                  selectable
+                >
+                  {cell ?? NOT_STATED}
+                </AppText>
+              </View>
+            ))}
           </View>
         </View>
       ))}
     </View>
-    {rows.map(({ label, cells, long }) => (
-      <View key={label} role="rowgroup" className="gap-1 border-t border-line py-3">
-        <AppText variant="detail" color="muted">
-          {label}
-        </AppText>
-        <View role="row" aria-label={label} className="flex-row gap-3">
-          {cells.map((cell, index) => (
-            <View key={columns[index]?.id} role="cell" className={COLUMN}>
-              <AppText variant={long ? 'detail' : 'small'} color={cell === null ? 'muted' : 'ink'} selectable>
-                {cell ?? NOT_STATED}
-              </AppText>
-            </View>
-          ))}
-        </View>
-      </View>
-    ))}
-  </View>
-);
+  );
+};
 
 const ComparisonTable = (props: ComparisonTableProps): ReactElement =>
-  LARGE_TEXT ? (
+  useLargeText() ? (
     <ScrollView horizontal>
       <Table {...props} />
     </ScrollView>

@@ -5,7 +5,7 @@ import AppText from '@/common/AppText';
 import { TONES } from '@/common/tones';
 import Touchable from '@/common/Touchable';
 import type { Tone } from '@/constants/colors';
-import { LARGE_TEXT } from '@/utils/largeText';
+import { useLargeText } from '@/utils/largeText';
 
 interface NoticeProps {
   tone?: Tone;
@@ -14,22 +14,25 @@ interface NoticeProps {
 }
 
 /** A sentence on a tinted ground: a warning, a refusal or an explanation. */
-const Notice = ({ tone = 'neutral', action, children }: NoticeProps): ReactElement => (
-  <View
-    role={tone === 'danger' ? 'alert' : undefined}
-    className={`rounded-xl ${LARGE_TEXT ? 'items-start' : 'flex-row items-center'} ${TONES[tone].ground}`}
-  >
-    <AppText variant="small" color={TONES[tone].text} className="shrink grow px-3.5 py-3">
-      {children}
-    </AppText>
-    {action && (
-      <Touchable onPress={() => action.onPress()} className="min-h-11 justify-center px-3.5">
-        <AppText variant="small" weight="bold" color={TONES[tone].text}>
-          {action.label}
-        </AppText>
-      </Touchable>
-    )}
-  </View>
-);
+const Notice = ({ tone = 'neutral', action, children }: NoticeProps): ReactElement => {
+  const layout = useLargeText() ? 'items-start' : 'flex-row items-center';
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      className={`rounded-xl ${layout} ${TONES[tone].ground}`}
+    >
+      <AppText variant="small" color={TONES[tone].text} className="shrink grow px-3.5 py-3">
+        {children}
+      </AppText>
+      {action && (
+        <Touchable onPress={() => action.onPress()} className="min-h-11 justify-center px-3.5">
+          <AppText variant="small" weight="bold" color={TONES[tone].text}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+};
 
 export default Notice;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import AppText from '@/common/AppText';
 import Icon from '@/common/Icon';
 import Touchable from '@/common/Touchable';
-import { LARGE_TEXT } from '@/utils/largeText';
+import { useLargeText } from '@/utils/largeText';
 
 const TILES = [
   { label: 'Applications', icon: 'document-text', color: 'info', route: '/applications' },
@@ -13,21 +13,24 @@ const TILES = [
   { label: 'Goals', icon: 'flag', color: 'warn', route: '/goals' },
 ] as const;
 
-const Shortcuts = (): ReactElement => (
-  <View className={`gap-2.5 ${LARGE_TEXT ? '' : 'flex-row'}`}>
-    {TILES.map(({ label, icon, color, route }) => (
-      <Touchable
-        key={route}
-        onPress={() => router.push(route)}
-        className={`min-h-[82px] items-center justify-center gap-1 rounded-2xl bg-surface px-1 py-2 ${LARGE_TEXT ? '' : 'flex-1'}`}
-      >
-        <Icon name={icon} size={26} color={color} />
-        <AppText variant="detail" weight="semibold" className="text-center">
-          {label}
-        </AppText>
-      </Touchable>
-    ))}
-  </View>
-);
+const Shortcuts = (): ReactElement => {
+  const largeText = useLargeText();
+  return (
+    <View className={`gap-2.5 ${largeText ? '' : 'flex-row'}`}>
+      {TILES.map(({ label, icon, color, route }) => (
+        <Touchable
+          key={route}
+          onPress={() => router.push(route)}
+          className={`min-h-[82px] items-center justify-center gap-1 rounded-2xl bg-surface px-1 py-2 ${largeText ? '' : 'flex-1'}`}
+        >
+          <Icon name={icon} size={26} color={color} />
+          <AppText variant="detail" weight="semibold" className="text-center">
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+};
 
 export default Shortcuts;

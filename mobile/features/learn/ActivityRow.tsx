@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import Row from '@/common/Row';
 import Tag from '@/common/Tag';
 import { effortText, rewardText } from '@/features/learn/wording';
-import { LARGE_TEXT } from '@/utils/largeText';
+import { useLargeText } from '@/utils/largeText';
 import { dotted } from '@/utils/words';
 
 const PERIOD_LABELS = { none: null, daily: 'Today', monthly: 'This month' };
@@ -24,20 +24,23 @@ interface ActivityRowProps {
   hidePeriod?: boolean;
 }
 
-const ActivityRow = ({ activity, hidePeriod }: ActivityRowProps): ReactElement => (
-  <Row
-    bare
-    title={activity.title}
-    detail={dotted(
-      !hidePeriod && PERIOD_LABELS[activity.period],
-      activity.tier === 'advanced' && 'Advanced',
-      effortText(activity),
-    )}
-    trailing={!LARGE_TEXT && drawTag(activity)}
-    onPress={() => router.push(`/learn/${activity.id}`)}
-  >
-    {LARGE_TEXT && <View className="flex-row">{drawTag(activity)}</View>}
-  </Row>
-);
+const ActivityRow = ({ activity, hidePeriod }: ActivityRowProps): ReactElement => {
+  const largeText = useLargeText();
+  return (
+    <Row
+      bare
+      title={activity.title}
+      detail={dotted(
+        !hidePeriod && PERIOD_LABELS[activity.period],
+        activity.tier === 'advanced' && 'Advanced',
+        effortText(activity),
+      )}
+      trailing={!largeText && drawTag(activity)}
+      onPress={() => router.push(`/learn/${activity.id}`)}
+    >
+      {largeText && <View className="flex-row">{drawTag(activity)}</View>}
+    </Row>
+  );
+};
 
 export default ActivityRow;

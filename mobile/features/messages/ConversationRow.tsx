@@ -13,7 +13,7 @@ import { STATUS_TAGS } from '@/features/applications/wording';
 import { conversationActions } from '@/features/messages/conversationActions';
 import ConversationMarks from '@/features/messages/ConversationMarks';
 import ConversationPreview from '@/features/messages/ConversationPreview';
-import { LARGE_TEXT } from '@/utils/largeText';
+import { useLargeText } from '@/utils/largeText';
 import { useMenu } from '@/utils/useMenu';
 
 interface ConversationRowProps {
@@ -23,6 +23,7 @@ interface ConversationRowProps {
 }
 
 const ConversationRow = ({ conversation, selected, onOpen }: ConversationRowProps): ReactElement => {
+  const largeText = useLargeText();
   const { id, title, pictureUrl, isGroup, members, applications } = conversation;
   const [application] = applications;
   const me = useMe();
@@ -48,7 +49,7 @@ const ConversationRow = ({ conversation, selected, onOpen }: ConversationRowProp
       onLongPress={() => showMenu(Object.values(conversationActions(conversation)), title)}
     >
       {application && (
-        <View className={LARGE_TEXT ? '' : 'flex-row'}>
+        <View className={largeText ? '' : 'flex-row'}>
           <AppText variant="detail" color="info" numberOfLines={1} className="shrink">
             {application.title}
           </AppText>

@@ -6,7 +6,7 @@ import AppText from '@/common/AppText';
 import MenuButton from '@/features/search/MenuButton';
 import { SORT_LABELS, TABS } from '@/features/search/tabs';
 import type { SearchControl } from '@/features/search/useSearch';
-import { LARGE_TEXT } from '@/utils/largeText';
+import { useLargeText } from '@/utils/largeText';
 import { useDebounced } from '@/utils/useDebounced';
 
 const SLOW_AFTER_MS = 400;
@@ -23,19 +23,20 @@ interface ResultLineProps {
 }
 
 const ResultLine = ({ control, count, query, outdated, action }: ResultLineProps): ReactElement => {
+  const largeText = useLargeText();
   const { search, change } = control;
   const [answered, setAnswered] = useState(query);
   if (!outdated && answered !== query) setAnswered(query);
   const slow = useDebounced(outdated, SLOW_AFTER_MS) && outdated;
 
   return (
-    <View className={`flex-row items-center gap-x-3 px-5 ${LARGE_TEXT ? 'flex-wrap' : '-mt-1.5'}`}>
+    <View className={`flex-row items-center gap-x-3 px-5 ${largeText ? 'flex-wrap' : '-mt-1.5'}`}>
       <AppText
         aria-live="polite"
         variant="detail"
         color="muted"
         numberOfLines={2}
-        className={LARGE_TEXT ? 'w-full' : 'flex-1'}
+        className={largeText ? 'w-full' : 'flex-1'}
       >
         {slow ? 'Searching…' : count}
         {!slow && count && answered ? (

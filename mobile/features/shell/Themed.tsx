@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { cssVariables, PALETTES } from '@/constants/colors';
 import { useScheme, useThemeChoice } from '@/stores/theme';
+import { LargeText, useLargeTextSetting } from '@/utils/largeText';
 import { applySystemTheme } from '@/utils/systemTheme';
 
 const VARIABLES = { light: vars(cssVariables('light')), dark: vars(cssVariables('dark')) };
@@ -18,6 +19,7 @@ interface ThemedProps {
 const Themed = ({ children }: ThemedProps): ReactElement => {
   const scheme = useScheme();
   const choice = useThemeChoice((state) => state.choice);
+  const largeText = useLargeTextSetting();
   useLayoutEffect(() => applySystemTheme(scheme, choice), [scheme, choice]);
 
   const navigationTheme = useMemo(
@@ -32,7 +34,9 @@ const Themed = ({ children }: ThemedProps): ReactElement => {
   return (
     <View className="flex-1" style={VARIABLES[scheme]}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+      <ThemeProvider value={navigationTheme}>
+        <LargeText value={largeText}>{children}</LargeText>
+      </ThemeProvider>
     </View>
   );
 };

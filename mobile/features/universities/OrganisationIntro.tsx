@@ -14,7 +14,7 @@ import { NOT_STATED } from '@/constants/labels';
 import { answersText } from '@/features/listings/wording';
 import OwnerCard from '@/features/universities/OwnerCard';
 import { addressText, UNIVERSITY_FACTS } from '@/features/universities/wording';
-import { LARGE_TEXT } from '@/utils/largeText';
+import { useLargeText } from '@/utils/largeText';
 
 const OWNERS_SHOWN = 3;
 
@@ -31,6 +31,7 @@ interface OrganisationIntroProps {
 
 /** Everything on the page above its listings. */
 const OrganisationIntro = ({ organisation }: OrganisationIntroProps): ReactElement => {
+  const largeText = useLargeText();
   const { name, logoUrl, coverUrl, website, answers, ownerIds, isSample } = organisation;
   const address = addressText(organisation);
 
@@ -63,7 +64,7 @@ const OrganisationIntro = ({ organisation }: OrganisationIntroProps): ReactEleme
       {organisation.type === 'university' && (
         <View className="flex-row flex-wrap gap-y-3">
           {UNIVERSITY_FACTS.map(({ label, read }) => (
-            <View key={label} className={LARGE_TEXT ? 'w-full' : 'w-1/2 pr-3'}>
+            <View key={label} className={largeText ? 'w-full' : 'w-1/2 pr-3'}>
               <AppText variant="detail" color="muted">
                 {label}
               </AppText>

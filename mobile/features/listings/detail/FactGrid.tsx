@@ -7,7 +7,7 @@ import FactValue from '@/features/listings/detail/FactValue';
 import { COUNTRIES_IN_GRID, FACT_LABELS, keyFact, PLACES_IN_GRID } from '@/features/listings/detail/keyFacts';
 import type { ShownListing } from '@/features/listings/detail/shown';
 import { placeText } from '@/features/listings/wording';
-import { LARGE_TEXT } from '@/utils/largeText';
+import { useLargeText } from '@/utils/largeText';
 
 const MONEY_LABELS = { job: 'Pay', internship: 'Pay', program: 'Fees', scholarship: 'Award' };
 
@@ -31,27 +31,30 @@ interface FactGridProps {
   listing: ShownListing;
 }
 
-const FactGrid = ({ listing }: FactGridProps): ReactElement => (
-  <View className="gap-3">
-    <View role="list" aria-label="Key facts" className="flex-row flex-wrap gap-y-3">
-      {FACT_LABELS[listing.kind].map((label) => (
-        <View key={label} role="listitem" className={LARGE_TEXT ? 'w-full' : 'w-1/2 pr-3'}>
-          <AppText variant="detail" color="muted">
-            {label}
+const FactGrid = ({ listing }: FactGridProps): ReactElement => {
+  const largeText = useLargeText();
+  return (
+    <View className="gap-3">
+      <View role="list" aria-label="Key facts" className="flex-row flex-wrap gap-y-3">
+        {FACT_LABELS[listing.kind].map((label) => (
+          <View key={label} role="listitem" className={largeText ? 'w-full' : 'w-1/2 pr-3'}>
+            <AppText variant="detail" color="muted">
+              {label}
+            </AppText>
+            <FactValue value={keyFact(listing, label)} />
+          </View>
+        ))}
+      </View>
+      {notesOf(listing).map(([label, text]) =>
+        text ? (
+          <AppText key={label} selectable variant="detail" color="muted">
+            <AppText weight="semibold">{label}: </AppText>
+            {text}
           </AppText>
-          <FactValue value={keyFact(listing, label)} />
-        </View>
-      ))}
+        ) : null,
+      )}
     </View>
-    {notesOf(listing).map(([label, text]) =>
-      text ? (
-        <AppText key={label} selectable variant="detail" color="muted">
-          <AppText weight="semibold">{label}: </AppText>
-          {text}
-        </AppText>
-      ) : null,
-    )}
-  </View>
-);
+  );
+};
 
 export default FactGrid;
