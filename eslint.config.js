@@ -26,8 +26,10 @@ const SERVER_FEATURES = readdirSync(new URL('server/src', import.meta.url), { wi
 /** Who is calling, what can be reported, and the app stores' settings. */
 const KNOWN_TO_PLATFORM = ['accounts/tables', 'auth/sessions', 'reports/reportable', 'stores/settings'];
 
-const HTTP = ['axios', 'swr', 'swr/*', '@/utils/http'];
+const HTTP = ['axios', 'swr', 'swr/*', '@/utils/http', '@/utils/sendFile'];
+const HTTP_CLIENT = ['mobile/utils/{http,sendFile,sendFile.web}.ts'];
 const SCREENS = ['@/features/*', '@/app/*'];
+const ABOVE_UTILS = [...SCREENS, '@/common/*', '@/api/*'];
 
 /** One folder of mobile/. A relative path could lead around the rule, so none may leave its folder. */
 const appLayer = (folder, group, message) =>
@@ -94,9 +96,28 @@ export default defineConfig(
   appLayer('api', [...SCREENS, '@/common/*'], 'The data layer draws nothing.'),
   appLayer(
     '{stores,utils}',
-    [...SCREENS, '@/common/*', '@/api/*'],
-    'Stores and utilities lie below the kit and the data layer.',
+    [...HTTP, ...ABOVE_UTILS],
+    'Stores and utilities lie below the kit and the data layer, and make no requests.',
   ),
+  layer(
+    HTTP_CLIENT,
+    [...ABOVE_UTILS, '../*', '@/testing/*', ...OUTSIDE_MOBILE],
+    'The HTTP client lies below the data layer.',
+  ),
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    ignores: [...TESTS, ...HTTP_CLIENT, 'mobile/api/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(CallExpression, NewExpression) > .callee[name=/^(fetch|XMLHttpRequest|WebSocket)$/]',
+          message: 'Only mobile/api reaches the server.',
+        },
+      ],
+    },
+  },
   appLayer('constants', ['@/*', '!@/constants'], 'Constants import only constants.'),
   {
     files: ['{contract,mobile}/**/*.{ts,tsx}'],

@@ -3,12 +3,12 @@ import { getPlan, verifyReceipt } from '@student-career/contract/plan';
 import type { Plan } from '@student-career/contract/plan';
 import useSWR from 'swr';
 
+import { billingFor } from '@/api/billing';
+import type { Billing, Offer } from '@/api/billing';
 import { invalidate, invalidateAll } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useRead } from '@/api/useRead';
 import { setSessionUser } from '@/stores/session';
-import { billingFor } from '@/utils/billing';
-import type { Billing, Offer } from '@/utils/billing';
 import { request } from '@/utils/http';
 
 export const usePlan = (): ReadState<Plan> => useRead(getPlan, {}, { offline: true });

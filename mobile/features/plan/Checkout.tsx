@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import type { Billing } from '@/api/billing';
 import { buyPremium, manageSubscription, restorePremium, useOffer } from '@/api/plan';
 import AppText from '@/common/AppText';
 import Button from '@/common/Button';
-import type { Billing } from '@/utils/billing';
 import { successFeedback } from '@/utils/haptics';
 import { showToast } from '@/utils/toast';
 import { useAction } from '@/utils/useAction';

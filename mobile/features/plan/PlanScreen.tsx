@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
+import { billingFor } from '@/api/billing';
 import { usePlan } from '@/api/plan';
 import Notice from '@/common/Notice';
 import ReadView from '@/common/ReadView';
@@ -10,7 +11,6 @@ import TitleBar from '@/common/TitleBar';
 import Checkout from '@/features/plan/Checkout';
 import CurrentPlan from '@/features/plan/CurrentPlan';
 import PlanComparison from '@/features/plan/PlanComparison';
-import { billingFor } from '@/utils/billing';
 
 const PlanScreen = (): ReactElement => {
   const isPremium = useMe().plan === 'premium';

@@ -5,6 +5,7 @@ import type { KeepPhoto } from './keepPhoto';
 /** The outbox is kept in local storage, which holds about 5 MB. A larger PNG becomes a JPEG. */
 const MAX_LOSSLESS_BYTES = 500_000;
 
+// eslint-disable-next-line no-restricted-syntax -- a blob: or data: address, so nothing leaves the browser
 const bytesAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
 
 // A blob: address dies with its page, so the picture goes into the address itself.
