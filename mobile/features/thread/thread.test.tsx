@@ -16,9 +16,11 @@ import { chatEngine } from '@/api/chatEngine';
 import { directionOf, mentionsIn, spansOf } from '@/features/thread/bubble/spans';
 import { newestInView } from '@/features/thread/list/geometry';
 import { buildRows } from '@/features/thread/list/rows';
+import { proposalFormSchema, toProposal } from '@/features/thread/interview/proposalForm';
 import { answer, pageWith } from '@/testing/cannedServer';
 import { press, type } from '@/testing/gestures';
 import { aUser, renderApp } from '@/testing/renderApp';
+import { clockTime } from '@/utils/dates';
 import { sendFile } from '@/utils/sendFile';
 
 jest.mock('@/utils/sendFile');
@@ -253,4 +255,19 @@ test('spans lose no text, link only safe addresses, and give a mention to the lo
     'rtl',
     'ltr',
   ]);
+});
+
+test('an interview time is read on either clock, and one that could be night or day is asked about', () => {
+  const hourOf = (time: string) => {
+    const form = proposalFormSchema.validateSync({
+      applicationId: '00000000-0000-4000-8000-000000000001',
+      minutes: '30',
+      place: '',
+      slots: [{ date: '2099-01-05', time }],
+    });
+    return clockTime(toProposal(form).slots[0]);
+  };
+  const times = ['14:30', '1430', '2:30 PM', '2pm', '12 am', '12p.m.', '9', '02:30'];
+  expect(times.map(hourOf)).toEqual(['14:30', '14:30', '14:30', '14:00', '0:00', '12:00', '9:00', '2:30']);
+  expect(() => hourOf('2:30')).toThrow('Add am or pm');
 });
