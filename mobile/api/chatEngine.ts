@@ -9,8 +9,8 @@ import { randomUUID } from 'expo-crypto';
 import { useSyncExternalStore } from 'react';
 
 import { openChatSocket } from '@/api/chatSocket';
+import { invalidateAll } from '@/api/invalidate';
 import { uploadFile } from '@/api/media';
-import { refreshNotifications } from '@/api/notifications';
 import { currentSession, useSession } from '@/stores/session';
 import { accountStorage } from '@/utils/accountStorage';
 import { requestLoosely } from '@/utils/http';
@@ -58,7 +58,8 @@ const platformFor = ({ token, user }: Session): ChatPlatform => ({
   now: () => new Date(),
   onAlert: alerts.emit,
   onMessageChanged: changes.emit,
-  onNotified: refreshNotifications,
+  // What a notification tells of, such as a verdict or a refund, may be on screen.
+  onNotified: invalidateAll,
 });
 
 // This runs before the account's storage closes, so the engine's last save lands in the right one.

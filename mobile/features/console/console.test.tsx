@@ -29,6 +29,7 @@ test('a rejected claim shows its reason, until a later one takes its place', asy
   await renderApp('/console', poster);
   expect(await screen.findByText('The letter is unsigned')).toBeTruthy();
   expect(screen.queryByText('No evidence')).toBeNull();
+  expect(screen.getByText(/A moderator is checking your claim/)).toBeTruthy();
 });
 
 test('the editor marks a wrong range, and sends an empty amount as not stated', async () => {

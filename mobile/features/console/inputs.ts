@@ -14,5 +14,5 @@ export const ADDRESS_INPUT = {
 export const CURRENCY_INPUT = {
   autoCapitalize: 'characters',
   autoCorrect: false,
-  placeholder: 'EUR',
+  placeholder: 'Code',
 } as const;

@@ -2,7 +2,9 @@ import type { Home } from '@student-career/contract/home';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 
+import { useMe } from '@/api/account';
 import Card from '@/common/Card';
+import WorkCard from '@/features/console/WorkCard';
 import DueSoonCard from '@/features/goals/DueSoonCard';
 import MatchesCard from '@/features/home/MatchesCard';
 import ScholarshipsCard from '@/features/home/ScholarshipsCard';
@@ -14,19 +16,26 @@ interface HomeCardsProps {
   home: Home;
 }
 
-const HomeCards = ({ home }: HomeCardsProps): ReactElement => (
-  <>
-    <Standing home={home} />
-    <Shortcuts />
-    <MatchesCard matches={home.matches} />
-    <Card title="Today's challenge" className="pb-2">
-      {home.challenges.map((challenge) => (
-        <ActivityRow key={challenge.id} activity={challenge} hidePeriod={challenge.period === 'daily'} />
-      ))}
-    </Card>
-    <DueSoonCard />
-    <ScholarshipsCard scholarships={home.scholarships} />
-  </>
-);
+const HomeCards = ({ home }: HomeCardsProps): ReactElement => {
+  const { role, orgId } = useMe();
+  // A professional with no organisation is here to find work.
+  const seeksWork = role === 'professional' && !orgId;
+
+  return (
+    <>
+      {!seeksWork && <WorkCard />}
+      <Standing home={home} />
+      <Shortcuts />
+      <MatchesCard matches={home.matches} />
+      <Card title="Today's challenge" className="pb-2">
+        {home.challenges.map((challenge) => (
+          <ActivityRow key={challenge.id} activity={challenge} hidePeriod={challenge.period === 'daily'} />
+        ))}
+      </Card>
+      <DueSoonCard />
+      <ScholarshipsCard scholarships={home.scholarships} />
+    </>
+  );
+};
 
 export default memo(HomeCards);

@@ -1,4 +1,3 @@
-import type { Role } from '@student-career/contract/accounts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -11,6 +10,7 @@ import LargeTitleBar from '@/common/LargeTitleBar';
 import Row from '@/common/Row';
 import Screen from '@/common/Screen';
 import ThemePicker from '@/common/ThemePicker';
+import WorkCard from '@/features/console/WorkCard';
 import ProfileCard from '@/features/more/ProfileCard';
 
 interface Destination {
@@ -28,19 +28,12 @@ const FOR_EVERYONE: Destination[] = [
   { title: 'Plan', icon: 'star-outline', route: '/plan' },
 ];
 
-const BY_ROLE: Partial<Record<Role, Destination>> = {
-  educator: { title: 'Educator console', icon: 'business-outline', route: '/console' },
-  professional: { title: 'Hiring console', icon: 'business-outline', route: '/console' },
-  moderator: { title: 'Moderation queue', icon: 'shield-checkmark-outline', route: '/moderation' },
-};
-
 const drawRow = ({ title, icon, route }: Destination): ReactElement => (
   <Row key={route} bare chevron title={title} icon={icon} onPress={() => router.push(route)} />
 );
 
 const MoreScreen = (): ReactElement => {
   const me = useMe();
-  const work = BY_ROLE[me.role];
 
   return (
     <Screen
@@ -50,7 +43,7 @@ const MoreScreen = (): ReactElement => {
       header={<LargeTitleBar title="More" actions={<BellButton />} />}
     >
       <ProfileCard user={me} />
-      {work && <Card className="py-2">{drawRow(work)}</Card>}
+      <WorkCard />
       <Card className="py-2">{FOR_EVERYONE.map(drawRow)}</Card>
       <Card className="py-2">
         <ThemePicker />

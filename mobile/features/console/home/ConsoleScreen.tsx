@@ -5,6 +5,7 @@ import { useMe } from '@/api/account';
 import { useClaims, useWorkspace } from '@/api/console';
 import Card from '@/common/Card';
 import EmptyState from '@/common/EmptyState';
+import Notice from '@/common/Notice';
 import ReadView from '@/common/ReadView';
 import Row from '@/common/Row';
 import Screen from '@/common/Screen';
@@ -37,6 +38,12 @@ const ConsoleScreen = (): ReactElement => {
           {(data) => <WorkspaceCards workspace={data} />}
         </ReadView>
       ) : null}
+      {!orgId && standing.some(({ status }) => status === 'pending') && (
+        <Notice tone="warn">
+          A moderator is checking your claim, and you will get a notification. Its page, listings and
+          applicants open here once it is approved.
+        </Notice>
+      )}
       {standing.length > 0 && <ClaimsCard claims={standing} />}
       {orgId || standing.length > 0 ? (
         <Card className="py-2">

@@ -22,6 +22,7 @@ import MoneyFields from '@/features/console/listings/MoneyFields';
 import PlaceFields from '@/features/console/listings/PlaceFields';
 import TermsFields, { fromTextHint } from '@/features/console/listings/TermsFields';
 import { KIND_NAMES } from '@/features/console/wording';
+import { currencyOf } from '@/utils/currency';
 import { today } from '@/utils/dates';
 
 const SUBJECT_OPTIONS = optionsFrom(SUBJECT_LABELS);
@@ -30,7 +31,7 @@ interface ListingEditorProps {
   title: string;
   submitLabel: string;
   values: ListingForm;
-  /** Offered for an amount that is not yet stated. */
+  /** Offered for an amount that is not yet stated. Left out, that of the listing's country. */
   currency?: string | null;
   /** Left out for a new listing. */
   saved?: ManagedListing;
@@ -46,7 +47,13 @@ const ListingEditor = ({
   onSave,
 }: ListingEditorProps): ReactElement => {
   const { role, timeZone } = useMe();
-  const noAmount = { min: null, max: null, currency: currency ?? '', period: 'year' } as const;
+  const country = values.locations[0]?.country;
+  const noAmount = {
+    min: null,
+    max: null,
+    currency: currency ?? (country ? currencyOf(country) : ''),
+    period: 'year',
+  } as const;
   const form = useSchemaForm(listingFormSchema, {
     ...values,
     pay: values.pay ?? noAmount,
