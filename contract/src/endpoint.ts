@@ -1,4 +1,4 @@
-import type { InferType, Schema } from 'yup';
+import type { AnyObjectSchema, InferType, Schema } from 'yup';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
@@ -10,7 +10,7 @@ export interface Endpoint {
   summary: string;
   /** Who may call it. Left out, any signed-in account may. */
   access?: 'anyone' | 'moderator';
-  query?: Schema;
+  query?: AnyObjectSchema;
   body?: Schema;
   /** Left out, the answer is 204. */
   response?: Schema;

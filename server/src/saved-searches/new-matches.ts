@@ -9,8 +9,8 @@ import { fullMatches, visibleTo } from '../search/engine/search';
 import { latestFirst, noSlots, unionOf } from '../search/engine/slots';
 import type { Slots } from '../search/engine/slots';
 import { preferencesOf } from '../search/engine/suits';
-import { readOpen } from '../search/find';
 import { viewFor } from '../search/live-index';
+import { readRows } from '../search/rows';
 import type { SavedSearchRow } from './tables';
 
 export const readSavedSearches = ({ db }: Context, userIds: string[]): Promise<SavedSearchRow[]> =>
@@ -34,7 +34,8 @@ export const matchesSince = (
 /** For Home: unseen matches of the viewer's saved searches, then the newest jobs and internships that suit them. */
 export const newForYou = async (ctx: Context, viewer: Account, limit: number): Promise<ListingSummary[]> => {
   const searches = await readSavedSearches(ctx, [viewer.id]);
-  const { index, hidden } = await viewFor(ctx, viewer.id);
+  const view = await viewFor(ctx, viewer.id);
+  const { index, hidden } = view;
   const now = ctx.now().getTime();
   const visible = visibleTo(index, hidden, now);
 
@@ -45,6 +46,6 @@ export const newForYou = async (ctx: Context, viewer: Account, limit: number): P
     (['job', 'internship'] as const).map((kind) => fullMatches(index, { kind }, visible, now)),
   );
   const tiers = [unseen, ...splitByPreference(work.difference(unseen), preferencesOf(index, viewer))];
-  const ids = takeRanked(index, tiers, index.ranks.newest, limit).map(({ slot }) => index.idAt(slot));
-  return readOpen(ctx, viewer.id, ids);
+  const newest = index.listingsAt(takeRanked(index, tiers, index.ranks.newest, limit));
+  return (await readRows(ctx, view, viewer.id, newest)).rows;
 };

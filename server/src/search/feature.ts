@@ -12,9 +12,10 @@ import type { Feature } from '../platform/feature';
 import { fullMatches, visibleTo } from './engine/search';
 import { similarTo } from './engine/similar';
 import { suggest } from './engine/suggest';
-import { findListings, readOpen } from './find';
+import { findListings } from './find';
 import { hide, readHidden, unhide } from './hidden';
 import { liveIndex, viewFor } from './live-index';
+import { readRows } from './rows';
 
 export const search: Feature = {
   routes: async (api) => {
@@ -30,9 +31,9 @@ export const search: Feature = {
 
     api.handle(listSimilar, async ({ ctx, user, params }) => {
       const model = await readDetail(ctx, user, params.id);
-      const { index, hidden } = await viewFor(ctx, user.id);
-      const ids = similarTo(index, model, visibleTo(index, hidden, ctx.now().getTime()));
-      return { items: await readOpen(ctx, user.id, ids) };
+      const view = await viewFor(ctx, user.id);
+      const similar = similarTo(view.index, model, visibleTo(view.index, view.hidden, ctx.now().getTime()));
+      return { items: (await readRows(ctx, view, user.id, similar)).rows };
     });
 
     api.handle(listHidden, ({ ctx, user, query }) => readHidden(ctx, user.id, query));

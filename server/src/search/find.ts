@@ -2,14 +2,11 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { QueryOf } from '@student-career/contract/endpoint';
 import { amount, flag, integer, listOf, text } from '@student-career/contract/fields';
-import type { ListingSummary } from '@student-career/contract/listings';
 import type { SearchCriteria, searchListings, SearchResult } from '@student-career/contract/search';
 import { object } from 'yup';
 
 import type { Account } from '../accounts/tables';
-import { readSummaries, summariesAmong, summariesById } from '../listings/summaries';
 import type { Context } from '../platform/context';
-import { builtOnce } from '../platform/database/prepared';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import { Refusal } from '../platform/refusal';
 import { sha256 } from '../platform/secrets';
@@ -19,9 +16,11 @@ import { impliedCriteria } from './engine/implied';
 import type { ListingIndex } from './engine/listing-index';
 import { withPhrase } from './engine/operators';
 import { search } from './engine/search';
-import { liveIndex, standingColumns } from './live-index';
+import { liveIndex } from './live-index';
 import type { View } from './live-index';
+import { readRows } from './rows';
 import { parseQuery } from './text/query';
+import type { Query } from './text/query';
 
 const cursorSchema = object({
   /** Ties it to its query and sort, which give its numbers their meaning. */
@@ -34,67 +33,52 @@ const cursorSchema = object({
   after: object({ tier: integer, rank: amount, postedAt: amount, tiebreak: amount }).defined(),
 }).defined();
 
-/** Refuses criteria that no search could be run with. */
+/** Refuses criteria that no search could be run with, and returns their query. */
 export const checkCriteria = (
   { rates }: ListingIndex,
   { q = '', currency = 'USD' }: SearchCriteria,
-): void => {
-  parseQuery(q);
+): Query => {
   requireRate(rates, currency);
+  return parseQuery(q);
 };
 
 /** A new phrase of common words takes a pass over much of the text, so other requests get a turn after each. */
-const findPhrases = async (index: ListingIndex, { q = '' }: SearchCriteria): Promise<void> => {
-  const { phrases, excluded } = parseQuery(q);
-  for (const words of [...phrases, ...excluded.map((each) => each.words)]) {
+const findPhrases = async (index: ListingIndex, { phrases, excluded }: Query): Promise<void> => {
+  for (const words of [...phrases, ...excluded.map((each) => each.words)].filter(
+    ({ length }) => length > 1,
+  )) {
     withPhrase(index, words);
     await nextTurn();
   }
 };
 
-/** The database has the last word on what is still open. */
-const openInOrder = (ids: string[], rows: Map<string, ListingSummary>): ListingSummary[] =>
-  ids.flatMap((id) => rows.get(id) ?? []).filter(({ status }) => status === 'open');
-
-/** The rows for what the index found. */
-export const readOpen = async (ctx: Context, viewerId: string, ids: string[]): Promise<ListingSummary[]> =>
-  ids.length === 0 ? [] : openInOrder(ids, await readSummaries(ctx, viewerId, ids));
-
-const readPage = builtOnce((ctx, viewerId: string, ids: string[], position: string | null) =>
-  ctx.db.selectNoFrom([
-    summariesAmong(ctx, viewerId, ids).as('rows'),
-    ...standingColumns(position, viewerId),
-  ]),
-);
-
 const searchIn = async (
   ctx: Context,
-  { index, hidden, position }: View,
+  view: View,
   viewer: Account,
   { cursor, limit, sort, ...criteria }: QueryOf<typeof searchListings>,
 ): Promise<{ result: SearchResult; isViewCurrent: boolean }> => {
+  const { index, hidden } = view;
   const asked = sha256(`${sort} ${criteria.q ?? ''}`).slice(0, 8);
   const bookmark = decodeCursor(cursor, cursorSchema);
   if (bookmark && bookmark.asked !== asked)
     throw new Refusal('INVALID_INPUT', 'That cursor belongs to another search.');
 
-  checkCriteria(index, criteria);
-  await findPhrases(index, criteria);
+  const query = checkCriteria(index, criteria);
+  await findPhrases(index, query);
   // Asking for an organisation by id overrules having hidden it.
   const searcher = { profile: viewer, hidden: hidden.filter((id) => id !== criteria.orgId) };
-  const found = search(index, { criteria, sort, limit, bookmark, searcher, now: ctx.now().getTime() });
-  const { hits, next, total, nearTotal, count, dropFilter } = found;
+  const found = search(index, { criteria, query, sort, limit, bookmark, searcher, now: ctx.now().getTime() });
+  const { hits, near, next, total, nearTotal, count, dropFilter } = found;
 
-  const ids = hits.map(({ id }) => id);
   // By the next turn the query has been sent.
-  const [[page], counts] = await Promise.all([
-    readPage(ctx, viewer.id, ids, position),
+  const [{ rows, isViewCurrent }, counts] = await Promise.all([
+    readRows(ctx, view, viewer.id, hits),
     nextTurn().then(count),
   ]);
   const highlight = highlighter(found);
-  const near = new Set(hits.filter((hit) => hit.near).map(({ id }) => id));
   const result = {
-    items: openInOrder(ids, summariesById(page?.rows)).map((row) =>
+    items: rows.map((row) =>
       Object.assign(row, { highlights: highlight(row.title), near: near.has(row.id) }),
     ),
     nextCursor: next && encodeCursor({ asked, ...next }),
@@ -105,7 +89,7 @@ const searchIn = async (
     correctedQuery: correctedQuery(criteria.q ?? '', found),
     implied: impliedCriteria(index, criteria),
   };
-  return { result, isViewCurrent: page?.behind === false && String(page.hidden) === String(hidden) };
+  return { result, isViewCurrent };
 };
 
 /** Usually nothing has changed since the last search, and the query that reads the rows can confirm it. */

@@ -1,8 +1,9 @@
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
 import { sql } from 'kysely';
-import type { AliasedRawBuilder } from 'kysely';
+import type { RawBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { LRUCache } from 'lru-cache';
 
 import { perServer } from '../platform/context';
@@ -11,10 +12,12 @@ import { builtOnce } from '../platform/database/prepared';
 import { ratesOf } from '../rates/rates';
 import { ListingIndex } from './engine/listing-index';
 import { catchUp, loggedSince } from './replica';
-import type { Replica } from './replica';
+import type { Pace, Replica } from './replica';
 import { readSnapshot, writeSnapshot } from './snapshot';
 
 const POLL_MS = 1000;
+/** A message takes several turns of the event loop, which are quick only while indexing rests. */
+const REST_MS = 2;
 /** A search waits this long for changes to be indexed. During a large import it then answers with what there is. */
 const LONGEST_WAIT_MS = 1000;
 /** Fewer changes than this are quicker to redo than a snapshot or a rebuild is to make. */
@@ -33,21 +36,20 @@ export interface View extends Replica {
 export const standingColumns = (
   position: string | null,
   userId: string | null,
-): [AliasedRawBuilder<boolean, 'behind'>, AliasedRawBuilder<string[], 'hidden'>] => {
-  const hidden = sql`select coalesce(opportunity_id, org_id) from hidden_from_search where user_id = ${userId}`;
-  return [
-    sql<boolean>`exists (select from search_changes where ${loggedSince(position)})`.as('behind'),
-    sql<string[]>`array(${hidden})`.as('hidden'),
-  ];
-};
+): { behind: RawBuilder<boolean>; hidden: RawBuilder<string[]> } => ({
+  behind: sql`exists (select from search_changes where ${loggedSince(position)})`,
+  hidden: sql`array(select coalesce(opportunity_id, org_id) from hidden_from_search where user_id = ${userId})`,
+});
 
 const readStanding = builtOnce((ctx, position: string | null, userId: string | null) =>
-  ctx.db.selectNoFrom(standingColumns(position, userId)),
+  ctx.db.selectNoFrom(jsonBuildObject(standingColumns(position, userId)).as('standing')),
 );
 
 /** This process's index, kept current. */
 export class LiveIndex {
   private readonly stopping = new AbortController();
+  /** Before the server listens, only the database's answers need a turn. */
+  private readonly pace: Pace = { signal: this.stopping.signal, giveWay: () => nextTurn() };
   private running: Promise<unknown> = Promise.resolve();
   private queued: Promise<number> | undefined;
   private unsaved = 0;
@@ -69,6 +71,7 @@ export class LiveIndex {
     });
     const live = new LiveIndex(ctx, { index, position: null });
     await live.refresh();
+    live.pace.giveWay = () => sleep(REST_MS);
     const upkeep = live.keepUp();
     ctx.onClose(async () => {
       live.stopping.abort();
@@ -82,7 +85,8 @@ export class LiveIndex {
    * One query asks both. Never call it inside a transaction.
    */
   async viewFor(userId: string | null): Promise<View> {
-    const [{ behind = true, hidden = [] } = {}] = await readStanding(this.ctx, this.replica.position, userId);
+    const [row] = await readStanding(this.ctx, this.replica.position, userId);
+    const { behind = true, hidden = [] } = row?.standing ?? {};
     if (behind) await Promise.race([this.refresh(), sleep(LONGEST_WAIT_MS, null, { ref: false })]);
     if (userId) this.lastHidden.set(userId, hidden);
     return { ...this.replica, hidden };
@@ -97,7 +101,7 @@ export class LiveIndex {
   private refresh(): Promise<number> {
     this.queued ??= this.inTurn(async () => {
       this.queued = undefined;
-      const changed = await catchUp(this.ctx, this.replica, this.stopping.signal);
+      const changed = await catchUp(this.ctx, this.replica, this.pace);
       this.unsaved += changed;
       return changed;
     });
@@ -132,10 +136,10 @@ export class LiveIndex {
     if (midImport) return;
     if (emptied > Math.max(MANY_CHANGES, index.size / 2)) {
       const rebuilt = { index: new ListingIndex(index.rates), position: null };
-      this.unsaved += await catchUp(this.ctx, rebuilt, this.stopping.signal);
+      this.unsaved += await catchUp(this.ctx, rebuilt, this.pace);
       // The old index kept following meanwhile, and the new one must not be behind it.
       await this.inTurn(async () => {
-        await catchUp(this.ctx, rebuilt, this.stopping.signal);
+        await catchUp(this.ctx, rebuilt, this.pace);
         this.replica = rebuilt;
       });
     } else if (this.unsaved >= Math.max(MANY_CHANGES, index.size / 25)) {

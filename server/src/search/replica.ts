@@ -1,5 +1,3 @@
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
-
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
@@ -11,15 +9,21 @@ import type { SourceListing, Traits } from './engine/entry';
 import type { ListingIndex } from './engine/listing-index';
 
 const BATCH_SIZE = 100;
-/** Chat shares the event loop, and a message takes several turns of it, so indexing gives way this often. */
+/** Chat shares the event loop, so indexing gives way this often. */
 const TURN_MS = 1;
 
-const inTurns = async (items: string[], work: (item: string) => void): Promise<void> => {
+export interface Pace {
+  signal: AbortSignal;
+  /** Awaited after each turn. */
+  giveWay: () => Promise<unknown>;
+}
+
+const inTurns = async (items: string[], { giveWay }: Pace, work: (item: string) => void): Promise<void> => {
   let turnStart = performance.now();
   for (const item of items) {
     work(item);
     if (performance.now() - turnStart < TURN_MS) continue;
-    await yieldToOthers();
+    await giveWay();
     turnStart = performance.now();
   }
 };
@@ -54,6 +58,9 @@ const readLog = async (
   return { position, lines: lines?.split(',') ?? [] };
 };
 
+const inMilliseconds = (time: RawBuilder<unknown>): RawBuilder<unknown> =>
+  sql`floor(extract(epoch from ${time}) * 1000)`;
+
 const TRAIT_COLUMNS: Record<keyof Traits, RawBuilder<unknown>> = {
   ...(Object.fromEntries(TRAIT_FIELDS.map((field) => [field, sql.ref(`opportunities.${field}`)])) as Record<
     (typeof TRAIT_FIELDS)[number],
@@ -64,8 +71,11 @@ const TRAIT_COLUMNS: Record<keyof Traits, RawBuilder<unknown>> = {
   arrival: sql`arrival`,
   orgId: sql`org_id`,
   orgName: sql`organisations.name`,
-  postedAt: sql`floor(extract(epoch from coalesce(posted_at, opportunities.created_at)) * 1000)`,
-  expiresAt: sql`floor(extract(epoch from expires_at) * 1000)`,
+  isSample: sql`opportunities.is_sample`,
+  createdAt: inMilliseconds(sql`opportunities.created_at`),
+  postedAt: inMilliseconds(sql`coalesce(posted_at, opportunities.created_at)`),
+  isDated: sql`posted_at is not null`,
+  expiresAt: inMilliseconds(sql`expires_at`),
 };
 
 /** Parsed from JSON, the traits take far less memory than a row's object does. */
@@ -87,19 +97,19 @@ const readOpenListings = async (ctx: Context, ids: string[]): Promise<Map<string
  * Brings the index up to the database, and returns how many listings that changed. The first reading
  * compares every listing's version, so it is right from any start: an empty index or an old snapshot.
  */
-export const catchUp = async (ctx: Context, replica: Replica, signal: AbortSignal): Promise<number> => {
+export const catchUp = async (ctx: Context, replica: Replica, pace: Pace): Promise<number> => {
   const { index } = replica;
   const { position, lines } = await readLog(ctx, replica.position);
   const gone = new Set(replica.position === null ? index.slotsById.keys() : []);
   const stale: string[] = [];
-  await inTurns(lines, (line) => {
+  await inTurns(lines, pace, (line) => {
     const [id = '', version] = line.split(' ');
     gone.delete(id);
     if (index.traitsOf(id)?.version !== version) stale.push(id);
   });
 
   const apply = (ids: string[], open: Map<string, SourceListing>): Promise<void> =>
-    inTurns(ids, (id) => {
+    inTurns(ids, pace, (id) => {
       const listing = open.get(id);
       if (listing) index.put(toEntry(index.vocabulary, listing));
       else index.remove(id);
@@ -108,7 +118,7 @@ export const catchUp = async (ctx: Context, replica: Replica, signal: AbortSigna
   let applying = Promise.resolve();
   try {
     for (const ids of inBatches([...gone, ...stale], BATCH_SIZE)) {
-      signal.throwIfAborted();
+      pace.signal.throwIfAborted();
       const [open] = await Promise.all([readOpenListings(ctx, ids), applying]);
       applying = apply(ids, open);
     }

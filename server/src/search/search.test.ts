@@ -15,10 +15,12 @@ import { DAY_MS } from '@student-career/contract/time';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
+import { readSummaries } from '../listings/summaries';
 import { inTransaction } from '../platform/context';
-import { addListing, signUpEmployer } from '../testing/listings';
+import { A_PDF, addListing, addOrganisation, signUpEmployer } from '../testing/listings';
 import { useTestServer } from '../testing/server';
 import { snapshotPath, viewFor } from './live-index';
+import { readRows } from './rows';
 import { readSnapshot, writeSnapshot } from './snapshot';
 import { ask } from './testing/indexes';
 
@@ -59,6 +61,51 @@ describe('search', () => {
     expect((await student.call(suggestSearches, { query: { q: 'wisl' } })).items).toEqual([
       { type: 'organisation', label: 'Wisła Labs', count: 2, criteria: { q: '', orgId: employer.orgId } },
     ]);
+  });
+
+  test('a row is what the database would give, and a view that is behind shows no closed listing', async () => {
+    const answers = { rate: 0.9, usualDays: 3 };
+    const student = await server.signUp();
+    const employer = await signUpEmployer(server, {
+      logoUrl: (await student.upload(A_PDF, 'logo')).url,
+      answers,
+    });
+    const fee = { min: 900, max: 900, currency: 'EUR', period: 'year' };
+    const full = { minGpa: 3.2, award: fee, tuition: fee, deadline: '2027-03-01', deadlineRecurs: true };
+    const ids = await Promise.all([
+      employer.post({ title: 'Lapidary Award', kind: 'scholarship', ...full }),
+      employer.post({ title: 'Lapidary', postedAt: '2026-12-24T08:30:00.123Z', pay: fee }),
+      addListing(server.ctx, await addOrganisation(server.ctx), { title: 'Lapidary' }),
+    ]);
+    const mine = (at) => ({ userId: student.id, opportunityId: ids[at] });
+    const now = server.ctx.now();
+    await edit(ids[2], { isSample: true, postedAt: null });
+    await server.ctx.db.insertInto('listingViews').values(mine(0)).execute();
+    await server.ctx.db
+      .insertInto('savedListings')
+      .values([
+        { ...mine(1), savedAt: now },
+        { ...mine(2), savedAt: now, appliedAt: now },
+      ])
+      .execute();
+
+    const stored = await readSummaries(server.ctx, student.id, ids);
+    const { items } = await student.call(searchListings, { query: { q: 'lapidary' } });
+    expect(new Map(items.map(({ highlights, near, ...row }) => [row.id, row]))).toEqual(stored);
+    expect(ids.map((id) => stored.get(id))).toMatchObject([
+      { seen: true, saved: false, applied: false, answers, appliesHere: true },
+      { seen: false, saved: true, applied: false },
+      { saved: true, applied: true, answers: null, appliesHere: false },
+    ]);
+
+    const view = await viewFor(server.ctx, student.id);
+    const found = ids.map((id) => view.index.traitsOf(id));
+    await edit(ids[0], { status: 'draft' });
+    await edit(ids[1], { expiresAt: now });
+    expect(await readRows(server.ctx, view, student.id, found)).toEqual({
+      rows: [stored.get(ids[2])],
+      isViewCurrent: false,
+    });
   });
 
   test('the next search sees a publication, an edit, a rename, a closing and a deletion', async () => {

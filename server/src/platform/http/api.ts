@@ -5,7 +5,7 @@ import type { Account } from '../../accounts/tables';
 import { inTransaction } from '../context';
 import type { Context } from '../context';
 import { oncePerKey } from './idempotency';
-import { checkParams, parseInput } from './input';
+import { checkParams, parseInput, queryParser } from './input';
 import { describeEndpoint } from './openapi';
 
 export interface Call<E extends Endpoint> {
@@ -40,6 +40,7 @@ export const createApi = (app: FastifyInstance, root: Context): Api => ({
   app,
   ctx: root,
   handle: (endpoint, handler, { transaction = endpoint.method !== 'GET' } = {}) => {
+    const parseQuery = endpoint.query && queryParser(endpoint.query);
     app.route({
       method: endpoint.method,
       url: endpoint.path,
@@ -48,7 +49,7 @@ export const createApi = (app: FastifyInstance, root: Context): Api => ({
         const call = {
           user: request.user,
           params: checkParams(request.params as Record<string, string>),
-          query: parseInput<unknown>(endpoint.query, request.query),
+          query: parseQuery?.(request.query as object),
           body: parseInput<unknown>(endpoint.body, request.body),
           request,
           reply,

@@ -1,10 +1,12 @@
 import { UUID_PATTERN } from '@student-career/contract/fields';
-import type { Schema } from 'yup';
+import { LRUCache } from 'lru-cache';
+import type { AnyObjectSchema, Schema } from 'yup';
 
 import { Refusal } from '../refusal';
 
 const MAX_DEPTH = 10;
 const MAX_LIST_LENGTH = 1000;
+const REMEMBERED_SCHEMAS = 200;
 
 /** Refuses, before any costlier check, what no schema allows and what yup or PostgreSQL would choke on. */
 export const checkShape = (value: unknown, depth = 0): void => {
@@ -40,6 +42,19 @@ export function parseInput<T>(schema: Schema<T> | undefined, input: unknown): T 
     throw error;
   }
 }
+
+/** As `parseInput`, but it skips optional fields that are absent. yup would check each, and a search has 27. */
+export const queryParser = (schema: AnyObjectSchema): ((query: object) => unknown) => {
+  const skippable = Object.entries(schema.fields as Record<string, Schema>)
+    .filter(([, field]) => field.spec.optional && field.getDefault() === undefined && field.deps.length === 0)
+    .map(([name]) => name);
+  const without = new LRUCache<string, AnyObjectSchema>({
+    max: REMEMBERED_SCHEMAS,
+    memoMethod: (names) => schema.omit(names.split(',')),
+  });
+  return (query) =>
+    parseInput<unknown>(without.memo(skippable.filter((name) => !(name in query)).join()), query);
+};
 
 /** An id that is no UUID names nothing. */
 export const checkParams = (params: Record<string, string>): Record<string, string> => {

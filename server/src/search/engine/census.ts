@@ -1,4 +1,5 @@
 import { inBatches } from '../../platform/database/batches';
+import { withRoom } from './lists';
 import type { Condition, ListingIndex } from './listing-index';
 import { remembering } from './remember';
 import { tallyCodes } from './slots';
@@ -13,8 +14,9 @@ const CONDITIONS_PER_CENSUS = 30;
 class Census {
   private readonly codesByPattern = new Map<number, number>();
   private readonly patterns: number[] = [];
-  /** By slot. */
-  private readonly codes: number[] = [];
+  /** By slot, up to `coded`. */
+  private codes: Uint32Array = new Uint32Array(0);
+  private coded = 0;
 
   constructor(
     private readonly index: ListingIndex,
@@ -23,7 +25,9 @@ class Census {
 
   /** For each condition, how many of the listed slots meet it. */
   count(list: Int32Array): number[] {
-    while (this.codes.length < this.index.entries.length) this.codes.push(this.codeOf(this.codes.length));
+    const slots = this.index.entries.length;
+    this.codes = withRoom(this.codes, slots);
+    for (; this.coded < slots; this.coded++) this.codes[this.coded] = this.codeOf(this.coded);
     const tallies = tallyCodes(list, this.codes, this.patterns.length);
     const counts = this.conditions.map(() => 0);
     for (let code = 0; code < tallies.length; code++) {

@@ -1,5 +1,5 @@
 import type { Query } from '../text/query';
-import { synonymsOf } from '../text/synonyms';
+import { FIRST_JOB_WORDS, synonymsOf } from '../text/synonyms';
 import { equivalentsOf } from './reading';
 import type { Reading } from './reading';
 import type { Vocabulary, Word } from './vocabulary';
@@ -7,6 +7,8 @@ import type { Vocabulary, Word } from './vocabulary';
 /** How much of a word's impact counts, by how it relates to what was typed. */
 const CLOSENESS = { same: 1, equivalent: 0.85, completion: 0.6, longerWord: 0.2, lookalike: 0.8 };
 const LEAST_LIKENESS = 0.4;
+/** They look alike. */
+const OPPOSITES = ['junior', 'senior'];
 
 interface Alternative {
   closeness: number;
@@ -31,6 +33,9 @@ const looseClause = (vocabulary: Vocabulary, query: Query, readings: Reading[], 
 
   allow([vocabulary.find(text), vocabulary.find(query.words[at] ?? text)], CLOSENESS.same);
   allow(equivalentsOf(vocabulary, text), CLOSENESS.equivalent);
+  if (FIRST_JOB_WORDS.includes(text)) {
+    for (const name of FIRST_JOB_WORDS) allow(equivalentsOf(vocabulary, name), CLOSENESS.equivalent, true);
+  }
   // "ML" answers both halves of "machine learning".
   for (const pair of [`${readings[at - 1]?.text} ${text}`, `${text} ${readings[at + 1]?.text}`]) {
     if (synonymsOf(pair).length > 0) allow(equivalentsOf(vocabulary, pair), CLOSENESS.equivalent);
@@ -58,6 +63,7 @@ export const clausesOf = (vocabulary: Vocabulary, query: Query, readings: Readin
 
 /** For near matches: the clause, widened to title words that look like it, such as compounds that hold it. */
 export const widen = (vocabulary: Vocabulary, { rarity, alternatives }: Clause, text: string): Clause => {
+  if (OPPOSITES.includes(text)) return { rarity, alternatives };
   const wider = new Map(alternatives);
   for (const [word, likeness] of vocabulary.lookalikes(text)) {
     const closeness = likeness * CLOSENESS.lookalike;

@@ -54,8 +54,8 @@ const countGroups = (
     .slice(0, most);
 };
 
-/** Every filter at once, which takes few passes over the listings. */
-const countUnchosen = (scope: Scope, within: Slots): ValueCount[][] => {
+/** Every filter at once, which takes few passes over the listings. Those in use are left to `countChosen`. */
+const countUnchosen = (scope: Scope, within: Slots, chosen: Chosen): ValueCount[][] => {
   const list = latestFirst(within);
   const offers = COUNTED.map((name) => FILTERS[name].offers?.(scope));
   const counts = countMeeting(
@@ -66,7 +66,7 @@ const countUnchosen = (scope: Scope, within: Slots): ValueCount[][] => {
   return COUNTED.map(
     (name, at) =>
       offers[at]?.map(({ value }) => ({ value, count: counts.shift() ?? 0 })) ??
-      countGroups(scope.index, name, within, list),
+      (chosen.has(name) ? [] : countGroups(scope.index, name, within, list)),
   );
 };
 
@@ -95,7 +95,7 @@ const countAfresh = (
   matches: Slots,
   chosen: Chosen,
 ): FilterCounts => {
-  const unchosen = countUnchosen(scope, passingOthers(matches, chosen));
+  const unchosen = countUnchosen(scope, passingOthers(matches, chosen), chosen);
   const counts = COUNTED.map((name, at) => {
     const values = chosen.has(name)
       ? countChosen(scope, name, passingOthers(matches, chosen, name), chosenValues(criteria, name))

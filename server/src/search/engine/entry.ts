@@ -11,14 +11,17 @@ export const TRAIT_FIELDS = [
   'entryLevel',
   'degreeLevel',
   'basis',
+  'minGpa',
   'countries',
   'locations',
   'workMode',
   'remoteAnywhere',
   'pay',
   'tuition',
+  'award',
   'durationMonths',
   'deadline',
+  'deadlineRecurs',
   'subject',
   'minYears',
   'visa',
@@ -27,14 +30,18 @@ export const TRAIT_FIELDS = [
   'studyModes',
 ] as const;
 
-/** What filters and sorts read. Times are in milliseconds. */
+/** What filters and sorts read, and what a row shows. Times are in milliseconds. */
 export interface Traits extends Pick<ListingContent, (typeof TRAIT_FIELDS)[number]> {
   id: string;
   /** Changes whenever the listing does. */
   version: string;
   orgId: string;
   orgName: string;
+  isSample: boolean;
+  createdAt: number;
+  /** Where the listing is not dated, when it was created. */
   postedAt: number;
+  isDated: boolean;
   /** Rises in the order in which listings were first published. */
   arrival: number;
   expiresAt: number | null;

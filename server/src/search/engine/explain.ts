@@ -1,34 +1,40 @@
 import type { SearchHit } from '@student-career/contract/search';
 
+import { PAIRS } from '../text/synonyms';
 import { isUnspaced, TOKEN, wordsOfToken } from '../text/words';
 import type { Found } from './search';
 
 type Range = SearchHit['highlights'][number];
 
-const locateWords = (text: string): (Range & { word: string })[] =>
-  [...text.matchAll(TOKEN)].flatMap(({ 0: token, index: start }) =>
-    wordsOfToken(token).map((word, at, words) =>
-      isUnspaced(token) && words.length === token.length
-        ? { word, start: start + at, end: start + at + word.length }
-        : { word, start, end: start + token.length },
-    ),
-  );
+const locateWords = (text: string): (Range & { word: string })[] => {
+  const located: ReturnType<typeof locateWords> = [];
+  for (const { 0: token, index } of text.matchAll(TOKEN)) {
+    wordsOfToken(token).forEach((word, at, { length }) => {
+      const byCharacter = length === token.length && isUnspaced(token);
+      const start = byCharacter ? index + at : index;
+      located.push({ word, start, end: start + (byCharacter ? word : token).length });
+    });
+  }
+  return located;
+};
 
 /** Makes the function that finds the matched parts of a title. */
 export const highlighter = ({ clauses }: Found): ((title: string) => Range[]) => {
-  const matched = new Set(
-    clauses.flatMap(({ alternatives }) => [...alternatives.keys()].map(({ text }) => text)),
-  );
+  const matched = new Set<string>();
+  for (const { alternatives } of clauses) for (const { text } of alternatives.keys()) matched.add(text);
+  const pairs = PAIRS.filter((pair) => matched.has(pair)).map((pair) => pair.split(' '));
+
   return (title) => {
     const ranges: Range[] = [];
     const words = matched.size > 0 ? locateWords(title) : [];
-    for (const [at, { word, start, end }] of words.entries()) {
-      const names = [word, `${words[at - 1]?.word} ${word}`, `${word} ${words[at + 1]?.word}`];
-      if (!names.some((name) => matched.has(name))) continue;
+    const startsPair = (at: number): boolean =>
+      pairs.some(([first, second]) => words[at]?.word === first && words[at + 1]?.word === second);
+    words.forEach(({ word, start, end }, at) => {
+      if (!matched.has(word) && !startsPair(at - 1) && !startsPair(at)) return;
       const previous = ranges.at(-1);
       if (previous && start <= previous.end) previous.end = end;
       else ranges.push({ start, end });
-    }
+    });
     // In an unspaced script, two letters of the query can turn up by chance beside the whole of it.
     const parts = ranges.map(({ start, end }) => title.slice(start, end));
     const isStray = (part = ''): boolean =>

@@ -1,4 +1,5 @@
 import { wordsOf } from '../text/words';
+import { append, withRoom } from './lists';
 import { noSlots, tallyCodes } from './slots';
 import type { Slots } from './slots';
 
@@ -21,8 +22,7 @@ export interface Group {
 /** The listings that have exactly the same names, such as the same three cities. */
 interface Combination {
   code: number;
-  /** The numbers of its groups. */
-  members: number[];
+  groups: Group[];
   slots: number[];
 }
 
@@ -38,18 +38,20 @@ export class Groups {
   private readonly numbered: Group[] = [];
   private readonly byStart = new Map<string, Group[]>();
   /** The first is that of listings with no name. */
-  private readonly combinations: Combination[] = [{ code: 0, members: [], slots: [] }];
+  private readonly combinations: Combination[] = [{ code: 0, groups: [], slots: [] }];
+  /** Pairs of a combination's code and one of its groups' numbers, in one list that is quick to go through. */
+  private readonly memberships: number[] = [];
   private readonly byNames = new Map<string, Combination>();
   /** By slot, the code of its combination. */
-  private readonly codes: number[] = [];
+  private codes: Uint32Array = new Uint32Array(0);
 
   /** `labelOf` is given where the names are ids. Other names are one group when their words are the same. */
   add(slot: number, names: readonly string[], labelOf?: (id: string) => string): void {
-    while (this.codes.length <= slot) this.codes.push(0);
+    this.codes = withRoom(this.codes, slot + 1);
     if (names.length === 0) return;
     const combination = this.byNames.get(names.join('\n')) ?? this.combine(names, labelOf);
     combination.slots.push(slot);
-    for (const number of combination.members) (this.numbered[number] as Group).size++;
+    for (const group of combination.groups) group.size++;
     this.codes[slot] = combination.code;
   }
 
@@ -77,13 +79,13 @@ export class Groups {
     const tallies = tallyCodes(list, this.codes, this.combinations.length);
     const counts = new Uint32Array(this.numbered.length);
     const found: number[] = [];
-    for (let code = 0; code < tallies.length; code++) {
-      const tally = tallies[code];
+    const { memberships } = this;
+    for (let at = 0; at < memberships.length; at += 2) {
+      const tally = tallies[memberships[at] ?? 0];
       if (!tally) continue;
-      for (const number of this.combinations[code]?.members ?? []) {
-        if (counts[number] === 0) found.push(number);
-        counts[number] = (counts[number] ?? 0) + tally;
-      }
+      const number = memberships[at + 1] ?? 0;
+      if (counts[number] === 0) found.push(number);
+      counts[number] = (counts[number] ?? 0) + tally;
     }
     const countOf = (number: number): number => counts[number] ?? 0;
     const least = new Uint32Array(found.map(countOf)).sort().at(-most) ?? 1;
@@ -95,9 +97,7 @@ export class Groups {
   private file(group: Group): void {
     for (const word of group.key.split(' ')) {
       for (let length = Math.min(word.length, LONGEST_START); length > 0; length--) {
-        const filed = this.byStart.get(word.slice(0, length));
-        if (!filed) this.byStart.set(word.slice(0, length), [group]);
-        else if (filed.at(-1) !== group) filed.push(group);
+        append(this.byStart, word.slice(0, length), group);
       }
     }
   }
@@ -124,10 +124,13 @@ export class Groups {
     const distinct = [...new Set(groups)];
     const combination = {
       code: this.combinations.length,
-      members: distinct.map(({ number }) => number),
+      groups: distinct,
       slots: [],
     };
-    for (const group of distinct) group.combinations.push(combination);
+    for (const group of distinct) {
+      group.combinations.push(combination);
+      this.memberships.push(combination.code, group.number);
+    }
     this.combinations.push(combination);
     this.byNames.set(names.join('\n'), combination);
     return combination;

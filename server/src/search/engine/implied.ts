@@ -29,7 +29,7 @@ const SAYINGS: [string, SearchCriteria][] = [
   ['onsite, on site', { workMode: ['onsite'] }],
   ['part time', { employmentType: ['parttime'] }],
   ['full time', { employmentType: ['fulltime'] }],
-  ['entry level', { entryLevel: true }],
+  ['entry level, junior', { entryLevel: true }],
   ['paid', { paid: true }],
   ['visa sponsorship, with visa sponsorship, with sponsorship', { visa: 'sponsors' }],
 ];

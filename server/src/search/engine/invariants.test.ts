@@ -116,7 +116,7 @@ test('the full matches are those of a plain scan, as listings change and time pa
         apply(index, stored, list);
         const found = ask(index, criteriaOf(asked), { now });
         const expected = idsOf(scan([...stored.values()], asked, now));
-        expect(idsOf(found.hits.filter(({ near }) => !near)).sort()).toEqual(expected.sort());
+        expect(idsOf(found.hits.filter(({ id }) => !found.near.has(id))).sort()).toEqual(expected.sort());
         expect([found.total, found.nearTotal]).toEqual([
           found.hits.length,
           found.hits.length - expected.length,

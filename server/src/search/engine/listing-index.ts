@@ -81,8 +81,8 @@ export class ListingIndex {
     return this.entries[this.slotsById.get(id) ?? -1]?.traits;
   }
 
-  idAt(slot: number): string {
-    return this.entries[slot]?.traits.id ?? '';
+  listingsAt(places: { slot: number }[]): Traits[] {
+    return places.flatMap(({ slot }) => this.entries[slot]?.traits ?? []);
   }
 
   put(entry: Entry): void {
@@ -133,13 +133,15 @@ export class ListingIndex {
   }
 
   /**
-   * The slots that meet a condition, emptied ones included. The answer is remembered, so only newer slots are checked the next time. Callers must not change it.
+   * The slots that meet a condition, emptied ones included. The answer is remembered, so only newer slots are
+   * checked the next time, and of those only the `candidates`. Callers must not change it.
    */
-  where({ key, isMet }: Condition): Slots {
+  where({ key, isMet }: Condition, candidates = (): Slots => this.filled): Slots {
     const known = this.conditions.get(key) ?? { slots: noSlots(this.entries.length), checked: 0 };
     if (known.checked === 0) this.conditions.set(key, known);
+    const among = known.checked < this.entries.length ? candidates() : undefined;
     for (; known.checked < this.entries.length; known.checked++) {
-      const entry = this.entries[known.checked];
+      const entry = among?.has(known.checked) && this.entries[known.checked];
       if (entry && isMet(entry.traits, known.checked)) known.slots.add(known.checked);
     }
     return known.slots;

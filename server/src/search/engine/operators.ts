@@ -16,15 +16,13 @@ export const withPhrase = (index: ListingIndex, texts: string[]): Slots => {
   if (words.length === 1) return holdingAny(index, words);
 
   const phrase = packIds(words.map(({ id }) => id));
-  let candidates: Slots[] | undefined;
-  return index.where({
-    key: `phrase ${texts.join(' ')}`,
-    isMet: (_traits, slot) => {
-      candidates ??= words.map((word) => holdingAny(index, [word]));
-      const entry = candidates.every((slots) => slots.has(slot)) && index.entries[slot];
-      return !!entry && hasPhrase(entry.sequence, phrase);
-    },
-  });
+  const isMet = (_traits: unknown, slot: number): boolean => {
+    const entry = index.entries[slot];
+    return !!entry && hasPhrase(entry.sequence, phrase);
+  };
+  return index.where({ key: `phrase ${texts.join(' ')}`, isMet }, () =>
+    words.map((word) => holdingAny(index, [word])).reduce((all, slots) => all.new_intersection(slots)),
+  );
 };
 
 /** What quotes and minus leave. They bind near matches too. */

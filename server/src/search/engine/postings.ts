@@ -1,3 +1,5 @@
+import { withRoom } from './lists';
+
 export const IMPACT_BITS = 8;
 export const MAX_IMPACT = (1 << IMPACT_BITS) - 1;
 
@@ -11,13 +13,6 @@ const ROW = 4;
 /** A block begins with where the word's previous block starts and ends. */
 const LINK = 2;
 const LARGEST_BLOCK = 1024;
-
-const withRoom = (array: Uint32Array, length: number): Uint32Array => {
-  if (length <= array.length) return array;
-  const grown = new Uint32Array(Math.ceil(length * 1.5));
-  grown.set(array);
-  return grown;
-};
 
 /**
  * Where each word occurs. An entry packs a listing's slot above the word's impact in that listing. A word's

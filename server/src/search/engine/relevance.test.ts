@@ -7,10 +7,10 @@ import { similarTo } from './similar';
 import { suggest } from './suggest';
 
 /** Titles in order. A near match is marked with a tilde. */
-const titles = (index, criteria, rest?) =>
-  ask(index, typeof criteria === 'string' ? { q: criteria } : criteria, rest).hits.map(
-    ({ id, near }) => (near ? '~' : '') + index.traitsOf(id).title,
-  );
+const titles = (index, criteria, rest?) => {
+  const { hits, near } = ask(index, typeof criteria === 'string' ? { q: criteria } : criteria, rest);
+  return hits.map(({ id, title }) => (near.has(id) ? '~' : '') + title);
+};
 
 const at = (city, country) => ({ locations: [{ city, country }], countries: [country] });
 const pay = (amount, currency, period) => ({ pay: { min: amount, max: amount, currency, period } });
@@ -129,6 +129,18 @@ describe('words', () => {
       0,
     );
     expect(titles(indexOf('Vertriebsmitarbeiter', 'Koch'), 'mitarbeiter')).toEqual(['~Vertriebsmitarbeiter']);
+  });
+
+  test('junior finds first jobs before those that mentor juniors, and does not resemble senior', () => {
+    const index = indexOf(
+      { title: 'Data Analyst', description: 'You will mentor junior analysts' },
+      { title: 'Senior Data Analyst', description: 'A graduate degree' },
+      'Data Analyst, Graduate Scheme',
+      'Entry-Level Data Analyst',
+    );
+    const found = titles(index, 'junior data analyst');
+    expect(found.slice(2)).toEqual(['Data Analyst', '~Senior Data Analyst']);
+    expect(titles(indexOf('Senior Chef'), 'junior')).toEqual([]);
   });
 
   test.each([
@@ -271,10 +283,6 @@ describe('help with a search', () => {
 
   test('similar listings share the title, then the field', () => {
     const similar = similarTo(index, index.entries[1].traits, index.openAt(NOW));
-    expect(similar.map((id) => index.traitsOf(id).title)).toEqual([
-      'Data Analyst',
-      'Big Data Engineer',
-      'Statistician',
-    ]);
+    expect(similar.map(({ title }) => title)).toEqual(['Data Analyst', 'Big Data Engineer', 'Statistician']);
   });
 });

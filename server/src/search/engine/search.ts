@@ -6,6 +6,7 @@ import type { Query } from '../text/query';
 import { clausesOf, widen } from './clauses';
 import type { Clause } from './clauses';
 import { countFilters, filterToDrop } from './counts';
+import type { Traits } from './entry';
 import { selectChosen } from './filters';
 import type { Scope } from './filters';
 import type { ListingIndex } from './listing-index';
@@ -38,6 +39,8 @@ export interface Bookmark {
 
 export interface SearchRequest {
   criteria: SearchCriteria;
+  /** The criteria's `q`, parsed. */
+  query: Query;
   sort: SearchSort;
   limit: number;
   searcher: Searcher;
@@ -48,7 +51,9 @@ export interface SearchRequest {
 export interface Found extends Pick<SearchResult, 'total' | 'nearTotal' | 'dropFilter'> {
   /** Put off, so that it can be done while the rows are being read. */
   count: () => SearchResult['counts'];
-  hits: { id: string; near: boolean }[];
+  hits: Traits[];
+  /** The ids of those that are near matches. */
+  near: Set<string>;
   next: Bookmark | null;
   query: Query;
   readings: Reading[];
@@ -86,13 +91,12 @@ export const fullMatches = (
 };
 
 export const search = (index: ListingIndex, request: SearchRequest): Found => {
-  const { criteria, sort, limit, searcher, now, bookmark } = request;
+  const { criteria, query, sort, limit, searcher, now, bookmark } = request;
   const startedAt = bookmark?.startedAt ?? now;
   const scope = scopeOf(index, criteria, startedAt);
   const chosen = selectChosen(scope, criteria);
   const filtered = (slots: Slots): Slots => intersectionOf(slots, [...chosen.values()]);
 
-  const query = parseQuery(criteria.q ?? '');
   const readings = bookmark?.readings ?? readQuery(index, query);
   const allowed = applyOperators(index, query, visibleTo(index, searcher.hidden, now));
   let clauses = clausesOf(index.vocabulary, query, readings);
@@ -125,7 +129,8 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
   const last = ranked.length > limit && page.at(-1);
 
   return {
-    hits: page.map(({ slot }) => ({ id: index.idAt(slot), near: !full.has(slot) })),
+    hits: index.listingsAt(page),
+    near: new Set(index.listingsAt(page.filter(({ slot }) => !full.has(slot))).map(({ id }) => id)),
     next: last ? { startedAt, readings, withNear, after: last } : null,
     total,
     nearTotal,

@@ -4,6 +4,7 @@ import { withoutFillers } from '../text/query';
 import type { Query } from '../text/query';
 import { wordsOf } from '../text/words';
 import { clausesOf } from './clauses';
+import type { Traits } from './entry';
 import { FILTERS } from './filters';
 import type { ListingIndex } from './listing-index';
 import { meet, nearMatches, scoresOf } from './match';
@@ -19,7 +20,7 @@ const SAME_COUNTRY_GAIN = 1.3;
 type Model = Pick<ListingSummary, 'id' | 'kind' | 'title' | 'subject' | 'countries'>;
 
 /** Listings of the same kind whose words are near the model's title, then others in its field. */
-export const similarTo = (index: ListingIndex, model: Model, visible: Slots): string[] => {
+export const similarTo = (index: ListingIndex, model: Model, visible: Slots): Traits[] => {
   const scope = { index, now: 0, currency: 'USD' };
   const candidates = visible.new_intersection(FILTERS.kind.select(scope, model.kind));
   const ownSlot = index.slotsById.get(model.id);
@@ -38,5 +39,5 @@ export const similarTo = (index: ListingIndex, model: Model, visible: Slots): st
   const nearby = unionOf(model.countries.map((code) => FILTERS.country.select(scope, code)));
   for (const slot of latestFirst(nearby.intersection(ranked)))
     scores[slot] = (scores[slot] ?? 0) * SAME_COUNTRY_GAIN;
-  return takeRanked(index, tiers, scores, MOST_SIMILAR).map(({ slot }) => index.idAt(slot));
+  return index.listingsAt(takeRanked(index, tiers, scores, MOST_SIMILAR));
 };

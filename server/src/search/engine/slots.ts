@@ -34,7 +34,7 @@ export const latestFirst = ({ words }: Slots): Int32Array => {
 };
 
 /** How many of the listed slots have each code. */
-export const tallyCodes = (list: Int32Array, codes: readonly number[], distinct: number): Uint32Array => {
+export const tallyCodes = (list: Int32Array, codes: Uint32Array, distinct: number): Uint32Array => {
   const tallies = new Uint32Array(distinct);
   for (let at = 0; at < list.length; at++) {
     const code = codes[list[at] ?? 0] ?? 0;

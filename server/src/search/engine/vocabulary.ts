@@ -2,6 +2,7 @@ import editDistance from 'damerau-levenshtein';
 
 import { PAIRS } from '../text/synonyms';
 import { familyOf, isUnspaced, gramsOf } from '../text/words';
+import { append } from './lists';
 import { Reader } from './reader';
 
 /** Words are filed under each of their beginnings, up to this length. */
@@ -13,10 +14,6 @@ export interface Word {
   /** Some title has held it. */
   inTitle: boolean;
 }
-
-const append = <Key>(lists: Map<Key, Word[]>, key: Key, word: Word): void => {
-  if (!lists.get(key)?.push(word)) lists.set(key, [word]);
-};
 
 /** One bit for each letter in the text. An edit clears at most one bit and sets at most one. */
 const lettersOf = (text: string): number =>

@@ -9,6 +9,7 @@ import type { SourceListing, Traits } from '../engine/entry';
 import { ListingIndex } from '../engine/listing-index';
 import { search } from '../engine/search';
 import type { Found, SearchRequest } from '../engine/search';
+import { parseQuery } from '../text/query';
 
 type Listing = Traits & Omit<SourceListing, 'traits'>;
 
@@ -20,7 +21,10 @@ export const sourceOf = (fields: Partial<Listing>): Listing => ({
   version: '',
   orgId: 'acme',
   orgName: 'Acme',
+  isSample: false,
+  createdAt: NOW,
   postedAt: NOW,
+  isDated: true,
   arrival: 0,
   expiresAt: null,
   ...fields,
@@ -44,6 +48,7 @@ export const ask = (
 ): Found =>
   search(index, {
     criteria,
+    query: parseQuery(criteria.q ?? ''),
     sort: 'best',
     limit: 100,
     now: NOW,
