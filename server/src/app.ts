@@ -61,6 +61,11 @@ export const buildApp = async (ctx: Context): Promise<FastifyInstance> => {
 
   await app.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },
+    errorHandler: (err: NodeJS.ErrnoException, socket, request) => {
+      // With these codes `ws` refuses what a client sent, such as a frame that is too long.
+      request.log[err.code?.startsWith('WS_ERR_') ? 'info' : 'error']({ err }, 'A socket was closed');
+      socket.terminate();
+    },
     preClose: () => {
       for (const socket of app.websocketServer.clients) socket.close(SERVICE_RESTART);
     },
