@@ -13,15 +13,17 @@ import { CLIENT_FRAMES, SESSION_ENDED } from '@student-career/contract/chat-fram
 import { listMessages, MAX_MESSAGE_LENGTH } from '@student-career/contract/chat-messages';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 
 import { openSession } from '../auth/sessions';
 import { readAccount } from '../accounts/store';
 import { notify } from '../notifications/notify';
+import { inTransaction } from '../platform/context';
 import { parseInput } from '../platform/http/input';
 import { POSTGRES_URL } from '../testing/database';
 import { TestServer, useTestServer } from '../testing/server';
+import { removeFromGroup } from './conversations/groups';
 import { encode } from './live/connection';
 import { socketHub } from './live/hub';
 import { isPlainFrame } from './live/parse';
@@ -200,6 +202,18 @@ test('a message that cannot be stored fails alone', async () => {
   expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
 });
 
+test('a frame that is too long closes its socket, and is no error of the server', async () => {
+  const error = vi.fn();
+  const logging = vi
+    .spyOn(server.running.app.log, 'child')
+    .mockReturnValue({ ...server.ctx.log, info: vi.fn(), debug: vi.fn(), error } as never);
+  onTestFinished(() => logging.mockRestore());
+  const device = await connect(server, await server.signUp());
+  device.send({ type: 'ping', padding: 'x'.repeat(70_000) });
+  expect(await device.closed).toBe(1009);
+  expect(error).not.toHaveBeenCalled();
+});
+
 test('a socket needs a session, and closes with its own', async () => {
   const [error] = await once(new WebSocket(socketUrl(server, 'wrong')), 'error');
   expect(error.message).toContain('401');
@@ -282,6 +296,25 @@ test('a request arrives live, and gives no receipt, typing signal or badge until
   await sender.receives('typing', { userId: mei.id });
   expect((await reader.drained()).all('typing')).toEqual([]);
 });
+
+test.runIf(POSTGRES_URL)(
+  'a message that waited for its conversation is judged by who is in it afterwards',
+  async () => {
+    const [amara, mei, ravi] = await signUpCircle(server, 'Amara', 'Mei', 'Ravi');
+    const { id: conversationId } = await startChat(amara, [mei, ravi], 'Club');
+    const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    const { outcomes } = await inTransaction(server.ctx, async (ctx) => {
+      await removeFromGroup(ctx, amara.id, { id: conversationId, userId: mei.id });
+      const sends = [mei, ravi].map(({ id }) =>
+        postOffice(server.ctx).send({ conversationId, authorId: id }, { text: 'Hi' }),
+      );
+      const outcomes = Promise.allSettled(sends);
+      await expect.poll(async () => (await waiting.execute(server.ctx.db)).rows).toHaveLength(1);
+      return { outcomes };
+    });
+    expect(await outcomes).toMatchObject([{ reason: { code: 'NOT_FOUND' } }, { value: { seq: 3 } }]);
+  },
+);
 
 describe.runIf(POSTGRES_URL)('with two servers on one PostgreSQL', () => {
   const startSecond = async () => {

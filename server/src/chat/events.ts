@@ -24,8 +24,8 @@ export const chatEvents: Topic<ChatEvent[]> = 'chat';
 
 export const isEntry = (event: ChatEvent): event is LogEntry => Array.isArray(event);
 
-/** Packs events into as few notices as hold them. A message too long for one goes without its copy. */
-export const noticesOf = (events: ChatEvent[]): string => {
+/** Packs events into as few notices as hold them. */
+const noticesOf = (events: ChatEvent[]): string => {
   const payloads: ChatEvent[][] = [];
   let room = 0;
   for (const event of events) {
@@ -34,7 +34,7 @@ export const noticesOf = (events: ChatEvent[]): string => {
       payloads.push([]);
       room = MAX_PAYLOAD_BYTES;
     }
-    payloads.at(-1)?.push(size > room && isEntry(event) ? [event[0], event[1], event[2]] : event);
+    payloads.at(-1)?.push(event);
     room -= size;
   }
   return toNotices(chatEvents, payloads);

@@ -1,15 +1,14 @@
 // The only writer of positions. Callers hold the conversation, which gives its log one order.
 import type { Line, Message } from '@student-career/contract/chat-messages';
 import { sql } from 'kysely';
-import type { Updateable } from 'kysely';
+import type { RawBuilder, Updateable } from 'kysely';
 
-import { publishing } from '../platform/bus';
+import { MAX_PAYLOAD_BYTES, notifying } from '../platform/bus';
 import type { Context } from '../platform/context';
-import { builtOnce } from '../platform/database/prepared';
+import { builtOnce, unseen } from '../platform/database/prepared';
 import { toJson } from '../platform/database/tables';
 import type { Tables } from '../platform/database/tables';
-import { announce, noticesOf } from './events';
-import type { LogEntry, MessageCopy } from './events';
+import { announce, chatEvents } from './events';
 import type { Membership } from './membership';
 
 export type Content = Partial<
@@ -29,41 +28,50 @@ export type Content = Partial<
 
 export type NewEntry = Content & { conversationId: string; authorId: string; seq: number };
 
-/** A thread's times never run backwards, whatever the servers' clocks say. */
+/**
+ * An entry's `LogEntry`, as the one event of a notice. It goes without its copy if that is too long, or has a quote:
+ * each reader's view of a quote is worked out from the original.
+ */
+const ARRIVAL = sql`jsonb_build_array(
+  jsonb_build_array(entry->'conversationId', entry->'seq', entry->'seq') || case
+    when entry ? 'rosterVersion' and not entry ? 'replyToSeq' and octet_length(entry::text) <= ${sql.lit(MAX_PAYLOAD_BYTES)}
+    then entry else '[]' end)`;
+
+/**
+ * The middle of a statement that stores and announces any number of messages. It follows a table `entries` of
+ * `NewEntry` or `MessageCopy` values in JSON, and what comes after it must read `announced`.
+ * A thread's times never run backwards, whatever the servers' clocks say.
+ */
+export const storingEntries = (ctx: Context): RawBuilder<unknown> => sql`
+  stored as (
+    insert into messages (id, conversation_id, seq, version, author_id, client_id, text, image_url, image_size,
+      listing, interview, line, reply_to_seq, mentions, forwarded, created_at)
+    select coalesce(given.id, gen_random_uuid()), "conversationId", seq, seq, "authorId", "clientId",
+      coalesce(text, ''), "imageUrl", "imageSize", listing, interview, line, "replyToSeq", coalesce(mentions, '{}'),
+      coalesce(forwarded, false),
+      coalesce("createdAt", (select greatest(active_at, ${ctx.now()}) from conversations where id = "conversationId"))
+    from entries, jsonb_to_record(entry) as given (
+      id uuid, "conversationId" uuid, seq integer, "authorId" uuid, "clientId" text, text text, "imageUrl" text,
+      "imageSize" jsonb, listing jsonb, interview jsonb, line jsonb, "replyToSeq" integer, mentions uuid[],
+      forwarded boolean, "createdAt" timestamptz)
+    returning conversation_id, seq, created_at
+  ), moved as (
+    update conversations set position = latest.seq, last_message_seq = latest.seq, active_at = latest.created_at
+    from (select conversation_id, max(seq) as seq, max(created_at) as created_at from stored group by 1) as latest
+    where conversations.id = latest.conversation_id and conversations.id = any(array(select conversation_id from stored))
+  ), announced as (
+    select count(${notifying(chatEvents, ARRIVAL)}) from entries
+  )`;
+
 const insertEntries = builtOnce(
-  (ctx, entries: string, conversationIds: string[], notices: string) => sql`
-    with stored as (
-      insert into messages (id, conversation_id, seq, version, author_id, client_id, text, image_url, image_size,
-        listing, interview, line, reply_to_seq, mentions, forwarded, created_at)
-      select coalesce(given.id, gen_random_uuid()), "conversationId", seq, seq, "authorId", "clientId", coalesce(text, ''), "imageUrl", "imageSize",
-        listing, interview, line, "replyToSeq", coalesce(mentions, '{}'), coalesce(forwarded, false),
-        (select greatest(active_at, coalesce("createdAt", ${ctx.now()})) from conversations where id = "conversationId")
-      from json_to_recordset(${entries}) as given (
-        id uuid, "conversationId" uuid, seq integer, "authorId" uuid, "clientId" text, text text, "imageUrl" text,
-        "imageSize" jsonb, listing jsonb, interview jsonb, line jsonb, "replyToSeq" integer, mentions uuid[],
-        forwarded boolean, "createdAt" timestamptz)
-      returning conversation_id, seq, created_at
-    ), moved as (
-      update conversations set position = latest.seq, last_message_seq = latest.seq, active_at = latest.created_at
-      from (select conversation_id, max(seq) as seq, max(created_at) as created_at from stored group by 1) as latest
-      where conversations.id = latest.conversation_id and conversations.id = any(${conversationIds})
-    )
-    ${publishing(notices)}`,
+  (ctx, entries: string) => sql`
+    with entries as (select jsonb_array_elements(${unseen(entries, 'jsonb')}) as entry), ${storingEntries(ctx)}
+    select from announced`,
 );
 
-/** A quote is not copied, since each reader's view of it is worked out from the original. */
-const arrivalOf = (entry: NewEntry | MessageCopy): LogEntry => {
-  const { conversationId, seq, replyToSeq } = entry;
-  return 'rosterVersion' in entry && !replyToSeq
-    ? [conversationId, seq, seq, entry]
-    : [conversationId, seq, seq];
-};
-
-/** Stores and announces any number of messages in one statement. Each `seq` must be its conversation's next position. */
-export const append = async (ctx: Context, entries: (NewEntry | MessageCopy)[]): Promise<void> => {
-  if (entries.length === 0) return;
-  const conversationIds = [...new Set(entries.map((entry) => entry.conversationId))];
-  await insertEntries(ctx, toJson(entries), conversationIds, noticesOf(entries.map(arrivalOf)));
+/** Each `seq` must be its conversation's next position. */
+export const append = async (ctx: Context, entries: NewEntry[]): Promise<void> => {
+  if (entries.length > 0) await insertEntries(ctx, toJson(entries));
 };
 
 export type NewLine = Partial<Line> & Pick<Line, 'event'>;

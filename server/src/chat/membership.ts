@@ -3,6 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import { blockedEitherWay, knows } from '../people/conditions';
 import type { Context } from '../platform/context';
+import { isAnyOf } from '../platform/database/conditions';
 import type { Condition } from '../platform/database/conditions';
 import { builtOnce } from '../platform/database/prepared';
 import type { Tables } from '../platform/database/tables';
@@ -41,6 +42,20 @@ export const selectMemberships = (ctx: Context, userId?: string): MembershipQuer
   return userId ? all.where('members.userId', '=', userId) : all;
 };
 
+/** The same for one account, with each conversation looked up by itself. A prepared plan expects a few, and may meet thousands. */
+export const selectOwnMemberships = (ctx: Context, userId: string): MembershipQuery =>
+  ctx.db
+    .selectFrom('members')
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('conversations')
+        .selectAll()
+        .whereRef('id', '=', 'members.conversationId')
+        .offset(sql.lit(0))
+        .as('conversations'),
+    )
+    .where('members.userId', '=', userId);
+
 export interface Membership {
   userId: string;
   conversationId: string;
@@ -52,28 +67,39 @@ export interface Membership {
   position: number;
 }
 
-/** To anyone but a member, a conversation does not exist. */
-export const requireMembership = (
-  ctx: Context,
-  userId: string,
-  conversationId: string,
-): Promise<Membership> =>
+const findMembership = builtOnce((ctx, userId: string, conversationId: string) =>
   selectMemberships(ctx, userId)
     .select(['userId', 'conversationId', 'isGroup', 'isAdmin', 'joinedSeq', 'readSeq', 'position'])
     .select(CAN_SEND.as('canSend'))
-    .where('conversationId', '=', conversationId)
-    .executeTakeFirstOrThrow(conversationNotFound);
-
-const lockConversations = builtOnce((ctx, ids: string[]) =>
-  ctx.db
-    .selectFrom('conversations')
-    .select(['id', 'position'])
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
-    .orderBy('id')
-    .forNoKeyUpdate(),
+    .where('conversationId', '=', conversationId),
 );
 
-/** Holds conversations to the end of the transaction, always in one order, and gives their positions. */
+/** To anyone but a member, a conversation does not exist. */
+export const requireMembership = async (
+  ctx: Context,
+  userId: string,
+  conversationId: string,
+): Promise<Membership> => {
+  const [membership] = await findMembership(ctx, userId, conversationId);
+  if (!membership) throw conversationNotFound();
+  return membership;
+};
+
+/** The query that holds conversations, always in one order. It gives them as they are after any wait. */
+export const holding = (
+  ctx: Context,
+  ids: string[],
+): SelectQueryBuilder<Tables, 'conversations', { id: string; position: number }> =>
+  ctx.db
+    .selectFrom('conversations')
+    .select(['id', 'position', 'rosterVersion', 'activeAt'])
+    .where(isAnyOf('id', ids))
+    .orderBy('id')
+    .forNoKeyUpdate();
+
+const lockConversations = builtOnce(holding);
+
+/** Holds conversations to the end of the transaction, and gives their positions. */
 export const holdConversations = async (ctx: Context, ids: string[]): Promise<Map<string, number>> => {
   const rows = await lockConversations(ctx, [...new Set(ids)]);
   return new Map(rows.map(({ id, position }) => [id, position]));

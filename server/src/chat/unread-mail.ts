@@ -6,8 +6,8 @@ import { inTransaction } from '../platform/context';
 import type { Context } from '../platform/context';
 import { shifted } from '../platform/local-time';
 import { appLink } from '../platform/mailer';
-import { TITLE } from './conversations/inbox';
-import { IS_ACCEPTED, NAMES_MEMBER, UNREAD_MESSAGES } from './membership';
+import { titleFor } from './conversations/inbox';
+import { IS_ACCEPTED, MEMBER, NAMES_MEMBER, UNREAD_MESSAGES } from './membership';
 
 export const UNREAD_WAIT_MS = 30 * MINUTE_MS;
 
@@ -28,7 +28,7 @@ const claimDue = async (ctx: Context): Promise<{ userId: string; titles: string[
         and reader.email_unread_messages and reader.suspended_at is null and ${IS_ACCEPTED}
         and exists (select ${UNREAD_MESSAGES} and messages.created_at <= ${shifted(ctx.now(), -UNREAD_WAIT_MS)}
           and case when members.muted then ${NAMES_MEMBER} else not members.archived end)
-      returning members.user_id, ${TITLE} as title
+      returning members.user_id, ${titleFor(MEMBER)} as title
     )
     select user_id, array_agg(title order by title) as titles from due group by user_id
   `.execute(ctx.db);

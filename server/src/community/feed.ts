@@ -3,6 +3,7 @@ import type { Page, PageQuery } from '@student-career/contract/paging';
 import { sql } from 'kysely';
 import { number } from 'yup';
 
+import { follows } from '../people/conditions';
 import type { Context } from '../platform/context';
 import { builtOnce } from '../platform/database/prepared';
 import { decodeCursor, toPage } from '../platform/paging';
@@ -25,12 +26,14 @@ const findNextPosts = builtOnce((_ctx, viewerId: string, before: number, wanted:
 
   return sql<{ id: string; seq: number; trending: boolean }>`
     with authors as (
-      select followee_id as id from follows
-      where follower_id = ${viewerId} and (select suspended_at is null from users where id = followee_id)
+      select followee_id as id from follows where follower_id = ${viewerId}
       union all select ${viewerId}::uuid
     ), latest_authors as (
-      select author.id from authors author, lateral (${nextPosts} limit 1) post
-      order by post.seq desc limit ${wanted}
+      select id from (
+        select author.id, post.seq from authors author, lateral (${nextPosts} limit 1) post order by seq desc offset 0
+      ) as author
+      where (select suspended_at is null from users where id = author.id)
+      order by seq desc limit ${wanted}
     ), hottest as (
       select id, seq, author_id, hidden from posts where like_count > 1 and not hidden
       order by heat(like_count, created_at) desc limit ${sql.lit(TRENDING_COUNT)}
@@ -39,7 +42,8 @@ const findNextPosts = builtOnce((_ctx, viewerId: string, before: number, wanted:
     from latest_authors author, lateral (${nextPosts} limit ${wanted}) post
     union all
     select id, seq, true from hottest posts
-    where seq < ${before} and author_id not in (select id from authors) and ${isShownTo(viewerId, 'posts')}
+    where seq < ${before} and author_id <> ${viewerId} and not ${follows(viewerId, sql.ref('posts.authorId'))}
+      and ${isShownTo(viewerId, 'posts')}
     order by seq desc limit ${wanted}`;
 });
 

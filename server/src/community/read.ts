@@ -5,6 +5,8 @@ import { sql } from 'kysely';
 import { PERSON_COLUMNS, toPerson } from '../accounts/present';
 import type { Account } from '../accounts/tables';
 import type { Context } from '../platform/context';
+import { isAnyOf, probe } from '../platform/database/conditions';
+import { builtOnce } from '../platform/database/prepared';
 import { pageBySeq } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { canOpenPost, isShownTo } from './visibility';
@@ -26,9 +28,7 @@ const selectPosts = (ctx: Context, viewerId: string) =>
     .select([
       'posts.createdAt',
       ATTACHED.as('media'),
-      sql<boolean>`exists (select from post_likes l where l.post_id = posts.id and l.user_id = ${viewerId})`.as(
-        'liked',
-      ),
+      probe(sql`from post_likes l where l.post_id = posts.id and l.user_id = ${viewerId}`).as('liked'),
     ]);
 
 type PostRow = Awaited<ReturnType<ReturnType<typeof selectPosts>['executeTakeFirstOrThrow']>>;
@@ -49,14 +49,15 @@ const toOriginal = (ctx: Context, row: PostRow): Original => ({
   createdAt: row.createdAt,
 });
 
+const findShown = builtOnce((ctx, viewerId: string, ids: string[]) =>
+  selectPosts(ctx, viewerId)
+    .where(isAnyOf('posts.id', ids))
+    .where(isShownTo(viewerId, 'posts'))
+    .orderBy('posts.seq', 'desc'),
+);
+
 const shownRows = async (ctx: Context, viewerId: string, ids: string[]): Promise<PostRow[]> =>
-  ids.length === 0
-    ? []
-    : selectPosts(ctx, viewerId)
-        .where((eb) => eb('posts.id', '=', eb.fn.any(eb.val(ids))))
-        .where(isShownTo(viewerId, 'posts'))
-        .orderBy('posts.seq', 'desc')
-        .execute();
+  ids.length === 0 ? [] : findShown(ctx, viewerId, ids);
 
 const toPosts = async (ctx: Context, viewerId: string, rows: PostRow[]): Promise<Post[]> => {
   const repostedIds = rows.flatMap((row) => row.repostOf ?? []);

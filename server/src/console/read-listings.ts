@@ -12,7 +12,7 @@ import { selectSummaries } from '../listings/summaries';
 import type { ListingRow } from '../listings/tables';
 import { editableOrganisations } from '../organisations/ownership';
 import type { Context } from '../platform/context';
-import { hasWordsStarting, probe } from '../platform/database/conditions';
+import { probe, scanForWords } from '../platform/database/conditions';
 import { pageBySeq } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { experienceWarning, formOfContent, readTextAlone } from './listing-form';
@@ -44,7 +44,7 @@ export const readManagedListings = async (
   const isOpen = isOpenAt(ctx.now());
   const rows = selectRows(ctx, userId)
     .where('opportunities.orgId', '=', orgId)
-    .where(hasWordsStarting('title', q))
+    .where(q ? scanForWords(sql`title`, q) : sql.lit(true))
     .$if(status === 'open', (all) => all.where(isOpen))
     .$if(status === 'draft', (all) => all.where('opportunities.status', '=', 'draft'))
     .$if(status === 'closed', (all) =>

@@ -47,22 +47,23 @@ const findAsTyped = async (
   const after = decodeCursor(cursor, positionSchema);
   if (after) conditions.push(sql`(${lead}, name_key, id) > (${after[0]}::float8, ${after[1]}, ${after[2]})`);
 
-  const rows = await selectOrganisations(ctx, viewerId)
+  const page = selectOrganisations(ctx, viewerId)
     .select(['nameKey', lead.as('lead')])
     .where(allOf(conditions))
     .orderBy('lead')
     .orderBy('nameKey')
     .orderBy('id')
-    .limit(limit + 1)
-    .execute();
+    .limit(limit + 1);
+  const [rows, tallies] = await Promise.all([
+    page.execute(),
+    after ? { total: null, counts: null, dropFilter: null } : countUniversities(ctx, criteria, scale),
+  ]);
   const { items, nextCursor } = toPage(rows, limit, (row) => [row.lead, row.nameKey, row.id]);
 
   return {
     items: items.map(({ lead, nameKey, ...university }) => university),
     nextCursor,
-    ...(after
-      ? { total: null, counts: null, dropFilter: null }
-      : await countUniversities(ctx, criteria, scale)),
+    ...tallies,
   };
 };
 

@@ -6,7 +6,7 @@ import { probe } from '../platform/database/conditions';
 import type { Condition } from '../platform/database/conditions';
 
 /** An account's id, or a column that holds one: `sql.ref('posts.authorId')`. */
-type Who = string | Expression<unknown>;
+export type Who = string | Expression<unknown>;
 
 export const follows = (follower: Who, followee: Who): Condition =>
   sql`exists (select from follows f where f.follower_id = ${follower} and f.followee_id = ${followee})`;

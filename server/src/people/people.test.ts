@@ -9,12 +9,16 @@ import {
   unblockPerson,
   unfollowPerson,
 } from '@student-career/contract/people';
+import fc from 'fast-check';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { updateAccount } from '../accounts/store';
+import { readAccount, updateAccount } from '../accounts/store';
+import { hasWordsStarting, scanForWords } from '../platform/database/conditions';
 import { signUpEmployer } from '../testing/listings';
 import { useTestServer } from '../testing/server';
 import type { Tester } from '../testing/server';
+import { findPeople } from './read';
 
 const server = useTestServer();
 
@@ -35,6 +39,45 @@ test('search finds the start of any word of a name without accents, followed peo
   expect(await search(viewer!, 'med tom')).toEqual(['Tomás Medina']);
   expect(await search(viewer!, '')).toEqual(['Zoe Tomasz']);
   expect(await search(viewer!, '%')).toEqual([]);
+});
+
+test('one letter gives the same pages, however many people are read before the index is asked', async () => {
+  const listed = ['Ben Quill', 'Zed Quay', 'Ada Quist', 'Émile Quérard', 'Quinn', 'Quinn', 'quentin'];
+  const [viewer, ...others] = await Promise.all(
+    ['Quin Self', ...listed, 'Abe Marq', 'Aaron Quiet'].map((name) => server.signUp({ name })),
+  );
+  for (const at of [0, 1, 7]) await viewer!.call(followPerson, about(others[at]!));
+  await others[8]!.call(blockPerson, about(viewer!));
+  const account = await readAccount(server.ctx, viewer!.id);
+  const whole = await search(viewer!, 'qu');
+  expect([whole.slice(0, 2), whole.toSorted()]).toEqual([listed.slice(0, 2), listed.toSorted()]);
+  for (const [limit, firstByName] of [
+    [1, 0],
+    [1, 3],
+    [2, 6],
+    [1, 100],
+    [3, 100],
+  ] as const) {
+    const found: string[] = [];
+    for (let cursor: string | null | undefined; cursor !== null;) {
+      const page = await findPeople(server.ctx, account, { q: 'q', cursor, limit }, firstByName);
+      found.push(...names(page));
+      cursor = page.nextCursor;
+    }
+    expect(found).toEqual(whole);
+  }
+});
+
+test('reading through rows finds the words that the index would', async () => {
+  const text = fc.string({ unit: fc.constantFrom(...'aAbEé1 -_%\\.@ß面Ｂ'), maxLength: 6 });
+  const agree = fc.asyncProperty(fc.array(text, { minLength: 40 }), text, async (names, typed) => {
+    const { rows } = await sql`select name from unnest(${names}::text[]) as name
+      where ${scanForWords(sql`name`, typed)} is distinct from (${hasWordsStarting('name', typed)})`.execute(
+      server.ctx.db,
+    );
+    expect(typed ? rows : []).toEqual([]);
+  });
+  await fc.assert(agree, { numRuns: 60 });
 });
 
 test('a profile shows follows and counts, and nothing private', async () => {

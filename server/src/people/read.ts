@@ -2,11 +2,13 @@ import { flag, id, text } from '@student-career/contract/fields';
 import type { Page, PageQuery } from '@student-career/contract/paging';
 import type { ListedPerson, PersonProfile } from '@student-career/contract/people';
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import { tuple } from 'yup';
 
 import type { Account } from '../accounts/tables';
 import type { Context } from '../platform/context';
-import { hasWordsStarting } from '../platform/database/conditions';
+import { hasWordsStarting, scanForWords } from '../platform/database/conditions';
+import type { Condition } from '../platform/database/conditions';
 import { decodeCursor, pageBySeq, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { follows, hasBlocked, isReachableBy, USER } from './conditions';
@@ -30,27 +32,55 @@ const present = (ctx: Context, page: Page<ListedRow>): Page<ListedPerson> => ({
 
 const searchCursor = tuple([flag, text, id]).defined();
 
+/** How many people, by name, are read through for one letter before the index is asked. */
+const FIRST_BY_NAME = 600;
+
+const USER_ROW = sql`users.id, users.name, users.role, users.suspended_at, users.open_to_universities`;
+
 /** With nothing typed it gives the people whom the viewer follows, so that nobody can list every account. */
 export const findPeople = async (
   ctx: Context,
   viewer: Account,
   { q, cursor, limit }: PageQuery & { q: string },
+  firstByName = FIRST_BY_NAME,
 ): Promise<Page<ListedPerson>> => {
-  const order = sql`not ${follows(viewer.id, USER)}, users.name, users.id`;
   const from = decodeCursor(cursor, searchCursor);
-  // A letter matches thousands, so only the page that is chosen gets its details.
-  const chosen = ctx.db
-    .selectFrom('users')
-    .select('id')
-    .where(q ? hasWordsStarting('users.name', q) : follows(viewer.id, USER))
-    .where(isReachableBy(viewer))
-    .where(from ? sql<boolean>`(${order}) > (${sql.join(from)})` : sql.lit(true))
-    .orderBy(order)
-    .limit(limit + 1);
-  const rows = await selectListed(ctx, viewer.id).where('users.id', 'in', chosen).orderBy(order).execute();
+  const isStranger = sql`not ${follows(viewer.id, USER)}`;
+
+  // Candidates are put in order first, so that the slower questions are asked of no more than fill the page.
+  const pageAmong = (candidates: RawBuilder<unknown>, isMatch: Condition = sql`true`): Promise<ListedRow[]> =>
+    selectListed(ctx, viewer.id)
+      .where(
+        sql<boolean>`users.id = any(array(
+          select id from (select * from (${candidates}) as candidates order by stranger, name, id offset 0) as users
+          where ${from ? sql`(stranger, name, id) > (${sql.join(from)})` : sql`true`}
+            and ${isMatch} and ${isReachableBy(viewer)}
+          order by stranger, name, id limit ${limit + 1}))`,
+      )
+      .orderBy('following', 'desc')
+      .orderBy('users.name')
+      .orderBy('users.id')
+      .execute();
+
+  const followed = sql`select ${USER_ROW}, false as stranger
+    from follows join users on users.id = followee_id where follower_id = ${viewer.id}`;
+  const nextStrangers = sql`select ${USER_ROW}, true from users
+    where name <> '' and ${isStranger} and ${from?.[0] ? sql`(name, id) > (${from[1]}, ${from[2]})` : sql`true`}
+    order by name, id limit ${firstByName}`;
+  const matching = sql`select ${USER_ROW}, ${isStranger} as stranger from users where ${hasWordsStarting('name', q)}`;
+
+  const findRows = async (): Promise<ListedRow[]> => {
+    if (!q) return pageAmong(followed);
+    // The index lists every match before any is ranked, and a letter matches thousands. But then the first few fill a page.
+    const early =
+      q.length === 1
+        ? await pageAmong(sql`${followed} union all (${nextStrangers})`, scanForWords(sql`name`, q))
+        : [];
+    return early.length > limit ? early : pageAmong(matching);
+  };
   return present(
     ctx,
-    toPage(rows, limit, (row) => [!row.following, row.name, row.id]),
+    toPage(await findRows(), limit, (row) => [!row.following, row.name, row.id]),
   );
 };
 

@@ -30,6 +30,10 @@ export const toNotices = <Payload>(topic: Topic<Payload>, payloads: Payload[]): 
 export const publishing = (notices: string): RawBuilder<unknown> =>
   sql`select pg_notify(${CHANNEL}, notice) from unnest(string_to_array(${notices}, chr(10))) as notice`;
 
+/** A call that publishes a payload which the statement itself works out, as JSON. */
+export const notifying = (topic: string, payload: RawBuilder<unknown>): RawBuilder<unknown> =>
+  sql`pg_notify(${CHANNEL}, json_build_object('topic', ${topic}::text, 'payload', ${payload})::text)`;
+
 /** Tells every server process, this one included, once `db` commits. */
 export const publish = async <Payload>(
   db: Database,

@@ -25,6 +25,8 @@ export interface Context {
 const DEADLOCK = '40P01';
 const MAX_TRIES = 3;
 
+export const isDeadlock = (error: unknown): boolean => (error as { code?: string }).code === DEADLOCK;
+
 /**
  * Runs `work` in a transaction, or in the current one. Inside it use only the context that `work` is given:
  * the embedded database has one session, so waiting on the pool there would wait for ever.
@@ -35,7 +37,7 @@ export const inTransaction = async <T>(ctx: Context, work: (ctx: Context) => Pro
     try {
       return await ctx.db.transaction().execute(async (db) => work({ ...ctx, db }));
     } catch (error) {
-      if (tries === MAX_TRIES || (error as { code?: string }).code !== DEADLOCK) throw error;
+      if (tries === MAX_TRIES || !isDeadlock(error)) throw error;
     }
   }
 };

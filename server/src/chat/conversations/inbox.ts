@@ -4,19 +4,22 @@ import type { QueryOf, ResponseOf } from '@student-career/contract/endpoint';
 import { flag, id, instant } from '@student-career/contract/fields';
 import type { Page } from '@student-career/contract/paging';
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import { tuple } from 'yup';
 
+import type { Who } from '../../people/conditions';
 import type { Context } from '../../platform/context';
+import { scanForWords } from '../../platform/database/conditions';
 import type { Condition } from '../../platform/database/conditions';
-import { builtOnce } from '../../platform/database/prepared';
+import { builtOnce, unseen } from '../../platform/database/prepared';
 import { decodeCursor, toPage } from '../../platform/paging';
-import { conversationNotFound, IS_ACCEPTED, UNREAD_MESSAGES } from '../membership';
+import { conversationNotFound, IS_ACCEPTED, selectOwnMemberships, UNREAD_MESSAGES } from '../membership';
 import { selectConversations, selectStandings, toConversations } from './present';
 
-/** Null in a direct conversation whose other account is gone. */
-export const TITLE = sql<string | null>`coalesce(conversations.name, (
-  select users.name from members peer join users on users.id = peer.user_id
-  where peer.conversation_id = conversations.id and peer.user_id <> members.user_id))`;
+/** Of a row of `conversations`. Null in a direct conversation whose other account is gone. */
+export const titleFor = (viewer: Who): RawBuilder<string | null> => sql`coalesce(conversations.name, (
+  select (select name from users where id = peer.user_id) from members peer
+  where peer.conversation_id = conversations.id and peer.user_id <> ${viewer}))`;
 
 /** Until its first message, a direct conversation shows only to whoever opened it. */
 export const IS_LISTED: Condition = sql`(conversations.last_message_seq > 0 or members.invited_by is null)`;
@@ -26,44 +29,57 @@ const IN_INBOX: Condition = sql`not archived and not ${IS_REQUEST}`;
 const HAS_UNREAD: Condition = sql`(marked_unread
   or (last_message_seq > read_seq and (select true ${UNREAD_MESSAGES} order by messages.seq limit 1) is not null))`;
 
+const inboxCursor = tuple([flag, instant, id]).defined();
+const BEFORE_ALL: [boolean, string, string] = [true, 'infinity', '00000000-0000-0000-0000-000000000000'];
+const IN_ORDER = sql`pinned desc, active_at desc, conversations.id desc`;
+
+/** A page of one list. `passes` is asked in the list's order, and no further than the page reaches. */
+const pageOf = (list: Condition, passes?: (userId: string, q: string) => Condition) =>
+  builtOnce((ctx, userId: string, q: string, count: number, pinned: boolean, at: string, lastId: string) => {
+    const listed = selectOwnMemberships(ctx, userId)
+      .select(['conversations.id', 'name', 'pinned', 'activeAt'])
+      .where(IS_LISTED)
+      .where(list)
+      .where(
+        sql<boolean>`(pinned, active_at, conversations.id)
+          < (${unseen(pinned, 'boolean')}, ${unseen(at, 'timestamptz')}, ${unseen(lastId, 'uuid')})`,
+      )
+      .orderBy(IN_ORDER)
+      .offset(sql.lit(0));
+    return selectConversations(ctx, userId)
+      .where(
+        sql<boolean>`members.conversation_id = any(array(
+          select id from ${listed} as conversations where ${passes?.(userId, q) ?? sql`true`}
+          order by ${IN_ORDER} limit ${unseen(count, 'integer')}))`,
+      )
+      .orderBy(IN_ORDER);
+  });
+
 /** The contract's `belongsIn`, in SQL. */
-const FILTERS: Record<InboxFilter, Condition> = {
-  all: IN_INBOX,
-  unread: sql`${IN_INBOX} and ${HAS_UNREAD}`,
-  groups: sql`not archived and is_group`,
-  requests: sql`not archived and ${IS_REQUEST}`,
-  archived: sql`archived`,
+const LISTS: Record<InboxFilter, ReturnType<typeof pageOf>> = {
+  all: pageOf(IN_INBOX),
+  unread: pageOf(sql`${IN_INBOX} and ${HAS_UNREAD}`),
+  groups: pageOf(sql`not archived and is_group`),
+  requests: pageOf(sql`not archived and ${IS_REQUEST}`),
+  archived: pageOf(sql`archived`),
 };
 
-/** The join says as much. This makes a member of a thousand look each one up, and not scan everybody's. */
-const isAmongOwn = (userId: string): Condition =>
-  sql`conversations.id = any(array(select conversation_id from members where user_id = ${userId}))`;
+/** It looks in every list, the archive included. */
+const findByTitle = pageOf(sql`true`, (userId, q) => scanForWords(titleFor(userId), q));
 
-const inboxCursor = tuple([flag, instant, id]).defined();
-
-/** A search by title looks in every list, the archive included. */
 export const readInbox = async (
   ctx: Context,
   userId: string,
-  { filter, q, cursor, limit }: QueryOf<typeof listConversations>,
+  { filter, q = '', cursor, limit }: QueryOf<typeof listConversations>,
 ): Promise<Page<Conversation>> => {
-  const from = decodeCursor(cursor, inboxCursor);
-  const rows = await selectConversations(ctx, userId)
-    .where(isAmongOwn(userId))
-    .where(IS_LISTED)
-    .where(q ? sql<boolean>`searchable(${TITLE}) @@ starting_with(${q})` : FILTERS[filter])
-    .where(from ? sql<boolean>`(pinned, active_at, conversations.id) < (${sql.join(from)})` : sql.lit(true))
-    .orderBy('pinned', 'desc')
-    .orderBy('activeAt', 'desc')
-    .orderBy('conversations.id', 'desc')
-    .limit(limit + 1)
-    .execute();
+  const from = decodeCursor(cursor, inboxCursor) ?? BEFORE_ALL;
+  const rows = await (q ? findByTitle : LISTS[filter])(ctx, userId, q, limit + 1, ...from);
   const page = toPage(rows, limit, (row) => [row.pinned, row.activeAt, row.id]);
   return { ...page, items: await toConversations(ctx, userId, page.items) };
 };
 
 const findConversation = builtOnce((ctx, userId: string, id: string) =>
-  selectConversations(ctx, userId).where('conversations.id', '=', id),
+  selectConversations(ctx, userId).where('members.conversationId', '=', id),
 );
 
 export const readConversation = async (ctx: Context, userId: string, id: string): Promise<Conversation> => {
@@ -72,12 +88,14 @@ export const readConversation = async (ctx: Context, userId: string, id: string)
   return conversation;
 };
 
-export const readBadge = async (ctx: Context, userId: string): Promise<ResponseOf<typeof getBadge>> => {
-  const standings = await selectStandings(ctx, userId)
-    .where(isAmongOwn(userId))
+const findWaiting = builtOnce((ctx, userId: string) =>
+  selectStandings(ctx, userId)
     .where(IS_LISTED)
-    .where(sql<boolean>`(marked_unread or last_message_seq > read_seq or not accepted)`)
-    .execute();
+    .where(sql<boolean>`(marked_unread or last_message_seq > read_seq or not accepted)`),
+);
+
+export const readBadge = async (ctx: Context, userId: string): Promise<ResponseOf<typeof getBadge>> => {
+  const standings = await findWaiting(ctx, userId);
   const items = standings.map(attentionOf).filter(({ badge, isRequest }) => badge > 0 || isRequest);
   return {
     badge: items.reduce((sum, { badge }) => sum + badge, 0),

@@ -6,13 +6,15 @@ import { sql } from 'kysely';
 import { hasBlocked } from '../../people/conditions';
 import { selectContacts, toContact } from '../../people/contacts';
 import type { Context } from '../../platform/context';
+import { isAnyOf } from '../../platform/database/conditions';
 import type { Condition } from '../../platform/database/conditions';
+import { builtOnce } from '../../platform/database/prepared';
 import {
   CAN_SEND,
   IS_ACCEPTED,
   MEMBER,
   NAMES_MEMBER,
-  selectMemberships,
+  selectOwnMemberships,
   UNREAD_MESSAGES,
 } from '../membership';
 import type { MembershipQuery } from '../membership';
@@ -33,7 +35,7 @@ const countUnread = (condition: Condition) =>
 
 /** What decides where a conversation is listed, and what it adds to the badge. */
 export const selectStandings = (ctx: Context, userId: string): MembershipQuery<Standing> =>
-  selectMemberships(ctx, userId).select([
+  selectOwnMemberships(ctx, userId).select([
     'conversations.id',
     'isGroup',
     'pinned',
@@ -61,15 +63,19 @@ export const selectConversations = (ctx: Context, userId: string): MembershipQue
     ),
   ]);
 
-const readMembers = (ctx: Context, ids: string[]) =>
+const readMembers = builtOnce((ctx, ids: string[]) =>
   selectContacts(ctx)
     .innerJoin('members', 'members.userId', 'users.id')
     .select(['conversationId', 'isAdmin', 'joinedSeq', 'deliveredSeq', 'seenSeq'])
-    .where('conversationId', 'in', ids)
+    .where(isAnyOf('conversationId', ids))
     .orderBy('joinedSeq')
     .orderBy('users.name')
-    .orderBy('users.id')
-    .execute();
+    .orderBy('users.id'),
+);
+
+const readPreviews = builtOnce((ctx, userId: string, ids: string[], seqs: number[]) =>
+  selectMessages(ctx).where(isAmong(ids, seqs)).where(isReadableBy(userId)),
+);
 
 /** Fills in members, previews and applications with three queries, however many rows there are. */
 export const toConversations = async (
@@ -81,10 +87,12 @@ export const toConversations = async (
   const ids = rows.map((row) => row.id);
   const [everyone, lastMessages, applications] = await Promise.all([
     readMembers(ctx, ids),
-    selectMessages(ctx)
-      .where(isAmong(rows.map((row) => [row.id, row.lastMessageSeq])))
-      .where(isReadableBy(userId))
-      .execute(),
+    readPreviews(
+      ctx,
+      userId,
+      ids,
+      rows.map((row) => row.lastMessageSeq),
+    ),
     readSharedApplications(ctx, userId, ids),
   ]);
 

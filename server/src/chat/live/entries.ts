@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
+import { builtOnce } from '../../platform/database/prepared';
 import type { LogEntry, MessageCopy } from '../events';
 import { isAmong, selectMessages } from '../messages/select';
 import type { MessageRow } from '../messages/select';
@@ -13,6 +14,10 @@ export interface Found {
 }
 
 const ROSTER_VERSION = sql<number>`(select roster_version from conversations where id = messages.conversation_id)`;
+
+const findAmong = builtOnce((ctx, conversationIds: string[], seqs: number[]) =>
+  selectMessages(ctx).select(ROSTER_VERSION.as('rosterVersion')).where(isAmong(conversationIds, seqs)),
+);
 
 const fromCopy = (copy: MessageCopy): Found => ({
   conversationId: copy.conversationId,
@@ -48,7 +53,11 @@ export const readEntries = async (ctx: Context, entries: LogEntry[]): Promise<Ma
   const bare = entries.filter(([, , , copy]) => !copy);
   const rows =
     bare.length > 0
-      ? await selectMessages(ctx).select(ROSTER_VERSION.as('rosterVersion')).where(isAmong(bare)).execute()
+      ? await findAmong(
+          ctx,
+          bare.map(([id]) => id),
+          bare.map(([, seq]) => seq),
+        )
       : [];
   const read = new Map(
     rows.map(({ rosterVersion, ...row }) => [

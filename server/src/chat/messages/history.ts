@@ -12,13 +12,17 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import type { Condition } from '../../platform/database/conditions';
+import { builtOnce } from '../../platform/database/prepared';
 import { decodeCursor, pageBySeq, toPage } from '../../platform/paging';
 import type { Membership } from '../membership';
 import { selectMessages, toMessage } from './select';
 
 // The reader's membership, with its position, is read before the messages. So they are never older than it says.
 
-const selectThread = (ctx: Context, { userId, conversationId }: Membership) =>
+const selectThread = (
+  ctx: Context,
+  { userId, conversationId }: Pick<Membership, 'userId' | 'conversationId'>,
+) =>
   selectMessages(ctx)
     .where('messages.conversationId', '=', conversationId)
     // Asked again in the same statement, so no removal can fall between the check and the read.
@@ -28,17 +32,22 @@ const selectThread = (ctx: Context, { userId, conversationId }: Membership) =>
       ctx.db
         .selectFrom('members')
         .select('joinedSeq')
-        .where((eb) => eb.and({ userId, conversationId })),
+        .where('userId', '=', userId)
+        .where('conversationId', '=', conversationId),
     );
 
 const standingOf = ({ position, joinedSeq }: Membership) => ({ position, joinedSeq });
+
+const findMessage = builtOnce((ctx, userId: string, conversationId: string, seq: number) =>
+  selectThread(ctx, { userId, conversationId }).where('messages.seq', '=', seq),
+);
 
 export const readMessage = async (
   ctx: Context,
   reader: Membership,
   seq: number,
 ): Promise<Message | undefined> => {
-  const row = await selectThread(ctx, reader).where('messages.seq', '=', seq).executeTakeFirst();
+  const [row] = await findMessage(ctx, reader.userId, reader.conversationId, seq);
   return row && toMessage(row, reader.joinedSeq);
 };
 

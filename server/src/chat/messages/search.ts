@@ -4,12 +4,16 @@ import type { QueryOf } from '@student-career/contract/endpoint';
 import { integer } from '@student-career/contract/fields';
 import type { Page } from '@student-career/contract/paging';
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 
 import type { Context } from '../../platform/context';
+import { isAnyOf } from '../../platform/database/conditions';
+import type { Condition } from '../../platform/database/conditions';
+import { builtOnce, unseen } from '../../platform/database/prepared';
 import { decodeCursor, toPage } from '../../platform/paging';
-import { TITLE } from '../conversations/inbox';
-import { selectMemberships } from '../membership';
-import { selectMessages, toMessage } from './select';
+import { titleFor } from '../conversations/inbox';
+import { selectOwnMemberships } from '../membership';
+import { isReadableBy, joinedSeqOf, selectMessages, toMessage } from './select';
 
 type Query = QueryOf<typeof searchMessages>;
 
@@ -18,80 +22,104 @@ const serialCursor = integer.min(0).max(Number.MAX_SAFE_INTEGER);
 /** How many of the newest messages are read through before the index is asked. */
 const RECENT = { perThread: 500, inAll: 3000 };
 
-/** Where to look, and what for. The condition reads a row of `messages`. */
-const scopeOf = (ctx: Context, userId: string, { q, conversationId, cursor }: Query) => ({
-  threads: selectMemberships(ctx, userId).where((eb) => eb.and({ 'members.conversationId': conversationId })),
-  isHit: sql<boolean>`messages.words @@ starting_with(${q})
-    and messages.serial < ${decodeCursor(cursor, serialCursor) ?? Number.MAX_SAFE_INTEGER}::bigint`,
-});
+/** Where to look: in one conversation, or with null in all. Only messages older than `before` count. */
+type Scope = [userId: string, conversationId: string | null, q: string, before: number, count: number];
 
-type Scope = ReturnType<typeof scopeOf>;
+const isIn = (conversationId: string | null): Condition =>
+  sql`(${conversationId}::uuid is null or members.conversation_id = ${conversationId})`;
 
 /**
  * The index lists every match in the table before any is ranked, which is slow for a common word. But a common word
  * fills a page from the newest messages alone. Each thread is read back to its `edge`, and a hit counts if it is newer
- * than the `horizon`: the newest message left unread. Gives nothing if older hits may belong on the page.
+ * than the `horizon`: the newest message left unread.
  */
-const findInRecent = async (
-  ctx: Context,
-  { threads, isHit }: Scope,
-  count: number,
-  { perThread, inAll }: typeof RECENT,
-): Promise<string[] | undefined> => {
-  const edges = threads.select(['conversationId', 'joinedSeq', 'lastMessageSeq']).select(
-    sql`last_message_seq - case
-      when sum(least(last_message_seq - joined_seq + 1, ${perThread})) over (order by active_at desc, id) <= ${inAll}
-      then ${perThread}::integer else 0 end`.as('edge'),
-  );
-  const { rows } = await sql<{ horizon: number | null; ids: string[] }>`
-    with threads as ${edges}, unread as materialized (
-      select max((
-        select serial from messages where conversation_id = threads.conversation_id and seq <= edge order by seq desc limit 1
-      )) as horizon from threads where edge >= joined_seq
-    )
-    select horizon, array(
-      select id from threads, lateral (
-        select id, serial, words from messages
-        where conversation_id = threads.conversation_id and seq > edge and seq >= joined_seq
-        order by seq desc limit ${perThread}
-      ) as messages
-      where edge < last_message_seq and serial > coalesce(horizon, 0) and ${isHit}
-      order by serial desc limit ${count}
-    ) as ids from unread
-  `.execute(ctx.db);
-  return rows.find(({ horizon, ids }) => horizon === null || ids.length === count)?.ids;
-};
+const findInRecent = builtOnce(
+  (
+    ctx,
+    perThread: number,
+    inAll: number,
+    userId: string,
+    conversationId: string | null,
+    q: string,
+    before: number,
+    count: number,
+  ) => {
+    const depth = unseen(perThread, 'integer');
+    const edges = selectOwnMemberships(ctx, userId)
+      .where(isIn(conversationId))
+      .select(['conversationId', 'joinedSeq', 'lastMessageSeq'])
+      .select(
+        sql`last_message_seq - case
+        when sum(least(last_message_seq - joined_seq + 1, ${depth})) over (order by active_at desc, id) <= ${inAll}
+        then ${depth} else 0 end`.as('edge'),
+      );
+    return sql<{ horizon: number | null; ids: string[] }>`
+      with threads as ${edges}, unread as materialized (
+        select max((
+          select serial from messages where conversation_id = threads.conversation_id and seq <= edge order by seq desc limit 1
+        )) as horizon from threads where edge >= joined_seq
+      )
+      select horizon, array(
+        select id from threads, lateral (
+          select id, serial, words from messages
+          where conversation_id = threads.conversation_id and seq > edge and seq >= joined_seq
+          order by seq desc limit ${depth}
+        ) as messages
+        where edge < last_message_seq and serial > coalesce(horizon, 0) and serial < ${before}::bigint
+          and words @@ (select starting_with(${q}))
+        order by serial desc limit ${unseen(count, 'integer')}
+      ) as ids from unread`;
+  },
+);
 
-const findByIndex = async ({ threads, isHit }: Scope, count: number): Promise<string[]> => {
-  const hits = await threads
+/** Planned each time, since the best way depends on how common the words are. */
+const findByIndex = async (
+  ctx: Context,
+  ...[userId, conversationId, q, before, count]: Scope
+): Promise<string[]> => {
+  const hits = await ctx.db
+    .selectFrom('members')
     .innerJoin('messages', 'messages.conversationId', 'members.conversationId')
     .select('messages.id')
+    .where('members.userId', '=', userId)
+    .where(isIn(conversationId))
     .whereRef('messages.seq', '>=', 'members.joinedSeq')
-    .where(isHit)
+    .where(sql<boolean>`messages.words @@ starting_with(${q}) and messages.serial < ${before}::bigint`)
     .orderBy('messages.serial', 'desc')
     .limit(count)
     .execute();
   return hits.map(({ id }) => id);
 };
 
+/** Membership is asked again in the statement that reads the text, so no removal can fall in between. */
+const readHits = builtOnce((ctx, userId: string, ids: string[]) => {
+  const ofThread = <T>(value: RawBuilder<T>) =>
+    sql<T>`(select ${value} from conversations where id = messages.conversation_id)`;
+  return selectMessages(ctx)
+    .select([
+      'messages.serial',
+      joinedSeqOf(userId).as('joinedSeq'),
+      ofThread(sql<boolean>`is_group`).as('isGroup'),
+      ofThread(titleFor(userId)).as('title'),
+    ])
+    .where(isAnyOf('messages.id', ids))
+    .where(isReadableBy(userId))
+    .orderBy('messages.serial', 'desc');
+});
+
 export const findMessages = async (
   ctx: Context,
   userId: string,
   query: Query,
-  recent = RECENT,
+  { perThread, inAll } = RECENT,
 ): Promise<Page<MessageHit>> => {
-  const [scope, count] = [scopeOf(ctx, userId, query), query.limit + 1];
-  const ids = (await findInRecent(ctx, scope, count, recent)) ?? (await findByIndex(scope, count));
-  // Membership is asked again in the statement that reads the text, so no removal can fall in between.
-  const rows = await selectMessages(ctx)
-    .innerJoin('members', 'members.conversationId', 'messages.conversationId')
-    .innerJoin('conversations', 'conversations.id', 'members.conversationId')
-    .select(['messages.serial', 'members.joinedSeq', 'conversations.isGroup', TITLE.as('title')])
-    .where((eb) => eb('messages.id', '=', eb.fn.any(eb.val(ids))))
-    .where('members.userId', '=', userId)
-    .whereRef('messages.seq', '>=', 'members.joinedSeq')
-    .orderBy('messages.serial', 'desc')
-    .execute();
+  const before = decodeCursor(query.cursor, serialCursor) ?? Number.MAX_SAFE_INTEGER;
+  const count = query.limit + 1;
+  const scope: Scope = [userId, query.conversationId ?? null, query.q, before, count];
+  const recent = await findInRecent(ctx, perThread, inAll, ...scope);
+  // Otherwise older hits may belong on the page.
+  const whole = recent.find(({ horizon, ids }) => horizon === null || ids.length === count);
+  const rows = await readHits(ctx, userId, whole?.ids ?? (await findByIndex(ctx, ...scope)));
   const { items, nextCursor } = toPage(rows, query.limit, ({ serial }) => serial);
   return {
     items: items.map(({ serial, joinedSeq, isGroup, title, ...row }) => ({

@@ -6,13 +6,14 @@ import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import type { Condition } from '../../platform/database/conditions';
+import { unseen } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 
 export type MessageRow = Omit<Message, 'replyTo'> & {
   original: (Previewable & Omit<Quote, 'preview'>) | null;
 };
 
-export const authorName = (table: string): RawBuilder<string> =>
+const authorName = (table: string): RawBuilder<string> =>
   sql<string>`coalesce(${sql.table(table)}.name, ${sql.lit(DELETED_USER)})`;
 
 /** A quote is read from its original each time, so it holds nothing that was edited away or deleted. */
@@ -58,13 +59,16 @@ export const toMessage = ({ original, ...row }: MessageRow, joinedSeq: number): 
   replyTo: original && original.seq >= joinedSeq ? quoteOf(original) : null,
 });
 
+/** Where the account joined a message's conversation. Null for anyone but a member. */
+export const joinedSeqOf = (userId: string): RawBuilder<number> =>
+  sql`(select joined_seq from members reader
+    where reader.conversation_id = messages.conversation_id and reader.user_id = ${userId})`;
+
 /** Part of the statement that reads the messages, so no removal can fall between the check and the read. */
-export const isReadableBy = (userId: string): Condition =>
-  sql`exists (select from members reader where reader.conversation_id = messages.conversation_id
-    and reader.user_id = ${userId} and reader.joined_seq <= messages.seq)`;
+export const isReadableBy = (userId: string): Condition => sql`messages.seq >= ${joinedSeqOf(userId)}`;
 
 /** Each key is looked up by itself. As a join, a planner with old statistics would scan the whole table. */
-export const isAmong = (keys: [conversationId: string, seq: number, ...unknown[]][]): Condition =>
+export const isAmong = (conversationIds: string[], seqs: number[]): Condition =>
   sql`messages.id = any(array(
     select (select id from messages m where m.conversation_id = key.conversation_id and m.seq = key.seq)
-    from unnest(${keys.map((key) => key[0])}::uuid[], ${keys.map((key) => key[1])}::integer[]) as key (conversation_id, seq)))`;
+    from unnest(${unseen(conversationIds, 'uuid[]')}, ${unseen(seqs, 'integer[]')}) as key (conversation_id, seq)))`;

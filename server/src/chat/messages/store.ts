@@ -2,18 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import { inTransaction } from '../../platform/context';
+import { inTransaction, isDeadlock } from '../../platform/context';
 import type { Context } from '../../platform/context';
-import { builtOnce } from '../../platform/database/prepared';
+import { probe } from '../../platform/database/conditions';
+import { builtOnce, unseen } from '../../platform/database/prepared';
 import { toJson } from '../../platform/database/tables';
 import type { Refusal } from '../../platform/refusal';
 import { announce, changedFor } from '../events';
-import type { MessageCopy } from '../events';
-import { append } from '../log';
-import type { NewEntry } from '../log';
-import { CAN_SEND, cannotSend, conversationNotFound, holdConversations } from '../membership';
-import type { PreparedMessage } from './prepare';
-import { authorName } from './select';
+import { storingEntries } from '../log';
+import { CAN_SEND, cannotSend, conversationNotFound, holdConversations, holding } from '../membership';
+import type { PreparedMessage, Sender } from './prepare';
 
 /** `repeated` means that the message was stored before, under the same `clientId`. */
 export interface Stored {
@@ -21,38 +19,48 @@ export interface Stored {
   repeated: boolean;
 }
 
-/** What it takes to store and deliver a member's message, besides what they wrote. */
-interface Standing extends Pick<
-  MessageCopy,
-  'authorName' | 'authorAvatarUrl' | 'rosterVersion' | 'createdAt'
-> {
-  canSend: boolean;
+interface Verdict {
+  /** Null for somebody who is not a member. */
+  canSend: boolean | null;
   /** The sender has yet to accept, or some member has archived it. */
-  wakes: boolean;
+  wakes: boolean | null;
+  seq: number;
 }
 
-/** One row for each sender, in order. It is null for somebody who is not a member. */
-const readStandings = builtOnce(
-  (ctx, senders: string) => sql<Standing | Record<keyof Standing, null>>`
-    select sender.*
-    from rows from (json_to_recordset(${senders}) as ("conversationId" uuid, "authorId" uuid))
-      with ordinality as given (conversation_id, author_id, turn)
-    left join lateral (
-      select ${authorName('users')} as author_name, users.avatar_url as author_avatar_url, roster_version,
-        greatest(active_at, ${ctx.now()}) as created_at, ${CAN_SEND} as can_send,
-        not members.accepted or exists (select from members other where other.conversation_id = given.conversation_id
-          and other.archived and (not other.muted or other.user_id = given.author_id)) as wakes
-      from members
-      join conversations on conversations.id = members.conversation_id
-      join users on users.id = members.user_id
-      where members.conversation_id = given.conversation_id and members.user_id = given.author_id
-      limit 1
-    ) as sender on true
-    order by turn`,
+/**
+ * Holds the conversations, and numbers, stores and announces what their members may send. It gives a verdict on each
+ * message, in order. It stores nothing and gives none if members have come or gone while it waited, since it sees them
+ * as they were before, or if somebody must be woken and it is not told that the caller will.
+ */
+const tryStoring = builtOnce(
+  (ctx, messages: string, conversationIds: string[], willWake: boolean) => sql<Verdict>`
+    with held as materialized ${holding(ctx, conversationIds)}, judged as (
+      select turn, message, sender.*,
+        position + count(*) filter (where can_send) over (partition by sender.id order by turn) as seq
+      from jsonb_array_elements(${unseen(messages, 'jsonb')}) with ordinality as given (message, turn)
+      left join held on held.id = (message->>'conversationId')::uuid
+      left join lateral (
+        select held.id, conversations.roster_version <> held.roster_version as is_outdated, ${CAN_SEND} as can_send,
+          not members.accepted or ${probe(sql`from members other where other.conversation_id = held.id
+            and other.archived and (not other.muted or other.user_id = members.user_id)`)} as wakes,
+          (select jsonb_build_object('authorName', name, 'authorAvatarUrl', avatar_url, 'rosterVersion', held.roster_version,
+            'createdAt', to_char(greatest(held.active_at, ${ctx.now()}) at time zone 'utc', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+            from users where id = members.user_id) as stamp
+        from members join conversations on conversations.id = members.conversation_id
+        where members.conversation_id = held.id and members.user_id = (message->>'authorId')::uuid
+        limit 1
+      ) as sender on true
+    ), settled as (
+      select * from judged
+      where not exists (select from judged where is_outdated or (can_send and wakes and not ${unseen(willWake, 'boolean')}))
+    ), entries as (
+      select message || stamp || jsonb_build_object('seq', seq) as entry from settled where can_send order by turn
+    ), ${storingEntries(ctx)}
+    select can_send, wakes, seq from settled, announced order by turn`,
 );
 
 /** Replying accepts a conversation, and a new message brings it out of the archive. */
-const wakeMembers = async (ctx: Context, entries: NewEntry[]): Promise<void> => {
+const wakeMembers = async (ctx: Context, entries: Sender[]): Promise<void> => {
   if (entries.length === 0) return;
   const conversationIds = entries.map((entry) => entry.conversationId);
   const isSender = sql<boolean>`(conversation_id, user_id) in (
@@ -69,40 +77,49 @@ const wakeMembers = async (ctx: Context, entries: NewEntry[]): Promise<void> => 
   await announce(ctx, woken.map(changedFor));
 };
 
+/** Nearly always one statement does it all. Otherwise it is tried again in a transaction that holds first. */
+const storeDistinct = async (root: Context, messages: PreparedMessage[]): Promise<Verdict[]> => {
+  const given = toJson(messages.map((message) => ({ id: randomUUID(), ...message })));
+  const conversationIds = [...new Set(messages.map((message) => message.conversationId))];
+  try {
+    const verdicts = await tryStoring(root, given, conversationIds, false);
+    if (verdicts.length > 0) return verdicts;
+  } catch (error) {
+    if (!isDeadlock(error)) throw error;
+  }
+  return inTransaction(root, async (ctx) => {
+    await holdConversations(ctx, conversationIds);
+    const verdicts = await tryStoring(ctx, given, conversationIds, true);
+    await wakeMembers(
+      ctx,
+      messages.filter((_, at) => verdicts[at]?.canSend && verdicts[at].wakes),
+    );
+    return verdicts;
+  });
+};
+
 /**
- * Commits a batch of messages, for any conversations, in one transaction. Answers come in the same order.
+ * Commits a batch of messages, for any conversations, all or none. Answers come in the same order.
  * One that an earlier batch stored breaks `once_per_client_id`, which is cheaper than looking for each beforehand.
  */
-export const storeMessages = (root: Context, messages: PreparedMessage[]): Promise<(Stored | Refusal)[]> =>
-  inTransaction(root, async (ctx) => {
-    const positions = await holdConversations(
-      ctx,
-      messages.map((message) => message.conversationId),
-    );
-    const senders = messages.map(({ conversationId, authorId }) => ({ conversationId, authorId }));
-    const standings = await readStandings(ctx, toJson(senders));
-    const entries: MessageCopy[] = [];
-    const waking: NewEntry[] = [];
-    const inThisBatch = new Map<string, number>();
-
-    const outcomes = messages.map((message, index): Stored | Refusal => {
-      const { conversationId, authorId, clientId } = message;
-      const [standing, position] = [standings[index], positions.get(conversationId)];
-      if (!standing?.createdAt || position === undefined) return conversationNotFound();
-      const key = conversationId + authorId + clientId;
-      const firstSeq = clientId && inThisBatch.get(key);
-      if (firstSeq) return { seq: firstSeq, repeated: true };
-      const { canSend, wakes, ...stamp } = standing;
-      if (!canSend) return cannotSend();
-
-      const entry = { id: randomUUID(), seq: position + 1, ...message, ...stamp };
-      positions.set(conversationId, entry.seq);
-      if (clientId) inThisBatch.set(key, entry.seq);
-      entries.push(entry);
-      if (wakes) waking.push(entry);
-      return { seq: entry.seq, repeated: false };
-    });
-    await append(ctx, entries);
-    await wakeMembers(ctx, waking);
-    return outcomes;
+export const storeMessages = async (
+  ctx: Context,
+  messages: PreparedMessage[],
+): Promise<(Stored | Refusal)[]> => {
+  const distinct: PreparedMessage[] = [];
+  const placeOfFirst = new Map<string, number>();
+  const places = messages.map((message) => {
+    const key = message.conversationId + message.authorId + (message.clientId ?? '');
+    const first = message.clientId ? placeOfFirst.get(key) : undefined;
+    if (first !== undefined) return { at: first, repeated: true };
+    placeOfFirst.set(key, distinct.length);
+    return { at: distinct.push(message) - 1, repeated: false };
   });
+
+  const verdicts = await storeDistinct(ctx, distinct);
+  return places.map(({ at, repeated }) => {
+    const verdict = verdicts[at];
+    if (verdict?.canSend) return { seq: verdict.seq, repeated };
+    return verdict?.canSend === false ? cannotSend() : conversationNotFound();
+  });
+};

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CompiledQuery } from 'kysely';
+import { sql } from 'kysely';
+import type { CompiledQuery, RawBuilder } from 'kysely';
 import type { DatabaseError, PoolClient } from 'pg';
 
 import type { Context } from '../context';
@@ -31,6 +32,13 @@ export const builtOnce = <Values extends unknown[], Row>(
     return (await ctx.db.executeQuery<Row>({ ...built, sql: `${built.sql} ${MARK}`, parameters })).rows;
   };
 };
+
+/**
+ * A value that the planner cannot see, for a list, a limit or a cursor in a query that is `builtOnce`.
+ * Whenever a value promises a cheaper plan, PostgreSQL plans afresh, which costs more than it saves.
+ */
+export const unseen = <T>(value: T, type: string): RawBuilder<T> =>
+  sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
 
 export const prepareMarkedStatements = (client: PoolClient): void => {
   const query = client.query.bind(client);
