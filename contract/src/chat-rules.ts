@@ -1,5 +1,6 @@
 import type { Attention, Conversation, InboxFilter, Member } from './chat';
 import type { Line, Message, Quote } from './chat-messages';
+import { inWords } from './words';
 
 export const DELETED_USER = 'Deleted user';
 
@@ -22,11 +23,6 @@ export const quoteOf = (message: Previewable & Omit<Quote, 'preview'>): Quote =>
   authorName: message.authorName,
   preview: previewOf(message),
 });
-
-const inWords = (names: string[]): string => {
-  const shown = names.length > 4 ? [...names.slice(0, 3), `${names.length - 3} others`] : names;
-  return [shown.slice(0, -1).join(', '), ...shown.slice(-1)].filter(Boolean).join(' and ');
-};
 
 /** "Mei added you and Ravi". */
 export const describeLine = (

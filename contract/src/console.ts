@@ -3,7 +3,7 @@ import type { InferType } from 'yup';
 
 import { userSchema } from './accounts';
 import { endpoint } from './endpoint';
-import { amount, choice, countryCode, id, integer, listOf, text, typed } from './fields';
+import { amount, choice, countryCode, id, integer, listOf, text, typed, webAddress } from './fields';
 import { pageOf, pageQuery } from './paging';
 
 const MAX_PAGE_TEXT_LENGTH = 20_000;
@@ -26,10 +26,7 @@ export const pageFormSchema = object({
   requirements: typed('Requirements', MAX_PAGE_TEXT_LENGTH),
   country: countryCode.nullable(),
   city: typed('City', 200).nullable().transform(emptyAsNull),
-  website: typed('Website', 2000)
-    .matches(/^https?:\/\/\S+$/i, 'The address must start with http:// or https://')
-    .nullable()
-    .transform(emptyAsNull),
+  website: webAddress('Website').nullable().transform(emptyAsNull),
   ranking: integer.label('Ranking').min(1).max(100_000).nullable(),
   tuitionPerYear: cost('Tuition'),
   livingCostPerYear: cost('Living cost'),

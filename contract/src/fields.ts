@@ -63,3 +63,6 @@ export const typed = (label: string, limit: number): StringSchema<string> =>
     .label(label)
     .trim()
     .max(limit, `${label} can have at most ${limit.toLocaleString('en')} characters`);
+
+export const webAddress = (label: string): StringSchema<string> =>
+  typed(label, 2000).matches(/^https?:\/\/\S+$/i, 'The address must start with http:// or https://');

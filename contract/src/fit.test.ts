@@ -61,6 +61,7 @@ test.each<[Partial<Listing>, Partial<FitProfile>, string]>([
   [{ subject: 'data' }, {}, 'yes: Matches your interest in data and AI'],
   [{ subject: 'law' }, { interests: ['Law and Policy'] }, 'yes: Matches your interest in law and policy'],
   [asks('skill', 'SQL'), {}, 'check: Asks for SQL, which your profile lacks'],
+  [asks('skill', 'PostgreSQL'), { skills: ['postgres'] }, 'yes: Asks for PostgreSQL, which you have'],
 ])('%j for %j is "%s"', (listing, profile, line) => {
   expect(fit(listing, profile)).toEqual([line]);
 });
@@ -78,7 +79,7 @@ test('one of two alternative skills is enough, and a long list is cut short', ()
   const others = ['SQL', 'Git', 'Java', 'Go', 'Rust'].map((skill) => fact('skill', skill));
   expect(fit({ facts: [...either, ...others] })).toEqual([
     'yes: Asks for Python, which you have',
-    'check: Asks for SQL, Git, Java and 2 more, which your profile lacks',
+    'check: Asks for SQL, Git, Java and 2 others, which your profile lacks',
   ]);
 });
 

@@ -1,6 +1,9 @@
 import type { EducationLevel, User } from './accounts';
+import { isWork } from './listings';
 import type { Fact, Listing, ListingSummary } from './listings';
+import { SKILL_VARIANTS } from './skills';
 import { SUBJECT_LABELS } from './subjects';
+import { inWords } from './words';
 
 /** `check` is what the profile cannot settle. `no` is a stated condition that the profile does not meet. */
 export type Verdict = 'no' | 'yes' | 'check';
@@ -26,16 +29,6 @@ const valuesOf = ({ facts = [] }: Terms, topic: Fact['topic']): string[] =>
 
 const isAmong = (words: string[], word: string): boolean =>
   words.some((other) => other.toLowerCase() === word.toLowerCase());
-
-const MOST_NAMED = 4;
-
-const named = (words: string[]): string => {
-  const names =
-    words.length > MOST_NAMED
-      ? [...words.slice(0, MOST_NAMED - 1), `${words.length - MOST_NAMED + 1} more`]
-      : words;
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
-};
 
 const DEGREES = {
   bachelor: { rank: 1, name: "a bachelor's degree", students: 'undergraduates' },
@@ -105,7 +98,7 @@ const experience: Rule = ({ minYears }) => {
 
 // The profile has a country and no citizenship, so these lines say what is needed, not that it is lacking.
 const workplace: Rule = ({ kind, countries, remoteAnywhere, visa }, { country }) => {
-  if (kind !== 'job' && kind !== 'internship') return undefined;
+  if (!isWork(kind)) return undefined;
   const atHome = country !== null && countries.includes(country);
   const abroad = !atHome && countries.length > 0;
   if (visa === 'citizens') return abroad ? no('Abroad, and for citizens only') : check('For citizens only');
@@ -149,7 +142,9 @@ const interest: Rule = ({ subject }, { interests }) => {
 
 const skills: Rule = ({ facts = [] }, profile) => {
   const asked = facts.filter(({ topic }) => topic === 'skill');
-  const had = asked.filter(({ value }) => isAmong(profile.skills, value));
+  const had = asked.filter(({ value }) =>
+    [value, ...(SKILL_VARIANTS[value] ?? [])].some((spelling) => isAmong(profile.skills, spelling)),
+  );
   // Whoever has Python lacks nothing that "Python or R" asks for.
   const choicesMet = had.map(({ sentence }) => sentence).filter((sentence) => / or /.test(sentence));
   const held = had.map(({ value }) => value);
@@ -157,8 +152,8 @@ const skills: Rule = ({ facts = [] }, profile) => {
     .filter((fact) => !had.includes(fact) && !choicesMet.includes(fact.sentence))
     .map(({ value }) => value);
   return [
-    ...(held.length > 0 ? [yes(`Asks for ${named(held)}, which you have`)] : []),
-    ...(lacking.length > 0 ? [check(`Asks for ${named(lacking)}, which your profile lacks`)] : []),
+    ...(held.length > 0 ? [yes(`Asks for ${inWords(held)}, which you have`)] : []),
+    ...(lacking.length > 0 ? [check(`Asks for ${inWords(lacking)}, which your profile lacks`)] : []),
   ];
 };
 

@@ -15,6 +15,7 @@ import {
   text,
   timeZone,
   typed,
+  webAddress,
 } from './fields';
 import { feeSchema, paySchema } from './money';
 import { SUBJECTS } from './subjects';
@@ -85,9 +86,7 @@ const bodySchema = object({
   /** Months of the year in which a program starts, 1 to 12. */
   intakes: listOf(integer.min(1).max(12)).max(12),
   studyModes: listOf(choice(STUDY_MODES)).max(STUDY_MODES.length),
-  applyUrl: typed('Address', 2000)
-    .matches(/^https?:\/\/\S+$/i, 'The address must start with http:// or https://')
-    .nullable(),
+  applyUrl: webAddress('Address').nullable(),
 });
 
 /** Everything that a poster or an imported file says about a listing. */

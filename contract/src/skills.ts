@@ -1,4 +1,4 @@
-/** Skills in their usual spelling. Listings are tagged with these, and a profile offers the same ones. */
+/** Skills in their usual spelling. Listings are tagged with these. */
 export const SKILLS: readonly string[] = [
   // Programming
   ...['Python', 'Java', 'JavaScript', 'TypeScript', 'C', 'C++', 'C#', 'Go', 'Rust', 'Ruby', 'PHP', 'Scala'],
@@ -20,7 +20,7 @@ export const SKILLS: readonly string[] = [
   ...['Google Analytics', 'SEO', 'Financial modelling'],
 ];
 
-/** Other spellings that postings use, by the usual one. */
+/** Other spellings that postings and profiles use, by the usual one. */
 export const SKILL_VARIANTS: Readonly<Record<string, readonly string[]>> = {
   '.NET': ['ASP.NET', 'dotnet'],
   'Financial modelling': ['Financial modeling'],

@@ -86,11 +86,10 @@ export class Outbox {
     if (connection !== 'online') return;
     if (message.image && !message.imageUrl) return void this.upload(clientId, message.image);
 
-    const { conversationId, text, imageUrl, interview, mentions, forwarded, listing, replyTo } = message;
+    const { conversationId, text, imageUrl, mentions, forwarded, listing, replyTo } = message;
     const content = {
       text,
       imageUrl,
-      interview,
       mentions,
       forwarded,
       listingId: listing?.id,

@@ -1,5 +1,5 @@
 import type { Attention, Conversation, ConversationSettings, InboxFilter } from '../chat';
-import type { Message, Proposal, Quote } from '../chat-messages';
+import type { Message, Quote } from '../chat-messages';
 import type { Endpoint, InputOf, ResponseOf } from '../endpoint';
 
 /** `code` is the server's, or the HTTP client's own, such as OFFLINE. */
@@ -59,7 +59,6 @@ export interface Outgoing {
   /** An image that is already on the server, as when forwarding. */
   imageUrl?: string;
   listing?: NonNullable<Message['listing']>;
-  interview?: Proposal;
   /** From `quoteOf(message)`. */
   replyTo?: Quote;
   mentions?: string[];
