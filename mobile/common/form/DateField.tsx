@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 
 import Button from '@/common/Button';
-import DayPicker from '@/common/DayPicker';
+import DayPicker from '@/common/calendar/DayPicker';
 import FieldFrame from '@/common/form/FieldFrame';
 import PickerBox from '@/common/form/PickerBox';
 import type { FieldProps } from '@/common/form/useSchemaForm';
