@@ -4,6 +4,8 @@ import EmptyState from '@/common/EmptyState';
 import type { IconName } from '@/common/Icon';
 import { hasCode, messageOf, OFFLINE_MESSAGE } from '@/utils/errors';
 
+const isClosed = (error: unknown): boolean => hasCode(error, 'FORBIDDEN') || hasCode(error, 'NOT_VERIFIED');
+
 const describe = (error: unknown): { icon: IconName; title: string; message: string } => {
   if (hasCode(error, 'OFFLINE')) {
     return {
@@ -19,11 +21,12 @@ const describe = (error: unknown): { icon: IconName; title: string; message: str
       message: 'Nothing of yours is lost. Try again in a few minutes.',
     };
   }
+  if (isClosed(error)) return { icon: 'lock-closed-outline', title: 'No access', message: messageOf(error) };
   const title = hasCode(error, 'NOT_FOUND') ? 'Not found' : 'This did not load';
   return { icon: 'alert-circle-outline', title, message: messageOf(error) };
 };
 
-const isFinal = (error: unknown): boolean => hasCode(error, 'NOT_FOUND') || hasCode(error, 'FORBIDDEN');
+const isFinal = (error: unknown): boolean => hasCode(error, 'NOT_FOUND') || isClosed(error);
 
 interface ErrorStateProps {
   error: unknown;

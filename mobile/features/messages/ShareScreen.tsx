@@ -66,7 +66,13 @@ const ShareScreen = (): ReactElement => {
           !!listing && <Row chevron icon="person-add-outline" title="Somebody new" onPress={findPeople} />
         }
         renderItem={drawRow}
-        empty={<EmptyState icon="chatbubbles-outline" title="No conversations found" />}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title="No conversations found"
+            message={text ? 'Try another name.' : 'Those that you start will be listed here.'}
+          />
+        }
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useListing } from '@/api/listings';
@@ -25,6 +25,7 @@ const SideBySideScreen = (): ReactElement => {
           icon="git-compare-outline"
           title="Nothing picked"
           message="Pick two or three listings in Saved."
+          action={{ label: 'Go to Saved', onPress: () => router.dismissTo('/saved') }}
         />
       );
     }
