@@ -1,5 +1,6 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { revealError } from '@/common/form/revealError';
 import { isUploading } from '@/common/form/useFieldUpload';
 import { messageOf } from '@/utils/errors';
 import { useAction } from '@/utils/useAction';
@@ -18,7 +19,7 @@ export const useSubmit = <Values extends FieldValues>(
 ): Submit => {
   const checkAndSave = async (): Promise<void> => {
     if (isUploading(form.control)) throw new Error('Wait for the upload to finish, then try again');
-    await form.handleSubmit(save)();
+    await form.handleSubmit(save, revealError)();
   };
   const { run, busy, error } = useAction(checkAndSave, { inline: true });
   return { submit: () => run(), busy, failure: error ? messageOf(error) : undefined };
