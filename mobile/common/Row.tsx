@@ -6,6 +6,7 @@ import Icon from '@/common/Icon';
 import type { IconName } from '@/common/Icon';
 import Touchable from '@/common/Touchable';
 import type { TouchableProps } from '@/common/Touchable';
+import { useLargeText } from '@/utils/largeText';
 
 interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: ReactNode;
@@ -46,12 +47,14 @@ const Row = (props: RowProps): ReactElement => {
   const padding = bare
     ? '-mx-2 min-h-12 rounded-xl px-2 py-2'
     : `min-h-14 py-3.5 pl-5 ${action ? 'pr-1' : 'pr-5'}`;
-  const classes = `flex-1 flex-row items-center gap-3 ${padding}`;
+  // Beside large text, a wide tag or button would leave no room for a word, so it drops below.
+  const wraps = useLargeText();
+  const classes = `flex-1 flex-row items-center gap-x-3 ${wraps ? 'min-w-[75%] flex-wrap gap-y-1' : ''} ${padding}`;
 
   const content = (
     <>
       {icon ? <Icon name={icon} color={destructive ? 'danger' : 'muted'} /> : leading}
-      <View className="flex-1 gap-0.5">
+      <View className={`flex-1 gap-0.5 ${wraps ? 'min-w-[55%]' : ''}`}>
         <AppText variant="label" color={destructive ? 'danger' : 'ink'} numberOfLines={whole ? undefined : 2}>
           {title}
         </AppText>
@@ -63,12 +66,14 @@ const Row = (props: RowProps): ReactElement => {
         {children}
       </View>
       {trailing}
-      {chevron && <Icon name="chevron-forward" size={18} color="faint" />}
+      {chevron && !(wraps && trailing) && <Icon name="chevron-forward" size={18} color="faint" />}
     </>
   );
 
   return (
-    <View className={`flex-row items-center ${selected ? 'bg-press' : ''}`}>
+    <View
+      className={`flex-row items-center ${wraps ? 'flex-wrap justify-end' : ''} ${selected ? 'bg-press' : ''}`}
+    >
       {onPress ? (
         <Touchable
           feedback="tint"
@@ -83,7 +88,11 @@ const Row = (props: RowProps): ReactElement => {
       ) : (
         <View className={classes}>{content}</View>
       )}
-      {action ? <View className={`flex-row items-center ${bare ? 'pl-3' : 'pr-2.5'}`}>{action}</View> : null}
+      {action ? (
+        <View className={`flex-row items-center ${bare ? 'pl-3' : 'pr-2.5'} ${wraps ? 'py-2' : ''}`}>
+          {action}
+        </View>
+      ) : null}
       {!bare && <View className="absolute bottom-0 left-5 right-5 h-px bg-line" />}
     </View>
   );

@@ -81,7 +81,13 @@ const SheetPanel = ({ title, onClose, footer, tall, guarded, children }: SheetPa
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
           <View>
             <View className="flex-row items-center bg-surface pl-5 pr-2">
-              <AppText role="heading" variant="heading" numberOfLines={2} className="flex-1">
+              <AppText
+                role="heading"
+                variant="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+                className="my-1 flex-1"
+              >
                 {title}
               </AppText>
               <IconButton icon="close" label="Close" color="muted" onPress={onClose} />

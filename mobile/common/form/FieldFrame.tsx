@@ -26,7 +26,7 @@ const FieldFrame = ({ label, hint, error, aside, children }: FieldFrameProps): R
         {label}
       </AppText>
       {aside ? (
-        <AppText variant="caption" color="muted">
+        <AppText variant="caption" color="muted" className="shrink-0">
           {aside}
         </AppText>
       ) : null}

@@ -33,7 +33,9 @@ const RoleStep = ({ onChoose }: RoleStepProps): ReactElement => (
       <Card key={role} onPress={() => onChoose(role)} className="flex-row items-center gap-4">
         <Icon name={ROLE_CARDS[role].icon} size={28} color={ROLE_CARDS[role].color} />
         <View className="flex-1 gap-0.5">
-          <AppText variant="heading">{ROLE_LABELS[role]}</AppText>
+          <AppText variant="heading" maxFontSizeMultiplier={1.7}>
+            {ROLE_LABELS[role]}
+          </AppText>
           <AppText variant="detail" color="muted">
             {ROLE_CARDS[role].about}
           </AppText>

@@ -1,12 +1,10 @@
 import type { ActivitySummary } from '@student-career/contract/learning';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import Row from '@/common/Row';
 import Tag from '@/common/Tag';
 import { effortText, rewardText } from '@/features/learn/wording';
-import { useLargeText } from '@/utils/largeText';
 import { dotted } from '@/utils/words';
 
 const PERIOD_LABELS = { none: null, daily: 'Today', monthly: 'This month' };
@@ -24,23 +22,18 @@ interface ActivityRowProps {
   hidePeriod?: boolean;
 }
 
-const ActivityRow = ({ activity, hidePeriod }: ActivityRowProps): ReactElement => {
-  const largeText = useLargeText();
-  return (
-    <Row
-      bare
-      title={activity.title}
-      detail={dotted(
-        !hidePeriod && PERIOD_LABELS[activity.period],
-        activity.tier === 'advanced' && 'Advanced',
-        effortText(activity),
-      )}
-      trailing={!largeText && drawTag(activity)}
-      onPress={() => router.push(`/learn/${activity.id}`)}
-    >
-      {largeText && <View className="flex-row">{drawTag(activity)}</View>}
-    </Row>
-  );
-};
+const ActivityRow = ({ activity, hidePeriod }: ActivityRowProps): ReactElement => (
+  <Row
+    bare
+    title={activity.title}
+    detail={dotted(
+      !hidePeriod && PERIOD_LABELS[activity.period],
+      activity.tier === 'advanced' && 'Advanced',
+      effortText(activity),
+    )}
+    trailing={drawTag(activity)}
+    onPress={() => router.push(`/learn/${activity.id}`)}
+  />
+);
 
 export default ActivityRow;

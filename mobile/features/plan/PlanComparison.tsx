@@ -44,7 +44,7 @@ const PlanComparison = (): ReactElement => (
           role="columnheader"
           variant="small"
           weight="bold"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.1}
           className="w-[24%] text-center"
         >
           Free
@@ -54,7 +54,7 @@ const PlanComparison = (): ReactElement => (
           variant="small"
           weight="bold"
           color="info"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.1}
           className="w-[24%] text-center"
         >
           Premium

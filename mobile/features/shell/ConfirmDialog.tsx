@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import AppText from '@/common/AppText';
 import Button from '@/common/Button';
@@ -20,11 +20,13 @@ const ConfirmDialog = (): ReactElement | null => {
   return (
     <ModalLayer label={title} onClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-black/50 p-6">
-        <View className="w-full max-w-[360px] gap-2 rounded-[20px] border border-line bg-surface p-5">
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
-          {message ? <AppText color="muted">{message}</AppText> : null}
+        <View className="max-h-full w-full max-w-[360px] gap-2 rounded-[20px] border border-line bg-surface p-5">
+          <ScrollView contentContainerClassName="gap-2">
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {message ? <AppText color="muted">{message}</AppText> : null}
+          </ScrollView>
           <View className="mt-3 flex-row flex-wrap gap-2">
             <Button
               small

@@ -24,7 +24,7 @@ const MenuDialog = (): ReactElement | null => {
       >
         <ScrollView contentContainerClassName="px-5 pb-3 pt-1">
           {menu.title ? (
-            <AppText variant="small" color="muted" numberOfLines={2} className="py-2">
+            <AppText variant="small" color="muted" numberOfLines={2} className="my-2">
               {menu.title}
             </AppText>
           ) : null}

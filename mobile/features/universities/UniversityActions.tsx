@@ -33,7 +33,7 @@ const UniversityActions = ({ university }: UniversityActionsProps): ReactElement
   };
 
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row flex-wrap gap-2.5">
       <Button
         variant={compared ? 'tinted' : 'secondary'}
         label={compared ? 'See compare' : 'Add to compare'}

@@ -9,6 +9,9 @@ import type { ShownListing } from '@/features/listings/detail/shown';
 import { placeText } from '@/features/listings/wording';
 import { useLargeText } from '@/utils/largeText';
 
+/** A longer fact, such as a list of places, takes the whole width. */
+const HALF_WIDTH_CHARACTERS = 70;
+
 const MONEY_LABELS = { job: 'Pay', internship: 'Pay', program: 'Fees', scholarship: 'Award' };
 
 /** What is too long for a cell: the source's own words, and whole lists. */
@@ -36,14 +39,18 @@ const FactGrid = ({ listing }: FactGridProps): ReactElement => {
   return (
     <View className="gap-3">
       <View role="list" aria-label="Key facts" className="flex-row flex-wrap gap-y-3">
-        {FACT_LABELS[listing.kind].map((label) => (
-          <View key={label} role="listitem" className={largeText ? 'w-full' : 'w-1/2 pr-3'}>
-            <AppText variant="detail" color="muted">
-              {label}
-            </AppText>
-            <FactValue value={keyFact(listing, label)} />
-          </View>
-        ))}
+        {FACT_LABELS[listing.kind].map((label) => {
+          const value = keyFact(listing, label);
+          const whole = largeText || (value?.length ?? 0) > HALF_WIDTH_CHARACTERS;
+          return (
+            <View key={label} role="listitem" className={whole ? 'w-full' : 'w-1/2 pr-3'}>
+              <AppText variant="detail" color="muted">
+                {label}
+              </AppText>
+              <FactValue value={value} />
+            </View>
+          );
+        })}
       </View>
       {notesOf(listing).map(([label, text]) =>
         text ? (

@@ -51,7 +51,7 @@ const ActionsSheet = ({ row, canSend, onClose }: ActionsSheetProps): ReactElemen
               )}
               className={`h-11 w-11 items-center justify-center rounded-full border ${emoji === chosen ? 'border-accent bg-info-ground' : 'border-fill bg-fill'}`}
             >
-              <AppText variant="title" allowFontScaling={false}>
+              <AppText variant="title" maxFontSizeMultiplier={1}>
                 {emoji}
               </AppText>
             </Touchable>
