@@ -4,6 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 import { freshEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { tabTo } from './support/keyboard';
+import { SHEETS } from './support/sheets';
 import { prepareTour, routesLeftOut, STOPS } from './support/tour';
 
 test.use({ samples: true });
@@ -35,14 +36,32 @@ const goWithoutLoading = (page: Page, route: string) =>
     dispatchEvent(new PopStateEvent('popstate'));
   }, `/app${route}`);
 
-const seriousFaults = async (page: Page) => {
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+const seriousFaults = async (page: Page, within = 'html') => {
+  const axe = new AxeBuilder({ page })
+    .include(within)
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] });
   return (await axe.analyze()).violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id} at ${nodes[0].html.slice(0, 200)}`);
 };
 
-test('axe finds nothing serious on any screen', async ({ server, browse }) => {
+const checkSheet = async (page: Page, buttons: RegExp[]) => {
+  const dialog = page.getByRole('dialog');
+  for (const name of buttons) await page.getByRole('button', { name }).last().click();
+  await expect(
+    dialog
+      .last()
+      .getByRole('button', { name: /^(Close|Cancel)$/ })
+      .last(),
+  ).toBeInViewport();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  expect.soft(await seriousFaults(page, '[role=dialog]'), buttons.join(' ')).toEqual([]);
+  await page.keyboard.press('Escape');
+  await expect(dialog).toHaveCount(0);
+};
+
+test('axe finds nothing serious on any screen or in its sheets', async ({ server, browse }) => {
   test.setTimeout(6 * 60_000);
   expect(routesLeftOut()).toEqual([]);
   const tour = await prepareTour(server.url);
@@ -59,6 +78,10 @@ test('axe finds nothing serious on any screen', async ({ server, browse }) => {
       await expect(page.getByText(shows).filter({ visible: true }).first(), route).toBeVisible();
       await expect(page.getByRole('progressbar', { name: 'Loading' }), route).toHaveCount(0);
       expect.soft(await seriousFaults(page), route).toEqual([]);
+      expect
+        .soft(await page.evaluate(() => document.documentElement.scrollWidth - innerWidth), route)
+        .toBe(0);
+      for (const buttons of SHEETS[route] ?? []) await checkSheet(page, buttons);
     }
   }
 });

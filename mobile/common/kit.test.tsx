@@ -1,15 +1,18 @@
+// First, so that the kit gets the same mock of reanimated as these tests do.
+import 'expo-router/testing-library';
+
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getMe } from '@student-career/contract/accounts';
 import { listNotifications } from '@student-career/contract/notifications';
-import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import {
   cancelAllScheduledNotificationsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
 } from 'expo-notifications';
 import fc from 'fast-check';
-import { Platform } from 'react-native';
+import { Animated, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { invalidate } from '@/api/invalidate';
@@ -18,6 +21,7 @@ import { dropAllReads, loadRead, saveRead } from '@/api/savedReads';
 import { useList } from '@/api/useList';
 import { useRead } from '@/api/useRead';
 import Button from '@/common/Button';
+import ErrorState from '@/common/ErrorState';
 import Markdown from '@/common/markdown/Markdown';
 import { saveDraft, useDrafts } from '@/stores/drafts';
 import { currentSession, endSession, restoreSession, startSession } from '@/stores/session';
@@ -25,6 +29,7 @@ import { answer, refuse, unreachable } from '@/testing/cannedServer';
 import { press } from '@/testing/gestures';
 import { aUser, chooseFromMenu } from '@/testing/renderApp';
 import { accountStorage } from '@/utils/accountStorage';
+import { ApiError } from '@/utils/errors';
 import { request } from '@/utils/http';
 import { notifyNow, replaceReminders } from '@/utils/notifications';
 import { useMenu } from '@/utils/useMenu';
@@ -165,4 +170,27 @@ test('a menu skips the items that do not apply, and runs the chosen one', async 
   await chooseFromMenu('Report');
   await waitFor(() => expect(report).toHaveBeenCalledTimes(1));
   expect(hide).not.toHaveBeenCalled();
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('with reduced motion %s, a press starts %i springs', (reduced, springs) => {
+  const setting = jest.spyOn(require('react-native-reanimated'), 'useReducedMotion').mockReturnValue(reduced);
+  const spring = jest.spyOn(Animated, 'spring').mockReturnValue({ start: jest.fn() });
+  render(<Button label="Go" onPress={jest.fn()} />);
+  fireEvent(screen.getByText('Go'), 'pressIn');
+  expect(spring).toHaveBeenCalledTimes(springs);
+  spring.mockRestore();
+  setting.mockRestore();
+});
+
+test.each([
+  ['INTERNAL', 'This did not load', true],
+  ['FORBIDDEN', 'No access', false],
+  ['NOT_VERIFIED', 'No access', false],
+])('%s says "%s", and offers Retry only if that can help', (code, title, retry) => {
+  render(<ErrorState error={new ApiError(code, 'Why')} onRetry={jest.fn()} />);
+  screen.getByText(title);
+  expect(!!screen.queryByText('Retry')).toBe(retry);
 });
