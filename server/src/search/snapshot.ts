@@ -16,7 +16,8 @@ import { TOKEN } from './text/words';
 
 /** A file in another format is ignored. Raise the number when words are read or weighed differently. */
 const FORMAT = [2, TOKEN.source, ...TRAIT_FIELDS, ...PAIRS].join();
-const ENTRIES_PER_FRAME = 500;
+/** Other work waits while a frame is encoded. */
+const ENTRIES_PER_FRAME = 100;
 const POSTINGS_PER_FRAME = 250_000;
 const LENGTH_BYTES = 4;
 const ROOM_TO_GROW = 1.25;
