@@ -15,12 +15,16 @@ import type { Context } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { bearerToken } from '../platform/http/guards';
 import { shifted } from '../platform/local-time';
+import { createRateLimit } from '../platform/rate-limit';
 import { Refusal } from '../platform/refusal';
 import { listSignInSamples } from '../samples/accounts';
 import { accountForApple, verifyAppleToken } from './apple';
 import { keepAppleGrant, revokeAppleGrants } from './apple-grants';
 import { sendSignInLink, spendCode, spendLink } from './email-link';
 import { endSessions, openSession, SESSION_IDLE_LIMIT_MS } from './sessions';
+
+/** Of an account's allowance of requests. A lecture hall fits, and a mail bomb does not get far. */
+const SIGN_IN_MAILS_SHARE = 1 / 4;
 
 const provenEmail = (ctx: Context, { token, email, code }: BodyOf<typeof verifySignIn>): Promise<string> => {
   if (token) return spendLink(ctx, token);
@@ -40,6 +44,12 @@ const forgetStaleCredentials = async ({ db, now }: Context): Promise<void> => {
 
 export const auth: Feature = {
   routes: (api) => {
+    const countMail = createRateLimit(api.ctx, {
+      name: 'sign-in-mail',
+      perMinute: api.ctx.config.requestsPerMinute * SIGN_IN_MAILS_SHARE,
+      why: 'Many people on your network are signing in.',
+    });
+
     api.handle(getSignInOptions, async ({ ctx }) => ({
       apple: ctx.config.apple.audiences.length > 0,
       mailPrinted: !ctx.config.smtpUrl,
@@ -48,9 +58,11 @@ export const auth: Feature = {
 
     api.handle(
       requestEmailLink,
-      async ({ ctx, body }) => {
-        const token = await sendSignInLink(ctx, body.email);
-        return isPrivateLocal(ctx.config) ? { token } : {};
+      async ({ ctx, body, request }) => {
+        if (isPrivateLocal(ctx.config)) return { token: await sendSignInLink(ctx, body.email) };
+        countMail(request.ip);
+        await sendSignInLink(ctx, body.email);
+        return {};
       },
       { transaction: false },
     );

@@ -176,6 +176,20 @@ describe('modes', () => {
     expect((await other.call(getMe)).id).toBe(other.id);
   });
 
+  test('one network address cannot have sign-in mail sent to any number of people', async () => {
+    await server.restart({
+      MODE: 'local',
+      PUBLIC_URL: 'http://laptop.example:3000',
+      REQUESTS_PER_MINUTE: '600',
+    });
+    const ask = (name) => server.nobody.call(requestEmailLink, { body: { email: `${name}@example.org` } });
+    for (let person = 1; person <= 150; person++) await ask(person);
+    await expect(ask(151)).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+    expect(server.mail.at(-1)?.to).toBe('150@example.org');
+    server.advance(MINUTE_MS);
+    expect(await ask(151)).toEqual({});
+  });
+
   test('production names the settings that it lacks, and will not open local data', async () => {
     await expect(server.restart({ MODE: 'production' })).rejects.toThrow('SMTP_URL, MAIL_FROM');
     await expect(
