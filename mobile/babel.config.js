@@ -12,10 +12,30 @@ const baseUrlAsWholeSegment = () => ({
   },
 });
 
+const PLAIN_PROP = /^(key|className|role|aria-.+)$/;
+
+/**
+ * In a browser, a View that has only classes and ARIA props becomes the `div` that it would draw, which global.css
+ * styles. That saves two components and a dozen hooks each time.
+ */
+const plainViewsAsDivs = ({ types }) => ({
+  visitor: {
+    JSXElement({ node: { openingElement, closingElement }, scope }) {
+      const { name, attributes } = openingElement;
+      if (name.name !== 'View' || scope.getBinding('View')?.path.parent.source?.value !== 'react-native')
+        return;
+      if (!attributes.every((attribute) => PLAIN_PROP.test(attribute.name?.name))) return;
+      attributes.push(types.jsxAttribute(types.jsxIdentifier('data-view'), types.stringLiteral('')));
+      name.name = 'div';
+      if (closingElement) closingElement.name.name = 'div';
+    },
+  },
+});
+
 module.exports = (api) => {
-  api.cache(true);
+  const forWeb = api.caller((caller) => caller?.platform === 'web' && !caller.isNodeModule);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-    plugins: [baseUrlAsWholeSegment],
+    plugins: [baseUrlAsWholeSegment, ...(forWeb ? [plainViewsAsDivs] : [])],
   };
 };

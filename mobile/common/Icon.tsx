@@ -7,7 +7,7 @@ import { usePalette } from '@/stores/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;

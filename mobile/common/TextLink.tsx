@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import AppText from '@/common/AppText';
-import type { TextColor } from '@/common/AppText';
+import type { TextColor } from '@/common/textLook';
 import { isSafeLink, openLink } from '@/utils/links';
 
 interface TextLinkProps {
@@ -13,10 +13,7 @@ interface TextLinkProps {
 
 /** A link to the outside, within text. In a browser it is a real anchor, which a keyboard can follow. */
 const TextLink = ({ url, color = 'info', children }: TextLinkProps): ReactElement => {
-  const opening =
-    Platform.OS === 'web' && isSafeLink(url)
-      ? { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
-      : { onPress: () => openLink(url) };
+  const opening = Platform.OS === 'web' && isSafeLink(url) ? { href: url } : { onPress: () => openLink(url) };
 
   return (
     <AppText role="link" color={color} className="underline" {...opening}>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Animated, Platform, Pressable } from 'react-native';
-import type { PressableProps, StyleProp, View, ViewStyle } from 'react-native';
+import type { PressableProps, View, ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 const SPRING = { speed: 40, bounciness: 4, useNativeDriver: Platform.OS !== 'web' };
@@ -12,15 +12,21 @@ const PRESSED = {
   tint: { scale: 0.98, className: 'active:bg-press web:hover:bg-press' },
 };
 
-export interface TouchableProps extends Omit<PressableProps, 'children' | 'style'> {
+/** Only what both a phone and a browser support. */
+export interface TouchableProps extends Pick<
+  PressableProps,
+  'className' | 'disabled' | 'role' | 'aria-busy' | 'aria-checked' | 'aria-label' | 'aria-selected'
+> {
+  onPress: () => void;
+  onLongPress?: () => void;
   /** `tint` for rows and cards, `dim` for controls with a ground of their own. */
   feedback?: keyof typeof PRESSED;
-  style?: StyleProp<ViewStyle>;
+  style?: Pick<ViewStyle, 'aspectRatio' | 'boxShadow'>;
   children?: ReactNode;
 }
 
 // Animated wraps this and not Pressable itself, so that nativewind sees plain styles.
-const StyledPressable = (props: TouchableProps & { ref?: Ref<View> }): ReactElement => (
+const StyledPressable = (props: PressableProps & { ref?: Ref<View> }): ReactElement => (
   <Pressable {...props} />
 );
 const SpringPressable = Animated.createAnimatedComponent(StyledPressable);

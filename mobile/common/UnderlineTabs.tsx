@@ -42,25 +42,28 @@ const UnderlineTabs = <Value extends string>({
           {options.map((option) => {
             const chosen = option.value === value;
             return (
-              <Touchable
+              <View
                 key={option.value}
-                role="tab"
-                aria-selected={chosen}
-                onPress={() => onChange(option.value)}
                 onLayout={({ nativeEvent: { layout } }) =>
                   setOffsets((all) => ({ ...all, [option.value]: layout.x }))
                 }
-                className="min-h-11 min-w-11 items-center justify-center px-2.5"
               >
-                <AppText
-                  variant="control"
-                  weight={chosen ? 'bold' : 'medium'}
-                  color={chosen ? 'ink' : 'muted'}
+                <Touchable
+                  role="tab"
+                  aria-selected={chosen}
+                  onPress={() => onChange(option.value)}
+                  className="grow min-h-11 min-w-11 items-center justify-center px-2.5"
                 >
-                  {option.label}
-                </AppText>
-                {chosen && <View className="absolute bottom-0 left-2.5 right-2.5 h-0.5 bg-ink" />}
-              </Touchable>
+                  <AppText
+                    variant="control"
+                    weight={chosen ? 'bold' : 'medium'}
+                    color={chosen ? 'ink' : 'muted'}
+                  >
+                    {option.label}
+                  </AppText>
+                  {chosen && <View className="absolute bottom-0 left-2.5 right-2.5 h-0.5 bg-ink" />}
+                </Touchable>
+              </View>
             );
           })}
         </View>

@@ -1,4 +1,4 @@
-import type { TextColor } from '@/common/AppText';
+import type { TextColor } from '@/common/textLook';
 import type { Tone } from '@/constants/colors';
 
 export const TONES: Record<Tone, { ground: string; text: TextColor }> = {
