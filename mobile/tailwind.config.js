@@ -14,6 +14,8 @@ module.exports = {
   darkMode: 'class',
   // Each weight is a font file of its own, so `font-bold` picks a family.
   corePlugins: { fontWeight: false },
+  // Otherwise every element declares fifty variables, which the browser works through at each restyle.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     fontFamily: mapValues(FONT_FAMILIES, (family) => [family, 'system-ui', 'sans-serif']),
     // As on a phone, the reader's text size changes the text and not the room around it.

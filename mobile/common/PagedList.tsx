@@ -62,7 +62,7 @@ const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): Re
   const more = list.error ? (
     <Button variant="plain" label="Load more" onPress={() => void list.refresh()} />
   ) : (
-    <Skeleton count={1} />
+    <Skeleton still count={1} />
   );
 
   return (

@@ -6,6 +6,8 @@ interface SkeletonProps {
   count?: number;
   /** Without the gutter, inside a container that has one. */
   bare?: boolean;
+  /** For one that waits out of sight, where its pulse would cost a browser work in every frame. */
+  still?: boolean;
 }
 
 const SHAPES = {
@@ -28,12 +30,12 @@ const SHAPES = {
   ),
 };
 
-const Skeleton = ({ shape = 'rows', count = 5, bare }: SkeletonProps): ReactElement => (
+const Skeleton = ({ shape = 'rows', count = 5, bare, still }: SkeletonProps): ReactElement => (
   <View
     accessible
     role="progressbar"
     aria-label="Loading"
-    className={`overflow-hidden web:motion-safe:animate-pulse ${bare ? '' : 'px-5'}`}
+    className={`overflow-hidden ${still ? '' : 'web:motion-safe:animate-pulse'} ${bare ? '' : 'px-5'}`}
   >
     {Array.from({ length: count }, (_unused, index) => (
       <View key={index}>{SHAPES[shape]}</View>

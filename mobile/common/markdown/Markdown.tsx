@@ -4,8 +4,13 @@ import type { ReactElement } from 'react';
 
 import Blocks from '@/common/markdown/Blocks';
 
-/** About a screenful, which is painted before the rest is drawn. */
-const FIRST_TOKENS = 8;
+/** About half a screen of text. The block that reaches past it is the last to be painted at once. */
+const FIRST_CHARACTERS = 400;
+
+const openingOf = (source: string): string => {
+  const end = source.indexOf('\n\n', FIRST_CHARACTERS);
+  return end < 0 ? source : source.slice(0, end);
+};
 
 interface MarkdownProps {
   source: string;
@@ -13,9 +18,9 @@ interface MarkdownProps {
 
 /** Markdown as selectable native text. It loads no image and runs no HTML. */
 const Markdown = ({ source }: MarkdownProps): ReactElement => {
-  const tokens = useMemo(() => Lexer.lex(source, { gfm: true, breaks: true }), [source]);
-  const shown = useDeferredValue(tokens, tokens.slice(0, FIRST_TOKENS));
-  return <Blocks tokens={shown} className="gap-3" />;
+  const shown = useDeferredValue(source, openingOf(source));
+  const tokens = useMemo(() => Lexer.lex(shown, { gfm: true, breaks: true }), [shown]);
+  return <Blocks tokens={tokens} className="gap-3" />;
 };
 
 export default memo(Markdown);

@@ -3,8 +3,8 @@ import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-const TABS = ['search', 'messages'];
-/** One at a time, so that a tap on Home never waits for both. */
+const TABS = ['search', 'messages', 'community', 'more'];
+/** One at a time, so that a tap on Home never waits for them all. */
 const PAUSE_MS = 400;
 
 /** A browser has to compile a tab's code before it can draw it, so that is done while Home is being read. */

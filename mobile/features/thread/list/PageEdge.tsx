@@ -23,7 +23,8 @@ const PageEdge = ({ thread: { error, loading }, side }: PageEdgeProps): ReactEle
       {error && !loading ? (
         <Button small variant="plain" label={`${error.message} · Retry`} onPress={retry} />
       ) : (
-        <ActivityIndicator aria-label={`Loading ${side} messages`} color={muted} />
+        // Turning out of sight, it would cost a browser work in every frame.
+        loading && <ActivityIndicator aria-label={`Loading ${side} messages`} color={muted} />
       )}
     </View>
   );
