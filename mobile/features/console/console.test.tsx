@@ -4,7 +4,7 @@ import { getManagedListing, publishListing, updateListing } from '@student-caree
 import { listApplicants } from '@student-career/contract/console-people';
 import { BLANK_LISTING } from '@student-career/contract/listings';
 import { listWaitingClaims, rejectClaim } from '@student-career/contract/moderation';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { answer, pageWith, refuse } from '@/testing/cannedServer';
 import { press, type } from '@/testing/gestures';
@@ -50,6 +50,24 @@ test('the editor marks a wrong range, and sends an empty amount as not stated', 
   expect(await screen.findByText('The deadline has passed.')).toBeTruthy();
   expect(save.mock.lastCall[0].body).toMatchObject({ title: 'Junior Analyst', pay: null, award: null });
   expect(screen.getByLabelText('Title').props.value).toBe('Junior Analyst');
+});
+
+test('an amount is read whichever mark groups its thousands', async () => {
+  answer(getManagedListing, aDraft({ form: { ...form, locations: [{ city: null, country: 'DE' }] } }));
+  const save = answer(updateListing, refuse('CONFLICT', 'Not yet'));
+  await renderApp('/console/listings/l1/edit', poster);
+  const amounts = {
+    '50.000': 50_000,
+    '60,000': 60_000,
+    '1,00,000': 100_000,
+    '1 234,5': 1234.5,
+    '25,50': 25.5,
+  };
+  for (const [typed, min] of Object.entries(amounts)) {
+    await type('From', typed);
+    await press('Save');
+    await waitFor(() => expect(save.mock.lastCall[0].body.pay).toMatchObject({ min, currency: 'EUR' }));
+  }
 });
 
 test('an entry-level listing that asks for years is published only after a question', async () => {

@@ -52,8 +52,8 @@ const PageEditor = ({ workspace }: PageEditorProps): ReactElement => {
       {type === 'university' && (
         <>
           <NumberField control={control} name="ranking" label="World ranking" />
-          <NumberField decimal control={control} name="tuitionPerYear" label="Tuition a year" />
-          <NumberField decimal control={control} name="livingCostPerYear" label="Living cost a year" />
+          <NumberField money control={control} name="tuitionPerYear" label="Tuition a year" />
+          <NumberField money control={control} name="livingCostPerYear" label="Living cost a year" />
           <TextField control={control} name="currency" label="Currency of both" {...CURRENCY_INPUT} />
           <TextField
             control={control}

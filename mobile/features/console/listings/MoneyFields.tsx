@@ -28,10 +28,10 @@ const MoneyFields = ({ control, kind }: SectionProps): ReactElement => {
       <View className="gap-1.5">
         <View className="flex-row gap-3">
           <View className="flex-1">
-            <NumberField decimal control={control} name={`${name}.min`} label="From" />
+            <NumberField money control={control} name={`${name}.min`} label="From" />
           </View>
           <View className="flex-1">
-            <NumberField decimal control={control} name={`${name}.max`} label="Up to" />
+            <NumberField money control={control} name={`${name}.max`} label="Up to" />
           </View>
         </View>
         <AppText variant="detail" color="muted">
