@@ -30,7 +30,13 @@ const OptionSearch = ({ options, chosen, multiple, onPick }: OptionSearchProps):
 
   return (
     <View>
-      <SearchField label="Search" value={query} onChangeText={setQuery} className="mb-2" />
+      <SearchField
+        label="Search"
+        autoFocus={options.length > MAX_SHOWN}
+        value={query}
+        onChangeText={setQuery}
+        className="mb-2"
+      />
       {matches.slice(0, MAX_SHOWN).map(({ value, label }) => (
         <Row
           key={value}

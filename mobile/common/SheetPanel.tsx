@@ -3,12 +3,14 @@ import type { BottomSheetFooterProps } from '@gorhom/bottom-sheet';
 import { createContext, use, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@/common/AppText';
 import Backdrop from '@/common/Backdrop';
 import IconButton from '@/common/IconButton';
 import { SHEET_MAX_WIDTH } from '@/constants/layout';
+import { useFocusReturn } from '@/utils/useFocusReturn';
 
 const GAP_ABOVE = 24;
 const TALL = ['100%'];
@@ -27,6 +29,13 @@ const Grabber = (): ReactElement => (
   </View>
 );
 
+/**
+ * The library hears of the keyboard from the app's main window, and on Android a sheet has a window of its own,
+ * which the keyboard covers without resizing. There the sheet is given less room instead.
+ */
+const useCoveredHeight = (): number =>
+  useKeyboardState(({ isVisible, height }) => (Platform.OS === 'android' && isVisible ? height : 0));
+
 export interface SheetPanelProps {
   title: string;
   onClose: () => void;
@@ -44,11 +53,14 @@ const SheetPanel = ({ title, onClose, footer, tall, guarded, children }: SheetPa
   const { width, height } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
   const topInset = insets.top + GAP_ABOVE;
+  const covered = useCoveredHeight();
+  const safeBottom = covered > 0 ? 0 : insets.bottom;
+  useFocusReturn();
 
   const footerContent = footer ? (
     <View
       className="gap-2 border-t border-line bg-surface px-5 pt-3"
-      style={{ paddingBottom: insets.bottom + 12 }}
+      style={{ paddingBottom: safeBottom + 12 }}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
       {footer}
@@ -69,8 +81,10 @@ const SheetPanel = ({ title, onClose, footer, tall, guarded, children }: SheetPa
         overDragResistanceFactor={Platform.OS === 'web' ? 0 : undefined}
         enableDynamicSizing={!tall}
         snapPoints={tall ? TALL : undefined}
-        maxDynamicContentSize={height - topInset}
+        maxDynamicContentSize={height - topInset - covered}
         topInset={topInset}
+        bottomInset={covered}
+        android_keyboardInputMode="adjustResize"
         keyboardBlurBehavior="restore"
         onClose={onClose}
         footerComponent={Footer}
@@ -95,7 +109,7 @@ const SheetPanel = ({ title, onClose, footer, tall, guarded, children }: SheetPa
           </View>
           <View
             className="gap-4 px-5 pt-1"
-            style={{ paddingBottom: (footer ? footerHeight : insets.bottom) + 20 }}
+            style={{ paddingBottom: (footer ? footerHeight : safeBottom) + 20 }}
           >
             {children}
           </View>
