@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -18,9 +18,14 @@ export const useThemeChoice = create<{ choice: ThemeChoice }>()(
 
 export const chooseTheme = (choice: ThemeChoice): void => void useThemeChoice.setState({ choice });
 
+// Not `useColorScheme`: in a browser it reads the media query at every render, and Chromium sends no event for a
+// change that has been read already. Part of the screen would stay in the old theme.
+const useSystemIsDark = create(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useSystemIsDark.setState(colorScheme === 'dark'));
+
 export const useScheme = (): Scheme => {
   const choice = useThemeChoice((state) => state.choice);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSystemIsDark() ? 'dark' : 'light';
   return choice === 'system' ? system : choice;
 };
 
