@@ -38,7 +38,15 @@ const appLayer = (folder, group, message) =>
 const NOT_ON_PHONES = 'Hermes, which runs the app on phones, does not have it.';
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '.data/', 'test-results/', '**/expo-env.d.ts']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/.cache/',
+    '.data/',
+    'test-results/',
+    '**/expo-env.d.ts',
+    'mobile/{ios,android}/',
+  ]),
   js.configs.recommended,
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
   {

@@ -5,7 +5,7 @@ import { join, relative } from 'node:path';
 import { ROOT } from './run.js';
 
 const NOT_AN_INPUT =
-  /^(node_modules|dist|testing|fixtures|expo-env\.d\.ts|\..*|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
+  /^(node_modules|dist|ios|android|testing|fixtures|expo-env\.d\.ts|\..*|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
 
 const filesUnder = (path) =>
   statSync(path).isDirectory()
