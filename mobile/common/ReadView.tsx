@@ -8,15 +8,17 @@ import StaleNote from '@/common/StaleNote';
 interface ReadViewProps<Data> {
   read: ReadState<Data>;
   skeleton?: ReactNode;
+  /** The children are a PagedList, which says for itself when it is out of date. */
+  aroundList?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a read's loading, failed and saved-copy states, and its children once there is data. */
-const ReadView = <Data,>({ read, skeleton, children }: ReadViewProps<Data>): ReactElement => {
+const ReadView = <Data,>({ read, skeleton, aroundList, children }: ReadViewProps<Data>): ReactElement => {
   if (read.data !== undefined) {
     return (
       <>
-        <StaleNote read={read} />
+        {!aroundList && <StaleNote read={read} />}
         {children(read.data)}
       </>
     );

@@ -54,7 +54,7 @@ const PostScreen = (): ReactElement => {
         )
       }
     >
-      <ReadView read={{ ...read, refresh }} skeleton={<Skeleton count={3} />}>
+      <ReadView aroundList read={{ ...read, refresh }} skeleton={<Skeleton count={3} />}>
         {(post) => (
           <PagedList
             list={{ ...comments, refresh }}

@@ -41,7 +41,7 @@ const ProfileScreen = (): ReactElement => {
 
   return (
     <Screen header={<TitleBar title="Profile" actions={actions} />}>
-      <ReadView read={read} skeleton={<Skeleton count={3} />}>
+      <ReadView aroundList read={read} skeleton={<Skeleton count={3} />}>
         {(person) => (
           <PostList
             list={posts}
