@@ -44,12 +44,12 @@ const Row = (props: RowProps): ReactElement => {
   const { title, detail, icon, leading, trailing, action, chevron, bare, selected, destructive, ...rest } =
     props;
   const { whole, onPress, onLongPress, children, ...accessibility } = rest;
-  const padding = bare
-    ? '-mx-2 min-h-12 rounded-xl px-2 py-2'
-    : `min-h-14 py-3.5 pl-5 ${action ? 'pr-1' : 'pr-5'}`;
   // Beside large text, a wide tag or button would leave no room for a word, so it drops below.
   const wraps = useLargeText();
-  const classes = `flex-1 flex-row items-center gap-x-3 ${wraps ? 'min-w-[75%] flex-wrap gap-y-1' : ''} ${padding}`;
+  const padding = bare
+    ? '-mx-2 min-h-12 rounded-xl px-2 py-2'
+    : `min-h-14 py-3.5 pl-5 ${action && !wraps ? 'pr-1' : 'pr-5'}`;
+  const classes = `flex-1 flex-row items-center gap-x-3 ${wraps ? 'min-w-[70%] flex-wrap gap-y-1' : ''} ${padding}`;
 
   const content = (
     <>

@@ -11,7 +11,7 @@ export const levelText = (xp: number): string => {
 
 /** "5 questions · 3 min". */
 export const effortText = ({ questionCount, minutes }: ActivitySummary): string =>
-  dotted(plural(questionCount, 'question'), `${minutes} min`);
+  dotted(plural(questionCount, 'question'), `${minutes}\u00a0min`);
 
 export const rewardText = ({ type, coinReward }: ActivitySummary): string =>
   `${type === 'questionnaire' ? '' : 'Up to '}${coinReward} coins`;

@@ -57,7 +57,13 @@ const ThreadHeader = ({ conversation, onLeave }: ThreadHeaderProps): ReactElemen
       />
       {peer?.verified && (
         <View className="-mt-3 flex-row items-center justify-center gap-1 px-14 pb-2 pointer-events-none">
-          <AppText variant="detail" color="muted" numberOfLines={1} className="shrink">
+          <AppText
+            variant="detail"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="shrink"
+          >
             {peer.orgName}
           </AppText>
           <VerifiedBadge />

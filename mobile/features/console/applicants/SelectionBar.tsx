@@ -13,9 +13,9 @@ interface SelectionBarProps {
 
 const SelectionBar = ({ ids, onSelectAll, onDone }: SelectionBarProps): ReactElement => (
   <>
-    <View className="flex-row items-center justify-between">
+    <View className="flex-row flex-wrap items-center justify-between">
       <AppText variant="label" aria-live="polite">{`${ids.length} selected`}</AppText>
-      <Button small variant="plain" label="Select all undecided" onPress={onSelectAll} />
+      <Button small variant="plain" className="shrink" label="Select all undecided" onPress={onSelectAll} />
     </View>
     <AnswerButtons ids={ids} onAnswered={onDone} />
   </>
