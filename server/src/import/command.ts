@@ -34,7 +34,8 @@ const openPath = async (path: string, options: CommandOptions): Promise<Sheet> =
   const defaults = { ...parseDefaults(options.set ?? []), ...(options.org && { organisation: options.org }) };
   try {
     const found = await stat(path).catch(() => undefined);
-    if (!found || found.isDirectory()) throw new FileProblem('There is no such file.');
+    if (!found) throw new FileProblem('There is no such file.');
+    if (found.isDirectory()) throw new FileProblem('This is a folder. Name the files in it.');
     checkSize(found.size, LIMITS);
     const file = { name: basename(path), bytes: await readFile(path) };
     const sheet = await openSheet(file, { ...options, defaults, limits: LIMITS });

@@ -84,8 +84,8 @@ export const importListings = async (run: Run, postings: Posting[]): Promise<Ite
   await inTurns(postings, collect, (done) => run.progress?.('Matching', done, postings.length));
 
   const known = [...organisations.values()].filter(({ isNew }) => !isNew).map(({ id }) => id);
-  const titles = candidates.all.map(({ identity }) => identity.title);
-  const changes = await planChanges(candidates.all, await loadStored(ctx, known, titles));
+  const identities = candidates.all.map(({ identity }) => identity);
+  const changes = await planChanges(candidates.all, await loadStored(ctx, known, identities));
   tally(report, changes);
 
   await saveOrganisations(step, [...organisations.values()], owner);

@@ -18,6 +18,7 @@ import { PART_ROWS, readInParts } from './read-in-parts';
 import { readSheet } from './read-rows';
 import { importReading } from './run';
 import type { ImportOptions } from './run';
+import { FEW_POSTINGS } from './store/stored';
 import { csv, read, sheetOf } from './testing/files';
 
 const server = useTestServer();
@@ -158,6 +159,33 @@ describe('repeats', () => {
     const orgId = await addOrganisation(server.ctx, { name: organisation });
     await addListing(server.ctx, orgId, { title: 'ANALYST', description: 'Count things.' });
     expect(await run([job(), job({ title: 'Cook' })])).toMatchObject({ created: 1, duplicates: 1 });
+  });
+
+  test('a short file meets the same listings as a long one, for which all are read', async () => {
+    const orgId = await addOrganisation(server.ctx, { name: organisation });
+    const url = 'https://a.example/1';
+    for (const title of ['R&D', 'Ph.D. Intern', "Chef's Aide", 'Caféier', 'C++ Dev'])
+      await addListing(server.ctx, orgId, { title, description: 'Count things.' });
+    await addListing(server.ctx, orgId, {
+      title: 'Porter',
+      description: 'Carry things.',
+      applyUrl: `${url}/?ref=x`,
+    });
+    const imported = { title: 'Clerk', description: 'File.', reference: 'A-123' };
+    await run([job(imported), job({ title: 'Cook', description: 'Stir.', url })]);
+
+    const padding = Array.from({ length: FEW_POSTINGS }, (_, at) => job({ title: `Other ${at}` }));
+    const rows = [
+      ...['R and D', 'PhD intern', 'Chefs aide', 'CAFEIER', 'c++ dev'].map((title) => job({ title })),
+      job({ title: 'Bearer', description: 'Carry things.', url }),
+      job({ ...imported, title: 'Scribe', description: 'Write.' }),
+      job({ title: 'Baker', description: 'Stir.', url }),
+    ];
+    for (const row of rows) {
+      const alone = await run([row], { dryRun: true });
+      expect([row.title, alone.created]).toEqual([row.title, 0]);
+      expect(await run([row, ...padding], { dryRun: true })).toEqual({ ...alone, created: FEW_POSTINGS });
+    }
   });
 
   test('samples are never merged with', async () => {

@@ -18,6 +18,7 @@ const OPTION_FOR_ADVICE = {
   'set the date order': '--date-order dmy or mdy',
   'set its encoding': '--encoding NAME',
   'Match a column to it': '--map "Their column=title"',
+  'name the site that it starts from': '--set baseUrl=https://…',
   'name one for the whole file': '--org NAME',
 };
 

@@ -26,6 +26,16 @@ const LARGE_IMPORT = 1000;
 
 const skip: Step = () => Promise.resolve();
 
+/**
+ * The embedded database never refreshes its planner's statistics by itself. Every request waits while it does,
+ * so this takes a table at a time, and a tenth of the usual sample.
+ */
+const refreshStatistics = async (ctx: Context): Promise<void> => {
+  for (const table of ['organisations', 'opportunities', 'imported_listings']) {
+    await sql`set local default_statistics_target = 10; analyze ${sql.table(table)}`.execute(ctx.db);
+  }
+};
+
 /** Matches and stores what a sheet's rows became. A dry run does all but the storing. */
 export const importReading = async (
   ctx: Context,
@@ -41,10 +51,7 @@ export const importReading = async (
   };
   await (options.dryRun ? store(skip) : withLease(ctx, options.patienceMs, store));
 
-  // The embedded database never refreshes its planner's statistics by itself.
-  if (!options.dryRun && report.created >= LARGE_IMPORT) {
-    await sql`analyze organisations, opportunities, imported_listings`.execute(ctx.db);
-  }
+  if (!options.dryRun && report.created >= LARGE_IMPORT) await refreshStatistics(ctx);
   for (const remarks of [report.refused, report.warnings]) remarks.sort((a, b) => a.row - b.row);
   return result;
 };

@@ -108,6 +108,6 @@ export const hasNames = ({ kind, columns }: Sheet): boolean =>
 
 export const requireNames = (sheet: Sheet): void => {
   if (hasNames(sheet)) return;
-  const names = clipped(sheet.columns.map(({ name }) => name).join(', '), 500);
+  const names = clipped(sheet.columns.map(({ name }) => clipped(name, 40)).join(', '), 500);
   throw new FileProblem(`No column holds the title. Match a column to it. The columns are ${names}.`);
 };

@@ -67,7 +67,9 @@ export const linkOf = (row: MappedRow): string | null => {
     .map((link) => URL.parse(link.replace(/^(?=www\.)/, 'https://'), base))
     .find((each) => each && /^https?:$/.test(each.protocol));
   if (!url && links[0])
-    row.warnings.push(`The link ${quoted(links[0])} is not a full web address, so it is left out.`);
+    row.warnings.push(
+      `The link ${quoted(links[0])} is not a full web address, so it is left out. To keep it, name the site that it starts from.`,
+    );
   return url?.href ?? null;
 };
 

@@ -39,7 +39,7 @@ const wordingOf = (markdown: string): string =>
     .replace(/[\s!-/:-@[-`{-~\u2010-\u2027]+/g, '')
     .toLowerCase();
 
-const linkOf = (url: URL): string => {
+export const linkOf = (url: URL): string => {
   const query = [...url.searchParams].filter(([name]) => !TRACKING.test(name));
   return `${url.host}${url.pathname.replace(/\/$/, '')}?${query.join('&')}${url.hash}`;
 };

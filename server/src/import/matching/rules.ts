@@ -74,7 +74,7 @@ const RETITLED: Rule = {
 /** Between rows of one file, surest first. */
 export const REPEAT_RULES = [IDENTICAL, SAME_LINK_AND_TITLE, SAME_WORDING, ON_ANOTHER_BOARD, UNDESCRIBED];
 
-/** Between a file's postings and stored listings, where each listing answers to one posting at most. */
+/** Between a file's postings and stored listings, one to one. `loadStored` must read all that these can match. */
 export const RETURN_RULES = [
   IDENTICAL,
   SAME_REFERENCE,

@@ -18,6 +18,9 @@ const RETRY_MS = 200;
 
 const busy = (): Refusal => new Refusal('CONFLICT', 'Another import is running. Try again in a minute.');
 
+/** Neither a lease nor a step waits for the disk. Giving up the lease does, and that flushes them all. */
+const UNFLUSHED = sql`set_config('synchronous_commit', 'off', true)`;
+
 /** Takes or extends the lease. */
 const hold = async (ctx: Context, holder: string): Promise<boolean> => {
   const lease = { holder, heldUntil: shifted(ctx.now(), LEASE_MS) };
@@ -32,7 +35,7 @@ const hold = async (ctx: Context, holder: string): Promise<boolean> => {
           eb('importLease.holder', '=', holder).or('importLease.heldUntil', '<', ctx.now().toISOString()),
         ),
     )
-    .returning('holder')
+    .returning(UNFLUSHED.as('unflushed'))
     .executeTakeFirst();
   return held !== undefined;
 };
@@ -51,8 +54,6 @@ export const withLease = async <T>(
   try {
     return await run((work) =>
       inTransaction(root, async (ctx) => {
-        // Steps do not wait for the disk. Giving up the lease does, and that flushes them all.
-        await sql`set local synchronous_commit = off`.execute(ctx.db);
         if (!(await hold(ctx, holder))) throw busy();
         await work(ctx);
       }),

@@ -17,6 +17,8 @@ const pool = new Piscina({
   minThreads: 0,
   maxThreads: THREADS,
   idleTimeout: 120_000,
+  // They can fill every core, and requests and chat on the same machine come first.
+  niceIncrement: 10,
   // Reading makes many short-lived strings. Twice the usual room for them saves a tenth of its time.
   resourceLimits: { maxYoungGenerationSizeMb: 96 },
 });
