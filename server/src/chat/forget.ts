@@ -27,8 +27,13 @@ const findTraces = (ctx: Context, userId: string) =>
 const eraseTraces = async (ctx: Context, userId: string): Promise<void> => {
   const { written, reacted, named, mentioned, forwarded } = traces(userId);
   const messages = ctx.db.updateTable('messages');
-  await messages.set(ERASED).where(written).where('line', 'is', null).execute();
-  await messages.set({ authorId: null, clientId: null }).where(written).execute();
+  const unsigned = { authorId: null, clientId: null };
+  await messages
+    .set({ ...ERASED, ...unsigned })
+    .where(written)
+    .where('line', 'is', null)
+    .execute();
+  await messages.set(unsigned).where(written).execute();
   await messages.set({ imageUrl: null, imageSize: null }).where(forwarded).execute();
   await messages
     .set({ mentions: sql`array_remove(mentions, ${userId}::uuid)` })

@@ -13,6 +13,7 @@ import type { ListingRow } from '../listings/tables';
 import { editableOrganisations } from '../organisations/ownership';
 import type { Context } from '../platform/context';
 import { probe, scanForWords } from '../platform/database/conditions';
+import { builtOnce } from '../platform/database/prepared';
 import { pageBySeq } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { experienceWarning, formOfContent, readTextAlone } from './listing-form';
@@ -70,15 +71,18 @@ export const hasApplications = async (ctx: Context, listingId: string): Promise<
   return (await applications.limit(1).executeTakeFirst()) !== undefined;
 };
 
+const findRow = builtOnce((ctx, userId: string, id: string) =>
+  selectRows(ctx, userId).where('opportunities.id', '=', id),
+);
+
 export const readManagedListing = async (
   ctx: Context,
   userId: string,
   id: string,
 ): Promise<ManagedListing> => {
   const stored = await selectOwn(ctx, userId, id).executeTakeFirstOrThrow(notFound('listing'));
-  const row = await selectRows(ctx, userId)
-    .where('opportunities.id', '=', id)
-    .executeTakeFirstOrThrow(notFound('listing'));
+  const [row] = await findRow(ctx, userId, id);
+  if (!row) throw notFound('listing')();
   const reading = readTextAlone(stored);
   return {
     ...row,

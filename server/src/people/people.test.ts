@@ -15,6 +15,7 @@ import { expect, test } from 'vitest';
 
 import { readAccount, updateAccount } from '../accounts/store';
 import { hasWordsStarting, scanForWords } from '../platform/database/conditions';
+import { deleteAccount } from '../privacy/delete-account';
 import { signUpEmployer } from '../testing/listings';
 import { useTestServer } from '../testing/server';
 import type { Tester } from '../testing/server';
@@ -97,6 +98,15 @@ test('a profile shows follows and counts, and nothing private', async () => {
   await amara.call(unfollowPerson, about(mei));
   expect(await amara.call(getPerson, about(mei))).toMatchObject({ following: false, followerCount: 0 });
   await expect(amara.call(followPerson, about(amara))).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+});
+
+test('a follower count goes down with an unfollow, a block and a deleted account', async () => {
+  const [idol, ...fans] = await Promise.all(Array.from({ length: 5 }, () => server.signUp()));
+  await Promise.all(fans.map((fan) => fan.call(followPerson, about(idol!))));
+  await fans[0]!.call(unfollowPerson, about(idol!));
+  await idol!.call(blockPerson, about(fans[1]!));
+  await deleteAccount(server.ctx, fans[2]!.id);
+  expect(await fans[3]!.call(getPerson, about(idol!))).toMatchObject({ followerCount: 1 });
 });
 
 test('a block ends follows both ways, also one made at the same moment, and hides each from the other', async () => {

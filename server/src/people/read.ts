@@ -8,7 +8,6 @@ import { tuple } from 'yup';
 import type { Account } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import { hasWordsStarting, scanForWords } from '../platform/database/conditions';
-import type { Condition } from '../platform/database/conditions';
 import { decodeCursor, pageBySeq, toPage } from '../platform/paging';
 import { notFound } from '../platform/refusal';
 import { follows, hasBlocked, isReachableBy, USER } from './conditions';
@@ -35,7 +34,23 @@ const searchCursor = tuple([flag, text, id]).defined();
 /** How many people, by name, are read through for one letter before the index is asked. */
 const FIRST_BY_NAME = 600;
 
-const USER_ROW = sql`users.id, users.name, users.role, users.suspended_at, users.open_to_universities`;
+type Position = [isStranger: boolean, name: string, id: string];
+
+/** Whom a search can draw from, as rows of `users` that say whether they are strangers to the viewer. */
+const sourcesOf = (viewerId: string, q: string, from: Position | undefined, firstByName: number) => {
+  const columns = sql`users.id, name, role, suspended_at, open_to_universities`;
+  const isStranger = sql`id not in (select followee_id from follows where follower_id = ${viewerId})`;
+  const followed = sql`select ${columns}, false as stranger
+    from follows join users on users.id = followee_id where follower_id = ${viewerId}`;
+  return {
+    followed,
+    first: sql`${followed} union all (
+      select ${columns}, true from users
+      where name <> '' and ${isStranger} and ${from?.[0] ? sql`(name, id) > (${from[1]}, ${from[2]})` : sql`true`}
+      order by name, id limit ${firstByName})`,
+    matching: sql`select ${columns}, ${isStranger} as stranger from users where ${hasWordsStarting('name', q)}`,
+  };
+};
 
 /** With nothing typed it gives the people whom the viewer follows, so that nobody can list every account. */
 export const findPeople = async (
@@ -44,43 +59,29 @@ export const findPeople = async (
   { q, cursor, limit }: PageQuery & { q: string },
   firstByName = FIRST_BY_NAME,
 ): Promise<Page<ListedPerson>> => {
-  const from = decodeCursor(cursor, searchCursor);
-  const isStranger = sql`not ${follows(viewer.id, USER)}`;
-
-  // Candidates are put in order first, so that the slower questions are asked of no more than fill the page.
-  const pageAmong = (candidates: RawBuilder<unknown>, isMatch: Condition = sql`true`): Promise<ListedRow[]> =>
+  const from = decodeCursor<Position>(cursor, searchCursor);
+  const { followed, first, matching } = sourcesOf(viewer.id, q, from, firstByName);
+  const inOrder = (source: RawBuilder<unknown>) => sql`
+    select * from (${source}) as users
+    where ${isReachableBy(viewer)} and ${from ? sql`(stranger, name, id) > (${sql.join(from)})` : sql`true`}
+    order by stranger, name, id`;
+  // Only the page that is chosen gets its details.
+  const readPage = (ordered: RawBuilder<unknown>): Promise<ListedRow[]> =>
     selectListed(ctx, viewer.id)
-      .where(
-        sql<boolean>`users.id = any(array(
-          select id from (select * from (${candidates}) as candidates order by stranger, name, id offset 0) as users
-          where ${from ? sql`(stranger, name, id) > (${sql.join(from)})` : sql`true`}
-            and ${isMatch} and ${isReachableBy(viewer)}
-          order by stranger, name, id limit ${limit + 1}))`,
-      )
-      .orderBy('following', 'desc')
-      .orderBy('users.name')
-      .orderBy('users.id')
+      .where(sql<boolean>`users.id = any(array(select id from (${ordered} limit ${limit + 1}) as page))`)
+      .orderBy(sql`following desc, users.name, users.id`)
       .execute();
 
-  const followed = sql`select ${USER_ROW}, false as stranger
-    from follows join users on users.id = followee_id where follower_id = ${viewer.id}`;
-  const nextStrangers = sql`select ${USER_ROW}, true from users
-    where name <> '' and ${isStranger} and ${from?.[0] ? sql`(name, id) > (${from[1]}, ${from[2]})` : sql`true`}
-    order by name, id limit ${firstByName}`;
-  const matching = sql`select ${USER_ROW}, ${isStranger} as stranger from users where ${hasWordsStarting('name', q)}`;
-
-  const findRows = async (): Promise<ListedRow[]> => {
-    if (!q) return pageAmong(followed);
-    // The index lists every match before any is ranked, and a letter matches thousands. But then the first few fill a page.
-    const early =
-      q.length === 1
-        ? await pageAmong(sql`${followed} union all (${nextStrangers})`, scanForWords(sql`name`, q))
-        : [];
-    return early.length > limit ? early : pageAmong(matching);
-  };
+  // The index lists every match before any is ranked, and a letter matches thousands. But then the first few fill a page.
+  const early =
+    q.length === 1
+      ? await readPage(sql`select id from (${inOrder(first)} offset 0) as users
+    where ${scanForWords(sql`name`, q)} order by stranger, name, id`)
+      : [];
+  const rows = early.length > limit ? early : await readPage(inOrder(q ? matching : followed));
   return present(
     ctx,
-    toPage(await findRows(), limit, (row) => [!row.following, row.name, row.id]),
+    toPage(rows, limit, (row) => [!row.following, row.name, row.id]),
   );
 };
 
@@ -116,7 +117,9 @@ export const readProfile = async (
       follows(USER, viewer.id).as('followsYou'),
       hasBlocked(viewer.id, USER).as('blocked'),
       isReachableBy(viewer).as('canMessage'),
-      sql<number>`(select count(*) from follows where followee_id = users.id)`.as('followerCount'),
+      sql<number>`coalesce((select followers from follower_counts where user_id = users.id), 0)`.as(
+        'followerCount',
+      ),
       sql<number>`(select count(*) from follows where follower_id = users.id)`.as('followingCount'),
     ])
     .where('users.id', '=', personId)

@@ -36,6 +36,7 @@ const MARK = 'zqxmark';
 
 /** Credentials, the server's own bookkeeping, and moderators' records. */
 const NOT_EXPORTED = [
+  'follower_counts',
   'allowance_days',
   'apple_grants',
   'approaches',

@@ -37,16 +37,24 @@ export const listSavedListings = async (
   const from = decodeCursor(cursor, cursorSchema);
   const at = from?.at ?? ctx.now().toISOString();
   const rank = rankAt(at);
-  const rows = await selectSummaries(ctx, user.id)
+  const inOrder = sql`${rank}, saved.seq desc`;
+  const chosen = ctx.db
+    .selectFrom('opportunities')
     .innerJoin('savedListings as saved', 'saved.opportunityId', 'opportunities.id')
-    .select(['saved.note', 'saved.remind', 'saved.appliedAt', 'saved.seq', rank.as('rank')])
+    .select('opportunities.id')
     .where('saved.userId', '=', user.id)
     .where(isVisibleTo(ctx, user))
     .where(GROUPS[group])
     .where(from ? sql<boolean>`(${rank}, -saved.seq) > (${from.rank}::bigint, ${-from.seq})` : sql.lit(true))
-    .orderBy('rank')
-    .orderBy('saved.seq', 'desc')
-    .limit(limit + 1)
+    .orderBy(inOrder)
+    .limit(limit + 1);
+  // Every saved listing is ranked, so only the page that is chosen gets its details.
+  const rows = await selectSummaries(ctx, user.id)
+    .innerJoin('savedListings as saved', 'saved.opportunityId', 'opportunities.id')
+    .select(['saved.note', 'saved.remind', 'saved.appliedAt', 'saved.seq', rank.as('rank')])
+    .where('saved.userId', '=', user.id)
+    .where(sql<boolean>`opportunities.id = any(array${chosen})`)
+    .orderBy(inOrder)
     .execute();
   const { items, nextCursor } = toPage(rows, limit, (row) => ({ at, rank: row.rank, seq: row.seq }));
   return { items: items.map(({ rank, seq, ...listing }) => listing), nextCursor };

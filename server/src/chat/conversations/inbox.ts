@@ -18,8 +18,7 @@ import { selectConversations, selectStandings, toConversations } from './present
 
 /** Of a row of `conversations`. Null in a direct conversation whose other account is gone. */
 export const titleFor = (viewer: Who): RawBuilder<string | null> => sql`coalesce(conversations.name, (
-  select (select name from users where id = peer.user_id) from members peer
-  where peer.conversation_id = conversations.id and peer.user_id <> ${viewer}))`;
+  select name from users where id = trim(replace(conversations.pair, ${viewer}::uuid::text, ''))::uuid))`;
 
 /** Until its first message, a direct conversation shows only to whoever opened it. */
 export const IS_LISTED: Condition = sql`(conversations.last_message_seq > 0 or members.invited_by is null)`;
@@ -37,7 +36,7 @@ const IN_ORDER = sql`pinned desc, active_at desc, conversations.id desc`;
 const pageOf = (list: Condition, passes?: (userId: string, q: string) => Condition) =>
   builtOnce((ctx, userId: string, q: string, count: number, pinned: boolean, at: string, lastId: string) => {
     const listed = selectOwnMemberships(ctx, userId)
-      .select(['conversations.id', 'name', 'pinned', 'activeAt'])
+      .select(['conversations.id', 'name', 'pair', 'pinned', 'activeAt'])
       .where(IS_LISTED)
       .where(list)
       .where(

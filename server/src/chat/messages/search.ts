@@ -30,8 +30,8 @@ const isIn = (conversationId: string | null): Condition =>
 
 /**
  * The index lists every match in the table before any is ranked, which is slow for a common word. But a common word
- * fills a page from the newest messages alone. Each thread is read back to its `edge`, and a hit counts if it is newer
- * than the `horizon`: the newest message left unread.
+ * fills a page from the newest messages alone. Each thread is read back to its `edge`. This gives no row
+ * if a message left unread may belong on the page: the page has room, or the message is newer than its last hit.
  */
 const findInRecent = builtOnce(
   (
@@ -53,22 +53,23 @@ const findInRecent = builtOnce(
         when sum(least(last_message_seq - joined_seq + 1, ${depth})) over (order by active_at desc, id) <= ${inAll}
         then ${depth} else 0 end`.as('edge'),
       );
-    return sql<{ horizon: number | null; ids: string[] }>`
-      with threads as ${edges}, unread as materialized (
-        select max((
-          select serial from messages where conversation_id = threads.conversation_id and seq <= edge order by seq desc limit 1
-        )) as horizon from threads where edge >= joined_seq
-      )
-      select horizon, array(
-        select id from threads, lateral (
+    return sql<{ ids: string[] }>`
+      with threads as ${edges}, hits as (
+        select id, serial from threads, lateral (
           select id, serial, words from messages
           where conversation_id = threads.conversation_id and seq > edge and seq >= joined_seq
           order by seq desc limit ${depth}
         ) as messages
-        where edge < last_message_seq and serial > coalesce(horizon, 0) and serial < ${before}::bigint
-          and words @@ (select starting_with(${q}))
+        where edge < last_message_seq and serial < ${before}::bigint and words @@ (select starting_with(${q}))
         order by serial desc limit ${unseen(count, 'integer')}
-      ) as ids from unread`;
+      )
+      select array(select id from hits) as ids
+      where not exists (
+        select from threads
+        where edge >= joined_seq and case when (select count(*) from hits) < ${count} then true else (
+          select serial from messages where conversation_id = threads.conversation_id and seq <= edge order by seq desc limit 1
+        ) > (select min(serial) from hits) end
+      )`;
   },
 );
 
@@ -116,10 +117,8 @@ export const findMessages = async (
   const before = decodeCursor(query.cursor, serialCursor) ?? Number.MAX_SAFE_INTEGER;
   const count = query.limit + 1;
   const scope: Scope = [userId, query.conversationId ?? null, query.q, before, count];
-  const recent = await findInRecent(ctx, perThread, inAll, ...scope);
-  // Otherwise older hits may belong on the page.
-  const whole = recent.find(({ horizon, ids }) => horizon === null || ids.length === count);
-  const rows = await readHits(ctx, userId, whole?.ids ?? (await findByIndex(ctx, ...scope)));
+  const [recent] = await findInRecent(ctx, perThread, inAll, ...scope);
+  const rows = await readHits(ctx, userId, recent?.ids ?? (await findByIndex(ctx, ...scope)));
   const { items, nextCursor } = toPage(rows, query.limit, ({ serial }) => serial);
   return {
     items: items.map(({ serial, joinedSeq, isGroup, title, ...row }) => ({

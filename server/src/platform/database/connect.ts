@@ -22,9 +22,9 @@ export const connectDatabase = (connectionString: string, log: Logger): Database
   const pool = new pg.Pool({
     connectionString,
     types,
-    // Compiling a plan takes longer than any of our queries, and a high estimate is enough to set it off.
+    // Compiling a plan, or starting workers, takes longer than our queries, and a high estimate sets either off.
     // The default cost of a random read is a spinning disk's, which makes it scan a table to find a thousand rows.
-    options: '-c jit=off -c random_page_cost=1.1',
+    options: '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1',
     max: POOL_SIZE,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: POOL_WAIT_MS,
