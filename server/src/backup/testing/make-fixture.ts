@@ -1,4 +1,5 @@
 // Writes this version's stored-data fixture: npx tsx server/src/backup/testing/make-fixture.ts
+import { existsSync } from 'node:fs';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,13 +10,18 @@ import { TestServer } from '../../testing/server';
 import { backUp } from '../backup';
 import { populate } from './populate';
 
+const base = join(import.meta.dirname, '../fixtures', version);
+if (existsSync(`${base}.tar.gz`)) {
+  console.error(`Version ${version} has its fixture, which must stay as it is. Raise the version first.`);
+  process.exit(1);
+}
+
 await buildServer();
 const DATA_DIR = await mkdtemp(join(tmpdir(), 'student-career-fixture-'));
 const server = new TestServer({ DATA_DIR, SAMPLE_DATA: '1' });
 await server.start();
 try {
   const { student, paths } = await populate(server);
-  const base = join(import.meta.dirname, '../fixtures', version);
 
   const answers: Record<string, unknown> = {};
   for (const path of paths) {
