@@ -6,7 +6,7 @@ import { storeUpload } from '../media/store';
 import type { Context } from '../platform/context';
 import { sampleAccount } from '../samples/accounts';
 import type { SamplePerson } from '../samples/accounts';
-import { daysEarlier } from '../samples/history';
+import { daysEarlier } from '../samples/past';
 import { addComment } from './comments';
 import { addPost, setLiked } from './write';
 

@@ -1,3 +1,4 @@
+import { isWork } from '@student-career/contract/listings';
 import type { Fact, ListingContent, VisaTerms } from '@student-career/contract/listings';
 
 import { readDegree, readGraduation, readMinGpa } from './education';
@@ -14,14 +15,15 @@ export type Reading = Pick<ListingContent, 'minYears' | 'visa' | 'minGpa' | 'sub
  * and a sentence that disagrees with it is not shown.
  */
 export const readListing = (content: ListingContent): Reading => {
-  const isWork = content.kind === 'job' || content.kind === 'internship';
   const requirements = sentencesOf(content.requirements, 'required');
   const body = [...requirements, ...sentencesOf(content.description, 'other')];
   // A course's description tells what it teaches and awards, so only its requirements say what it asks.
-  const asking = isWork ? [...body, { text: content.title, section: 'required' as const }] : requirements;
+  const asking = isWork(content.kind)
+    ? [...body, { text: content.title, section: 'required' as const }]
+    : requirements;
 
   const years = readYears(asking);
-  const terms = isWork ? readVisa(asking) : undefined;
+  const terms = isWork(content.kind) ? readVisa(asking) : undefined;
   const minYears = content.minYears ?? (years ? Number(years.value) : null);
   const visa = content.visa ?? (terms?.value as VisaTerms | undefined) ?? null;
 
@@ -36,7 +38,7 @@ export const readListing = (content: ListingContent): Reading => {
   return {
     minYears,
     visa,
-    minGpa: content.minGpa ?? (isWork ? null : readMinGpa(body)),
+    minGpa: content.minGpa ?? (isWork(content.kind) ? null : readMinGpa(body)),
     subject: content.subject ?? classifySubject(content),
     facts,
   };

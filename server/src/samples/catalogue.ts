@@ -11,7 +11,12 @@ import {
   text,
   timeZone,
 } from '@student-career/contract/fields';
-import { BLANK_LISTING, listingContentSchema } from '@student-career/contract/listings';
+import {
+  BLANK_LISTING,
+  isWork,
+  LISTING_KINDS,
+  listingContentSchema,
+} from '@student-career/contract/listings';
 import type { ListingContent } from '@student-career/contract/listings';
 import { currencyCode } from '@student-career/contract/money';
 import { DAY_MS } from '@student-career/contract/time';
@@ -26,7 +31,7 @@ const moneySchema = object({ amount: amount.optional() }).default(undefined);
 
 /** The shorthands of a listing. Its other keys are those of `ListingContent`, and are checked as such. */
 const entrySchema = object({
-  kind: text,
+  kind: choice(LISTING_KINDS),
   /** Counted from the first start. Work begins on the first of the month in which `start` falls. */
   days: object({ posted: integer.max(0), deadline: integer.optional(), start: integer.optional() }),
   pay: moneySchema,
@@ -66,7 +71,6 @@ const contentOf = (organisation: OrganisationFile, entry: Entry, now: Date): Lis
   const inDays = (count: number): string => new Date(now.getTime() + count * DAY_MS).toISOString();
   const money = (given: Entry['pay'] | undefined): object | null =>
     given ? { min: given.amount, max: given.amount, currency, ...given } : null;
-  const isWork = entry.kind === 'job' || entry.kind === 'internship';
 
   const content = listingContentSchema.validateSync(
     {
@@ -74,8 +78,8 @@ const contentOf = (organisation: OrganisationFile, entry: Entry, now: Date): Lis
       locations: [{ city, region, country }],
       timeZone: organisation.timeZone,
       applyUrl: organisation.website ?? null,
-      entryLevel: isWork,
-      employmentType: isWork ? 'fulltime' : null,
+      entryLevel: isWork(entry.kind),
+      employmentType: isWork(entry.kind) ? 'fulltime' : null,
       languages: entry.kind === 'program' ? ['English'] : [],
       ...stated,
       pay: money(pay),

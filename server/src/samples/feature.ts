@@ -2,8 +2,9 @@ import type { Feature } from '../platform/feature';
 import { shippedFile } from '../platform/files';
 import { seedAccounts } from './accounts';
 import { readCatalogue } from './catalogue';
-import { daysEarlier, HISTORY_DAYS, seedHistory } from './history';
+import { HISTORY_DAYS, seedHistory } from './history';
 import { seedListings, seedOrganisations } from './listings';
+import { daysEarlier } from './past';
 
 export const samples: Feature = {
   samples: async (ctx) => {

@@ -1,6 +1,5 @@
 import type { Answer } from '@student-career/contract/applications';
 import { APPLY_COST } from '@student-career/contract/economy';
-import { DAY_MS } from '@student-career/contract/time';
 
 import { answer, refreshAnswerRecords } from '../applications/answers';
 import { apply } from '../applications/apply';
@@ -11,6 +10,7 @@ import { sampleAccount } from './accounts';
 import type { SamplePerson } from './accounts';
 import { seedListings } from './listings';
 import type { StoredSample } from './listings';
+import { daysEarlier } from './past';
 
 /** How long before the first start the sample accounts joined and the earlier round opened. */
 export const HISTORY_DAYS = 90;
@@ -25,11 +25,6 @@ const ANSWERS: { status: Answer; afterDays: number; count: number }[] = [
   { status: 'rejected', afterDays: 4, count: 6 },
   { status: 'accepted', afterDays: 9, count: 1 },
 ];
-
-export const daysEarlier = (ctx: Context, days: number): Context => {
-  const then = new Date(ctx.now().getTime() - days * DAY_MS);
-  return { ...ctx, now: () => then };
-};
 
 const seedRound = async (
   ctx: Context,

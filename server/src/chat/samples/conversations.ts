@@ -9,8 +9,9 @@ import { storeUpload } from '../../media/store';
 import type { Context } from '../../platform/context';
 import { addToDay, localDay } from '../../platform/local-time';
 import type { SamplePerson } from '../../samples/accounts';
+import { minutesEarlier } from '../../samples/past';
 import { addCoins } from '../../wallet/ledger';
-import { minutesEarlier, sampleId, Scene } from './scene';
+import { sampleId, Scene } from './scene';
 
 const HOUR = 60;
 const DAY = 24 * HOUR;

@@ -1,21 +1,16 @@
 import type { ConversationSettings } from '@student-career/contract/chat';
 import type { NewMessage } from '@student-career/contract/chat-messages';
-import { MINUTE_MS } from '@student-career/contract/time';
 
 import type { Context } from '../../platform/context';
 import { sampleAccount } from '../../samples/accounts';
 import type { SamplePerson } from '../../samples/accounts';
+import { minutesEarlier } from '../../samples/past';
 import { changeSettings, markRead } from '../conversations/settings';
 import { startConversation } from '../conversations/start';
 import { requireMembership } from '../membership';
 import { react } from '../messages/change';
 import { prepareMessage } from '../messages/prepare';
 import { storeMessages } from '../messages/store';
-
-export const minutesEarlier = (ctx: Context, minutes: number): Context => {
-  const then = new Date(ctx.now().getTime() - minutes * MINUTE_MS);
-  return { ...ctx, now: () => then };
-};
 
 export const sampleId = async (ctx: Context, person: SamplePerson): Promise<string> =>
   (await sampleAccount(ctx, person)).id;
