@@ -15,7 +15,7 @@ import { PAIRS } from './text/synonyms';
 import { TOKEN } from './text/words';
 
 /** A file in another format is ignored. Raise the number when words are read or weighed differently. */
-const FORMAT = [2, TOKEN.source, ...TRAIT_FIELDS, ...PAIRS].join();
+const FORMAT = [3, TOKEN.source, ...TRAIT_FIELDS, ...PAIRS].join();
 /** Other work waits while a frame is encoded. */
 const ENTRIES_PER_FRAME = 100;
 const POSTINGS_PER_FRAME = 250_000;
@@ -23,7 +23,10 @@ const LENGTH_BYTES = 4;
 const ROOM_TO_GROW = 1.25;
 const FIELDS = ['titles', 'bodies'] as const;
 
-/** After it come each field's pool in pieces, then the slots in batches: their traits as JSON, then their sequences. */
+/**
+ * After it come, in pieces: each field's pool, the slots' sequences, and their traits as JSON. The traits are last
+ * because every 64 MB of buffers sets off a collection, which is quick while the heap is small.
+ */
 interface Header {
   format: string;
   texts: string[];
@@ -65,10 +68,9 @@ export const writeSnapshot = async (path: string, index: ListingIndex): Promise<
         yield encode(index[field].pool.subarray(at, Math.min(used, at + POSTINGS_PER_FRAME)));
       }
     }
-    for (const batch of inBatches(entries, ENTRIES_PER_FRAME)) {
-      yield encode(JSON.stringify(batch.map((entry) => entry?.traits)));
-      yield encode(batch.map((entry) => entry?.sequence));
-    }
+    const batches = [...inBatches(entries, ENTRIES_PER_FRAME)];
+    for (const batch of batches) yield encode(batch.map((entry) => entry?.sequence));
+    for (const batch of batches) yield encode(JSON.stringify(batch.map((entry) => entry?.traits)));
   };
   const draft = `${path}.${process.pid}.tmp`;
   await pipeline(frames, createWriteStream(draft, { flush: true }));
@@ -88,10 +90,11 @@ const restore = async (file: FileHandle, rates: Rates): Promise<ListingIndex> =>
   }
   for (const { id } of index.vocabulary.words) if (index.titles.hasMet(id)) index.vocabulary.noteInTitle(id);
 
+  const sequences: (Buffer | undefined)[] = [];
+  while (sequences.length < slots) sequences.push(...(await readFrame<typeof sequences>(file)));
   while (index.entries.length < slots) {
-    const batch = JSON.parse(await readFrame<string>(file)) as Traits[];
-    for (const [at, sequence] of (await readFrame<(Buffer | undefined)[]>(file)).entries()) {
-      const traits = batch[at];
+    for (const traits of JSON.parse(await readFrame<string>(file)) as (Traits | null)[]) {
+      const sequence = sequences[index.entries.length];
       if (traits && sequence) index.seat({ traits, sequence });
       else index.skipSlot();
     }

@@ -50,28 +50,41 @@ const read = (index: ListingIndex, { alternatives }: Clause, since: number, into
 
 /** Words in a smaller share of the listings are quick to read again. */
 const COMMON_SHARE = 1 / 8;
-/** Each takes a byte for every listing. */
-const rememberHolders = remembering<Holders>(200);
+/** Each takes a byte for every listing. It must be more than one search can ask for, since arrays are reused. */
+const rememberHolders = remembering<Holders & { readUpTo: number }>(200);
+const ROOM_TO_GROW = 1.1;
 
-/** Reads only the slots taken since the same words were last asked for. */
+const noHolders = (capacity: number): Holders => ({
+  slots: noSlots(capacity),
+  strengths: new Uint8Array(capacity),
+});
+
+/**
+ * Reads only the slots taken since the same words were last asked for. Discarding arrays of this size would
+ * set off a full collection every few seconds, so a new word takes over those of a forgotten one.
+ */
 const commonHolders = (index: ListingIndex, clause: Clause): Holders => {
   const key = [...clause.alternatives]
     .map(([{ id }, { closeness, titlesOnly }]) => `${id} ${closeness} ${titlesOnly}`)
     .join();
-  const holders = rememberHolders(index, key, () => ({ slots: noSlots(), strengths: new Uint8Array(0) }));
-  const { slots, strengths } = holders;
-  if (strengths.length === index.entries.length) return holders;
-  holders.slots = noSlots(index.entries.length).union(slots);
-  holders.strengths = new Uint8Array(index.entries.length);
-  holders.strengths.set(strengths);
-  return read(index, clause, strengths.length, holders);
+  const holders = rememberHolders(index, key, ({ slots, strengths } = { ...noHolders(0), readUpTo: 0 }) => {
+    slots.words.fill(0);
+    return { slots, strengths: strengths.fill(0), readUpTo: 0 };
+  });
+  const taken = index.entries.length;
+  if (holders.strengths.length < taken) {
+    Object.assign(holders, noHolders(Math.ceil(taken * ROOM_TO_GROW)), { readUpTo: 0 });
+  }
+  if (holders.readUpTo < taken) read(index, clause, holders.readUpTo, holders);
+  holders.readUpTo = taken;
+  return holders;
 };
 
 // Reused by every search, since allocating this much each time would keep the collector busy.
 let spare = { strengths: new Uint8Array(0), scores: new Uint32Array(0) };
 
 const spareFor = (capacity: number): typeof spare => {
-  const room = Math.ceil(capacity * 1.25);
+  const room = Math.ceil(capacity * ROOM_TO_GROW);
   if (spare.scores.length < capacity)
     spare = { strengths: new Uint8Array(room), scores: new Uint32Array(room) };
   return spare;

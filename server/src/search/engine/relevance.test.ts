@@ -111,6 +111,19 @@ describe('words', () => {
     expect(titles(index, 'analysts')[0]).toBe('Analyst');
   });
 
+  test('a common word is found as before once others have taken its place in memory', () => {
+    const words = Array.from({ length: 250 }, (_, at) => `w${at}x`);
+    const index = indexOf(
+      ...[0, 1, 2].map((third) => ({
+        title: `Third ${third}`,
+        description: words.filter((_, at) => at % 3 === third).join(' '),
+      })),
+    );
+    for (const [at, word] of [...words.entries(), ...words.entries()]) {
+      expect(titles(index, `"${word}"`)).toEqual([`Third ${at % 3}`]);
+    }
+  });
+
   test('quotes ask for the words in order, and minus leaves out every form', () => {
     const index = indexOf('Data Science Lead', 'Science Data Manager', 'Full-time Data Clerk');
     expect(titles(index, '"data science"')).toEqual(['Data Science Lead']);

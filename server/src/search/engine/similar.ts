@@ -31,8 +31,10 @@ export const similarTo = (index: ListingIndex, model: Model, visible: Slots): Tr
   const clauses = clausesOf(index.vocabulary, query, readQuery(index, query));
   const meeting = clauses.map((clause) => meet(index, clause));
   const near = nearMatches(meeting, candidates);
-  const sameField = unionOf(model.subject ? [FILTERS.subject.select(scope, model.subject)] : []);
-  const tiers = [near, sameField.intersection(candidates).difference(near)];
+  const tiers = [near];
+  if (model.subject && near.size() < MOST_SIMILAR) {
+    tiers.push(candidates.intersection(FILTERS.subject.select(scope, model.subject)).difference(near));
+  }
 
   const ranked = unionOf(tiers);
   const scores = scoresOf(meeting, ranked);
