@@ -11,6 +11,9 @@ import { SCROLLS_BY_KEY } from '@/common/scrollsByKey';
 import Skeleton from '@/common/Skeleton';
 import StaleNote from '@/common/StaleNote';
 import { useRefreshControl } from '@/common/useRefreshControl';
+import { useDebounced } from '@/utils/useDebounced';
+
+const SETTLES_AFTER_MS = 600;
 
 // In a browser the list is a plain element, which does not know the props for a phone's keyboard.
 const KEYBOARD_PROPS =
@@ -36,8 +39,11 @@ const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): Re
   const refreshControl = useRefreshControl(list.refresh);
   const rows = useRef<LegendListRef>(null);
   useEffect(() => {
-    if (resetKey) void rows.current?.scrollToOffset({ offset: 0, animated: false });
+    if (resetKey && rows.current?.getState().scroll)
+      void rows.current.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
+  // While every key press replaces the rows, only those in view are drawn.
+  const settled = useDebounced(resetKey, SETTLES_AFTER_MS) === resetKey;
   const top = (
     <View>
       {header}
@@ -75,6 +81,7 @@ const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): Re
         renderItem={({ item, index }) => renderItem(item, index)}
         extraData={renderItem}
         recycleItems={false}
+        drawDistance={settled ? undefined : 0}
         estimatedItemSize={estimatedItemSize}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import type { ReactElement } from 'react';
 
 import { recordSeen, useListing, useRememberedSummary } from '@/api/listings';
@@ -55,4 +55,4 @@ const ListingDetail = ({ id }: ListingDetailProps): ReactElement => {
   );
 };
 
-export default ListingDetail;
+export default memo(ListingDetail);
