@@ -32,6 +32,8 @@ export const client = axios.create({
   paramsSerializer: { indexes: null },
   transitional: { clarifyTimeoutError: true },
   validateStatus: null,
+  // The app has no cookies, and each request would wait for the browser to look one up.
+  withXSRFToken: false,
 });
 
 export const bearerHeader = (): Record<string, string> => {

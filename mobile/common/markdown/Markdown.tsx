@@ -1,8 +1,8 @@
-import { Lexer } from 'marked';
 import { memo, useDeferredValue, useMemo } from 'react';
 import type { ReactElement } from 'react';
 
 import Blocks from '@/common/markdown/Blocks';
+import { parse } from '@/common/markdown/parse';
 
 /** About half a screen of text. The block that reaches past it is the last to be painted at once. */
 const FIRST_CHARACTERS = 400;
@@ -19,7 +19,7 @@ interface MarkdownProps {
 /** Markdown as selectable native text. It loads no image and runs no HTML. */
 const Markdown = ({ source }: MarkdownProps): ReactElement => {
   const shown = useDeferredValue(source, openingOf(source));
-  const tokens = useMemo(() => Lexer.lex(shown, { gfm: true, breaks: true }), [shown]);
+  const tokens = useMemo(() => parse(shown), [shown]);
   return <Blocks tokens={tokens} className="gap-3" />;
 };
 
