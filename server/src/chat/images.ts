@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { discardUploads } from '../media/discard';
 import type { Context } from '../platform/context';
 import { toJson } from '../platform/database/tables';
 import { isReadableBy } from './messages/select';
@@ -19,14 +20,6 @@ export const sharesImage = async (ctx: Context, userId: string, url: string): Pr
 /** Deletes an upload that a message or a group no longer shows, unless something else has a use for it. */
 export const discardImage = async (ctx: Context, url: string | null): Promise<void> => {
   if (!url) return;
-  // Held first, so that a forwarded copy that is being stored at this moment is seen below.
-  await ctx.db.selectFrom('media').select('id').where('url', '=', url).forUpdate().execute();
-  await sql`
-    delete from media where url = ${url} and not is_public
-      and not exists (select from messages where image_url = ${url})
-      and not exists (select from conversations where picture_url = ${url})
-      and not exists (select from applications where cv_url = ${url})
-      and not exists (select from claims where user_id = media.owner_id and evidence_url = ${url})
-      and not exists (select from reports where status = 'open' and snapshot @> ${toJson({ mediaUrls: [url] })})
-  `.execute(ctx.db);
+  const reported = sql`select from reports where status = 'open' and snapshot @> ${toJson({ mediaUrls: [url] })}`;
+  await discardUploads(ctx, [url], sql`not exists (${reported})`);
 };

@@ -1,5 +1,6 @@
 import { addMembers } from '@student-career/contract/chat';
 import * as messages from '@student-career/contract/chat-messages';
+import { createPost, deletePost } from '@student-career/contract/community';
 import { DAY_MS, MINUTE_MS } from '@student-career/contract/time';
 import fc from 'fast-check';
 import { sql } from 'kysely';
@@ -134,6 +135,28 @@ describe('messages', () => {
       },
     );
     await fc.assert(pagesAgree, { numRuns: 25 });
+  });
+
+  test('an upload that is in a message and a post stays until both are deleted, in either order', async () => {
+    const [amara, mei] = await signUpCircle(server, 'Amara', 'Mei');
+    const params = await startChat(amara, [mei]);
+    for (const postFirst of [true, false]) {
+      const url = await uploadImage(amara);
+      const message = await say(amara, params, { imageUrl: url });
+      const post = await amara.call(createPost, { body: { mediaUrls: [url] } });
+      const deletions = [
+        () => amara.call(deletePost, { params: { id: post.id } }),
+        () => amara.call(messages.deleteMessage, { params: { id: message.id } }),
+      ];
+      const left: number[] = [];
+      for (const remove of postFirst ? deletions : deletions.toReversed()) {
+        await remove();
+        left.push(
+          (await server.ctx.db.selectFrom('media').select('id').where('url', '=', url).execute()).length,
+        );
+      }
+      expect(left).toEqual([1, 0]);
+    }
   });
 
   test('an account may send at least 300 messages a minute, and start 100 conversations with strangers a day', async () => {

@@ -2,6 +2,7 @@ import { POST_MEDIA_TYPES } from '@student-career/contract/community';
 import type { Likes, NewPost } from '@student-career/contract/community';
 
 import { requireOwnMedia } from '../media/access';
+import { discardUploads } from '../media/discard';
 import type { Context } from '../platform/context';
 import { notFound, Refusal } from '../platform/refusal';
 import { holdShownPost } from './visibility';
@@ -65,17 +66,16 @@ export const addPost = async (ctx: Context, authorId: string, post: NewPost): Pr
 };
 
 export const removePost = async (ctx: Context, authorId: string, id: string): Promise<void> => {
-  // A public file is also its owner's avatar or logo, which must stay.
-  await ctx.db
-    .deleteFrom('media')
-    .where((eb) => eb.and({ ownerId: authorId, isPublic: false }))
-    .where('url', 'in', ctx.db.selectFrom('postMedia').select('url').where('postId', '=', id))
-    .execute();
+  const files = await ctx.db.selectFrom('postMedia').select('url').where('postId', '=', id).execute();
   await ctx.db
     .deleteFrom('posts')
     .where((eb) => eb.and({ id, authorId }))
     .returning('id')
     .executeTakeFirstOrThrow(notFound('post'));
+  await discardUploads(
+    ctx,
+    files.map(({ url }) => url),
+  );
 };
 
 export const setLiked = async (

@@ -6,8 +6,8 @@ import { sql } from 'kysely';
 
 import { inTransaction } from '../platform/context';
 import type { Context } from '../platform/context';
-import { readForeignKeys } from '../platform/database/catalogue';
 import { shifted } from '../platform/local-time';
+import { discardUploads, isUnused } from './discard';
 import { nullIfMissing } from './files/disk';
 import { mediaFolder, PARTIAL_SUFFIX } from './files/keep';
 
@@ -16,26 +16,22 @@ export const UNUSED_LIFETIME_MS = 7 * DAY_MS;
 
 /** An upload is in use if it has been published, if any foreign key names it, or if a report shows it. */
 export const discardUnusedUploads = async (root: Context): Promise<void> => {
-  const uses = (await readForeignKeys(root.db))
-    .filter(({ target }) => target === 'media.url')
-    .map(({ table, column }) => sql`select from ${sql.id(table)} where ${sql.id(table, column)} = media.url`)
-    .concat(
-      sql`select from reports, jsonb_array_elements_text(snapshot -> 'mediaUrls') shown where shown = media.url`,
-    );
-  const unused = sql<boolean>`not is_public and media.created_at < ${shifted(root.now(), -UNUSED_LIFETIME_MS)}
-    and ${sql.join(
-      uses.map((use) => sql`not exists (${use})`),
-      sql` and `,
-    )}`;
+  const unused = sql<boolean>`${await isUnused(root)} and media.created_at < ${shifted(root.now(), -UNUSED_LIFETIME_MS)}
+    and not exists (select from reports, jsonb_array_elements_text(snapshot -> 'mediaUrls') shown where shown = media.url)`;
 
-  await inTransaction(root, async ({ db }) => {
-    // Locked first and checked again, so that a use that is being stored at this moment is seen.
-    const held = await db.selectFrom('media').select('id').where(unused).forUpdate().skipLocked().execute();
-    await db
-      .deleteFrom('media')
-      .where((eb) => eb('id', '=', eb.fn.any(eb.val(held.map(({ id }) => id)))))
+  await inTransaction(root, async (ctx) => {
+    const held = await ctx.db
+      .selectFrom('media')
+      .select('url')
       .where(unused)
+      .forUpdate()
+      .skipLocked()
       .execute();
+    await discardUploads(
+      ctx,
+      held.map(({ url }) => url),
+      unused,
+    );
   });
 };
 
