@@ -11,6 +11,7 @@ import { openSession } from '../auth/sessions';
 import { say } from '../chat/testing/device';
 import { readConfig } from '../platform/config';
 import type { Context } from '../platform/context';
+import { migrate } from '../platform/database/migrate';
 import { openContext } from '../platform/open-context';
 import type { OpenContext } from '../platform/open-context';
 import { createTestData } from '../testing/database';
@@ -154,6 +155,13 @@ describe('into an embedded database', () => {
     const inconsistent = await handMade('inconsistent', ['0001_accounts'], { sessions: [orphan] });
     await expect(restoreInto(target.ctx, inconsistent)).rejects.toThrow('foreign key');
     expect(await dump(target.ctx)).toEqual(before);
+  });
+
+  test('data that a newer version has upgraded is refused in plain words', async () => {
+    const { db } = target.ctx;
+    await sql`insert into kysely_migration values ('9999_future', '2099-01-01')`.execute(db);
+    await expect(migrate(db, 'local')).rejects.toThrow('A newer version has upgraded this data');
+    await sql`delete from kysely_migration where name = '9999_future'`.execute(db);
   });
 
   test('an older backup is migrated, and the data that it replaces is saved first', async () => {

@@ -54,6 +54,12 @@ const claimForMode = async (db: Database, mode: Mode): Promise<void> => {
 export const migrate = async (db: Database, mode: Mode): Promise<void> => {
   const migrator = new Migrator({ db, provider: { getMigrations }, allowUnorderedMigrations: true });
   const { error } = await migrator.migrateToLatest();
+  if (/executed migration \S+ is missing/.test(String(error))) {
+    throw new Refusal(
+      'CONFLICT',
+      'A newer version has upgraded this data. Use that version, or restore an earlier backup into an empty database.',
+    );
+  }
   if (error) throw error as Error;
   await claimForMode(db, mode);
 };
