@@ -16,8 +16,10 @@ import type { Pace, Replica } from './replica';
 import { readSnapshot, writeSnapshot } from './snapshot';
 
 const POLL_MS = 1000;
-/** A message takes several turns of the event loop, which are quick only while indexing rests. */
-const REST_MS = 2;
+/** Before the server listens, only the database's answers need a turn. */
+const STARTING = { batchSize: 100, giveWay: (): Promise<void> => nextTurn() };
+/** A message takes several turns of the event loop and of the database, which are quick only while indexing rests. */
+const SERVING = { batchSize: 25, giveWay: (): Promise<void> => sleep(2) };
 /** A search waits this long for changes to be indexed. During a large import it then answers with what there is. */
 const LONGEST_WAIT_MS = 1000;
 /** Fewer changes than this are quicker to redo than a snapshot or a rebuild is to make. */
@@ -48,8 +50,7 @@ const readStanding = builtOnce((ctx, position: string | null, userId: string | n
 /** This process's index, kept current. */
 export class LiveIndex {
   private readonly stopping = new AbortController();
-  /** Before the server listens, only the database's answers need a turn. */
-  private readonly pace: Pace = { signal: this.stopping.signal, giveWay: () => nextTurn() };
+  private readonly pace: Pace = { signal: this.stopping.signal, ...STARTING };
   private running: Promise<unknown> = Promise.resolve();
   private queued: Promise<number> | undefined;
   private unsaved = 0;
@@ -71,7 +72,7 @@ export class LiveIndex {
     });
     const live = new LiveIndex(ctx, { index, position: null });
     await live.refresh();
-    live.pace.giveWay = () => sleep(REST_MS);
+    Object.assign(live.pace, SERVING);
     const upkeep = live.keepUp();
     ctx.onClose(async () => {
       live.stopping.abort();

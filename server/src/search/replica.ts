@@ -8,12 +8,13 @@ import { toEntry, TRAIT_FIELDS } from './engine/entry';
 import type { SourceListing, Traits } from './engine/entry';
 import type { ListingIndex } from './engine/listing-index';
 
-const BATCH_SIZE = 100;
 /** Chat shares the event loop, so indexing gives way this often. */
 const TURN_MS = 1;
 
 export interface Pace {
   signal: AbortSignal;
+  /** Listings to read at once. */
+  batchSize: number;
   /** Awaited after each turn. */
   giveWay: () => Promise<unknown>;
 }
@@ -117,7 +118,7 @@ export const catchUp = async (ctx: Context, replica: Replica, pace: Pace): Promi
   // The database reads the next batch while this one is indexed.
   let applying = Promise.resolve();
   try {
-    for (const ids of inBatches([...gone, ...stale], BATCH_SIZE)) {
+    for (const ids of inBatches([...gone, ...stale], pace.batchSize)) {
       pace.signal.throwIfAborted();
       const [open] = await Promise.all([readOpenListings(ctx, ids), applying]);
       applying = apply(ids, open);
