@@ -1,3 +1,4 @@
+import { isWork } from '@student-career/contract/listings';
 import type { ListingContent } from '@student-career/contract/listings';
 import { DAY_MS } from '@student-career/contract/time';
 import { sql } from 'kysely';
@@ -27,7 +28,7 @@ export const listingExpiry = (
 ): string | null => {
   if (deadline) return endOfDay(deadline, timeZone ?? LAST_ZONE_ON_EARTH);
   if (owned) return undatedExpiry(now, 'owned');
-  return kind === 'job' || kind === 'internship' ? undatedExpiry(now, 'ownerless') : null;
+  return isWork(kind) ? undatedExpiry(now, 'ownerless') : null;
 };
 
 /** The SQL condition for a listing that is open at `now`, whether or not any job has run. */

@@ -1,20 +1,15 @@
 import { listingSummarySchema } from '@student-career/contract/listings';
 import type { ListingStatus, ListingSummary } from '@student-career/contract/listings';
 import { sql } from 'kysely';
-import type { RawBuilder, SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../platform/context';
-import { probe } from '../platform/database/conditions';
+import { isAnyOf, probe } from '../platform/database/conditions';
 import { builtOnce } from '../platform/database/prepared';
 import type { Tables } from '../platform/database/tables';
 import { markedBy, MARKS } from './marks';
 
 type SummaryQuery = SelectQueryBuilder<Tables, 'opportunities' | 'organisations', ListingSummary>;
-
-/** A listing is closed once its deadline has passed, whatever is stored. */
-export const statusNow = (ctx: Context): RawBuilder<ListingStatus> =>
-  sql`case when opportunities.status = 'open' and expires_at <= ${ctx.now()}
-    then 'closed' else opportunities.status end`;
 
 /** Listings as rows for one viewer. It checks no access: add a `where` for what the viewer may see. */
 export const selectSummaries = (ctx: Context, viewerId: string): SummaryQuery =>
@@ -50,7 +45,8 @@ export const selectSummaries = (ctx: Context, viewerId: string): SummaryQuery =>
       'organisations.name as orgName',
       'organisations.logoUrl as orgLogoUrl',
       'organisations.answers',
-      statusNow(ctx).as('status'),
+      sql<ListingStatus>`case when opportunities.status = 'open' and expires_at <= ${ctx.now()}
+        then 'closed' else opportunities.status end`.as('status'),
       probe(sql`from organisation_owners where org_id = opportunities.org_id`).as('appliesHere'),
       ...MARKS.map((mark) =>
         probe(sql`from ${markedBy(viewerId, mark)} where opportunity_id = opportunities.id`).as(mark),
@@ -64,8 +60,7 @@ const FIELDS = Object.keys(listingSummarySchema.fields).map(
 /** They come as one JSON value, which is twice as fast as rows of this width. */
 const readAmong = builtOnce((ctx, viewerId: string, ids: readonly string[]) => {
   const summaries = selectSummaries(ctx, viewerId)
-    // A planner that saw how many ids there are would plan afresh each time, which costs more than the reading.
-    .where(sql<boolean>`opportunities.id = any((select ${ids}::uuid[])::uuid[])`)
+    .where(isAnyOf('opportunities.id', ids))
     .where('opportunities.status', '<>', 'draft')
     .where(
       sql<boolean>`(closed_by is distinct from 'moderator'

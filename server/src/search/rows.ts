@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 
+import { isOpenAt } from '../listings/expiry';
 import { markedBy } from '../listings/marks';
 import type { Mark } from '../listings/marks';
-import { statusNow } from '../listings/summaries';
 import type { Context } from '../platform/context';
 import { builtOnce } from '../platform/database/prepared';
 import type { Traits } from './engine/entry';
@@ -24,6 +24,11 @@ const readRest = builtOnce(
       json_object_agg(id, logo_url) filter (where logo_url is not null) as logos,
       json_object_agg(id, answers) filter (where answers is not null) as answers
       from organisations where id = any(org_ids))`;
+    const open = ctx.db
+      .selectFrom('opportunities')
+      .select('id')
+      .where(sql<boolean>`id = any(ids)`)
+      .where(isOpenAt(ctx.now()));
     const marked = (mark: Mark): RawBuilder<string[]> =>
       sql`array(select * from ${markedBy(viewerId, mark)} where opportunity_id = any(ids))`;
 
@@ -31,8 +36,7 @@ const readRest = builtOnce(
     const rest = jsonBuildObject({
       hidden,
       behind: sql<boolean>`behind`,
-      stillOpen: sql<string[] | null>`case when behind
-        then array(select id from opportunities where id = any(ids) and ${statusNow(ctx)} = 'open') end`,
+      stillOpen: sql<string[] | null>`case when behind then array${open} end`,
       saved: marked('saved'),
       seen: marked('seen'),
       applied: marked('applied'),
