@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 import { version } from '../package.json';
 
@@ -52,4 +53,8 @@ const config: ExpoConfig = {
   extra: { apiUrl: process.env.API_URL },
 };
 
-export default config;
+// The app is in English, and Android would mirror its layout on a phone that is set to Arabic or Hebrew.
+export default withAndroidManifest(config, (manifest) => {
+  AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults).$['android:supportsRtl'] = 'false';
+  return manifest;
+});
