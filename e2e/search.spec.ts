@@ -98,13 +98,18 @@ test('hiding can be undone, and a saved search opens again, offline too', async 
   const { page, open } = await signUp();
   await open('/search?tab=internship&q=glaciology&sort=pay');
   const hideOrganisation = async () => {
-    await button(page, 'More for Glaciology Intern 89').click();
     await chooseFromMenu(page, 'Hide everything from Quillon Ice');
     await expect(page.getByText('1 result for glaciology')).toBeVisible();
   };
+  await button(page, 'More for Glaciology Intern 89').click();
   await hideOrganisation();
   await button(page, 'Undo').press('Enter');
   await expect(page.getByText('91 results for glaciology')).toBeVisible();
+  // A long press opens the same menu, and not the listing.
+  await button(page, /^Glaciology Intern 89/).hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
   await hideOrganisation();
   await button(page, 'Filters').click();
   await button(page, 'Hidden listings and organisations').click();

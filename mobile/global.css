@@ -44,7 +44,7 @@
 
 /* `visibility` does the same, but restyles everything inside. */
 @supports not (content-visibility: hidden) {
-  [aria-hidden='true'] [role='main'] {
+  [aria-hidden='true']:has([role='main']) {
     visibility: hidden;
   }
 }

@@ -31,7 +31,7 @@ const Touchable = (props: TouchableProps): ReactElement => {
   } = props;
   const longClick = useLongClick(disabled ? undefined : onLongPress);
   const Tag = role === 'button' ? 'button' : 'div';
-  const state = disabled ? 'pointer-events-none' : `cursor-pointer touch-manipulation ${PRESSED[feedback]}`;
+  const state = disabled ? '' : `cursor-pointer touch-manipulation ${PRESSED[feedback]}`;
 
   return (
     <Tag

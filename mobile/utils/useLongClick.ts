@@ -33,6 +33,10 @@ export const useLongClick = (onHeld: (() => void) | undefined): DOMAttributes<HT
       if (press.current?.start.pointerType === 'touch') event.preventDefault();
       else letGo();
     },
+    // The finger's click would land on whatever has opened beneath it.
+    onTouchEnd: (event) => {
+      if (press.current?.held) event.preventDefault();
+    },
     onClickCapture: (event) => {
       // A key's click has no `detail`.
       if (press.current?.held && event.detail > 0) event.stopPropagation();

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import Blocks from '@/common/markdown/Blocks';
 import { parse } from '@/common/markdown/parse';
 
-/** About half a screen of text. The block that reaches past it is the last to be painted at once. */
+/** About half a screen of text. The line that reaches past it is the last to be painted at once. */
 const FIRST_CHARACTERS = 400;
 
 const openingOf = (source: string): string => {
-  const end = source.indexOf('\n\n', FIRST_CHARACTERS);
+  const end = source.indexOf('\n', FIRST_CHARACTERS);
   return end < 0 ? source : source.slice(0, end);
 };
 

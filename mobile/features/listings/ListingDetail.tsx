@@ -1,7 +1,7 @@
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 
-import { recordSeen, useListing, useRememberedSummary } from '@/api/listings';
+import { useListing, useRememberedSummary } from '@/api/listings';
 import ErrorState from '@/common/ErrorState';
 import Screen from '@/common/Screen';
 import Skeleton from '@/common/Skeleton';
@@ -22,11 +22,6 @@ const ListingDetail = ({ id }: ListingDetailProps): ReactElement => {
   const read = useListing(id);
   const row = useRememberedSummary(id);
   const listing = read.data ?? (hasCode(read.error, 'NOT_FOUND') ? undefined : row);
-
-  const unseen = read.data?.seen === false;
-  useEffect(() => {
-    if (unseen) recordSeen(id);
-  }, [id, unseen]);
 
   return (
     <Screen

@@ -1,7 +1,8 @@
 import type { Listing } from '@student-career/contract/listings';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import type { ReactElement } from 'react';
 
+import { recordSeen } from '@/api/listings';
 import AppText from '@/common/AppText';
 import Markdown from '@/common/markdown/Markdown';
 import AfterDescription from '@/features/listings/detail/AfterDescription';
@@ -12,8 +13,12 @@ interface DetailBodyProps {
 }
 
 const DetailBody = ({ listing }: DetailBodyProps): ReactElement => {
-  // What starts out of sight is drawn once the top has been painted.
+  // What starts out of sight is drawn, and the visit recorded, once the top has been painted.
   const later = useDeferredValue<Listing | null>(listing, null);
+  const unseenId = later?.seen === false ? later.id : undefined;
+  useEffect(() => {
+    if (unseenId) recordSeen(unseenId);
+  }, [unseenId]);
 
   return (
     <>
