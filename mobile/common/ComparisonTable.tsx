@@ -31,6 +31,10 @@ interface ComparisonTableProps {
   rows: ComparedRow[];
 }
 
+/** An amount is tied to its currency's code, so a narrow column would break it between two digits. */
+const loosened = (cell: ReactNode): ReactNode =>
+  typeof cell === 'string' ? cell.replaceAll('\u00a0', ' ') : cell;
+
 /** Each label sits above its row and not beside it, so that three columns fit on a phone. */
 const Table = ({ columns, rows }: ComparisonTableProps): ReactElement => {
   // Wide enough for an amount of money in large text.
@@ -65,7 +69,7 @@ const Table = ({ columns, rows }: ComparisonTableProps): ReactElement => {
                   color={cell === null ? 'muted' : 'ink'}
                   selectable
                 >
-                  {cell ?? NOT_STATED}
+                  {loosened(cell) ?? NOT_STATED}
                 </AppText>
               </View>
             ))}
