@@ -28,11 +28,12 @@ const skip: Step = () => Promise.resolve();
 
 /**
  * The embedded database never refreshes its planner's statistics by itself. Every request waits while it does,
- * so this takes a table at a time, and a tenth of the usual sample.
+ * so this takes a table at a time, and there a tenth of the usual sample.
  */
 const refreshStatistics = async (ctx: Context): Promise<void> => {
+  const sample = sql.raw(ctx.config.databaseUrl ? 'default' : '10');
   for (const table of ['organisations', 'opportunities', 'imported_listings']) {
-    await sql`set local default_statistics_target = 10; analyze ${sql.table(table)}`.execute(ctx.db);
+    await sql`set local default_statistics_target = ${sample}; analyze ${sql.table(table)}`.execute(ctx.db);
   }
 };
 
