@@ -51,6 +51,16 @@ test('a wrong field’s error is scrolled clear of the form’s footer', async (
   await expect(page.getByRole('alert').filter({ hasText: '1950' })).toBeInViewport({ ratio: 0.99 });
 });
 
+test('one Retry loads all of a profile', async ({ signUp, account }) => {
+  const [{ page, open }, other] = await Promise.all([signUp(), account()]);
+  await page.route(/\d\/people\//, (route) => route.fulfill({ status: 503 }));
+  await open(`/people/${other.user.id}`);
+  await expect(button(page, 'Retry')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(page.getByText('No posts yet')).toBeVisible();
+});
+
 test('with reduced motion, skeletons, presses and sheets stay still', async ({ signUp }) => {
   const { page, open } = await signUp({}, { reducedMotion: 'reduce' });
   const animations = () => page.evaluate(() => document.getAnimations().length);

@@ -25,6 +25,7 @@ const ProfileScreen = (): ReactElement => {
   const other = useMe().id === id ? undefined : read.data;
   const [reporting, setReporting] = useState(false);
   const showMenu = useMenu();
+  const refresh = (): Promise<unknown> => Promise.all([read.refresh(), posts.refresh()]);
 
   const showOptions = (person: PersonProfile): void =>
     showMenu([
@@ -41,10 +42,10 @@ const ProfileScreen = (): ReactElement => {
 
   return (
     <Screen header={<TitleBar title="Profile" actions={actions} />}>
-      <ReadView aroundList read={read} skeleton={<Skeleton count={3} />}>
+      <ReadView aroundList read={{ ...read, refresh }} skeleton={<Skeleton count={3} />}>
         {(person) => (
           <PostList
-            list={posts}
+            list={{ ...posts, refresh }}
             header={<ProfileHeader person={person} />}
             empty={
               <EmptyState

@@ -17,6 +17,7 @@ const SideBySideScreen = (): ReactElement => {
   );
   const missing = reads.find((read) => !read.data);
   const stale = reads.find((read) => read.error);
+  const refresh = (): Promise<unknown> => Promise.all(reads.map((read) => read.refresh()));
 
   const content = (): ReactElement => {
     if (reads.length === 0) {
@@ -29,11 +30,11 @@ const SideBySideScreen = (): ReactElement => {
         />
       );
     }
-    if (missing?.error) return <ErrorState error={missing.error} onRetry={missing.refresh} />;
+    if (missing?.error) return <ErrorState error={missing.error} onRetry={refresh} />;
     if (missing) return <Skeleton shape="text" />;
     return (
       <>
-        {stale && <StaleNote read={stale} className="px-5" />}
+        {stale && <StaleNote read={{ ...stale, refresh }} className="px-5" />}
         <SideBySideTable listings={reads.flatMap((read) => read.data ?? [])} />
       </>
     );
