@@ -17,9 +17,8 @@ type ByOrganisation<Value> = Partial<Record<string, Value>> | null;
 /** What a row shows that the index does not follow, and whether the index was current. */
 const readRest = builtOnce(
   (ctx, viewerId: string, ids: string[], orgIds: string[], position: string | null) => {
-    const { behind, hidden } = standingColumns(position, viewerId);
     // The offset hides the lists' lengths from the planner, which would otherwise plan afresh each time.
-    const asked = sql`(select ${ids}::uuid[] as ids, ${orgIds}::uuid[] as org_ids, ${behind} as behind offset 0)`;
+    const asked = sql`(select ${ids}::uuid[] as ids, ${orgIds}::uuid[] as org_ids offset 0)`;
     const organisations = sql`lateral (select
       json_object_agg(id, logo_url) filter (where logo_url is not null) as logos,
       json_object_agg(id, answers) filter (where answers is not null) as answers
@@ -34,9 +33,8 @@ const readRest = builtOnce(
 
     // One value costs the driver less than a column for each part.
     const rest = jsonBuildObject({
-      hidden,
-      behind: sql<boolean>`behind`,
-      stillOpen: sql<string[] | null>`case when behind then array${open} end`,
+      ...standingColumns(position, viewerId),
+      open: sql<string[]>`array${open}`,
       saved: marked('saved'),
       seen: marked('seen'),
       applied: marked('applied'),
@@ -86,7 +84,7 @@ const toSummary = (listing: Traits, rest: Rest): ListingSummary => ({
   applied: rest.applied.includes(listing.id),
 });
 
-/** The rows for what was found in `view`. If the index is behind, the database has the last word on what is still open. */
+/** The rows for what was found in `view`. The database has the last word on what is still open. */
 export const readRows = async (
   ctx: Context,
   { position, hidden }: View,
@@ -96,7 +94,7 @@ export const readRows = async (
   const ids = listings.map(({ id }) => id);
   const orgIds = listings.map(({ orgId }) => orgId);
   const [{ rest }] = (await readRest(ctx, viewerId, ids, orgIds, position)) as [{ rest: Rest }];
-  const open = listings.filter(({ id }) => rest.stillOpen?.includes(id) ?? true);
+  const open = listings.filter(({ id }) => rest.open.includes(id));
   return {
     rows: open.map((listing) => toSummary(listing, rest)),
     isViewCurrent: !rest.behind && String(rest.hidden) === String(hidden),
