@@ -39,8 +39,7 @@ const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): Re
   const refreshControl = useRefreshControl(list.refresh);
   const rows = useRef<LegendListRef>(null);
   useEffect(() => {
-    if (resetKey && rows.current?.getState().scroll)
-      void rows.current.scrollToOffset({ offset: 0, animated: false });
+    if (resetKey) void rows.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
   // While every key press replaces the rows, only those in view are drawn.
   const settled = useDebounced(resetKey, SETTLES_AFTER_MS) === resetKey;
