@@ -15,8 +15,8 @@ import FilterSection from '@/features/search/FilterSection';
 import MenuButton from '@/features/search/MenuButton';
 import { activeFilters } from '@/features/search/search';
 import { TABS } from '@/features/search/tabs';
-import { currencyOf } from '@/features/search/useSearch';
 import type { SearchControl } from '@/features/search/useSearch';
+import { currencyOf } from '@/utils/currency';
 import { plural } from '@/utils/words';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'];

@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from 'expo-router/react-navigation';
 import type { NavigationProp } from 'expo-router/react-navigation';
-import countryToCurrency from 'country-to-currency';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { useMe } from '@/api/account';
@@ -9,6 +8,7 @@ import { FILTERS, hasMoneyLimit } from '@/features/search/filters';
 import type { Choice } from '@/features/search/filters';
 import { fromAddress, toAddress, withToggled } from '@/features/search/search';
 import type { Address, Search } from '@/features/search/search';
+import { currencyOf } from '@/utils/currency';
 import { useSteady } from '@/utils/useSteady';
 
 /** A new address draws every navigator again, and Safari allows only some a second. */
@@ -24,9 +24,6 @@ export interface SearchControl {
   toggle: (choice: Choice) => void;
   labelOf: (choice: Choice) => string;
 }
-
-export const currencyOf = (country: string | null | undefined): string =>
-  (countryToCurrency as Record<string, string>)[country ?? ''] ?? 'USD';
 
 export const useSearch = (): SearchControl => {
   // expo-router's own hook decodes a second time, which would turn a typed "%25" into "%".
