@@ -17,15 +17,9 @@ const DailyLimitNotice = ({ coins }: DailyLimitNoticeProps): ReactElement => (
       Daily limit reached. Your note is kept for tomorrow.
       {coins < EXTRA_SLOT_COST && ` You are ${coinsShortMessage(EXTRA_SLOT_COST - coins)} of an extra slot.`}
     </Notice>
-    <View className="flex-row gap-2">
-      <Button
-        small
-        variant="tinted"
-        label="Upgrade"
-        className="flex-1"
-        onPress={() => router.push('/plan')}
-      />
-      <View className="flex-[2]">
+    <View className="flex-row flex-wrap gap-2">
+      <Button small variant="tinted" label="Upgrade" className="grow" onPress={() => router.push('/plan')} />
+      <View className="grow">
         <ExtraSlotButton coins={coins} label={`Extra slot · ${EXTRA_SLOT_COST} coins`} />
       </View>
     </View>
