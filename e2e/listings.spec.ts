@@ -82,10 +82,10 @@ test('Saved goes by deadline and side by side, and opens offline after a reload'
     (route) => route.abort(),
   );
   await open('/saved');
-  await expect(shown(page, 'Saved just now')).toBeVisible();
+  await expect(shown(page, 'Last updated just now')).toBeVisible();
   await shown(page, 'Harbour Planner').click();
   await expect(shown(page, 'You need at least 3 years of experience in planning.')).toBeVisible();
-  await expect(shown(page, 'Saved just now')).toBeVisible();
+  await expect(shown(page, 'Last updated just now')).toBeVisible();
 
   await page.goBack();
   await shown(page, 'Dock Accountant').click();

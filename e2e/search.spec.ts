@@ -130,7 +130,7 @@ test('hiding can be undone, and a saved search opens again, offline too', async 
 
   await page.route(/\/opportunities\?/, (route) => route.abort());
   await page.reload();
-  await expect(page.getByText(/^Saved (just now|\d+ minutes? ago)/)).toBeVisible();
+  await expect(page.getByText(/^Last updated (just now|\d+ minutes? ago)/)).toBeVisible();
   await expect(rows(page)).toHaveAccessibleName('Save Glaciology Trainee');
 });
 

@@ -23,7 +23,7 @@ test('a repeat visit opens with the server gone, and shows what was read with it
   try {
     await page.reload();
     await expect(page.getByRole('heading', { name: 'How you fit' })).toBeVisible();
-    await expect(page.getByText(/Saved .*(now|ago)/).last()).toBeVisible();
+    await expect(page.getByText(/Last updated .*(now|ago)/).last()).toBeVisible();
   } finally {
     await server.start();
   }

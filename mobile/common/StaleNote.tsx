@@ -15,7 +15,7 @@ const StaleNote = ({ read, className = '' }: StaleNoteProps): ReactElement | nul
   read.error && read.data !== undefined ? (
     <View className={`py-2 ${className}`}>
       <Notice action={{ label: 'Refresh', onPress: () => void read.refresh() }}>
-        {read.savedAt ? `Saved ${timeAgo(read.savedAt)}` : 'This may be out of date'}
+        {read.savedAt ? `Last updated ${timeAgo(read.savedAt)}` : 'This may be out of date'}
       </Notice>
     </View>
   ) : null;

@@ -118,7 +118,7 @@ test('the Wallet stays readable offline', async () => {
 
   answer(getWallet, unreachable);
   await act(async () => invalidate(getWallet));
-  await screen.findByText(/^Saved /);
+  await screen.findByText(/^Last updated /);
   expect(screen.getByText('Welcome coins')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /extra slot/ })).toBeDisabled();
 });
