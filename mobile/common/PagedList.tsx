@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 
@@ -43,6 +43,8 @@ const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): Re
   }, [resetKey]);
   // While every key press replaces the rows, only those in view are drawn.
   const settled = useDebounced(resetKey, SETTLES_AFTER_MS) === resetKey;
+  // A row that is edited between two pages can be on both.
+  const items = useMemo(() => [...new Map(list.items.map((item) => [item.id, item])).values()], [list.items]);
   const top = (
     <View>
       {header}
@@ -75,7 +77,7 @@ const PagedList = <Item extends { id: string }>(props: PagedListProps<Item>): Re
     <View testID="paged-list" className="flex-1">
       <LegendList
         ref={rows}
-        data={list.items}
+        data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => renderItem(item, index)}
         extraData={renderItem}

@@ -109,6 +109,13 @@ describe('Search', () => {
     expect(field).toHaveDisplayValue('data analist');
   });
 
+  test('shows a listing once although it comes twice', async () => {
+    answer(searchListings, found([aHit('Data Analyst'), aHit('Data Clerk'), aHit('Data Analyst')]));
+    await renderApp('/search');
+    await screen.findByText('Data Clerk');
+    expect(screen.getAllByText('Data Analyst')).toHaveLength(1);
+  });
+
   test('follows a suggested place as a filter', async () => {
     const search = answer(searchListings, found([aHit('Data Analyst')]));
     answer(suggestSearches, {
