@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@/common/AppText';
+import FactNote from '@/features/listings/detail/FactNote';
 import FactValue from '@/features/listings/detail/FactValue';
 import { COUNTRIES_IN_GRID, FACT_LABELS, keyFact, PLACES_IN_GRID } from '@/features/listings/detail/keyFacts';
 import type { ShownListing } from '@/features/listings/detail/shown';
@@ -53,12 +54,7 @@ const FactGrid = ({ listing }: FactGridProps): ReactElement => {
         })}
       </View>
       {notesOf(listing).map(([label, text]) =>
-        text ? (
-          <AppText key={label} selectable variant="detail" color="muted">
-            <AppText weight="semibold">{label}: </AppText>
-            {text}
-          </AppText>
-        ) : null,
+        text ? <FactNote key={label} label={label} text={text} /> : null,
       )}
     </View>
   );
