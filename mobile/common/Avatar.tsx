@@ -31,24 +31,23 @@ interface AvatarProps {
 /** A picture or a monogram. Screen readers skip it, since the name is always beside it. */
 const Avatar = ({ name, url, size = 44, square }: AvatarProps): ReactElement => {
   const { ground, text } = toneOf(name);
+  const monogram = (
+    <AppText
+      weight="bold"
+      color={text}
+      allowFontScaling={false}
+      style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+    >
+      {initialsOf(name)}
+    </AppText>
+  );
   return (
     <View
       aria-hidden
       className={`items-center justify-center overflow-hidden ${ground}`}
       style={{ width: size, height: size, borderRadius: size * (square ? 0.27 : 0.5) }}
     >
-      {url ? (
-        <MediaImage url={url} style={{ width: size, height: size }} />
-      ) : (
-        <AppText
-          weight="bold"
-          color={text}
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-        >
-          {initialsOf(name)}
-        </AppText>
-      )}
+      {url ? <MediaImage url={url} fallback={monogram} style={{ width: size, height: size }} /> : monogram}
     </View>
   );
 };

@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getMe } from '@student-career/contract/accounts';
 import { listNotifications } from '@student-career/contract/notifications';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import {
   cancelAllScheduledNotificationsAsync,
   scheduleNotificationAsync,
@@ -20,9 +21,11 @@ import ReadCache from '@/api/ReadCache';
 import { dropAllReads, loadRead, saveRead } from '@/api/savedReads';
 import { useList } from '@/api/useList';
 import { useRead } from '@/api/useRead';
+import Avatar from '@/common/Avatar';
 import Button from '@/common/Button';
 import ErrorState from '@/common/ErrorState';
 import Markdown from '@/common/markdown/Markdown';
+import { setOnline } from '@/stores/connection';
 import { saveDraft, useDrafts } from '@/stores/drafts';
 import { currentSession, endSession, restoreSession, startSession } from '@/stores/session';
 import { answer, refuse, unreachable } from '@/testing/cannedServer';
@@ -112,6 +115,18 @@ test('a list pages on, and shows a write on every page, also when it was off scr
   version = 'newer';
   rerender(1);
   await shows('newer first', 'newer second');
+});
+
+test('a picture that fails gives way to the monogram, and is tried again on reconnecting', () => {
+  render(<Avatar name="Mei Lin" url="/media/portrait" />);
+  const monogram = () => screen.queryByText('ML', { includeHiddenElements: true });
+  act(() => {
+    setOnline(false);
+    screen.UNSAFE_getByType(Image).props.onError();
+  });
+  expect(monogram()).not.toBeNull();
+  act(() => setOnline(true));
+  expect(monogram()).toBeNull();
 });
 
 test('only the soonest 64 reminders of all groups are scheduled', async () => {

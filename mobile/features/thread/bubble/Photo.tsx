@@ -3,12 +3,10 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import Icon from '@/common/Icon';
 import MediaImage from '@/common/MediaImage';
 import ProgressBar from '@/common/ProgressBar';
 import Touchable from '@/common/Touchable';
 import { useThreadScope } from '@/features/thread/threadContext';
-import { useIsOnline } from '@/stores/connection';
 
 const WIDTH = 250;
 const TALLEST = 0.75;
@@ -33,10 +31,8 @@ const Photo = ({
   children,
 }: PhotoProps): ReactElement => {
   const { show } = useThreadScope();
-  const online = useIsOnline();
   // A picture that was sent from here keeps showing the device's copy, and so does not blink.
   const [shown] = useState(url);
-  const [loaded, setLoaded] = useState(false);
   const ratio = imageSize ? imageSize.width / imageSize.height : 1;
 
   return (
@@ -46,19 +42,10 @@ const Photo = ({
         aria-label="Open photo"
         onPress={() => show({ kind: 'image', url: shown, caption: text })}
         onLongPress={onLongPress}
-        className="items-center justify-center overflow-hidden rounded-[15px] bg-line"
+        className="overflow-hidden rounded-[15px] bg-line"
         style={{ aspectRatio: Math.min(WIDEST, Math.max(TALLEST, ratio)) }}
       >
-        {!loaded && (
-          <Icon name={online ? 'image-outline' : 'cloud-offline-outline'} size={28} color="muted" />
-        )}
-        <MediaImage
-          // Coming back online is the retry of one that failed.
-          key={String(online)}
-          url={shown}
-          onLoad={() => setLoaded(true)}
-          style={{ position: 'absolute', inset: 0 }}
-        />
+        <MediaImage url={shown} style={{ position: 'absolute', inset: 0 }} />
         {progress !== null && (
           <ProgressBar value={progress} label="Uploading" className="absolute inset-x-4 bottom-3" />
         )}
