@@ -19,7 +19,7 @@ const CrashScreen = ({ error, retry }: ErrorBoundaryProps): ReactElement => {
           icon="bug-outline"
           title="The app hit a problem"
           message={error.message}
-          action={{ label: 'Try again', onPress: () => void retry() }}
+          action={{ label: 'Start again', onPress: () => void retry() }}
         />
       </View>
     </Themed>
