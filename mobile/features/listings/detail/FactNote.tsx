@@ -31,6 +31,7 @@ const FactNote = ({ label, text }: FactNoteProps): ReactElement => {
         <Button
           small
           variant="plain"
+          className="-ml-4"
           label={folded ? 'Show all' : 'Show less'}
           onPress={() => setFolded(!folded)}
         />
