@@ -18,7 +18,8 @@ const pool = new Piscina({
   maxThreads: THREADS,
   idleTimeout: 120_000,
   // They can fill every core, and requests and chat on the same machine come first.
-  niceIncrement: 10,
+  // Outside Linux, this would lower the whole process.
+  niceIncrement: process.platform === 'linux' ? 10 : 0,
   // Reading makes many short-lived strings. Twice the usual room for them saves a tenth of its time.
   resourceLimits: { maxYoungGenerationSizeMb: 96 },
 });
