@@ -171,6 +171,7 @@ describe('repeats', () => {
       description: 'Carry things.',
       applyUrl: `${url}/?ref=x`,
     });
+    await addListing(server.ctx, orgId, { title: 'Cook', applyUrl: 'https://[unreadable' });
     const imported = { title: 'Clerk', description: 'File.', reference: 'A-123' };
     await run([job(imported), job({ title: 'Cook', description: 'Stir.', url })]);
 

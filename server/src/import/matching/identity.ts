@@ -39,7 +39,10 @@ const wordingOf = (markdown: string): string =>
     .replace(/[\s!-/:-@[-`{-~\u2010-\u2027]+/g, '')
     .toLowerCase();
 
-export const linkOf = (url: URL): string => {
+/** An owner may have typed an address that cannot be read. */
+export const linkOf = (address: string | null): string | null => {
+  const url = URL.parse(address ?? '');
+  if (!url) return null;
   const query = [...url.searchParams].filter(([name]) => !TRACKING.test(name));
   return `${url.host}${url.pathname.replace(/\/$/, '')}?${query.join('&')}${url.hash}`;
 };
@@ -48,9 +51,8 @@ export const titleOf = ({ kind, title }: Pick<ListingContent, 'kind' | 'title'>)
   `${isWork(kind) ? 'work' : kind} ${nameKey(title)}`;
 
 export const identityOf = (content: ListingContent, reference: string, file: string): Identity => {
-  const url = content.applyUrl ? new URL(content.applyUrl) : undefined;
   const wording = wordingOf(content.description + content.requirements);
-  const link = url && linkOf(url);
+  const link = linkOf(content.applyUrl);
   const money = content.pay ?? content.tuition ?? content.award;
   return {
     title: titleOf(content),
@@ -60,7 +62,7 @@ export const identityOf = (content: ListingContent, reference: string, file: str
     links: link ? [link] : [],
     // Small numbers may only count the rows, and then they move when a row is added.
     references: /^\d{0,4}$/.test(reference) ? [] : [`${link ?? file} ${reference}`],
-    site: url?.host ?? '',
+    site: URL.parse(content.applyUrl ?? '')?.host ?? '',
     file,
     places: content.locations.map(placeKey),
     money: money ? [money.min, money.max, money.currency].join() : '',

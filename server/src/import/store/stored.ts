@@ -79,7 +79,7 @@ const identitiesOf = async (ctx: Context, ids: string[]): Promise<Map<string, Id
 /** A listing that its owner wrote has no stored identity. Only one that shares a title or a link can match. */
 export const loadStored = async (ctx: Context, orgIds: string[], wanted: Identity[]): Promise<Stored[]> => {
   const titles = new Set(wanted.map(({ title }) => title));
-  const links = new Set(wanted.flatMap((identity) => identity.links));
+  const links = new Set<string | null>(wanted.flatMap((identity) => identity.links));
   const stored: Stored[] = [];
   for (let after: number | undefined = 0; after !== undefined;) {
     const page = await storedAfter(ctx, orgIds, mayMatch(wanted), after);
@@ -87,9 +87,7 @@ export const loadStored = async (ctx: Context, orgIds: string[], wanted: Identit
       ctx,
       page
         .filter((row) => !row.identity)
-        .filter(
-          (row) => titles.has(titleOf(row)) || (row.applyUrl && links.has(linkOf(new URL(row.applyUrl)))),
-        )
+        .filter((row) => titles.has(titleOf(row)) || links.has(linkOf(row.applyUrl)))
         .map(({ id }) => id),
     );
     for (const row of page) {
