@@ -230,8 +230,8 @@ describe('into production', () => {
     const tables = await dump(target.ctx);
     const expected = {
       users: 2,
-      organisations: 2,
-      opportunities: 1,
+      organisations: 3,
+      opportunities: 2,
       applications: 1,
       posts: 1,
       conversations: 1,

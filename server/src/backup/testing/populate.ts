@@ -1,4 +1,5 @@
 import { createApplication } from '@student-career/contract/applications';
+import { pickInterviewTime } from '@student-career/contract/chat-messages';
 import { createComment, createPost, likePost } from '@student-career/contract/community';
 import { createGoal, createTask } from '@student-career/contract/goals';
 import { saveUniversity } from '@student-career/contract/organisations';
@@ -8,7 +9,7 @@ import { saveSearch } from '@student-career/contract/saved-searches';
 import { hideFromSearch } from '@student-career/contract/search';
 
 import { follow, say, startChat, uploadImage } from '../../chat/testing/device';
-import { A_PDF, addOrganisation, signUpEmployer } from '../../testing/listings';
+import { A_PDF, addListing, addOrganisation, signUpEmployer } from '../../testing/listings';
 import type { TestServer } from '../../testing/server';
 
 export const AWKWARD_TEXT = 'Zoë’s "note"\\n\t שלום 日本語 🎓 {a,b} \\N';
@@ -26,13 +27,16 @@ export const populate = async (server: TestServer) => {
     .executeTakeFirstOrThrow();
 
   const cv = await student.upload(A_PDF, 'CV.pdf');
-  for (const opportunityId of [listingId, sample.id]) {
-    await student.call(createApplication, {
-      body: { opportunityId, coverNote: AWKWARD_TEXT, cvUrl: cv.url },
-    });
-  }
+  const apply = (opportunityId: string) =>
+    student.call(createApplication, { body: { opportunityId, coverNote: AWKWARD_TEXT, cvUrl: cv.url } });
+  const application = await apply(listingId);
+  await apply(sample.id);
   await student.call(verifyReceipt, { body: { receipt: 'test:backup' } });
   await student.call(saveListing, { params: { id: listingId }, body: {} });
+  await student.call(saveListing, {
+    params: { id: await addListing(server.ctx, await addOrganisation(server.ctx, { name: 'Elsewhere' })) },
+    body: { note: AWKWARD_TEXT, appliedAt: server.ctx.now().toISOString() },
+  });
   await student.call(saveSearch, { body: { name: 'Glass', criteria: { kind: 'job', q: 'glassblower' } } });
   await student.call(hideFromSearch, { params: { id: sample.id } });
   const universityId = await addOrganisation(server.ctx, { type: 'university', name: 'Test University' });
@@ -50,7 +54,12 @@ export const populate = async (server: TestServer) => {
 
   const chat = await startChat(employer, [student]);
   await say(employer, chat, AWKWARD_TEXT);
-  await say(student, chat, { imageUrl: await uploadImage(student) });
+  await say(student, chat, { text: 'Straße', imageUrl: await uploadImage(student), listingId });
+  const slots = ['2027-03-01T09:00:00.000Z', '2027-03-02T09:00:00.000Z'];
+  const proposal = await say(employer, chat, {
+    interview: { applicationId: application.id, slots, minutes: 30, place: 'The workshop' },
+  });
+  await student.call(pickInterviewTime, { params: proposal, body: { slot: slots[1] } });
 
   /** What the student can read, as paths. */
   const paths = [
