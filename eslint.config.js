@@ -1,5 +1,3 @@
-import { readdirSync } from 'node:fs';
-
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -19,15 +17,43 @@ const layer = (files, group, message) => ({
 
 const OUTSIDE_MOBILE = ['@student-career/server*', '**/server/src/**'];
 const OUTSIDE_SERVER = ['@student-career/mobile*', '**/mobile/**'];
-const NOT_SHIPPED = ['**/testing/*', '**/bench/*', '**/faults/*'];
-const SERVER_FEATURES = readdirSync(new URL('server/src', import.meta.url), { withFileTypes: true })
-  .filter((entry) => entry.isDirectory() && entry.name !== 'platform')
-  .map(({ name }) => `../**/${name}/*`);
-/** Who is calling, what can be reported, and the app stores' settings. */
-const KNOWN_TO_PLATFORM = ['accounts/tables', 'auth/sessions', 'reports/reportable', 'stores/settings'];
+const NOT_SHIPPED = ['**/testing/*', '**/bench/*', '**/faults/*', '@student-career/chat-sync/*'];
+const SHIPPED_ONLY = 'The server imports neither the app nor its tests.';
+/** The server's groups, lowest first. Each imports only from earlier rows. */
+const SERVER_GROUPS = [
+  ['platform'],
+  ['people'],
+  ['catalogue'],
+  ['applying'],
+  ['discovery', 'chat', 'community', 'goals'],
+  ['console'],
+  ['operations'],
+];
+/** The platform knows who is calling, and nothing else of the groups. */
+const KNOWN_TO_PLATFORM = '(?!people/(accounts/tables|auth/sessions)$)';
 
-const HTTP = ['axios', 'swr', 'swr/*', '@/utils/http', '@/utils/sendFile'];
-const HTTP_CLIENT = ['mobile/utils/{http,sendFile,sendFile.web}.ts'];
+const serverLayers = SERVER_GROUPS.slice(0, -1).flatMap((row, level) =>
+  row.map((name) => {
+    const higher = SERVER_GROUPS.slice(level).flat();
+    const closed = [...higher.filter((other) => other !== name), 'features', 'app', 'server'].join('|');
+    const regex = `^(\\.\\./)+${level === 0 ? KNOWN_TO_PLATFORM : ''}(${closed})(/|$)`;
+    const patterns = [
+      { group: [...OUTSIDE_SERVER, ...NOT_SHIPPED], message: SHIPPED_ONLY },
+      {
+        regex,
+        message: `${name}/ imports only the groups below it. Reach a higher one by a hook of Feature.`,
+      },
+    ];
+    return {
+      files: [`server/src/${name}/**`],
+      ignores: TESTS,
+      rules: { 'no-restricted-imports': ['error', { patterns }] },
+    };
+  }),
+);
+
+const HTTP = ['axios', 'swr', 'swr/*', '@/utils/network/http', '@/utils/network/sendFile'];
+const HTTP_CLIENT = ['mobile/utils/network/{http,sendFile,sendFile.web}.ts'];
 const SCREENS = ['@/features/*', '@/app/*'];
 const ABOVE_UTILS = [...SCREENS, '@/common/*', '@/api/*'];
 
@@ -57,7 +83,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{contract,server,mobile}/**/*.{ts,tsx}'],
+    files: ['{contract,chat-sync,server,mobile}/**/*.{ts,tsx}'],
     ignores: TESTS,
     extends: [ts.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },
@@ -78,22 +104,14 @@ export default defineConfig(
     ['node:*', 'react*', '@student-career/*', ...OUTSIDE_MOBILE, ...OUTSIDE_SERVER],
     'The contract runs on both sides.',
   ),
+  layer(
+    ['chat-sync/**'],
+    ['node:*', 'react*', ...OUTSIDE_MOBILE, ...OUTSIDE_SERVER],
+    'Chat sync needs only the contract.',
+  ),
   layer(['server/**'], OUTSIDE_SERVER, 'Imports point towards the contract.'),
-  layer(
-    ['server/src/**'],
-    [...OUTSIDE_SERVER, ...NOT_SHIPPED],
-    'The server imports neither the app nor its tests.',
-  ),
-  layer(
-    ['server/src/platform/**'],
-    [
-      ...OUTSIDE_SERVER,
-      ...NOT_SHIPPED,
-      ...SERVER_FEATURES,
-      ...KNOWN_TO_PLATFORM.map((file) => `!../**/${file}`),
-    ],
-    'The platform imports no feature.',
-  ),
+  layer(['server/src/**'], [...OUTSIDE_SERVER, ...NOT_SHIPPED], SHIPPED_ONLY),
+  serverLayers,
   appLayer('app', ['@/*', '!@/features', '!@/global.css'], 'A route only shows a screen.'),
   appLayer('features', [...HTTP, '@/app/*'], 'Screens reach the server through mobile/api.'),
   appLayer(
@@ -128,7 +146,7 @@ export default defineConfig(
   },
   appLayer('constants', ['@/*', '!@/constants'], 'Constants import only constants.'),
   {
-    files: ['{contract,mobile}/**/*.{ts,tsx}'],
+    files: ['{contract,chat-sync,mobile}/**/*.{ts,tsx}'],
     ignores: [...TESTS, '**/*.web.*'],
     rules: {
       'no-restricted-properties': [

@@ -4,9 +4,9 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{contract,server}/src/**/*.test.ts'],
-    globalSetup: 'server/src/testing/global-setup.ts',
-    setupFiles: ['server/src/testing/properties.ts', 'server/src/testing/compiled-database.ts'],
+    include: ['{contract,chat-sync,server}/src/**/*.test.ts', 'server/testing/**/*.test.ts'],
+    globalSetup: 'server/testing/global-setup.ts',
+    setupFiles: ['server/testing/properties.ts', 'server/testing/compiled-database.ts'],
     // Each file has its own server and database, so files can share a process and load the code once.
     isolate: false,
     maxWorkers: Math.min(4, availableParallelism()),

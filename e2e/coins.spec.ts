@@ -3,10 +3,10 @@ import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { getMe } from '../contract/src/accounts';
-import { buyExtraSlot, createApplication, listApplications } from '../contract/src/applications';
-import { createAttempt, getActivity } from '../contract/src/learning';
-import { searchListings } from '../contract/src/search';
+import { buyExtraSlot, createApplication, listApplications } from '../contract/src/applying/applications';
+import { createAttempt, getActivity } from '../contract/src/applying/learning';
+import { searchListings } from '../contract/src/discovery/search';
+import { getMe } from '../contract/src/people/accounts';
 import { createAccount, freshEmail } from './support/accounts';
 import type { Account } from './support/accounts';
 import { expect, test } from './support/fixtures';

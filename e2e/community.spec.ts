@@ -2,10 +2,10 @@ import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { getMe } from '../contract/src/accounts';
-import { createPost, listFeed } from '../contract/src/community';
-import { followPerson } from '../contract/src/people';
-import { createReport } from '../contract/src/reports';
+import { createPost, listFeed } from '../contract/src/community/posts';
+import { createReport } from '../contract/src/console/reports';
+import { getMe } from '../contract/src/people/accounts';
+import { followPerson } from '../contract/src/people/relations';
 import { expect, test } from './support/fixtures';
 import { chooseFromMenu } from './support/menu';
 

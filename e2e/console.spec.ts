@@ -3,11 +3,11 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { createApplication, listApplications } from '../contract/src/applications';
-import { createClaim } from '../contract/src/claims';
-import { listManagedListings, publishListing } from '../contract/src/console-listings';
-import { getListing } from '../contract/src/listings';
-import { approveClaim } from '../contract/src/moderation';
+import { createApplication, listApplications } from '../contract/src/applying/applications';
+import { getListing } from '../contract/src/catalogue/listings';
+import { createClaim } from '../contract/src/console/claims';
+import { listManagedListings, publishListing } from '../contract/src/console/listings';
+import { approveClaim } from '../contract/src/console/moderation';
 import { expect, test } from './support/fixtures';
 
 const press = (page: Page, name: string | RegExp, role: 'button' | 'radio' | 'checkbox' | 'tab' = 'button') =>

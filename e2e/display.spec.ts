@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createGoal } from '../contract/src/goals';
+import { createGoal } from '../contract/src/goals/goals';
 import { converse, messageWith, say } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { chooseFromMenu } from './support/menu';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createGoal, createTask, listGoals } from '../contract/src/goals';
+import { createGoal, createTask, listGoals } from '../contract/src/goals/goals';
 import { expect, test } from './support/fixtures';
 import { chooseFromMenu } from './support/menu';
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { createConversation, getConversation, listConversations } from '../contract/src/chat';
-import { sendMessage } from '../contract/src/chat-messages';
-import { followPerson } from '../contract/src/people';
+import { createConversation, getConversation, listConversations } from '../contract/src/chat/conversations';
+import { sendMessage } from '../contract/src/chat/messages';
+import { followPerson } from '../contract/src/people/relations';
 import type { Account } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { chooseFromMenu } from './support/menu';

@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { listMessages } from '../contract/src/chat-messages';
-import { searchListings } from '../contract/src/search';
+import { listMessages } from '../contract/src/chat/messages';
+import { searchListings } from '../contract/src/discovery/search';
 import { freshEmail } from './support/accounts';
 import { actOn, converse, messageWith, write } from './support/chat';
 import { expect, test } from './support/fixtures';

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { saveListing } from '../contract/src/saved';
-import { searchListings } from '../contract/src/search';
+import { saveListing } from '../contract/src/discovery/saved';
+import { searchListings } from '../contract/src/discovery/search';
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { chooseFromMenu } from './support/menu';

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { listApplications } from '../contract/src/applications';
+import { listApplications } from '../contract/src/applying/applications';
 import { freshEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
 

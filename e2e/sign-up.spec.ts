@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
-import { getMe } from '../contract/src/accounts';
-import { listClaims } from '../contract/src/claims';
+import { listClaims } from '../contract/src/console/claims';
+import { getMe } from '../contract/src/people/accounts';
 import { freshEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
 

@@ -2,8 +2,8 @@ import { join } from 'node:path';
 
 import type { Locator } from '@playwright/test';
 
-import { getConversation, markConversationRead } from '../contract/src/chat';
-import { listMessages } from '../contract/src/chat-messages';
+import { getConversation, markConversationRead } from '../contract/src/chat/conversations';
+import { listMessages } from '../contract/src/chat/messages';
 import type { Account } from './support/accounts';
 import { actOn, composer, converse, expectThread, messageWith, say, write } from './support/chat';
 import { expect, test } from './support/fixtures';

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import sharp from 'sharp';
 
-import { listConversations } from '../../contract/src/chat';
-import { searchListings } from '../../contract/src/search';
+import { listConversations } from '../../contract/src/chat/conversations';
+import { searchListings } from '../../contract/src/discovery/search';
 import { expect, test } from '../support/fixtures';
 
 const SCALE = 1.5;

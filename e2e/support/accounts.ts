@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { updateMe } from '../../contract/src/accounts';
-import type { Profile, User } from '../../contract/src/accounts';
-import { requestEmailLink, verifySignIn } from '../../contract/src/auth';
-import { Client } from '../../server/src/testing/client';
+import { updateMe } from '../../contract/src/people/accounts';
+import type { Profile, User } from '../../contract/src/people/accounts';
+import { requestEmailLink, verifySignIn } from '../../contract/src/people/auth';
+import { Client } from '../../server/testing/client';
 
 export type Api = Client['call'];
 

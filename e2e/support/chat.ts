@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
-import { createConversation } from '../../contract/src/chat';
-import { sendMessage } from '../../contract/src/chat-messages';
-import type { NewMessage } from '../../contract/src/chat-messages';
-import { followPerson } from '../../contract/src/people';
+import { createConversation } from '../../contract/src/chat/conversations';
+import { sendMessage } from '../../contract/src/chat/messages';
+import type { NewMessage } from '../../contract/src/chat/messages';
+import { followPerson } from '../../contract/src/people/relations';
 import type { Account } from './accounts';
 
 /** Everyone follows everyone, so that nothing arrives as a request. */

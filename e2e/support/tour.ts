@@ -2,17 +2,17 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { listApplications } from '../../contract/src/applications';
-import { listConversations, updateConversationSettings } from '../../contract/src/chat';
-import { listFeed } from '../../contract/src/community';
-import { listGoals } from '../../contract/src/goals';
-import { listActivities } from '../../contract/src/learning';
-import { searchUniversities } from '../../contract/src/organisations';
-import { blockPerson } from '../../contract/src/people';
-import { saveListing } from '../../contract/src/saved';
-import { saveSearch } from '../../contract/src/saved-searches';
-import { hideFromSearch, searchListings } from '../../contract/src/search';
-import { updatePreferences } from '../../contract/src/accounts';
+import { listApplications } from '../../contract/src/applying/applications';
+import { listActivities } from '../../contract/src/applying/learning';
+import { listConversations, updateConversationSettings } from '../../contract/src/chat/conversations';
+import { listFeed } from '../../contract/src/community/posts';
+import { searchUniversities } from '../../contract/src/discovery/organisations';
+import { saveListing } from '../../contract/src/discovery/saved';
+import { saveSearch } from '../../contract/src/discovery/saved-searches';
+import { hideFromSearch, searchListings } from '../../contract/src/discovery/search';
+import { listGoals } from '../../contract/src/goals/goals';
+import { updatePreferences } from '../../contract/src/people/accounts';
+import { blockPerson } from '../../contract/src/people/relations';
 import { createAccount, freshEmail, signIn } from './accounts';
 import type { Account } from './accounts';
 

@@ -1,16 +1,16 @@
-import { getMe, getPreferences, updateMe, updatePreferences } from '@student-career/contract/accounts';
-import type { Preferences, Profile, User } from '@student-career/contract/accounts';
-import { createClaim, listClaims } from '@student-career/contract/claims';
-import type { ClaimForm } from '@student-career/contract/claims';
+import { createClaim, listClaims } from '@student-career/contract/console/claims';
+import type { ClaimForm } from '@student-career/contract/console/claims';
+import { getMe, getPreferences, updateMe, updatePreferences } from '@student-career/contract/people/accounts';
+import type { Preferences, Profile, User } from '@student-career/contract/people/accounts';
 import { useEffect } from 'react';
 
 import { invalidate, invalidateAll, patchReads } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useRead } from '@/api/useRead';
 import { setSessionUser, useSession } from '@/stores/session';
-import { deviceTimeZone } from '@/utils/dates';
-import { onForeground } from '@/utils/foreground';
-import { request } from '@/utils/http';
+import { onForeground } from '@/utils/device/foreground';
+import { request } from '@/utils/network/http';
+import { deviceTimeZone } from '@/utils/wording/dates';
 
 /** The signed-in account, at once and offline too. After a write that changes it, `invalidate(getMe)`. */
 export const useMe = (): User => {

@@ -1,22 +1,22 @@
-import { answerApplications } from '@student-career/contract/applications';
-import type { Answer } from '@student-career/contract/applications';
+import { answerApplications } from '@student-career/contract/applying/applications';
+import type { Answer } from '@student-career/contract/applying/applications';
 import {
   exportApplicants,
   getApplicant,
   listApplicants,
   listProspects,
-} from '@student-career/contract/console-people';
-import type { Applicant, ApplicantFilter, ProspectFilter } from '@student-career/contract/console-people';
-import { MAX_PAGE_SIZE } from '@student-career/contract/paging';
+} from '@student-career/contract/console/applicants';
+import type { Applicant, ApplicantFilter, ProspectFilter } from '@student-career/contract/console/applicants';
+import { MAX_PAGE_SIZE } from '@student-career/contract/platform/paging';
 
 import { invalidateAll } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import { today } from '@/utils/dates';
-import { request } from '@/utils/http';
-import { saveFile } from '@/utils/saveFile';
+import { saveFile } from '@/utils/files/saveFile';
+import { request } from '@/utils/network/http';
+import { today } from '@/utils/wording/dates';
 
 // Nothing here is kept for reading offline, since a withdrawal must end the owner's access.
 

@@ -6,11 +6,11 @@ import {
   getApplyContext,
   listApplications,
   withdrawApplication,
-} from '@student-career/contract/applications';
-import type { Allowance, Application, ApplicationForm } from '@student-career/contract/applications';
-import type { ResponseOf } from '@student-career/contract/endpoint';
-import { getListing } from '@student-career/contract/listings';
-import { listReminders, listSaved } from '@student-career/contract/saved';
+} from '@student-career/contract/applying/applications';
+import type { Allowance, Application, ApplicationForm } from '@student-career/contract/applying/applications';
+import { getListing } from '@student-career/contract/catalogue/listings';
+import { listReminders, listSaved } from '@student-career/contract/discovery/saved';
+import type { ResponseOf } from '@student-career/contract/platform/endpoint';
 
 import { invalidate } from '@/api/invalidate';
 import { markListing } from '@/api/listings';
@@ -19,7 +19,7 @@ import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
 import { refreshCoins } from '@/api/wallet';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 export const useApplications = (): ListOf<typeof listApplications> =>
   useList(listApplications, {}, { offline: true });

@@ -1,11 +1,11 @@
-import * as auth from '@student-career/contract/auth';
-import type { BodyOf, ResponseOf } from '@student-career/contract/endpoint';
+import * as auth from '@student-career/contract/people/auth';
+import type { BodyOf, ResponseOf } from '@student-career/contract/platform/endpoint';
 
 import type { ReadState } from '@/api/readState';
 import { dropAllReads } from '@/api/savedReads';
 import { useRead } from '@/api/useRead';
 import { endSession, startSession } from '@/stores/session';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 export type SignInOptions = ResponseOf<typeof auth.getSignInOptions>;
 

@@ -1,10 +1,10 @@
-import { cancelSubscription, TEST_RECEIPT_PREFIX } from '@student-career/contract/plan';
-import type { Plan } from '@student-career/contract/plan';
+import { cancelSubscription, TEST_RECEIPT_PREFIX } from '@student-career/contract/applying/plan';
+import type { Plan } from '@student-career/contract/applying/plan';
 import { randomUUID } from 'expo-crypto';
 
 import { createAccountStore } from '@/stores/createAccountStore';
-import { confirm } from '@/utils/confirm';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
+import { confirm } from '@/utils/overlays/confirm';
 
 export interface Offer {
   /** In the store's own words and currency, with its period. */

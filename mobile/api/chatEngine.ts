@@ -1,10 +1,10 @@
-import type { Session } from '@student-career/contract/auth';
-import type { Conversation } from '@student-career/contract/chat';
-import type { Message } from '@student-career/contract/chat-messages';
-import { createChatEngine } from '@student-career/contract/chat-sync/engine';
-import { CACHE_KEY } from '@student-career/contract/chat-sync/storage';
-import type { ChatEngine, ChatPlatform, ChatState } from '@student-career/contract/chat-sync/types';
-import type { ResponseOf } from '@student-career/contract/endpoint';
+import { createChatEngine } from '@student-career/chat-sync/engine';
+import { CACHE_KEY } from '@student-career/chat-sync/storage';
+import type { ChatEngine, ChatPlatform, ChatState } from '@student-career/chat-sync/types';
+import type { Conversation } from '@student-career/contract/chat/conversations';
+import type { Message } from '@student-career/contract/chat/messages';
+import type { Session } from '@student-career/contract/people/auth';
+import type { ResponseOf } from '@student-career/contract/platform/endpoint';
 import { randomUUID } from 'expo-crypto';
 import { useSyncExternalStore } from 'react';
 
@@ -12,8 +12,8 @@ import { openChatSocket } from '@/api/chatSocket';
 import { invalidateAll } from '@/api/invalidate';
 import { uploadFile } from '@/api/media';
 import { currentSession, useSession } from '@/stores/session';
-import { accountStorage } from '@/utils/accountStorage';
-import { requestLoosely } from '@/utils/http';
+import { requestLoosely } from '@/utils/network/http';
+import { accountStorage } from '@/utils/storage/accountStorage';
 
 interface Signal<Args extends unknown[]> {
   emit: (...args: Args) => void;

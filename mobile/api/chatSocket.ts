@@ -1,9 +1,9 @@
-import { CHAT_PATH, SESSION_ENDED } from '@student-career/contract/chat-frames';
-import type { Socket, SocketEvents } from '@student-career/contract/chat-sync/types';
+import type { Socket, SocketEvents } from '@student-career/chat-sync/types';
+import { CHAT_PATH, SESSION_ENDED } from '@student-career/contract/chat/frames';
 
 import { setOnline, useConnection } from '@/stores/connection';
 import { currentSession, endSession } from '@/stores/session';
-import { SERVER_URL } from '@/utils/serverUrl';
+import { SERVER_URL } from '@/utils/network/serverUrl';
 
 export const openChatSocket = (token: string, { onOpen, onText, onClose }: SocketEvents): Socket => {
   const socket = new WebSocket(

@@ -9,15 +9,15 @@ import {
   listFeed,
   listPostsBy,
   unlikePost,
-} from '@student-career/contract/community';
-import type { NewPost, Post } from '@student-career/contract/community';
+} from '@student-career/contract/community/posts';
+import type { NewPost, Post } from '@student-career/contract/community/posts';
 
 import { invalidate, patchReads } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 export type PagedPosts = ListOf<typeof listFeed>;
 

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 
 import { invalidateAll } from '@/api/invalidate';
 import { onReconnect, setOnline, useIsOnline } from '@/stores/connection';
-import { onForeground } from '@/utils/foreground';
-import { client } from '@/utils/http';
+import { onForeground } from '@/utils/device/foreground';
+import { client } from '@/utils/network/http';
 
 const PROBE_EVERY_MS = 3000;
 

@@ -1,12 +1,12 @@
-import { getMe } from '@student-career/contract/accounts';
-import { listClaims } from '@student-career/contract/claims';
+import { listClaims } from '@student-career/contract/console/claims';
 import {
   getWorkspace,
   listManagedOrganisations,
   switchOrganisation,
   updatePage,
-} from '@student-career/contract/console';
-import type { PageForm, Workspace } from '@student-career/contract/console';
+} from '@student-career/contract/console/workspace';
+import type { PageForm, Workspace } from '@student-career/contract/console/workspace';
+import { getMe } from '@student-career/contract/people/accounts';
 import { useEffect } from 'react';
 
 import { useMe } from '@/api/account';
@@ -16,7 +16,7 @@ import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
 import { setSessionUser } from '@/stores/session';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 /** The organisation that the console shows. It waits for ever where the account has none. */
 export const useWorkspace = (): ReadState<Workspace> => {

@@ -1,3 +1,4 @@
+import { closeListing, renewListings } from '@student-career/contract/catalogue/listings';
 import {
   createListing,
   deleteDraft,
@@ -7,17 +8,16 @@ import {
   publishListing,
   unpublishListing,
   updateListing,
-} from '@student-career/contract/console-listings';
-import type { ListingForm, ManagedListing } from '@student-career/contract/console-listings';
-import type { QueryOf } from '@student-career/contract/endpoint';
-import { closeListing, renewListings } from '@student-career/contract/listings';
+} from '@student-career/contract/console/listings';
+import type { ListingForm, ManagedListing } from '@student-career/contract/console/listings';
+import type { QueryOf } from '@student-career/contract/platform/endpoint';
 
 import { invalidate, invalidateAll, patchReads } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 export const useManagedListings = (
   orgId: string,

@@ -1,11 +1,11 @@
-import * as chat from '@student-career/contract/chat';
-import { listShared, searchMessages } from '@student-career/contract/chat-messages';
-import type { SharedKind } from '@student-career/contract/chat-messages';
-import type { BodyOf } from '@student-career/contract/endpoint';
+import * as chat from '@student-career/contract/chat/conversations';
+import { listShared, searchMessages } from '@student-career/contract/chat/messages';
+import type { SharedKind } from '@student-career/contract/chat/messages';
+import type { BodyOf } from '@student-career/contract/platform/endpoint';
 
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 // These writes update nothing here: their results reach the chat engine over the socket.
 

@@ -1,15 +1,15 @@
-import { applyEdit, sendEdit } from '@student-career/contract/goal-edits';
-import type { GoalEdit } from '@student-career/contract/goal-edits';
-import { listGoals } from '@student-career/contract/goals';
-import type { Goal } from '@student-career/contract/goals';
-import { MAX_PAGE_SIZE } from '@student-career/contract/paging';
+import { applyEdit, sendEdit } from '@student-career/contract/goals/edits';
+import type { GoalEdit } from '@student-career/contract/goals/edits';
+import { listGoals } from '@student-career/contract/goals/goals';
+import type { Goal } from '@student-career/contract/goals/goals';
+import { MAX_PAGE_SIZE } from '@student-career/contract/platform/paging';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 
 import { createAccountStore } from '@/stores/createAccountStore';
-import { hasCode, isRetryable, messageOf } from '@/utils/errors';
-import { request } from '@/utils/http';
-import { showToast } from '@/utils/toast';
+import { hasCode, isRetryable, messageOf } from '@/utils/network/errors';
+import { request } from '@/utils/network/http';
+import { showToast } from '@/utils/overlays/toast';
 
 interface GoalStore {
   /** As the server last had them. Null until it has been heard from on this device. */

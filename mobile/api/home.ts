@@ -1,5 +1,5 @@
-import { getHome } from '@student-career/contract/home';
-import type { Home } from '@student-career/contract/home';
+import { getHome } from '@student-career/contract/discovery/home';
+import type { Home } from '@student-career/contract/discovery/home';
 import { useIsFocused } from 'expo-router';
 
 import type { ReadState } from '@/api/readState';

@@ -1,16 +1,16 @@
-import { fillPath } from '@student-career/contract/endpoint';
-import type { Endpoint, QueryOf } from '@student-career/contract/endpoint';
-import { commitImport, previewImport } from '@student-career/contract/imports';
-import type { ImportPreview, ImportReport } from '@student-career/contract/imports';
+import { commitImport, previewImport } from '@student-career/contract/catalogue/imports';
+import type { ImportPreview, ImportReport } from '@student-career/contract/catalogue/imports';
+import { fillPath } from '@student-career/contract/platform/endpoint';
+import type { Endpoint, QueryOf } from '@student-career/contract/platform/endpoint';
 import useSWR from 'swr';
 
 import { invalidateAll } from '@/api/invalidate';
 import { postFile } from '@/api/media';
 import { SWR_OPTIONS } from '@/api/readState';
 import type { ReadState } from '@/api/readState';
-import type { ApiError } from '@/utils/errors';
-import { client } from '@/utils/http';
-import type { PickedFile } from '@/utils/pickFiles';
+import type { PickedFile } from '@/utils/files/pickFiles';
+import type { ApiError } from '@/utils/network/errors';
+import { client } from '@/utils/network/http';
 
 export interface ImportRequest {
   orgId: string;

@@ -1,6 +1,6 @@
-import { getConversation } from '@student-career/contract/chat';
-import type { Conversation, InboxFilter } from '@student-career/contract/chat';
-import { selectInbox } from '@student-career/contract/chat-sync/select';
+import { selectInbox } from '@student-career/chat-sync/select';
+import { getConversation } from '@student-career/contract/chat/conversations';
+import type { Conversation, InboxFilter } from '@student-career/contract/chat/conversations';
 import { useEffect, useMemo } from 'react';
 
 import { chatEngine, useChat } from '@/api/chatEngine';

@@ -1,7 +1,7 @@
-import type { Endpoint, ResponseOf } from '@student-career/contract/endpoint';
+import type { Endpoint, ResponseOf } from '@student-career/contract/platform/endpoint';
 import { useEffect } from 'react';
 
-import { useSteady } from '@/utils/useSteady';
+import { useSteady } from '@/utils/input/useSteady';
 
 type Change = (answer: never) => unknown;
 

@@ -1,12 +1,12 @@
-import type { ResponseOf } from '@student-career/contract/endpoint';
-import { createAttempt, getActivity, listActivities } from '@student-career/contract/learning';
-import type { Activity, Attempt } from '@student-career/contract/learning';
+import { createAttempt, getActivity, listActivities } from '@student-career/contract/applying/learning';
+import type { Activity, Attempt } from '@student-career/contract/applying/learning';
+import type { ResponseOf } from '@student-career/contract/platform/endpoint';
 
 import { invalidate } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useRead } from '@/api/useRead';
 import { refreshCoins } from '@/api/wallet';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 export const useActivities = (): ReadState<ResponseOf<typeof listActivities>> =>
   useRead(listActivities, {}, { offline: true });

@@ -1,18 +1,18 @@
-import { listListingCards } from '@student-career/contract/chat-messages';
-import { getProgramCosts } from '@student-career/contract/costs';
-import type { ResponseOf } from '@student-career/contract/endpoint';
-import { getListing } from '@student-career/contract/listings';
-import type { Listing, ListingSummary } from '@student-career/contract/listings';
-import { listSaved, markSeen } from '@student-career/contract/saved';
-import { listScholarshipMatches } from '@student-career/contract/scholarships';
-import { listSimilar, searchListings } from '@student-career/contract/search';
+import { getProgramCosts } from '@student-career/contract/catalogue/costs';
+import { getListing } from '@student-career/contract/catalogue/listings';
+import type { Listing, ListingSummary } from '@student-career/contract/catalogue/listings';
+import { listListingCards } from '@student-career/contract/chat/messages';
+import { listSaved, markSeen } from '@student-career/contract/discovery/saved';
+import { listScholarshipMatches } from '@student-career/contract/discovery/scholarships';
+import { listSimilar, searchListings } from '@student-career/contract/discovery/search';
+import type { ResponseOf } from '@student-career/contract/platform/endpoint';
 import { create } from 'zustand';
 
 import { patchReads } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useRead } from '@/api/useRead';
-import { onAccountChange } from '@/utils/accountStorage';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
+import { onAccountChange } from '@/utils/storage/accountStorage';
 
 /** Every read whose `items` are listing rows. */
 const ROW_LISTS = [searchListings, listSimilar, listSaved, listScholarshipMatches, listListingCards] as const;

@@ -1,12 +1,12 @@
-import { createMediaLink, MAX_UPLOAD_BYTES, uploadMedia } from '@student-career/contract/media';
-import type { Media } from '@student-career/contract/media';
+import { createMediaLink, MAX_UPLOAD_BYTES, uploadMedia } from '@student-career/contract/platform/media';
+import type { Media } from '@student-career/contract/platform/media';
 
-import { ApiError } from '@/utils/errors';
-import { bearerHeader, exchange, request } from '@/utils/http';
-import { openLink } from '@/utils/links';
-import type { PickedFile } from '@/utils/pickFiles';
-import { sendFile } from '@/utils/sendFile';
-import { SERVER_URL } from '@/utils/serverUrl';
+import { openLink } from '@/utils/device/links';
+import type { PickedFile } from '@/utils/files/pickFiles';
+import { ApiError } from '@/utils/network/errors';
+import { bearerHeader, exchange, request } from '@/utils/network/http';
+import { sendFile } from '@/utils/network/sendFile';
+import { SERVER_URL } from '@/utils/network/serverUrl';
 
 type OnProgress = (share: number) => void;
 

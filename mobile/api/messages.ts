@@ -1,10 +1,10 @@
-import * as messages from '@student-career/contract/chat-messages';
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import * as messages from '@student-career/contract/chat/messages';
 import { useEffect, useEffectEvent } from 'react';
 
 import { onMessageChanged } from '@/api/chatEngine';
 import { useRead } from '@/api/useRead';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 // These writes update nothing here: their results reach the chat engine over the socket.
 

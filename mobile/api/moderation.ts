@@ -9,13 +9,13 @@ import {
   listWaitingClaims,
   rejectClaim,
   restoreTakedown,
-} from '@student-career/contract/moderation';
-import type { Verdict, WaitingClaim } from '@student-career/contract/moderation';
+} from '@student-career/contract/console/moderation';
+import type { Verdict, WaitingClaim } from '@student-career/contract/console/moderation';
 
 import { invalidateAll } from '@/api/invalidate';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 export const useWaitingClaims = (): ListOf<typeof listWaitingClaims> => useList(listWaitingClaims, {});
 export const useReportCases = (): ListOf<typeof listReportCases> => useList(listReportCases, {});

@@ -1,10 +1,10 @@
-import { listNotifications, readNotifications } from '@student-career/contract/notifications';
+import { listNotifications, readNotifications } from '@student-career/contract/platform/notifications';
 
 import { invalidate } from '@/api/invalidate';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 export const useNotificationInbox = (): ListOf<typeof listNotifications> =>
   useList(listNotifications, {}, { offline: true });

@@ -8,15 +8,15 @@ import {
   searchPeople,
   unblockPerson,
   unfollowPerson,
-} from '@student-career/contract/people';
-import type { PersonProfile } from '@student-career/contract/people';
+} from '@student-career/contract/people/relations';
+import type { PersonProfile } from '@student-career/contract/people/relations';
 
 import { invalidateAll } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 type PeopleList = ListOf<typeof searchPeople>;
 

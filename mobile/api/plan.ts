@@ -1,6 +1,6 @@
-import type { User } from '@student-career/contract/accounts';
-import { getPlan, verifyReceipt } from '@student-career/contract/plan';
-import type { Plan } from '@student-career/contract/plan';
+import { getPlan, verifyReceipt } from '@student-career/contract/applying/plan';
+import type { Plan } from '@student-career/contract/applying/plan';
+import type { User } from '@student-career/contract/people/accounts';
 import useSWR from 'swr';
 
 import { billingFor } from '@/api/billing';
@@ -9,7 +9,7 @@ import { invalidate, invalidateAll } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useRead } from '@/api/useRead';
 import { setSessionUser } from '@/stores/session';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 export const usePlan = (): ReadState<Plan> => useRead(getPlan, {}, { offline: true });
 

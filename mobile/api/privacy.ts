@@ -1,12 +1,12 @@
-import type { ResponseOf } from '@student-career/contract/endpoint';
-import { deleteMe, exportMe, getOperator } from '@student-career/contract/privacy';
+import { deleteMe, exportMe, getOperator } from '@student-career/contract/people/privacy';
+import type { ResponseOf } from '@student-career/contract/platform/endpoint';
 
 import { manageSubscription } from '@/api/plan';
 import { useRead } from '@/api/useRead';
 import { endSession } from '@/stores/session';
-import { eraseAccountStorage } from '@/utils/accountStorage';
-import { request } from '@/utils/http';
-import { saveFile } from '@/utils/saveFile';
+import { saveFile } from '@/utils/files/saveFile';
+import { request } from '@/utils/network/http';
+import { eraseAccountStorage } from '@/utils/storage/accountStorage';
 
 export const useOperator = (): ResponseOf<typeof getOperator> | undefined =>
   useRead(getOperator, {}, { offline: true }).data;

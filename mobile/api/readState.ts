@@ -1,11 +1,11 @@
-import type { Endpoint } from '@student-career/contract/endpoint';
+import type { Endpoint } from '@student-career/contract/platform/endpoint';
 import { useMemo } from 'react';
 import { unstable_serialize } from 'swr';
 
 import { dropRead, loadRead, saveRead } from '@/api/savedReads';
-import { isRetryable } from '@/utils/errors';
-import type { ApiError } from '@/utils/errors';
-import type { LooseInput } from '@/utils/http';
+import { isRetryable } from '@/utils/network/errors';
+import type { ApiError } from '@/utils/network/errors';
+import type { LooseInput } from '@/utils/network/http';
 
 export interface ReadOptions {
   /** Keeps the answer on the device, so that it opens offline and after a restart. */

@@ -1,17 +1,22 @@
-import { getListing } from '@student-career/contract/listings';
-import type { ListingSummary } from '@student-career/contract/listings';
-import { listReminders, listSaved, saveListing, unsaveListing } from '@student-career/contract/saved';
-import type { DeadlineReminder, SavedGroup, Tracking } from '@student-career/contract/saved';
+import { getListing } from '@student-career/contract/catalogue/listings';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import {
+  listReminders,
+  listSaved,
+  saveListing,
+  unsaveListing,
+} from '@student-career/contract/discovery/saved';
+import type { DeadlineReminder, SavedGroup, Tracking } from '@student-career/contract/discovery/saved';
 
 import { invalidate } from '@/api/invalidate';
 import { markListing } from '@/api/listings';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import { onAccountChange } from '@/utils/accountStorage';
-import { request } from '@/utils/http';
-import { showToast } from '@/utils/toast';
-import { attempt } from '@/utils/useAction';
+import { attempt } from '@/utils/input/useAction';
+import { request } from '@/utils/network/http';
+import { showToast } from '@/utils/overlays/toast';
+import { onAccountChange } from '@/utils/storage/accountStorage';
 
 export const useSavedListings = (group: SavedGroup): ListOf<typeof listSaved> =>
   useList(listSaved, { query: { group, limit: 100 } }, { offline: true });

@@ -1,4 +1,4 @@
-import { accountStorage } from '@/utils/accountStorage';
+import { accountStorage } from '@/utils/storage/accountStorage';
 
 const PREFIX = 'read:';
 const INDEX_KEY = `${PREFIX}index`;

@@ -1,15 +1,15 @@
-import type { BodyOf } from '@student-career/contract/endpoint';
 import {
   deleteSavedSearch,
   listSavedSearches,
   markSearchSeen,
   saveSearch,
-} from '@student-career/contract/saved-searches';
+} from '@student-career/contract/discovery/saved-searches';
+import type { BodyOf } from '@student-career/contract/platform/endpoint';
 
 import { invalidate } from '@/api/invalidate';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 export const useSavedSearches = (): ListOf<typeof listSavedSearches> =>
   useList(listSavedSearches, {}, { offline: true });

@@ -1,4 +1,4 @@
-import { listScholarshipMatches } from '@student-career/contract/scholarships';
+import { listScholarshipMatches } from '@student-career/contract/discovery/scholarships';
 
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';

@@ -1,7 +1,6 @@
-import type { QueryOf } from '@student-career/contract/endpoint';
-import type { ListingKind } from '@student-career/contract/listings';
-import { searchUniversities } from '@student-career/contract/organisations';
-import { listSavedSearches } from '@student-career/contract/saved-searches';
+import type { ListingKind } from '@student-career/contract/catalogue/listings';
+import { searchUniversities } from '@student-career/contract/discovery/organisations';
+import { listSavedSearches } from '@student-career/contract/discovery/saved-searches';
 import {
   hideFromSearch,
   listHidden,
@@ -9,8 +8,9 @@ import {
   searchListings,
   suggestSearches,
   unhideFromSearch,
-} from '@student-career/contract/search';
-import type { Suggestion } from '@student-career/contract/search';
+} from '@student-career/contract/discovery/search';
+import type { Suggestion } from '@student-career/contract/discovery/search';
+import type { QueryOf } from '@student-career/contract/platform/endpoint';
 
 import { invalidate, patchReads } from '@/api/invalidate';
 import { readKey } from '@/api/readState';
@@ -18,7 +18,7 @@ import { dropRead } from '@/api/savedReads';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 export type ListingResults = ListOf<typeof searchListings>;
 

@@ -1,20 +1,20 @@
-import type { QueryOf } from '@student-career/contract/endpoint';
 import {
   getOrganisation,
   listSavedUniversities,
   saveUniversity,
   searchUniversities,
   unsaveUniversity,
-} from '@student-career/contract/organisations';
-import type { Organisation, OrganisationSummary } from '@student-career/contract/organisations';
-import { MAX_QUERY_LENGTH } from '@student-career/contract/search';
+} from '@student-career/contract/discovery/organisations';
+import type { Organisation, OrganisationSummary } from '@student-career/contract/discovery/organisations';
+import { MAX_QUERY_LENGTH } from '@student-career/contract/discovery/search';
+import type { QueryOf } from '@student-career/contract/platform/endpoint';
 
 import { invalidate, patchReads } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
-import { request } from '@/utils/http';
+import { request } from '@/utils/network/http';
 
 export type UniversityResults = ListOf<typeof searchUniversities>;
 

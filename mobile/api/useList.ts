@@ -1,5 +1,5 @@
-import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/endpoint';
-import type { Page } from '@student-career/contract/paging';
+import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/platform/endpoint';
+import type { Page } from '@student-career/contract/platform/paging';
 import { useEffect, useMemo } from 'react';
 import { useSWRConfig } from 'swr';
 import useSWRInfinite, { unstable_serialize } from 'swr/infinite';
@@ -7,10 +7,10 @@ import useSWRInfinite, { unstable_serialize } from 'swr/infinite';
 import { useWatcher } from '@/api/invalidate';
 import { readKey, saving, SWR_OPTIONS, useSavedCopy } from '@/api/readState';
 import type { ReadOptions, ReadState } from '@/api/readState';
-import { isRetryable } from '@/utils/errors';
-import type { ApiError } from '@/utils/errors';
-import { requestLoosely } from '@/utils/http';
-import type { LooseInput } from '@/utils/http';
+import { isRetryable } from '@/utils/network/errors';
+import type { ApiError } from '@/utils/network/errors';
+import { requestLoosely } from '@/utils/network/http';
+import type { LooseInput } from '@/utils/network/http';
 
 type ItemOf<Answer> = Answer extends Page<infer Item> ? Item : never;
 type PageKey = [list: string, cursor: string | null];

@@ -1,12 +1,12 @@
-import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/endpoint';
+import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/platform/endpoint';
 import useSWR, { useSWRConfig } from 'swr';
 
 import { useWatcher } from '@/api/invalidate';
 import { readKey, saving, SWR_OPTIONS, useSavedCopy } from '@/api/readState';
 import type { ReadOptions, ReadState } from '@/api/readState';
-import { isRetryable } from '@/utils/errors';
-import type { ApiError } from '@/utils/errors';
-import { requestLoosely } from '@/utils/http';
+import { isRetryable } from '@/utils/network/errors';
+import type { ApiError } from '@/utils/network/errors';
+import { requestLoosely } from '@/utils/network/http';
 
 /** One GET. Pass `{}` where the endpoint takes nothing, and `null` to wait. */
 export const useRead = <E extends Endpoint>(

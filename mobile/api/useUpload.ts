@@ -1,9 +1,9 @@
-import type { Media } from '@student-career/contract/media';
+import type { Media } from '@student-career/contract/platform/media';
 import { useState } from 'react';
 
 import { uploadFile } from '@/api/media';
-import type { PickedFile } from '@/utils/pickFiles';
-import { useAction } from '@/utils/useAction';
+import type { PickedFile } from '@/utils/files/pickFiles';
+import { useAction } from '@/utils/input/useAction';
 
 export interface Upload {
   /** The file that is being sent, or that failed. */

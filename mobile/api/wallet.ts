@@ -1,6 +1,6 @@
-import { getMe } from '@student-career/contract/accounts';
-import { getApplyContext } from '@student-career/contract/applications';
-import { getWallet } from '@student-career/contract/wallet';
+import { getApplyContext } from '@student-career/contract/applying/applications';
+import { getWallet } from '@student-career/contract/applying/wallet';
+import { getMe } from '@student-career/contract/people/accounts';
 
 import { invalidate } from '@/api/invalidate';
 import { useList } from '@/api/useList';

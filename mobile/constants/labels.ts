@@ -1,6 +1,6 @@
-import type { EducationLevel, Role } from '@student-career/contract/accounts';
-import { SUBJECT_LABELS } from '@student-career/contract/subjects';
-import type { Subject } from '@student-career/contract/subjects';
+import { SUBJECT_LABELS } from '@student-career/contract/catalogue/subjects';
+import type { Subject } from '@student-career/contract/catalogue/subjects';
+import type { EducationLevel, Role } from '@student-career/contract/people/accounts';
 
 export const NOT_STATED = 'Not stated';
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { StoreApi, UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { accountStorage, onAccountChange, onChangeInOtherTab } from '@/utils/accountStorage';
+import { accountStorage, onAccountChange, onChangeInOtherTab } from '@/utils/storage/accountStorage';
 
 /** A zustand store of plain data that survives a restart and belongs to the signed-in account. */
 export const createAccountStore = <State extends object>(

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import type { Question } from '@/utils/confirm';
-import type { MenuItem } from '@/utils/useMenu';
+import type { Question } from '@/utils/overlays/confirm';
+import type { MenuItem } from '@/utils/overlays/useMenu';
 
 interface Dialogs {
   menu: { title?: string; items: MenuItem[] } | null;

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { User } from '@student-career/contract/accounts';
-import type { Session } from '@student-career/contract/auth';
+import type { User } from '@student-career/contract/people/accounts';
+import type { Session } from '@student-career/contract/people/auth';
 import { create } from 'zustand';
 
-import { openAccountStorage } from '@/utils/accountStorage';
-import { readToken, removeToken, writeToken } from '@/utils/tokenVault';
+import { openAccountStorage } from '@/utils/storage/accountStorage';
+import { readToken, removeToken, writeToken } from '@/utils/storage/tokenVault';
 
 /** The last known profile is kept so that the app can start offline. */
 const USER_KEY = 'session-user';

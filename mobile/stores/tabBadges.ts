@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { onAccountChange } from '@/utils/accountStorage';
+import { onAccountChange } from '@/utils/storage/accountStorage';
 
 export const useTabBadges = create(() => ({ messages: 0 }));
 

@@ -1,9 +1,9 @@
-import { ERROR_STATUS } from '@student-career/contract/errors';
-import type { ErrorCode } from '@student-career/contract/errors';
-import type { Endpoint, ResponseOf } from '@student-career/contract/endpoint';
+import type { Endpoint, ResponseOf } from '@student-career/contract/platform/endpoint';
+import { ERROR_STATUS } from '@student-career/contract/platform/errors';
+import type { ErrorCode } from '@student-career/contract/platform/errors';
 import { AxiosError } from 'axios';
 
-import { client } from '@/utils/http';
+import { client } from '@/utils/network/http';
 
 interface Call {
   params: Record<string, string>;

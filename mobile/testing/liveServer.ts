@@ -2,7 +2,7 @@
 import { runInThisContext } from 'node:vm';
 import NodeWebSocket from 'ws';
 
-import { client } from '@/utils/http';
+import { client } from '@/utils/network/http';
 
 // The preset replaces fetch with Expo's, which needs a phone.
 globalThis.fetch = runInThisContext('fetch');

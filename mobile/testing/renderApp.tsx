@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getMe } from '@student-career/contract/accounts';
-import type { User } from '@student-career/contract/accounts';
+import { getMe } from '@student-career/contract/people/accounts';
+import type { User } from '@student-career/contract/people/accounts';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -11,7 +11,7 @@ import { returnTo } from '@/features/shell/returnTo';
 import { setOnline } from '@/stores/connection';
 import { endSession, startSession } from '@/stores/session';
 import { answer, forgetAnswers } from '@/testing/cannedServer';
-import { hideToast } from '@/utils/toast';
+import { hideToast } from '@/utils/overlays/toast';
 
 // The router's test library brings reanimated's mock, which leaves this out.
 require('react-native-reanimated').useReducedMotion = () => false;

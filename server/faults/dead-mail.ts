@@ -2,8 +2,8 @@ import { equal, rejects } from 'node:assert/strict';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
-import { answerApplications, createApplication } from '@student-career/contract/applications';
-import { requestEmailLink } from '@student-career/contract/auth';
+import { answerApplications, createApplication } from '@student-career/contract/applying/applications';
+import { requestEmailLink } from '@student-career/contract/people/auth';
 import { SMTPServer } from 'smtp-server';
 
 import type { Context } from '../src/platform/context';

@@ -5,8 +5,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 
 import type { Caller } from '../bench/stage';
+import { findUnbalancedAccounts } from '../src/people/accounts/ledger';
 import type { Context } from '../src/platform/context';
-import { findUnbalancedAccounts } from '../src/wallet/ledger';
 import { until } from './installation';
 import type { Installation } from './installation';
 import { addPeople } from './people';

@@ -2,7 +2,7 @@ import { equal, rejects } from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
-import { updateMe } from '@student-career/contract/accounts';
+import { updateMe } from '@student-career/contract/people/accounts';
 
 import { deadMail } from './dead-mail';
 import { fullDatabaseDisk } from './full-database-disk';

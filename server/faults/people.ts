@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { BLANK_LISTING } from '@student-career/contract/listings';
+import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
 
 import { addCaller } from '../bench/stage';
 import type { Caller } from '../bench/stage';
-import { contentColumns } from '../src/listings/row';
-import { addOwner } from '../src/organisations/ownership';
+import { contentColumns } from '../src/catalogue/listings/row';
+import { addOwner } from '../src/catalogue/organisations/ownership';
 import type { Context } from '../src/platform/context';
 
 const STUDENTS = 4;

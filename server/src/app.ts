@@ -3,7 +3,7 @@ import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
 import type { FastifyBaseLogger, FastifyInstance, FastifyRequest } from 'fastify';
 
-import { serveMetrics } from './operations/metrics';
+import { serveMetrics } from './operations/monitoring/metrics';
 import type { Context } from './platform/context';
 import { createApi } from './platform/http/api';
 import { sendError } from './platform/http/errors';

@@ -1,34 +1,35 @@
-import { accounts } from './accounts/feature';
-import { applications } from './applications/feature';
-import { auth } from './auth/feature';
+import { applications } from './applying/applications/feature';
+import { learning } from './applying/learning/feature';
+import { plan } from './applying/plan/feature';
+import { wallet } from './applying/wallet/feature';
+import { imports } from './catalogue/import/feature';
+import { listings } from './catalogue/listings/feature';
 import { chat } from './chat/feature';
-import { claims } from './claims/feature';
 import { community } from './community/feature';
-import { ownerConsole } from './console/feature';
+import { applicants } from './console/applicants/feature';
+import { claims } from './console/claims/feature';
+import { moderation } from './console/moderation/feature';
+import { publishing } from './console/publishing/feature';
+import { reports } from './console/reports/feature';
+import { home } from './discovery/home/feature';
+import { saved } from './discovery/saved/feature';
+import { savedSearches } from './discovery/saved-searches/feature';
+import { scholarships } from './discovery/scholarships/feature';
+import { search } from './discovery/search/feature';
+import { universities } from './discovery/universities/feature';
 import { goals } from './goals/feature';
-import { home } from './home/feature';
-import { imports } from './import/feature';
-import { learning } from './learning/feature';
-import { listings } from './listings/feature';
-import { media } from './media/feature';
-import { moderation } from './moderation/feature';
-import { notifications } from './notifications/feature';
-import { operations } from './operations/feature';
-import { organisations } from './organisations/feature';
-import { people } from './people/feature';
-import { plan } from './plan/feature';
+import { monitoring } from './operations/monitoring/feature';
+import { samples } from './operations/samples/feature';
+import { accounts } from './people/accounts/feature';
+import { auth } from './people/auth/feature';
+import { privacy } from './people/privacy/feature';
+import { relations } from './people/relations/feature';
 import type { Feature } from './platform/feature';
-import { privacy } from './privacy/feature';
-import { reports } from './reports/feature';
-import { samples } from './samples/feature';
-import { savedSearches } from './saved-searches/feature';
-import { saved } from './saved/feature';
-import { scholarships } from './scholarships/feature';
-import { search } from './search/feature';
-import { wallet } from './wallet/feature';
+import { media } from './platform/media/feature';
+import { notifications } from './platform/notifications/feature';
 
 export const FEATURES: readonly Feature[] = [
-  operations,
+  monitoring,
   accounts,
   auth,
   media,
@@ -42,15 +43,16 @@ export const FEATURES: readonly Feature[] = [
   search,
   savedSearches,
   saved,
-  organisations,
+  universities,
   reports,
-  people,
+  relations,
   chat,
   scholarships,
   learning,
   plan,
   home,
-  ownerConsole,
+  publishing,
+  applicants,
   moderation,
   goals,
   community,

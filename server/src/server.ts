@@ -2,11 +2,11 @@ import type { FastifyInstance } from 'fastify';
 
 import { buildApp } from './app';
 import { FEATURES } from './features';
-import { fileStore } from './media/files/keep';
 import type { Config } from './platform/config';
 import { inTransaction } from './platform/context';
 import type { Context } from './platform/context';
 import { listen } from './platform/http/listen';
+import { fileStore } from './platform/media/files/keep';
 import { openContext } from './platform/open-context';
 import type { ContextOptions, OpenContext } from './platform/open-context';
 

@@ -3,11 +3,11 @@ import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
-import Chip from '@/common/Chip';
+import Chip from '@/common/controls/Chip';
+import { toggled } from '@/common/controls/options';
+import type { Option } from '@/common/controls/options';
 import FieldFrame from '@/common/form/FieldFrame';
 import type { FieldProps } from '@/common/form/useSchemaForm';
-import { toggled } from '@/common/options';
-import type { Option } from '@/common/options';
 
 interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   options: readonly Option[];

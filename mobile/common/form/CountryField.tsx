@@ -1,10 +1,10 @@
-import { COUNTRY_NAMES } from '@student-career/contract/countries';
+import { COUNTRY_NAMES } from '@student-career/contract/platform/countries';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { optionsFrom } from '@/common/controls/options';
 import SelectField from '@/common/form/SelectField';
 import type { SelectFieldProps } from '@/common/form/SelectField';
-import { optionsFrom } from '@/common/options';
 
 export const COUNTRY_OPTIONS = optionsFrom(COUNTRY_NAMES).sort((a, b) =>
   a.label.localeCompare(b.label, 'en'),

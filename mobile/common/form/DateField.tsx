@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 
-import Button from '@/common/Button';
-import DayPicker from '@/common/calendar/DayPicker';
+import Button from '@/common/controls/Button';
+import DayPicker from '@/common/controls/calendar/DayPicker';
 import FieldFrame from '@/common/form/FieldFrame';
 import PickerBox from '@/common/form/PickerBox';
 import type { FieldProps } from '@/common/form/useSchemaForm';
-import Sheet from '@/common/Sheet';
-import { longDate } from '@/utils/dates';
+import Sheet from '@/common/overlays/Sheet';
+import { longDate } from '@/utils/wording/dates';
 
 interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   minDate?: string;

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FieldError } from 'react-hook-form';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
 import FormError from '@/common/form/FormError';
+import AppText from '@/common/text/AppText';
 
 /** A list's error sits on the item that caused it. */
 const messageIn = (error: FieldError | FieldError[] | undefined): string | undefined =>

@@ -1,19 +1,19 @@
-import type { Media } from '@student-career/contract/media';
+import type { Media } from '@student-career/contract/platform/media';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 
 import { openPrivateFile } from '@/api/media';
-import Button from '@/common/Button';
+import Row from '@/common/content/Row';
+import Button from '@/common/controls/Button';
+import IconButton from '@/common/controls/IconButton';
 import FieldFrame from '@/common/form/FieldFrame';
 import UploadStatus from '@/common/form/UploadStatus';
 import { useFieldUpload } from '@/common/form/useFieldUpload';
 import type { FieldProps } from '@/common/form/useSchemaForm';
-import IconButton from '@/common/IconButton';
-import Row from '@/common/Row';
-import { pickDocument } from '@/utils/pickFiles';
-import { attempt } from '@/utils/useAction';
+import { pickDocument } from '@/utils/files/pickFiles';
+import { attempt } from '@/utils/input/useAction';
 
 interface FileFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   /** Left out: PDF, Word and OpenDocument. */

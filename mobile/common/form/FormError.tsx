@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 
 interface FormErrorProps {
   message: string | undefined;

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
 import FormError from '@/common/form/FormError';
 import KeyboardScreen from '@/common/form/KeyboardScreen';
 import { useLeaveGuard } from '@/common/form/useLeaveGuard';

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
 import FormError from '@/common/form/FormError';
 import { confirmDiscard } from '@/common/form/useLeaveGuard';
 import { useSubmit } from '@/common/form/useSubmit';
-import Sheet from '@/common/Sheet';
+import Sheet from '@/common/overlays/Sheet';
 
 interface FormSheetProps<Values extends FieldValues> {
   title: string;

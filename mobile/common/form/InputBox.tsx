@@ -2,8 +2,8 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import BareInput from '@/common/BareInput';
-import type { BareInputProps } from '@/common/BareInput';
+import BareInput from '@/common/controls/BareInput';
+import type { BareInputProps } from '@/common/controls/BareInput';
 
 const LINE = { minHeight: 48, paddingHorizontal: 14 };
 const PARAGRAPH = {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Screen from '@/common/Screen';
+import Screen from '@/common/frame/Screen';
 
 interface KeyboardScreenProps {
   header?: ReactNode;

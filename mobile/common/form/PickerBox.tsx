@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Icon from '@/common/Icon';
-import type { IconName } from '@/common/Icon';
-import Touchable from '@/common/Touchable';
+import Icon from '@/common/content/Icon';
+import type { IconName } from '@/common/content/Icon';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 
 interface PickerBoxProps {
   label: string;

@@ -3,15 +3,15 @@ import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
-import Avatar from '@/common/Avatar';
-import Button from '@/common/Button';
+import Avatar from '@/common/content/Avatar';
+import MediaImage from '@/common/content/MediaImage';
+import Button from '@/common/controls/Button';
 import FieldFrame from '@/common/form/FieldFrame';
 import UploadStatus from '@/common/form/UploadStatus';
 import { useFieldUpload } from '@/common/form/useFieldUpload';
 import type { FieldProps } from '@/common/form/useSchemaForm';
-import MediaImage from '@/common/MediaImage';
-import PhotoAccessNote from '@/common/PhotoAccessNote';
-import { usePhotoLibrary } from '@/utils/usePhotoLibrary';
+import PhotoAccessNote from '@/common/states/PhotoAccessNote';
+import { usePhotoLibrary } from '@/utils/files/usePhotoLibrary';
 
 const WIDE = { width: '100%', aspectRatio: 2.6, borderRadius: 16 } as const;
 

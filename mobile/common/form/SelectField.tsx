@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
+import { toggled } from '@/common/controls/options';
+import type { Option } from '@/common/controls/options';
+import OptionSearch from '@/common/controls/OptionSearch';
 import FieldFrame from '@/common/form/FieldFrame';
 import PickerBox from '@/common/form/PickerBox';
 import type { FieldProps } from '@/common/form/useSchemaForm';
-import { toggled } from '@/common/options';
-import type { Option } from '@/common/options';
-import OptionSearch from '@/common/OptionSearch';
-import Sheet from '@/common/Sheet';
+import Sheet from '@/common/overlays/Sheet';
 
 export interface SelectFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   options: readonly Option[];

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 
+import SwitchRow from '@/common/controls/SwitchRow';
 import type { FieldProps } from '@/common/form/useSchemaForm';
-import SwitchRow from '@/common/SwitchRow';
 
 const SwitchField = <Values extends FieldValues>({
   control,

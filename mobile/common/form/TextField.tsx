@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 
-import type { BareInputProps } from '@/common/BareInput';
+import type { BareInputProps } from '@/common/controls/BareInput';
 import FieldFrame from '@/common/form/FieldFrame';
 import InputBox from '@/common/form/InputBox';
 import type { FieldProps } from '@/common/form/useSchemaForm';
-import { numeral } from '@/utils/words';
+import { numeral } from '@/utils/wording/words';
 
 interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, BareInputProps {
   /** Shows a counter. The schema refuses longer text, so a long paste is never cut short in silence. */

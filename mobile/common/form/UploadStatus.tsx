@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Upload } from '@/api/useUpload';
-import AppText from '@/common/AppText';
-import Notice from '@/common/Notice';
-import ProgressBar from '@/common/ProgressBar';
-import { isRetryable, messageOf } from '@/utils/errors';
+import Notice from '@/common/content/Notice';
+import ProgressBar from '@/common/content/ProgressBar';
+import AppText from '@/common/text/AppText';
+import { isRetryable, messageOf } from '@/utils/network/errors';
 
 interface UploadStatusProps {
   upload: Upload;

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
-import Chip from '@/common/Chip';
+import Chip from '@/common/controls/Chip';
 import FieldFrame from '@/common/form/FieldFrame';
 import InputBox from '@/common/form/InputBox';
 import type { FieldProps } from '@/common/form/useSchemaForm';

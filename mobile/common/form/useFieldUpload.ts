@@ -1,4 +1,4 @@
-import type { Media } from '@student-career/contract/media';
+import type { Media } from '@student-career/contract/platform/media';
 import { useEffect } from 'react';
 
 import { useUpload } from '@/api/useUpload';

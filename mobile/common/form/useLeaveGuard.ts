@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-import { confirm } from '@/utils/confirm';
+import { confirm } from '@/utils/overlays/confirm';
 
 export const confirmDiscard = (): Promise<boolean> =>
   confirm({

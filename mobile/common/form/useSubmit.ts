@@ -2,8 +2,8 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { revealError } from '@/common/form/revealError';
 import { isUploading } from '@/common/form/useFieldUpload';
-import { messageOf } from '@/utils/errors';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
+import { messageOf } from '@/utils/network/errors';
 
 export interface Submit {
   submit: () => void;

@@ -1,17 +1,17 @@
-import type { Role } from '@student-career/contract/accounts';
-import { EVIDENCE_MIME_TYPES } from '@student-career/contract/claims';
-import type { ClaimForm } from '@student-career/contract/claims';
+import { EVIDENCE_MIME_TYPES } from '@student-career/contract/console/claims';
+import type { ClaimForm } from '@student-career/contract/console/claims';
+import type { Role } from '@student-career/contract/people/accounts';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useUniversitiesNamed } from '@/api/universities';
+import Row from '@/common/content/Row';
 import FileField from '@/common/form/FileField';
 import TextField from '@/common/form/TextField';
-import Row from '@/common/Row';
 import { addressText } from '@/features/universities/wording';
-import { useDebounced } from '@/utils/useDebounced';
+import { useDebounced } from '@/utils/input/useDebounced';
 
 interface ClaimFieldsProps<Values extends ClaimForm> {
   control: Control<Values>;

@@ -1,4 +1,4 @@
-import { CHOOSABLE_ROLES } from '@student-career/contract/accounts';
+import { CHOOSABLE_ROLES } from '@student-career/contract/people/accounts';
 import type { ReactElement } from 'react';
 
 import { saveProfile, useMe } from '@/api/account';
@@ -7,14 +7,14 @@ import FormScreen from '@/common/form/FormScreen';
 import NumberField from '@/common/form/NumberField';
 import PictureField from '@/common/form/PictureField';
 import WordsField from '@/common/form/WordsField';
-import TitleBar from '@/common/TitleBar';
+import TitleBar from '@/common/frame/TitleBar';
 import { ROLE_LABELS } from '@/constants/labels';
 import ProfileFields from '@/features/account/ProfileFields';
 import { useProfileForm } from '@/features/account/profileForm';
 import type { ProfileValues } from '@/features/account/profileForm';
-import { confirm } from '@/utils/confirm';
-import { goBack } from '@/utils/navigation';
-import { showToast } from '@/utils/toast';
+import { goBack } from '@/utils/navigation/routes';
+import { confirm } from '@/utils/overlays/confirm';
+import { showToast } from '@/utils/overlays/toast';
 
 const ROLES = CHOOSABLE_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
 

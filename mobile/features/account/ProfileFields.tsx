@@ -1,14 +1,14 @@
-import { MAX_GPA } from '@student-career/contract/accounts';
-import { SUBJECT_LABELS } from '@student-career/contract/subjects';
+import { SUBJECT_LABELS } from '@student-career/contract/catalogue/subjects';
+import { MAX_GPA } from '@student-career/contract/people/accounts';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { optionsFrom } from '@/common/controls/options';
 import ChoiceField from '@/common/form/ChoiceField';
 import CountryField from '@/common/form/CountryField';
 import NumberField from '@/common/form/NumberField';
 import SwitchField from '@/common/form/SwitchField';
 import TextField from '@/common/form/TextField';
-import { optionsFrom } from '@/common/options';
 import { EDUCATION_LEVEL_LABELS } from '@/constants/labels';
 import type { ProfileForm } from '@/features/account/profileForm';
 

@@ -1,14 +1,14 @@
-import { CHOOSABLE_ROLES } from '@student-career/contract/accounts';
-import type { Profile } from '@student-career/contract/accounts';
+import { CHOOSABLE_ROLES } from '@student-career/contract/people/accounts';
+import type { Profile } from '@student-career/contract/people/accounts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { signOut } from '@/api/auth';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import Card from '@/common/Card';
-import Icon from '@/common/Icon';
-import Screen from '@/common/Screen';
+import Card from '@/common/content/Card';
+import Icon from '@/common/content/Icon';
+import Button from '@/common/controls/Button';
+import Screen from '@/common/frame/Screen';
+import AppText from '@/common/text/AppText';
 import { ROLE_LABELS } from '@/constants/labels';
 import Masthead from '@/features/auth/Masthead';
 

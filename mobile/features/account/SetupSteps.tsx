@@ -1,4 +1,4 @@
-import type { Profile, User } from '@student-career/contract/accounts';
+import type { Profile, User } from '@student-career/contract/people/accounts';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -7,7 +7,7 @@ import { completeProfile } from '@/api/account';
 import { signOut } from '@/api/auth';
 import FormScreen from '@/common/form/FormScreen';
 import SwitchField from '@/common/form/SwitchField';
-import TitleBar from '@/common/TitleBar';
+import TitleBar from '@/common/frame/TitleBar';
 import ClaimFields from '@/features/account/ClaimFields';
 import ProfileFields from '@/features/account/ProfileFields';
 import { useProfileForm } from '@/features/account/profileForm';

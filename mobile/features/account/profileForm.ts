@@ -1,12 +1,12 @@
-import { profileSchema } from '@student-career/contract/accounts';
-import type { User } from '@student-career/contract/accounts';
-import { claimFormSchema } from '@student-career/contract/claims';
-import { flag, text } from '@student-career/contract/fields';
+import { claimFormSchema } from '@student-career/contract/console/claims';
+import { profileSchema } from '@student-career/contract/people/accounts';
+import type { User } from '@student-career/contract/people/accounts';
+import { flag, text } from '@student-career/contract/platform/fields';
 import type { UseFormReturn } from 'react-hook-form';
 import type { InferType } from 'yup';
 
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import { deviceTimeZone } from '@/utils/dates';
+import { deviceTimeZone } from '@/utils/wording/dates';
 
 /** The profile, and the claim that Profile setup can make with it. */
 const profileFormSchema = profileSchema.shape({

@@ -1,12 +1,12 @@
-import type { Application } from '@student-career/contract/applications';
+import type { Application } from '@student-career/contract/applying/applications';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useListing } from '@/api/listings';
-import AppText from '@/common/AppText';
-import Card from '@/common/Card';
-import PrivateFileRow from '@/common/PrivateFileRow';
-import Row from '@/common/Row';
+import Card from '@/common/content/Card';
+import PrivateFileRow from '@/common/content/PrivateFileRow';
+import Row from '@/common/content/Row';
+import AppText from '@/common/text/AppText';
 import ApplicationRow from '@/features/applications/ApplicationRow';
 import Timeline from '@/features/applications/Timeline';
 import { openListing } from '@/features/listings/openListing';

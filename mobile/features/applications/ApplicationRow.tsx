@@ -1,11 +1,11 @@
-import type { Application } from '@student-career/contract/applications';
+import type { Application } from '@student-career/contract/applying/applications';
 import type { ReactElement } from 'react';
 
-import Avatar from '@/common/Avatar';
-import Row from '@/common/Row';
+import Avatar from '@/common/content/Avatar';
+import Row from '@/common/content/Row';
 import ApplicationTags from '@/features/applications/ApplicationTags';
-import { relativeDay } from '@/utils/dates';
-import { dotted } from '@/utils/words';
+import { relativeDay } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 interface ApplicationRowProps {
   application: Application;

@@ -1,8 +1,8 @@
-import type { Application } from '@student-career/contract/applications';
+import type { Application } from '@student-career/contract/applying/applications';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Tag from '@/common/Tag';
+import Tag from '@/common/content/Tag';
 import { STATUS_TAGS } from '@/features/applications/wording';
 
 interface ApplicationTagsProps {

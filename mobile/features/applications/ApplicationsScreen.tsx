@@ -1,12 +1,12 @@
-import type { Application } from '@student-career/contract/applications';
+import type { Application } from '@student-career/contract/applying/applications';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useApplications } from '@/api/applications';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import ApplicationRow from '@/features/applications/ApplicationRow';
 
 const drawRow = (application: Application): ReactElement => (

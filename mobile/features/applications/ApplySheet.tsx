@@ -1,7 +1,7 @@
-import { MAX_COVER_NOTE_LENGTH } from '@student-career/contract/applications';
-import { applicationCost, BOOST_COST, coinsShortMessage } from '@student-career/contract/economy';
-import type { ListingSummary } from '@student-career/contract/listings';
-import type { Media } from '@student-career/contract/media';
+import { MAX_COVER_NOTE_LENGTH } from '@student-career/contract/applying/applications';
+import { applicationCost, BOOST_COST, coinsShortMessage } from '@student-career/contract/applying/economy';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import type { Media } from '@student-career/contract/platform/media';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -9,21 +9,21 @@ import { useWatch } from 'react-hook-form';
 
 import { useMe } from '@/api/account';
 import { submitApplication, useApplyContext } from '@/api/applications';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
+import Notice from '@/common/content/Notice';
+import Button from '@/common/controls/Button';
 import FileField from '@/common/form/FileField';
 import FormError from '@/common/form/FormError';
 import SwitchField from '@/common/form/SwitchField';
 import TextField from '@/common/form/TextField';
 import { useSubmit } from '@/common/form/useSubmit';
-import Notice from '@/common/Notice';
-import Sheet from '@/common/Sheet';
+import Sheet from '@/common/overlays/Sheet';
+import AppText from '@/common/text/AppText';
 import DailyLimitNotice from '@/features/applications/DailyLimitNotice';
 import { useApplyForm } from '@/features/applications/useApplyForm';
 import { applicationsLeft, whatIsShared } from '@/features/applications/wording';
-import { successFeedback } from '@/utils/haptics';
-import { showToast } from '@/utils/toast';
-import { dotted, plural } from '@/utils/words';
+import { successFeedback } from '@/utils/device/haptics';
+import { showToast } from '@/utils/overlays/toast';
+import { dotted, plural } from '@/utils/wording/words';
 
 interface ApplySheetProps {
   listing: ListingSummary;

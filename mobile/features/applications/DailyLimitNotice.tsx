@@ -1,10 +1,10 @@
-import { coinsShortMessage, EXTRA_SLOT_COST } from '@student-career/contract/economy';
+import { coinsShortMessage, EXTRA_SLOT_COST } from '@student-career/contract/applying/economy';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Button from '@/common/Button';
-import Notice from '@/common/Notice';
+import Notice from '@/common/content/Notice';
+import Button from '@/common/controls/Button';
 import ExtraSlotButton from '@/features/applications/ExtraSlotButton';
 
 interface DailyLimitNoticeProps {

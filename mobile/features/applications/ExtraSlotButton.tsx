@@ -1,10 +1,10 @@
-import { EXTRA_SLOT_COST } from '@student-career/contract/economy';
+import { EXTRA_SLOT_COST } from '@student-career/contract/applying/economy';
 import type { ReactElement } from 'react';
 
 import { redeemExtraSlot } from '@/api/applications';
-import Button from '@/common/Button';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
+import Button from '@/common/controls/Button';
+import { useAction } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
 
 interface ExtraSlotButtonProps {
   coins: number;

@@ -1,10 +1,10 @@
-import type { Application } from '@student-career/contract/applications';
+import type { Application } from '@student-career/contract/applying/applications';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 import { STATUS_TAGS } from '@/features/applications/wording';
-import { clockTime, longDate } from '@/utils/dates';
+import { clockTime, longDate } from '@/utils/wording/dates';
 
 interface TimelineProps {
   steps: Application['timeline'];

@@ -1,11 +1,11 @@
-import type { Application } from '@student-career/contract/applications';
+import type { Application } from '@student-career/contract/applying/applications';
 import type { ReactElement } from 'react';
 
 import { withdraw } from '@/api/applications';
-import Button from '@/common/Button';
-import { confirm } from '@/utils/confirm';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
+import Button from '@/common/controls/Button';
+import { useAction } from '@/utils/input/useAction';
+import { confirm } from '@/utils/overlays/confirm';
+import { showToast } from '@/utils/overlays/toast';
 
 const askThenWithdraw = async ({ id, coinCost, refunded, listing }: Application): Promise<void> => {
   const refund = refunded ? '' : ` Your ${coinCost} coins come back.`;

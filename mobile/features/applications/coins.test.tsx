@@ -3,12 +3,12 @@ import {
   createApplication,
   getApplyContext,
   listApplications,
-} from '@student-career/contract/applications';
-import { getHome } from '@student-career/contract/home';
-import { createAttempt, getActivity } from '@student-career/contract/learning';
-import { BLANK_LISTING, getListing } from '@student-career/contract/listings';
-import { getPlan } from '@student-career/contract/plan';
-import { getWallet } from '@student-career/contract/wallet';
+} from '@student-career/contract/applying/applications';
+import { createAttempt, getActivity } from '@student-career/contract/applying/learning';
+import { getPlan } from '@student-career/contract/applying/plan';
+import { getWallet } from '@student-career/contract/applying/wallet';
+import { BLANK_LISTING, getListing } from '@student-career/contract/catalogue/listings';
+import { getHome } from '@student-career/contract/discovery/home';
 import { act, screen } from '@testing-library/react-native';
 
 import { invalidate } from '@/api/invalidate';

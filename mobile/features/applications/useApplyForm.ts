@@ -1,5 +1,5 @@
-import { applicationFormSchema } from '@student-career/contract/applications';
-import type { ApplicationForm } from '@student-career/contract/applications';
+import { applicationFormSchema } from '@student-career/contract/applying/applications';
+import type { ApplicationForm } from '@student-career/contract/applying/applications';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';

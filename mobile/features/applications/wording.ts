@@ -1,5 +1,5 @@
-import type { Allowance, ApplicationStatus } from '@student-career/contract/applications';
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { Allowance, ApplicationStatus } from '@student-career/contract/applying/applications';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 
 import type { Tone } from '@/constants/colors';
 

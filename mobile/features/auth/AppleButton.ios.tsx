@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { signInWithApple } from '@/api/auth';
 import { useScheme } from '@/stores/theme';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
 
 const { FULL_NAME, EMAIL } = Apple.AppleAuthenticationScope;
 const { BLACK, WHITE } = Apple.AppleAuthenticationButtonStyle;

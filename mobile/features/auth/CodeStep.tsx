@@ -1,20 +1,20 @@
-import { SIGN_IN_MINUTES, signInCode } from '@student-career/contract/auth';
+import { SIGN_IN_MINUTES, signInCode } from '@student-career/contract/people/auth';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { object } from 'yup';
 
 import { sendSignInMail, signInByMail } from '@/api/auth';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
+import Notice from '@/common/content/Notice';
+import Button from '@/common/controls/Button';
 import FormError from '@/common/form/FormError';
 import KeyboardScreen from '@/common/form/KeyboardScreen';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
 import { useSubmit } from '@/common/form/useSubmit';
-import Notice from '@/common/Notice';
-import TitleBar from '@/common/TitleBar';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
+import TitleBar from '@/common/frame/TitleBar';
+import AppText from '@/common/text/AppText';
+import { useAction } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
 
 const codeSchema = object({ code: signInCode });
 

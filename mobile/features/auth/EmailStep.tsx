@@ -1,10 +1,10 @@
-import { requestEmailLink } from '@student-career/contract/auth';
+import { requestEmailLink } from '@student-career/contract/people/auth';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { sendSignInMail } from '@/api/auth';
 import type { SignInOptions } from '@/api/auth';
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
 import FormError from '@/common/form/FormError';
 import KeyboardScreen from '@/common/form/KeyboardScreen';
 import TextField from '@/common/form/TextField';

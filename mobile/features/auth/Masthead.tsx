@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import mark from '@/assets/splash.png';
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 
 interface MastheadProps {
   title: string;

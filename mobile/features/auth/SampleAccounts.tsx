@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { sendSignInMail, signInByMail } from '@/api/auth';
 import type { SignInOptions } from '@/api/auth';
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import Row from '@/common/Row';
+import Avatar from '@/common/content/Avatar';
+import Row from '@/common/content/Row';
+import AppText from '@/common/text/AppText';
 import { ROLE_LABELS } from '@/constants/labels';
 import type { SentMail } from '@/features/auth/CodeStep';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
 
 interface SampleAccountsProps {
   accounts: SignInOptions['sampleAccounts'];

@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { Linking, Platform, View } from 'react-native';
 
 import { signInByMail } from '@/api/auth';
-import Button from '@/common/Button';
-import Notice from '@/common/Notice';
-import Screen from '@/common/Screen';
+import Notice from '@/common/content/Notice';
+import Button from '@/common/controls/Button';
+import Screen from '@/common/frame/Screen';
 import Masthead from '@/features/auth/Masthead';
 import EnterApp from '@/features/shell/EnterApp';
 import { useSession } from '@/stores/session';
-import { isRetryable, messageOf } from '@/utils/errors';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
+import { isRetryable, messageOf } from '@/utils/network/errors';
 
 const inPhoneBrowser = Platform.OS === 'web' && /Android|iPhone|iPad/.test(navigator.userAgent);
 

@@ -1,13 +1,13 @@
-import { getMe, updateMe } from '@student-career/contract/accounts';
+import { createClaim } from '@student-career/contract/console/claims';
+import { searchUniversities } from '@student-career/contract/discovery/organisations';
+import { getMe, updateMe } from '@student-career/contract/people/accounts';
 import {
   getSignInOptions,
   requestEmailLink,
   signInWithApple,
   verifySignIn,
-} from '@student-career/contract/auth';
-import { createClaim } from '@student-career/contract/claims';
-import { listNotifications } from '@student-career/contract/notifications';
-import { searchUniversities } from '@student-career/contract/organisations';
+} from '@student-career/contract/people/auth';
+import { listNotifications } from '@student-career/contract/platform/notifications';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
 import { getMediaLibraryPermissionsAsync } from 'expo-image-picker';

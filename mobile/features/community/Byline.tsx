@@ -1,16 +1,16 @@
-import type { Writing } from '@student-career/contract/community';
+import type { Writing } from '@student-career/contract/community/posts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import IconButton from '@/common/IconButton';
-import PersonName from '@/common/PersonName';
-import Touchable from '@/common/Touchable';
+import Avatar from '@/common/content/Avatar';
+import IconButton from '@/common/controls/IconButton';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
+import PersonName from '@/common/text/PersonName';
 import { ROLE_LABELS } from '@/constants/labels';
-import { timeAgo } from '@/utils/dates';
-import { openPerson } from '@/utils/navigation';
-import { dotted } from '@/utils/words';
+import { openPerson } from '@/utils/navigation/routes';
+import { timeAgo } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 interface BylineProps {
   writing: Writing;

@@ -1,4 +1,4 @@
-import { MAX_COMMENT_LENGTH, newCommentSchema } from '@student-career/contract/community';
+import { MAX_COMMENT_LENGTH, newCommentSchema } from '@student-career/contract/community/posts';
 import type { ReactElement } from 'react';
 
 import { addComment } from '@/api/community';

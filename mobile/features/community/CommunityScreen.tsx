@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
 import { useFeed } from '@/api/community';
-import BellButton from '@/common/BellButton';
-import EmptyState from '@/common/EmptyState';
-import IconButton from '@/common/IconButton';
-import LargeTitleBar from '@/common/LargeTitleBar';
-import Screen from '@/common/Screen';
+import IconButton from '@/common/controls/IconButton';
+import BellButton from '@/common/frame/BellButton';
+import LargeTitleBar from '@/common/frame/LargeTitleBar';
+import Screen from '@/common/frame/Screen';
+import EmptyState from '@/common/states/EmptyState';
 import PostList from '@/features/community/PostList';
 
 const findPeople = (): void => router.push('/connections');

@@ -1,9 +1,9 @@
-import type { Original } from '@student-career/contract/community';
+import type { Original } from '@student-career/contract/community/posts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import AppText from '@/common/AppText';
-import Touchable from '@/common/Touchable';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import PostImages from '@/features/community/PostImages';
 import PostVideo from '@/features/community/PostVideo';
 import LinkedText from '@/features/thread/bubble/LinkedText';

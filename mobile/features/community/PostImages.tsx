@@ -1,10 +1,10 @@
-import type { PostMedia } from '@student-career/contract/community';
+import type { PostMedia } from '@student-career/contract/community/posts';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import MediaImage from '@/common/MediaImage';
-import Touchable from '@/common/Touchable';
+import MediaImage from '@/common/content/MediaImage';
+import Touchable from '@/common/controls/Touchable';
 import { aspectOf } from '@/features/community/frames';
 import ImageViewer from '@/features/thread/ImageViewer';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { PagedPosts } from '@/api/community';
-import PagedList from '@/common/PagedList';
+import PagedList from '@/common/states/PagedList';
 import PostRow from '@/features/community/PostRow';
 import { usePostActions } from '@/features/community/usePostActions';
 

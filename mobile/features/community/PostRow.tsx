@@ -1,17 +1,17 @@
-import type { Post } from '@student-career/contract/community';
+import type { Post } from '@student-career/contract/community/posts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { toggleLike } from '@/api/community';
-import AppText from '@/common/AppText';
-import Notice from '@/common/Notice';
+import Notice from '@/common/content/Notice';
+import AppText from '@/common/text/AppText';
 import Byline from '@/features/community/Byline';
 import PostBody from '@/features/community/PostBody';
 import PostButton from '@/features/community/PostButton';
 import type { PostActions } from '@/features/community/usePostActions';
-import { useAction } from '@/utils/useAction';
-import { numeral, plural } from '@/utils/words';
+import { useAction } from '@/utils/input/useAction';
+import { numeral, plural } from '@/utils/wording/words';
 
 interface PostRowProps {
   post: Post;

@@ -1,24 +1,24 @@
-import type { Comment } from '@student-career/contract/community';
+import type { Comment } from '@student-career/contract/community/posts';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useComments, usePost } from '@/api/community';
-import Button from '@/common/Button';
-import EmptyState from '@/common/EmptyState';
-import ListHeading from '@/common/ListHeading';
-import PagedList from '@/common/PagedList';
-import ReadView from '@/common/ReadView';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
-import TitleBar from '@/common/TitleBar';
+import ListHeading from '@/common/content/ListHeading';
+import Button from '@/common/controls/Button';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
+import ReadView from '@/common/states/ReadView';
+import Skeleton from '@/common/states/Skeleton';
 import Byline from '@/features/community/Byline';
 import CommentSheet from '@/features/community/CommentSheet';
 import PostRow from '@/features/community/PostRow';
 import { usePostActions } from '@/features/community/usePostActions';
 import LinkedText from '@/features/thread/bubble/LinkedText';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/utils/navigation/routes';
 
 const PostScreen = (): ReactElement => {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,17 +1,17 @@
-import type { PostMedia } from '@student-career/contract/community';
+import type { PostMedia } from '@student-career/contract/community/posts';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { temporaryLink } from '@/api/media';
-import Icon from '@/common/Icon';
-import Touchable from '@/common/Touchable';
+import Icon from '@/common/content/Icon';
+import Touchable from '@/common/controls/Touchable';
 import { aspectOf } from '@/features/community/frames';
 import Player from '@/features/community/Player';
 import VideoStill from '@/features/community/VideoStill';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
 
 interface PostVideoProps {
   video: PostMedia;

@@ -1,12 +1,12 @@
-import { MAX_POST_LENGTH, postTextSchema } from '@student-career/contract/community';
-import type { Original } from '@student-career/contract/community';
+import { MAX_POST_LENGTH, postTextSchema } from '@student-career/contract/community/posts';
+import type { Original } from '@student-career/contract/community/posts';
 import type { ReactElement } from 'react';
 
 import { publishPost } from '@/api/community';
 import FormSheet from '@/common/form/FormSheet';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import { showToast } from '@/utils/toast';
+import { showToast } from '@/utils/overlays/toast';
 
 interface RepostSheetProps {
   original: Original;

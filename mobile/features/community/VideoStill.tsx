@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Icon from '@/common/Icon';
-import MediaImage from '@/common/MediaImage';
+import Icon from '@/common/content/Icon';
+import MediaImage from '@/common/content/MediaImage';
+import AppText from '@/common/text/AppText';
 
 /** "2:05". */
 const runningTime = (seconds: number): string =>

@@ -1,5 +1,5 @@
-import { createPost, likePost, listFeed } from '@student-career/contract/community';
-import type { Post } from '@student-career/contract/community';
+import { createPost, likePost, listFeed } from '@student-career/contract/community/posts';
+import type { Post } from '@student-career/contract/community/posts';
 import { act, screen } from '@testing-library/react-native';
 import {
   getMediaLibraryPermissionsAsync,
@@ -11,9 +11,9 @@ import { Linking } from 'react-native';
 import { answer, pageWith, refuse } from '@/testing/cannedServer';
 import { press, type } from '@/testing/gestures';
 import { answerConfirm, aUser, renderApp } from '@/testing/renderApp';
-import { sendFile } from '@/utils/sendFile';
+import { sendFile } from '@/utils/network/sendFile';
 
-jest.mock('@/utils/sendFile', () => ({ sendFile: jest.fn() }));
+jest.mock('@/utils/network/sendFile', () => ({ sendFile: jest.fn() }));
 
 const aPost = (overrides: Partial<Post> = {}): Post => ({
   id: 'post-1',

@@ -1,4 +1,4 @@
-import type { PostMedia } from '@student-career/contract/community';
+import type { PostMedia } from '@student-career/contract/community/posts';
 
 const TALLEST = 4 / 5;
 const WIDEST = 2;

@@ -1,5 +1,5 @@
-import type { Original, Writing } from '@student-career/contract/community';
-import type { ReportTarget } from '@student-career/contract/reports';
+import type { Original, Writing } from '@student-career/contract/community/posts';
+import type { ReportTarget } from '@student-career/contract/console/reports';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
@@ -7,10 +7,10 @@ import { useMe } from '@/api/account';
 import { refreshPosts, removeComment, removePost } from '@/api/community';
 import RepostSheet from '@/features/community/RepostSheet';
 import ReportSheet from '@/features/reports/ReportSheet';
-import { confirm } from '@/utils/confirm';
-import { showToast } from '@/utils/toast';
-import { attempt } from '@/utils/useAction';
-import { useMenu } from '@/utils/useMenu';
+import { attempt } from '@/utils/input/useAction';
+import { confirm } from '@/utils/overlays/confirm';
+import { showToast } from '@/utils/overlays/toast';
+import { useMenu } from '@/utils/overlays/useMenu';
 
 const REMOVALS = { post: removePost, comment: removeComment };
 

@@ -1,4 +1,4 @@
-import type { Workspace } from '@student-career/contract/console';
+import type { Workspace } from '@student-career/contract/console/workspace';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { ReadState } from '@/api/readState';
-import ReadView from '@/common/ReadView';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import ReadView from '@/common/states/ReadView';
 
 interface LoadedProps<Data> {
   title: string;

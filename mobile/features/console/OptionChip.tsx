@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import Button from '@/common/Button';
-import Chip from '@/common/Chip';
-import type { Option } from '@/common/options';
-import OptionSearch from '@/common/OptionSearch';
-import Sheet from '@/common/Sheet';
+import Button from '@/common/controls/Button';
+import Chip from '@/common/controls/Chip';
+import type { Option } from '@/common/controls/options';
+import OptionSearch from '@/common/controls/OptionSearch';
+import Sheet from '@/common/overlays/Sheet';
 
 interface OptionChipProps {
   label: string;

@@ -1,15 +1,15 @@
-import type { Role } from '@student-career/contract/accounts';
+import type { Role } from '@student-career/contract/people/accounts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMe } from '@/api/account';
 import { useWorkspace } from '@/api/console';
-import Card from '@/common/Card';
-import type { IconName } from '@/common/Icon';
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
-import { plural } from '@/utils/words';
+import Card from '@/common/content/Card';
+import type { IconName } from '@/common/content/Icon';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
+import { plural } from '@/utils/wording/words';
 
 const BY_ROLE: Partial<Record<Role, { title: string; icon: IconName; route: string }>> = {
   educator: { title: 'Educator console', icon: 'business-outline', route: '/console' },

@@ -1,9 +1,9 @@
-import { answerApplications } from '@student-career/contract/applications';
-import { listClaims } from '@student-career/contract/claims';
-import { getManagedListing, publishListing, updateListing } from '@student-career/contract/console-listings';
-import { listApplicants } from '@student-career/contract/console-people';
-import { BLANK_LISTING } from '@student-career/contract/listings';
-import { listWaitingClaims, rejectClaim } from '@student-career/contract/moderation';
+import { answerApplications } from '@student-career/contract/applying/applications';
+import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
+import { listApplicants } from '@student-career/contract/console/applicants';
+import { listClaims } from '@student-career/contract/console/claims';
+import { getManagedListing, publishListing, updateListing } from '@student-career/contract/console/listings';
+import { listWaitingClaims, rejectClaim } from '@student-career/contract/console/moderation';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { answer, pageWith, refuse } from '@/testing/cannedServer';

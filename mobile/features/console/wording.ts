@@ -1,14 +1,14 @@
-import type { ManagedOrganisation } from '@student-career/contract/console';
-import type { ManagedRow } from '@student-career/contract/console-listings';
-import type { Candidate } from '@student-career/contract/console-people';
-import { countryName } from '@student-career/contract/countries';
-import type { ListingKind } from '@student-career/contract/listings';
+import type { ListingKind } from '@student-career/contract/catalogue/listings';
+import type { Candidate } from '@student-career/contract/console/applicants';
+import type { ManagedRow } from '@student-career/contract/console/listings';
+import type { ManagedOrganisation } from '@student-career/contract/console/workspace';
+import { countryName } from '@student-career/contract/platform/countries';
 
 import { EDUCATION_LEVEL_LABELS, interestLabel } from '@/constants/labels';
 import type { ToneTag } from '@/features/listings/tags';
 import { deadlineText } from '@/features/listings/wording';
-import { longDate } from '@/utils/dates';
-import { dotted } from '@/utils/words';
+import { longDate } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 export const KIND_NAMES: Record<ListingKind, string> = {
   job: 'Job',

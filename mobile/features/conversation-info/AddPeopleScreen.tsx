@@ -1,19 +1,19 @@
-import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat-messages';
-import type { Contact } from '@student-career/contract/people';
+import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat/messages';
+import type { Contact } from '@student-career/contract/people/relations';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { addMembers } from '@/api/conversations';
 import { useConversation } from '@/api/inbox';
-import Button from '@/common/Button';
-import ReadView from '@/common/ReadView';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
-import TitleBar from '@/common/TitleBar';
+import Button from '@/common/controls/Button';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import ReadView from '@/common/states/ReadView';
+import Skeleton from '@/common/states/Skeleton';
 import PeoplePicker from '@/features/people/PeoplePicker';
-import { goBack } from '@/utils/navigation';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
+import { goBack } from '@/utils/navigation/routes';
 
 const AddPeopleScreen = (): ReactElement => {
   const { id } = useLocalSearchParams<{ id: string }>();

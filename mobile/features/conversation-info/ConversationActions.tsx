@@ -1,16 +1,16 @@
-import type { Conversation } from '@student-career/contract/chat';
-import { peerOf } from '@student-career/contract/chat-rules';
+import type { Conversation } from '@student-career/contract/chat/conversations';
+import { peerOf } from '@student-career/contract/chat/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
 import { removeMember } from '@/api/conversations';
-import ListHeading from '@/common/ListHeading';
-import Row from '@/common/Row';
+import ListHeading from '@/common/content/ListHeading';
+import Row from '@/common/content/Row';
 import { conversationActions } from '@/features/messages/conversationActions';
 import { toggleBlock } from '@/features/people/toggleBlock';
-import { confirm } from '@/utils/confirm';
-import { attempt } from '@/utils/useAction';
+import { attempt } from '@/utils/input/useAction';
+import { confirm } from '@/utils/overlays/confirm';
 
 const toInbox = (): void => router.dismissTo('/messages');
 

@@ -1,16 +1,16 @@
-import type { SharedKind } from '@student-career/contract/chat-messages';
+import type { SharedKind } from '@student-career/contract/chat/messages';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useConversation } from '@/api/inbox';
-import { optionsFrom } from '@/common/options';
-import ReadView from '@/common/ReadView';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
-import TitleBar from '@/common/TitleBar';
-import UnderlineTabs from '@/common/UnderlineTabs';
+import { optionsFrom } from '@/common/controls/options';
+import UnderlineTabs from '@/common/controls/UnderlineTabs';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import ReadView from '@/common/states/ReadView';
+import Skeleton from '@/common/states/Skeleton';
 import ConversationActions from '@/features/conversation-info/ConversationActions';
 import Members from '@/features/conversation-info/Members';
 import SharedMessages from '@/features/conversation-info/SharedMessages';

@@ -1,22 +1,22 @@
-import type { Conversation, Member } from '@student-career/contract/chat';
-import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat-messages';
+import type { Conversation, Member } from '@student-career/contract/chat/conversations';
+import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat/messages';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
 import { removeMember, setAdmin } from '@/api/conversations';
-import Avatar from '@/common/Avatar';
-import ListHeading from '@/common/ListHeading';
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
+import Avatar from '@/common/content/Avatar';
+import ListHeading from '@/common/content/ListHeading';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
 import EditGroupSheet from '@/features/conversation-info/EditGroupSheet';
 import PersonRow from '@/features/people/PersonRow';
-import { confirm } from '@/utils/confirm';
-import { openPerson } from '@/utils/navigation';
-import { attempt } from '@/utils/useAction';
-import { useMenu } from '@/utils/useMenu';
-import { plural } from '@/utils/words';
+import { attempt } from '@/utils/input/useAction';
+import { openPerson } from '@/utils/navigation/routes';
+import { confirm } from '@/utils/overlays/confirm';
+import { useMenu } from '@/utils/overlays/useMenu';
+import { plural } from '@/utils/wording/words';
 
 interface MembersProps {
   conversation: Conversation;

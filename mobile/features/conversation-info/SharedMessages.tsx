@@ -1,15 +1,15 @@
-import type { Message, SharedKind } from '@student-career/contract/chat-messages';
-import { previewOf } from '@student-career/contract/chat-rules';
+import type { Message, SharedKind } from '@student-career/contract/chat/messages';
+import { previewOf } from '@student-career/contract/chat/rules';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { useSharedMessages } from '@/api/conversations';
-import Avatar from '@/common/Avatar';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
-import Row from '@/common/Row';
+import Avatar from '@/common/content/Avatar';
+import Row from '@/common/content/Row';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import { openListing } from '@/features/listings/openListing';
 import FoundMessage from '@/features/messages/FoundMessage';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 const EMPTY: Record<SharedKind, ComponentProps<typeof EmptyState>> = {
   pinned: {

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useGoals } from '@/api/goals';
-import Card from '@/common/Card';
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
+import Card from '@/common/content/Card';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
 import { dueItems, dueTag } from '@/features/goals/due';
-import { daysUntil } from '@/utils/dates';
+import { daysUntil } from '@/utils/wording/dates';
 
 const SOON_DAYS = 14;
 const SHOWN = 3;

@@ -1,21 +1,21 @@
-import { goalFieldsSchema, MAX_GOAL_DESCRIPTION_LENGTH } from '@student-career/contract/goals';
-import type { GoalFields } from '@student-career/contract/goals';
+import { goalFieldsSchema, MAX_GOAL_DESCRIPTION_LENGTH } from '@student-career/contract/goals/goals';
+import type { GoalFields } from '@student-career/contract/goals/goals';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
 import { useGoals } from '@/api/goals';
+import { optionsFrom } from '@/common/controls/options';
 import ChoiceField from '@/common/form/ChoiceField';
 import DateField from '@/common/form/DateField';
 import FormScreen from '@/common/form/FormScreen';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import { optionsFrom } from '@/common/options';
-import TitleBar from '@/common/TitleBar';
+import TitleBar from '@/common/frame/TitleBar';
 import { addGoal, changeGoal } from '@/features/goals/edits';
 import { CATEGORY_LABELS } from '@/features/goals/labels';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/utils/navigation/routes';
 
 const CATEGORIES = optionsFrom(CATEGORY_LABELS);
 const BLANK: GoalFields = {

@@ -1,12 +1,12 @@
-import type { Goal } from '@student-career/contract/goals';
+import type { Goal } from '@student-career/contract/goals/goals';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import ProgressBar from '@/common/ProgressBar';
-import Tag from '@/common/Tag';
+import ProgressBar from '@/common/content/ProgressBar';
+import Tag from '@/common/content/Tag';
+import AppText from '@/common/text/AppText';
 import { dueTag } from '@/features/goals/due';
-import { plural } from '@/utils/words';
+import { plural } from '@/utils/wording/words';
 
 interface GoalProgressProps {
   goal: Goal;

@@ -1,18 +1,18 @@
-import type { Goal, Task } from '@student-career/contract/goals';
+import type { Goal, Task } from '@student-career/contract/goals/goals';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { editGoals } from '@/api/goals';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import EmptyState from '@/common/EmptyState';
-import IconButton from '@/common/IconButton';
-import Notice from '@/common/Notice';
-import ReadView from '@/common/ReadView';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Notice from '@/common/content/Notice';
+import Button from '@/common/controls/Button';
+import IconButton from '@/common/controls/IconButton';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import ReadView from '@/common/states/ReadView';
+import AppText from '@/common/text/AppText';
 import { changeGoal } from '@/features/goals/edits';
 import GoalProgress from '@/features/goals/GoalProgress';
 import { CATEGORY_LABELS } from '@/features/goals/labels';
@@ -20,10 +20,10 @@ import TaskRow from '@/features/goals/TaskRow';
 import TaskSheet from '@/features/goals/TaskSheet';
 import UnsentNote from '@/features/goals/UnsentNote';
 import { useSyncedGoals } from '@/features/goals/useSyncedGoals';
-import { confirm } from '@/utils/confirm';
-import { goBack } from '@/utils/navigation';
-import { useMenu } from '@/utils/useMenu';
-import type { MenuItem } from '@/utils/useMenu';
+import { goBack } from '@/utils/navigation/routes';
+import { confirm } from '@/utils/overlays/confirm';
+import { useMenu } from '@/utils/overlays/useMenu';
+import type { MenuItem } from '@/utils/overlays/useMenu';
 
 const confirmDelete = async ({ id, title }: Goal): Promise<void> => {
   const question = { title: `Delete “${title}”?`, message: 'Its tasks go with it, on every device.' };

@@ -1,16 +1,16 @@
-import type { Task } from '@student-career/contract/goals';
+import type { Task } from '@student-career/contract/goals/goals';
 import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import IconButton from '@/common/IconButton';
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
+import IconButton from '@/common/controls/IconButton';
+import AppText from '@/common/text/AppText';
 import { dueTag } from '@/features/goals/due';
 import { changeTask } from '@/features/goals/edits';
 import { usePalette } from '@/stores/theme';
-import { relativeDay } from '@/utils/dates';
+import { relativeDay } from '@/utils/wording/dates';
 
 // In a browser the box holds a real input, which `inert` takes out of the tab order.
 const DECORATIVE = { 'aria-hidden': true, pointerEvents: 'none', inert: true } as const;

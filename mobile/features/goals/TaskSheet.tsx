@@ -1,15 +1,15 @@
-import { taskFieldsSchema } from '@student-career/contract/goals';
-import type { Goal, Task } from '@student-career/contract/goals';
+import { taskFieldsSchema } from '@student-career/contract/goals/goals';
+import type { Goal, Task } from '@student-career/contract/goals/goals';
 import type { ReactElement } from 'react';
 
 import { editGoals } from '@/api/goals';
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
 import DateField from '@/common/form/DateField';
 import FormSheet from '@/common/form/FormSheet';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
 import { addTask, changeTask } from '@/features/goals/edits';
-import { confirm } from '@/utils/confirm';
+import { confirm } from '@/utils/overlays/confirm';
 
 const formSchema = taskFieldsSchema.omit(['done']);
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useGoalSyncFailed, useUnsentGoalEdits } from '@/api/goals';
-import Notice from '@/common/Notice';
+import Notice from '@/common/content/Notice';
 import { useIsOnline } from '@/stores/connection';
-import { plural } from '@/utils/words';
+import { plural } from '@/utils/wording/words';
 
 const UnsentNote = (): ReactElement | null => {
   const unsent = useUnsentGoalEdits();

@@ -1,9 +1,9 @@
-import type { Goal } from '@student-career/contract/goals';
+import type { Goal } from '@student-career/contract/goals/goals';
 import dayjs from 'dayjs';
 
 import type { Tone } from '@/constants/colors';
-import { daysUntil, relativeDay } from '@/utils/dates';
-import type { Reminder } from '@/utils/notifications';
+import type { Reminder } from '@/utils/device/notifications';
+import { daysUntil, relativeDay } from '@/utils/wording/dates';
 
 /** iOS keeps 64 scheduled notifications, and deadlines need some of them. */
 const MAX_REMINDERS = 60;

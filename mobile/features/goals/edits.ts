@@ -1,9 +1,9 @@
-import { MAX_GOALS, MAX_TASKS, TOO_MANY_GOALS, TOO_MANY_TASKS } from '@student-career/contract/goals';
-import type { Goal, GoalFields, Task, TaskFields } from '@student-career/contract/goals';
+import { MAX_GOALS, MAX_TASKS, TOO_MANY_GOALS, TOO_MANY_TASKS } from '@student-career/contract/goals/goals';
+import type { Goal, GoalFields, Task, TaskFields } from '@student-career/contract/goals/goals';
 import { randomUUID } from 'expo-crypto';
 
 import { editGoals } from '@/api/goals';
-import { askToNotify } from '@/utils/notifications';
+import { askToNotify } from '@/utils/device/notifications';
 
 /** Only what differs is sent, so that an edit to another field on another device stands. */
 const changesTo = <Fields extends object>(

@@ -1,6 +1,6 @@
-import { getPreferences } from '@student-career/contract/accounts';
-import { listGoals, updateTask } from '@student-career/contract/goals';
-import type { Goal } from '@student-career/contract/goals';
+import { listGoals, updateTask } from '@student-career/contract/goals/goals';
+import type { Goal } from '@student-career/contract/goals/goals';
+import { getPreferences } from '@student-career/contract/people/accounts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { getPermissionsAsync, requestPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';

@@ -1,4 +1,4 @@
-import type { Goal } from '@student-career/contract/goals';
+import type { Goal } from '@student-career/contract/goals/goals';
 
 export const CATEGORY_LABELS: Record<Goal['category'], string> = {
   personal: 'Personal',

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { syncGoalsQuietly, useGoals, useUnsentGoalEdits } from '@/api/goals';
 import { goalReminders } from '@/features/goals/due';
 import { onReconnect } from '@/stores/connection';
-import { onForeground } from '@/utils/foreground';
-import { replaceReminders } from '@/utils/notifications';
+import { onForeground } from '@/utils/device/foreground';
+import { replaceReminders } from '@/utils/device/notifications';
 
 const RETRY_MS = 30_000;
 

@@ -1,10 +1,10 @@
-import type { Goal } from '@student-career/contract/goals';
+import type { Goal } from '@student-career/contract/goals/goals';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { syncGoals, useGoals } from '@/api/goals';
 import type { ReadState } from '@/api/readState';
-import type { ApiError } from '@/utils/errors';
+import type { ApiError } from '@/utils/network/errors';
 
 /** The goals as a read, which syncs whenever its screen comes into view. */
 export const useSyncedGoals = (): ReadState<Goal[]> => {

@@ -1,9 +1,9 @@
-import type { Home } from '@student-career/contract/home';
+import type { Home } from '@student-career/contract/discovery/home';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
-import Card from '@/common/Card';
+import Card from '@/common/content/Card';
 import WorkCard from '@/features/console/WorkCard';
 import DueSoonCard from '@/features/goals/DueSoonCard';
 import MatchesCard from '@/features/home/MatchesCard';

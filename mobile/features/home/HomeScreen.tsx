@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
 import { useHome } from '@/api/home';
-import BellButton from '@/common/BellButton';
-import LargeTitleBar from '@/common/LargeTitleBar';
-import ReadView from '@/common/ReadView';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
+import BellButton from '@/common/frame/BellButton';
+import LargeTitleBar from '@/common/frame/LargeTitleBar';
+import Screen from '@/common/frame/Screen';
+import ReadView from '@/common/states/ReadView';
+import Skeleton from '@/common/states/Skeleton';
 import HomeCards from '@/features/home/HomeCards';
 import { usePreloadedTabs } from '@/features/home/usePreloadedTabs';
 

@@ -1,14 +1,14 @@
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import Card from '@/common/Card';
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
+import Card from '@/common/content/Card';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
 import { openListing } from '@/features/listings/openListing';
 import { closingTag, isNew } from '@/features/listings/tags';
 import { placeText } from '@/features/listings/wording';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 /** One place or "Remote", to leave room for the tag. */
 const briefPlace = (listing: ListingSummary): string =>

@@ -1,13 +1,13 @@
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import Card from '@/common/Card';
-import Row from '@/common/Row';
+import Card from '@/common/content/Card';
+import Row from '@/common/content/Row';
 import { openListing } from '@/features/listings/openListing';
 import { closingTag } from '@/features/listings/tags';
 import { moneyText } from '@/features/listings/wording';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 interface ScholarshipsCardProps {
   scholarships: ListingSummary[];

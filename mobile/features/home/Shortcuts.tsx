@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Icon from '@/common/Icon';
-import Touchable from '@/common/Touchable';
-import { useLargeText } from '@/utils/largeText';
+import Icon from '@/common/content/Icon';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
+import { useLargeText } from '@/utils/device/largeText';
 
 const TILES = [
   { label: 'Applications', icon: 'document-text', color: 'info', route: '/applications' },

@@ -1,15 +1,15 @@
-import type { Home } from '@student-career/contract/home';
+import type { Home } from '@student-career/contract/discovery/home';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Card from '@/common/Card';
-import ProgressBar from '@/common/ProgressBar';
+import Card from '@/common/content/Card';
+import ProgressBar from '@/common/content/ProgressBar';
+import AppText from '@/common/text/AppText';
 import { applicationsLeft } from '@/features/applications/wording';
 import { levelText } from '@/features/learn/wording';
-import { useLargeText } from '@/utils/largeText';
-import { numeral } from '@/utils/words';
+import { useLargeText } from '@/utils/device/largeText';
+import { numeral } from '@/utils/wording/words';
 
 interface StandingProps {
   home: Home;

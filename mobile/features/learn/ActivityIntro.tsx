@@ -1,13 +1,13 @@
-import type { Activity } from '@student-career/contract/learning';
+import type { Activity } from '@student-career/contract/applying/learning';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import Markdown from '@/common/markdown/Markdown';
-import Notice from '@/common/Notice';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Notice from '@/common/content/Notice';
+import Button from '@/common/controls/Button';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import AppText from '@/common/text/AppText';
+import Markdown from '@/common/text/markdown/Markdown';
 import { effortText, termsOfPlay } from '@/features/learn/wording';
 
 const TYPE_LABELS: Record<Activity['type'], string> = {

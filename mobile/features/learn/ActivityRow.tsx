@@ -1,11 +1,11 @@
-import type { ActivitySummary } from '@student-career/contract/learning';
+import type { ActivitySummary } from '@student-career/contract/applying/learning';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
 import { effortText, rewardText } from '@/features/learn/wording';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 const PERIOD_LABELS = { none: null, daily: 'Today', monthly: 'This month' };
 

@@ -1,16 +1,16 @@
-import type { Activity } from '@student-career/contract/learning';
+import type { Activity } from '@student-career/contract/applying/learning';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useActivity } from '@/api/learning';
-import EmptyState from '@/common/EmptyState';
-import ReadView from '@/common/ReadView';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import ReadView from '@/common/states/ReadView';
 import ActivityIntro from '@/features/learn/ActivityIntro';
 import Player from '@/features/learn/Player';
-import { hasCode, messageOf } from '@/utils/errors';
+import { hasCode, messageOf } from '@/utils/network/errors';
 
 const ActivityScreen = (): ReactElement => {
   const read = useActivity(useLocalSearchParams<{ slug: string }>().slug);

@@ -1,10 +1,10 @@
-import type { Activity, Attempt } from '@student-career/contract/learning';
+import type { Activity, Attempt } from '@student-career/contract/applying/learning';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Card from '@/common/Card';
-import Icon from '@/common/Icon';
+import Card from '@/common/content/Card';
+import Icon from '@/common/content/Icon';
+import AppText from '@/common/text/AppText';
 
 const MARKS = {
   right: { name: 'checkmark-circle', color: 'good', label: 'Right answer' },

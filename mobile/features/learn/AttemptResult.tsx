@@ -1,16 +1,16 @@
-import type { Activity, Attempt } from '@student-career/contract/learning';
+import type { Activity, Attempt } from '@student-career/contract/applying/learning';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import Card from '@/common/Card';
-import Screen from '@/common/Screen';
-import Tag from '@/common/Tag';
-import TitleBar from '@/common/TitleBar';
+import Card from '@/common/content/Card';
+import Tag from '@/common/content/Tag';
+import Button from '@/common/controls/Button';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import AppText from '@/common/text/AppText';
 import AnswerReview from '@/features/learn/AnswerReview';
-import { goBack } from '@/utils/navigation';
-import { plural } from '@/utils/words';
+import { goBack } from '@/utils/navigation/routes';
+import { plural } from '@/utils/wording/words';
 
 interface AttemptResultProps {
   activity: Activity;

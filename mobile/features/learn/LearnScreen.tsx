@@ -1,12 +1,12 @@
-import type { ActivitySummary } from '@student-career/contract/learning';
+import type { ActivitySummary } from '@student-career/contract/applying/learning';
 import type { ReactElement } from 'react';
 
 import { useActivities } from '@/api/learning';
-import Card from '@/common/Card';
-import ReadView from '@/common/ReadView';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
-import TitleBar from '@/common/TitleBar';
+import Card from '@/common/content/Card';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import ReadView from '@/common/states/ReadView';
+import Skeleton from '@/common/states/Skeleton';
 import ActivityRow from '@/features/learn/ActivityRow';
 import LevelCard from '@/features/learn/LevelCard';
 

@@ -1,14 +1,14 @@
-import { xpForLevel } from '@student-career/contract/economy';
+import { xpForLevel } from '@student-career/contract/applying/economy';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMe } from '@/api/account';
-import AppText from '@/common/AppText';
-import Card from '@/common/Card';
-import ProgressBar from '@/common/ProgressBar';
+import Card from '@/common/content/Card';
+import ProgressBar from '@/common/content/ProgressBar';
+import AppText from '@/common/text/AppText';
 import { levelText } from '@/features/learn/wording';
-import { plural } from '@/utils/words';
+import { plural } from '@/utils/wording/words';
 
 const LevelCard = (): ReactElement => {
   const { xp, level, coins } = useMe();

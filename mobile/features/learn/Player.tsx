@@ -1,20 +1,20 @@
-import type { Activity, Attempt } from '@student-career/contract/learning';
+import type { Activity, Attempt } from '@student-career/contract/applying/learning';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { handIn } from '@/api/learning';
-import Button from '@/common/Button';
+import ProgressBar from '@/common/content/ProgressBar';
+import Button from '@/common/controls/Button';
 import FormError from '@/common/form/FormError';
 import { useLeaveGuard } from '@/common/form/useLeaveGuard';
-import ProgressBar from '@/common/ProgressBar';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
 import AttemptResult from '@/features/learn/AttemptResult';
 import QuestionView from '@/features/learn/QuestionView';
-import { messageOf } from '@/utils/errors';
-import { successFeedback } from '@/utils/haptics';
-import { useAction } from '@/utils/useAction';
+import { successFeedback } from '@/utils/device/haptics';
+import { useAction } from '@/utils/input/useAction';
+import { messageOf } from '@/utils/network/errors';
 
 interface PlayerProps {
   activity: Activity;

@@ -1,10 +1,10 @@
-import type { Activity } from '@student-career/contract/learning';
+import type { Activity } from '@student-career/contract/applying/learning';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Icon from '@/common/Icon';
-import Touchable from '@/common/Touchable';
+import Icon from '@/common/content/Icon';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 
 interface QuestionViewProps {
   question: Activity['questions'][number];

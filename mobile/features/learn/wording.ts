@@ -1,7 +1,7 @@
-import { levelForXp, xpForLevel } from '@student-career/contract/economy';
-import type { ActivitySummary } from '@student-career/contract/learning';
+import { levelForXp, xpForLevel } from '@student-career/contract/applying/economy';
+import type { ActivitySummary } from '@student-career/contract/applying/learning';
 
-import { dotted, numeral, plural } from '@/utils/words';
+import { dotted, numeral, plural } from '@/utils/wording/words';
 
 /** "Level 3 · 380 XP to go". */
 export const levelText = (xp: number): string => {

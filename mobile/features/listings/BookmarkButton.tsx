@@ -1,10 +1,10 @@
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 
 import { setSaved } from '@/api/saved';
-import IconButton from '@/common/IconButton';
-import { tapFeedback } from '@/utils/haptics';
+import IconButton from '@/common/controls/IconButton';
+import { tapFeedback } from '@/utils/device/haptics';
 
 interface BookmarkButtonProps extends Pick<ListingSummary, 'id' | 'title'> {
   /** Undefined while that is not known. */

@@ -1,8 +1,8 @@
-import type { SearchHit } from '@student-career/contract/search';
+import type { SearchHit } from '@student-career/contract/discovery/search';
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 
 interface HighlightedProps {
   text: string;

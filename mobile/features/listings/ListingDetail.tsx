@@ -2,16 +2,16 @@ import { memo } from 'react';
 import type { ReactElement } from 'react';
 
 import { useListing, useRememberedSummary } from '@/api/listings';
-import ErrorState from '@/common/ErrorState';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
-import StaleNote from '@/common/StaleNote';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import ErrorState from '@/common/states/ErrorState';
+import Skeleton from '@/common/states/Skeleton';
+import StaleNote from '@/common/states/StaleNote';
 import ApplyBar from '@/features/listings/detail/ApplyBar';
 import DetailBody from '@/features/listings/detail/DetailBody';
 import DetailHead from '@/features/listings/detail/DetailHead';
 import HeaderActions from '@/features/listings/detail/HeaderActions';
-import { hasCode } from '@/utils/errors';
+import { hasCode } from '@/utils/network/errors';
 
 interface ListingDetailProps {
   id: string;

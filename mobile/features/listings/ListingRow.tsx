@@ -1,20 +1,20 @@
-import type { ListingSummary } from '@student-career/contract/listings';
-import type { SearchHit } from '@student-career/contract/search';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import type { SearchHit } from '@student-career/contract/discovery/search';
 import { memo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useMe } from '@/api/account';
 import { rememberSummary } from '@/api/listings';
-import AppText from '@/common/AppText';
-import IconButton from '@/common/IconButton';
-import ResultRow from '@/common/ResultRow';
+import ResultRow from '@/common/content/ResultRow';
+import IconButton from '@/common/controls/IconButton';
+import AppText from '@/common/text/AppText';
 import BookmarkButton from '@/features/listings/BookmarkButton';
 import Highlighted from '@/features/listings/Highlighted';
 import { openListing } from '@/features/listings/openListing';
 import { dateNote, isNew, rowTags } from '@/features/listings/tags';
 import { placeSeenFrom, termsText } from '@/features/listings/wording';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 interface ListingRowProps {
   listing: ListingSummary & Partial<Pick<SearchHit, 'highlights'>>;

@@ -1,13 +1,13 @@
-import { BLANK_LISTING, getListing } from '@student-career/contract/listings';
-import type { Listing } from '@student-career/contract/listings';
-import { createReport } from '@student-career/contract/reports';
+import { BLANK_LISTING, getListing } from '@student-career/contract/catalogue/listings';
+import type { Listing } from '@student-career/contract/catalogue/listings';
+import { createReport } from '@student-career/contract/console/reports';
 import {
   listReminders,
   listSaved,
   markSeen,
   saveListing,
   unsaveListing,
-} from '@student-career/contract/saved';
+} from '@student-career/contract/discovery/saved';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { openBrowserAsync } from 'expo-web-browser';

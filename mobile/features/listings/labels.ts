@@ -5,7 +5,7 @@ import type {
   SCHOLARSHIP_BASES,
   STUDY_MODES,
   WORK_MODES,
-} from '@student-career/contract/listings';
+} from '@student-career/contract/catalogue/listings';
 
 type Labels<Values extends readonly string[]> = Record<Values[number], string>;
 

@@ -1,4 +1,4 @@
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 import { router } from 'expo-router';
 
 import { rememberSummary } from '@/api/listings';

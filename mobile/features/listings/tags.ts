@@ -1,9 +1,9 @@
-import type { ListingSummary, VisaTerms } from '@student-career/contract/listings';
+import type { ListingSummary, VisaTerms } from '@student-career/contract/catalogue/listings';
 import dayjs from 'dayjs';
 
 import type { Tone } from '@/constants/colors';
 import { answerRateText } from '@/features/listings/wording';
-import { daysUntil, relativeDay, shortDate } from '@/utils/dates';
+import { daysUntil, relativeDay, shortDate } from '@/utils/wording/dates';
 
 const CLOSING_SOON_DAYS = 14;
 const NEW_FOR_DAYS = 3;

@@ -1,11 +1,11 @@
-import { countryName } from '@student-career/contract/countries';
-import type { ListingSummary, Place } from '@student-career/contract/listings';
-import { formatMoney } from '@student-career/contract/money';
+import type { ListingSummary, Place } from '@student-career/contract/catalogue/listings';
+import { formatMoney } from '@student-career/contract/catalogue/money';
+import { countryName } from '@student-career/contract/platform/countries';
 import dayjs from 'dayjs';
 
 import { BASIS_LABELS, DEGREE_LEVEL_LABELS, WORK_MODE_LABELS } from '@/features/listings/labels';
-import { longDate } from '@/utils/dates';
-import { dotted, plural } from '@/utils/words';
+import { longDate } from '@/utils/wording/dates';
+import { dotted, plural } from '@/utils/wording/words';
 
 const wordPlace = ({ city, region, country }: Place): string =>
   city ?? region ?? (country ? countryName(country) : '');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
 import Inbox from '@/features/messages/Inbox';
 
 const ArchivedScreen = (): ReactElement => (

@@ -1,12 +1,12 @@
-import type { Conversation } from '@student-career/contract/chat';
-import { deliveryOf } from '@student-career/contract/chat-rules';
+import type { Conversation } from '@student-career/contract/chat/conversations';
+import { deliveryOf } from '@student-career/contract/chat/rules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import CountBadge from '@/common/CountBadge';
-import Icon from '@/common/Icon';
-import { rowTime } from '@/utils/dates';
+import CountBadge from '@/common/content/CountBadge';
+import Icon from '@/common/content/Icon';
+import AppText from '@/common/text/AppText';
+import { rowTime } from '@/utils/wording/dates';
 
 const TICKS = {
   sent: { name: 'checkmark', color: 'muted', label: 'Sent' },

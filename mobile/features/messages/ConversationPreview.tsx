@@ -1,8 +1,8 @@
-import type { Conversation } from '@student-career/contract/chat';
+import type { Conversation } from '@student-career/contract/chat/conversations';
 import type { ReactNode } from 'react';
 
 import { useChat } from '@/api/chatEngine';
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 import { firstName, withAuthor } from '@/features/thread/wording';
 
 interface ConversationPreviewProps {

@@ -1,20 +1,20 @@
-import type { Conversation } from '@student-career/contract/chat';
-import { peerOf } from '@student-career/contract/chat-rules';
+import type { Conversation } from '@student-career/contract/chat/conversations';
+import { peerOf } from '@student-career/contract/chat/rules';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMe } from '@/api/account';
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import Row from '@/common/Row';
-import VerifiedBadge from '@/common/VerifiedBadge';
+import Avatar from '@/common/content/Avatar';
+import Row from '@/common/content/Row';
+import VerifiedBadge from '@/common/content/VerifiedBadge';
+import AppText from '@/common/text/AppText';
 import { STATUS_TAGS } from '@/features/applications/wording';
 import { conversationActions } from '@/features/messages/conversationActions';
 import ConversationMarks from '@/features/messages/ConversationMarks';
 import ConversationPreview from '@/features/messages/ConversationPreview';
-import { useLargeText } from '@/utils/largeText';
-import { useMenu } from '@/utils/useMenu';
+import { useLargeText } from '@/utils/device/largeText';
+import { useMenu } from '@/utils/overlays/useMenu';
 
 interface ConversationRowProps {
   conversation: Conversation;

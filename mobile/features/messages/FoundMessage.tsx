@@ -1,11 +1,11 @@
-import type { Message } from '@student-career/contract/chat-messages';
+import type { Message } from '@student-career/contract/chat/messages';
 import type { ReactElement } from 'react';
 
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import Row from '@/common/Row';
+import Avatar from '@/common/content/Avatar';
+import Row from '@/common/content/Row';
+import AppText from '@/common/text/AppText';
 import { openConversation } from '@/features/messages/openConversation';
-import { rowTime } from '@/utils/dates';
+import { rowTime } from '@/utils/wording/dates';
 
 interface FoundMessageProps {
   message: Message;

@@ -1,11 +1,11 @@
-import type { Conversation, InboxFilter } from '@student-career/contract/chat';
+import type { Conversation, InboxFilter } from '@student-career/contract/chat/conversations';
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { useInbox } from '@/api/inbox';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import ConversationRow from '@/features/messages/ConversationRow';
 import { openConversation } from '@/features/messages/openConversation';
 

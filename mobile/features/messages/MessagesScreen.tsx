@@ -1,23 +1,23 @@
-import type { InboxFilter } from '@student-career/contract/chat';
-import { selectRequestCount } from '@student-career/contract/chat-sync/select';
-import { UUID_PATTERN } from '@student-career/contract/fields';
+import { selectRequestCount } from '@student-career/chat-sync/select';
+import type { InboxFilter } from '@student-career/contract/chat/conversations';
+import { UUID_PATTERN } from '@student-career/contract/platform/fields';
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp } from 'expo-router/react-navigation';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useChat } from '@/api/chatEngine';
-import EmptyState from '@/common/EmptyState';
-import IconButton from '@/common/IconButton';
-import LargeTitleBar from '@/common/LargeTitleBar';
-import { optionsFrom } from '@/common/options';
-import Screen from '@/common/Screen';
-import SplitView from '@/common/SplitView';
-import UnderlineTabs from '@/common/UnderlineTabs';
+import IconButton from '@/common/controls/IconButton';
+import { optionsFrom } from '@/common/controls/options';
+import UnderlineTabs from '@/common/controls/UnderlineTabs';
+import LargeTitleBar from '@/common/frame/LargeTitleBar';
+import Screen from '@/common/frame/Screen';
+import SplitView from '@/common/frame/SplitView';
+import EmptyState from '@/common/states/EmptyState';
 import Inbox from '@/features/messages/Inbox';
 import Thread from '@/features/thread/Thread';
-import { useIsWide } from '@/utils/useIsWide';
-import { dotted } from '@/utils/words';
+import { useIsWide } from '@/utils/device/useIsWide';
+import { dotted } from '@/utils/wording/words';
 
 type Tab = Exclude<InboxFilter, 'archived'>;
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { useConversationSearch } from '@/api/conversations';
 import { usePeopleSearch } from '@/api/people';
-import ListHeading from '@/common/ListHeading';
+import ListHeading from '@/common/content/ListHeading';
 import ConversationRow from '@/features/messages/ConversationRow';
 import { openConversation } from '@/features/messages/openConversation';
 import PersonRow from '@/features/people/PersonRow';
-import { openPerson } from '@/utils/navigation';
+import { openPerson } from '@/utils/navigation/routes';
 
 const SHOWN = 4;
 

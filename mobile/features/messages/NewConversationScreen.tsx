@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import Row from '@/common/Row';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Row from '@/common/content/Row';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
 import OpenDirect from '@/features/messages/OpenDirect';
 import PeopleSearch from '@/features/people/PeopleSearch';
 import PersonRow from '@/features/people/PersonRow';

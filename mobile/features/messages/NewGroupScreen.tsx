@@ -1,21 +1,21 @@
-import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat-messages';
-import type { Contact } from '@student-career/contract/people';
+import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat/messages';
+import type { Contact } from '@student-career/contract/people/relations';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { startConversation } from '@/api/conversations';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
 import FormScreen from '@/common/form/FormScreen';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import AppText from '@/common/text/AppText';
 import GroupFields from '@/features/messages/GroupFields';
 import { groupFormSchema } from '@/features/messages/groupForm';
 import type { GroupForm } from '@/features/messages/groupForm';
 import PeoplePicker from '@/features/people/PeoplePicker';
-import { plural } from '@/utils/words';
+import { plural } from '@/utils/wording/words';
 
 /** First who is in it, then what it is called. */
 const NewGroupScreen = (): ReactElement => {

@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { startConversation } from '@/api/conversations';
-import ErrorState from '@/common/ErrorState';
-import Skeleton from '@/common/Skeleton';
+import ErrorState from '@/common/states/ErrorState';
+import Skeleton from '@/common/states/Skeleton';
 
 interface OpenDirectProps {
   personId: string;

@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import EmptyState from '@/common/EmptyState';
-import Screen from '@/common/Screen';
-import SearchField from '@/common/SearchField';
-import TitleBar from '@/common/TitleBar';
+import SearchField from '@/common/controls/SearchField';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
 import SearchResults from '@/features/messages/SearchResults';
-import { useDebounced } from '@/utils/useDebounced';
+import { useDebounced } from '@/utils/input/useDebounced';
 
 const SearchMessagesScreen = (): ReactElement => {
   const { in: conversationId } = useLocalSearchParams<{ in?: string }>();

@@ -1,13 +1,13 @@
-import type { MessageHit } from '@student-career/contract/chat-messages';
+import type { MessageHit } from '@student-career/contract/chat/messages';
 import type { ReactElement } from 'react';
 
 import { useMessageSearch } from '@/api/conversations';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import { excerpt } from '@/features/messages/excerpt';
 import FoundMessage from '@/features/messages/FoundMessage';
 import NameMatches from '@/features/messages/NameMatches';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 interface SearchResultsProps {
   query: string;

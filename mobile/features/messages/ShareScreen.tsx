@@ -1,24 +1,24 @@
-import type { Conversation } from '@student-career/contract/chat';
+import type { Conversation } from '@student-career/contract/chat/conversations';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useConversationSearch } from '@/api/conversations';
-import Avatar from '@/common/Avatar';
-import Button from '@/common/Button';
-import CheckMark from '@/common/CheckMark';
-import EmptyState from '@/common/EmptyState';
-import { toggled } from '@/common/options';
-import PagedList from '@/common/PagedList';
-import Row from '@/common/Row';
-import Screen from '@/common/Screen';
-import SearchField from '@/common/SearchField';
-import TitleBar from '@/common/TitleBar';
+import Avatar from '@/common/content/Avatar';
+import CheckMark from '@/common/content/CheckMark';
+import Row from '@/common/content/Row';
+import Button from '@/common/controls/Button';
+import { toggled } from '@/common/controls/options';
+import SearchField from '@/common/controls/SearchField';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import { useShared } from '@/features/messages/useShared';
-import { goBack } from '@/utils/navigation';
-import { showToast } from '@/utils/toast';
-import { useDebounced } from '@/utils/useDebounced';
-import { plural } from '@/utils/words';
+import { useDebounced } from '@/utils/input/useDebounced';
+import { goBack } from '@/utils/navigation/routes';
+import { showToast } from '@/utils/overlays/toast';
+import { plural } from '@/utils/wording/words';
 
 /** Sends a listing, or forwards a message, to the chosen conversations. */
 const ShareScreen = (): ReactElement => {

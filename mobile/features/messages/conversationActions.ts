@@ -1,10 +1,10 @@
-import type { Conversation, ConversationSettings } from '@student-career/contract/chat';
+import type { Conversation, ConversationSettings } from '@student-career/contract/chat/conversations';
 
 import { chatEngine } from '@/api/chatEngine';
-import type { IconName } from '@/common/Icon';
-import { showToast } from '@/utils/toast';
-import { attempt } from '@/utils/useAction';
-import type { MenuItem } from '@/utils/useMenu';
+import type { IconName } from '@/common/content/Icon';
+import { attempt } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
+import type { MenuItem } from '@/utils/overlays/useMenu';
 
 type Actions = Record<'pin' | 'mute' | 'read' | 'archive', MenuItem & { icon: IconName }>;
 

@@ -1,4 +1,4 @@
-import { folded } from '@/utils/words';
+import { folded } from '@/utils/wording/words';
 
 const WORDS_BEFORE = 4;
 

@@ -1,5 +1,5 @@
-import { groupName } from '@student-career/contract/chat';
-import { text } from '@student-career/contract/fields';
+import { groupName } from '@student-career/contract/chat/conversations';
+import { text } from '@student-career/contract/platform/fields';
 import { object } from 'yup';
 import type { InferType } from 'yup';
 

@@ -1,4 +1,4 @@
-import { selectBadge } from '@student-career/contract/chat-sync/select';
+import { selectBadge } from '@student-career/chat-sync/select';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 

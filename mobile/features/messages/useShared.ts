@@ -1,4 +1,4 @@
-import { previewOf } from '@student-career/contract/chat-rules';
+import { previewOf } from '@student-career/contract/chat/rules';
 import { useLocalSearchParams } from 'expo-router';
 
 import { chatEngine, useChat } from '@/api/chatEngine';

@@ -1,22 +1,22 @@
-import { countryName } from '@student-career/contract/countries';
-import type { WaitingClaim } from '@student-career/contract/moderation';
+import type { WaitingClaim } from '@student-career/contract/console/moderation';
+import { countryName } from '@student-career/contract/platform/countries';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { approve, reject } from '@/api/moderation';
-import Avatar from '@/common/Avatar';
-import Button from '@/common/Button';
-import PrivateFileRow from '@/common/PrivateFileRow';
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
+import Avatar from '@/common/content/Avatar';
+import PrivateFileRow from '@/common/content/PrivateFileRow';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
+import Button from '@/common/controls/Button';
 import { ROLE_LABELS } from '@/constants/labels';
 import QueueItem from '@/features/moderation/QueueItem';
 import type { AsksReason } from '@/features/moderation/ReasonSheet';
-import { confirm } from '@/utils/confirm';
-import { timeAgo } from '@/utils/dates';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
-import { dotted, plural } from '@/utils/words';
+import { useAction } from '@/utils/input/useAction';
+import { confirm } from '@/utils/overlays/confirm';
+import { showToast } from '@/utils/overlays/toast';
+import { timeAgo } from '@/utils/wording/dates';
+import { dotted, plural } from '@/utils/wording/words';
 
 const askToApprove = async (claim: WaitingClaim): Promise<void> => {
   const { claimant, organisation } = claim;

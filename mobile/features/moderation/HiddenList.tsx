@@ -1,16 +1,16 @@
-import type { Takedown } from '@student-career/contract/moderation';
+import type { Takedown } from '@student-career/contract/console/moderation';
 import type { ReactElement } from 'react';
 
 import { restore, useTakedowns } from '@/api/moderation';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
-import Row from '@/common/Row';
-import { timeAgo } from '@/utils/dates';
-import { showToast } from '@/utils/toast';
-import { attempt } from '@/utils/useAction';
-import { dotted } from '@/utils/words';
+import Row from '@/common/content/Row';
+import Button from '@/common/controls/Button';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
+import AppText from '@/common/text/AppText';
+import { attempt } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
+import { timeAgo } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 const bringBack = async ({ id, targetType }: Takedown): Promise<void> => {
   await restore(id);

@@ -1,13 +1,13 @@
-import type { LogEntry, ModerationAction } from '@student-career/contract/moderation';
+import type { LogEntry, ModerationAction } from '@student-career/contract/console/moderation';
 import type { ReactElement } from 'react';
 
 import { useModerationLog } from '@/api/moderation';
-import AppText from '@/common/AppText';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
-import Row from '@/common/Row';
-import { clockTime, shortDate } from '@/utils/dates';
-import { dotted } from '@/utils/words';
+import Row from '@/common/content/Row';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
+import AppText from '@/common/text/AppText';
+import { clockTime, shortDate } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 const deedOf = ({ action, subject, personName }: LogEntry): string => {
   const person = personName ?? 'a deleted user';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import { optionsFrom } from '@/common/options';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
-import UnderlineTabs from '@/common/UnderlineTabs';
+import { optionsFrom } from '@/common/controls/options';
+import UnderlineTabs from '@/common/controls/UnderlineTabs';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
 import ClaimList from '@/features/moderation/ClaimList';
 import HiddenList from '@/features/moderation/HiddenList';
 import LogList from '@/features/moderation/LogList';

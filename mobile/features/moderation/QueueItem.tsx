@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 
 interface QueueItemProps {
   title: string;

@@ -1,5 +1,5 @@
-import { reasonFormSchema } from '@student-career/contract/moderation';
-import { MAX_REASON_LENGTH } from '@student-career/contract/reports';
+import { reasonFormSchema } from '@student-career/contract/console/moderation';
+import { MAX_REASON_LENGTH } from '@student-career/contract/console/reports';
 import type { ReactElement } from 'react';
 
 import FormSheet from '@/common/form/FormSheet';

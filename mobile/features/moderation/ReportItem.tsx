@@ -1,16 +1,16 @@
-import type { ReportCase } from '@student-career/contract/moderation';
+import type { ReportCase } from '@student-career/contract/console/moderation';
 import type { ReactElement } from 'react';
 
 import { decide } from '@/api/moderation';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import Notice from '@/common/Notice';
+import Notice from '@/common/content/Notice';
+import Button from '@/common/controls/Button';
+import AppText from '@/common/text/AppText';
 import QueueItem from '@/features/moderation/QueueItem';
 import type { AsksReason } from '@/features/moderation/ReasonSheet';
 import Snapshot from '@/features/moderation/Snapshot';
-import { timeAgo } from '@/utils/dates';
-import { useAction } from '@/utils/useAction';
-import { dotted, plural } from '@/utils/words';
+import { useAction } from '@/utils/input/useAction';
+import { timeAgo } from '@/utils/wording/dates';
+import { dotted, plural } from '@/utils/wording/words';
 
 interface ReportItemProps extends AsksReason {
   report: ReportCase;

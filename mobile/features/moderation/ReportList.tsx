@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useReportCases } from '@/api/moderation';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import type { AsksReason } from '@/features/moderation/ReasonSheet';
 import ReportItem from '@/features/moderation/ReportItem';
 

@@ -1,14 +1,14 @@
-import type { ReportCase } from '@student-career/contract/moderation';
+import type { ReportCase } from '@student-career/contract/console/moderation';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { openPrivateFile } from '@/api/media';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import Card from '@/common/Card';
-import { attempt } from '@/utils/useAction';
+import Card from '@/common/content/Card';
+import Button from '@/common/controls/Button';
+import AppText from '@/common/text/AppText';
+import { attempt } from '@/utils/input/useAction';
 
 const EXCERPT_LENGTH = 240;
 

@@ -1,15 +1,15 @@
-import type { Suspension } from '@student-career/contract/moderation';
+import type { Suspension } from '@student-career/contract/console/moderation';
 import type { ReactElement } from 'react';
 
 import { unsuspend, useSuspensions } from '@/api/moderation';
-import Avatar from '@/common/Avatar';
-import Button from '@/common/Button';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
-import Row from '@/common/Row';
-import { timeAgo } from '@/utils/dates';
-import { showToast } from '@/utils/toast';
-import { attempt } from '@/utils/useAction';
+import Avatar from '@/common/content/Avatar';
+import Row from '@/common/content/Row';
+import Button from '@/common/controls/Button';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
+import { attempt } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
+import { timeAgo } from '@/utils/wording/dates';
 
 const drawRow = ({ id, name, avatarUrl, suspendedAt }: Suspension): ReactElement => (
   <Row

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
 import { signOut } from '@/api/auth';
-import BellButton from '@/common/BellButton';
-import Card from '@/common/Card';
-import type { IconName } from '@/common/Icon';
-import LargeTitleBar from '@/common/LargeTitleBar';
-import Row from '@/common/Row';
-import Screen from '@/common/Screen';
-import ThemePicker from '@/common/ThemePicker';
+import Card from '@/common/content/Card';
+import type { IconName } from '@/common/content/Icon';
+import Row from '@/common/content/Row';
+import ThemePicker from '@/common/controls/ThemePicker';
+import BellButton from '@/common/frame/BellButton';
+import LargeTitleBar from '@/common/frame/LargeTitleBar';
+import Screen from '@/common/frame/Screen';
 import WorkCard from '@/features/console/WorkCard';
 import ProfileCard from '@/features/more/ProfileCard';
 

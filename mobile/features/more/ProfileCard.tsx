@@ -1,17 +1,17 @@
-import type { User } from '@student-career/contract/accounts';
+import type { User } from '@student-career/contract/people/accounts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import Card from '@/common/Card';
-import IconButton from '@/common/IconButton';
-import PersonName from '@/common/PersonName';
-import Touchable from '@/common/Touchable';
+import Avatar from '@/common/content/Avatar';
+import Card from '@/common/content/Card';
+import IconButton from '@/common/controls/IconButton';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
+import PersonName from '@/common/text/PersonName';
 import { ROLE_LABELS } from '@/constants/labels';
-import { openPerson } from '@/utils/navigation';
-import { dotted } from '@/utils/words';
+import { openPerson } from '@/utils/navigation/routes';
+import { dotted } from '@/utils/wording/words';
 
 interface ProfileCardProps {
   user: User;

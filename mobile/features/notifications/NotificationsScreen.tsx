@@ -1,18 +1,18 @@
-import type { InboxNotification } from '@student-career/contract/notifications';
+import type { InboxNotification } from '@student-career/contract/platform/notifications';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { markNotificationsRead, useNotificationInbox } from '@/api/notifications';
-import AppText from '@/common/AppText';
-import EmptyState from '@/common/EmptyState';
-import IconButton from '@/common/IconButton';
-import PagedList from '@/common/PagedList';
-import Row from '@/common/Row';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
-import { rowTime } from '@/utils/dates';
-import { attempt } from '@/utils/useAction';
+import Row from '@/common/content/Row';
+import IconButton from '@/common/controls/IconButton';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
+import AppText from '@/common/text/AppText';
+import { attempt } from '@/utils/input/useAction';
+import { rowTime } from '@/utils/wording/dates';
 
 const open = ({ id, read, link }: InboxNotification): void => {
   if (!read) attempt(() => markNotificationsRead(id));

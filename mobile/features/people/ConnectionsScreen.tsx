@@ -1,18 +1,18 @@
-import type { ListedPerson } from '@student-career/contract/people';
+import type { ListedPerson } from '@student-career/contract/people/relations';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFollowers, useFollowing } from '@/api/people';
-import EmptyState from '@/common/EmptyState';
-import { optionsFrom } from '@/common/options';
-import PagedList from '@/common/PagedList';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
-import UnderlineTabs from '@/common/UnderlineTabs';
+import { optionsFrom } from '@/common/controls/options';
+import UnderlineTabs from '@/common/controls/UnderlineTabs';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import PeopleSearch from '@/features/people/PeopleSearch';
 import PersonRow from '@/features/people/PersonRow';
-import { openPerson } from '@/utils/navigation';
+import { openPerson } from '@/utils/navigation/routes';
 
 const TABS = optionsFrom({ find: 'Find people', following: 'Following', followers: 'Followers' });
 

@@ -1,14 +1,14 @@
-import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat-messages';
-import type { Contact } from '@student-career/contract/people';
+import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat/messages';
+import type { Contact } from '@student-career/contract/people/relations';
 import type { ReactElement } from 'react';
 
-import CheckMark from '@/common/CheckMark';
-import Chip from '@/common/Chip';
-import ChipStrip from '@/common/ChipStrip';
-import Tag from '@/common/Tag';
+import CheckMark from '@/common/content/CheckMark';
+import Tag from '@/common/content/Tag';
+import Chip from '@/common/controls/Chip';
+import ChipStrip from '@/common/controls/ChipStrip';
 import PeopleSearch from '@/features/people/PeopleSearch';
 import PersonRow from '@/features/people/PersonRow';
-import { showToast } from '@/utils/toast';
+import { showToast } from '@/utils/overlays/toast';
 
 interface PeoplePickerProps {
   chosen: Contact[];

@@ -1,12 +1,12 @@
-import type { ListedPerson } from '@student-career/contract/people';
+import type { ListedPerson } from '@student-career/contract/people/relations';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
 import { usePeopleSearch } from '@/api/people';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
-import SearchField from '@/common/SearchField';
-import { useDebounced } from '@/utils/useDebounced';
+import SearchField from '@/common/controls/SearchField';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
+import { useDebounced } from '@/utils/input/useDebounced';
 
 interface PeopleSearchProps {
   /** Between the field and the rows. */

@@ -1,11 +1,11 @@
-import type { Contact } from '@student-career/contract/people';
+import type { Contact } from '@student-career/contract/people/relations';
 import type { ComponentProps, ReactElement } from 'react';
 
-import Avatar from '@/common/Avatar';
-import Row from '@/common/Row';
-import VerifiedBadge from '@/common/VerifiedBadge';
+import Avatar from '@/common/content/Avatar';
+import Row from '@/common/content/Row';
+import VerifiedBadge from '@/common/content/VerifiedBadge';
 import { ROLE_LABELS } from '@/constants/labels';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 interface PersonRowProps extends Omit<ComponentProps<typeof Row>, 'title' | 'detail' | 'leading'> {
   person: Contact & { following?: boolean };

@@ -1,12 +1,12 @@
-import type { PersonProfile } from '@student-career/contract/people';
+import type { PersonProfile } from '@student-career/contract/people/relations';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
 import { setFollowing } from '@/api/people';
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
 import { toggleBlock } from '@/features/people/toggleBlock';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
 
 const HALF = { small: true, variant: 'secondary', className: 'flex-1' } as const;
 

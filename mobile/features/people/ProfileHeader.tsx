@@ -1,17 +1,17 @@
-import { countryName } from '@student-career/contract/countries';
-import type { PersonProfile } from '@student-career/contract/people';
+import type { PersonProfile } from '@student-career/contract/people/relations';
+import { countryName } from '@student-career/contract/platform/countries';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import PersonName from '@/common/PersonName';
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
+import Avatar from '@/common/content/Avatar';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
+import AppText from '@/common/text/AppText';
+import PersonName from '@/common/text/PersonName';
 import { interestLabel, ROLE_LABELS } from '@/constants/labels';
 import ProfileButtons from '@/features/people/ProfileButtons';
-import { openOrganisation } from '@/utils/navigation';
-import { dotted, numeral, plural } from '@/utils/words';
+import { openOrganisation } from '@/utils/navigation/routes';
+import { dotted, numeral, plural } from '@/utils/wording/words';
 
 const drawOrganisation = ({ orgId, orgName }: PersonProfile): ReactElement | null =>
   orgId ? (

@@ -1,4 +1,4 @@
-import type { PersonProfile } from '@student-career/contract/people';
+import type { PersonProfile } from '@student-career/contract/people/relations';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -6,17 +6,17 @@ import type { ReactElement } from 'react';
 import { useMe } from '@/api/account';
 import { usePostsBy } from '@/api/community';
 import { usePerson } from '@/api/people';
-import EmptyState from '@/common/EmptyState';
-import IconButton from '@/common/IconButton';
-import ReadView from '@/common/ReadView';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
-import TitleBar from '@/common/TitleBar';
+import IconButton from '@/common/controls/IconButton';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import ReadView from '@/common/states/ReadView';
+import Skeleton from '@/common/states/Skeleton';
 import PostList from '@/features/community/PostList';
 import ProfileHeader from '@/features/people/ProfileHeader';
 import { toggleBlock } from '@/features/people/toggleBlock';
 import ReportSheet from '@/features/reports/ReportSheet';
-import { useMenu } from '@/utils/useMenu';
+import { useMenu } from '@/utils/overlays/useMenu';
 
 const ProfileScreen = (): ReactElement => {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,7 +1,7 @@
 import { setBlocked } from '@/api/people';
-import { confirm } from '@/utils/confirm';
-import { showToast } from '@/utils/toast';
-import { attempt } from '@/utils/useAction';
+import { attempt } from '@/utils/input/useAction';
+import { confirm } from '@/utils/overlays/confirm';
+import { showToast } from '@/utils/overlays/toast';
 
 /** Blocking asks first. Unblocking does not. */
 export const toggleBlock = async (

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { Billing } from '@/api/billing';
 import { buyPremium, manageSubscription, restorePremium, useOffer } from '@/api/plan';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import { successFeedback } from '@/utils/haptics';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
+import Button from '@/common/controls/Button';
+import AppText from '@/common/text/AppText';
+import { successFeedback } from '@/utils/device/haptics';
+import { useAction } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
 
 interface CheckoutProps {
   billing: Billing;

@@ -1,11 +1,11 @@
-import type { Subscription } from '@student-career/contract/plan';
+import type { Subscription } from '@student-career/contract/applying/plan';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Card from '@/common/Card';
-import PremiumBadge from '@/common/PremiumBadge';
-import { longDate } from '@/utils/dates';
+import Card from '@/common/content/Card';
+import PremiumBadge from '@/common/content/PremiumBadge';
+import AppText from '@/common/text/AppText';
+import { longDate } from '@/utils/wording/dates';
 
 const standing = (isPremium: boolean, subscription: Subscription | null): string => {
   if (!subscription) return 'Everything that you need to search, learn and apply.';

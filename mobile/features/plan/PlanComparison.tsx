@@ -1,10 +1,10 @@
-import { FREE_DAILY_APPLICATIONS, PREMIUM_GRANT } from '@student-career/contract/economy';
+import { FREE_DAILY_APPLICATIONS, PREMIUM_GRANT } from '@student-career/contract/applying/economy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Card from '@/common/Card';
-import Icon from '@/common/Icon';
+import Card from '@/common/content/Card';
+import Icon from '@/common/content/Icon';
+import AppText from '@/common/text/AppText';
 
 type Benefit = [name: string, free: string | boolean, premium: string | boolean];
 

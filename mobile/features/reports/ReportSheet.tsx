@@ -1,19 +1,19 @@
-import { text, typed } from '@student-career/contract/fields';
-import { MAX_REASON_LENGTH } from '@student-career/contract/reports';
-import type { ReportTarget } from '@student-career/contract/reports';
+import { MAX_REASON_LENGTH } from '@student-career/contract/console/reports';
+import type { ReportTarget } from '@student-career/contract/console/reports';
+import { text, typed } from '@student-career/contract/platform/fields';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 import type { InferType } from 'yup';
 
 import { fileReport } from '@/api/reports';
-import AppText from '@/common/AppText';
 import ChoiceField from '@/common/form/ChoiceField';
 import FormSheet from '@/common/form/FormSheet';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
+import AppText from '@/common/text/AppText';
 import { OTHER_REASON, REPORT_REASONS } from '@/features/reports/reasons';
-import { confirm } from '@/utils/confirm';
-import { showToast } from '@/utils/toast';
+import { confirm } from '@/utils/overlays/confirm';
+import { showToast } from '@/utils/overlays/toast';
 
 /** Leaves room for the chosen reason, which is sent in front of the details. */
 const MAX_DETAILS_LENGTH = MAX_REASON_LENGTH - 100;

@@ -1,4 +1,4 @@
-import type { ReportTargetType } from '@student-career/contract/reports';
+import type { ReportTargetType } from '@student-career/contract/console/reports';
 
 export const OTHER_REASON = 'Something else';
 

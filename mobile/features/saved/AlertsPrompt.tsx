@@ -2,11 +2,11 @@ import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Notice from '@/common/Notice';
+import Notice from '@/common/content/Notice';
 import { createAccountStore } from '@/stores/createAccountStore';
-import { askToNotify, notificationsAllowed } from '@/utils/notifications';
-import { showToast } from '@/utils/toast';
-import { attempt } from '@/utils/useAction';
+import { askToNotify, notificationsAllowed } from '@/utils/device/notifications';
+import { attempt } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
 
 const useAsked = createAccountStore('deadline-alerts', { asked: false });
 

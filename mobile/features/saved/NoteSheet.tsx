@@ -1,5 +1,5 @@
-import { MAX_NOTE_LENGTH, trackingSchema } from '@student-career/contract/saved';
-import type { SavedListing } from '@student-career/contract/saved';
+import { MAX_NOTE_LENGTH, trackingSchema } from '@student-career/contract/discovery/saved';
+import type { SavedListing } from '@student-career/contract/discovery/saved';
 import type { ReactElement } from 'react';
 
 import { trackListing } from '@/api/saved';

@@ -1,11 +1,11 @@
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 import type { ReactElement } from 'react';
 
-import Avatar from '@/common/Avatar';
-import CheckMark from '@/common/CheckMark';
-import Row from '@/common/Row';
+import Avatar from '@/common/content/Avatar';
+import CheckMark from '@/common/content/CheckMark';
+import Row from '@/common/content/Row';
 import { placeText } from '@/features/listings/wording';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 interface PickRowProps {
   listing: ListingSummary;

@@ -1,22 +1,22 @@
-import { MAX_SIDE_BY_SIDE } from '@student-career/contract/saved';
-import type { SavedGroup, SavedListing } from '@student-career/contract/saved';
+import { MAX_SIDE_BY_SIDE } from '@student-career/contract/discovery/saved';
+import type { SavedGroup, SavedListing } from '@student-career/contract/discovery/saved';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useSavedListings } from '@/api/saved';
-import Button from '@/common/Button';
-import Chip from '@/common/Chip';
-import EmptyState from '@/common/EmptyState';
-import { toggled } from '@/common/options';
-import PagedList from '@/common/PagedList';
+import Button from '@/common/controls/Button';
+import Chip from '@/common/controls/Chip';
+import { toggled } from '@/common/controls/options';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import AlertsPrompt from '@/features/saved/AlertsPrompt';
 import NoteSheet from '@/features/saved/NoteSheet';
 import PickRow from '@/features/saved/PickRow';
 import { hasReminder } from '@/features/saved/reminders';
 import SavedRow from '@/features/saved/SavedRow';
-import { showToast } from '@/utils/toast';
+import { showToast } from '@/utils/overlays/toast';
 
 const EMPTY: Record<SavedGroup, { title: string; message: string }> = {
   all: {

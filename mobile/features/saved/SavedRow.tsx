@@ -1,17 +1,17 @@
-import type { SavedListing } from '@student-career/contract/saved';
+import type { SavedListing } from '@student-career/contract/discovery/saved';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { setSaved, trackListing } from '@/api/saved';
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 import { calendarAction } from '@/features/listings/detail/calendarAction';
 import ListingRow from '@/features/listings/ListingRow';
 import { appliedAction } from '@/features/saved/appliedAction';
 import { canRemind } from '@/features/saved/reminders';
-import { relativeDay } from '@/utils/dates';
-import { attempt } from '@/utils/useAction';
-import { useMenu } from '@/utils/useMenu';
-import { dotted } from '@/utils/words';
+import { attempt } from '@/utils/input/useAction';
+import { useMenu } from '@/utils/overlays/useMenu';
+import { relativeDay } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 interface SavedRowProps {
   listing: SavedListing;

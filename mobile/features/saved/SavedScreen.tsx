@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import IconButton from '@/common/IconButton';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
-import UnderlineTabs from '@/common/UnderlineTabs';
+import IconButton from '@/common/controls/IconButton';
+import UnderlineTabs from '@/common/controls/UnderlineTabs';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
 import SavedList from '@/features/saved/SavedList';
 import SavedUniversities from '@/features/universities/SavedUniversities';
 

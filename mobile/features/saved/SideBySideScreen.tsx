@@ -2,12 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useListing } from '@/api/listings';
-import EmptyState from '@/common/EmptyState';
-import ErrorState from '@/common/ErrorState';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
-import StaleNote from '@/common/StaleNote';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import ErrorState from '@/common/states/ErrorState';
+import Skeleton from '@/common/states/Skeleton';
+import StaleNote from '@/common/states/StaleNote';
 import SideBySideTable from '@/features/saved/SideBySideTable';
 
 const SideBySideScreen = (): ReactElement => {

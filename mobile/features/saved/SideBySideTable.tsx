@@ -1,22 +1,22 @@
-import { totalText } from '@student-career/contract/costs';
-import { howYouFit } from '@student-career/contract/fit';
-import type { Listing } from '@student-career/contract/listings';
+import { totalText } from '@student-career/contract/catalogue/costs';
+import { howYouFit } from '@student-career/contract/catalogue/fit';
+import type { Listing } from '@student-career/contract/catalogue/listings';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useMe } from '@/api/account';
 import { useProgramCosts } from '@/api/listings';
-import AppText from '@/common/AppText';
-import ComparisonTable from '@/common/ComparisonTable';
-import type { ComparedRow } from '@/common/ComparisonTable';
-import Icon from '@/common/Icon';
+import ComparisonTable from '@/common/content/ComparisonTable';
+import type { ComparedRow } from '@/common/content/ComparisonTable';
+import Icon from '@/common/content/Icon';
+import AppText from '@/common/text/AppText';
 import { NOT_STATED } from '@/constants/labels';
 import { FIT_MARKS } from '@/features/listings/detail/FitLines';
 import { FACT_LABELS, keyFact, SEE_NOTE } from '@/features/listings/detail/keyFacts';
 import { openListing } from '@/features/listings/openListing';
 import { answersText } from '@/features/listings/wording';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 const NOT_ITS_KIND = '–';
 

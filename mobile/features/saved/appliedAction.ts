@@ -1,10 +1,10 @@
-import type { ListingSummary } from '@student-career/contract/listings';
-import type { Tracking } from '@student-career/contract/saved';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import type { Tracking } from '@student-career/contract/discovery/saved';
 
 import { trackListing } from '@/api/saved';
-import { showToast } from '@/utils/toast';
-import { attempt } from '@/utils/useAction';
-import type { MenuItem } from '@/utils/useMenu';
+import { attempt } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
+import type { MenuItem } from '@/utils/overlays/useMenu';
 
 export const setAppliedElsewhere = async (id: string, applied: boolean): Promise<void> => {
   await trackListing(id, { appliedAt: applied ? new Date().toISOString() : null });

@@ -1,4 +1,4 @@
-import type { SavedListing } from '@student-career/contract/saved';
+import type { SavedListing } from '@student-career/contract/discovery/saved';
 
 export const canRemind = ({ deadline, status, applied }: SavedListing): boolean =>
   deadline !== null && status === 'open' && !applied;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useReminders } from '@/api/saved';
-import { replaceReminders } from '@/utils/notifications';
+import { replaceReminders } from '@/utils/device/notifications';
 
 /** Schedules on the device what the server will also put in the inbox. Offline, the last set stays. */
 export const useDeadlineReminders = (): void => {

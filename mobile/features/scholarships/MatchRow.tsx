@@ -1,4 +1,4 @@
-import type { ScholarshipMatch } from '@student-career/contract/scholarships';
+import type { ScholarshipMatch } from '@student-career/contract/discovery/scholarships';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 

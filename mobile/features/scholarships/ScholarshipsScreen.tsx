@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useScholarshipMatches } from '@/api/scholarships';
-import EmptyState from '@/common/EmptyState';
-import Notice from '@/common/Notice';
-import PagedList from '@/common/PagedList';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Notice from '@/common/content/Notice';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import MatchRow from '@/features/scholarships/MatchRow';
 
 const ScholarshipsScreen = (): ReactElement => (

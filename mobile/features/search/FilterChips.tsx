@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
-import Chip from '@/common/Chip';
+import Chip from '@/common/controls/Chip';
 import { choicesOf, isChosen } from '@/features/search/filters';
 import type { Choice, Counts } from '@/features/search/filters';
 import { activeFilters } from '@/features/search/search';

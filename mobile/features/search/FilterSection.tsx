@@ -2,14 +2,14 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Chip from '@/common/Chip';
-import SearchField from '@/common/SearchField';
+import Chip from '@/common/controls/Chip';
+import SearchField from '@/common/controls/SearchField';
+import AppText from '@/common/text/AppText';
 import { FILTERS, isChosen } from '@/features/search/filters';
 import type { Choice, Counts } from '@/features/search/filters';
 import type { FilterGroup } from '@/features/search/tabs';
 import type { SearchControl } from '@/features/search/useSearch';
-import { folded, numeral, plural } from '@/utils/words';
+import { folded, numeral, plural } from '@/utils/wording/words';
 
 const SHOWN_AT_FIRST = 6;
 const SHOWN_AT_MOST = 30;

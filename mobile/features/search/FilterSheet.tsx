@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { useMe } from '@/api/account';
 import type { ReadState } from '@/api/readState';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import ReadView from '@/common/ReadView';
-import Row from '@/common/Row';
-import Sheet from '@/common/Sheet';
+import Row from '@/common/content/Row';
+import Button from '@/common/controls/Button';
+import Sheet from '@/common/overlays/Sheet';
+import ReadView from '@/common/states/ReadView';
+import AppText from '@/common/text/AppText';
 import { choicesOf, FILTERS, keepFilters } from '@/features/search/filters';
 import type { Counts } from '@/features/search/filters';
 import FilterSection from '@/features/search/FilterSection';
@@ -16,8 +16,8 @@ import MenuButton from '@/features/search/MenuButton';
 import { activeFilters } from '@/features/search/search';
 import { TABS } from '@/features/search/tabs';
 import type { SearchControl } from '@/features/search/useSearch';
-import { currencyOf } from '@/utils/currency';
-import { plural } from '@/utils/words';
+import { currencyOf } from '@/utils/wording/currency';
+import { plural } from '@/utils/wording/words';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'];
 

@@ -1,14 +1,14 @@
-import type { HiddenItem } from '@student-career/contract/search';
+import type { HiddenItem } from '@student-career/contract/discovery/search';
 import type { ReactElement } from 'react';
 
 import { unhide, useHidden } from '@/api/search';
-import Button from '@/common/Button';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
-import Row from '@/common/Row';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
-import { attempt } from '@/utils/useAction';
+import Row from '@/common/content/Row';
+import Button from '@/common/controls/Button';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
+import { attempt } from '@/utils/input/useAction';
 
 const drawRow = ({ id, type, label }: HiddenItem): ReactElement => (
   <Row

@@ -1,15 +1,15 @@
-import type { SearchCriteria } from '@student-career/contract/search';
+import type { SearchCriteria } from '@student-career/contract/discovery/search';
 import type { ReactElement } from 'react';
 
-import AppText from '@/common/AppText';
-import Icon from '@/common/Icon';
-import Touchable from '@/common/Touchable';
+import Icon from '@/common/content/Icon';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import { choicesOf } from '@/features/search/filters';
 import { rememberQuery } from '@/features/search/recentSearches';
 import { choiceLabels, withCriteria } from '@/features/search/search';
 import { suitsTab, TABS } from '@/features/search/tabs';
 import type { SearchControl } from '@/features/search/useSearch';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 interface ImpliedOfferProps {
   control: SearchControl;

@@ -1,12 +1,12 @@
-import type { ListingSummary } from '@student-career/contract/listings';
-import type { SearchHit, SearchResult } from '@student-career/contract/search';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import type { SearchHit, SearchResult } from '@student-career/contract/discovery/search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ListingResults } from '@/api/search';
-import ListHeading from '@/common/ListHeading';
-import Notice from '@/common/Notice';
-import PagedList from '@/common/PagedList';
+import ListHeading from '@/common/content/ListHeading';
+import Notice from '@/common/content/Notice';
+import PagedList from '@/common/states/PagedList';
 import ListingRow from '@/features/listings/ListingRow';
 import ImpliedOffer from '@/features/search/ImpliedOffer';
 import NoMatches from '@/features/search/NoMatches';
@@ -17,7 +17,7 @@ import { isBlank, searchKey } from '@/features/search/search';
 import { useHiding } from '@/features/search/useHiding';
 import type { HiddenNote } from '@/features/search/useHiding';
 import type { SearchControl } from '@/features/search/useSearch';
-import { plural } from '@/utils/words';
+import { plural } from '@/utils/wording/words';
 
 const ROW_HEIGHT = 118;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import AppText from '@/common/AppText';
-import Icon from '@/common/Icon';
-import type { Option } from '@/common/options';
-import Touchable from '@/common/Touchable';
-import { useMenu } from '@/utils/useMenu';
+import Icon from '@/common/content/Icon';
+import type { Option } from '@/common/controls/options';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
+import { useMenu } from '@/utils/overlays/useMenu';
 
 interface MenuButtonProps<Value extends string> {
   title: string;

@@ -1,15 +1,15 @@
-import type { SearchResult } from '@student-career/contract/search';
+import type { SearchResult } from '@student-career/contract/discovery/search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Button from '@/common/Button';
-import EmptyState from '@/common/EmptyState';
+import Button from '@/common/controls/Button';
+import EmptyState from '@/common/states/EmptyState';
 import { choicesOf } from '@/features/search/filters';
 import type { Filter, SearchTab } from '@/features/search/filters';
 import { activeFilters, isBlank } from '@/features/search/search';
 import { TABS } from '@/features/search/tabs';
 import type { SearchControl } from '@/features/search/useSearch';
-import { plural } from '@/utils/words';
+import { plural } from '@/utils/wording/words';
 
 interface NoMatchesProps {
   control: SearchControl;

@@ -1,9 +1,9 @@
-import { MAX_QUERY_LENGTH } from '@student-career/contract/search';
+import { MAX_QUERY_LENGTH } from '@student-career/contract/discovery/search';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import SearchField from '@/common/SearchField';
+import SearchField from '@/common/controls/SearchField';
 import { TABS } from '@/features/search/tabs';
 import type { SearchControl } from '@/features/search/useSearch';
 

@@ -1,11 +1,11 @@
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useScholarshipMatches } from '@/api/scholarships';
-import Button from '@/common/Button';
-import ListHeading from '@/common/ListHeading';
+import ListHeading from '@/common/content/ListHeading';
+import Button from '@/common/controls/Button';
 import MatchRow from '@/features/scholarships/MatchRow';
 
 const SHOWN_AT_FIRST = 3;

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 import MenuButton from '@/features/search/MenuButton';
 import { SORT_LABELS, TABS } from '@/features/search/tabs';
 import type { SearchControl } from '@/features/search/useSearch';
-import { useLargeText } from '@/utils/largeText';
-import { useDebounced } from '@/utils/useDebounced';
+import { useLargeText } from '@/utils/device/largeText';
+import { useDebounced } from '@/utils/input/useDebounced';
 
 const SLOW_AFTER_MS = 400;
 

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { addSavedSearch, useSavedSearches } from '@/api/savedSearches';
-import AppText from '@/common/AppText';
-import Touchable from '@/common/Touchable';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import { choicesOf } from '@/features/search/filters';
 import { activeFilters, isBlank, searchKey, toCriteria, withCriteria } from '@/features/search/search';
 import { TABS } from '@/features/search/tabs';
 import type { SearchControl } from '@/features/search/useSearch';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
-import { dotted } from '@/utils/words';
+import { useAction } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
+import { dotted } from '@/utils/wording/words';
 
 const MAX_NAME_LENGTH = 300;
 

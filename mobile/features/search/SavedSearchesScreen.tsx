@@ -1,19 +1,19 @@
-import type { SavedSearch } from '@student-career/contract/saved-searches';
+import type { SavedSearch } from '@student-career/contract/discovery/saved-searches';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { addSavedSearch, removeSavedSearch, resetNewCount, useSavedSearches } from '@/api/savedSearches';
-import EmptyState from '@/common/EmptyState';
-import IconButton from '@/common/IconButton';
-import PagedList from '@/common/PagedList';
-import Row from '@/common/Row';
-import Screen from '@/common/Screen';
-import Tag from '@/common/Tag';
-import TitleBar from '@/common/TitleBar';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
+import IconButton from '@/common/controls/IconButton';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import { openSearch } from '@/features/search/openSearch';
 import { withCriteria } from '@/features/search/search';
-import { showToast } from '@/utils/toast';
-import { attempt } from '@/utils/useAction';
+import { attempt } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
 
 const open = ({ id, criteria, newCount }: SavedSearch): void => {
   if (newCount > 0) attempt(() => resetNewCount(id));

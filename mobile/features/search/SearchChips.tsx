@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import Chip from '@/common/Chip';
-import ChipStrip from '@/common/ChipStrip';
+import Chip from '@/common/controls/Chip';
+import ChipStrip from '@/common/controls/ChipStrip';
 import FilterChips from '@/features/search/FilterChips';
 import { choicesOf } from '@/features/search/filters';
 import type { Counts } from '@/features/search/filters';
 import { activeFilters } from '@/features/search/search';
 import type { SearchControl } from '@/features/search/useSearch';
 import { useSuggestionChips } from '@/features/search/useSuggestionChips';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 interface SearchChipsProps {
   control: SearchControl;

@@ -3,8 +3,8 @@ import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import BellButton from '@/common/BellButton';
-import IconButton from '@/common/IconButton';
+import IconButton from '@/common/controls/IconButton';
+import BellButton from '@/common/frame/BellButton';
 import { openListing } from '@/features/listings/openListing';
 import type { SearchTab } from '@/features/search/filters';
 import FilterSheet from '@/features/search/FilterSheet';
@@ -16,9 +16,9 @@ import SearchTabs from '@/features/search/SearchTabs';
 import UniversityList from '@/features/search/UniversityList';
 import { useResults } from '@/features/search/useResults';
 import type { SearchControl } from '@/features/search/useSearch';
-import { openOrganisation } from '@/utils/navigation';
-import { useIsWide } from '@/utils/useIsWide';
-import { useSteady } from '@/utils/useSteady';
+import { useIsWide } from '@/utils/device/useIsWide';
+import { useSteady } from '@/utils/input/useSteady';
+import { openOrganisation } from '@/utils/navigation/routes';
 
 const ACTIONS = (
   <>

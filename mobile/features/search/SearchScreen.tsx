@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import EmptyState from '@/common/EmptyState';
-import Screen from '@/common/Screen';
-import SplitView from '@/common/SplitView';
+import Screen from '@/common/frame/Screen';
+import SplitView from '@/common/frame/SplitView';
+import EmptyState from '@/common/states/EmptyState';
 import ListingDetail from '@/features/listings/ListingDetail';
 import SearchPane from '@/features/search/SearchPane';
 import { useSearch } from '@/features/search/useSearch';
 import OrganisationPage from '@/features/universities/OrganisationPage';
-import { useIsWide } from '@/utils/useIsWide';
+import { useIsWide } from '@/utils/device/useIsWide';
 
 /** All five tabs fit, since a mouse cannot drag them into view. */
 const LIST_WIDTH = 490;

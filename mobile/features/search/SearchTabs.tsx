@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 
-import UnderlineTabs from '@/common/UnderlineTabs';
+import UnderlineTabs from '@/common/controls/UnderlineTabs';
 import type { SearchTab } from '@/features/search/filters';
 import { TABS } from '@/features/search/tabs';
 

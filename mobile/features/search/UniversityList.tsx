@@ -1,15 +1,15 @@
-import type { OrganisationSummary } from '@student-career/contract/organisations';
+import type { OrganisationSummary } from '@student-career/contract/discovery/organisations';
 import type { ReactElement } from 'react';
 
 import type { UniversityResults } from '@/api/universities';
-import PagedList from '@/common/PagedList';
+import PagedList from '@/common/states/PagedList';
 import NoMatches from '@/features/search/NoMatches';
 import ResultLine from '@/features/search/ResultLine';
 import { searchKey } from '@/features/search/search';
 import type { SearchControl } from '@/features/search/useSearch';
 import CompareBar from '@/features/universities/CompareBar';
 import UniversityRow from '@/features/universities/UniversityRow';
-import { plural } from '@/utils/words';
+import { plural } from '@/utils/wording/words';
 
 interface UniversityListProps {
   control: SearchControl;

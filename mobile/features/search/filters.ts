@@ -1,8 +1,8 @@
-import { countryName } from '@student-career/contract/countries';
-import type { ListingKind } from '@student-career/contract/listings';
-import { formatAmount } from '@student-career/contract/money';
-import type { FilterName, ValueCount } from '@student-career/contract/search';
-import { SUBJECT_LABELS } from '@student-career/contract/subjects';
+import type { ListingKind } from '@student-career/contract/catalogue/listings';
+import { formatAmount } from '@student-career/contract/catalogue/money';
+import { SUBJECT_LABELS } from '@student-career/contract/catalogue/subjects';
+import type { FilterName, ValueCount } from '@student-career/contract/discovery/search';
+import { countryName } from '@student-career/contract/platform/countries';
 
 import {
   BASIS_LABELS,
@@ -12,8 +12,8 @@ import {
   WORK_MODE_LABELS,
 } from '@/features/listings/labels';
 import { durationText } from '@/features/listings/wording';
-import { monthName } from '@/utils/dates';
-import { numeral, plural } from '@/utils/words';
+import { monthName } from '@/utils/wording/dates';
+import { numeral, plural } from '@/utils/wording/words';
 
 export type SearchTab = ListingKind | 'university';
 export type Filter = Exclude<FilterName, 'kind'> | 'maxRanking';

@@ -1,5 +1,5 @@
 import { createAccountStore } from '@/stores/createAccountStore';
-import { folded } from '@/utils/words';
+import { folded } from '@/utils/wording/words';
 
 const KEPT = 8;
 

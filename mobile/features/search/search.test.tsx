@@ -1,11 +1,11 @@
-import { BLANK_LISTING } from '@student-career/contract/listings';
-import { listSavedSearches, markSearchSeen } from '@student-career/contract/saved-searches';
-import { listScholarshipMatches } from '@student-career/contract/scholarships';
-import { searchListings, suggestSearches } from '@student-career/contract/search';
+import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
+import { listSavedSearches, markSearchSeen } from '@student-career/contract/discovery/saved-searches';
+import { listScholarshipMatches } from '@student-career/contract/discovery/scholarships';
+import { searchListings, suggestSearches } from '@student-career/contract/discovery/search';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
-import { plainText } from '@/common/markdown/plainText';
+import { plainText } from '@/common/text/markdown/plainText';
 import { dateNote, rowTags } from '@/features/listings/tags';
 import { placeSeenFrom, termsText } from '@/features/listings/wording';
 import { fromAddress, toAddress, toCriteria, withCriteria } from '@/features/search/search';

@@ -1,9 +1,9 @@
-import { universityCriteriaSchema } from '@student-career/contract/organisations';
-import type { UniversityCriteria } from '@student-career/contract/organisations';
-import { criteriaSchema, MAX_QUERY_LENGTH } from '@student-career/contract/search';
-import type { SearchCriteria } from '@student-career/contract/search';
+import { universityCriteriaSchema } from '@student-career/contract/discovery/organisations';
+import type { UniversityCriteria } from '@student-career/contract/discovery/organisations';
+import { criteriaSchema, MAX_QUERY_LENGTH } from '@student-career/contract/discovery/search';
+import type { SearchCriteria } from '@student-career/contract/discovery/search';
 
-import { toggled } from '@/common/options';
+import { toggled } from '@/common/controls/options';
 import { choicesOf, FILTERS, hasMoneyLimit, isChosen, keepFilters } from '@/features/search/filters';
 import type { Choice, Chosen, Filter, SearchTab } from '@/features/search/filters';
 import { suitsTab, TABS } from '@/features/search/tabs';

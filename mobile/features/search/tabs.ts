@@ -1,5 +1,5 @@
-import type { UniversitySort } from '@student-career/contract/organisations';
-import type { SearchSort } from '@student-career/contract/search';
+import type { UniversitySort } from '@student-career/contract/discovery/organisations';
+import type { SearchSort } from '@student-career/contract/discovery/search';
 
 import { KIND_LABELS } from '@/features/listings/labels';
 import type { Choice, Filter, SearchTab } from '@/features/search/filters';

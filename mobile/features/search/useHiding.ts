@@ -1,12 +1,12 @@
-import type { ListingSummary } from '@student-career/contract/listings';
-import type { SearchHit } from '@student-career/contract/search';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import type { SearchHit } from '@student-career/contract/discovery/search';
 import { useMemo, useState } from 'react';
 
 import { hide, unhide } from '@/api/search';
-import { openOrganisation } from '@/utils/navigation';
-import { attempt } from '@/utils/useAction';
-import { useMenu } from '@/utils/useMenu';
-import { useSteady } from '@/utils/useSteady';
+import { attempt } from '@/utils/input/useAction';
+import { useSteady } from '@/utils/input/useSteady';
+import { openOrganisation } from '@/utils/navigation/routes';
+import { useMenu } from '@/utils/overlays/useMenu';
 
 /** Stands where a hidden row was. Unlike a toast it waits, so a keyboard or a screen reader can reach Undo. */
 export interface HiddenNote {

@@ -1,5 +1,5 @@
-import type { UniversitySort } from '@student-career/contract/organisations';
-import type { SearchSort } from '@student-career/contract/search';
+import type { UniversitySort } from '@student-career/contract/discovery/organisations';
+import type { SearchSort } from '@student-career/contract/discovery/search';
 import { useEffect, useMemo, useRef } from 'react';
 
 import { forgetSearch, useListingSearch } from '@/api/search';

@@ -8,8 +8,8 @@ import { FILTERS, hasMoneyLimit } from '@/features/search/filters';
 import type { Choice } from '@/features/search/filters';
 import { fromAddress, toAddress, withToggled } from '@/features/search/search';
 import type { Address, Search } from '@/features/search/search';
-import { currencyOf } from '@/utils/currency';
-import { useSteady } from '@/utils/useSteady';
+import { useSteady } from '@/utils/input/useSteady';
+import { currencyOf } from '@/utils/wording/currency';
 
 /** A new address draws every navigator again, and Safari allows only some a second. */
 const ADDRESS_PAUSE_MS = 600;

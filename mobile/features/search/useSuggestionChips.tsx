@@ -1,13 +1,13 @@
-import type { Suggestion } from '@student-career/contract/search';
+import type { Suggestion } from '@student-career/contract/discovery/search';
 import type { ReactElement } from 'react';
 
 import { useSuggestions } from '@/api/search';
-import Chip from '@/common/Chip';
-import type { IconName } from '@/common/Icon';
+import type { IconName } from '@/common/content/Icon';
+import Chip from '@/common/controls/Chip';
 import { forgetQueries, rememberQuery, useRecentSearches } from '@/features/search/recentSearches';
 import { withCriteria } from '@/features/search/search';
 import type { SearchControl } from '@/features/search/useSearch';
-import { folded, plural } from '@/utils/words';
+import { folded, plural } from '@/utils/wording/words';
 
 const ICONS: Record<Suggestion['type'], IconName> = {
   title: 'search',

@@ -1,12 +1,12 @@
-import type { Contact } from '@student-career/contract/people';
+import type { Contact } from '@student-career/contract/people/relations';
 import type { ReactElement } from 'react';
 
 import { useBlocked } from '@/api/people';
-import Button from '@/common/Button';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Button from '@/common/controls/Button';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import PersonRow from '@/features/people/PersonRow';
 import { toggleBlock } from '@/features/people/toggleBlock';
 

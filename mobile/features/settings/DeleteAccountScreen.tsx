@@ -1,18 +1,18 @@
-import { DELETE_WORD, deletionSchema } from '@student-career/contract/privacy';
+import { DELETE_WORD, deletionSchema } from '@student-career/contract/people/privacy';
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
 import { deleteAccount } from '@/api/privacy';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
+import Notice from '@/common/content/Notice';
+import Button from '@/common/controls/Button';
 import FormError from '@/common/form/FormError';
 import KeyboardScreen from '@/common/form/KeyboardScreen';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
 import { useSubmit } from '@/common/form/useSubmit';
-import Notice from '@/common/Notice';
-import TitleBar from '@/common/TitleBar';
-import { showToast } from '@/utils/toast';
+import TitleBar from '@/common/frame/TitleBar';
+import AppText from '@/common/text/AppText';
+import { showToast } from '@/utils/overlays/toast';
 
 const DeleteAccountScreen = (): ReactElement => {
   const { plan, verified } = useMe();

@@ -2,11 +2,11 @@ import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import Notice from '@/common/Notice';
-import SwitchRow from '@/common/SwitchRow';
-import { onForeground } from '@/utils/foreground';
-import { openPermissionSettings } from '@/utils/links';
-import { askToNotify, notificationsAllowed, silenceNotifications } from '@/utils/notifications';
+import Notice from '@/common/content/Notice';
+import SwitchRow from '@/common/controls/SwitchRow';
+import { onForeground } from '@/utils/device/foreground';
+import { openPermissionSettings } from '@/utils/device/links';
+import { askToNotify, notificationsAllowed, silenceNotifications } from '@/utils/device/notifications';
 
 const IN_BROWSER = Platform.OS === 'web';
 

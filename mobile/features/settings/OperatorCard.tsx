@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useOperator } from '@/api/privacy';
-import Card from '@/common/Card';
-import Row from '@/common/Row';
-import { openLink } from '@/utils/links';
+import Card from '@/common/content/Card';
+import Row from '@/common/content/Row';
+import { openLink } from '@/utils/device/links';
 
 /** Shows whatever the server's operator has set, and nothing if they have set none. */
 const OperatorCard = (): ReactElement | null => {

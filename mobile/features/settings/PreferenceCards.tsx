@@ -1,15 +1,15 @@
-import type { Preferences } from '@student-career/contract/accounts';
+import type { Preferences } from '@student-career/contract/people/accounts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { savePreferences, useMe } from '@/api/account';
-import Card from '@/common/Card';
-import { optionsFrom } from '@/common/options';
-import Row from '@/common/Row';
-import SwitchRow from '@/common/SwitchRow';
+import Card from '@/common/content/Card';
+import Row from '@/common/content/Row';
+import { optionsFrom } from '@/common/controls/options';
+import SwitchRow from '@/common/controls/SwitchRow';
 import DeviceAlertsRow from '@/features/settings/DeviceAlertsRow';
-import { attempt } from '@/utils/useAction';
-import { useMenu } from '@/utils/useMenu';
+import { attempt } from '@/utils/input/useAction';
+import { useMenu } from '@/utils/overlays/useMenu';
 
 const GROUP_INVITES: Record<Preferences['groupInvites'], string> = {
   anyone: 'Anyone',

@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 import { useMe, usePreferences } from '@/api/account';
 import { signOut } from '@/api/auth';
 import { downloadMyData } from '@/api/privacy';
-import Card from '@/common/Card';
-import ReadView from '@/common/ReadView';
-import Row from '@/common/Row';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
-import ThemePicker from '@/common/ThemePicker';
-import TitleBar from '@/common/TitleBar';
+import Card from '@/common/content/Card';
+import Row from '@/common/content/Row';
+import ThemePicker from '@/common/controls/ThemePicker';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import ReadView from '@/common/states/ReadView';
+import Skeleton from '@/common/states/Skeleton';
 import OperatorCard from '@/features/settings/OperatorCard';
 import PreferenceCards from '@/features/settings/PreferenceCards';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
 
 const SettingsScreen = (): ReactElement => {
   const { email } = useMe();

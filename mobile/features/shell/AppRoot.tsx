@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useConnectionWatch } from '@/api/connection';
-import ToastHost from '@/common/ToastHost';
+import ToastHost from '@/common/overlays/ToastHost';
 import DialogProvider from '@/features/shell/DialogProvider';
 import Themed from '@/features/shell/Themed';
 import { useStartUp } from '@/features/shell/useStartUp';

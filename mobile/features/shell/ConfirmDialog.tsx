@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import ModalLayer from '@/common/ModalLayer';
+import Button from '@/common/controls/Button';
+import ModalLayer from '@/common/overlays/ModalLayer';
+import AppText from '@/common/text/AppText';
 import { useDialogs } from '@/stores/dialogs';
 
 /** Shows `confirm`'s question in a browser. Phones use the system's alert. */

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
-import EmptyState from '@/common/EmptyState';
+import EmptyState from '@/common/states/EmptyState';
 import Themed from '@/features/shell/Themed';
 
 const CrashScreen = ({ error, retry }: ErrorBoundaryProps): ReactElement => {

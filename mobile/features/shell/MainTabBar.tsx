@@ -2,13 +2,13 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import CountBadge from '@/common/CountBadge';
-import Icon from '@/common/Icon';
-import Touchable from '@/common/Touchable';
+import CountBadge from '@/common/content/CountBadge';
+import Icon from '@/common/content/Icon';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import { useTabBadges } from '@/stores/tabBadges';
-import { tapFeedback } from '@/utils/haptics';
-import { usePageTitle } from '@/utils/usePageTitle';
+import { tapFeedback } from '@/utils/device/haptics';
+import { usePageTitle } from '@/utils/navigation/usePageTitle';
 
 /** `ground` is the colour of the tab's screen, which shows around the bar's rounded corners. */
 export const TABS = [

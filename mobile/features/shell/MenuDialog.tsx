@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Backdrop from '@/common/Backdrop';
-import ModalLayer from '@/common/ModalLayer';
-import Row from '@/common/Row';
+import Row from '@/common/content/Row';
+import Backdrop from '@/common/overlays/Backdrop';
+import ModalLayer from '@/common/overlays/ModalLayer';
+import AppText from '@/common/text/AppText';
 import { SHEET_MAX_WIDTH } from '@/constants/layout';
 import { useDialogs } from '@/stores/dialogs';
 

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import { cssVariables, PALETTES } from '@/constants/colors';
 import { useScheme, useThemeChoice } from '@/stores/theme';
-import { LargeText, useLargeTextSetting } from '@/utils/largeText';
-import { applySystemTheme } from '@/utils/systemTheme';
+import { LargeText, useLargeTextSetting } from '@/utils/device/largeText';
+import { applySystemTheme } from '@/utils/device/systemTheme';
 
 const VARIABLES = { light: vars(cssVariables('light')), dark: vars(cssVariables('dark')) };
 

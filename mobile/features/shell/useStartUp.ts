@@ -7,8 +7,8 @@ import { FONT_FILES } from '@/constants/fonts';
 import { useReturnTo } from '@/features/shell/returnTo';
 import { restoreSession } from '@/stores/session';
 import { useThemeChoice } from '@/stores/theme';
-import { bindControlKeys } from '@/utils/controlKeys';
-import { keepAppForOffline } from '@/utils/offlineShell';
+import { bindControlKeys } from '@/utils/input/controlKeys';
+import { keepAppForOffline } from '@/utils/network/offlineShell';
 
 void preventAutoHideAsync();
 bindControlKeys();

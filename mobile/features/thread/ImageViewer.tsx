@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AppText from '@/common/AppText';
-import IconButton from '@/common/IconButton';
-import MediaImage from '@/common/MediaImage';
-import ModalLayer from '@/common/ModalLayer';
+import MediaImage from '@/common/content/MediaImage';
+import IconButton from '@/common/controls/IconButton';
+import ModalLayer from '@/common/overlays/ModalLayer';
+import AppText from '@/common/text/AppText';
 
 interface ImageViewerProps {
   url: string;

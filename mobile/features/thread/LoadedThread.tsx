@@ -1,12 +1,12 @@
-import type { Conversation } from '@student-career/contract/chat';
-import type { Thread } from '@student-career/contract/chat-sync/types';
+import type { Thread } from '@student-career/chat-sync/types';
+import type { Conversation } from '@student-career/contract/chat/conversations';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { useMe } from '@/api/account';
 import { useChat } from '@/api/chatEngine';
-import Screen from '@/common/Screen';
+import Screen from '@/common/frame/Screen';
 import Overlays from '@/features/thread/actions/Overlays';
 import { LiveListings, useLiveListings } from '@/features/thread/bubble/liveListings';
 import Composer from '@/features/thread/composer/Composer';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import IconButton from '@/common/IconButton';
-import Touchable from '@/common/Touchable';
+import Avatar from '@/common/content/Avatar';
+import IconButton from '@/common/controls/IconButton';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import { openConversation } from '@/features/messages/openConversation';
 import { hideBanner, useBanner } from '@/features/thread/alerts';
 

@@ -1,12 +1,12 @@
-import { previewOf } from '@student-career/contract/chat-rules';
+import { previewOf } from '@student-career/contract/chat/rules';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePinnedMessages } from '@/api/messages';
-import AppText from '@/common/AppText';
-import Icon from '@/common/Icon';
-import Touchable from '@/common/Touchable';
+import Icon from '@/common/content/Icon';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import { useThreadScope } from '@/features/thread/threadContext';
 
 /** Shows the newest pinned message. Each press goes to the one shown, and moves on to the next. */

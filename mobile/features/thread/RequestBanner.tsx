@@ -1,15 +1,15 @@
-import type { Conversation } from '@student-career/contract/chat';
-import { peerOf } from '@student-career/contract/chat-rules';
+import type { Conversation } from '@student-career/contract/chat/conversations';
+import { peerOf } from '@student-career/contract/chat/rules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { chatEngine } from '@/api/chatEngine';
 import { acceptConversation, removeMember } from '@/api/conversations';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
+import AppText from '@/common/text/AppText';
 import { toggleBlock } from '@/features/people/toggleBlock';
 import { useThreadScope } from '@/features/thread/threadContext';
-import { attempt, useAction } from '@/utils/useAction';
+import { attempt, useAction } from '@/utils/input/useAction';
 
 interface RequestBannerProps {
   conversation: Conversation;

@@ -1,13 +1,13 @@
-import type { SharedApplication } from '@student-career/contract/chat';
+import type { SharedApplication } from '@student-career/contract/chat/conversations';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Icon from '@/common/Icon';
-import Tag from '@/common/Tag';
-import Touchable from '@/common/Touchable';
+import Icon from '@/common/content/Icon';
+import Tag from '@/common/content/Tag';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import { STATUS_TAGS } from '@/features/applications/wording';
 import { useThreadScope } from '@/features/thread/threadContext';
 

@@ -3,14 +3,14 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import type { ReactElement } from 'react';
 
 import { chatEngine, useChat } from '@/api/chatEngine';
-import EmptyState from '@/common/EmptyState';
-import ErrorState from '@/common/ErrorState';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import ErrorState from '@/common/states/ErrorState';
+import Skeleton from '@/common/states/Skeleton';
 import { markInView } from '@/features/thread/alerts';
 import LoadedThread from '@/features/thread/LoadedThread';
-import { goBack } from '@/utils/navigation';
+import { goBack } from '@/utils/navigation/routes';
 
 export interface ThreadProps {
   conversationId: string;

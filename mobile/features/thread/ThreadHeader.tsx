@@ -1,18 +1,18 @@
-import type { Conversation } from '@student-career/contract/chat';
-import { peerOf } from '@student-career/contract/chat-rules';
+import type { Conversation } from '@student-career/contract/chat/conversations';
+import { peerOf } from '@student-career/contract/chat/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import IconButton from '@/common/IconButton';
-import TitleBar from '@/common/TitleBar';
-import VerifiedBadge from '@/common/VerifiedBadge';
+import VerifiedBadge from '@/common/content/VerifiedBadge';
+import IconButton from '@/common/controls/IconButton';
+import TitleBar from '@/common/frame/TitleBar';
+import AppText from '@/common/text/AppText';
 import { conversationActions } from '@/features/messages/conversationActions';
 import { interviewable } from '@/features/thread/interview/proposalForm';
 import { useThreadScope } from '@/features/thread/threadContext';
-import { openPerson } from '@/utils/navigation';
-import { useMenu } from '@/utils/useMenu';
+import { openPerson } from '@/utils/navigation/routes';
+import { useMenu } from '@/utils/overlays/useMenu';
 
 interface ThreadHeaderProps {
   conversation: Conversation;

@@ -1,11 +1,11 @@
-import type { Conversation } from '@student-career/contract/chat';
-import type { Message } from '@student-career/contract/chat-messages';
+import type { Conversation } from '@student-career/contract/chat/conversations';
+import type { Message } from '@student-career/contract/chat/messages';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { withAuthor } from '@/features/thread/wording';
-import { onAccountChange } from '@/utils/accountStorage';
-import { notifyNow } from '@/utils/notifications';
+import { notifyNow } from '@/utils/device/notifications';
+import { onAccountChange } from '@/utils/storage/accountStorage';
 
 interface Banner {
   conversationId: string;

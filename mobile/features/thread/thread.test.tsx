@@ -1,12 +1,12 @@
-import { getBadge, getConversation, listConversations } from '@student-career/contract/chat';
+import { getBadge, getConversation, listConversations } from '@student-career/contract/chat/conversations';
 import {
   editMessage,
   getHistory,
   listMessages,
   listShared,
   reactToMessage,
-} from '@student-career/contract/chat-messages';
-import { createReport } from '@student-career/contract/reports';
+} from '@student-career/contract/chat/messages';
+import { createReport } from '@student-career/contract/console/reports';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import fc from 'fast-check';
@@ -14,16 +14,16 @@ import { AppState } from 'react-native';
 
 import { chatEngine } from '@/api/chatEngine';
 import { directionOf, mentionsIn, spansOf } from '@/features/thread/bubble/spans';
+import { proposalFormSchema, toProposal } from '@/features/thread/interview/proposalForm';
 import { newestInView } from '@/features/thread/list/geometry';
 import { buildRows } from '@/features/thread/list/rows';
-import { proposalFormSchema, toProposal } from '@/features/thread/interview/proposalForm';
 import { answer, pageWith } from '@/testing/cannedServer';
 import { press, type } from '@/testing/gestures';
 import { aUser, renderApp } from '@/testing/renderApp';
-import { clockTime } from '@/utils/dates';
-import { sendFile } from '@/utils/sendFile';
+import { sendFile } from '@/utils/network/sendFile';
+import { clockTime } from '@/utils/wording/dates';
 
-jest.mock('@/utils/sendFile');
+jest.mock('@/utils/network/sendFile');
 
 const uuid = (number: number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 const GROUP = uuid(100);

@@ -1,4 +1,4 @@
-import type { Message } from '@student-career/contract/chat-messages';
+import type { Message } from '@student-career/contract/chat/messages';
 import { createContext, use } from 'react';
 
 /** What lies over the thread. Messages are named by their row's key, so that a sheet follows their changes. */

@@ -1,8 +1,8 @@
-import type { Conversation } from '@student-career/contract/chat';
-import type { Message } from '@student-career/contract/chat-messages';
-import { DELETED_USER, deliveryOf, describeLine, previewOf } from '@student-career/contract/chat-rules';
+import type { Conversation } from '@student-career/contract/chat/conversations';
+import type { Message } from '@student-career/contract/chat/messages';
+import { DELETED_USER, deliveryOf, describeLine, previewOf } from '@student-career/contract/chat/rules';
 
-import { deviceTimeZone } from '@/utils/dates';
+import { deviceTimeZone } from '@/utils/wording/dates';
 
 export const firstName = (name: string): string =>
   name === DELETED_USER ? name : (name.split(' ')[0] ?? name);

@@ -1,9 +1,9 @@
-import { MAX_COMPARED } from '@student-career/contract/organisations';
+import { MAX_COMPARED } from '@student-career/contract/discovery/organisations';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Avatar from '@/common/Avatar';
-import Button from '@/common/Button';
+import Avatar from '@/common/content/Avatar';
+import Button from '@/common/controls/Button';
 import { showCompare, useCompared } from '@/features/universities/compared';
 
 /** Under a list of universities, once any is in Compare. */

@@ -1,20 +1,20 @@
-import { MAX_COMPARED } from '@student-career/contract/organisations';
-import type { Organisation } from '@student-career/contract/organisations';
+import { MAX_COMPARED } from '@student-career/contract/discovery/organisations';
+import type { Organisation } from '@student-career/contract/discovery/organisations';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useOrganisation } from '@/api/universities';
-import Button from '@/common/Button';
-import ComparisonTable from '@/common/ComparisonTable';
-import EmptyState from '@/common/EmptyState';
-import { plainText } from '@/common/markdown/plainText';
-import Notice from '@/common/Notice';
-import Screen from '@/common/Screen';
-import StaleNote from '@/common/StaleNote';
-import TitleBar from '@/common/TitleBar';
+import ComparisonTable from '@/common/content/ComparisonTable';
+import Notice from '@/common/content/Notice';
+import Button from '@/common/controls/Button';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import StaleNote from '@/common/states/StaleNote';
+import { plainText } from '@/common/text/markdown/plainText';
 import { toggleCompared, useCompared } from '@/features/universities/compared';
 import { addressText, UNIVERSITY_FACTS } from '@/features/universities/wording';
-import { openOrganisation } from '@/utils/navigation';
+import { openOrganisation } from '@/utils/navigation/routes';
 
 const ROWS: { label: string; read: (university: Organisation) => string | null; long?: true }[] = [
   { label: 'Place', read: (university) => addressText(university) || null },

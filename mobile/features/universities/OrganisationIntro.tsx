@@ -1,20 +1,20 @@
-import type { Organisation } from '@student-career/contract/organisations';
+import type { Organisation } from '@student-career/contract/discovery/organisations';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import Markdown from '@/common/markdown/Markdown';
-import MediaImage from '@/common/MediaImage';
-import Notice from '@/common/Notice';
-import Section from '@/common/Section';
-import Tag from '@/common/Tag';
-import TextLink from '@/common/TextLink';
+import Avatar from '@/common/content/Avatar';
+import MediaImage from '@/common/content/MediaImage';
+import Notice from '@/common/content/Notice';
+import Section from '@/common/content/Section';
+import Tag from '@/common/content/Tag';
+import AppText from '@/common/text/AppText';
+import Markdown from '@/common/text/markdown/Markdown';
+import TextLink from '@/common/text/TextLink';
 import { NOT_STATED } from '@/constants/labels';
 import { answersText } from '@/features/listings/wording';
 import OwnerCard from '@/features/universities/OwnerCard';
 import { addressText, UNIVERSITY_FACTS } from '@/features/universities/wording';
-import { useLargeText } from '@/utils/largeText';
+import { useLargeText } from '@/utils/device/largeText';
 
 const OWNERS_SHOWN = 3;
 

@@ -1,15 +1,15 @@
-import type { ListingKind } from '@student-career/contract/listings';
+import type { ListingKind } from '@student-career/contract/catalogue/listings';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useListingSearch } from '@/api/search';
-import AppText from '@/common/AppText';
-import Chip from '@/common/Chip';
-import ChipStrip from '@/common/ChipStrip';
-import PagedList from '@/common/PagedList';
+import Chip from '@/common/controls/Chip';
+import ChipStrip from '@/common/controls/ChipStrip';
+import PagedList from '@/common/states/PagedList';
+import AppText from '@/common/text/AppText';
 import { KIND_LABELS } from '@/features/listings/labels';
 import ListingRow from '@/features/listings/ListingRow';
-import { dotted, numeral } from '@/utils/words';
+import { dotted, numeral } from '@/utils/wording/words';
 
 interface OrganisationListingsProps {
   orgId: string;

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useOrganisation } from '@/api/universities';
-import IconButton from '@/common/IconButton';
-import ReadView from '@/common/ReadView';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import IconButton from '@/common/controls/IconButton';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import ReadView from '@/common/states/ReadView';
 import OrganisationIntro from '@/features/universities/OrganisationIntro';
 import OrganisationListings from '@/features/universities/OrganisationListings';
 import SaveUniversityButton from '@/features/universities/SaveUniversityButton';
 import UniversityActions from '@/features/universities/UniversityActions';
-import { shareRoute } from '@/utils/links';
+import { shareRoute } from '@/utils/device/links';
 
 interface OrganisationPageProps {
   id: string;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { usePostsBy } from '@/api/community';
 import { usePerson } from '@/api/people';
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import Card from '@/common/Card';
-import Row from '@/common/Row';
-import { openPerson } from '@/utils/navigation';
-import { dotted } from '@/utils/words';
+import Avatar from '@/common/content/Avatar';
+import Card from '@/common/content/Card';
+import Row from '@/common/content/Row';
+import AppText from '@/common/text/AppText';
+import { openPerson } from '@/utils/navigation/routes';
+import { dotted } from '@/utils/wording/words';
 
 interface OwnerCardProps {
   id: string;

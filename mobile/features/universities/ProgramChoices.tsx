@@ -1,18 +1,18 @@
-import type { ListingSummary } from '@student-career/contract/listings';
-import { MAX_QUERY_LENGTH } from '@student-career/contract/search';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import { MAX_QUERY_LENGTH } from '@student-career/contract/discovery/search';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useListingSearch } from '@/api/search';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import ReadView from '@/common/ReadView';
-import Row from '@/common/Row';
-import SearchField from '@/common/SearchField';
-import Tag from '@/common/Tag';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
+import Button from '@/common/controls/Button';
+import SearchField from '@/common/controls/SearchField';
+import ReadView from '@/common/states/ReadView';
+import AppText from '@/common/text/AppText';
 import { termsText } from '@/features/listings/wording';
-import { useDebounced } from '@/utils/useDebounced';
+import { useDebounced } from '@/utils/input/useDebounced';
 
 interface ProgramChoicesProps {
   orgId: string;

@@ -1,10 +1,10 @@
-import type { OrganisationSummary } from '@student-career/contract/organisations';
+import type { OrganisationSummary } from '@student-career/contract/discovery/organisations';
 import type { ReactElement } from 'react';
 
 import { setUniversitySaved } from '@/api/universities';
-import IconButton from '@/common/IconButton';
-import { tapFeedback } from '@/utils/haptics';
-import { useAction } from '@/utils/useAction';
+import IconButton from '@/common/controls/IconButton';
+import { tapFeedback } from '@/utils/device/haptics';
+import { useAction } from '@/utils/input/useAction';
 
 interface SaveUniversityButtonProps {
   university: OrganisationSummary;

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useSavedUniversities } from '@/api/universities';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import CompareBar from '@/features/universities/CompareBar';
 import UniversityRow from '@/features/universities/UniversityRow';
 

@@ -1,16 +1,16 @@
-import type { ListingSummary } from '@student-career/contract/listings';
-import type { Organisation } from '@student-career/contract/organisations';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import type { Organisation } from '@student-career/contract/discovery/organisations';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Button from '@/common/Button';
-import Sheet from '@/common/Sheet';
+import Button from '@/common/controls/Button';
+import Sheet from '@/common/overlays/Sheet';
 import ApplySheet from '@/features/applications/ApplySheet';
 import { openListing } from '@/features/listings/openListing';
 import { showCompare, toggleCompared, useIsCompared } from '@/features/universities/compared';
 import ProgramChoices from '@/features/universities/ProgramChoices';
-import { openLink } from '@/utils/links';
+import { openLink } from '@/utils/device/links';
 
 const FEW_PROGRAMS = 6;
 

@@ -1,15 +1,15 @@
-import type { OrganisationSummary } from '@student-career/contract/organisations';
+import type { OrganisationSummary } from '@student-career/contract/discovery/organisations';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 
-import AppText from '@/common/AppText';
-import IconButton from '@/common/IconButton';
-import ResultRow from '@/common/ResultRow';
+import ResultRow from '@/common/content/ResultRow';
+import IconButton from '@/common/controls/IconButton';
+import AppText from '@/common/text/AppText';
 import { toggleCompared, useIsCompared } from '@/features/universities/compared';
 import SaveUniversityButton from '@/features/universities/SaveUniversityButton';
 import { addressText, rankingText, tuitionText } from '@/features/universities/wording';
-import { openOrganisation } from '@/utils/navigation';
-import { plural } from '@/utils/words';
+import { openOrganisation } from '@/utils/navigation/routes';
+import { plural } from '@/utils/wording/words';
 
 interface UniversityRowProps {
   university: OrganisationSummary;

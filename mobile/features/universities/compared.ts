@@ -1,9 +1,9 @@
-import { MAX_COMPARED } from '@student-career/contract/organisations';
-import type { OrganisationSummary } from '@student-career/contract/organisations';
+import { MAX_COMPARED } from '@student-career/contract/discovery/organisations';
+import type { OrganisationSummary } from '@student-career/contract/discovery/organisations';
 import { router } from 'expo-router';
 
 import { createAccountStore } from '@/stores/createAccountStore';
-import { showToast } from '@/utils/toast';
+import { showToast } from '@/utils/overlays/toast';
 
 type Compared = Pick<OrganisationSummary, 'id' | 'name'>;
 

@@ -1,8 +1,8 @@
-import { countryName } from '@student-career/contract/countries';
-import { formatAmount } from '@student-career/contract/money';
-import type { OrganisationSummary } from '@student-career/contract/organisations';
+import { formatAmount } from '@student-career/contract/catalogue/money';
+import type { OrganisationSummary } from '@student-career/contract/discovery/organisations';
+import { countryName } from '@student-career/contract/platform/countries';
 
-import { numeral } from '@/utils/words';
+import { numeral } from '@/utils/wording/words';
 
 /** "Munich, Germany". */
 export const addressText = ({ city, country }: OrganisationSummary): string =>

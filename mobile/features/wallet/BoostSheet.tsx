@@ -1,14 +1,14 @@
-import { BOOST_COST } from '@student-career/contract/economy';
+import { BOOST_COST } from '@student-career/contract/applying/economy';
 import type { ReactElement } from 'react';
 
 import { redeemBoost, useBoostableApplications } from '@/api/applications';
-import Button from '@/common/Button';
-import EmptyState from '@/common/EmptyState';
-import ReadView from '@/common/ReadView';
-import Row from '@/common/Row';
-import Sheet from '@/common/Sheet';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
+import Row from '@/common/content/Row';
+import Button from '@/common/controls/Button';
+import Sheet from '@/common/overlays/Sheet';
+import EmptyState from '@/common/states/EmptyState';
+import ReadView from '@/common/states/ReadView';
+import { useAction } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
 
 interface BoostSheetProps {
   onClose: () => void;

@@ -1,10 +1,10 @@
-import type { CoinTransaction } from '@student-career/contract/wallet';
+import type { CoinTransaction } from '@student-career/contract/applying/wallet';
 import type { ReactElement } from 'react';
 
-import AppText from '@/common/AppText';
-import Row from '@/common/Row';
-import { timeAgo } from '@/utils/dates';
-import { dotted } from '@/utils/words';
+import Row from '@/common/content/Row';
+import AppText from '@/common/text/AppText';
+import { timeAgo } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 const REASONS: Record<CoinTransaction['reason'], string> = {
   activity: 'Earned',

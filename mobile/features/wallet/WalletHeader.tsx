@@ -1,17 +1,17 @@
-import { BOOST_COST, coinsShortMessage, EXTRA_SLOT_COST } from '@student-career/contract/economy';
+import { BOOST_COST, coinsShortMessage, EXTRA_SLOT_COST } from '@student-career/contract/applying/economy';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMe } from '@/api/account';
 import { useApplyContext } from '@/api/applications';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import Card from '@/common/Card';
-import Row from '@/common/Row';
+import Card from '@/common/content/Card';
+import Row from '@/common/content/Row';
+import Button from '@/common/controls/Button';
+import AppText from '@/common/text/AppText';
 import ExtraSlotButton from '@/features/applications/ExtraSlotButton';
 import { applicationsLeft } from '@/features/applications/wording';
-import { dotted, plural } from '@/utils/words';
+import { dotted, plural } from '@/utils/wording/words';
 
 interface WalletHeaderProps {
   coins: number;

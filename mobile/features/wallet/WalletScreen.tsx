@@ -1,12 +1,12 @@
-import type { CoinTransaction } from '@student-career/contract/wallet';
+import type { CoinTransaction } from '@student-career/contract/applying/wallet';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useWallet } from '@/api/wallet';
-import EmptyState from '@/common/EmptyState';
-import PagedList from '@/common/PagedList';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import BoostSheet from '@/features/wallet/BoostSheet';
 import LedgerRow from '@/features/wallet/LedgerRow';
 import WalletHeader from '@/features/wallet/WalletHeader';

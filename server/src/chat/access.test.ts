@@ -2,21 +2,21 @@ import {
   answerApplications,
   createApplication,
   withdrawApplication,
-} from '@student-career/contract/applications';
-import * as chat from '@student-career/contract/chat';
-import * as messages from '@student-career/contract/chat-messages';
-import type { Endpoint } from '@student-career/contract/endpoint';
-import { listNotifications } from '@student-career/contract/notifications';
-import { blockPerson, unblockPerson } from '@student-career/contract/people';
-import { createReport } from '@student-career/contract/reports';
-import { DAY_MS } from '@student-career/contract/time';
+} from '@student-career/contract/applying/applications';
+import * as chat from '@student-career/contract/chat/conversations';
+import * as messages from '@student-career/contract/chat/messages';
+import { createReport } from '@student-career/contract/console/reports';
+import { blockPerson, unblockPerson } from '@student-career/contract/people/relations';
+import type { Endpoint } from '@student-career/contract/platform/endpoint';
+import { listNotifications } from '@student-career/contract/platform/notifications';
+import { DAY_MS } from '@student-career/contract/platform/time';
 import { describe, expect, test } from 'vitest';
 
+import { signUpEmployer } from '../../testing/listings';
+import { useTestServer } from '../../testing/server';
+import type { Tester } from '../../testing/server';
 import { inTransaction } from '../platform/context';
 import { shifted } from '../platform/local-time';
-import { signUpEmployer } from '../testing/listings';
-import { useTestServer } from '../testing/server';
-import type { Tester } from '../testing/server';
 import { add, found, history, inbox, refused, remove } from './testing/calls';
 import { connect, say, signUpCircle, startChat, uploadImage } from './testing/device';
 

@@ -1,12 +1,12 @@
-import { updatePreferences } from '@student-career/contract/accounts';
-import * as chat from '@student-career/contract/chat';
-import * as messages from '@student-career/contract/chat-messages';
-import { MINUTE_MS } from '@student-career/contract/time';
+import * as chat from '@student-career/contract/chat/conversations';
+import * as messages from '@student-career/contract/chat/messages';
+import { updatePreferences } from '@student-career/contract/people/accounts';
+import { MINUTE_MS } from '@student-career/contract/platform/time';
 import { describe, expect, test } from 'vitest';
 
+import { useTestServer } from '../../testing/server';
+import type { Tester } from '../../testing/server';
 import { inTransaction } from '../platform/context';
-import { useTestServer } from '../testing/server';
-import type { Tester } from '../testing/server';
 import { readInbox } from './conversations/inbox';
 import { forgetChatAccount } from './forget';
 import { add, inbox, lines, refused, remove } from './testing/calls';

@@ -1,28 +1,28 @@
 import { once } from 'node:events';
 
-import { updatePreferences } from '@student-career/contract/accounts';
-import { signOut } from '@student-career/contract/auth';
 import {
   acceptConversation,
   getBadge,
   getConversation,
   listConversations,
   markConversationRead,
-} from '@student-career/contract/chat';
-import { CLIENT_FRAMES, SESSION_ENDED } from '@student-career/contract/chat-frames';
-import { listMessages, MAX_MESSAGE_LENGTH } from '@student-career/contract/chat-messages';
+} from '@student-career/contract/chat/conversations';
+import { CLIENT_FRAMES, SESSION_ENDED } from '@student-career/contract/chat/frames';
+import { listMessages, MAX_MESSAGE_LENGTH } from '@student-career/contract/chat/messages';
+import { updatePreferences } from '@student-career/contract/people/accounts';
+import { signOut } from '@student-career/contract/people/auth';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 
-import { openSession } from '../auth/sessions';
-import { readAccount } from '../accounts/store';
-import { notify } from '../notifications/notify';
+import { POSTGRES_URL } from '../../testing/database';
+import { TestServer, useTestServer } from '../../testing/server';
+import { readAccount } from '../people/accounts/store';
+import { openSession } from '../people/auth/sessions';
 import { inTransaction } from '../platform/context';
 import { parseInput } from '../platform/http/input';
-import { POSTGRES_URL } from '../testing/database';
-import { TestServer, useTestServer } from '../testing/server';
+import { notify } from '../platform/notifications/notify';
 import { removeFromGroup } from './conversations/groups';
 import { encode } from './live/connection';
 import { socketHub } from './live/hub';

@@ -1,5 +1,5 @@
-import type { ServerFrame } from '@student-career/contract/chat-frames';
-import type { Message } from '@student-career/contract/chat-messages';
+import type { ServerFrame } from '@student-career/contract/chat/frames';
+import type { Message } from '@student-career/contract/chat/messages';
 
 import { MAX_PAYLOAD_BYTES, publishing, toNotices } from '../platform/bus';
 import type { Topic } from '../platform/bus';

@@ -1,4 +1,4 @@
-import { DELETED_USER } from '@student-career/contract/chat-rules';
+import { DELETED_USER } from '@student-career/contract/chat/rules';
 import { sql } from 'kysely';
 
 import type { Context } from '../platform/context';

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
-import { discardUploads } from '../media/discard';
 import type { Context } from '../platform/context';
 import { toJson } from '../platform/database/tables';
+import { discardUploads } from '../platform/media/discard';
 import { isReadableBy } from './messages/select';
 
 /** Whether the private upload at `url` is in a message that the account can read, or is its group's picture. */

@@ -1,5 +1,5 @@
 // The only writer of positions. Callers hold the conversation, which gives its log one order.
-import type { Line, Message } from '@student-career/contract/chat-messages';
+import type { Line, Message } from '@student-career/contract/chat/messages';
 import { sql } from 'kysely';
 import type { RawBuilder, Updateable } from 'kysely';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 
-import { blockedEitherWay, knows } from '../people/conditions';
+import { blockedEitherWay, knows } from '../people/relations/conditions';
 import type { Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/conditions';
 import type { Condition } from '../platform/database/conditions';

@@ -1,13 +1,13 @@
-import { addMembers } from '@student-career/contract/chat';
-import * as messages from '@student-career/contract/chat-messages';
-import { createPost, deletePost } from '@student-career/contract/community';
-import { DAY_MS, MINUTE_MS } from '@student-career/contract/time';
+import { addMembers } from '@student-career/contract/chat/conversations';
+import * as messages from '@student-career/contract/chat/messages';
+import { createPost, deletePost } from '@student-career/contract/community/posts';
+import { DAY_MS, MINUTE_MS } from '@student-career/contract/platform/time';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
-import { useTestServer } from '../testing/server';
-import type { Tester } from '../testing/server';
+import { useTestServer } from '../../testing/server';
+import type { Tester } from '../../testing/server';
 import { MAX_APPROACHES_PER_DAY } from './conversations/invite';
 import { findMessages } from './messages/search';
 import { PostOffice } from './messages/send';

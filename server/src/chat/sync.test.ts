@@ -1,14 +1,14 @@
-import { removeMember } from '@student-career/contract/chat';
-import { deleteMessage, editMessage, listMessages } from '@student-career/contract/chat-messages';
-import { selectBadge, selectInbox } from '@student-career/contract/chat-sync/select';
-import { MAX_WINDOW } from '@student-career/contract/chat-sync/window';
-import { DAY_MS } from '@student-career/contract/time';
+import { selectBadge, selectInbox } from '@student-career/chat-sync/select';
+import { MAX_WINDOW } from '@student-career/chat-sync/window';
+import { removeMember } from '@student-career/contract/chat/conversations';
+import { deleteMessage, editMessage, listMessages } from '@student-career/contract/chat/messages';
+import { DAY_MS } from '@student-career/contract/platform/time';
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
+import { useTestServer } from '../../testing/server';
+import type { Tester } from '../../testing/server';
 import { inTransaction } from '../platform/context';
-import { useTestServer } from '../testing/server';
-import type { Tester } from '../testing/server';
 import { forgetChatAccount } from './forget';
 import { say, signUpCircle, startChat } from './testing/device';
 import { Phone } from './testing/phone';

@@ -1,5 +1,5 @@
-import type { ConversationSettings } from '@student-career/contract/chat';
-import type { Interview, Line, Message } from '@student-career/contract/chat-messages';
+import type { ConversationSettings } from '@student-career/contract/chat/conversations';
+import type { Interview, Line, Message } from '@student-career/contract/chat/messages';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 import type { Json, Timestamp } from '../platform/database/tables';

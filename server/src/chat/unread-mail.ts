@@ -1,11 +1,11 @@
-import { DAY_MS, MINUTE_MS } from '@student-career/contract/time';
+import { DAY_MS, MINUTE_MS } from '@student-career/contract/platform/time';
 import { sql } from 'kysely';
 
-import { queueMail } from '../notifications/outbox';
 import { inTransaction } from '../platform/context';
 import type { Context } from '../platform/context';
 import { shifted } from '../platform/local-time';
 import { appLink } from '../platform/mailer';
+import { queueMail } from '../platform/notifications/outbox';
 import { titleFor } from './conversations/inbox';
 import { IS_ACCEPTED, MEMBER, NAMES_MEMBER, UNREAD_MESSAGES } from './membership';
 

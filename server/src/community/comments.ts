@@ -1,8 +1,8 @@
-import type { Comment } from '@student-career/contract/community';
-import type { Page, PageQuery } from '@student-career/contract/paging';
+import type { Comment } from '@student-career/contract/community/posts';
+import type { Page, PageQuery } from '@student-career/contract/platform/paging';
 
-import { PERSON_COLUMNS, toPerson } from '../accounts/present';
-import type { Account } from '../accounts/tables';
+import { PERSON_COLUMNS, toPerson } from '../people/accounts/present';
+import type { Account } from '../people/accounts/tables';
 import type { Context } from '../platform/context';
 import { pageBySeq } from '../platform/paging';
 import { notFound } from '../platform/refusal';

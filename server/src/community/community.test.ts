@@ -1,4 +1,3 @@
-import { getMe, updateMe } from '@student-career/contract/accounts';
 import {
   createComment,
   createPost,
@@ -10,23 +9,24 @@ import {
   listFeed,
   listPostsBy,
   unlikePost,
-} from '@student-career/contract/community';
-import type { NewPost, Post } from '@student-career/contract/community';
-import { blockPerson, followPerson } from '@student-career/contract/people';
-import { deleteMe } from '@student-career/contract/privacy';
-import { createReport } from '@student-career/contract/reports';
-import type { ReportTargetType } from '@student-career/contract/reports';
-import { DAY_MS } from '@student-career/contract/time';
+} from '@student-career/contract/community/posts';
+import type { NewPost, Post } from '@student-career/contract/community/posts';
+import { createReport } from '@student-career/contract/console/reports';
+import type { ReportTargetType } from '@student-career/contract/console/reports';
+import { getMe, updateMe } from '@student-career/contract/people/accounts';
+import { deleteMe } from '@student-career/contract/people/privacy';
+import { blockPerson, followPerson } from '@student-career/contract/people/relations';
+import { DAY_MS } from '@student-career/contract/platform/time';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 
+import { A_PDF } from '../../testing/listings';
+import { useTestServer } from '../../testing/server';
+import type { Tester } from '../../testing/server';
+import { aVideo } from '../../testing/video';
 import { inTransaction } from '../platform/context';
-import { reportableOf } from '../reports/reportable';
-import { A_PDF } from '../testing/listings';
-import { useTestServer } from '../testing/server';
-import type { Tester } from '../testing/server';
-import { aVideo } from '../testing/video';
+import { reportableOf } from '../platform/reportable';
 import { TRENDING_COUNT } from './feed';
 
 const server = useTestServer();

@@ -9,7 +9,7 @@ import {
   listFeed,
   listPostsBy,
   unlikePost,
-} from '@student-career/contract/community';
+} from '@student-career/contract/community/posts';
 
 import type { Feature } from '../platform/feature';
 import { addComment, readComments, removeComment } from './comments';

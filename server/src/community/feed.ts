@@ -1,9 +1,9 @@
-import type { Post } from '@student-career/contract/community';
-import type { Page, PageQuery } from '@student-career/contract/paging';
+import type { Post } from '@student-career/contract/community/posts';
+import type { Page, PageQuery } from '@student-career/contract/platform/paging';
 import { sql } from 'kysely';
 import { number } from 'yup';
 
-import { follows } from '../people/conditions';
+import { follows } from '../people/relations/conditions';
 import type { Context } from '../platform/context';
 import { builtOnce } from '../platform/database/prepared';
 import { decodeCursor, toPage } from '../platform/paging';

@@ -1,9 +1,9 @@
-import type { Original, Post, PostMedia } from '@student-career/contract/community';
-import type { Page, PageQuery } from '@student-career/contract/paging';
+import type { Original, Post, PostMedia } from '@student-career/contract/community/posts';
+import type { Page, PageQuery } from '@student-career/contract/platform/paging';
 import { sql } from 'kysely';
 
-import { PERSON_COLUMNS, toPerson } from '../accounts/present';
-import type { Account } from '../accounts/tables';
+import { PERSON_COLUMNS, toPerson } from '../people/accounts/present';
+import type { Account } from '../people/accounts/tables';
 import type { Context } from '../platform/context';
 import { isAnyOf, probe } from '../platform/database/conditions';
 import { builtOnce } from '../platform/database/prepared';

@@ -1,5 +1,5 @@
 import { notFound } from '../platform/refusal';
-import type { Reportable } from '../reports/reportable';
+import type { Reportable } from '../platform/reportable';
 import { readPost } from './read';
 import { canOpenPost, isShownTo } from './visibility';
 

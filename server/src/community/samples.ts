@@ -2,11 +2,11 @@ import { Readable } from 'node:stream';
 
 import sharp from 'sharp';
 
-import { storeUpload } from '../media/store';
+import { sampleAccount } from '../people/accounts/samples';
+import type { SamplePerson } from '../people/accounts/samples';
+import { daysEarlier } from '../platform/backdate';
 import type { Context } from '../platform/context';
-import { sampleAccount } from '../samples/accounts';
-import type { SamplePerson } from '../samples/accounts';
-import { daysEarlier } from '../samples/past';
+import { storeUpload } from '../platform/media/store';
 import { addComment } from './comments';
 import { addPost, setLiked } from './write';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import type { Account } from '../accounts/tables';
-import { blockedEitherWay } from '../people/conditions';
+import type { Account } from '../people/accounts/tables';
+import { blockedEitherWay } from '../people/relations/conditions';
 import type { Context } from '../platform/context';
 import type { Condition } from '../platform/database/conditions';
 import { notFound } from '../platform/refusal';

@@ -1,9 +1,9 @@
-import { POST_MEDIA_TYPES } from '@student-career/contract/community';
-import type { Likes, NewPost } from '@student-career/contract/community';
+import { POST_MEDIA_TYPES } from '@student-career/contract/community/posts';
+import type { Likes, NewPost } from '@student-career/contract/community/posts';
 
-import { requireOwnMedia } from '../media/access';
-import { discardUploads } from '../media/discard';
 import type { Context } from '../platform/context';
+import { requireOwnMedia } from '../platform/media/access';
+import { discardUploads } from '../platform/media/discard';
 import { notFound, Refusal } from '../platform/refusal';
 import { holdShownPost } from './visibility';
 

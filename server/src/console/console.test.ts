@@ -1,25 +1,30 @@
-import { getMe, updateMe, updatePreferences } from '@student-career/contract/accounts';
 import {
   answerApplications,
   createApplication,
   withdrawApplication,
-} from '@student-career/contract/applications';
-import { createClaim } from '@student-career/contract/claims';
-import * as pages from '@student-career/contract/console';
-import * as listings from '@student-career/contract/console-listings';
-import * as people from '@student-career/contract/console-people';
-import { BLANK_LISTING, closeListing, getListing, renewListings } from '@student-career/contract/listings';
-import { listNotifications } from '@student-career/contract/notifications';
-import { DAY_MS } from '@student-career/contract/time';
+} from '@student-career/contract/applying/applications';
+import {
+  BLANK_LISTING,
+  closeListing,
+  getListing,
+  renewListings,
+} from '@student-career/contract/catalogue/listings';
+import * as people from '@student-career/contract/console/applicants';
+import { createClaim } from '@student-career/contract/console/claims';
+import * as listings from '@student-career/contract/console/listings';
+import * as pages from '@student-career/contract/console/workspace';
+import { getMe, updateMe, updatePreferences } from '@student-career/contract/people/accounts';
+import { listNotifications } from '@student-career/contract/platform/notifications';
+import { DAY_MS } from '@student-career/contract/platform/time';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
-import { deliverQueuedMail } from '../notifications/outbox';
-import { addOwner } from '../organisations/ownership';
-import { A_PDF, addOrganisation, signUpEmployer } from '../testing/listings';
-import type { Employer } from '../testing/listings';
-import { useTestServer } from '../testing/server';
-import type { Tester } from '../testing/server';
+import { A_PDF, addOrganisation, signUpEmployer } from '../../testing/listings';
+import type { Employer } from '../../testing/listings';
+import { useTestServer } from '../../testing/server';
+import type { Tester } from '../../testing/server';
+import { addOwner } from '../catalogue/organisations/ownership';
+import { deliverQueuedMail } from '../platform/notifications/outbox';
 
 const server = useTestServer();
 

@@ -6,7 +6,7 @@ import {
   listGoals,
   updateGoal,
   updateTask,
-} from '@student-career/contract/goals';
+} from '@student-career/contract/goals/goals';
 
 import type { Feature } from '../platform/feature';
 import { readGoals } from './read';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { applyEdit, sendEdit } from '@student-career/contract/goal-edits';
-import type { GoalEdit } from '@student-career/contract/goal-edits';
+import { applyEdit, sendEdit } from '@student-career/contract/goals/edits';
+import type { GoalEdit } from '@student-career/contract/goals/edits';
 import {
   createGoal,
   createTask,
@@ -10,13 +10,13 @@ import {
   listGoals,
   updateGoal,
   updateTask,
-} from '@student-career/contract/goals';
-import { DAY_MS, MINUTE_MS } from '@student-career/contract/time';
+} from '@student-career/contract/goals/goals';
+import { DAY_MS, MINUTE_MS } from '@student-career/contract/platform/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { useTestServer } from '../../testing/server';
 import { shifted } from '../platform/local-time';
-import { useTestServer } from '../testing/server';
 
 const server = useTestServer();
 

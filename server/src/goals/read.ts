@@ -1,5 +1,5 @@
-import type { Goal, Task } from '@student-career/contract/goals';
-import type { Page, PageQuery } from '@student-career/contract/paging';
+import type { Goal, Task } from '@student-career/contract/goals/goals';
+import type { Page, PageQuery } from '@student-career/contract/platform/paging';
 
 import type { Context } from '../platform/context';
 import { pageBySeq } from '../platform/paging';

@@ -1,8 +1,8 @@
-import type { GoalFields } from '@student-career/contract/goals';
+import type { GoalFields } from '@student-career/contract/goals/goals';
 
+import { sampleAccount } from '../people/accounts/samples';
 import type { Context } from '../platform/context';
 import { addToDay, localDay } from '../platform/local-time';
-import { sampleAccount } from '../samples/accounts';
 import { addGoal, addTask } from './write';
 
 /** Dates are in days from the first start. A task whose day has passed is done. */

@@ -1,4 +1,4 @@
-import type { Goal, Task } from '@student-career/contract/goals';
+import type { Goal, Task } from '@student-career/contract/goals/goals';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 import type { Timestamp } from '../platform/database/tables';

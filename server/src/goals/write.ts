@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { BodyOf } from '@student-career/contract/endpoint';
-import { withDoneAt } from '@student-career/contract/goal-edits';
-import { MAX_GOALS, MAX_TASKS, TOO_MANY_GOALS, TOO_MANY_TASKS } from '@student-career/contract/goals';
+import { withDoneAt } from '@student-career/contract/goals/edits';
+import { MAX_GOALS, MAX_TASKS, TOO_MANY_GOALS, TOO_MANY_TASKS } from '@student-career/contract/goals/goals';
 import type {
   createGoal,
   createTask,
@@ -10,9 +9,10 @@ import type {
   Task,
   updateGoal,
   updateTask,
-} from '@student-career/contract/goals';
+} from '@student-career/contract/goals/goals';
+import type { BodyOf } from '@student-career/contract/platform/endpoint';
 
-import { lockAccount } from '../accounts/store';
+import { lockAccount } from '../people/accounts/store';
 import type { Context } from '../platform/context';
 import { toJson } from '../platform/database/tables';
 import { notFound, Refusal } from '../platform/refusal';

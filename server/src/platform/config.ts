@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 
-import { readStoreSettings } from '../stores/settings';
-import type { StoreSettings } from '../stores/settings';
+import { readStoreSettings } from './app-stores/settings';
+import type { StoreSettings } from './app-stores/settings';
 import { Refusal } from './refusal';
 import { readSettings, requireSettings } from './settings';
 import type { Settings } from './settings';

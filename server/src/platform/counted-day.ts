@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@student-career/contract/time';
+import { HOUR_MS } from '@student-career/contract/platform/time';
 
 import { addToDay, endOfDay, localDay, shifted } from './local-time';
 

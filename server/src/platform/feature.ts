@@ -1,8 +1,8 @@
-import type { ReportTargetType } from '@student-career/contract/reports';
+import type { ReportTargetType } from '@student-career/contract/console/reports';
 
-import type { Reportable } from '../reports/reportable';
 import type { Context } from './context';
 import type { Api } from './http/api';
+import type { Reportable } from './reportable';
 
 /** Work on a timetable. It runs in one process at a time, and must be safe to run again. */
 export interface Job {
@@ -12,7 +12,7 @@ export interface Job {
   run: (ctx: Context) => Promise<unknown>;
 }
 
-/** What one folder of the server adds to the whole. */
+/** What one folder of the server adds to the whole. Its hooks let a lower group reach it without importing it. */
 export interface Feature {
   routes?: (api: Api) => void | Promise<void>;
   jobs?: Job[];
@@ -22,6 +22,10 @@ export interface Feature {
   sharesMedia?: (ctx: Context, userId: string, url: string) => Promise<boolean>;
   /** The kinds of thing of this feature's that can be reported. */
   reportable?: Partial<Record<ReportTargetType, Reportable>>;
+  /** Runs in the transaction that closes listings, with those that it has closed. */
+  onListingsClosed?: (ctx: Context, ids: string[]) => Promise<void>;
+  /** Runs in the transaction that changes an account's role, just before the change. */
+  onRoleChange?: (ctx: Context, userId: string) => Promise<void>;
   /**
    * Runs in the transaction that deletes an account, just before its row goes.
    * Rows that reference it with `on delete cascade` need nothing here.

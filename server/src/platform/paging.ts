@@ -1,5 +1,5 @@
-import { id, instant } from '@student-career/contract/fields';
-import type { Page, PageQuery } from '@student-career/contract/paging';
+import { id, instant } from '@student-career/contract/platform/fields';
+import type { Page, PageQuery } from '@student-career/contract/platform/paging';
 import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 import { number, tuple } from 'yup';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { MINUTE_MS } from '@student-career/contract/time';
+import { MINUTE_MS } from '@student-career/contract/platform/time';
 
 import { publish } from './bus';
 import type { Topic } from './bus';

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@student-career/contract/errors';
+import type { ErrorCode } from '@student-career/contract/platform/errors';
 
 /** An expected "no". Its message is written for the person who asked, and is shown to them. */
 export class Refusal extends Error {

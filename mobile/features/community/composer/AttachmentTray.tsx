@@ -1,14 +1,14 @@
-import { MAX_POST_IMAGES } from '@student-career/contract/community';
-import { MAX_UPLOAD_BYTES, MAX_VIDEO_SECONDS } from '@student-career/contract/media';
+import { MAX_POST_IMAGES } from '@student-career/contract/community/posts';
+import { MAX_UPLOAD_BYTES, MAX_VIDEO_SECONDS } from '@student-career/contract/platform/media';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
+import MediaImage from '@/common/content/MediaImage';
+import Button from '@/common/controls/Button';
+import IconButton from '@/common/controls/IconButton';
 import FormError from '@/common/form/FormError';
-import IconButton from '@/common/IconButton';
-import MediaImage from '@/common/MediaImage';
-import PhotoAccessNote from '@/common/PhotoAccessNote';
+import PhotoAccessNote from '@/common/states/PhotoAccessNote';
+import AppText from '@/common/text/AppText';
 import type { Attachments } from '@/features/community/composer/useAttachments';
 import VideoStill from '@/features/community/VideoStill';
 

@@ -1,25 +1,25 @@
-import { MAX_POST_LENGTH, postTextSchema } from '@student-career/contract/community';
+import { MAX_POST_LENGTH, postTextSchema } from '@student-career/contract/community/posts';
 import { useNavigation } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { publishPost } from '@/api/community';
-import Button from '@/common/Button';
+import ProgressBar from '@/common/content/ProgressBar';
+import Button from '@/common/controls/Button';
 import FormError from '@/common/form/FormError';
 import KeyboardScreen from '@/common/form/KeyboardScreen';
 import TextField from '@/common/form/TextField';
 import { useLeaveGuard } from '@/common/form/useLeaveGuard';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import ProgressBar from '@/common/ProgressBar';
-import TitleBar from '@/common/TitleBar';
+import TitleBar from '@/common/frame/TitleBar';
 import AttachmentTray from '@/features/community/composer/AttachmentTray';
 import { useAttachments } from '@/features/community/composer/useAttachments';
 import { useDraft } from '@/stores/drafts';
-import { isRetryable, messageOf } from '@/utils/errors';
-import { goBack } from '@/utils/navigation';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
+import { goBack } from '@/utils/navigation/routes';
+import { isRetryable, messageOf } from '@/utils/network/errors';
+import { showToast } from '@/utils/overlays/toast';
 
 const ComposerScreen = (): ReactElement => {
   const [draft, saveDraft] = useDraft('new-post');

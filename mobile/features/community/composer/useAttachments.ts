@@ -1,13 +1,13 @@
-import { MAX_POST_IMAGES } from '@student-career/contract/community';
-import type { NewPost } from '@student-career/contract/community';
-import { MAX_VIDEO_SECONDS } from '@student-career/contract/media';
+import { MAX_POST_IMAGES } from '@student-career/contract/community/posts';
+import type { NewPost } from '@student-career/contract/community/posts';
+import { MAX_VIDEO_SECONDS } from '@student-career/contract/platform/media';
 import { useRef, useState } from 'react';
 
 import { uploadFile } from '@/api/media';
 import { frameAt } from '@/features/community/composer/videoFrame';
-import { shrinkImage } from '@/utils/pickFiles';
-import type { PickedFile } from '@/utils/pickFiles';
-import { usePhotoLibrary } from '@/utils/usePhotoLibrary';
+import { shrinkImage } from '@/utils/files/pickFiles';
+import type { PickedFile } from '@/utils/files/pickFiles';
+import { usePhotoLibrary } from '@/utils/files/usePhotoLibrary';
 
 /** Far enough in to pass a fade from black. */
 const POSTER_SECOND = 1;

@@ -1,13 +1,13 @@
-import type { Answer, ApplicationStatus } from '@student-career/contract/applications';
+import type { Answer, ApplicationStatus } from '@student-career/contract/applying/applications';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { setStatuses } from '@/api/applicants';
-import Button from '@/common/Button';
-import { confirm } from '@/utils/confirm';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
-import { plural } from '@/utils/words';
+import Button from '@/common/controls/Button';
+import { useAction } from '@/utils/input/useAction';
+import { confirm } from '@/utils/overlays/confirm';
+import { showToast } from '@/utils/overlays/toast';
+import { plural } from '@/utils/wording/words';
 
 const CHOICES = [
   { status: 'rejected', label: 'Reject', variant: 'danger' },

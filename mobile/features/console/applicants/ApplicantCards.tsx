@@ -1,16 +1,16 @@
-import type { Applicant, Candidate } from '@student-career/contract/console-people';
+import type { Applicant, Candidate } from '@student-career/contract/console/applicants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Card from '@/common/Card';
-import Notice from '@/common/Notice';
-import PrivateFileRow from '@/common/PrivateFileRow';
-import Row from '@/common/Row';
+import Card from '@/common/content/Card';
+import Notice from '@/common/content/Notice';
+import PrivateFileRow from '@/common/content/PrivateFileRow';
+import Row from '@/common/content/Row';
+import AppText from '@/common/text/AppText';
 import ApplicantRow from '@/features/console/applicants/ApplicantRow';
 import { backgroundOf, interestsOf } from '@/features/console/wording';
-import { openPerson } from '@/utils/navigation';
+import { openPerson } from '@/utils/navigation/routes';
 
 const factsOf = ({ email, gpa, needFlag }: Applicant, person: Candidate): [string, string | null][] => [
   ['Background', backgroundOf(person)],

@@ -1,15 +1,15 @@
-import { DELETED_USER } from '@student-career/contract/chat-rules';
-import type { Applicant } from '@student-career/contract/console-people';
+import { DELETED_USER } from '@student-career/contract/chat/rules';
+import type { Applicant } from '@student-career/contract/console/applicants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Avatar from '@/common/Avatar';
-import CheckMark from '@/common/CheckMark';
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
+import Avatar from '@/common/content/Avatar';
+import CheckMark from '@/common/content/CheckMark';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
 import { STATUS_TAGS } from '@/features/applications/wording';
-import { relativeDay } from '@/utils/dates';
-import { dotted } from '@/utils/words';
+import { relativeDay } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 interface ApplicantRowProps {
   applicant: Applicant;

@@ -1,24 +1,24 @@
-import { ANSWERS, APPLICATION_STATUSES } from '@student-career/contract/applications';
-import type { ApplicationStatus } from '@student-career/contract/applications';
-import type { Applicant } from '@student-career/contract/console-people';
+import { ANSWERS, APPLICATION_STATUSES } from '@student-career/contract/applying/applications';
+import type { ApplicationStatus } from '@student-career/contract/applying/applications';
+import type { Applicant } from '@student-career/contract/console/applicants';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { downloadApplicants, useApplicants } from '@/api/applicants';
 import { useManagedListing } from '@/api/consoleListings';
-import EmptyState from '@/common/EmptyState';
-import IconButton from '@/common/IconButton';
-import { toggled } from '@/common/options';
-import type { Option } from '@/common/options';
-import PagedList from '@/common/PagedList';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
-import UnderlineTabs from '@/common/UnderlineTabs';
+import IconButton from '@/common/controls/IconButton';
+import { toggled } from '@/common/controls/options';
+import type { Option } from '@/common/controls/options';
+import UnderlineTabs from '@/common/controls/UnderlineTabs';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import { STATUS_TAGS } from '@/features/applications/wording';
 import ApplicantRow from '@/features/console/applicants/ApplicantRow';
 import SelectionBar from '@/features/console/applicants/SelectionBar';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
 
 type Tab = ApplicationStatus | 'all';
 

@@ -1,27 +1,27 @@
-import type { Candidate, ProspectFilter } from '@student-career/contract/console-people';
-import { SUBJECT_LABELS } from '@student-career/contract/subjects';
+import { SUBJECT_LABELS } from '@student-career/contract/catalogue/subjects';
+import type { Candidate, ProspectFilter } from '@student-career/contract/console/applicants';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { useProspects } from '@/api/applicants';
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import ChipStrip from '@/common/ChipStrip';
-import EmptyState from '@/common/EmptyState';
+import Avatar from '@/common/content/Avatar';
+import Row from '@/common/content/Row';
+import ChipStrip from '@/common/controls/ChipStrip';
+import IconButton from '@/common/controls/IconButton';
+import { optionsFrom } from '@/common/controls/options';
+import SearchField from '@/common/controls/SearchField';
 import { COUNTRY_OPTIONS } from '@/common/form/CountryField';
-import IconButton from '@/common/IconButton';
-import { optionsFrom } from '@/common/options';
-import PagedList from '@/common/PagedList';
-import Row from '@/common/Row';
-import Screen from '@/common/Screen';
-import SearchField from '@/common/SearchField';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
+import AppText from '@/common/text/AppText';
 import { EDUCATION_LEVEL_LABELS } from '@/constants/labels';
 import OptionChip from '@/features/console/OptionChip';
 import { backgroundOf, interestsOf } from '@/features/console/wording';
-import { openPerson } from '@/utils/navigation';
-import { useDebounced } from '@/utils/useDebounced';
+import { useDebounced } from '@/utils/input/useDebounced';
+import { openPerson } from '@/utils/navigation/routes';
 
 const FILTERS = [
   { name: 'country', label: 'Country', options: COUNTRY_OPTIONS },

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
+import AppText from '@/common/text/AppText';
 import AnswerButtons from '@/features/console/applicants/AnswerButtons';
 
 interface SelectionBarProps {

@@ -1,15 +1,15 @@
-import { claimFormSchema } from '@student-career/contract/claims';
-import type { ClaimForm } from '@student-career/contract/claims';
+import { claimFormSchema } from '@student-career/contract/console/claims';
+import type { ClaimForm } from '@student-career/contract/console/claims';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { claimOrganisation, useMe } from '@/api/account';
 import FormScreen from '@/common/form/FormScreen';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import TitleBar from '@/common/TitleBar';
+import TitleBar from '@/common/frame/TitleBar';
 import ClaimFields from '@/features/account/ClaimFields';
-import { goBack } from '@/utils/navigation';
-import { showToast } from '@/utils/toast';
+import { goBack } from '@/utils/navigation/routes';
+import { showToast } from '@/utils/overlays/toast';
 
 const send = async (claim: ClaimForm): Promise<void> => {
   await claimOrganisation(claim);

@@ -1,13 +1,13 @@
-import type { Claim } from '@student-career/contract/claims';
+import type { Claim } from '@student-career/contract/console/claims';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Card from '@/common/Card';
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
-import { timeAgo } from '@/utils/dates';
+import Card from '@/common/content/Card';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
+import AppText from '@/common/text/AppText';
+import { timeAgo } from '@/utils/wording/dates';
 
 /** Of claims given newest first, each organisation's latest, unless that was approved. */
 export const standingClaims = (claims: Claim[]): Claim[] =>

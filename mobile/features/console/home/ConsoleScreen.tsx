@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
 import { useClaims, useWorkspace } from '@/api/console';
-import Card from '@/common/Card';
-import EmptyState from '@/common/EmptyState';
-import Notice from '@/common/Notice';
-import ReadView from '@/common/ReadView';
-import Row from '@/common/Row';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
-import TitleBar from '@/common/TitleBar';
+import Card from '@/common/content/Card';
+import Notice from '@/common/content/Notice';
+import Row from '@/common/content/Row';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import ReadView from '@/common/states/ReadView';
+import Skeleton from '@/common/states/Skeleton';
 import ClaimsCard, { standingClaims } from '@/features/console/home/ClaimsCard';
 import WorkspaceCards from '@/features/console/home/WorkspaceCards';
 

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { switchTo, useManagedOrganisations } from '@/api/console';
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import Button from '@/common/Button';
-import Icon from '@/common/Icon';
-import ReadView from '@/common/ReadView';
-import Row from '@/common/Row';
-import SearchField from '@/common/SearchField';
+import Avatar from '@/common/content/Avatar';
+import Icon from '@/common/content/Icon';
+import Row from '@/common/content/Row';
+import Button from '@/common/controls/Button';
+import SearchField from '@/common/controls/SearchField';
+import ReadView from '@/common/states/ReadView';
+import AppText from '@/common/text/AppText';
 import { standingOf } from '@/features/console/wording';
-import { attempt } from '@/utils/useAction';
-import { useDebounced } from '@/utils/useDebounced';
+import { attempt } from '@/utils/input/useAction';
+import { useDebounced } from '@/utils/input/useDebounced';
 
 interface OrganisationPickerProps {
   currentId: string;

@@ -1,5 +1,5 @@
-import { pageFormSchema } from '@student-career/contract/console';
-import type { PageForm, Workspace } from '@student-career/contract/console';
+import { pageFormSchema } from '@student-career/contract/console/workspace';
+import type { PageForm, Workspace } from '@student-career/contract/console/workspace';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
@@ -10,10 +10,10 @@ import NumberField from '@/common/form/NumberField';
 import PictureField from '@/common/form/PictureField';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import TitleBar from '@/common/TitleBar';
+import TitleBar from '@/common/frame/TitleBar';
 import { ADDRESS_INPUT, CURRENCY_INPUT, PROSE_INPUT } from '@/features/console/inputs';
-import { goBack } from '@/utils/navigation';
-import { showToast } from '@/utils/toast';
+import { goBack } from '@/utils/navigation/routes';
+import { showToast } from '@/utils/overlays/toast';
 
 interface PageEditorProps {
   workspace: Workspace;

@@ -1,4 +1,4 @@
-import type { Workspace } from '@student-career/contract/console';
+import type { Workspace } from '@student-career/contract/console/workspace';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -6,18 +6,18 @@ import type { ReactElement } from 'react';
 import { useMe } from '@/api/account';
 import { useManagedOrganisations } from '@/api/console';
 import { renew } from '@/api/consoleListings';
-import Avatar from '@/common/Avatar';
-import Button from '@/common/Button';
-import Card from '@/common/Card';
-import type { IconName } from '@/common/Icon';
-import Notice from '@/common/Notice';
-import Row from '@/common/Row';
-import Sheet from '@/common/Sheet';
-import Tag from '@/common/Tag';
+import Avatar from '@/common/content/Avatar';
+import Card from '@/common/content/Card';
+import type { IconName } from '@/common/content/Icon';
+import Notice from '@/common/content/Notice';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
+import Button from '@/common/controls/Button';
+import Sheet from '@/common/overlays/Sheet';
 import OrganisationPicker from '@/features/console/home/OrganisationPicker';
 import { standingOf } from '@/features/console/wording';
-import { attempt } from '@/utils/useAction';
-import { numeral, plural } from '@/utils/words';
+import { attempt } from '@/utils/input/useAction';
+import { numeral, plural } from '@/utils/wording/words';
 
 const link = (
   title: string,

@@ -1,25 +1,25 @@
-import type { ImportPreview, ImportReport } from '@student-career/contract/imports';
+import type { ImportPreview, ImportReport } from '@student-career/contract/catalogue/imports';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { importFile, useImportPreview } from '@/api/imports';
 import type { ImportRequest } from '@/api/imports';
-import Button from '@/common/Button';
-import Card from '@/common/Card';
+import Card from '@/common/content/Card';
+import Row from '@/common/content/Row';
+import Button from '@/common/controls/Button';
+import { optionsFrom } from '@/common/controls/options';
 import FormError from '@/common/form/FormError';
-import { optionsFrom } from '@/common/options';
-import ReadView from '@/common/ReadView';
-import Row from '@/common/Row';
-import Screen from '@/common/Screen';
-import Skeleton from '@/common/Skeleton';
+import Screen from '@/common/frame/Screen';
+import ReadView from '@/common/states/ReadView';
+import Skeleton from '@/common/states/Skeleton';
 import PreviewCards from '@/features/console/import/PreviewCards';
 import OptionChip from '@/features/console/OptionChip';
 import { KIND_LABELS } from '@/features/listings/labels';
-import { messageOf } from '@/utils/errors';
-import type { PickedFile } from '@/utils/pickFiles';
-import { useAction } from '@/utils/useAction';
-import { plural } from '@/utils/words';
+import type { PickedFile } from '@/utils/files/pickFiles';
+import { useAction } from '@/utils/input/useAction';
+import { messageOf } from '@/utils/network/errors';
+import { plural } from '@/utils/wording/words';
 
 const SETTINGS = [
   { name: 'kind', label: 'Kind', options: optionsFrom(KIND_LABELS) },

@@ -1,20 +1,20 @@
-import { IMPORT_UPLOAD_LIMITS } from '@student-career/contract/imports';
-import type { ImportReport } from '@student-career/contract/imports';
+import { IMPORT_UPLOAD_LIMITS } from '@student-career/contract/catalogue/imports';
+import type { ImportReport } from '@student-career/contract/catalogue/imports';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import Button from '@/common/Button';
-import EmptyState from '@/common/EmptyState';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Button from '@/common/controls/Button';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
 import ImportReview from '@/features/console/import/ImportReview';
 import ReportCards from '@/features/console/import/ReportCards';
 import InWorkspace from '@/features/console/InWorkspace';
-import { pickDocument } from '@/utils/pickFiles';
-import type { PickedFile } from '@/utils/pickFiles';
-import { attempt } from '@/utils/useAction';
-import { numeral } from '@/utils/words';
+import { pickDocument } from '@/utils/files/pickFiles';
+import type { PickedFile } from '@/utils/files/pickFiles';
+import { attempt } from '@/utils/input/useAction';
+import { numeral } from '@/utils/wording/words';
 
 const TITLE = 'Import listings';
 const { bytes, rows } = IMPORT_UPLOAD_LIMITS;

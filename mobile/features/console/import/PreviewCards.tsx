@@ -1,18 +1,18 @@
-import { IMPORT_FIELD_LABELS } from '@student-career/contract/imports';
-import type { ImportPreview } from '@student-career/contract/imports';
-import type { ListingContent } from '@student-career/contract/listings';
+import { IMPORT_FIELD_LABELS } from '@student-career/contract/catalogue/imports';
+import type { ImportPreview } from '@student-career/contract/catalogue/imports';
+import type { ListingContent } from '@student-career/contract/catalogue/listings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Card from '@/common/Card';
-import Notice from '@/common/Notice';
-import { optionsFrom } from '@/common/options';
-import Row from '@/common/Row';
+import Card from '@/common/content/Card';
+import Notice from '@/common/content/Notice';
+import Row from '@/common/content/Row';
+import { optionsFrom } from '@/common/controls/options';
 import ReportCards from '@/features/console/import/ReportCards';
 import OptionChip from '@/features/console/OptionChip';
 import { KIND_NAMES } from '@/features/console/wording';
 import { deadlineText, moneyText, placeText } from '@/features/listings/wording';
-import { dotted, plural } from '@/utils/words';
+import { dotted, plural } from '@/utils/wording/words';
 
 const FIELD_OPTIONS = optionsFrom(IMPORT_FIELD_LABELS);
 

@@ -1,10 +1,10 @@
-import type { ImportRemark } from '@student-career/contract/imports';
+import type { ImportRemark } from '@student-career/contract/catalogue/imports';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import Card from '@/common/Card';
+import Card from '@/common/content/Card';
+import Button from '@/common/controls/Button';
+import AppText from '@/common/text/AppText';
 
 const FIRST_SHOWN = 5;
 const STEP = 50;

@@ -1,11 +1,11 @@
-import type { ImportReport } from '@student-career/contract/imports';
+import type { ImportReport } from '@student-career/contract/catalogue/imports';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Card from '@/common/Card';
-import Tag from '@/common/Tag';
+import Card from '@/common/content/Card';
+import Tag from '@/common/content/Tag';
 import RemarksCard from '@/features/console/import/RemarksCard';
-import { plural } from '@/utils/words';
+import { plural } from '@/utils/wording/words';
 
 interface ReportCardsProps {
   title: string;

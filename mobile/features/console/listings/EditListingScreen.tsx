@@ -1,12 +1,12 @@
-import type { ListingForm } from '@student-career/contract/console-listings';
+import type { ListingForm } from '@student-career/contract/console/listings';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { saveListing, useManagedListing } from '@/api/consoleListings';
 import ListingEditor from '@/features/console/listings/ListingEditor';
 import Loaded from '@/features/console/Loaded';
-import { goBack } from '@/utils/navigation';
-import { showToast } from '@/utils/toast';
+import { goBack } from '@/utils/navigation/routes';
+import { showToast } from '@/utils/overlays/toast';
 
 const EditListingScreen = (): ReactElement => {
   const { id } = useLocalSearchParams<{ id: string }>();

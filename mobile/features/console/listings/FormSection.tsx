@@ -1,10 +1,10 @@
-import type { ListingForm } from '@student-career/contract/console-listings';
-import type { ListingKind } from '@student-career/contract/listings';
+import type { ListingKind } from '@student-career/contract/catalogue/listings';
+import type { ListingForm } from '@student-career/contract/console/listings';
 import type { ReactElement, ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 
 /** What each group of the listing editor's fields takes. */
 export interface SectionProps {

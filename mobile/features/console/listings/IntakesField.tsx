@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import Chip from '@/common/Chip';
+import Chip from '@/common/controls/Chip';
+import { toggled } from '@/common/controls/options';
 import FieldFrame from '@/common/form/FieldFrame';
-import { toggled } from '@/common/options';
 import type { SectionProps } from '@/features/console/listings/FormSection';
-import { monthName } from '@/utils/dates';
+import { monthName } from '@/utils/wording/dates';
 
 const LABEL = 'Starts in';
 const MONTHS = Array.from({ length: 12 }, (_unused, index) => monthName(index + 1, 'MMM'));

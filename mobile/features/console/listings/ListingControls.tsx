@@ -1,21 +1,21 @@
-import type { ManagedListing } from '@student-career/contract/console-listings';
+import type { ManagedListing } from '@student-career/contract/console/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { close, removeDraft, renew, unpublish } from '@/api/consoleListings';
-import AppText from '@/common/AppText';
-import Card from '@/common/Card';
-import Notice from '@/common/Notice';
-import Row from '@/common/Row';
-import Tag from '@/common/Tag';
+import Card from '@/common/content/Card';
+import Notice from '@/common/content/Notice';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
+import AppText from '@/common/text/AppText';
 import { listingLine, listingTag } from '@/features/console/wording';
 import { openListing } from '@/features/listings/openListing';
-import { confirm } from '@/utils/confirm';
-import { goBack } from '@/utils/navigation';
-import { showToast } from '@/utils/toast';
-import { attempt } from '@/utils/useAction';
-import { dotted, plural } from '@/utils/words';
+import { attempt } from '@/utils/input/useAction';
+import { goBack } from '@/utils/navigation/routes';
+import { confirm } from '@/utils/overlays/confirm';
+import { showToast } from '@/utils/overlays/toast';
+import { dotted, plural } from '@/utils/wording/words';
 
 const askToClose = async ({ id, unreviewed }: ManagedListing): Promise<void> => {
   const refunds =

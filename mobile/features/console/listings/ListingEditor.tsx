@@ -1,11 +1,12 @@
-import { kindHas, listingFormSchema } from '@student-career/contract/console-listings';
-import type { ListingForm, ManagedListing } from '@student-career/contract/console-listings';
-import type { ListingKind } from '@student-career/contract/listings';
-import { SUBJECT_LABELS } from '@student-career/contract/subjects';
+import type { ListingKind } from '@student-career/contract/catalogue/listings';
+import { SUBJECT_LABELS } from '@student-career/contract/catalogue/subjects';
+import { kindHas, listingFormSchema } from '@student-career/contract/console/listings';
+import type { ListingForm, ManagedListing } from '@student-career/contract/console/listings';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useMe } from '@/api/account';
+import { optionsFrom } from '@/common/controls/options';
 import ChoiceField from '@/common/form/ChoiceField';
 import DateField from '@/common/form/DateField';
 import FormScreen from '@/common/form/FormScreen';
@@ -14,16 +15,15 @@ import SelectField from '@/common/form/SelectField';
 import SwitchField from '@/common/form/SwitchField';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import { optionsFrom } from '@/common/options';
-import TitleBar from '@/common/TitleBar';
+import TitleBar from '@/common/frame/TitleBar';
 import { ADDRESS_INPUT, PROSE_INPUT } from '@/features/console/inputs';
 import FormSection from '@/features/console/listings/FormSection';
 import MoneyFields from '@/features/console/listings/MoneyFields';
 import PlaceFields from '@/features/console/listings/PlaceFields';
 import TermsFields, { fromTextHint } from '@/features/console/listings/TermsFields';
 import { KIND_NAMES } from '@/features/console/wording';
-import { currencyOf } from '@/utils/currency';
-import { today } from '@/utils/dates';
+import { currencyOf } from '@/utils/wording/currency';
+import { today } from '@/utils/wording/dates';
 
 const SUBJECT_OPTIONS = optionsFrom(SUBJECT_LABELS);
 

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useManagedListing } from '@/api/consoleListings';
-import ReadView from '@/common/ReadView';
-import Screen from '@/common/Screen';
-import TitleBar from '@/common/TitleBar';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import ReadView from '@/common/states/ReadView';
 import ListingControls from '@/features/console/listings/ListingControls';
 import PublishButton from '@/features/console/listings/PublishButton';
 

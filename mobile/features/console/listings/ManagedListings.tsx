@@ -1,27 +1,27 @@
-import type { Workspace } from '@student-career/contract/console';
-import type { ManagedRow } from '@student-career/contract/console-listings';
+import type { ManagedRow } from '@student-career/contract/console/listings';
+import type { Workspace } from '@student-career/contract/console/workspace';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { publishAllDrafts, useManagedListings } from '@/api/consoleListings';
-import Button from '@/common/Button';
-import EmptyState from '@/common/EmptyState';
-import { optionsFrom } from '@/common/options';
-import PagedList from '@/common/PagedList';
-import Row from '@/common/Row';
-import Screen from '@/common/Screen';
-import SearchField from '@/common/SearchField';
-import Tag from '@/common/Tag';
-import TitleBar from '@/common/TitleBar';
-import UnderlineTabs from '@/common/UnderlineTabs';
+import Row from '@/common/content/Row';
+import Tag from '@/common/content/Tag';
+import Button from '@/common/controls/Button';
+import { optionsFrom } from '@/common/controls/options';
+import SearchField from '@/common/controls/SearchField';
+import UnderlineTabs from '@/common/controls/UnderlineTabs';
+import Screen from '@/common/frame/Screen';
+import TitleBar from '@/common/frame/TitleBar';
+import EmptyState from '@/common/states/EmptyState';
+import PagedList from '@/common/states/PagedList';
 import { listingLine, listingTag } from '@/features/console/wording';
-import { confirm } from '@/utils/confirm';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
-import { useDebounced } from '@/utils/useDebounced';
-import { numeral, plural } from '@/utils/words';
+import { useAction } from '@/utils/input/useAction';
+import { useDebounced } from '@/utils/input/useDebounced';
+import { confirm } from '@/utils/overlays/confirm';
+import { showToast } from '@/utils/overlays/toast';
+import { numeral, plural } from '@/utils/wording/words';
 
 const TABS = optionsFrom({ all: 'All', open: 'Open', draft: 'Drafts', closed: 'Closed' });
 

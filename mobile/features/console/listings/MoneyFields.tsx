@@ -1,12 +1,12 @@
-import type { ListingKind } from '@student-career/contract/listings';
-import { FEE_PERIODS, PAY_PERIODS } from '@student-career/contract/money';
+import type { ListingKind } from '@student-career/contract/catalogue/listings';
+import { FEE_PERIODS, PAY_PERIODS } from '@student-career/contract/catalogue/money';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
 import ChoiceField from '@/common/form/ChoiceField';
 import NumberField from '@/common/form/NumberField';
 import TextField from '@/common/form/TextField';
+import AppText from '@/common/text/AppText';
 import { CURRENCY_INPUT } from '@/features/console/inputs';
 import FormSection from '@/features/console/listings/FormSection';
 import type { SectionProps } from '@/features/console/listings/FormSection';

@@ -1,6 +1,6 @@
-import type { Workspace } from '@student-career/contract/console';
-import type { ListingForm } from '@student-career/contract/console-listings';
-import { BLANK_LISTING } from '@student-career/contract/listings';
+import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
+import type { ListingForm } from '@student-career/contract/console/listings';
+import type { Workspace } from '@student-career/contract/console/workspace';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 

@@ -1,15 +1,15 @@
-import { kindHas } from '@student-career/contract/console-listings';
+import { kindHas } from '@student-career/contract/console/listings';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
+import IconButton from '@/common/controls/IconButton';
+import { optionsFrom } from '@/common/controls/options';
 import ChoiceField from '@/common/form/ChoiceField';
 import CountryField from '@/common/form/CountryField';
 import SwitchField from '@/common/form/SwitchField';
 import TextField from '@/common/form/TextField';
-import IconButton from '@/common/IconButton';
-import { optionsFrom } from '@/common/options';
 import FormSection from '@/features/console/listings/FormSection';
 import type { SectionProps } from '@/features/console/listings/FormSection';
 import { WORK_MODE_LABELS } from '@/features/listings/labels';

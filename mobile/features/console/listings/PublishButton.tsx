@@ -1,13 +1,13 @@
-import type { ManagedListing } from '@student-career/contract/console-listings';
+import type { ManagedListing } from '@student-career/contract/console/listings';
 import type { ReactElement } from 'react';
 
 import { publish } from '@/api/consoleListings';
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
 import FormError from '@/common/form/FormError';
-import { confirm } from '@/utils/confirm';
-import { messageOf } from '@/utils/errors';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
+import { messageOf } from '@/utils/network/errors';
+import { confirm } from '@/utils/overlays/confirm';
+import { showToast } from '@/utils/overlays/toast';
 
 const publishKnowingly = async ({ id, warning }: ManagedListing): Promise<void> => {
   const question = { title: 'Publish it as entry level?', confirmLabel: 'Publish anyway' };

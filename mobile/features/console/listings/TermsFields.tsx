@@ -1,14 +1,14 @@
-import { kindHas } from '@student-career/contract/console-listings';
-import type { ManagedListing } from '@student-career/contract/console-listings';
-import { VISA_TERMS } from '@student-career/contract/listings';
+import { VISA_TERMS } from '@student-career/contract/catalogue/listings';
+import { kindHas } from '@student-career/contract/console/listings';
+import type { ManagedListing } from '@student-career/contract/console/listings';
 import type { ReactElement } from 'react';
 
+import { optionsFrom } from '@/common/controls/options';
 import ChoiceField from '@/common/form/ChoiceField';
 import CountryField from '@/common/form/CountryField';
 import NumberField from '@/common/form/NumberField';
 import SwitchField from '@/common/form/SwitchField';
 import WordsField from '@/common/form/WordsField';
-import { optionsFrom } from '@/common/options';
 import FormSection from '@/features/console/listings/FormSection';
 import type { SectionProps } from '@/features/console/listings/FormSection';
 import IntakesField from '@/features/console/listings/IntakesField';

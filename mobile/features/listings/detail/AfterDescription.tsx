@@ -1,14 +1,14 @@
-import type { Listing } from '@student-career/contract/listings';
+import type { Listing } from '@student-career/contract/catalogue/listings';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useSimilarListings } from '@/api/listings';
-import AppText from '@/common/AppText';
-import Markdown from '@/common/markdown/Markdown';
-import Notice from '@/common/Notice';
-import Section from '@/common/Section';
-import Tag from '@/common/Tag';
+import Notice from '@/common/content/Notice';
+import Section from '@/common/content/Section';
+import Tag from '@/common/content/Tag';
+import AppText from '@/common/text/AppText';
+import Markdown from '@/common/text/markdown/Markdown';
 import { NOT_STATED } from '@/constants/labels';
 import { skillTags } from '@/features/listings/detail/detailTags';
 import MoreActions from '@/features/listings/detail/MoreActions';

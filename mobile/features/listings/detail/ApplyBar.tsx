@@ -1,12 +1,12 @@
-import { APPLY_COST } from '@student-career/contract/economy';
+import { APPLY_COST } from '@student-career/contract/applying/economy';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMe } from '@/api/account';
-import Button from '@/common/Button';
-import IconButton from '@/common/IconButton';
+import Button from '@/common/controls/Button';
+import IconButton from '@/common/controls/IconButton';
 import ApplySheet from '@/features/applications/ApplySheet';
 import ApplyElsewhere from '@/features/listings/detail/ApplyElsewhere';
 import type { ShownListing } from '@/features/listings/detail/shown';

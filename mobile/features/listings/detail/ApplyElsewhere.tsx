@@ -2,12 +2,12 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
+import AppText from '@/common/text/AppText';
 import type { ShownListing } from '@/features/listings/detail/shown';
 import { setAppliedElsewhere } from '@/features/saved/appliedAction';
-import { openLink } from '@/utils/links';
-import { useAction } from '@/utils/useAction';
+import { openLink } from '@/utils/device/links';
+import { useAction } from '@/utils/input/useAction';
 
 interface ApplyElsewhereProps {
   listing: ShownListing;

@@ -1,10 +1,10 @@
-import type { Listing } from '@student-career/contract/listings';
+import type { Listing } from '@student-career/contract/catalogue/listings';
 import { useDeferredValue, useEffect } from 'react';
 import type { ReactElement } from 'react';
 
 import { recordSeen } from '@/api/listings';
-import AppText from '@/common/AppText';
-import Markdown from '@/common/markdown/Markdown';
+import AppText from '@/common/text/AppText';
+import Markdown from '@/common/text/markdown/Markdown';
 import AfterDescription from '@/features/listings/detail/AfterDescription';
 import FitCard from '@/features/listings/detail/FitCard';
 

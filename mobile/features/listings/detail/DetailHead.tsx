@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import Touchable from '@/common/Touchable';
-import VerifiedBadge from '@/common/VerifiedBadge';
+import Avatar from '@/common/content/Avatar';
+import VerifiedBadge from '@/common/content/VerifiedBadge';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import { headlineTags } from '@/features/listings/detail/detailTags';
 import FactGrid from '@/features/listings/detail/FactGrid';
 import type { ShownListing } from '@/features/listings/detail/shown';
 import SourcedTags from '@/features/listings/detail/SourcedTags';
 import { answersText } from '@/features/listings/wording';
-import { openOrganisation } from '@/utils/navigation';
+import { openOrganisation } from '@/utils/navigation/routes';
 
 const recordOf = ({ answers, appliesHere }: ShownListing): string => {
   if (!appliesHere) return 'Applications go to them and cost no coins';

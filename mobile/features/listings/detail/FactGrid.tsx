@@ -1,14 +1,14 @@
-import { countryName } from '@student-career/contract/countries';
+import { countryName } from '@student-career/contract/platform/countries';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 import FactNote from '@/features/listings/detail/FactNote';
 import FactValue from '@/features/listings/detail/FactValue';
 import { COUNTRIES_IN_GRID, FACT_LABELS, keyFact, PLACES_IN_GRID } from '@/features/listings/detail/keyFacts';
 import type { ShownListing } from '@/features/listings/detail/shown';
 import { placeText } from '@/features/listings/wording';
-import { useLargeText } from '@/utils/largeText';
+import { useLargeText } from '@/utils/device/largeText';
 
 /** A longer fact, such as a list of places, takes the whole width. */
 const HALF_WIDTH_CHARACTERS = 70;

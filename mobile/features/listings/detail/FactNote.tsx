@@ -2,8 +2,8 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
+import AppText from '@/common/text/AppText';
 
 /** Longer than this, as a hundred countries are, a note would push the description off the screen. */
 const FOLDS_PAST_CHARACTERS = 400;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 import { NOT_STATED } from '@/constants/labels';
 
 interface FactValueProps {

@@ -1,13 +1,13 @@
-import { howYouFit } from '@student-career/contract/fit';
-import type { Listing } from '@student-career/contract/listings';
+import { howYouFit } from '@student-career/contract/catalogue/fit';
+import type { Listing } from '@student-career/contract/catalogue/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMe } from '@/api/account';
-import AppText from '@/common/AppText';
-import Card from '@/common/Card';
-import Touchable from '@/common/Touchable';
+import Card from '@/common/content/Card';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import FitLines from '@/features/listings/detail/FitLines';
 
 interface FitCardProps {

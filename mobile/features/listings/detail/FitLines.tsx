@@ -1,9 +1,9 @@
-import type { FitLine } from '@student-career/contract/fit';
+import type { FitLine } from '@student-career/contract/catalogue/fit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Icon from '@/common/Icon';
+import Icon from '@/common/content/Icon';
+import AppText from '@/common/text/AppText';
 
 export const FIT_MARKS = {
   yes: { name: 'checkmark-circle', color: 'good', label: 'Fits' },

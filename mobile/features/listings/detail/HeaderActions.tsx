@@ -1,15 +1,15 @@
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { setSaved } from '@/api/saved';
-import IconButton from '@/common/IconButton';
+import IconButton from '@/common/controls/IconButton';
 import { calendarAction } from '@/features/listings/detail/calendarAction';
 import { listingRoute } from '@/features/listings/openListing';
-import { tapFeedback } from '@/utils/haptics';
-import { shareRoute } from '@/utils/links';
-import { attempt } from '@/utils/useAction';
-import { useMenu } from '@/utils/useMenu';
+import { tapFeedback } from '@/utils/device/haptics';
+import { shareRoute } from '@/utils/device/links';
+import { attempt } from '@/utils/input/useAction';
+import { useMenu } from '@/utils/overlays/useMenu';
 
 interface HeaderActionsProps {
   listing: ListingSummary;

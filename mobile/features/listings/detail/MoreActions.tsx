@@ -1,13 +1,13 @@
-import type { Listing } from '@student-career/contract/listings';
+import type { Listing } from '@student-career/contract/catalogue/listings';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Row from '@/common/Row';
+import Row from '@/common/content/Row';
 import { calendarAction } from '@/features/listings/detail/calendarAction';
 import ReportSheet from '@/features/reports/ReportSheet';
 import { appliedAction } from '@/features/saved/appliedAction';
-import { openLink } from '@/utils/links';
+import { openLink } from '@/utils/device/links';
 
 interface MoreActionsProps {
   listing: Listing;

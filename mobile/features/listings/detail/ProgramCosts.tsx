@@ -1,18 +1,18 @@
-import { totalText } from '@student-career/contract/costs';
-import { countryName } from '@student-career/contract/countries';
-import type { Listing } from '@student-career/contract/listings';
+import { totalText } from '@student-career/contract/catalogue/costs';
+import type { Listing } from '@student-career/contract/catalogue/listings';
+import { countryName } from '@student-career/contract/platform/countries';
 import type { ReactElement } from 'react';
 
 import { useProgramCosts } from '@/api/listings';
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import Card from '@/common/Card';
-import Row from '@/common/Row';
-import Section from '@/common/Section';
-import Skeleton from '@/common/Skeleton';
-import { messageOf } from '@/utils/errors';
-import { openOrganisation } from '@/utils/navigation';
-import { dotted } from '@/utils/words';
+import Avatar from '@/common/content/Avatar';
+import Card from '@/common/content/Card';
+import Row from '@/common/content/Row';
+import Section from '@/common/content/Section';
+import Skeleton from '@/common/states/Skeleton';
+import AppText from '@/common/text/AppText';
+import { openOrganisation } from '@/utils/navigation/routes';
+import { messageOf } from '@/utils/network/errors';
+import { dotted } from '@/utils/wording/words';
 
 interface ProgramCostsProps {
   listing: Listing;

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useScholarshipMatches } from '@/api/scholarships';
-import Button from '@/common/Button';
-import Row from '@/common/Row';
-import Section from '@/common/Section';
+import Row from '@/common/content/Row';
+import Section from '@/common/content/Section';
+import Button from '@/common/controls/Button';
 import MatchRow from '@/features/scholarships/MatchRow';
 
 interface ScholarshipsThereProps {

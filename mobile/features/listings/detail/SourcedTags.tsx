@@ -2,10 +2,10 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Sheet from '@/common/Sheet';
-import Tag from '@/common/Tag';
-import Touchable from '@/common/Touchable';
+import Tag from '@/common/content/Tag';
+import Touchable from '@/common/controls/Touchable';
+import Sheet from '@/common/overlays/Sheet';
+import AppText from '@/common/text/AppText';
 import type { SourcedTag } from '@/features/listings/detail/detailTags';
 
 // A tag is 22 px high in a 44 px target. The targets of two lines share the gap between them.

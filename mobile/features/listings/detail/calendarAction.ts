@@ -1,11 +1,11 @@
-import { CALENDAR_MIME_TYPE, calendarFile } from '@student-career/contract/calendar';
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import { CALENDAR_MIME_TYPE, calendarFile } from '@student-career/contract/platform/calendar';
 
 import { listingRoute } from '@/features/listings/openListing';
-import type { MenuItem } from '@/utils/useMenu';
-import { saveFile } from '@/utils/saveFile';
-import { publicLink } from '@/utils/serverUrl';
-import { attempt } from '@/utils/useAction';
+import { saveFile } from '@/utils/files/saveFile';
+import { attempt } from '@/utils/input/useAction';
+import { publicLink } from '@/utils/network/serverUrl';
+import type { MenuItem } from '@/utils/overlays/useMenu';
 
 /** Null for a listing with no deadline ahead. */
 export const calendarAction = (listing: ListingSummary): MenuItem | null => {

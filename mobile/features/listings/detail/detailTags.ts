@@ -1,9 +1,9 @@
-import type { Fact } from '@student-career/contract/listings';
+import type { Fact } from '@student-career/contract/catalogue/listings';
 
 import type { ShownListing } from '@/features/listings/detail/shown';
 import { closingTag, VISA_TAGS, yearsTag } from '@/features/listings/tags';
 import type { ToneTag } from '@/features/listings/tags';
-import { daysUntil, relativeDay, shortDate } from '@/utils/dates';
+import { daysUntil, relativeDay, shortDate } from '@/utils/wording/dates';
 
 /** A tag that was read from the text has the sentence that says it. */
 export type SourcedTag = ToneTag & { sentence?: string };

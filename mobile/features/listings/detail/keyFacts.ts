@@ -1,5 +1,5 @@
-import { countryName } from '@student-career/contract/countries';
-import type { ListingKind, Place } from '@student-career/contract/listings';
+import type { ListingKind, Place } from '@student-career/contract/catalogue/listings';
+import { countryName } from '@student-career/contract/platform/countries';
 
 import { NOT_STATED } from '@/constants/labels';
 import type { ShownListing } from '@/features/listings/detail/shown';
@@ -12,8 +12,8 @@ import {
 } from '@/features/listings/labels';
 import { VISA_TAGS } from '@/features/listings/tags';
 import { deadlineText, durationText, moneyText, placeText } from '@/features/listings/wording';
-import { longDate, monthName } from '@/utils/dates';
-import { dotted } from '@/utils/words';
+import { longDate, monthName } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 export const SEE_NOTE = 'See the note below';
 export const PLACES_IN_GRID = 3;

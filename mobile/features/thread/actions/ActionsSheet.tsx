@@ -1,17 +1,17 @@
-import { QUICK_REACTIONS } from '@student-career/contract/chat-messages';
-import { previewOf } from '@student-career/contract/chat-rules';
+import { QUICK_REACTIONS } from '@student-career/contract/chat/messages';
+import { previewOf } from '@student-career/contract/chat/rules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { setReaction } from '@/api/messages';
-import AppText from '@/common/AppText';
-import ListRow from '@/common/Row';
-import Sheet from '@/common/Sheet';
-import Touchable from '@/common/Touchable';
+import ListRow from '@/common/content/Row';
+import Touchable from '@/common/controls/Touchable';
+import Sheet from '@/common/overlays/Sheet';
+import AppText from '@/common/text/AppText';
 import { actionsFor } from '@/features/thread/actions/messageActions';
 import type { Row } from '@/features/thread/list/rows';
 import { useThreadScope } from '@/features/thread/threadContext';
-import { attempt } from '@/utils/useAction';
+import { attempt } from '@/utils/input/useAction';
 
 interface ActionsSheetProps {
   row: Row;

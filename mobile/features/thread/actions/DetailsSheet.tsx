@@ -1,16 +1,16 @@
-import type { Conversation, Member } from '@student-career/contract/chat';
-import type { Message } from '@student-career/contract/chat-messages';
-import { deliveryOf } from '@student-career/contract/chat-rules';
+import type { Conversation, Member } from '@student-career/contract/chat/conversations';
+import type { Message } from '@student-career/contract/chat/messages';
+import { deliveryOf } from '@student-career/contract/chat/rules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import Row from '@/common/Row';
-import Sheet from '@/common/Sheet';
+import Avatar from '@/common/content/Avatar';
+import Row from '@/common/content/Row';
+import Sheet from '@/common/overlays/Sheet';
+import AppText from '@/common/text/AppText';
 import { useThreadScope } from '@/features/thread/threadContext';
-import { clockTime, longDate } from '@/utils/dates';
-import { dotted } from '@/utils/words';
+import { clockTime, longDate } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 const when = (moment: string): string => `${longDate(moment)} at ${clockTime(moment)}`;
 

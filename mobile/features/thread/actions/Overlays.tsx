@@ -1,4 +1,4 @@
-import type { Conversation } from '@student-career/contract/chat';
+import type { Conversation } from '@student-career/contract/chat/conversations';
 import type { ReactElement } from 'react';
 
 import ReportSheet from '@/features/reports/ReportSheet';

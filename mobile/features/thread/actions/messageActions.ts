@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 
 import { chatEngine } from '@/api/chatEngine';
 import { deleteMessage, setPinned } from '@/api/messages';
-import type { IconName } from '@/common/Icon';
+import type { IconName } from '@/common/content/Icon';
 import type { Row } from '@/features/thread/list/rows';
 import type { ThreadScope } from '@/features/thread/threadContext';
-import { confirm } from '@/utils/confirm';
-import { copyText } from '@/utils/links';
-import { attempt } from '@/utils/useAction';
+import { copyText } from '@/utils/device/links';
+import { attempt } from '@/utils/input/useAction';
+import { confirm } from '@/utils/overlays/confirm';
 
 interface MessageAction {
   title: string;

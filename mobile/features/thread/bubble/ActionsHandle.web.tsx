@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import Icon from '@/common/Icon';
+import Icon from '@/common/content/Icon';
 
 import type { ActionsHandleProps } from './ActionsHandle';
 

@@ -1,11 +1,11 @@
-import type { Message } from '@student-career/contract/chat-messages';
+import type { Message } from '@student-career/contract/chat/messages';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useChat } from '@/api/chatEngine';
-import AppText from '@/common/AppText';
-import VerifiedBadge from '@/common/VerifiedBadge';
-import { clockTime } from '@/utils/dates';
+import VerifiedBadge from '@/common/content/VerifiedBadge';
+import AppText from '@/common/text/AppText';
+import { clockTime } from '@/utils/wording/dates';
 
 interface AuthorLineProps {
   message: Message;

@@ -1,9 +1,9 @@
-import type { Message } from '@student-career/contract/chat-messages';
+import type { Message } from '@student-career/contract/chat/messages';
 import type { ReactElement } from 'react';
 
-import Avatar from '@/common/Avatar';
-import Touchable from '@/common/Touchable';
-import { openPerson } from '@/utils/navigation';
+import Avatar from '@/common/content/Avatar';
+import Touchable from '@/common/controls/Touchable';
+import { openPerson } from '@/utils/navigation/routes';
 
 interface AuthorPictureProps {
   message: Message;

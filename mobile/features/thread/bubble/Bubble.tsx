@@ -1,10 +1,10 @@
-import type { Message } from '@student-career/contract/chat-messages';
-import { previewOf } from '@student-career/contract/chat-rules';
-import type { PendingMessage } from '@student-career/contract/chat-sync/types';
+import type { PendingMessage } from '@student-career/chat-sync/types';
+import type { Message } from '@student-career/contract/chat/messages';
+import { previewOf } from '@student-career/contract/chat/rules';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 import ListingCard from '@/features/thread/bubble/ListingCard';
 import MessageText from '@/features/thread/bubble/MessageText';
 import Photo from '@/features/thread/bubble/Photo';

@@ -1,11 +1,11 @@
-import type { Message } from '@student-career/contract/chat-messages';
+import type { Message } from '@student-career/contract/chat/messages';
 import type { ReactElement } from 'react';
 
 import { useChat } from '@/api/chatEngine';
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 import { deliveryText } from '@/features/thread/wording';
-import { clockTime } from '@/utils/dates';
-import { dotted } from '@/utils/words';
+import { clockTime } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 interface FootnoteProps {
   message: Message;

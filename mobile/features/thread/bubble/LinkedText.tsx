@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import AppText from '@/common/AppText';
-import TextLink from '@/common/TextLink';
+import AppText from '@/common/text/AppText';
+import TextLink from '@/common/text/TextLink';
 import type { TextVariant } from '@/constants/typography';
 import { directionOf, spansOf } from '@/features/thread/bubble/spans';
 import type { Named } from '@/features/thread/bubble/spans';

@@ -1,15 +1,15 @@
-import type { Message } from '@student-career/contract/chat-messages';
+import type { Message } from '@student-career/contract/chat/messages';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Avatar from '@/common/Avatar';
-import Touchable from '@/common/Touchable';
+import Avatar from '@/common/content/Avatar';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import BookmarkButton from '@/features/listings/BookmarkButton';
 import { openListing } from '@/features/listings/openListing';
 import { closingTag } from '@/features/listings/tags';
 import { useLiveListing } from '@/features/thread/bubble/liveListings';
-import { dotted } from '@/utils/words';
+import { dotted } from '@/utils/wording/words';
 
 interface ListingCardProps {
   listing: NonNullable<Message['listing']>;

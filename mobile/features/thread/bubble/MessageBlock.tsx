@@ -10,7 +10,7 @@ import Reactions from '@/features/thread/bubble/Reactions';
 import SendState from '@/features/thread/bubble/SendState';
 import type { Row } from '@/features/thread/list/rows';
 import { useThreadScope } from '@/features/thread/threadContext';
-import { tapFeedback } from '@/utils/haptics';
+import { tapFeedback } from '@/utils/device/haptics';
 
 // On phones, nativewind would turn a group into a pressable.
 const HOVER_GROUP = Platform.OS === 'web' ? 'group' : '';

@@ -1,4 +1,4 @@
-import type { Message } from '@student-career/contract/chat-messages';
+import type { Message } from '@student-career/contract/chat/messages';
 import type { ReactElement } from 'react';
 
 import { useChat } from '@/api/chatEngine';

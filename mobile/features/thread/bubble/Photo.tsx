@@ -1,11 +1,11 @@
-import type { Message } from '@student-career/contract/chat-messages';
+import type { Message } from '@student-career/contract/chat/messages';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import MediaImage from '@/common/MediaImage';
-import ProgressBar from '@/common/ProgressBar';
-import Touchable from '@/common/Touchable';
+import MediaImage from '@/common/content/MediaImage';
+import ProgressBar from '@/common/content/ProgressBar';
+import Touchable from '@/common/controls/Touchable';
 import { useThreadScope } from '@/features/thread/threadContext';
 
 const WIDTH = 250;

@@ -1,9 +1,9 @@
-import type { Quote } from '@student-career/contract/chat-messages';
+import type { Quote } from '@student-career/contract/chat/messages';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Touchable from '@/common/Touchable';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import { useThreadScope } from '@/features/thread/threadContext';
 
 interface QuotedMessageProps {

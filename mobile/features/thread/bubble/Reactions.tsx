@@ -1,12 +1,12 @@
-import type { Message } from '@student-career/contract/chat-messages';
+import type { Message } from '@student-career/contract/chat/messages';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { setReaction } from '@/api/messages';
-import AppText from '@/common/AppText';
-import Touchable from '@/common/Touchable';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import { useThreadScope } from '@/features/thread/threadContext';
-import { attempt } from '@/utils/useAction';
+import { attempt } from '@/utils/input/useAction';
 
 interface ReactionsProps {
   message: Message;

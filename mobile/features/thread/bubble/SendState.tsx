@@ -1,10 +1,10 @@
-import type { PendingMessage } from '@student-career/contract/chat-sync/types';
+import type { PendingMessage } from '@student-career/chat-sync/types';
 import type { ReactElement } from 'react';
 
 import { chatEngine } from '@/api/chatEngine';
-import AppText from '@/common/AppText';
-import Touchable from '@/common/Touchable';
-import { OFFLINE_MESSAGE } from '@/utils/errors';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
+import { OFFLINE_MESSAGE } from '@/utils/network/errors';
 
 interface SendStateProps {
   pending: PendingMessage;

@@ -1,4 +1,4 @@
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 import { createContext, use } from 'react';
 
 import { useListingCards } from '@/api/messages';

@@ -1,6 +1,6 @@
 import { linkifyit } from 'linkify-it';
 
-import { isSafeLink } from '@/utils/links';
+import { isSafeLink } from '@/utils/device/links';
 
 export interface Span {
   text: string;

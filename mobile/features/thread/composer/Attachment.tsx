@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
-import Icon from '@/common/Icon';
-import type { IconName } from '@/common/Icon';
-import IconButton from '@/common/IconButton';
+import Icon from '@/common/content/Icon';
+import type { IconName } from '@/common/content/Icon';
+import IconButton from '@/common/controls/IconButton';
+import AppText from '@/common/text/AppText';
 
 interface AttachmentProps {
   icon: IconName;

@@ -1,12 +1,12 @@
-import type { Conversation, Member } from '@student-career/contract/chat';
+import type { Conversation, Member } from '@student-career/contract/chat/conversations';
 import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import type { TextInput } from 'react-native';
 
-import BareInput from '@/common/BareInput';
-import IconButton from '@/common/IconButton';
-import PhotoAccessNote from '@/common/PhotoAccessNote';
+import BareInput from '@/common/controls/BareInput';
+import IconButton from '@/common/controls/IconButton';
+import PhotoAccessNote from '@/common/states/PhotoAccessNote';
 import { keepPhoto } from '@/features/thread/composer/keepPhoto';
 import Tray from '@/features/thread/composer/Tray';
 import { MAX_PHOTOS_AT_ONCE, useComposition } from '@/features/thread/composer/useComposition';
@@ -15,10 +15,10 @@ import { useMentionPicker } from '@/features/thread/composer/useMentionPicker';
 import { interviewable } from '@/features/thread/interview/proposalForm';
 import { useThreadScope } from '@/features/thread/threadContext';
 import type { Subject } from '@/features/thread/threadContext';
-import { shrinkImage } from '@/utils/pickFiles';
-import type { PickedFile } from '@/utils/pickFiles';
-import { showToast } from '@/utils/toast';
-import { usePhotoLibrary } from '@/utils/usePhotoLibrary';
+import { shrinkImage } from '@/utils/files/pickFiles';
+import type { PickedFile } from '@/utils/files/pickFiles';
+import { usePhotoLibrary } from '@/utils/files/usePhotoLibrary';
+import { showToast } from '@/utils/overlays/toast';
 
 const INPUT = {
   maxHeight: 132,

@@ -1,9 +1,9 @@
-import type { Conversation } from '@student-career/contract/chat';
-import { peerOf } from '@student-career/contract/chat-rules';
+import type { Conversation } from '@student-career/contract/chat/conversations';
+import { peerOf } from '@student-career/contract/chat/rules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Notice from '@/common/Notice';
+import Notice from '@/common/content/Notice';
 import { toggleBlock } from '@/features/people/toggleBlock';
 import { useThreadScope } from '@/features/thread/threadContext';
 

@@ -1,20 +1,20 @@
-import { MAX_MESSAGE_LENGTH } from '@student-career/contract/chat-messages';
-import { previewOf } from '@student-career/contract/chat-rules';
+import { MAX_MESSAGE_LENGTH } from '@student-career/contract/chat/messages';
+import { previewOf } from '@student-career/contract/chat/rules';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import Avatar from '@/common/Avatar';
-import Icon from '@/common/Icon';
-import MediaImage from '@/common/MediaImage';
-import Notice from '@/common/Notice';
-import Row from '@/common/Row';
-import Touchable from '@/common/Touchable';
+import Avatar from '@/common/content/Avatar';
+import Icon from '@/common/content/Icon';
+import MediaImage from '@/common/content/MediaImage';
+import Notice from '@/common/content/Notice';
+import Row from '@/common/content/Row';
+import Touchable from '@/common/controls/Touchable';
 import Attachment from '@/features/thread/composer/Attachment';
 import type { Composition } from '@/features/thread/composer/useComposition';
 import type { MentionPicker } from '@/features/thread/composer/useMentionPicker';
 import { useThreadScope } from '@/features/thread/threadContext';
 import type { Subject } from '@/features/thread/threadContext';
-import { numeral, plural } from '@/utils/words';
+import { numeral, plural } from '@/utils/wording/words';
 
 interface TrayProps {
   composition: Composition;

@@ -1,6 +1,6 @@
-import type { LocalImage } from '@student-career/contract/chat-sync/types';
+import type { LocalImage } from '@student-career/chat-sync/types';
 
-import type { PickedFile } from '@/utils/pickFiles';
+import type { PickedFile } from '@/utils/files/pickFiles';
 
 /** Gives a picture an address that still opens after a restart. On phones its file in the cache does. */
 export type KeepPhoto = (file: PickedFile) => Promise<LocalImage>;

@@ -1,4 +1,4 @@
-import { shrinkImage } from '@/utils/pickFiles';
+import { shrinkImage } from '@/utils/files/pickFiles';
 
 import type { KeepPhoto } from './keepPhoto';
 

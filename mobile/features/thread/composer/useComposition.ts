@@ -1,8 +1,8 @@
-import type { Conversation } from '@student-career/contract/chat';
-import { MAX_MESSAGE_LENGTH } from '@student-career/contract/chat-messages';
-import { quoteOf } from '@student-career/contract/chat-rules';
-import type { LocalImage } from '@student-career/contract/chat-sync/types';
-import type { ListingSummary } from '@student-career/contract/listings';
+import type { LocalImage } from '@student-career/chat-sync/types';
+import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import type { Conversation } from '@student-career/contract/chat/conversations';
+import { MAX_MESSAGE_LENGTH } from '@student-career/contract/chat/messages';
+import { quoteOf } from '@student-career/contract/chat/rules';
 import { useState } from 'react';
 
 import { chatEngine, useChat } from '@/api/chatEngine';
@@ -11,8 +11,8 @@ import { useLiveListing } from '@/features/thread/bubble/liveListings';
 import { mentionsIn } from '@/features/thread/bubble/spans';
 import { useThreadScope } from '@/features/thread/threadContext';
 import type { Subject } from '@/features/thread/threadContext';
-import { showToast } from '@/utils/toast';
-import { useAction } from '@/utils/useAction';
+import { useAction } from '@/utils/input/useAction';
+import { showToast } from '@/utils/overlays/toast';
 
 export const MAX_PHOTOS_AT_ONCE = 4;
 

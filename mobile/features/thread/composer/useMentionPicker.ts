@@ -1,8 +1,8 @@
-import type { Conversation, Member } from '@student-career/contract/chat';
+import type { Conversation, Member } from '@student-career/contract/chat/conversations';
 import { useState } from 'react';
 
 import { useThreadScope } from '@/features/thread/threadContext';
-import { folded } from '@/utils/words';
+import { folded } from '@/utils/wording/words';
 
 const MAX_SUGGESTIONS = 4;
 

@@ -1,20 +1,20 @@
-import { CALENDAR_MIME_TYPE, calendarFile } from '@student-career/contract/calendar';
-import type { Interview } from '@student-career/contract/chat-messages';
+import type { Interview } from '@student-career/contract/chat/messages';
+import { CALENDAR_MIME_TYPE, calendarFile } from '@student-career/contract/platform/calendar';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { pickInterviewTime } from '@/api/messages';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
-import Icon from '@/common/Icon';
-import Touchable from '@/common/Touchable';
+import Icon from '@/common/content/Icon';
+import Button from '@/common/controls/Button';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import LinkedText from '@/features/thread/bubble/LinkedText';
 import { zoneName } from '@/features/thread/wording';
-import { clockTime, shortDate } from '@/utils/dates';
-import { saveFile } from '@/utils/saveFile';
-import { attempt, useAction } from '@/utils/useAction';
-import { dotted } from '@/utils/words';
+import { saveFile } from '@/utils/files/saveFile';
+import { attempt, useAction } from '@/utils/input/useAction';
+import { clockTime, shortDate } from '@/utils/wording/dates';
+import { dotted } from '@/utils/wording/words';
 
 interface InterviewCardProps {
   messageId: string;

@@ -1,24 +1,24 @@
-import type { Conversation } from '@student-career/contract/chat';
-import { MAX_INTERVIEW_SLOTS } from '@student-career/contract/chat-messages';
+import type { Conversation } from '@student-career/contract/chat/conversations';
+import { MAX_INTERVIEW_SLOTS } from '@student-career/contract/chat/messages';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { proposeInterview } from '@/api/messages';
-import AppText from '@/common/AppText';
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
+import IconButton from '@/common/controls/IconButton';
 import ChoiceField from '@/common/form/ChoiceField';
 import DateField from '@/common/form/DateField';
 import FormSheet from '@/common/form/FormSheet';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
-import IconButton from '@/common/IconButton';
+import AppText from '@/common/text/AppText';
 import { interviewable, proposalFormSchema, toProposal } from '@/features/thread/interview/proposalForm';
 import type { ProposalForm } from '@/features/thread/interview/proposalForm';
 import { useThreadScope } from '@/features/thread/threadContext';
 import { zoneName } from '@/features/thread/wording';
-import { today } from '@/utils/dates';
+import { today } from '@/utils/wording/dates';
 
 const LENGTHS = [15, 30, 45, 60].map((minutes) => ({ value: String(minutes), label: `${minutes} min` }));
 

@@ -1,7 +1,7 @@
-import type { Conversation, SharedApplication } from '@student-career/contract/chat';
-import { proposalSchema } from '@student-career/contract/chat-messages';
-import type { Proposal } from '@student-career/contract/chat-messages';
-import { day, listOf, text } from '@student-career/contract/fields';
+import type { Conversation, SharedApplication } from '@student-career/contract/chat/conversations';
+import { proposalSchema } from '@student-career/contract/chat/messages';
+import type { Proposal } from '@student-career/contract/chat/messages';
+import { day, listOf, text } from '@student-career/contract/platform/fields';
 import dayjs from 'dayjs';
 import { object } from 'yup';
 import type { InferType } from 'yup';

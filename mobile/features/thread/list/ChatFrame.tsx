@@ -7,8 +7,8 @@ import type { CellRendererProps, FlatListProps, ScrollView, ScrollViewProps } fr
 import { shallow } from 'zustand/shallow';
 
 import MessageRow from '@/features/thread/list/MessageRow';
-import RowScroller from '@/features/thread/list/RowScroller';
 import type { Row } from '@/features/thread/list/rows';
+import RowScroller from '@/features/thread/list/RowScroller';
 
 const THEME = { ...defaultTheme, colors: { ...defaultTheme.colors, background: 'transparent' } };
 

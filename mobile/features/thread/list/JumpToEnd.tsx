@@ -1,10 +1,10 @@
-import { MAX_UNREAD_COUNT } from '@student-career/contract/chat';
+import { MAX_UNREAD_COUNT } from '@student-career/contract/chat/conversations';
 import type { ReactElement } from 'react';
 
 import { useChat } from '@/api/chatEngine';
-import AppText from '@/common/AppText';
-import Icon from '@/common/Icon';
-import Touchable from '@/common/Touchable';
+import Icon from '@/common/content/Icon';
+import Touchable from '@/common/controls/Touchable';
+import AppText from '@/common/text/AppText';
 import { useThreadScope } from '@/features/thread/threadContext';
 
 /** Shows while the view is away from the end, with the number of unread messages below it. */

@@ -1,9 +1,9 @@
-import type { Thread } from '@student-career/contract/chat-sync/types';
+import type { Thread } from '@student-career/chat-sync/types';
 import { memo, useEffect, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import EmptyState from '@/common/EmptyState';
+import EmptyState from '@/common/states/EmptyState';
 import ChatFrame, { CellContext } from '@/features/thread/list/ChatFrame';
 import JumpToEnd from '@/features/thread/list/JumpToEnd';
 import PageEdge from '@/features/thread/list/PageEdge';

@@ -1,13 +1,13 @@
-import { describeLine } from '@student-career/contract/chat-rules';
+import { describeLine } from '@student-career/contract/chat/rules';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 import MessageBlock from '@/features/thread/bubble/MessageBlock';
 import type { Row } from '@/features/thread/list/rows';
 import { useThreadScope } from '@/features/thread/threadContext';
-import { dayHeading } from '@/utils/dates';
+import { dayHeading } from '@/utils/wording/dates';
 
 interface MessageRowProps extends Row {
   highlighted: boolean;

@@ -1,9 +1,9 @@
-import type { Thread } from '@student-career/contract/chat-sync/types';
+import type { Thread } from '@student-career/chat-sync/types';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { chatEngine } from '@/api/chatEngine';
-import Button from '@/common/Button';
+import Button from '@/common/controls/Button';
 import { useThreadScope } from '@/features/thread/threadContext';
 import { usePalette } from '@/stores/theme';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useChat } from '@/api/chatEngine';
-import AppText from '@/common/AppText';
+import AppText from '@/common/text/AppText';
 import { useThreadScope } from '@/features/thread/threadContext';
 import { typingText } from '@/features/thread/wording';
 

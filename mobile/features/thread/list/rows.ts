@@ -1,6 +1,6 @@
-import type { Message } from '@student-career/contract/chat-messages';
-import type { PendingMessage, Thread } from '@student-career/contract/chat-sync/types';
-import { MINUTE_MS } from '@student-career/contract/time';
+import type { PendingMessage, Thread } from '@student-career/chat-sync/types';
+import type { Message } from '@student-career/contract/chat/messages';
+import { MINUTE_MS } from '@student-career/contract/platform/time';
 
 /** After a pause this long, the same author starts a new run of bubbles. */
 const RUN_PAUSE_MS = 5 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { chatEngine } from '@/api/chatEngine';
-import { showToast } from '@/utils/toast';
+import { showToast } from '@/utils/overlays/toast';
 
 /** Where the list should scroll. Each new object is one more trip. */
 export interface Destination {

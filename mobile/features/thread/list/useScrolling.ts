@@ -1,4 +1,4 @@
-import type { Thread } from '@student-career/contract/chat-sync/types';
+import type { Thread } from '@student-career/chat-sync/types';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { RefObject } from 'react';
@@ -10,7 +10,7 @@ import { AT_END_WITHIN, newestInView, topOf } from '@/features/thread/list/geome
 import type { Row } from '@/features/thread/list/rows';
 import type { Destination } from '@/features/thread/list/useDestination';
 import { useThreadScope } from '@/features/thread/threadContext';
-import { onForeground } from '@/utils/foreground';
+import { onForeground } from '@/utils/device/foreground';
 
 /** The share of the view that stays above the row at which a trip ends. */
 const ROOM_ABOVE = 0.15;

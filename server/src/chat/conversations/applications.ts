@@ -1,4 +1,4 @@
-import type { SharedApplication } from '@student-career/contract/chat';
+import type { SharedApplication } from '@student-career/contract/chat/conversations';
 import { sql } from 'kysely';
 
 import { isAnyOf } from '../../platform/database/conditions';

@@ -1,8 +1,8 @@
-import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat-messages';
+import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat/messages';
 
-import { lockAccount } from '../../accounts/store';
-import { requireOwnMedia } from '../../media/access';
+import { lockAccount } from '../../people/accounts/store';
 import type { Context } from '../../platform/context';
+import { requireOwnMedia } from '../../platform/media/access';
 import { notFound, Refusal } from '../../platform/refusal';
 import { announce } from '../events';
 import { discardImage } from '../images';

@@ -1,13 +1,18 @@
-import type { Conversation, getBadge, InboxFilter, listConversations } from '@student-career/contract/chat';
-import { attentionOf } from '@student-career/contract/chat-rules';
-import type { QueryOf, ResponseOf } from '@student-career/contract/endpoint';
-import { flag, id, instant } from '@student-career/contract/fields';
-import type { Page } from '@student-career/contract/paging';
+import type {
+  Conversation,
+  getBadge,
+  InboxFilter,
+  listConversations,
+} from '@student-career/contract/chat/conversations';
+import { attentionOf } from '@student-career/contract/chat/rules';
+import type { QueryOf, ResponseOf } from '@student-career/contract/platform/endpoint';
+import { flag, id, instant } from '@student-career/contract/platform/fields';
+import type { Page } from '@student-career/contract/platform/paging';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 import { tuple } from 'yup';
 
-import type { Who } from '../../people/conditions';
+import type { Who } from '../../people/relations/conditions';
 import type { Context } from '../../platform/context';
 import { scanForWords } from '../../platform/database/conditions';
 import type { Condition } from '../../platform/database/conditions';

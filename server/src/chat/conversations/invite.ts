@@ -1,7 +1,7 @@
-import { DAY_MS } from '@student-career/contract/time';
+import { DAY_MS } from '@student-career/contract/platform/time';
 
-import type { Account } from '../../accounts/tables';
-import { blockedEitherWay, follows, isOpenTo, knows, USER } from '../../people/conditions';
+import type { Account } from '../../people/accounts/tables';
+import { blockedEitherWay, follows, isOpenTo, knows, USER } from '../../people/relations/conditions';
 import type { Context } from '../../platform/context';
 import { shifted } from '../../platform/local-time';
 import { notFound, Refusal } from '../../platform/refusal';

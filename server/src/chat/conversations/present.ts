@@ -1,10 +1,10 @@
-import { MAX_UNREAD_COUNT } from '@student-career/contract/chat';
-import type { Conversation, ConversationSettings } from '@student-career/contract/chat';
-import { DELETED_USER } from '@student-career/contract/chat-rules';
+import { MAX_UNREAD_COUNT } from '@student-career/contract/chat/conversations';
+import type { Conversation, ConversationSettings } from '@student-career/contract/chat/conversations';
+import { DELETED_USER } from '@student-career/contract/chat/rules';
 import { sql } from 'kysely';
 
-import { hasBlocked } from '../../people/conditions';
-import { selectContacts, toContact } from '../../people/contacts';
+import { hasBlocked } from '../../people/relations/conditions';
+import { selectContacts, toContact } from '../../people/relations/contacts';
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/conditions';
 import type { Condition } from '../../platform/database/conditions';

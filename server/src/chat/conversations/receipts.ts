@@ -1,4 +1,4 @@
-import type { Receipt } from '@student-career/contract/chat-frames';
+import type { Receipt } from '@student-career/contract/chat/frames';
 import { sql } from 'kysely';
 
 import { inTransaction } from '../../platform/context';

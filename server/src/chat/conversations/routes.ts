@@ -10,7 +10,7 @@ import {
   updateConversationSettings,
   updateGroup,
   updateMember,
-} from '@student-career/contract/chat';
+} from '@student-career/contract/chat/conversations';
 
 import { inTransaction } from '../../platform/context';
 import type { Api } from '../../platform/http/api';

@@ -1,4 +1,4 @@
-import type { Line } from '@student-career/contract/chat-messages';
+import type { Line } from '@student-career/contract/chat/messages';
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';

@@ -1,4 +1,4 @@
-import type { ConversationSettings } from '@student-career/contract/chat';
+import type { ConversationSettings } from '@student-career/contract/chat/conversations';
 
 import type { Context } from '../../platform/context';
 import { announce, changedFor } from '../events';

@@ -1,10 +1,10 @@
-import type { createConversation } from '@student-career/contract/chat';
-import type { BodyOf } from '@student-career/contract/endpoint';
+import type { createConversation } from '@student-career/contract/chat/conversations';
+import type { BodyOf } from '@student-career/contract/platform/endpoint';
 
-import { lockAccount } from '../../accounts/store';
-import type { Account } from '../../accounts/tables';
-import { requireOwnMedia } from '../../media/access';
+import { lockAccount } from '../../people/accounts/store';
+import type { Account } from '../../people/accounts/tables';
 import type { Context } from '../../platform/context';
+import { requireOwnMedia } from '../../platform/media/access';
 import { Refusal } from '../../platform/refusal';
 import { announce, changedFor } from '../events';
 import { appendLines } from '../log';

@@ -1,6 +1,6 @@
 import type { Socket } from 'node:net';
 
-import type { ServerFrame } from '@student-career/contract/chat-frames';
+import type { ServerFrame } from '@student-career/contract/chat/frames';
 import { Sender } from 'ws';
 import type { WebSocket } from 'ws';
 

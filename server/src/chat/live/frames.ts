@@ -1,4 +1,4 @@
-import type { ClientFrame, ServerFrame } from '@student-career/contract/chat-frames';
+import type { ClientFrame, ServerFrame } from '@student-career/contract/chat/frames';
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';

@@ -1,10 +1,10 @@
-import { SESSION_ENDED } from '@student-career/contract/chat-frames';
-import type { ServerFrame } from '@student-career/contract/chat-frames';
+import { SESSION_ENDED } from '@student-career/contract/chat/frames';
+import type { ServerFrame } from '@student-career/contract/chat/frames';
 
-import { sessionsEnded } from '../../auth/sessions';
-import { notified } from '../../notifications/notify';
+import { sessionsEnded } from '../../people/auth/sessions';
 import { perServer } from '../../platform/context';
 import type { Context } from '../../platform/context';
+import { notified } from '../../platform/notifications/notify';
 import { Batcher } from './batcher';
 import { encode } from './connection';
 import type { Connection } from './connection';

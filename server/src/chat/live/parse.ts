@@ -1,11 +1,11 @@
-import { CLIENT_FRAMES } from '@student-career/contract/chat-frames';
-import type { ClientFrame } from '@student-career/contract/chat-frames';
+import { CLIENT_FRAMES } from '@student-career/contract/chat/frames';
+import type { ClientFrame } from '@student-career/contract/chat/frames';
 import {
   MAX_CLIENT_ID_LENGTH,
   MAX_MESSAGE_LENGTH,
   MAX_POSITION,
-} from '@student-career/contract/chat-messages';
-import { UUID_PATTERN } from '@student-career/contract/fields';
+} from '@student-career/contract/chat/messages';
+import { UUID_PATTERN } from '@student-career/contract/platform/fields';
 
 import { checkShape, parseInput } from '../../platform/http/input';
 import { Refusal } from '../../platform/refusal';

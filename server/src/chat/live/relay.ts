@@ -1,6 +1,6 @@
-import type { LogFrame } from '@student-career/contract/chat-frames';
+import type { LogFrame } from '@student-career/contract/chat/frames';
 
-import { relationChanged } from '../../people/relations';
+import { relationChanged } from '../../people/relations/relations';
 import type { Context } from '../../platform/context';
 import { IS_LISTED } from '../conversations/inbox';
 import { changedFor, chatEvents, isEntry } from '../events';

@@ -1,7 +1,7 @@
-import { CHAT_PATH } from '@student-career/contract/chat-frames';
+import { CHAT_PATH } from '@student-career/contract/chat/frames';
 import type { FastifyRequest } from 'fastify';
 
-import { findSessionAccount } from '../../auth/sessions';
+import { findSessionAccount } from '../../people/auth/sessions';
 import type { Api } from '../../platform/http/api';
 import { Refusal } from '../../platform/refusal';
 import { sha256 } from '../../platform/secrets';

@@ -1,8 +1,8 @@
-import type { Message } from '@student-career/contract/chat-messages';
+import type { Message } from '@student-career/contract/chat/messages';
 
-import { notify } from '../../notifications/notify';
 import type { Context } from '../../platform/context';
 import { toJson } from '../../platform/database/tables';
+import { notify } from '../../platform/notifications/notify';
 import { notFound, Refusal } from '../../platform/refusal';
 import { discardImage } from '../images';
 import { ERASED, rewrite } from '../log';

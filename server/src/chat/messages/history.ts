@@ -1,13 +1,13 @@
-import { position } from '@student-career/contract/chat-messages';
+import { position } from '@student-career/contract/chat/messages';
 import type {
   getHistory,
   History,
   listMessages,
   Message,
   SharedKind,
-} from '@student-career/contract/chat-messages';
-import type { QueryOf, ResponseOf } from '@student-career/contract/endpoint';
-import type { Page, PageQuery } from '@student-career/contract/paging';
+} from '@student-career/contract/chat/messages';
+import type { QueryOf, ResponseOf } from '@student-career/contract/platform/endpoint';
+import type { Page, PageQuery } from '@student-career/contract/platform/paging';
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';

@@ -1,6 +1,6 @@
-import type { Interview, NewMessage, Proposal } from '@student-career/contract/chat-messages';
+import type { Interview, NewMessage, Proposal } from '@student-career/contract/chat/messages';
 
-import { readSummaries } from '../../listings/summaries';
+import { readSummaries } from '../../catalogue/listings/summaries';
 import type { Context } from '../../platform/context';
 import { notFound, Refusal } from '../../platform/refusal';
 import { readSharedApplications } from '../conversations/applications';

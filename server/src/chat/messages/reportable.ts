@@ -1,7 +1,7 @@
-import { previewOf } from '@student-career/contract/chat-rules';
+import { previewOf } from '@student-career/contract/chat/rules';
 
 import { notFound } from '../../platform/refusal';
-import type { Reportable } from '../../reports/reportable';
+import type { Reportable } from '../../platform/reportable';
 import { ERASED, rewrite } from '../log';
 import { holdConversations } from '../membership';
 import { isReadableBy, selectMessages } from './select';

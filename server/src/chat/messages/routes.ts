@@ -10,9 +10,9 @@ import {
   reactToMessage,
   searchMessages,
   sendMessage,
-} from '@student-career/contract/chat-messages';
+} from '@student-career/contract/chat/messages';
 
-import { readSummaries } from '../../listings/summaries';
+import { readSummaries } from '../../catalogue/listings/summaries';
 import type { Api } from '../../platform/http/api';
 import { sha256 } from '../../platform/secrets';
 import { requireMembership } from '../membership';

@@ -1,8 +1,8 @@
-import type { MessageHit, searchMessages } from '@student-career/contract/chat-messages';
-import { DELETED_USER } from '@student-career/contract/chat-rules';
-import type { QueryOf } from '@student-career/contract/endpoint';
-import { integer } from '@student-career/contract/fields';
-import type { Page } from '@student-career/contract/paging';
+import type { MessageHit, searchMessages } from '@student-career/contract/chat/messages';
+import { DELETED_USER } from '@student-career/contract/chat/rules';
+import type { QueryOf } from '@student-career/contract/platform/endpoint';
+import { integer } from '@student-career/contract/platform/fields';
+import type { Page } from '@student-career/contract/platform/paging';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 

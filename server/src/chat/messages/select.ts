@@ -1,6 +1,6 @@
-import type { Message, Quote } from '@student-career/contract/chat-messages';
-import { DELETED_USER, quoteOf } from '@student-career/contract/chat-rules';
-import type { Previewable } from '@student-career/contract/chat-rules';
+import type { Message, Quote } from '@student-career/contract/chat/messages';
+import { DELETED_USER, quoteOf } from '@student-career/contract/chat/rules';
+import type { Previewable } from '@student-career/contract/chat/rules';
 import { sql } from 'kysely';
 import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 

@@ -1,4 +1,4 @@
-import type { Message, NewMessage } from '@student-career/contract/chat-messages';
+import type { Message, NewMessage } from '@student-career/contract/chat/messages';
 import { sql } from 'kysely';
 import type { DatabaseError } from 'pg';
 

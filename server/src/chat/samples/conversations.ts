@@ -1,16 +1,16 @@
 import { Readable } from 'node:stream';
 
-import { APPLY_COST } from '@student-career/contract/economy';
+import { APPLY_COST } from '@student-career/contract/applying/economy';
 import sharp from 'sharp';
 
-import { answer } from '../../applications/answers';
-import { apply } from '../../applications/apply';
-import { storeUpload } from '../../media/store';
+import { answer } from '../../applying/applications/answers';
+import { apply } from '../../applying/applications/apply';
+import { addCoins } from '../../people/accounts/ledger';
+import type { SamplePerson } from '../../people/accounts/samples';
+import { minutesEarlier } from '../../platform/backdate';
 import type { Context } from '../../platform/context';
 import { addToDay, localDay } from '../../platform/local-time';
-import type { SamplePerson } from '../../samples/accounts';
-import { minutesEarlier } from '../../samples/past';
-import { addCoins } from '../../wallet/ledger';
+import { storeUpload } from '../../platform/media/store';
 import { sampleId, Scene } from './scene';
 
 const HOUR = 60;

@@ -1,10 +1,10 @@
-import type { ConversationSettings } from '@student-career/contract/chat';
-import type { NewMessage } from '@student-career/contract/chat-messages';
+import type { ConversationSettings } from '@student-career/contract/chat/conversations';
+import type { NewMessage } from '@student-career/contract/chat/messages';
 
+import { sampleAccount } from '../../people/accounts/samples';
+import type { SamplePerson } from '../../people/accounts/samples';
+import { minutesEarlier } from '../../platform/backdate';
 import type { Context } from '../../platform/context';
-import { sampleAccount } from '../../samples/accounts';
-import type { SamplePerson } from '../../samples/accounts';
-import { minutesEarlier } from '../../samples/past';
 import { changeSettings, markRead } from '../conversations/settings';
 import { startConversation } from '../conversations/start';
 import { requireMembership } from '../membership';

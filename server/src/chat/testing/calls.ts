@@ -1,9 +1,9 @@
-import * as chat from '@student-career/contract/chat';
-import * as messages from '@student-career/contract/chat-messages';
-import { describeLine } from '@student-career/contract/chat-rules';
+import * as chat from '@student-career/contract/chat/conversations';
+import * as messages from '@student-career/contract/chat/messages';
+import { describeLine } from '@student-career/contract/chat/rules';
 import { expect } from 'vitest';
 
-import type { Tester } from '../../testing/server';
+import type { Tester } from '../../../testing/server';
 
 export type Params = { id: string };
 

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 
-import { createConversation } from '@student-career/contract/chat';
-import type { ServerFrame } from '@student-career/contract/chat-frames';
-import { sendMessage } from '@student-career/contract/chat-messages';
-import type { NewMessage } from '@student-career/contract/chat-messages';
-import { followPerson } from '@student-career/contract/people';
+import { createConversation } from '@student-career/contract/chat/conversations';
+import type { ServerFrame } from '@student-career/contract/chat/frames';
+import { sendMessage } from '@student-career/contract/chat/messages';
+import type { NewMessage } from '@student-career/contract/chat/messages';
+import { followPerson } from '@student-career/contract/people/relations';
 import sharp from 'sharp';
 import { onTestFinished } from 'vitest';
 import WebSocket from 'ws';
 
+import type { Tester, TestServer } from '../../../testing/server';
 import { announce } from '../events';
-import type { Tester, TestServer } from '../../testing/server';
 
 type FrameOf<Type> = ServerFrame & { type: Type };
 

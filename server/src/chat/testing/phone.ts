@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { createChatEngine } from '@student-career/contract/chat-sync/engine';
-import type { ChatEngine, ChatPlatform, SocketEvents } from '@student-career/contract/chat-sync/types';
-import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/endpoint';
+import { createChatEngine } from '@student-career/chat-sync/engine';
+import type { ChatEngine, ChatPlatform, SocketEvents } from '@student-career/chat-sync/types';
+import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/platform/endpoint';
 import WebSocket from 'ws';
 import { mixed } from 'yup';
 
-import type { Tester, TestServer } from '../../testing/server';
+import type { Tester, TestServer } from '../../../testing/server';
 import { socketUrl, uploadImage } from './device';
 
 const OFFLINE = { code: 'OFFLINE', message: "You're offline" };

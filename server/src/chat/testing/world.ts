@@ -1,3 +1,5 @@
+import { selectBadge, selectInbox, selectRequestCount } from '@student-career/chat-sync/select';
+import { MAX_WINDOW } from '@student-career/chat-sync/window';
 import {
   addMembers,
   getBadge,
@@ -6,23 +8,21 @@ import {
   removeMember,
   updateGroup,
   updateMember,
-} from '@student-career/contract/chat';
+} from '@student-career/contract/chat/conversations';
 import {
   deleteMessage,
   editMessage,
   getHistory,
   pinMessage,
   reactToMessage,
-} from '@student-career/contract/chat-messages';
-import type { Message } from '@student-career/contract/chat-messages';
-import { quoteOf } from '@student-career/contract/chat-rules';
-import { selectBadge, selectInbox, selectRequestCount } from '@student-career/contract/chat-sync/select';
-import { MAX_WINDOW } from '@student-career/contract/chat-sync/window';
-import { blockPerson, unblockPerson } from '@student-career/contract/people';
+} from '@student-career/contract/chat/messages';
+import type { Message } from '@student-career/contract/chat/messages';
+import { quoteOf } from '@student-career/contract/chat/rules';
+import { blockPerson, unblockPerson } from '@student-career/contract/people/relations';
 import { expect } from 'vitest';
 
-import { Refused } from '../../testing/client';
-import type { Tester, TestServer } from '../../testing/server';
+import { Refused } from '../../../testing/client';
+import type { Tester, TestServer } from '../../../testing/server';
 import { postOffice } from '../messages/send';
 import { signUpCircle, startChat } from './device';
 import { callUnchecked, Phone } from './phone';

@@ -1,7 +1,13 @@
-import type { BodyOf, Endpoint, ParamsOf, QueryOf, ResponseOf } from '@student-career/contract/endpoint';
+import type {
+  BodyOf,
+  Endpoint,
+  ParamsOf,
+  QueryOf,
+  ResponseOf,
+} from '@student-career/contract/platform/endpoint';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
-import type { Account } from '../../accounts/tables';
+import type { Account } from '../../people/accounts/tables';
 import { inTransaction } from '../context';
 import type { Context } from '../context';
 import { oncePerKey } from './idempotency';

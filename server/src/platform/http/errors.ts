@@ -1,5 +1,5 @@
-import { ERROR_STATUS } from '@student-career/contract/errors';
-import type { ErrorBody, ErrorCode } from '@student-career/contract/errors';
+import { ERROR_STATUS } from '@student-career/contract/platform/errors';
+import type { ErrorBody, ErrorCode } from '@student-career/contract/platform/errors';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ValidationError } from 'yup';
 

@@ -1,8 +1,8 @@
-import type { Endpoint } from '@student-career/contract/endpoint';
+import type { Endpoint } from '@student-career/contract/platform/endpoint';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import type { Account } from '../../accounts/tables';
-import { findSessionAccount } from '../../auth/sessions';
+import type { Account } from '../../people/accounts/tables';
+import { findSessionAccount } from '../../people/auth/sessions';
 import { isPrivateLocal, LOOPBACK_HOSTS } from '../config';
 import type { Config } from '../config';
 import type { Context } from '../context';

@@ -1,16 +1,16 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
 
-import { getMe, updateMe } from '@student-career/contract/accounts';
-import { requestEmailLink } from '@student-career/contract/auth';
-import { createMediaLink } from '@student-career/contract/media';
-import { MINUTE_MS } from '@student-career/contract/time';
+import { getMe, updateMe } from '@student-career/contract/people/accounts';
+import { requestEmailLink } from '@student-career/contract/people/auth';
+import { createMediaLink } from '@student-career/contract/platform/media';
+import { MINUTE_MS } from '@student-career/contract/platform/time';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
-import { A_PDF } from '../../testing/listings';
-import { useTestServer } from '../../testing/server';
-import { aVideo } from '../../testing/video';
+import { A_PDF } from '../../../testing/listings';
+import { useTestServer } from '../../../testing/server';
+import { aVideo } from '../../../testing/video';
 
 const server = useTestServer();
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@student-career/contract/time';
+import { DAY_MS } from '@student-career/contract/platform/time';
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';

@@ -1,4 +1,4 @@
-import { searchListings } from '@student-career/contract/search';
+import { searchListings } from '@student-career/contract/discovery/search';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { object, string } from 'yup';

@@ -1,4 +1,4 @@
-import { UUID_PATTERN } from '@student-career/contract/fields';
+import { UUID_PATTERN } from '@student-career/contract/platform/fields';
 import { LRUCache } from 'lru-cache';
 import type { AnyObjectSchema, Schema } from 'yup';
 

@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
-import type { Endpoint } from '@student-career/contract/endpoint';
-import { errorSchema } from '@student-career/contract/errors';
+import type { Endpoint } from '@student-career/contract/platform/endpoint';
+import { errorSchema } from '@student-career/contract/platform/errors';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 
 import { version } from '../../../package.json';

@@ -8,8 +8,8 @@ import fc from 'fast-check';
 import pg from 'pg';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { createTestData, POSTGRES_URL } from '../../../testing/database';
-import { useTestServer } from '../../../testing/server';
+import { createTestData, POSTGRES_URL } from '../../../../testing/database';
+import { useTestServer } from '../../../../testing/server';
 import { openDurablePglite } from './durable';
 import { SharedSession } from './shared-session';
 import { RequestReader } from './wire';

@@ -1,0 +1,161 @@
+import type { LogFrame, ServerFrame } from '@student-career/contract/chat/frames';
+import { Inbox } from './inbox';
+import { Link } from './link';
+import { Marks } from './marks';
+import { Outbox } from './outbox';
+import type { Parts } from './parts';
+import { Storage } from './storage';
+import { Store } from './store';
+import { Threads } from './threads';
+import { Timer } from './timer';
+import type { ChatEngine, ChatPlatform } from './types';
+import { Typing } from './typing';
+import { messageIn } from './window';
+
+const RESYNC_PAUSE_MS = 5000;
+
+/** Once stopped, an engine keeps no timer and starts no request: the device may by then be another account's. */
+const untilStopped = (
+  device: ChatPlatform,
+  isStopped: () => boolean,
+  due: Set<() => void>,
+): ChatPlatform => ({
+  ...device,
+  schedule: (task, milliseconds) => {
+    if (isStopped()) return () => undefined;
+    const cancel = device.schedule(() => {
+      due.delete(cancel);
+      task();
+    }, milliseconds);
+    due.add(cancel);
+    return () => void (due.delete(cancel) && cancel());
+  },
+  request: (endpoint, input) =>
+    isStopped()
+      ? Promise.reject(Object.assign(new Error('Chat has stopped.'), { code: 'UNAVAILABLE' }))
+      : device.request(endpoint, input),
+});
+
+/** One account's chat on one device. docs/chat-protocol.md explains how it keeps in step. */
+export const createChatEngine = (device: ChatPlatform): ChatEngine => {
+  let stopped = false;
+  const timersDue = new Set<() => void>();
+  const platform = untilStopped(device, () => stopped, timersDue);
+  const store = new Store();
+
+  const resync = (): void => {
+    laterResync.cancel();
+    outbox.sendAll();
+    marks.sendAgain();
+    void inbox.refresh();
+    threads.catchUp();
+  };
+  const laterResync = new Timer(platform, () => store.state.connection === 'online' && resync());
+
+  const alertTo = async (frame: LogFrame): Promise<void> => {
+    if (!store.state.conversations[frame.conversationId]) await inbox.lane.idle;
+    const conversation = store.state.conversations[frame.conversationId];
+    if (!conversation?.accepted || frame.deleted) return;
+    if (!conversation.muted || frame.mentions.includes(platform.userId))
+      platform.onAlert?.(messageIn(frame), conversation);
+  };
+
+  const hear = (frame: ServerFrame): void => {
+    if (frame.type === 'resync') return resync();
+    if (frame.type === 'error')
+      return outbox.fail(frame.clientId ?? '', { code: frame.code, message: frame.message });
+    if (frame.type === 'typing') return typing.show(frame.conversationId, frame.userId, true);
+    if (frame.type === 'notified') {
+      // It may be news of an application, whose status conversations show.
+      for (const { id, applications } of Object.values(store.state.conversations)) {
+        if (applications.some(({ applicantId }) => applicantId === platform.userId)) void inbox.load(id);
+      }
+      return platform.onNotified?.();
+    }
+    if (frame.type === 'pong') return;
+
+    if (frame.type === 'read') marks.confirmRead(frame.conversationId, frame.seq);
+    if (frame.type === 'removed') marks.confirmRead(frame.conversationId, Infinity);
+    inbox.lane.hear(frame);
+    threads.hear(frame);
+    if (frame.type === 'message_changed') platform.onMessageChanged?.(messageIn(frame));
+    if (frame.type !== 'message' || !frame.authorId) return;
+    typing.show(frame.conversationId, frame.authorId, false);
+    if (frame.authorId === platform.userId) outbox.confirm([frame]);
+    else void alertTo(frame);
+  };
+
+  const link = new Link(platform, {
+    onFrame: (frame) => store.batch(() => hear(frame)),
+    onRefused: () => void inbox.refresh(),
+    onChange: (connection) =>
+      store.batch(() => {
+        store.set({ connection });
+        if (connection === 'online') resync();
+        else outbox.sendAll();
+      }),
+  });
+  const parts: Parts = { platform, store, link, onFailure: () => laterResync.start(RESYNC_PAUSE_MS) };
+  const outbox = new Outbox(parts);
+  const marks = new Marks(parts);
+  const typing = new Typing(parts);
+  const storage = new Storage(parts, marks);
+  const threads = new Threads(parts, (messages) => outbox.confirm(messages));
+  const inbox: Inbox = new Inbox(parts, {
+    openIds: () => threads.openIds,
+    unconfirmedRead: (id) => marks.unconfirmedReads.get(id) ?? 0,
+    onFetched: (conversation) => threads.keepUpWith(conversation),
+  });
+
+  const send: ChatEngine['send'] = (id, message) => {
+    if (store.state.threads[id]?.hasNewer) void threads.of(id).jumpTo();
+    return outbox.add(id, message);
+  };
+
+  return {
+    subscribe: store.subscribe,
+    getSnapshot: () => store.state,
+    start: async () => {
+      await storage.restore();
+      for (const id of Object.keys(store.state.threads)) threads.of(id);
+      if (!stopped) link.open();
+    },
+    stop: () => {
+      const saved = storage.flush();
+      stopped = true;
+      link.close();
+      for (const cancel of timersDue) cancel();
+      return saved;
+    },
+    wake: () => link.wake(),
+    setForeground: (foreground) => (foreground ? link.wake() : void storage.flush()),
+
+    loadInbox: (filter) => inbox.refresh(filter),
+    loadMoreInbox: (filter) => inbox.loadMore(filter),
+    loadConversation: (id) => inbox.load(id),
+    updateSettings: (id, settings) => inbox.updateSettings(id, settings),
+
+    openThread: (id, seq) => threads.open(inbox, id, seq),
+    loadOlder: (id) => threads.of(id).extend('older'),
+    loadNewer: (id) => threads.of(id).extend('newer'),
+    jumpTo: (id, seq) => threads.of(id).jumpTo(seq),
+    setAtEnd: (id, atEnd) => void (threads.of(id).atEnd = atEnd),
+    markRead: (id, seq) => {
+      const { readSeq = 0, lastMessage, markedUnread } = store.state.conversations[id] ?? {};
+      const reached = seq ?? lastMessage?.seq ?? 0;
+      if (reached > readSeq) marks.read(id, reached);
+      inbox.showAsRead(id, reached);
+      if (seq === undefined && markedUnread)
+        inbox.updateSettings(id, { markedUnread: false }).catch(() => undefined);
+    },
+    setDraft: (id, text) => typing.setDraft(id, text),
+
+    send,
+    forward: ({ text, imageUrl, listing }, toIds) => {
+      const copy = { text, imageUrl: imageUrl ?? undefined, listing: listing ?? undefined, forwarded: true };
+      for (const id of toIds) send(id, copy);
+    },
+    retry: (clientId) => outbox.retry(clientId),
+    discard: (clientId) => outbox.remove((held) => held.clientId === clientId),
+  };
+};

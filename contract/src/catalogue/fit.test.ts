@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { EDUCATION_LEVELS } from '../people/accounts';
+import { howYouFit } from './fit';
+import type { FitProfile } from './fit';
+import { BLANK_LISTING, LISTING_KINDS } from './listings';
+import type { Fact, Listing } from './listings';
+
+const AMARA: FitProfile = {
+  country: 'DE',
+  educationLevel: 'undergrad',
+  interests: ['data'],
+  skills: ['python'],
+  graduationYear: 2027,
+  gpa: 3.2,
+  needFlag: false,
+};
+
+const fit = (listing: Partial<Listing>, profile: Partial<FitProfile> = {}) =>
+  howYouFit({ ...BLANK_LISTING, facts: [], ...listing } as Listing, { ...AMARA, ...profile }).map(
+    ({ verdict, text }) => `${verdict}: ${text}`,
+  );
+const fact = (topic: Fact['topic'], value: string, sentence = value) => ({ topic, value, sentence });
+const asks = (topic: Fact['topic'], value: string) => ({ facts: [fact(topic, value)] });
+
+test.each<[Partial<Listing>, Partial<FitProfile>, string]>([
+  [{ kind: 'internship', ...asks('degree', 'bachelor') }, {}, 'yes: Open to undergraduates'],
+  [asks('degree', 'bachelor'), {}, "check: Asks for a bachelor's degree, which you are still studying for"],
+  [
+    asks('degree', 'bachelor'),
+    { educationLevel: 'graduated' },
+    "yes: Asks for a bachelor's degree, and you have a degree",
+  ],
+  [asks('degree', 'master'), { educationLevel: 'graduated' }, "check: Asks for a master's degree"],
+  [asks('degree', 'doctorate'), {}, 'no: Asks for a doctorate, which is above your level'],
+  [
+    { degreeLevel: 'postgrad' },
+    { educationLevel: 'school' },
+    'no: For postgraduates, so it needs a first degree',
+  ],
+  [asks('graduation', '2027-2028'), {}, 'yes: For those graduating in 2027–2028, as you are'],
+  [asks('graduation', '2026'), {}, 'no: For those graduating in 2026; your year is 2027'],
+  [
+    asks('graduation', '2026'),
+    { graduationYear: null },
+    'check: For those graduating in 2026; your profile has no year',
+  ],
+  [{ minGpa: 3.2 }, {}, 'yes: Your GPA meets the 3.2 minimum'],
+  [{ minGpa: 3.25 }, { gpa: 3 }, 'no: Asks for a GPA of 3.25; yours is 3.0'],
+  [{ minGpa: 3 }, { gpa: null }, 'check: Asks for a GPA of 3.0; your profile has none'],
+  [{ minYears: 0 }, {}, 'yes: Needs no experience'],
+  [{ minYears: 0.5 }, {}, 'check: Asks for 6+ months of experience'],
+  [{ countries: ['DE'] }, {}, 'yes: Based in your country'],
+  [{ countries: ['DE'], visa: 'citizens' }, {}, 'check: For citizens only'],
+  [{ countries: ['US'], visa: 'citizens' }, {}, 'no: Abroad, and for citizens only'],
+  [{ countries: ['US'], visa: 'sponsors' }, {}, 'yes: Abroad, and sponsors visas'],
+  [{ countries: ['US'] }, {}, 'check: Abroad, and no visa terms were found'],
+  [{ countries: ['US'], remoteAnywhere: true }, {}, 'yes: Remote from anywhere'],
+  [{ kind: 'scholarship', basis: 'merit', countries: ['IN'] }, {}, 'no: Not open to your country'],
+  [{ subject: 'data' }, {}, 'yes: Matches your interest in data and AI'],
+  [{ subject: 'law' }, { interests: ['Law and Policy'] }, 'yes: Matches your interest in law and policy'],
+  [asks('skill', 'SQL'), {}, 'check: Asks for SQL, which your profile lacks'],
+  [asks('skill', 'PostgreSQL'), { skills: ['postgres'] }, 'yes: Asks for PostgreSQL, which you have'],
+])('%j for %j is "%s"', (listing, profile, line) => {
+  expect(fit(listing, profile)).toEqual([line]);
+});
+
+test('what stands in the way comes first', () => {
+  expect(fit({ minYears: 3, subject: 'data', minGpa: 3.5 }).map((line) => line.split(':')[0])).toEqual([
+    'no',
+    'yes',
+    'check',
+  ]);
+});
+
+test('one of two alternative skills is enough, and a long list is cut short', () => {
+  const either = ['Python', 'R'].map((skill) => fact('skill', skill, 'You know Python or R.'));
+  const others = ['SQL', 'Git', 'Java', 'Go', 'Rust'].map((skill) => fact('skill', skill));
+  expect(fit({ facts: [...either, ...others] })).toEqual([
+    'yes: Asks for Python, which you have',
+    'check: Asks for SQL, Git, Java and 2 others, which your profile lacks',
+  ]);
+});
+
+test('a listing that states nothing rules nobody out', () => {
+  const profiles = fc.record({
+    country: fc.constantFrom('DE', 'US', null),
+    educationLevel: fc.constantFrom(...EDUCATION_LEVELS, null),
+    gpa: fc.constantFrom(0, 4, null),
+    needFlag: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(fc.constantFrom(...LISTING_KINDS), profiles, (kind, profile) =>
+      fit({ kind }, profile).every((line) => !line.startsWith('no:')),
+    ),
+  );
+});

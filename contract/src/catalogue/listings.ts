@@ -1,0 +1,193 @@
+import { object } from 'yup';
+import type { InferType } from 'yup';
+
+import { endpoint } from '../platform/endpoint';
+import {
+  amount,
+  choice,
+  countryCode,
+  day,
+  flag,
+  id,
+  instant,
+  integer,
+  listOf,
+  text,
+  timeZone,
+  typed,
+  webAddress,
+} from '../platform/fields';
+import { feeSchema, paySchema } from './money';
+import { SUBJECTS } from './subjects';
+
+export const LISTING_KINDS = ['job', 'internship', 'program', 'scholarship'] as const;
+export const isWork = (kind: ListingKind): boolean => kind === 'job' || kind === 'internship';
+export const LISTING_STATUSES = ['draft', 'open', 'closed'] as const;
+export const EMPLOYMENT_TYPES = ['fulltime', 'parttime'] as const;
+export const DEGREE_LEVELS = ['undergrad', 'postgrad'] as const;
+export const SCHOLARSHIP_BASES = ['merit', 'need', 'other'] as const;
+export const WORK_MODES = ['onsite', 'hybrid', 'remote'] as const;
+export const STUDY_MODES = ['fulltime', 'parttime', 'campus', 'online'] as const;
+export const VISA_TERMS = ['sponsors', 'none', 'citizens'] as const;
+const MAX_DESCRIPTION_LENGTH = 50_000;
+
+export type ListingKind = (typeof LISTING_KINDS)[number];
+export type ListingStatus = (typeof LISTING_STATUSES)[number];
+export type VisaTerms = (typeof VISA_TERMS)[number];
+
+/** A place that could not be settled keeps its text in `city` and has no country. */
+export const placeSchema = object({
+  city: typed('City', 200).nullable(),
+  region: typed('Region', 100).optional(),
+  country: countryCode.nullable(),
+});
+
+/** What a list row shows of the content. Null always means "Not stated". */
+const headlineSchema = object({
+  kind: choice(LISTING_KINDS),
+  title: typed('Title', 300).required('Enter a title'),
+  employmentType: choice(EMPLOYMENT_TYPES).nullable(),
+  entryLevel: flag,
+  degreeLevel: choice(DEGREE_LEVELS).nullable(),
+  basis: choice(SCHOLARSHIP_BASES).nullable(),
+  minGpa: amount.label('Minimum GPA').min(0).max(4).nullable(),
+  /** For a scholarship, whose nationals may apply (empty: anyone). Otherwise, the countries of `locations`. */
+  countries: listOf(countryCode).max(250),
+  locations: listOf(placeSchema).max(100),
+  workMode: choice(WORK_MODES).nullable(),
+  remoteAnywhere: flag,
+  pay: paySchema.nullable(),
+  tuition: feeSchema.nullable(),
+  award: feeSchema.nullable(),
+  durationMonths: amount.label('Duration').positive().max(120).nullable(),
+  deadline: day.nullable(),
+  /** The source gave no year, so `deadline` is its next occurrence: "Usually 31 December". */
+  deadlineRecurs: flag,
+  postedAt: instant.nullable(),
+  subject: choice(SUBJECTS).nullable(),
+  minYears: amount.label('Years of experience').min(0).max(50).nullable(),
+  visa: choice(VISA_TERMS).nullable(),
+});
+
+const bodySchema = object({
+  /** Markdown: headings, paragraphs, lists, emphasis and links. No HTML and no images. */
+  description: typed('Description', MAX_DESCRIPTION_LENGTH),
+  /** Markdown, as above. */
+  requirements: typed('Requirements', 20_000),
+  startsOn: day.nullable(),
+  /** The zone in which the deadline's day ends. */
+  timeZone: timeZone.nullable(),
+  /** The source's own words where they say more than the figure or date does, or stand in for one. */
+  deadlineNote: typed('Deadline note', 1000).nullable(),
+  moneyNote: typed('Note on pay or fees', 1000).nullable(),
+  modules: listOf(typed('A module', 200).required()).max(100),
+  /** Teaching languages, by their English names. */
+  languages: listOf(typed('A language', 40).required()).max(10),
+  /** Months of the year in which a program starts, 1 to 12. */
+  intakes: listOf(integer.min(1).max(12)).max(12),
+  studyModes: listOf(choice(STUDY_MODES)).max(STUDY_MODES.length),
+  applyUrl: webAddress('Address').nullable(),
+});
+
+/** Everything that a poster or an imported file says about a listing. */
+export const listingContentSchema = headlineSchema.concat(bodySchema);
+
+/**
+ * Something read out of the text, with the sentence that says it. Values by topic:
+ * years "3"; visa one of VISA_TERMS; degree "bachelor", "master" or "doctorate";
+ * graduation "2027" or "2027-2028"; skill its usual spelling, such as "SQL".
+ */
+export const factSchema = object({
+  topic: choice(['years', 'visa', 'degree', 'graduation', 'skill']),
+  value: text,
+  sentence: text,
+});
+
+export const listingSummarySchema = headlineSchema.shape({
+  id,
+  orgId: id,
+  orgName: text,
+  orgLogoUrl: text.nullable(),
+  /** The organisation has a verified owner, so the listing takes applications here. */
+  appliesHere: flag,
+  /** The organisation's record with applicants, once there is enough of one to judge. */
+  answers: object({ rate: amount, usualDays: amount.nullable() }).nullable(),
+  /** Closed once the deadline has passed, whatever is stored. */
+  status: choice(LISTING_STATUSES),
+  isSample: flag,
+  createdAt: instant,
+  saved: flag,
+  applied: flag,
+  seen: flag,
+});
+
+export const listingSchema = listingSummarySchema.concat(bodySchema).shape({
+  facts: listOf(factSchema),
+  /** The owner whom Message reaches. */
+  contactId: id.nullable(),
+});
+
+export type Place = InferType<typeof placeSchema>;
+export type Fact = InferType<typeof factSchema>;
+export type ListingContent = InferType<typeof listingContentSchema>;
+export type ListingSummary = InferType<typeof listingSummarySchema>;
+/** The API calls this an opportunity. */
+export type Listing = InferType<typeof listingSchema>;
+
+/** Content with nothing stated, to spread what is known over. */
+export const BLANK_LISTING: ListingContent = {
+  kind: 'job',
+  title: '',
+  description: '',
+  requirements: '',
+  employmentType: null,
+  entryLevel: false,
+  degreeLevel: null,
+  basis: null,
+  minGpa: null,
+  countries: [],
+  locations: [],
+  workMode: null,
+  remoteAnywhere: false,
+  pay: null,
+  tuition: null,
+  award: null,
+  moneyNote: null,
+  durationMonths: null,
+  startsOn: null,
+  deadline: null,
+  deadlineRecurs: false,
+  deadlineNote: null,
+  timeZone: null,
+  postedAt: null,
+  subject: null,
+  minYears: null,
+  visa: null,
+  modules: [],
+  languages: [],
+  intakes: [],
+  studyModes: [],
+  applyUrl: null,
+};
+
+export const getListing = endpoint({
+  method: 'GET',
+  path: '/opportunities/:id',
+  summary: 'One listing in full',
+  response: listingSchema,
+});
+
+export const closeListing = endpoint({
+  method: 'POST',
+  path: '/opportunities/:id/close',
+  summary: "Close your organisation's listing, which refunds the applications not yet reviewed",
+  response: listingSchema,
+});
+
+export const renewListings = endpoint({
+  method: 'POST',
+  path: '/opportunities/renew',
+  summary: "Give your organisation's open listings with no deadline another 90 days",
+  body: object({ ids: listOf(id).min(1).max(1000) }),
+  response: object({ renewed: integer }),
+});

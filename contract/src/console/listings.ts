@@ -1,0 +1,166 @@
+import { object } from 'yup';
+import type { InferType, Schema, StringSchema } from 'yup';
+
+import {
+  BLANK_LISTING,
+  LISTING_STATUSES,
+  listingContentSchema,
+  listingSummarySchema,
+} from '../catalogue/listings';
+import type { ListingContent, ListingKind } from '../catalogue/listings';
+import { feeSchema, paySchema } from '../catalogue/money';
+import type { Money } from '../catalogue/money';
+import { endpoint } from '../platform/endpoint';
+import { amount, choice, countryCode, flag, instant, integer, listOf, text, typed } from '../platform/fields';
+import { pageOf, pageQuery } from '../platform/paging';
+import { emptyAsNull, typedCurrency } from './workspace';
+
+const WORK: ListingKind[] = ['job', 'internship'];
+
+/** The fields that only some kinds have. */
+const KINDS_WITH: Partial<Record<keyof ListingContent, ListingKind[]>> = {
+  pay: WORK,
+  employmentType: WORK,
+  entryLevel: WORK,
+  workMode: [...WORK, 'program'],
+  remoteAnywhere: [...WORK, 'program'],
+  minYears: WORK,
+  visa: WORK,
+  tuition: ['program'],
+  modules: ['program'],
+  languages: ['program'],
+  intakes: ['program'],
+  studyModes: ['program'],
+  award: ['scholarship'],
+  basis: ['scholarship'],
+  countries: ['scholarship'],
+  deadlineRecurs: ['program', 'scholarship'],
+};
+
+export const kindHas = (kind: ListingKind, field: keyof ListingContent): boolean =>
+  KINDS_WITH[field]?.includes(kind) ?? true;
+
+/** What was typed under another kind must neither be stored nor fail the form from out of sight. */
+const blankOtherKinds = (form: { kind: ListingKind } | null): unknown => {
+  const foreign = Object.entries(BLANK_LISTING).filter(
+    ([field]) => form && !kindHas(form.kind, field as keyof ListingContent),
+  );
+  return form && { ...form, ...Object.fromEntries(foreign) };
+};
+
+const figure = amount.label('The amount').min(0).max(1e12).nullable();
+const figures = {
+  min: figure,
+  max: figure.test('order', 'The highest amount is below the lowest', (max, { parent }) => {
+    return max === null || max >= ((parent as Money).min ?? 0);
+  }),
+  currency: typedCurrency,
+};
+const unstatedAsNull = (money: Money | null): Money | null =>
+  money?.min === null && money.max === null ? null : money;
+const feeForm = feeSchema.shape(figures).nullable().transform(unstatedAsNull);
+
+const placeForm = object({
+  city: typed('City', 200).nullable().transform(emptyAsNull),
+  region: typed('Region', 100)
+    .optional()
+    .transform((region: string) => region || undefined),
+  country: countryCode.nullable(),
+});
+
+const optionalText = (field: 'deadlineNote' | 'moneyNote' | 'applyUrl'): Schema<string | null> =>
+  (listingContentSchema.fields[field] as StringSchema<string | null>).transform(emptyAsNull);
+
+/** A listing as its poster writes it. The server adds their time zone and the date of posting. */
+export const listingFormSchema = listingContentSchema
+  .omit(['timeZone', 'postedAt'])
+  .shape({
+    pay: paySchema.shape(figures).nullable().transform(unstatedAsNull),
+    tuition: feeForm,
+    award: feeForm,
+    locations: listOf(placeForm).max(100),
+    deadlineNote: optionalText('deadlineNote'),
+    moneyNote: optionalText('moneyNote'),
+    applyUrl: optionalText('applyUrl'),
+  })
+  .transform(blankOtherKinds);
+
+export const managedRowSchema = listingSummarySchema.shape({
+  /** Withdrawn applications are not counted. */
+  applicants: integer,
+  unreviewed: integer,
+  /** A moderator has hidden it, so its owner cannot open it. */
+  hidden: flag,
+  expiresAt: instant.nullable(),
+});
+
+export const managedListingSchema = managedRowSchema.shape({
+  /** What the editor starts from. A value that the text itself gives is null here, so that it follows the text. */
+  form: listingFormSchema,
+  /** Somebody has applied, if only to withdraw. That fixes the kind, and rules out going back to draft. */
+  hasApplications: flag,
+  /** Set when an entry-level listing asks for years of experience. */
+  warning: text.nullable(),
+});
+
+export type ListingForm = InferType<typeof listingFormSchema>;
+export type ManagedRow = InferType<typeof managedRowSchema>;
+export type ManagedListing = InferType<typeof managedListingSchema>;
+
+export const listManagedListings = endpoint({
+  method: 'GET',
+  path: '/console/organisations/:id/listings',
+  summary: "Your organisation's listings, newest first",
+  query: pageQuery.shape({ status: choice(LISTING_STATUSES).optional(), q: typed('Search', 200).optional() }),
+  response: pageOf(managedRowSchema),
+});
+
+export const createListing = endpoint({
+  method: 'POST',
+  path: '/console/organisations/:id/listings',
+  summary: 'Write a listing, which starts as a draft',
+  body: listingFormSchema,
+  response: managedListingSchema,
+});
+
+export const getManagedListing = endpoint({
+  method: 'GET',
+  path: '/console/listings/:id',
+  summary: 'One of your listings, as its editor needs it',
+  response: managedListingSchema,
+});
+
+export const updateListing = endpoint({
+  method: 'PUT',
+  path: '/console/listings/:id',
+  summary: 'Edit one of your listings. Imports leave it alone from then on',
+  body: listingFormSchema,
+  response: managedListingSchema,
+});
+
+export const publishListing = endpoint({
+  method: 'POST',
+  path: '/console/listings/:id/publish',
+  summary: 'Open a draft, or reopen a closed listing. Refused with NOT_VERIFIED until your claim is approved',
+  response: managedListingSchema,
+});
+
+export const publishDrafts = endpoint({
+  method: 'POST',
+  path: '/console/organisations/:id/publish-drafts',
+  summary: 'Open all your drafts, as after an import, except those whose deadline has passed',
+  response: object({ published: integer }),
+});
+
+export const unpublishListing = endpoint({
+  method: 'POST',
+  path: '/console/listings/:id/unpublish',
+  summary: 'Turn a listing that nobody has applied to back into a draft',
+  response: managedListingSchema,
+});
+
+export const deleteDraft = endpoint({
+  method: 'DELETE',
+  path: '/console/listings/:id',
+  summary: 'Delete one of your drafts',
+});

@@ -1,0 +1,185 @@
+import { object } from 'yup';
+import type { InferType } from 'yup';
+
+import {
+  DEGREE_LEVELS,
+  EMPLOYMENT_TYPES,
+  LISTING_KINDS,
+  listingSummarySchema,
+  SCHOLARSHIP_BASES,
+  STUDY_MODES,
+  WORK_MODES,
+} from '../catalogue/listings';
+import { currencyCode } from '../catalogue/money';
+import { SUBJECTS } from '../catalogue/subjects';
+import { endpoint } from '../platform/endpoint';
+import {
+  amount,
+  choice,
+  countryCode,
+  flag,
+  id,
+  integer,
+  listOf,
+  repeated,
+  text,
+  typed,
+} from '../platform/fields';
+import { pageOf, pageQuery } from '../platform/paging';
+
+export const MAX_QUERY_LENGTH = 200;
+export const SEARCH_SORTS = ['best', 'newest', 'deadline', 'pay', 'tuition'] as const;
+
+/** `possible` does not rule out sponsorship: the listing sponsors or does not say. */
+export const VISA_CHOICES = ['sponsors', 'possible'] as const;
+
+const days = integer.min(1).max(365).optional();
+const money = amount.min(0).max(1e12).optional();
+
+/** A listing passes a filter when it has any of the chosen values, and must pass every filter. */
+const filtersSchema = object({
+  kind: choice(LISTING_KINDS).optional(),
+  orgId: id.optional(),
+  country: repeated(countryCode),
+  city: repeated(typed('City', 200)),
+  workMode: repeated(choice(WORK_MODES)),
+  employmentType: repeated(choice(EMPLOYMENT_TYPES)),
+  degreeLevel: repeated(choice(DEGREE_LEVELS)),
+  basis: repeated(choice(SCHOLARSHIP_BASES)),
+  subject: repeated(choice(SUBJECTS)),
+  language: repeated(typed('Language', 40)),
+  /** Months of the year, 1 to 12. */
+  intake: repeated(integer.min(1).max(12)),
+  studyMode: repeated(choice(STUDY_MODES)),
+  visa: choice(VISA_CHOICES).optional(),
+  /** States a pay above zero. False filters nothing, as for `entryLevel`. */
+  paid: flag.optional(),
+  entryLevel: flag.optional(),
+  /** Asks for no more than this many years of experience, or does not say. */
+  maxYears: amount.min(0).max(50).optional(),
+  /** A program's duration. */
+  maxMonths: amount.positive().max(120).optional(),
+  postedWithinDays: days,
+  closesWithinDays: days,
+  /** Pay and tuition are by the year, in `currency`. */
+  minPay: money,
+  minTuition: money,
+  maxTuition: money,
+});
+
+/** What a student looks for. This is also what a saved search keeps. */
+export const criteriaSchema = filtersSchema.shape({
+  q: typed('A search', MAX_QUERY_LENGTH).optional(),
+  /** Left out, USD. */
+  currency: currencyCode.optional(),
+});
+
+export type SearchFilters = InferType<typeof filtersSchema>;
+export type FilterName = keyof SearchFilters;
+export type SearchCriteria = InferType<typeof criteriaSchema>;
+export type SearchSort = (typeof SEARCH_SORTS)[number];
+
+export const FILTER_NAMES = Object.keys(filtersSchema.fields) as FilterName[];
+
+/** `value` is the filter's value as it goes in an address: "DE", "true", "30". */
+const countSchema = object({ value: text, count: integer });
+
+export type ValueCount = InferType<typeof countSchema>;
+export type FilterCounts = Record<Exclude<FilterName, 'orgId'>, ValueCount[]>;
+
+const countFields = Object.fromEntries(
+  FILTER_NAMES.filter((name) => name !== 'orgId').map((name) => [name, listOf(countSchema)]),
+) as Record<keyof FilterCounts, ReturnType<typeof listOf<ValueCount>>>;
+
+export const searchHitSchema = listingSummarySchema.shape({
+  /** The matched parts of the title, as arguments for `slice`, in order and apart. */
+  highlights: listOf(object({ start: integer, end: integer })),
+  /** Lacks some of the words. Near matches follow all full ones. */
+  near: flag,
+});
+
+export const searchResultSchema = pageOf(searchHitSchema).shape({
+  /** Every result, the near matches included. */
+  total: integer,
+  nearTotal: integer,
+  /**
+   * On the first page only. Each filter is counted without its own choice. Values with no match are left
+   * out unless chosen. Named values come commonest first; limits are a few round steps in rising order.
+   */
+  counts: object(countFields).nullable(),
+  /** The query as it was understood, where a typo was mended. */
+  correctedQuery: text.nullable(),
+  /** Filters that the words imply, with the `q` that remains. Spread it over the criteria to accept it. */
+  implied: criteriaSchema.nullable(),
+  /** With no results: the one filter whose removal brings back the most. */
+  dropFilter: object({ name: choice(FILTER_NAMES), count: integer }).nullable(),
+});
+
+export const suggestionSchema = object({
+  type: choice(['title', 'organisation', 'place']),
+  label: text,
+  count: integer,
+  /** Spread it over the criteria to follow the suggestion. It always sets `q`. */
+  criteria: criteriaSchema,
+});
+
+export const hiddenItemSchema = object({ type: choice(['listing', 'organisation']), id, label: text });
+
+export type SearchHit = InferType<typeof searchHitSchema>;
+export type SearchResult = InferType<typeof searchResultSchema>;
+export type Suggestion = InferType<typeof suggestionSchema>;
+export type HiddenItem = InferType<typeof hiddenItemSchema>;
+
+/** `?kind=&country=` asks for no kind and no country. */
+const withoutBlanks = (query: object): object =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+export const searchListings = endpoint({
+  method: 'GET',
+  path: '/opportunities',
+  summary: 'Search the open listings',
+  query: criteriaSchema
+    .concat(pageQuery)
+    .transform(withoutBlanks)
+    .shape({
+      sort: choice(SEARCH_SORTS).default('best'),
+      /** Longer than other lists' cursors, since it carries how each word was understood. */
+      cursor: text.max(4000).optional(),
+    }),
+  response: searchResultSchema,
+});
+
+export const suggestSearches = endpoint({
+  method: 'GET',
+  path: '/search/suggestions',
+  summary: 'Titles, organisations and places that begin with what has been typed',
+  query: criteriaSchema.pick(['q', 'kind']),
+  response: object({ items: listOf(suggestionSchema) }),
+});
+
+export const listSimilar = endpoint({
+  method: 'GET',
+  path: '/opportunities/:id/similar',
+  summary: 'A few open listings like this one',
+  response: object({ items: listOf(listingSummarySchema) }),
+});
+
+export const listHidden = endpoint({
+  method: 'GET',
+  path: '/hidden',
+  summary: 'The listings and organisations hidden from search, latest first',
+  query: pageQuery,
+  response: pageOf(hiddenItemSchema),
+});
+
+export const hideFromSearch = endpoint({
+  method: 'PUT',
+  path: '/hidden/:id',
+  summary: 'Hide a listing or an organisation, by its id',
+});
+
+export const unhideFromSearch = endpoint({
+  method: 'DELETE',
+  path: '/hidden/:id',
+  summary: 'Show a hidden listing or organisation again',
+});

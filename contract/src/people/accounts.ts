@@ -1,0 +1,116 @@
+import { object } from 'yup';
+import type { InferType } from 'yup';
+
+import { endpoint } from '../platform/endpoint';
+import {
+  amount,
+  choice,
+  countryCode,
+  flag,
+  id,
+  instant,
+  integer,
+  listOf,
+  text,
+  timeZone,
+  typed,
+} from '../platform/fields';
+
+/** The moderator role is missing on purpose: only the operator grants it. */
+export const CHOOSABLE_ROLES = ['student', 'professional', 'educator'] as const;
+export const ROLES = [...CHOOSABLE_ROLES, 'moderator'] as const;
+export const EDUCATION_LEVELS = ['school', 'undergrad', 'postgrad', 'doctorate', 'graduated'] as const;
+export const MAX_GPA = 4;
+
+export type Role = (typeof ROLES)[number];
+export type EducationLevel = (typeof EDUCATION_LEVELS)[number];
+
+/** What any signed-in account may know about another. */
+export const personSchema = object({
+  id,
+  name: text,
+  role: choice(ROLES),
+  avatarUrl: text.nullable(),
+  verified: flag,
+  plan: choice(['free', 'premium']),
+  level: integer,
+  isSample: flag,
+});
+
+export const userSchema = personSchema.shape({
+  email: text.nullable(),
+  country: text.nullable(),
+  educationLevel: choice(EDUCATION_LEVELS).nullable(),
+  interests: listOf(text),
+  skills: listOf(text),
+  graduationYear: integer.nullable(),
+  gpa: amount.nullable(),
+  needFlag: flag,
+  timeZone: text,
+  premiumUntil: instant.nullable(),
+  coins: integer,
+  xp: integer,
+  orgId: id.nullable(),
+  /** False until Profile setup has stored a name and a country. */
+  profileComplete: flag,
+  createdAt: instant,
+});
+
+export const profileSchema = object({
+  role: choice(CHOOSABLE_ROLES),
+  name: typed('Name', 80).required('Enter your name'),
+  country: countryCode.required('Choose your country'),
+  educationLevel: choice(EDUCATION_LEVELS).required('Choose your education level'),
+  /** Subject keys, or free text. */
+  interests: listOf(typed('An interest', 60).required()).max(20),
+  skills: listOf(typed('A skill', 40).required()).max(50),
+  graduationYear: integer.label('Graduation year').min(1950).max(2100).nullable(),
+  gpa: amount.label('GPA').min(0).max(MAX_GPA, `Give your GPA on a ${MAX_GPA}-point scale`).nullable(),
+  needFlag: flag,
+  timeZone,
+  avatarUrl: text.max(200).nullable(),
+});
+
+export const preferencesSchema = object({
+  emailApplicationUpdates: flag,
+  emailUnreadMessages: flag,
+  readReceipts: flag,
+  groupInvites: choice(['anyone', 'following', 'nobody']),
+  /** "Let universities contact me". */
+  openToUniversities: flag,
+});
+
+export type Person = InferType<typeof personSchema>;
+export type User = InferType<typeof userSchema>;
+export type Profile = InferType<typeof profileSchema>;
+export type Preferences = InferType<typeof preferencesSchema>;
+
+export const getMe = endpoint({
+  method: 'GET',
+  path: '/me',
+  summary: 'The signed-in account',
+  response: userSchema,
+});
+
+export const updateMe = endpoint({
+  method: 'PATCH',
+  path: '/me',
+  summary: 'Change any part of the profile',
+  body: profileSchema.partial(),
+  response: userSchema,
+});
+
+export const getPreferences = endpoint({
+  method: 'GET',
+  path: '/me/preferences',
+  summary: 'Notification and privacy settings',
+  response: preferencesSchema,
+});
+
+export const updatePreferences = endpoint({
+  method: 'PATCH',
+  path: '/me/preferences',
+  summary: 'Change notification and privacy settings',
+  body: preferencesSchema.partial(),
+  response: preferencesSchema,
+});

@@ -1,0 +1,85 @@
+import type { InferType } from 'yup';
+
+import { endpoint } from '../platform/endpoint';
+import { flag, id, integer, listOf, text, typed } from '../platform/fields';
+import { pageOf, pageQuery } from '../platform/paging';
+import { personSchema } from './accounts';
+
+/** A person, with the organisation for which a moderator has verified them. */
+export const contactSchema = personSchema.shape({ orgId: id.nullable(), orgName: text.nullable() });
+
+/** A row in a list of people. `following` says whether you follow them. */
+export const listedPersonSchema = contactSchema.shape({ following: flag });
+
+export const personProfileSchema = listedPersonSchema.shape({
+  country: text.nullable(),
+  interests: listOf(text),
+  followsYou: flag,
+  /** You have blocked them. */
+  blocked: flag,
+  canMessage: flag,
+  followerCount: integer,
+  followingCount: integer,
+});
+
+export type Contact = InferType<typeof contactSchema>;
+export type ListedPerson = InferType<typeof listedPersonSchema>;
+export type PersonProfile = InferType<typeof personProfileSchema>;
+
+const peoplePage = { query: pageQuery, response: pageOf(listedPersonSchema) };
+
+export const searchPeople = endpoint({
+  method: 'GET',
+  path: '/people',
+  summary: 'People whom you may message, by the start of any word of their name. Those you follow come first',
+  query: pageQuery.shape({ q: typed('The search', 100).default('') }),
+  response: pageOf(listedPersonSchema),
+});
+
+export const getPerson = endpoint({
+  method: 'GET',
+  path: '/people/:id',
+  summary: "A person's public profile",
+  response: personProfileSchema,
+});
+
+export const listFollowing = endpoint({
+  method: 'GET',
+  path: '/follows',
+  summary: 'The people whom you follow, latest first',
+  ...peoplePage,
+});
+
+export const listFollowers = endpoint({
+  method: 'GET',
+  path: '/followers',
+  summary: 'The people who follow you, latest first',
+  ...peoplePage,
+});
+
+export const followPerson = endpoint({ method: 'PUT', path: '/follows/:userId', summary: 'Follow a person' });
+
+export const unfollowPerson = endpoint({
+  method: 'DELETE',
+  path: '/follows/:userId',
+  summary: 'Stop following a person',
+});
+
+export const listBlocked = endpoint({
+  method: 'GET',
+  path: '/blocks',
+  summary: 'The people whom you have blocked, latest first',
+  ...peoplePage,
+});
+
+export const blockPerson = endpoint({
+  method: 'PUT',
+  path: '/blocks/:userId',
+  summary: 'Block a person, which stops direct messages, group invitations and follows both ways',
+});
+
+export const unblockPerson = endpoint({
+  method: 'DELETE',
+  path: '/blocks/:userId',
+  summary: 'Unblock a person',
+});

@@ -1,9 +1,0 @@
-import type { ReactElement } from 'react';
-
-import Icon from '@/common/Icon';
-
-const VerifiedBadge = (): ReactElement => (
-  <Icon name="checkmark-circle" size={16} color="accent" label="Verified" />
-);
-
-export default VerifiedBadge;

@@ -1,0 +1,26 @@
+import { memo, useDeferredValue, useMemo } from 'react';
+import type { ReactElement } from 'react';
+
+import Blocks from '@/common/text/markdown/Blocks';
+import { parse } from '@/common/text/markdown/parse';
+
+/** About half a screen of text. The line that reaches past it is the last to be painted at once. */
+const FIRST_CHARACTERS = 400;
+
+const openingOf = (source: string): string => {
+  const end = source.indexOf('\n', FIRST_CHARACTERS);
+  return end < 0 ? source : source.slice(0, end);
+};
+
+interface MarkdownProps {
+  source: string;
+}
+
+/** Markdown as selectable native text. It loads no image and runs no HTML. */
+const Markdown = ({ source }: MarkdownProps): ReactElement => {
+  const shown = useDeferredValue(source, openingOf(source));
+  const tokens = useMemo(() => parse(shown), [shown]);
+  return <Blocks tokens={tokens} className="gap-3" />;
+};
+
+export default memo(Markdown);

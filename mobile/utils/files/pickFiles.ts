@@ -1,0 +1,71 @@
+import { DOCUMENT_MIME_TYPES, MAX_IMAGE_SIDE } from '@student-career/contract/platform/media';
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+const JPEG_QUALITY = 0.85;
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+  kind: 'image' | 'video' | 'document';
+  bytes?: number;
+  width?: number;
+  height?: number;
+  durationSec?: number;
+}
+
+export const pickDocument = async (mimeTypes: string[] = DOCUMENT_MIME_TYPES): Promise<PickedFile | null> => {
+  const asset = (await getDocumentAsync({ type: mimeTypes, base64: false })).assets?.[0];
+  if (!asset) return null;
+  const { uri, name, size, mimeType = 'application/octet-stream' } = asset;
+  return { uri, name, mimeType, bytes: size, kind: mimeType.startsWith('image/') ? 'image' : 'document' };
+};
+
+/** Re-encodes a picture at no more than 1,600 px on its long side. That also turns HEIC into JPEG. */
+export const shrinkImage = async (source: string, mimeType?: string): Promise<PickedFile> => {
+  let image = await ImageManipulator.manipulate(source).renderAsync();
+  if (Math.max(image.width, image.height) > MAX_IMAGE_SIDE) {
+    const size = image.width > image.height ? { width: MAX_IMAGE_SIDE } : { height: MAX_IMAGE_SIDE };
+    image = await ImageManipulator.manipulate(source).resize(size).renderAsync();
+  }
+  // A logo would lose its transparency as a JPEG.
+  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const { uri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  return { uri, width, height, name: `photo.${format}`, mimeType: `image/${format}`, kind: 'image' };
+};
+
+const asVideo = ({
+  uri,
+  fileName,
+  mimeType,
+  fileSize,
+  width,
+  height,
+  duration,
+}: ImagePickerAsset): PickedFile => ({
+  uri,
+  name: fileName ?? 'video.mp4',
+  mimeType: mimeType ?? 'video/mp4',
+  kind: 'video',
+  bytes: fileSize,
+  width,
+  height,
+  // The picker reports seconds in a browser and milliseconds on phones.
+  durationSec: duration ? duration / (Platform.OS === 'web' ? 1 : 1000) : undefined,
+});
+
+export const pickFromLibrary = async (kind: 'images' | 'videos', limit: number): Promise<PickedFile[]> => {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: kind,
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+  });
+  const chosen = assets?.slice(0, limit) ?? [];
+  return kind === 'videos'
+    ? chosen.map(asVideo)
+    : Promise.all(chosen.map(({ uri, mimeType }) => shrinkImage(uri, mimeType)));
+};

@@ -1,0 +1,109 @@
+import { fillPath } from '@student-career/contract/platform/endpoint';
+import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/platform/endpoint';
+import { errorSchema } from '@student-career/contract/platform/errors';
+import axios, { isAxiosError } from 'axios';
+import { randomUUID } from 'expo-crypto';
+
+import { setOnline } from '@/stores/connection';
+import { currentSession, endSession } from '@/stores/session';
+import { ApiError, isRetryable, OFFLINE_MESSAGE } from '@/utils/network/errors';
+import { SERVER_URL } from '@/utils/network/serverUrl';
+import { onAccountChange } from '@/utils/storage/accountStorage';
+
+const TIMEOUT_MS = 15_000;
+
+export interface Answer {
+  status: number;
+  data: unknown;
+}
+
+export interface LooseInput {
+  params?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+/** The input may be left out where the endpoint needs nothing. */
+type InputArgs<E extends Endpoint> = object extends InputOf<E> ? [input?: InputOf<E>] : [input: InputOf<E>];
+
+export const client = axios.create({
+  baseURL: SERVER_URL,
+  timeout: TIMEOUT_MS,
+  paramsSerializer: { indexes: null },
+  transitional: { clarifyTimeoutError: true },
+  validateStatus: null,
+  // The app has no cookies, and each request would wait for the browser to look one up.
+  withXSRFToken: false,
+});
+
+export const bearerHeader = (): Record<string, string> => {
+  const session = currentSession();
+  return session ? { Authorization: `Bearer ${session.token}` } : {};
+};
+
+const unreachable = (cause: unknown): never => {
+  if (isAxiosError(cause) && cause.code === 'ETIMEDOUT') {
+    throw new ApiError('TIMEOUT', 'The server took too long to answer');
+  }
+  setOnline(false);
+  throw new ApiError('OFFLINE', OFFLINE_MESSAGE);
+};
+
+/** Runs one exchange with the server, and turns every way in which it can fail into an ApiError. */
+export const exchange = async (send: () => Promise<Answer>): Promise<unknown> => {
+  const token = currentSession()?.token;
+  const { status, data } = await send().catch(unreachable);
+  // A late answer must neither show under the next account nor sign it out.
+  if (token && token !== currentSession()?.token)
+    throw new ApiError('UNAUTHENTICATED', 'You were signed out');
+  if (status < 300) return status === 204 ? undefined : data;
+  if (status === 401) await endSession();
+  throw errorSchema.required().isValidSync(data, { strict: true })
+    ? new ApiError(data.code, data.message)
+    : new ApiError('UNAVAILABLE', 'The server is not answering. Try again in a moment.');
+};
+
+/** A write keeps its key until its outcome is known, so that repeating it never pays or posts twice. */
+const unsettledKeys = new Map<string, string>();
+onAccountChange(() => unsettledKeys.clear());
+
+const withIdempotencyKey = async (
+  write: string,
+  send: (key: string) => Promise<unknown>,
+): Promise<unknown> => {
+  const key = unsettledKeys.get(write) ?? randomUUID();
+  unsettledKeys.set(write, key);
+  try {
+    const result = await send(key);
+    unsettledKeys.delete(write);
+    return result;
+  } catch (error) {
+    if (!isRetryable(error)) unsettledKeys.delete(write);
+    throw error;
+  }
+};
+
+export const requestLoosely = ({ method, path }: Endpoint, input: LooseInput = {}): Promise<unknown> => {
+  const url = fillPath(path, input.params);
+  const send = (extraHeaders = {}): Promise<unknown> =>
+    exchange(() =>
+      client.request({
+        method,
+        url,
+        params: input.query,
+        data: input.body,
+        // Without a body, axios would still announce a form on phones.
+        headers: {
+          ...bearerHeader(),
+          ...extraHeaders,
+          'Content-Type': input.body ? 'application/json' : false,
+        },
+      }),
+    );
+  return method === 'POST'
+    ? withIdempotencyKey(JSON.stringify([url, input]), (key) => send({ 'Idempotency-Key': key }))
+    : send();
+};
+
+export const request = <E extends Endpoint>(endpoint: E, ...[input]: InputArgs<E>): Promise<ResponseOf<E>> =>
+  requestLoosely(endpoint, input) as Promise<ResponseOf<E>>;

@@ -1,0 +1,97 @@
+import type { Application, ApplicationForm } from '@student-career/contract/applying/applications';
+import { applicationCost, APPLY_COST, BOOST_COST } from '@student-career/contract/applying/economy';
+
+import { isOpenAt } from '../../catalogue/listings/expiry';
+import { spendCoins } from '../../people/accounts/ledger';
+import { lockAccount } from '../../people/accounts/store';
+import type { Context } from '../../platform/context';
+import { requireOwnMedia } from '../../platform/media/access';
+import { notFound, Refusal } from '../../platform/refusal';
+import { requireFreeSlot } from './allowance';
+import { readApplication } from './read';
+import { timelineStep } from './status';
+
+/** Holds the listing open to the end of the transaction, so that closing it cannot miss coins paid meanwhile. */
+export const holdOpenListing = async (
+  ctx: Context,
+  id: string,
+): Promise<{ title: string; orgId: string }> => {
+  const { open, ...listing } = await ctx.db
+    .selectFrom('opportunities')
+    .select(['title', 'orgId'])
+    .select((eb) => eb.and([isOpenAt(ctx.now())(eb)]).as('open'))
+    .where('id', '=', id)
+    .forShare()
+    .executeTakeFirstOrThrow(notFound('listing'));
+  if (!open) throw new Refusal('NOT_OPEN', 'This listing is not taking applications.');
+  return listing;
+};
+
+const requireReader = async (ctx: Context, orgId: string, applicantId: string): Promise<void> => {
+  const owners = await ctx.db
+    .selectFrom('organisationOwners')
+    .select('userId')
+    .where('orgId', '=', orgId)
+    .execute();
+  if (owners.length === 0) {
+    throw new Refusal(
+      'APPLY_ELSEWHERE',
+      'This organisation takes applications on its own site. That costs no coins.',
+    );
+  }
+  if (owners.some((owner) => owner.userId === applicantId)) {
+    throw new Refusal('FORBIDDEN', "You cannot apply to your own organisation's listing.");
+  }
+};
+
+const refuseSecondApplication = async (
+  ctx: Context,
+  userId: string,
+  opportunityId: string,
+): Promise<void> => {
+  const live = await ctx.db
+    .selectFrom('applications')
+    .select('id')
+    .where((eb) => eb.and({ userId, opportunityId }))
+    .where('status', '<>', 'withdrawn')
+    .executeTakeFirst();
+  if (live) throw new Refusal('ALREADY_APPLIED', 'You have already applied to this listing.');
+};
+
+/** Call inside a transaction: a refusal at any step must undo the ones before it. */
+export const apply = async (
+  ctx: Context,
+  userId: string,
+  { opportunityId, coverNote = '', cvUrl, boosted = false }: ApplicationForm & { opportunityId: string },
+): Promise<Application> => {
+  const { title, orgId } = await holdOpenListing(ctx, opportunityId);
+  await requireReader(ctx, orgId, userId);
+  if (cvUrl) await requireOwnMedia(ctx, userId, cvUrl, ['document', 'image']);
+
+  const account = await lockAccount(ctx, userId);
+  await refuseSecondApplication(ctx, userId, opportunityId);
+  await requireFreeSlot(ctx, account);
+
+  const { id } = await ctx.db
+    .insertInto('applications')
+    .values({
+      userId,
+      opportunityId,
+      coverNote,
+      cvUrl: cvUrl || null,
+      boosted,
+      coinCost: applicationCost(boosted),
+      status: 'submitted',
+      timeline: timelineStep(ctx, 'submitted'),
+      createdAt: ctx.now(),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await spendCoins(
+    ctx,
+    userId,
+    { reason: 'apply', amount: APPLY_COST, refId: id, label: title },
+    { reason: 'boost', amount: boosted ? BOOST_COST : 0, refId: id, label: title },
+  );
+  return readApplication(ctx, userId, id);
+};

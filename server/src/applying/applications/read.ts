@@ -1,0 +1,86 @@
+import type { Application } from '@student-career/contract/applying/applications';
+import type { Media } from '@student-career/contract/platform/media';
+import type { Page, PageQuery } from '@student-career/contract/platform/paging';
+
+import { isOpenAt } from '../../catalogue/listings/expiry';
+import { readSummaries } from '../../catalogue/listings/summaries';
+import type { Context } from '../../platform/context';
+import { MEDIA_COLUMNS } from '../../platform/media/access';
+import { pageBySeq } from '../../platform/paging';
+import { notFound } from '../../platform/refusal';
+
+const selectOwn = (ctx: Context, userId: string) =>
+  ctx.db
+    .selectFrom('applications')
+    .select([
+      'id',
+      'opportunityId',
+      'coverNote',
+      'cvUrl',
+      'coinCost',
+      'boosted',
+      'status',
+      'refunded',
+      'timeline',
+      'createdAt',
+    ])
+    .where('userId', '=', userId);
+
+const withListings = async (
+  ctx: Context,
+  userId: string,
+  rows: Omit<Application, 'userId' | 'listing'>[],
+): Promise<Application[]> => {
+  const listings = await readSummaries(
+    ctx,
+    userId,
+    rows.map((row) => row.opportunityId),
+  );
+  return rows.flatMap((row) => {
+    const listing = listings.get(row.opportunityId);
+    return listing ? [{ ...row, userId, listing }] : [];
+  });
+};
+
+export const readApplication = async (ctx: Context, userId: string, id: string): Promise<Application> => {
+  const [application] = await withListings(
+    ctx,
+    userId,
+    await selectOwn(ctx, userId).where('id', '=', id).execute(),
+  );
+  if (!application) throw notFound('application')();
+  return application;
+};
+
+export const readApplications = async (
+  ctx: Context,
+  userId: string,
+  query: PageQuery & { boostable?: boolean },
+): Promise<Page<Application>> => {
+  const own = selectOwn(ctx, userId);
+  const boostable = own
+    .where((eb) => eb.and({ status: 'submitted', boosted: false, refunded: false }))
+    .where((eb) =>
+      eb.exists(
+        ctx.db
+          .selectFrom('opportunities')
+          .select('id')
+          .where('opportunities.id', '=', eb.ref('opportunityId'))
+          .where(isOpenAt(ctx.now())),
+      ),
+    );
+  const page = await pageBySeq(query.boostable ? boostable : own, 'seq', query);
+  return { ...page, items: await withListings(ctx, userId, page.items) };
+};
+
+export const readLastCv = async (ctx: Context, userId: string): Promise<Media | null> => {
+  const cv = await ctx.db
+    .selectFrom('applications')
+    .innerJoin('media', 'media.url', 'applications.cvUrl')
+    .select(MEDIA_COLUMNS)
+    .where('userId', '=', userId)
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return cv ?? null;
+};

@@ -1,0 +1,71 @@
+import type { ImportField } from '@student-career/contract/catalogue/imports';
+
+/**
+ * The names that each field goes by, in lower case without spaces, best first: where several columns match,
+ * a row's value comes from the first that is filled. Words such as "job" before a name and "name" after it
+ * need no entry (see `match.ts`).
+ */
+export const FIELD_NAMES: Record<Exclude<ImportField, 'ignore'>, string> = {
+  title:
+    'title businesstitle position role vacancy job opportunity course program programme scholarship text name titel titre poste stelle',
+  organisation:
+    'organisation organization company employer hiringorganization hiringcompany org university institution academy school college sponsor provider agency funder author firma unternehmen entreprise',
+  kind: 'kind listingkind opportunitytype',
+  description:
+    'descriptionhtml description content contentencoded fulldescription body descriptionplain details about summary overview beschreibung',
+  section:
+    'section responsibilities duties listscontent descriptionsjobdescription benefits inclusion additionalinformation additional',
+  sectionTitle: 'sectiontitle liststext',
+  requirements:
+    'requirements entryrequirements admissionrequirements qualifications minimumqualifications basicqualifications minimumqualrequirements preferredqualifications preferredskills criteria eligibility eligibilitycriteria',
+  location: 'alllocations locations location worklocation place where office campus ort standort lieu',
+  otherLocations:
+    'otherlocations secondarylocationslocation additionallocations applicantlocationrequirements candidaterequiredlocation',
+  city: 'city locationcity addresslocality locationaddresslocality town stadt ville',
+  region:
+    'state province stateprovince locationstate locationregion addressregion locationaddressregion region',
+  country:
+    'countrycode alphatwocode country countryterritory locationcountry addresscountry locationaddresscountry land pays offices',
+  workMode: 'workmode workplacetype workplace locationtype remotetype workarrangement workfromhometype',
+  remote: 'remote isremote locationremote telecommuting',
+  employmentType: 'employmenttype commitment type types contracttype worktype employment schedule',
+  level:
+    'level degreelevel studylevel degree degreetype qualification modality seniority senioritylevel experiencelevel entrylevel',
+  minYears: 'minyears yearsofexperience minexperience',
+  visa: 'visa visasponsorship sponsorship',
+  subject: 'subject field fieldofstudy discipline',
+  pay: 'pay salary compensation wage payrate rate stipend remuneration salaryvalue gehalt salaire',
+  payMin:
+    'paymin minpay salarymin minsalary minimumsalary salaryfrom payfrom minamount mincompensation compensationmin salaryminvalue compensationminvalue',
+  payMax:
+    'paymax maxpay salarymax maxsalary maximumsalary salaryto payto maxamount maxcompensation compensationmax salarymaxvalue compensationmaxvalue',
+  payType: 'paytype compensationcompensationtype',
+  currency: 'currency currencycode paycurrency salarycurrency compensationcurrency compensationcurrencycode',
+  period:
+    'period payperiod salaryperiod interval payinterval salaryinterval compensationinterval salaryfrequency payfrequency compensationtimeframe salarytype salaryunit salaryunitcode',
+  tuition: 'tuition tuitionfees tuitionfee fees fee cost costs datecosts',
+  award: 'award awardamount amount value funding',
+  deadline:
+    'deadline applicationdeadline submissiondeadline closingdate closes closedate applyby validthrough expires expiresat expirydate expirationdate postuntil duedate dateregistrationdeadline bewerbungsfrist',
+  timeZone: 'timezone',
+  posted:
+    'posted dateposted posteddate postedat postedon postingdate firstpublished published publishedat publicationdate pubdate releaseddate createdat created date updatedat updated',
+  starts: 'starts startson startdate start intakes intake beginning datestart terms term',
+  duration: 'duration length durationmonths durationyears',
+  languages: 'languages teachinglanguage languageofinstruction language',
+  studyMode: 'studymode studymodes modeofstudy mode attendance delivery isitfulltime administration',
+  online: 'online isonline iscompleteonlinepossible',
+  modules: 'modules curriculum',
+  basis: 'basis',
+  minGpa: 'mingpa minimumgpa gpa',
+  nationalities:
+    'nationalities nationality eligiblenationalities eligiblecountries supportedcountry supportedcountries citizenship countries',
+  url: 'urldirect applyurl applicationurl applylink url absoluteurl hostedurl link redirecturl website webpages',
+  baseUrl: 'baseurl',
+  reference: 'reference referencenumber ref id identifier guid slug',
+  active: 'active isactive open isopen islisted isvisible status',
+  ranking: 'ranking rank worldrank worldranking globalrank',
+  livingCost: 'livingcost livingcosts costofliving livingexpenses',
+  rent: 'rent',
+  insurance: 'insurance healthinsurance',
+};

@@ -1,0 +1,119 @@
+import { BLANK_LISTING, isWork } from '@student-career/contract/catalogue/listings';
+import type { ListingContent, ListingKind } from '@student-career/contract/catalogue/listings';
+import { SUBJECT_LABELS, SUBJECTS } from '@student-career/contract/catalogue/subjects';
+
+import type { Deadline } from '../../values/deadline';
+import type { MappedRow } from '../columns/row';
+import { digestOf, identityOf } from '../matching/identity';
+import type { Identity } from '../matching/identity';
+import { quoted, RowProblem } from '../problems';
+import { nameKey } from '../text';
+import { durationOf, programFrom, scholarshipFrom } from './academic';
+import type { FileContext } from './context';
+import { payFrom } from './cost';
+import { isActive, kindOf, termsOf } from './nature';
+import { descriptionOf, requirementsOf } from './prose';
+import { whereOf } from './where';
+
+/** One row, read as a listing. */
+export interface Posting {
+  row: number;
+  orgName: string;
+  content: ListingContent;
+  active: boolean;
+  identity: Identity;
+  digest: string;
+}
+
+const MAX_ORG_NAME_LENGTH = 200;
+
+const SUBJECT_BY_NAME = new Map(
+  SUBJECTS.flatMap((subject) =>
+    [subject, nameKey(SUBJECT_LABELS[subject])].map((name) => [name, subject] as const),
+  ),
+);
+
+export const orgNameOf = (row: MappedRow, name = row.text('organisation')): string => {
+  const bare = name.replace(/^(sponsor|provider|company|employer): */i, '');
+  if (!bare)
+    throw new RowProblem('The row names no organisation. Fill it in, or name one for the whole file.');
+  if (bare.length > MAX_ORG_NAME_LENGTH) {
+    throw new RowProblem(`An organisation's name can have at most ${MAX_ORG_NAME_LENGTH} characters.`);
+  }
+  return bare;
+};
+
+/** Programs and scholarships often describe their deadline in words. A job's has to be a date. */
+const deadlineOf = (row: MappedRow, kind: ListingKind, file: FileContext): Deadline => {
+  const text = row.text('deadline');
+  const { value, problem, isUsableNote } = file.deadline(text);
+  if (isWork(kind) && value.deadlineRecurs) throw new RowProblem(`The deadline ${quoted(text)} has no year.`);
+  if (problem && (isWork(kind) || !isUsableNote)) throw new RowProblem(`The deadline ${problem}.`);
+  if (problem) row.warnings.push(`The deadline ${problem}, so its words are shown in place of one.`);
+  return value;
+};
+
+const postedAtOf = (row: MappedRow, file: FileContext): string | null => {
+  const text = row.text('posted');
+  const date = text ? file.date(text) : undefined;
+  if (date?.problem) row.warnings.push(`The date posted ${date.problem}, so it is left out.`);
+  return date?.day ? date.instant : null;
+};
+
+export const linkOf = (row: MappedRow): string | null => {
+  const links = row.cells('url').map(({ values }) => values.find(Boolean)?.trim() ?? '');
+  const base = row.text('baseUrl') || undefined;
+  const url = links
+    .map((link) => URL.parse(link.replace(/^(?=www\.)/, 'https://'), base))
+    .find((each) => each && /^https?:$/.test(each.protocol));
+  if (!url && links[0])
+    row.warnings.push(
+      `The link ${quoted(links[0])} is not a full web address, so it is left out. To keep it, name the site that it starts from.`,
+    );
+  return url?.href ?? null;
+};
+
+const particularsOf = (
+  row: MappedRow,
+  content: ListingContent,
+  file: FileContext,
+): Partial<ListingContent> => {
+  if (content.kind === 'program') return programFrom(row, content, file);
+  if (content.kind === 'scholarship') return scholarshipFrom(row, content);
+  return { ...termsOf(row, content.kind), ...payFrom(row, content.countries) };
+};
+
+export const postingOf = (row: MappedRow, file: FileContext): Posting => {
+  const title = row.text('title');
+  if (!title) throw new RowProblem('The row has no title.');
+  if (/^(grand |sub)?totals?:?$/i.test(title)) throw new RowProblem('The row is a total, not a listing.');
+  if (row.isFiller()) throw new RowProblem('The row has a title and only placeholders such as "N/A".');
+  const orgName = orgNameOf(row);
+  const kind = kindOf(row, file.kind);
+  const starts = row.text('starts');
+  const common: ListingContent = {
+    ...BLANK_LISTING,
+    ...deadlineOf(row, kind, file),
+    ...whereOf(row, file),
+    kind,
+    title,
+    description: descriptionOf(row),
+    requirements: requirementsOf(row),
+    subject: SUBJECT_BY_NAME.get(nameKey(row.text('subject'))) ?? null,
+    durationMonths: durationOf(row),
+    startsOn: (starts && file.date(starts).day) || null,
+    timeZone: row.text('timeZone') || null,
+    postedAt: postedAtOf(row, file),
+    applyUrl: linkOf(row),
+  };
+  const content = file.validated({ ...common, ...particularsOf(row, common, file) });
+  const active = isActive(row);
+  return {
+    row: row.source.number,
+    orgName,
+    content,
+    active,
+    digest: digestOf(content, active),
+    identity: identityOf(content, row.text('reference'), file.name),
+  };
+};

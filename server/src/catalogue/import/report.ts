@@ -1,0 +1,26 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+
+import type { Context } from '../../platform/context';
+
+export type Progress = (stage: 'Reading' | 'Matching' | 'Storing', done: number, total: number) => void;
+
+/** The longest that a loop keeps the event loop from requests and from the database's answers. */
+const TURN_MS = 2;
+
+export const todayOf = (ctx: Context): string => ctx.now().toISOString().slice(0, 10);
+
+/** Visits each item, letting other work run now and then. */
+export const inTurns = async <T>(
+  items: T[],
+  visit: (item: T) => void,
+  onPause?: (done: number) => void,
+): Promise<void> => {
+  let turnStart = performance.now();
+  for (const [at, item] of items.entries()) {
+    visit(item);
+    if (performance.now() - turnStart < TURN_MS) continue;
+    onPause?.(at + 1);
+    await breathe();
+    turnStart = performance.now();
+  }
+};

@@ -1,0 +1,64 @@
+import type { Listing } from '@student-career/contract/catalogue/listings';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+
+import type { Account } from '../../people/accounts/tables';
+import type { Context } from '../../platform/context';
+import { builtOnce } from '../../platform/database/prepared';
+import type { Tables } from '../../platform/database/tables';
+import { notFound } from '../../platform/refusal';
+import { editableOrganisations } from '../organisations/ownership';
+import { selectSummaries } from './summaries';
+
+/** A closed listing still opens. A draft is for its editors; one that was hidden, for them and moderators. */
+export const isVisibleTo =
+  (ctx: Context, viewer: Pick<Account, 'id' | 'role'>) =>
+  (eb: ExpressionBuilder<Tables, 'opportunities'>): Expression<SqlBool> => {
+    const shown = eb('closedBy', 'is distinct from', 'moderator').or(eb.val(viewer.role), '=', 'moderator');
+    return eb.or([
+      eb('opportunities.status', '<>', 'draft').and(shown),
+      eb('opportunities.orgId', 'in', editableOrganisations(ctx, viewer.id)),
+    ]);
+  };
+
+export const requireVisible = (ctx: Context, viewer: Account, id: string): Promise<unknown> =>
+  ctx.db
+    .selectFrom('opportunities')
+    .select('id')
+    .where('id', '=', id)
+    .where(isVisibleTo(ctx, viewer))
+    .executeTakeFirstOrThrow(notFound('listing'));
+
+const findListing = builtOnce((ctx, viewerId: string, role: Account['role'], id: string) =>
+  selectSummaries(ctx, viewerId)
+    .select([
+      'opportunities.description',
+      'opportunities.requirements',
+      'startsOn',
+      'timeZone',
+      'deadlineNote',
+      'moneyNote',
+      'modules',
+      'languages',
+      'intakes',
+      'studyModes',
+      'applyUrl',
+      'facts',
+    ])
+    .select((eb) =>
+      eb
+        .selectFrom('organisationOwners as owners')
+        .select('owners.userId')
+        .whereRef('owners.orgId', '=', 'opportunities.orgId')
+        .orderBy('owners.createdAt')
+        .limit(1)
+        .as('contactId'),
+    )
+    .where('opportunities.id', '=', id)
+    .where(isVisibleTo(ctx, { id: viewerId, role })),
+);
+
+export const readDetail = async (ctx: Context, viewer: Account, id: string): Promise<Listing> => {
+  const [listing] = await findListing(ctx, viewer.id, viewer.role, id);
+  if (!listing) throw notFound('listing')();
+  return listing;
+};

@@ -1,0 +1,15 @@
+import type { Claim } from '@student-career/contract/console/claims';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+import type { Timestamp } from '../../platform/database/tables';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    claims: Pick<Claim, 'userId' | 'orgId' | 'evidenceUrl' | 'reason'> & {
+      id: Generated<string>;
+      seq: GeneratedAlways<number>;
+      status: Generated<Claim['status']>;
+      createdAt: Timestamp;
+    };
+  }
+}

@@ -1,0 +1,144 @@
+import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
+import type { ListingContent } from '@student-career/contract/catalogue/listings';
+import type { ListingForm } from '@student-career/contract/console/listings';
+import { sql } from 'kysely';
+
+import { listingExpiry, undatedExpiry } from '../../catalogue/listings/expiry';
+import { contentColumns } from '../../catalogue/listings/row';
+import { ownedOrganisations } from '../../catalogue/organisations/ownership';
+import type { Account } from '../../people/accounts/tables';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
+import { contentOfForm } from './listing-form';
+import { hasApplications, IS_HIDDEN, lockOwnListing } from './read-listings';
+import type { OwnListing } from './read-listings';
+import { requireEditable } from './workspace';
+
+const ownedNow = (ctx: Context) => ({ owned: true, now: ctx.now() });
+
+/** When it would leave search if it opened now, which must lie ahead. */
+const futureExpiry = (ctx: Context, content: ListingContent): string | null => {
+  const expiresAt = listingExpiry(content, ownedNow(ctx));
+  if (expiresAt !== null && new Date(expiresAt) <= ctx.now()) {
+    throw new Refusal('CONFLICT', 'The deadline has passed. Choose a later one, or remove it.');
+  }
+  return expiresAt;
+};
+
+const refuseHidden = ({ hidden }: OwnListing): void => {
+  if (hidden) {
+    throw new Refusal('FORBIDDEN', 'A moderator has hidden this listing, and only they can restore it.');
+  }
+};
+
+/** Returns its id. */
+export const addDraft = async (
+  ctx: Context,
+  poster: Account,
+  orgId: string,
+  form: ListingForm,
+): Promise<string> => {
+  await requireEditable(ctx, poster.id, orgId);
+  const content = contentOfForm(form, { ...BLANK_LISTING, timeZone: poster.timeZone });
+  const now = ctx.now();
+  const { id } = await ctx.db
+    .insertInto('opportunities')
+    .values({
+      ...contentColumns(content, ownedNow(ctx)),
+      orgId,
+      status: 'draft',
+      editedAt: now,
+      createdAt: now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+};
+
+export const editListing = async (
+  ctx: Context,
+  poster: Account,
+  id: string,
+  form: ListingForm,
+): Promise<void> => {
+  const stored = await lockOwnListing(ctx, poster.id, id);
+  // Turning need-based would show the need flag of people who never agreed to share it.
+  const changesTerms = form.kind !== stored.kind || (form.basis === 'need' && stored.basis !== 'need');
+  if (changesTerms && (await hasApplications(ctx, id))) {
+    throw new Refusal(
+      'CONFLICT',
+      'People have applied, so this listing cannot change kind or become need-based. Post a new one.',
+    );
+  }
+
+  // A colleague in another zone who mends a typo must not move the deadline.
+  const movesDeadline = form.deadline !== stored.deadline;
+  const timeZone = movesDeadline ? poster.timeZone : stored.timeZone;
+  const content = contentOfForm(form, { ...stored, timeZone });
+  if (movesDeadline && stored.status === 'open') futureExpiry(ctx, content);
+  await ctx.db
+    .updateTable('opportunities')
+    .set({ ...contentColumns(content, ownedNow(ctx)), editedAt: ctx.now() })
+    .where('id', '=', id)
+    .execute();
+};
+
+const requireVerified = async (ctx: Context, userId: string, orgId: string): Promise<void> => {
+  // The lock makes an owner who is leaving wait, and so close what is published with the rest.
+  const ownership = await ownedOrganisations(ctx, userId)
+    .where('orgId', '=', orgId)
+    .forShare()
+    .executeTakeFirst();
+  if (!ownership) {
+    throw new Refusal('NOT_VERIFIED', 'This stays a draft until a moderator has verified your organisation.');
+  }
+};
+
+export const publish = async (ctx: Context, userId: string, id: string): Promise<void> => {
+  const stored = await lockOwnListing(ctx, userId, id);
+  await requireVerified(ctx, userId, stored.orgId);
+  refuseHidden(stored);
+  const expiresAt = futureExpiry(ctx, stored);
+  await ctx.db
+    .updateTable('opportunities')
+    .set({ status: 'open', closedBy: null, expiresAt, postedAt: stored.postedAt ?? ctx.now() })
+    .where('id', '=', id)
+    .execute();
+};
+
+/** Opens every draft that could be published by itself, and returns how many that was. */
+export const publishAll = async (ctx: Context, userId: string, orgId: string): Promise<number> => {
+  await requireEditable(ctx, userId, orgId);
+  await requireVerified(ctx, userId, orgId);
+  const now = ctx.now();
+  const { numUpdatedRows } = await ctx.db
+    .updateTable('opportunities')
+    .set({
+      status: 'open',
+      postedAt: sql`coalesce(posted_at, ${now})`,
+      expiresAt: sql`case when deadline is null then ${undatedExpiry(now, 'owned')} else expires_at end`,
+    })
+    .where((eb) => eb.and({ orgId, status: 'draft' }))
+    .where((eb) => eb('deadline', 'is', null).or('expiresAt', '>', now.toISOString()))
+    .where((eb) => eb.not(IS_HIDDEN))
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
+};
+
+export const unpublish = async (ctx: Context, userId: string, id: string): Promise<void> => {
+  refuseHidden(await lockOwnListing(ctx, userId, id));
+  if (await hasApplications(ctx, id)) {
+    throw new Refusal('CONFLICT', 'People have applied, so this cannot be a draft again. Close it instead.');
+  }
+  await ctx.db
+    .updateTable('opportunities')
+    .set({ status: 'draft', closedBy: null, editedAt: ctx.now() })
+    .where('id', '=', id)
+    .execute();
+};
+
+export const removeDraft = async (ctx: Context, userId: string, id: string): Promise<void> => {
+  const { status } = await lockOwnListing(ctx, userId, id);
+  if (status !== 'draft') throw new Refusal('CONFLICT', 'Only a draft can be deleted.');
+  await ctx.db.deleteFrom('opportunities').where('id', '=', id).execute();
+};

@@ -1,0 +1,72 @@
+import {
+  createListing,
+  deleteDraft,
+  getManagedListing,
+  listManagedListings,
+  publishDrafts,
+  publishListing,
+  unpublishListing,
+  updateListing,
+} from '@student-career/contract/console/listings';
+import {
+  getWorkspace,
+  listManagedOrganisations,
+  switchOrganisation,
+  updatePage,
+} from '@student-career/contract/console/workspace';
+
+import { toUser } from '../../people/accounts/present';
+import { updateAccount } from '../../people/accounts/store';
+import type { Feature } from '../../platform/feature';
+import type { Api } from '../../platform/http/api';
+import { addDraft, editListing, publish, publishAll, removeDraft, unpublish } from './edit-listings';
+import { readManagedListing, readManagedListings } from './read-listings';
+import { readManagedOrganisations, readWorkspace, requireEditable, savePage } from './workspace';
+
+const organisationRoutes = (api: Api): void => {
+  api.handle(listManagedOrganisations, ({ ctx, user, query }) =>
+    readManagedOrganisations(ctx, user.id, query),
+  );
+  api.handle(getWorkspace, ({ ctx, user, params }) => readWorkspace(ctx, user.id, params.id));
+  api.handle(updatePage, async ({ ctx, user, params: { id }, body }) => {
+    await savePage(ctx, user.id, id, body);
+    return readWorkspace(ctx, user.id, id);
+  });
+  api.handle(switchOrganisation, async ({ ctx, user, params: { id } }) => {
+    await requireEditable(ctx, user.id, id);
+    return toUser(ctx, await updateAccount(ctx, user.id, { orgId: id }));
+  });
+};
+
+const listingRoutes = (api: Api): void => {
+  api.handle(listManagedListings, ({ ctx, user, params, query }) =>
+    readManagedListings(ctx, user.id, params.id, query),
+  );
+  api.handle(getManagedListing, ({ ctx, user, params }) => readManagedListing(ctx, user.id, params.id));
+  api.handle(createListing, async ({ ctx, user, params, body }) =>
+    readManagedListing(ctx, user.id, await addDraft(ctx, user, params.id, body)),
+  );
+  api.handle(updateListing, async ({ ctx, user, params: { id }, body }) => {
+    await editListing(ctx, user, id, body);
+    return readManagedListing(ctx, user.id, id);
+  });
+  api.handle(publishListing, async ({ ctx, user, params: { id } }) => {
+    await publish(ctx, user.id, id);
+    return readManagedListing(ctx, user.id, id);
+  });
+  api.handle(publishDrafts, async ({ ctx, user, params }) => ({
+    published: await publishAll(ctx, user.id, params.id),
+  }));
+  api.handle(unpublishListing, async ({ ctx, user, params: { id } }) => {
+    await unpublish(ctx, user.id, id);
+    return readManagedListing(ctx, user.id, id);
+  });
+  api.handle(deleteDraft, ({ ctx, user, params }) => removeDraft(ctx, user.id, params.id));
+};
+
+export const publishing: Feature = {
+  routes: (api) => {
+    organisationRoutes(api);
+    listingRoutes(api);
+  },
+};

@@ -1,0 +1,47 @@
+import { MAX_SAVED_LISTINGS } from '@student-career/contract/discovery/saved';
+import type { Tracking } from '@student-career/contract/discovery/saved';
+
+import { requireVisible } from '../../catalogue/listings/detail';
+import type { Account } from '../../people/accounts/tables';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
+
+/** Saves the listing if it is not saved, and changes only what is given. Runs in the request's transaction. */
+export const save = async (
+  ctx: Context,
+  user: Account,
+  id: string,
+  change: Partial<Tracking>,
+): Promise<void> => {
+  await requireVisible(ctx, user, id);
+  const key = { userId: user.id, opportunityId: id };
+  await ctx.db
+    .insertInto('savedListings')
+    .values({ ...key, ...change, savedAt: ctx.now() })
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'opportunityId']).doUpdateSet({ ...key, ...change }),
+    )
+    .execute();
+
+  const oneTooMany = ctx.db.selectFrom('savedListings').select('seq').where('userId', '=', user.id);
+  if (await oneTooMany.offset(MAX_SAVED_LISTINGS).limit(1).executeTakeFirst()) {
+    const limit = MAX_SAVED_LISTINGS.toLocaleString('en');
+    throw new Refusal('CONFLICT', `Saved holds ${limit} listings. Remove some to save more.`);
+  }
+};
+
+export const unsave = async (ctx: Context, userId: string, id: string): Promise<Tracking | null> =>
+  (await ctx.db
+    .deleteFrom('savedListings')
+    .where((eb) => eb.and({ userId, opportunityId: id }))
+    .returning(['note', 'remind', 'appliedAt'])
+    .executeTakeFirst()) ?? null;
+
+export const recordView = async (ctx: Context, user: Account, id: string): Promise<void> => {
+  await requireVisible(ctx, user, id);
+  await ctx.db
+    .insertInto('listingViews')
+    .values({ userId: user.id, opportunityId: id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+};

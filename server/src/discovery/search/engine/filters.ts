@@ -1,0 +1,167 @@
+import {
+  DEGREE_LEVELS,
+  EMPLOYMENT_TYPES,
+  LISTING_KINDS,
+  SCHOLARSHIP_BASES,
+  STUDY_MODES,
+  WORK_MODES,
+} from '@student-career/contract/catalogue/listings';
+import { SUBJECTS } from '@student-career/contract/catalogue/subjects';
+import { FILTER_NAMES, VISA_CHOICES } from '@student-career/contract/discovery/search';
+import type { FilterName, SearchCriteria } from '@student-career/contract/discovery/search';
+import { DAY_MS, HOUR_MS } from '@student-career/contract/platform/time';
+
+import { fromDollars, toDollars } from '../../../catalogue/money/rates';
+import { yearlyPay, yearlyTuition } from '../../../catalogue/money/yearly';
+import type { Traits } from './entry';
+import { keyOf } from './groups';
+import { isBorderless } from './listing-index';
+import type { Condition, ListingIndex } from './listing-index';
+import { unionOf } from './slots';
+import type { Slots } from './slots';
+
+export interface Scope {
+  index: ListingIndex;
+  /** The moment from which "posted within" and "closes within" are measured. */
+  now: number;
+  currency: string;
+}
+
+interface Filter {
+  /** The listings that pass with this one value. */
+  select: (scope: Scope, value: string) => Slots;
+  /** The values to count. Left out where they come from the listings themselves. */
+  offers?: (scope: Scope) => Offer[];
+  /** Its values are limits, which keep their order. */
+  stepped?: true;
+}
+
+interface Offer extends Condition {
+  value: string;
+}
+
+const offering = (
+  values: (scope: Scope) => readonly (string | number)[],
+  offerOf: (scope: Scope, value: string) => Offer,
+): Filter => ({
+  select: (scope, value) => scope.index.where(offerOf(scope, value)),
+  offers: (scope) => values(scope).map((value) => offerOf(scope, String(value))),
+});
+
+const oneOf = (
+  name: FilterName,
+  values: readonly (string | number)[],
+  read: (traits: Traits) => unknown,
+): Filter =>
+  offering(
+    () => values,
+    (_scope, value) => ({
+      value,
+      key: `${name} ${value}`,
+      isMet: (traits) => {
+        const own = read(traits);
+        return Array.isArray(own) ? own.some((each) => String(each) === value) : String(own) === value;
+      },
+    }),
+  );
+
+/** `toBound` turns the chosen value into what `passes` compares against. */
+const limit = (
+  name: FilterName,
+  values: (scope: Scope) => number[],
+  passes: (traits: Traits, bound: number, scope: Scope) => boolean,
+  toBound: (value: number, scope: Scope) => number = (value) => value,
+): Filter => ({
+  stepped: true,
+  ...offering(values, (scope, value) => {
+    const bound = toBound(Number(value), scope);
+    return { value, key: `${name} ${bound}`, isMet: (traits) => passes(traits, bound, scope) };
+  }),
+});
+
+const moneyLimit = (name: FilterName, dollarSteps: number[], passes: Parameters<typeof limit>[2]): Filter =>
+  limit(
+    name,
+    ({ index, currency }) =>
+      dollarSteps.map((step) => Number(fromDollars(index.rates, step, currency).toPrecision(2))),
+    passes,
+    (value, { index, currency }) => toDollars(index.rates, value, currency),
+  );
+
+export const borderless = (index: ListingIndex): Slots =>
+  index.where({ key: 'borderless', isMet: isBorderless });
+
+export const FILTERS: Record<FilterName, Filter> = {
+  kind: oneOf('kind', LISTING_KINDS, ({ kind }) => kind),
+  orgId: { select: ({ index }, id) => index.groups.orgId.select(id) },
+  country: { select: ({ index }, code) => index.groups.country.select(code).union(borderless(index)) },
+  city: { select: ({ index }, name) => index.groups.city.select(keyOf(name)) },
+  language: { select: ({ index }, name) => index.groups.language.select(keyOf(name)) },
+  workMode: oneOf('workMode', WORK_MODES, ({ workMode }) => workMode),
+  employmentType: oneOf('employmentType', EMPLOYMENT_TYPES, ({ employmentType }) => employmentType),
+  degreeLevel: oneOf('degreeLevel', DEGREE_LEVELS, ({ degreeLevel }) => degreeLevel),
+  basis: oneOf('basis', SCHOLARSHIP_BASES, ({ basis }) => basis),
+  subject: oneOf('subject', SUBJECTS, ({ subject }) => subject),
+  intake: oneOf('intake', [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12], ({ intakes }) => intakes),
+  studyMode: oneOf('studyMode', STUDY_MODES, ({ studyModes }) => studyModes),
+  visa: oneOf('visa', VISA_CHOICES, ({ visa }) =>
+    visa === 'sponsors' ? VISA_CHOICES : (visa ?? 'possible'),
+  ),
+  paid: oneOf('paid', ['true'], ({ pay }) => (pay?.max ?? pay?.min ?? 0) > 0),
+  entryLevel: oneOf('entryLevel', ['true'], ({ entryLevel }) => entryLevel),
+  maxYears: limit(
+    'maxYears',
+    () => [0, 1, 2, 3, 5],
+    ({ minYears }, years) => (minYears ?? 0) <= years,
+  ),
+  maxMonths: limit(
+    'maxMonths',
+    () => [6, 12, 18, 24, 36, 48],
+    ({ durationMonths }, months) => (durationMonths ?? NaN) <= months,
+  ),
+  // The two bounds in time are rounded, so that one remembered answer serves for an hour or a day.
+  postedWithinDays: limit(
+    'postedWithinDays',
+    () => [1, 7, 30],
+    ({ postedAt }, since) => postedAt >= since,
+    (days, { now }) => now - (now % HOUR_MS) - days * DAY_MS,
+  ),
+  closesWithinDays: limit(
+    'closesWithinDays',
+    () => [7, 14, 30],
+    ({ deadline }, lastDay) => deadline !== null && Date.parse(deadline) <= lastDay,
+    (days, { now }) => now - (now % DAY_MS) + days * DAY_MS,
+  ),
+  minPay: moneyLimit(
+    'minPay',
+    [20_000, 40_000, 60_000, 80_000, 100_000, 150_000],
+    (traits, dollars, { index }) => yearlyPay(index.rates, traits).high >= dollars,
+  ),
+  minTuition: moneyLimit(
+    'minTuition',
+    [5_000, 10_000, 20_000, 30_000],
+    (traits, dollars, { index }) => yearlyTuition(index.rates, traits).high >= dollars,
+  ),
+  maxTuition: moneyLimit(
+    'maxTuition',
+    [0, 5_000, 10_000, 20_000, 30_000, 50_000],
+    (traits, dollars, { index }) => yearlyTuition(index.rates, traits).low <= dollars,
+  ),
+};
+
+export const chosenValues = (criteria: SearchCriteria, name: FilterName): string[] =>
+  [criteria[name] ?? []]
+    .flat()
+    .filter((value) => value !== false)
+    .map(String);
+
+/** The listings that pass each filter in use. */
+export const selectChosen = (scope: Scope, criteria: SearchCriteria): Map<FilterName, Slots> => {
+  const chosen = new Map<FilterName, Slots>();
+  for (const name of FILTER_NAMES) {
+    const values = chosenValues(criteria, name);
+    if (values.length > 0)
+      chosen.set(name, unionOf(values.map((value) => FILTERS[name].select(scope, value))));
+  }
+  return chosen;
+};

@@ -1,0 +1,30 @@
+import { DATE_ORDERS, IMPORT_KINDS } from '@student-career/contract/catalogue/imports';
+import { emailAddress } from '@student-career/contract/people/auth';
+import { Command, Option } from 'commander';
+
+import type { CommandOptions } from '../../catalogue/import/command';
+import { withData } from './with-data';
+
+const collect = (value: string, earlier: string[] = []): string[] => [...earlier, value];
+
+export const importCommand = new Command('import')
+  .description('import listings or universities from CSV, TSV, xlsx, JSON, XML, RSS or saved pages')
+  .argument('<files...>', 'each of up to 500 MB and 250,000 rows')
+  .addOption(new Option('--kind <kind>', 'what rows are where the file does not say').choices(IMPORT_KINDS))
+  .option('--org <name>', 'the organisation, where the file names none')
+  .option(
+    '--owner <email>',
+    'make this account the verified owner, so that the listings take applications here',
+    (address) => emailAddress.validateSync(address),
+  )
+  .option('--map <column=field>', 'match a column to a field, or to "ignore" (repeatable)', collect)
+  .option('--set <field=value>', 'a value for rows that have none, such as country=DE (repeatable)', collect)
+  .addOption(new Option('--date-order <order>', 'how to read a date such as 03/04/2027').choices(DATE_ORDERS))
+  .option('--encoding <name>', 'of a text file that is not Unicode, such as windows-1252')
+  .option('--dry-run', 'store nothing, and with --json print the listings as they would be stored')
+  .option('--json', 'print the report as JSON')
+  .action(async (paths: string[], options: CommandOptions) => {
+    const { importSheets, openPaths } = await import('../../catalogue/import/command');
+    const sheets = await openPaths(paths, options);
+    await withData((ctx) => importSheets(ctx, sheets, options));
+  });

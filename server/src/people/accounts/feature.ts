@@ -1,0 +1,17 @@
+import { getMe, getPreferences, updateMe, updatePreferences } from '@student-career/contract/people/accounts';
+
+import type { Feature } from '../../platform/feature';
+import { toPreferences, toUser } from './present';
+import { updateProfile } from './profile';
+import { updateAccount } from './store';
+
+export const accounts: Feature = {
+  routes: (api) => {
+    api.handle(getMe, ({ ctx, user }) => toUser(ctx, user));
+    api.handle(updateMe, async ({ ctx, user, body }) => toUser(ctx, await updateProfile(ctx, user, body)));
+    api.handle(getPreferences, ({ user }) => toPreferences(user));
+    api.handle(updatePreferences, async ({ ctx, user, body }) =>
+      toPreferences(await updateAccount(ctx, user.id, body)),
+    );
+  },
+};

@@ -1,0 +1,24 @@
+import type { Profile, Role } from '@student-career/contract/people/accounts';
+
+import type { Context } from '../../platform/context';
+import { publishOwnMedia } from '../../platform/media/access';
+import { updateAccount } from './store';
+import type { Account } from './tables';
+
+/** Verification was granted for one role, so it does not follow the account into another. */
+export const changeRole = async (ctx: Context, account: Account, role: Role): Promise<void> => {
+  if (role === account.role) return;
+  for (const feature of ctx.features) await feature.onRoleChange?.(ctx, account.id);
+  await updateAccount(ctx, account.id, { role });
+};
+
+export const updateProfile = async (
+  ctx: Context,
+  account: Account,
+  { role, ...changes }: Partial<Profile>,
+): Promise<Account> => {
+  // Profile setup always sends a role, and must not undo what the operator granted.
+  if (role && account.role !== 'moderator') await changeRole(ctx, account, role);
+  if (changes.avatarUrl) await publishOwnMedia(ctx, account.id, changes.avatarUrl, ['image']);
+  return updateAccount(ctx, account.id, changes);
+};

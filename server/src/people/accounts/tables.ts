@@ -1,0 +1,44 @@
+import type { EducationLevel, Preferences, Role } from '@student-career/contract/people/accounts';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+
+import type { Timestamp } from '../../platform/database/tables';
+
+type PreferenceColumns = { [Name in keyof Preferences]: Generated<Preferences[Name]> };
+
+interface UsersTable extends PreferenceColumns {
+  id: Generated<string>;
+  /** Null where Apple gave no verified address. */
+  email: string | null;
+  appleSubject: string | null;
+  role: Generated<Role>;
+  name: Generated<string>;
+  country: string | null;
+  educationLevel: EducationLevel | null;
+  interests: Generated<string[]>;
+  skills: Generated<string[]>;
+  graduationYear: number | null;
+  gpa: number | null;
+  needFlag: Generated<boolean>;
+  timeZone: Generated<string>;
+  avatarUrl: string | null;
+  premiumUntil: Timestamp | null;
+  /** Kept by a trigger on the ledger. */
+  coins: GeneratedAlways<number>;
+  xp: Generated<number>;
+  /** The organisation that the console shows. */
+  orgId: string | null;
+  /** Owns at least one organisation. */
+  verified: Generated<boolean>;
+  isSample: Generated<boolean>;
+  suspendedAt: Timestamp | null;
+  createdAt: Timestamp;
+}
+
+/** A user as stored. It holds private fields, so answers go through `toUser` or `toPerson`. */
+export type Account = Selectable<UsersTable>;
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    users: UsersTable;
+  }
+}
