@@ -63,29 +63,39 @@ export const exchange = async (send: () => Promise<Answer>): Promise<unknown> =>
     : new ApiError('UNAVAILABLE', 'The server is not answering. Try again in a moment.');
 };
 
-/** A write keeps its key until its outcome is known, so that repeating it never pays or posts twice. */
-const unsettledKeys = new Map<string, string>();
-onAccountChange(() => unsettledKeys.clear());
+/**
+ * The last unanswered POST to each address. Repeating it uses the same key, so Retry never pays or posts twice.
+ * A different request to that address shows that the user has moved on. For drafts, see `requestOnce`.
+ */
+const unanswered = new Map<string, { input: string; key: string }>();
+onAccountChange(() => unanswered.clear());
 
-const withIdempotencyKey = async (
-  write: string,
+const withRetryKey = async (
+  url: string,
+  input: string,
   send: (key: string) => Promise<unknown>,
 ): Promise<unknown> => {
-  const key = unsettledKeys.get(write) ?? randomUUID();
-  unsettledKeys.set(write, key);
+  const last = unanswered.get(url);
+  const write = last?.input === input ? last : { input, key: randomUUID() };
+  const forget = (): void => void (unanswered.get(url) === write && unanswered.delete(url));
+  unanswered.set(url, write);
   try {
-    const result = await send(key);
-    unsettledKeys.delete(write);
+    const result = await send(write.key);
+    forget();
     return result;
   } catch (error) {
-    if (!isRetryable(error)) unsettledKeys.delete(write);
+    if (!isRetryable(error)) forget();
     throw error;
   }
 };
 
-export const requestLoosely = ({ method, path }: Endpoint, input: LooseInput = {}): Promise<unknown> => {
+export const requestLoosely = (
+  { method, path }: Endpoint,
+  input: LooseInput = {},
+  idempotencyKey?: string,
+): Promise<unknown> => {
   const url = fillPath(path, input.params);
-  const send = (extraHeaders = {}): Promise<unknown> =>
+  const send = (key?: string): Promise<unknown> =>
     exchange(() =>
       client.request({
         method,
@@ -95,14 +105,14 @@ export const requestLoosely = ({ method, path }: Endpoint, input: LooseInput = {
         // Without a body, axios would still announce a form on phones.
         headers: {
           ...bearerHeader(),
-          ...extraHeaders,
+          ...(key && { 'Idempotency-Key': key }),
           'Content-Type': input.body ? 'application/json' : false,
         },
       }),
     );
-  return method === 'POST'
-    ? withIdempotencyKey(JSON.stringify([url, input]), (key) => send({ 'Idempotency-Key': key }))
-    : send();
+  return method === 'POST' && !idempotencyKey
+    ? withRetryKey(url, JSON.stringify(input), send)
+    : send(idempotencyKey);
 };
 
 export const request = <E extends Endpoint>(endpoint: E, ...[input]: InputArgs<E>): Promise<ResponseOf<E>> =>

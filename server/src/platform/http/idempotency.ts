@@ -1,3 +1,4 @@
+import { KEY_REUSED_MESSAGE } from '@student-career/contract/platform/idempotency';
 import { DAY_MS } from '@student-career/contract/platform/time';
 import type { FastifyRequest } from 'fastify';
 
@@ -35,7 +36,7 @@ export const oncePerKey = async <T>(
     .returning(['requestHash', 'response'])
     .executeTakeFirstOrThrow();
   if (stored.requestHash !== requestHash) {
-    throw new Refusal('CONFLICT', 'That Idempotency-Key was already used for a different request.');
+    throw new Refusal('CONFLICT', KEY_REUSED_MESSAGE);
   }
   if (stored.response) return stored.response.value as T;
 
