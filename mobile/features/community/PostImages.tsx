@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import MediaImage from '@/common/content/MediaImage';
+import PhotoViewer from '@/common/content/PhotoViewer';
 import Touchable from '@/common/controls/Touchable';
 import { aspectOf } from '@/features/community/frames';
-import ImageViewer from '@/features/thread/ImageViewer';
 
 interface PostImagesProps {
   images: PostMedia[];
@@ -14,7 +14,7 @@ interface PostImagesProps {
 
 /** One image in its own shape, or several in rows of two. */
 const PostImages = ({ images }: PostImagesProps): ReactElement => {
-  const [openUrl, setOpenUrl] = useState<string>();
+  const [openIndex, setOpenIndex] = useState<number>();
   const rows = [images.slice(0, 2), images.slice(2)].filter((row) => row.length > 0);
   const [only] = images.length === 1 ? images : [];
 
@@ -29,7 +29,7 @@ const PostImages = ({ images }: PostImagesProps): ReactElement => {
             <Touchable
               key={url}
               aria-label={`Open photo ${rowIndex * 2 + index + 1} of ${images.length}`}
-              onPress={() => setOpenUrl(url)}
+              onPress={() => setOpenIndex(rowIndex * 2 + index)}
               className="flex-1 bg-fill"
             >
               <MediaImage url={url} alt="" style={{ flex: 1 }} />
@@ -37,7 +37,13 @@ const PostImages = ({ images }: PostImagesProps): ReactElement => {
           ))}
         </View>
       ))}
-      {openUrl && <ImageViewer url={openUrl} onClose={() => setOpenUrl(undefined)} />}
+      {openIndex !== undefined && (
+        <PhotoViewer
+          urls={images.map(({ url }) => url)}
+          startAt={openIndex}
+          onClose={() => setOpenIndex(undefined)}
+        />
+      )}
     </View>
   );
 };
