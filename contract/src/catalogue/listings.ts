@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import type { InferType } from 'yup';
+import type { InferType, Schema } from 'yup';
 
 import { endpoint } from '../platform/endpoint';
 import {
@@ -42,8 +42,8 @@ export const placeSchema = object({
   country: countryCode.nullable(),
 });
 
-/** What a list row shows of the content. Null always means "Not stated". */
-const headlineSchema = object({
+/** The part of the content that rows show and search filters by. Null means that nothing was found. */
+export const headlineSchema = object({
   kind: choice(LISTING_KINDS),
   title: typed('Title', 300).required('Enter a title'),
   employmentType: choice(EMPLOYMENT_TYPES).nullable(),
@@ -67,9 +67,15 @@ const headlineSchema = object({
   subject: choice(SUBJECTS).nullable(),
   minYears: amount.label('Years of experience').min(0).max(50).nullable(),
   visa: choice(VISA_TERMS).nullable(),
+  /** Teaching languages, by their English names. */
+  languages: listOf(typed('A language', 40).required()).max(10),
+  /** Months of the year in which a program starts, 1 to 12. */
+  intakes: listOf(integer.min(1).max(12)).max(12),
+  studyModes: listOf(choice(STUDY_MODES)).max(STUDY_MODES.length),
 });
 
-const bodySchema = object({
+/** The part that only the listing's own page shows. */
+export const bodySchema = object({
   /** Markdown: headings, paragraphs, lists, emphasis and links. No HTML and no images. */
   description: typed('Description', MAX_DESCRIPTION_LENGTH),
   /** Markdown, as above. */
@@ -81,11 +87,6 @@ const bodySchema = object({
   deadlineNote: typed('Deadline note', 1000).nullable(),
   moneyNote: typed('Note on pay or fees', 1000).nullable(),
   modules: listOf(typed('A module', 200).required()).max(100),
-  /** Teaching languages, by their English names. */
-  languages: listOf(typed('A language', 40).required()).max(10),
-  /** Months of the year in which a program starts, 1 to 12. */
-  intakes: listOf(integer.min(1).max(12)).max(12),
-  studyModes: listOf(choice(STUDY_MODES)).max(STUDY_MODES.length),
   applyUrl: webAddress('Address').nullable(),
 });
 
@@ -129,46 +130,22 @@ export const listingSchema = listingSummarySchema.concat(bodySchema).shape({
 
 export type Place = InferType<typeof placeSchema>;
 export type Fact = InferType<typeof factSchema>;
+export type Headline = InferType<typeof headlineSchema>;
 export type ListingContent = InferType<typeof listingContentSchema>;
 export type ListingSummary = InferType<typeof listingSummarySchema>;
 /** The API calls this an opportunity. */
 export type Listing = InferType<typeof listingSchema>;
 
+const blankOf = ({ spec, type }: Schema): unknown =>
+  spec.nullable ? null : { array: [], boolean: false, string: '' }[type];
+
 /** Content with nothing stated, to spread what is known over. */
-export const BLANK_LISTING: ListingContent = {
+export const BLANK_LISTING = {
+  ...Object.fromEntries(
+    Object.entries(listingContentSchema.fields).map(([name, field]) => [name, blankOf(field as Schema)]),
+  ),
   kind: 'job',
-  title: '',
-  description: '',
-  requirements: '',
-  employmentType: null,
-  entryLevel: false,
-  degreeLevel: null,
-  basis: null,
-  minGpa: null,
-  countries: [],
-  locations: [],
-  workMode: null,
-  remoteAnywhere: false,
-  pay: null,
-  tuition: null,
-  award: null,
-  moneyNote: null,
-  durationMonths: null,
-  startsOn: null,
-  deadline: null,
-  deadlineRecurs: false,
-  deadlineNote: null,
-  timeZone: null,
-  postedAt: null,
-  subject: null,
-  minYears: null,
-  visa: null,
-  modules: [],
-  languages: [],
-  intakes: [],
-  studyModes: [],
-  applyUrl: null,
-};
+} as ListingContent;
 
 export const getListing = endpoint({
   method: 'GET',

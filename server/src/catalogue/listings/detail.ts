@@ -1,3 +1,4 @@
+import { BODY_FIELDS } from '@student-career/contract/catalogue/listing-fields';
 import type { Listing } from '@student-career/contract/catalogue/listings';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
@@ -30,20 +31,7 @@ export const requireVisible = (ctx: Context, viewer: Account, id: string): Promi
 
 const findListing = builtOnce((ctx, viewerId: string, role: Account['role'], id: string) =>
   selectSummaries(ctx, viewerId)
-    .select([
-      'opportunities.description',
-      'opportunities.requirements',
-      'startsOn',
-      'timeZone',
-      'deadlineNote',
-      'moneyNote',
-      'modules',
-      'languages',
-      'intakes',
-      'studyModes',
-      'applyUrl',
-      'facts',
-    ])
+    .select([...BODY_FIELDS.map((field) => `opportunities.${field}` as const), 'facts'])
     .select((eb) =>
       eb
         .selectFrom('organisationOwners as owners')

@@ -1,3 +1,4 @@
+import { NESTED_FIELDS } from '@student-career/contract/catalogue/listing-fields';
 import type { ListingContent } from '@student-career/contract/catalogue/listings';
 import type { Insertable } from 'kysely';
 
@@ -25,12 +26,9 @@ export const contentValues = (content: ListingContent, standing: Standing): Cont
 /** The same, as the parameters of a statement. */
 export const contentColumns = (content: ListingContent, standing: Standing): ContentColumns => {
   const values = contentValues(content, standing);
-  return {
-    ...values,
-    locations: toJson(values.locations),
-    pay: toJson(values.pay),
-    tuition: toJson(values.tuition),
-    award: toJson(values.award),
-    facts: toJson(values.facts),
-  };
+  const nested = [...NESTED_FIELDS, 'facts' as const].map((field) => [
+    field,
+    toJson(values[field] as object | null),
+  ]);
+  return { ...values, ...Object.fromEntries(nested) } as ContentColumns;
 };

@@ -1,3 +1,4 @@
+import { HEADLINE_FIELDS } from '@student-career/contract/catalogue/listing-fields';
 import { listingSummarySchema } from '@student-career/contract/catalogue/listings';
 import type { ListingStatus, ListingSummary } from '@student-career/contract/catalogue/listings';
 import { sql } from 'kysely';
@@ -8,6 +9,7 @@ import { isAnyOf, probe } from '../../platform/database/conditions';
 import { builtOnce } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import { markedBy, MARKS } from './marks';
+import { namedAs } from './select-list';
 
 type SummaryQuery = SelectQueryBuilder<Tables, 'opportunities' | 'organisations', ListingSummary>;
 
@@ -19,27 +21,7 @@ export const selectSummaries = (ctx: Context, viewerId: string): SummaryQuery =>
     .select([
       'opportunities.id',
       'opportunities.orgId',
-      'opportunities.kind',
-      'opportunities.title',
-      'opportunities.employmentType',
-      'opportunities.entryLevel',
-      'opportunities.degreeLevel',
-      'opportunities.basis',
-      'opportunities.minGpa',
-      'opportunities.countries',
-      'opportunities.locations',
-      'opportunities.workMode',
-      'opportunities.remoteAnywhere',
-      'opportunities.pay',
-      'opportunities.tuition',
-      'opportunities.award',
-      'opportunities.durationMonths',
-      'opportunities.deadline',
-      'opportunities.deadlineRecurs',
-      'opportunities.postedAt',
-      'opportunities.subject',
-      'opportunities.minYears',
-      'opportunities.visa',
+      ...HEADLINE_FIELDS.map((field) => `opportunities.${field}` as const),
       'opportunities.isSample',
       'opportunities.createdAt',
       'organisations.name as orgName',
@@ -53,8 +35,8 @@ export const selectSummaries = (ctx: Context, viewerId: string): SummaryQuery =>
       ),
     ]);
 
-const FIELDS = Object.keys(listingSummarySchema.fields).map(
-  (name) => sql`${sql.ref(name)} as ${sql.raw(`"${name}"`)}`,
+const FIELDS = namedAs(
+  Object.fromEntries(Object.keys(listingSummarySchema.fields).map((name) => [name, sql.ref(name)])),
 );
 
 /** They come as one JSON value, which is twice as fast as rows of this width. */
@@ -68,7 +50,7 @@ const readAmong = builtOnce((ctx, viewerId: string, ids: readonly string[]) => {
     );
   return ctx.db.selectNoFrom(
     sql<ListingSummary[] | null>`(select json_agg(named)
-      from (select ${sql.join(FIELDS)} from ${summaries} as summaries) as named)`.as('rows'),
+      from (select ${FIELDS} from ${summaries} as summaries) as named)`.as('rows'),
   );
 });
 

@@ -1,5 +1,4 @@
-import type { Fact, ListingContent, ListingStatus, Place } from '@student-career/contract/catalogue/listings';
-import type { Fee, Pay } from '@student-career/contract/catalogue/money';
+import type { Fact, ListingContent, ListingStatus } from '@student-career/contract/catalogue/listings';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 import type { Json, Timestamp } from '../../platform/database/tables';
@@ -7,17 +6,17 @@ import type { Json, Timestamp } from '../../platform/database/tables';
 /** `source` is an imported row marked inactive; `time` is a deadline or a renewal that passed. */
 export type ClosedBy = 'owner' | 'moderator' | 'source' | 'time';
 
-interface OpportunitiesTable extends Omit<
-  ListingContent,
-  'locations' | 'pay' | 'tuition' | 'award' | 'postedAt'
-> {
+/** An object, or a list of objects, is a JSON column. */
+type ColumnOf<Value> = [Value] extends [string | number | boolean | null | string[] | number[]]
+  ? Value
+  : Json<NonNullable<Value>> | Extract<Value, null>;
+
+type ContentTable = { [Field in Exclude<keyof ListingContent, 'postedAt'>]: ColumnOf<ListingContent[Field]> };
+
+interface OpportunitiesTable extends ContentTable {
   id: Generated<string>;
   seq: GeneratedAlways<number>;
   orgId: string;
-  locations: Json<Place[]>;
-  pay: Json<Pay> | null;
-  tuition: Json<Fee> | null;
-  award: Json<Fee> | null;
   facts: Json<Fact[]>;
   postedAt: Timestamp | null;
   status: ListingStatus;
