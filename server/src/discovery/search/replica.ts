@@ -1,10 +1,11 @@
+import { HEADLINE_FIELDS } from '@student-career/contract/catalogue/listing-fields';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 
+import { namedAs } from '../../catalogue/listings/select-list';
 import type { Context } from '../../platform/context';
 import { inBatches } from '../../platform/database/batches';
-import { toEntry, TRAIT_FIELDS } from './engine/entry';
+import { toEntry } from './engine/entry';
 import type { SourceListing, Traits } from './engine/entry';
 import type { ListingIndex } from './engine/listing-index';
 
@@ -63,10 +64,9 @@ const inMilliseconds = (time: RawBuilder<unknown>): RawBuilder<unknown> =>
   sql`floor(extract(epoch from ${time}) * 1000)`;
 
 const TRAIT_COLUMNS: Record<keyof Traits, RawBuilder<unknown>> = {
-  ...(Object.fromEntries(TRAIT_FIELDS.map((field) => [field, sql.ref(`opportunities.${field}`)])) as Record<
-    (typeof TRAIT_FIELDS)[number],
-    RawBuilder<unknown>
-  >),
+  ...(Object.fromEntries(
+    HEADLINE_FIELDS.map((field) => [field, sql.ref(`opportunities.${field}`)]),
+  ) as Record<(typeof HEADLINE_FIELDS)[number], RawBuilder<unknown>>),
   id: sql`opportunities.id`,
   version: sql`version`,
   arrival: sql`arrival`,
@@ -80,7 +80,7 @@ const TRAIT_COLUMNS: Record<keyof Traits, RawBuilder<unknown>> = {
 };
 
 /** Parsed from JSON, the traits take far less memory than a row's object does. */
-const traitsAsJson = jsonBuildObject(TRAIT_COLUMNS).$castTo<Traits>();
+const traitsAsJson = sql<Traits>`(select to_json(traits) from (select ${namedAs(TRAIT_COLUMNS)}) as traits)`;
 
 const readOpenListings = async (ctx: Context, ids: string[]): Promise<Map<string, SourceListing>> => {
   const rows = await ctx.db

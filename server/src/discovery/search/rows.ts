@@ -1,3 +1,4 @@
+import { HEADLINE_FIELDS, pickFields } from '@student-career/contract/catalogue/listing-fields';
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
@@ -49,28 +50,9 @@ const readRest = builtOnce(
 type Rest = Awaited<ReturnType<typeof readRest>>[number]['rest'];
 
 const toSummary = (listing: Traits, rest: Rest): ListingSummary => ({
+  ...pickFields(listing, HEADLINE_FIELDS),
   id: listing.id,
-  kind: listing.kind,
-  title: listing.title,
-  employmentType: listing.employmentType,
-  entryLevel: listing.entryLevel,
-  degreeLevel: listing.degreeLevel,
-  basis: listing.basis,
-  minGpa: listing.minGpa,
-  countries: listing.countries,
-  locations: listing.locations,
-  workMode: listing.workMode,
-  remoteAnywhere: listing.remoteAnywhere,
-  pay: listing.pay,
-  tuition: listing.tuition,
-  award: listing.award,
-  durationMonths: listing.durationMonths,
-  deadline: listing.deadline,
-  deadlineRecurs: listing.deadlineRecurs,
   postedAt: listing.isDated ? new Date(listing.postedAt).toISOString() : null,
-  subject: listing.subject,
-  minYears: listing.minYears,
-  visa: listing.visa,
   status: 'open',
   isSample: listing.isSample,
   createdAt: new Date(listing.createdAt).toISOString(),

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 
+import { withoutBlanks } from '@student-career/contract/catalogue/listing-fields';
 import { isWork } from '@student-career/contract/catalogue/listings';
 import type { ListingContent } from '@student-career/contract/catalogue/listings';
 
@@ -31,7 +32,8 @@ const TRACKING = /^(utm_\w+|ref|refid|src|source|gh_src|trk|trackingid|fbclid|gc
 const hashOf = (value: unknown): string => hash('sha1', JSON.stringify(value), 'base64url');
 
 /** Changes whenever the source changes anything about a posting. */
-export const digestOf = (content: ListingContent, active: boolean): string => hashOf([content, active]);
+export const digestOf = (content: ListingContent, active: boolean): string =>
+  hashOf([withoutBlanks(content), active]);
 
 const wordingOf = (markdown: string): string =>
   markdown

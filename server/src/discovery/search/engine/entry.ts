@@ -1,37 +1,11 @@
-import type { ListingContent } from '@student-career/contract/catalogue/listings';
+import type { Headline, ListingContent } from '@student-career/contract/catalogue/listings';
 import { countryName } from '@student-career/contract/platform/countries';
 
 import { proseOf } from '../../../platform/text/words';
 import type { Vocabulary } from './vocabulary';
 
-export const TRAIT_FIELDS = [
-  'kind',
-  'title',
-  'employmentType',
-  'entryLevel',
-  'degreeLevel',
-  'basis',
-  'minGpa',
-  'countries',
-  'locations',
-  'workMode',
-  'remoteAnywhere',
-  'pay',
-  'tuition',
-  'award',
-  'durationMonths',
-  'deadline',
-  'deadlineRecurs',
-  'subject',
-  'minYears',
-  'visa',
-  'languages',
-  'intakes',
-  'studyModes',
-] as const;
-
 /** What filters and sorts read, and what a row shows. Times are in milliseconds. */
-export interface Traits extends Pick<ListingContent, (typeof TRAIT_FIELDS)[number]> {
+export interface Traits extends Omit<Headline, 'postedAt'> {
   id: string;
   /** Changes whenever the listing does. */
   version: string;
