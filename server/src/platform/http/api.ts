@@ -25,34 +25,42 @@ export interface Call<E extends Endpoint> {
   reply: FastifyReply;
 }
 
-export type Handler<E extends Endpoint> = (call: Call<E>) => Promise<ResponseOf<E>> | ResponseOf<E>;
+export type Handler<E extends Endpoint, Prepared = undefined> = (
+  call: Call<E> & { prepared: Prepared },
+) => Promise<ResponseOf<E>> | ResponseOf<E>;
 
-export interface RouteOptions {
+export interface RouteOptions<E extends Endpoint, Prepared> {
   /**
    * A write normally runs in one transaction and honours `Idempotency-Key`. Turn that off for one that
    * waits on anything but the database, or that must keep a change although it refuses.
    */
   transaction?: boolean;
+  /** Slow work, such as a worker's task, that runs before the transaction opens. The handler gets its result. */
+  prepare?: (call: Call<E>) => Promise<Prepared>;
 }
 
 export interface Api {
   /** For what an endpoint cannot describe, such as a socket. Sign-in is required there too. */
   app: FastifyInstance;
   ctx: Context;
-  handle: <E extends Endpoint>(endpoint: E, handler: Handler<E>, options?: RouteOptions) => void;
+  handle: <E extends Endpoint, Prepared = undefined>(
+    endpoint: E,
+    handler: Handler<E, Prepared>,
+    options?: RouteOptions<E, Prepared>,
+  ) => void;
 }
 
 export const createApi = (app: FastifyInstance, root: Context): Api => ({
   app,
   ctx: root,
-  handle: (endpoint, handler, { transaction = endpoint.method !== 'GET' } = {}) => {
+  handle: (endpoint, handler, { transaction = endpoint.method !== 'GET', prepare } = {}) => {
     const parseQuery = endpoint.query && queryParser(endpoint.query);
     app.route({
       method: endpoint.method,
       url: endpoint.path,
       config: { access: endpoint.access, describe: () => describeEndpoint(endpoint) },
       handler: async (request, reply) => {
-        const call = {
+        const input = {
           user: request.user,
           params: checkParams(request.params as Record<string, string>),
           query: parseQuery?.(request.query as object),
@@ -60,6 +68,7 @@ export const createApi = (app: FastifyInstance, root: Context): Api => ({
           request,
           reply,
         } as Omit<Call<typeof endpoint>, 'ctx'>;
+        const call = { ...input, prepared: (prepare && (await prepare({ ...input, ctx: root }))) as never };
 
         const answer = await (transaction
           ? inTransaction(root, (ctx) => oncePerKey(ctx, request, () => handler({ ...call, ctx })))

@@ -1,4 +1,4 @@
-// The entry of the worker threads. The readers are large, so only a task that reads loads them.
+// What the importer does in threads. The readers are large, so only a task that reads loads them.
 import type { ListingContent } from '@student-career/contract/catalogue/listings';
 
 import { readListing } from '../../facts/read';
