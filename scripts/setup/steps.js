@@ -1,6 +1,6 @@
 // Runs before anything is installed, so packages are imported only inside the steps that follow the install.
-import { rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync, rmSync } from 'node:fs';
+import { basename, join } from 'node:path';
 
 import { compressFolder } from './compress.js';
 import { refresh } from './freshness.js';
@@ -36,6 +36,14 @@ export const bundleForNode = async (entryPoints, outdir) => {
   });
 };
 
+/** Each `NAME.tasks.ts` is an entry of its own, which a worker thread loads by its name. */
+const taskEntries = () =>
+  Object.fromEntries(
+    readdirSync(join(ROOT, 'server/src'), { recursive: true })
+      .filter((path) => path.endsWith('.tasks.ts'))
+      .map((path) => [basename(path, '.ts'), join(ROOT, 'server/src', path)]),
+  );
+
 export const buildServer = () =>
   refresh({
     label: 'Building the server',
@@ -46,7 +54,8 @@ export const buildServer = () =>
         {
           cli: 'server/src/operations/cli/main.ts',
           'database-worker': 'server/src/platform/database/embedded/worker.ts',
-          'import-worker': 'server/src/catalogue/import/threads/tasks.ts',
+          'task-worker': 'server/src/platform/workers/worker.ts',
+          ...taskEntries(),
         },
         'server/dist',
       ),
