@@ -1,3 +1,4 @@
+import { fold } from '@student-career/contract/platform/fold';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import Row from '@/common/content/Row';
 import type { Option } from '@/common/controls/options';
 import SearchField from '@/common/controls/SearchField';
 import AppText from '@/common/text/AppText';
-import { folded } from '@/utils/wording/words';
 
 const MAX_SHOWN = 40;
 
@@ -22,10 +22,10 @@ interface OptionSearchProps {
 const OptionSearch = ({ options, chosen, multiple, onPick }: OptionSearchProps): ReactElement => {
   const [query, setQuery] = useState('');
   const [first] = useState(chosen);
-  const wanted = folded(query.trim());
-  const rank = ({ value }: Option): number => Number(folded(value) === wanted || first.includes(value));
+  const wanted = fold(query.trim());
+  const rank = ({ value }: Option): number => Number(fold(value) === wanted || first.includes(value));
   const matches = options
-    .filter(({ value, label }) => folded(label).includes(wanted) || folded(value) === wanted)
+    .filter(({ value, label }) => fold(label).includes(wanted) || fold(value) === wanted)
     .sort((a, b) => rank(b) - rank(a));
 
   return (

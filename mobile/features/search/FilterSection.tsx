@@ -1,3 +1,4 @@
+import { fold } from '@student-career/contract/platform/fold';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,7 +10,7 @@ import { FILTERS, isChosen } from '@/features/search/filters';
 import type { Choice, Counts } from '@/features/search/filters';
 import type { FilterGroup } from '@/features/search/tabs';
 import type { SearchControl } from '@/features/search/useSearch';
-import { folded, numeral, plural } from '@/utils/wording/words';
+import { numeral, plural } from '@/utils/wording/words';
 
 const SHOWN_AT_FIRST = 6;
 const SHOWN_AT_MOST = 30;
@@ -38,7 +39,7 @@ const FilterSection = ({ group, control, counts, action }: FilterSectionProps): 
 
   const folds = group.filters.every((filter) => FILTERS[filter].many) && options.length > SHOWN_AT_FIRST + 1;
   const limit = folds && !expanded ? SHOWN_AT_FIRST : SHOWN_AT_MOST;
-  const matches = options.filter(({ label }) => folded(label).includes(folded(wanted.trim())));
+  const matches = options.filter(({ label }) => fold(label).includes(fold(wanted.trim())));
   const shown = matches.filter(({ selected }, index) => selected || index < limit);
 
   return (

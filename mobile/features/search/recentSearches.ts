@@ -1,5 +1,6 @@
+import { fold } from '@student-career/contract/platform/fold';
+
 import { createAccountStore } from '@/stores/createAccountStore';
-import { folded } from '@/utils/wording/words';
 
 const KEPT = 8;
 
@@ -10,7 +11,7 @@ export const useRecentSearches = createAccountStore<{ queries: string[] }>('rece
 export const rememberQuery = (query: string): void => {
   if (query === '') return;
   useRecentSearches.setState(({ queries }) => ({
-    queries: [query, ...queries.filter((other) => folded(other) !== folded(query))].slice(0, KEPT),
+    queries: [query, ...queries.filter((other) => fold(other) !== fold(query))].slice(0, KEPT),
   }));
 };
 

@@ -1,4 +1,5 @@
 import type { Suggestion } from '@student-career/contract/discovery/search';
+import { fold } from '@student-career/contract/platform/fold';
 import type { ReactElement } from 'react';
 
 import { useSuggestions } from '@/api/search';
@@ -7,7 +8,7 @@ import Chip from '@/common/controls/Chip';
 import { forgetQueries, rememberQuery, useRecentSearches } from '@/features/search/recentSearches';
 import { withCriteria } from '@/features/search/search';
 import type { SearchControl } from '@/features/search/useSearch';
-import { folded, plural } from '@/utils/wording/words';
+import { plural } from '@/utils/wording/words';
 
 const ICONS: Record<Suggestion['type'], IconName> = {
   title: 'search',
@@ -31,12 +32,10 @@ export const useSuggestionChips = (
     rememberQuery(criteria.q ?? '');
     change(withCriteria(criteria, search));
   };
-  const recent = queries.filter(
-    (query) => folded(query).startsWith(folded(q)) && folded(query) !== folded(q),
-  );
-  const known = [q, ...recent].map(folded);
+  const recent = queries.filter((query) => fold(query).startsWith(fold(q)) && fold(query) !== fold(q));
+  const known = [q, ...recent].map(fold);
   const fresh = suggestions
-    .filter(({ type, label }) => type !== 'title' || !known.includes(folded(label)))
+    .filter(({ type, label }) => type !== 'title' || !known.includes(fold(label)))
     .sort((a, b) => b.count - a.count);
 
   return [

@@ -10,10 +10,3 @@ export const plural = (count: number, one: string, many = `${one}s`): string =>
 /** "Berlin · Hybrid", leaving out what is missing. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
-
-/** Without case or accents, for matching what was typed against a short list. */
-export const folded = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();

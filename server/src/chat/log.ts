@@ -5,7 +5,7 @@ import type { RawBuilder, Updateable } from 'kysely';
 
 import { MAX_PAYLOAD_BYTES, notifying } from '../platform/bus';
 import type { Context } from '../platform/context';
-import { builtOnce, unseen } from '../platform/database/prepared';
+import { builtOnce, opaque } from '../platform/database/prepared';
 import { toJson } from '../platform/database/tables';
 import type { Tables } from '../platform/database/tables';
 import { announce, chatEvents } from './events';
@@ -65,7 +65,7 @@ export const storingEntries = (ctx: Context): RawBuilder<unknown> => sql`
 
 const insertEntries = builtOnce(
   (ctx, entries: string) => sql`
-    with entries as (select jsonb_array_elements(${unseen(entries, 'jsonb')}) as entry), ${storingEntries(ctx)}
+    with entries as (select jsonb_array_elements(${opaque(entries, 'jsonb')}) as entry), ${storingEntries(ctx)}
     select from announced`,
 );
 

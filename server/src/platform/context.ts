@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import type { Bus } from './bus';
 import type { Config } from './config';
+import { forbiddingPoolQueries } from './database/open-transaction';
 import type { Database } from './database/tables';
 import type { Feature } from './feature';
 import type { Mailer } from './mailer';
@@ -29,20 +30,23 @@ export const isDeadlock = (error: unknown): boolean => (error as { code?: string
 
 /**
  * Runs `work` in a transaction, or in the current one. Inside it use only the context that `work` is given:
- * the embedded database has one session, so waiting on the pool there would wait for ever.
+ * the embedded database has one session, so a query on the pool throws there.
  */
 export const inTransaction = async <T>(ctx: Context, work: (ctx: Context) => Promise<T> | T): Promise<T> => {
   if (ctx.db.isTransaction) return work(ctx);
   for (let tries = 1; ; tries++) {
     try {
-      return await ctx.db.transaction().execute(async (db) => work({ ...ctx, db }));
+      return await ctx.db.transaction().execute(async (db) => {
+        const run = (): Promise<T> | T => work({ ...ctx, db });
+        return ctx.config.databaseUrl ? run() : forbiddingPoolQueries(run);
+      });
     } catch (error) {
       if (tries === MAX_TRIES || !isDeadlock(error)) throw error;
     }
   }
 };
 
-/** For what has no row to lock: transactions that give the same name take turns from here to their end. */
+/** For what has no row to lock: transactions that give the same name run one at a time from here to their end. */
 export const lockName = (ctx: Context, name: string): Promise<unknown> =>
   sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(ctx.db);
 

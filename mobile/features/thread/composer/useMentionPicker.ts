@@ -1,8 +1,8 @@
 import type { Conversation, Member } from '@student-career/contract/chat/conversations';
+import { fold } from '@student-career/contract/platform/fold';
 import { useState } from 'react';
 
 import { useThreadScope } from '@/features/thread/threadContext';
-import { folded } from '@/utils/wording/words';
 
 const MAX_SUGGESTIONS = 4;
 
@@ -30,7 +30,7 @@ export const useMentionPicker = (
   const suggestions = members
     .filter(
       ({ id, name }) =>
-        typed !== undefined && id !== viewerId && ` ${folded(name)}`.includes(` ${folded(typed)}`),
+        typed !== undefined && id !== viewerId && ` ${fold(name)}`.includes(` ${fold(typed)}`),
     )
     .slice(0, MAX_SUGGESTIONS);
 

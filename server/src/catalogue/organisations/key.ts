@@ -1,4 +1,4 @@
-import { fold } from '../../platform/text/words';
+import { fold } from '@student-career/contract/platform/fold';
 
 /** Equal for spellings of one name that differ only in case, accents, punctuation or a leading "The". */
 export const organisationKey = (name: string): string => {

@@ -16,7 +16,7 @@ import type { Who } from '../../people/relations/conditions';
 import type { Context } from '../../platform/context';
 import { scanForWords } from '../../platform/database/conditions';
 import type { Condition } from '../../platform/database/conditions';
-import { builtOnce, unseen } from '../../platform/database/prepared';
+import { builtOnce, opaque } from '../../platform/database/prepared';
 import { decodeCursor, toPage } from '../../platform/paging';
 import { conversationNotFound, IS_ACCEPTED, selectOwnMemberships, UNREAD_MESSAGES } from '../membership';
 import { selectConversations, selectStandings, toConversations } from './present';
@@ -46,7 +46,7 @@ const pageOf = (list: Condition, passes?: (userId: string, q: string) => Conditi
       .where(list)
       .where(
         sql<boolean>`(pinned, active_at, conversations.id)
-          < (${unseen(pinned, 'boolean')}, ${unseen(at, 'timestamptz')}, ${unseen(lastId, 'uuid')})`,
+          < (${opaque(pinned, 'boolean')}, ${opaque(at, 'timestamptz')}, ${opaque(lastId, 'uuid')})`,
       )
       .orderBy(IN_ORDER)
       .offset(sql.lit(0));
@@ -54,7 +54,7 @@ const pageOf = (list: Condition, passes?: (userId: string, q: string) => Conditi
       .where(
         sql<boolean>`members.conversation_id = any(array(
           select id from ${listed} as conversations where ${passes?.(userId, q) ?? sql`true`}
-          order by ${IN_ORDER} limit ${unseen(count, 'integer')}))`,
+          order by ${IN_ORDER} limit ${opaque(count, 'integer')}))`,
       )
       .orderBy(IN_ORDER);
   });

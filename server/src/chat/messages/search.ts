@@ -9,7 +9,7 @@ import type { RawBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/conditions';
 import type { Condition } from '../../platform/database/conditions';
-import { builtOnce, unseen } from '../../platform/database/prepared';
+import { builtOnce, opaque } from '../../platform/database/prepared';
 import { decodeCursor, toPage } from '../../platform/paging';
 import { titleFor } from '../conversations/inbox';
 import { selectOwnMemberships } from '../membership';
@@ -44,7 +44,7 @@ const findInRecent = builtOnce(
     before: number,
     count: number,
   ) => {
-    const depth = unseen(perThread, 'integer');
+    const depth = opaque(perThread, 'integer');
     const edges = selectOwnMemberships(ctx, userId)
       .where(isIn(conversationId))
       .select(['conversationId', 'joinedSeq', 'lastMessageSeq'])
@@ -61,7 +61,7 @@ const findInRecent = builtOnce(
           order by seq desc limit ${depth}
         ) as messages
         where edge < last_message_seq and serial < ${before}::bigint and words @@ (select starting_with(${q}))
-        order by serial desc limit ${unseen(count, 'integer')}
+        order by serial desc limit ${opaque(count, 'integer')}
       )
       select array(select id from hits) as ids
       where not exists (

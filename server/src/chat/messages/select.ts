@@ -6,7 +6,7 @@ import type { RawBuilder, SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../../platform/context';
 import type { Condition } from '../../platform/database/conditions';
-import { unseen } from '../../platform/database/prepared';
+import { opaque } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 
 export type MessageRow = Omit<Message, 'replyTo'> & {
@@ -71,4 +71,4 @@ export const isReadableBy = (userId: string): Condition => sql`messages.seq >= $
 export const isAmong = (conversationIds: string[], seqs: number[]): Condition =>
   sql`messages.id = any(array(
     select (select id from messages m where m.conversation_id = key.conversation_id and m.seq = key.seq)
-    from unnest(${unseen(conversationIds, 'uuid[]')}, ${unseen(seqs, 'integer[]')}) as key (conversation_id, seq)))`;
+    from unnest(${opaque(conversationIds, 'uuid[]')}, ${opaque(seqs, 'integer[]')}) as key (conversation_id, seq)))`;

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { inTransaction, isDeadlock } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import { probe } from '../../platform/database/conditions';
-import { builtOnce, unseen } from '../../platform/database/prepared';
+import { builtOnce, opaque } from '../../platform/database/prepared';
 import { toJson } from '../../platform/database/tables';
 import type { Refusal } from '../../platform/refusal';
 import { announce, changedFor } from '../events';
@@ -37,7 +37,7 @@ const tryStoring = builtOnce(
     with held as materialized ${holding(ctx, conversationIds)}, judged as (
       select turn, message, sender.*,
         position + count(*) filter (where can_send) over (partition by sender.id order by turn) as seq
-      from jsonb_array_elements(${unseen(messages, 'jsonb')}) with ordinality as given (message, turn)
+      from jsonb_array_elements(${opaque(messages, 'jsonb')}) with ordinality as given (message, turn)
       left join held on held.id = (message->>'conversationId')::uuid
       left join lateral (
         select held.id, conversations.roster_version <> held.roster_version as is_outdated, ${CAN_SEND} as can_send,
@@ -52,7 +52,7 @@ const tryStoring = builtOnce(
       ) as sender on true
     ), settled as (
       select * from judged
-      where not exists (select from judged where is_outdated or (can_send and wakes and not ${unseen(willWake, 'boolean')}))
+      where not exists (select from judged where is_outdated or (can_send and wakes and not ${opaque(willWake, 'boolean')}))
     ), entries as (
       select message || stamp || jsonb_build_object('seq', seq) as entry from settled where can_send order by turn
     ), ${storingEntries(ctx)}

@@ -34,8 +34,7 @@ export const matchesSince = (
 /** For Home: unseen matches of the viewer's saved searches, then the newest jobs and internships that suit them. */
 export const newForYou = async (ctx: Context, viewer: Account, limit: number): Promise<ListingSummary[]> => {
   const searches = await readSavedSearches(ctx, [viewer.id]);
-  const view = await viewFor(ctx, viewer.id);
-  const { index, hidden } = view;
+  const { index, hidden } = await viewFor(ctx, viewer.id);
   const now = ctx.now().getTime();
   const visible = visibleTo(index, hidden, now);
 
@@ -47,5 +46,5 @@ export const newForYou = async (ctx: Context, viewer: Account, limit: number): P
   );
   const tiers = [unseen, ...splitByPreference(work.difference(unseen), preferencesOf(index, viewer))];
   const newest = index.listingsAt(takeRanked(index, tiers, index.ranks.newest, limit));
-  return (await readRows(ctx, view, viewer.id, newest)).rows;
+  return readRows(ctx, viewer.id, newest);
 };

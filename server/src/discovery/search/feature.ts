@@ -31,9 +31,9 @@ export const search: Feature = {
 
     api.handle(listSimilar, async ({ ctx, user, params }) => {
       const model = await readDetail(ctx, user, params.id);
-      const view = await viewFor(ctx, user.id);
-      const similar = similarTo(view.index, model, visibleTo(view.index, view.hidden, ctx.now().getTime()));
-      return { items: (await readRows(ctx, view, user.id, similar)).rows };
+      const { index, hidden } = await viewFor(ctx, user.id);
+      const similar = similarTo(index, model, visibleTo(index, hidden, ctx.now().getTime()));
+      return { items: await readRows(ctx, user.id, similar) };
     });
 
     api.handle(listHidden, ({ ctx, user, query }) => readHidden(ctx, user.id, query));

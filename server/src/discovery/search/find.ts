@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import type { SearchCriteria, searchListings, SearchResult } from '@student-career/contract/discovery/search';
 import type { QueryOf } from '@student-career/contract/platform/endpoint';
@@ -16,8 +16,7 @@ import { impliedCriteria } from './engine/implied';
 import type { ListingIndex } from './engine/listing-index';
 import { withPhrase } from './engine/operators';
 import { search } from './engine/search';
-import { liveIndex } from './live-index';
-import type { View } from './live-index';
+import { viewFor } from './live-index';
 import { readRows } from './rows';
 import { parseQuery } from './text/query';
 import type { Query } from './text/query';
@@ -42,23 +41,22 @@ export const checkCriteria = (
   return parseQuery(q);
 };
 
-/** A new phrase of common words takes a pass over much of the text, so other requests get a turn after each. */
+/** A new phrase of common words takes a pass over much of the text, so other requests may run after each. */
 const findPhrases = async (index: ListingIndex, { phrases, excluded }: Query): Promise<void> => {
   for (const words of [...phrases, ...excluded.map((each) => each.words)].filter(
     ({ length }) => length > 1,
   )) {
     withPhrase(index, words);
-    await nextTurn();
+    await yieldToEventLoop();
   }
 };
 
-const searchIn = async (
+export const findListings = async (
   ctx: Context,
-  view: View,
   viewer: Account,
   { cursor, limit, sort, ...criteria }: QueryOf<typeof searchListings>,
-): Promise<{ result: SearchResult; isViewCurrent: boolean }> => {
-  const { index, hidden } = view;
+): Promise<SearchResult> => {
+  const { index, hidden } = await viewFor(ctx, viewer.id);
   const asked = sha256(`${sort} ${criteria.q ?? ''}`).slice(0, 8);
   const bookmark = decodeCursor(cursor, cursorSchema);
   if (bookmark && bookmark.asked !== asked)
@@ -71,13 +69,10 @@ const searchIn = async (
   const found = search(index, { criteria, query, sort, limit, bookmark, searcher, now: ctx.now().getTime() });
   const { hits, near, next, total, nearTotal, count, dropFilter } = found;
 
-  // By the next turn the query has been sent.
-  const [{ rows, isViewCurrent }, counts] = await Promise.all([
-    readRows(ctx, view, viewer.id, hits),
-    nextTurn().then(count),
-  ]);
+  // The facets are counted while the database reads the rows.
+  const [rows, counts] = await Promise.all([readRows(ctx, viewer.id, hits), yieldToEventLoop().then(count)]);
   const highlight = highlighter(found);
-  const result = {
+  return {
     items: rows.map((row) =>
       Object.assign(row, { highlights: highlight(row.title), near: near.has(row.id) }),
     ),
@@ -89,17 +84,4 @@ const searchIn = async (
     correctedQuery: correctedQuery(criteria.q ?? '', found),
     implied: impliedCriteria(index, criteria),
   };
-  return { result, isViewCurrent };
-};
-
-/** Usually nothing has changed since the last search, and the query that reads the rows can confirm it. */
-export const findListings = async (
-  ctx: Context,
-  viewer: Account,
-  query: QueryOf<typeof searchListings>,
-): Promise<SearchResult> => {
-  const live = await liveIndex(ctx);
-  const guessed = await searchIn(ctx, live.guessViewFor(viewer.id), viewer, query);
-  if (guessed.isViewCurrent) return guessed.result;
-  return (await searchIn(ctx, await live.viewFor(viewer.id), viewer, query)).result;
 };

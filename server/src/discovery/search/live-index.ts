@@ -1,10 +1,7 @@
 import { join } from 'node:path';
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 
 import { sql } from 'kysely';
-import type { RawBuilder } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
-import { LRUCache } from 'lru-cache';
 
 import { ratesOf } from '../../catalogue/money/rates';
 import { perServer } from '../../platform/context';
@@ -16,35 +13,32 @@ import type { Pace, Replica } from './replica';
 import { readSnapshot, writeSnapshot } from './snapshot';
 
 const POLL_MS = 1000;
-/** Before the server listens, only the database's answers need a turn. */
-const STARTING = { batchSize: 100, giveWay: (): Promise<void> => nextTurn() };
-/** A message takes several turns of the event loop and of the database, which are quick only while indexing rests. */
+/** Before the server listens, indexing pauses only to receive the database's answers. */
+const STARTING = { batchSize: 100, giveWay: (): Promise<void> => yieldToEventLoop() };
+/** Afterwards it works in small batches and pauses between them, so that requests and messages stay quick. */
 const SERVING = { batchSize: 25, giveWay: (): Promise<void> => sleep(2) };
 /** A search waits this long for changes to be indexed. During a large import it then answers with what there is. */
 const LONGEST_WAIT_MS = 1000;
 /** Fewer changes than this are quicker to redo than a snapshot or a rebuild is to make. */
 const MANY_CHANGES = 1000;
-/** Ids, over all accounts. */
-const REMEMBERED_HIDDEN = 100_000;
 
 export const snapshotPath = (ctx: Context): string => join(ctx.config.dataDir, 'search.snapshot');
 
-/** The index as one account searches it. */
-export interface View extends Replica {
+/** The index, and the listings and organisations that one account has hidden from it. */
+export interface View {
+  index: ListingIndex;
   hidden: string[];
 }
 
-/** Whether the log has changes past `position`, and what the account has hidden now. */
-export const standingColumns = (
-  position: string | null,
-  userId: string | null,
-): { behind: RawBuilder<boolean>; hidden: RawBuilder<string[]> } => ({
-  behind: sql`exists (select from search_changes where ${loggedSince(position)})`,
-  hidden: sql`array(select coalesce(opportunity_id, org_id) from hidden_from_search where user_id = ${userId})`,
-});
-
-const readStanding = builtOnce((ctx, position: string | null, userId: string | null) =>
-  ctx.db.selectNoFrom(jsonBuildObject(standingColumns(position, userId)).as('standing')),
+const readViewState = builtOnce((ctx, position: string | null, userId: string | null) =>
+  ctx.db.selectNoFrom([
+    sql<boolean>`exists (select from search_changes where ${loggedSince(position)})`.as('isBehind'),
+    sql<
+      string[]
+    >`array(select coalesce(opportunity_id, org_id) from hidden_from_search where user_id = ${userId})`.as(
+      'hidden',
+    ),
+  ]),
 );
 
 /** This process's index, kept current. */
@@ -54,10 +48,6 @@ export class LiveIndex {
   private running: Promise<unknown> = Promise.resolve();
   private queued: Promise<number> | undefined;
   private unsaved = 0;
-  private readonly lastHidden = new LRUCache<string, string[]>({
-    maxSize: REMEMBERED_HIDDEN,
-    sizeCalculation: (ids) => ids.length + 1,
-  });
 
   private constructor(
     private readonly ctx: Context,
@@ -86,21 +76,18 @@ export class LiveIndex {
    * One query asks both. Never call it inside a transaction.
    */
   async viewFor(userId: string | null): Promise<View> {
-    const [row] = await readStanding(this.ctx, this.replica.position, userId);
-    const { behind = true, hidden = [] } = row?.standing ?? {};
-    if (behind) await Promise.race([this.refresh(), sleep(LONGEST_WAIT_MS, null, { ref: false })]);
-    if (userId) this.lastHidden.set(userId, hidden);
-    return { ...this.replica, hidden };
+    const [{ isBehind = true, hidden = [] } = {}] = await readViewState(
+      this.ctx,
+      this.replica.position,
+      userId,
+    );
+    if (isBehind) await Promise.race([this.refresh(), sleep(LONGEST_WAIT_MS, null, { ref: false })]);
+    return { index: this.replica.index, hidden };
   }
 
-  /** The view that `viewFor` would most likely give, with no query. Check it with `standingColumns`. */
-  guessViewFor(userId: string): View {
-    return { ...this.replica, hidden: this.lastHidden.get(userId) ?? [] };
-  }
-
-  /** Readings take turns. One that has begun may have missed the caller's change, so callers share the next. */
+  /** Refreshes run one at a time. One that has begun may have missed the caller's change, so callers share the next. */
   private refresh(): Promise<number> {
-    this.queued ??= this.inTurn(async () => {
+    this.queued ??= this.enqueue(async () => {
       this.queued = undefined;
       const changed = await catchUp(this.ctx, this.replica, this.pace);
       this.unsaved += changed;
@@ -109,7 +96,7 @@ export class LiveIndex {
     return this.queued;
   }
 
-  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+  private enqueue<T>(work: () => Promise<T>): Promise<T> {
     const done = this.running.then(work);
     this.running = done.catch(() => undefined);
     return done;
@@ -139,7 +126,7 @@ export class LiveIndex {
       const rebuilt = { index: new ListingIndex(index.rates), position: null };
       this.unsaved += await catchUp(this.ctx, rebuilt, this.pace);
       // The old index kept following meanwhile, and the new one must not be behind it.
-      await this.inTurn(async () => {
+      await this.enqueue(async () => {
         await catchUp(this.ctx, rebuilt, this.pace);
         this.replica = rebuilt;
       });

@@ -8,44 +8,38 @@ import { isOpenAt } from '../../catalogue/listings/expiry';
 import { markedBy } from '../../catalogue/listings/marks';
 import type { Mark } from '../../catalogue/listings/marks';
 import type { Context } from '../../platform/context';
-import { builtOnce } from '../../platform/database/prepared';
+import { builtOnce, opaqueRow } from '../../platform/database/prepared';
 import type { Traits } from './engine/entry';
-import { standingColumns } from './live-index';
-import type { View } from './live-index';
 
 type ByOrganisation<Value> = Partial<Record<string, Value>> | null;
 
-/** What a row shows that the index does not follow, and whether the index was current. */
-const readRest = builtOnce(
-  (ctx, viewerId: string, ids: string[], orgIds: string[], position: string | null) => {
-    // The offset hides the lists' lengths from the planner, which would otherwise plan afresh each time.
-    const asked = sql`(select ${ids}::uuid[] as ids, ${orgIds}::uuid[] as org_ids offset 0)`;
-    const organisations = sql`lateral (select
+/** What a row shows that the index does not follow. */
+const readRest = builtOnce((ctx, viewerId: string, ids: string[], orgIds: string[]) => {
+  const asked = opaqueRow({ ids: [ids, 'uuid[]'], org_ids: [orgIds, 'uuid[]'] });
+  const organisations = sql`lateral (select
       json_object_agg(id, logo_url) filter (where logo_url is not null) as logos,
       json_object_agg(id, answers) filter (where answers is not null) as answers
       from organisations where id = any(org_ids))`;
-    const open = ctx.db
-      .selectFrom('opportunities')
-      .select('id')
-      .where(sql<boolean>`id = any(ids)`)
-      .where(isOpenAt(ctx.now()));
-    const marked = (mark: Mark): RawBuilder<string[]> =>
-      sql`array(select * from ${markedBy(viewerId, mark)} where opportunity_id = any(ids))`;
+  const open = ctx.db
+    .selectFrom('opportunities')
+    .select('id')
+    .where(sql<boolean>`id = any(ids)`)
+    .where(isOpenAt(ctx.now()));
+  const marked = (mark: Mark): RawBuilder<string[]> =>
+    sql`array(select * from ${markedBy(viewerId, mark)} where opportunity_id = any(ids))`;
 
-    // One value costs the driver less than a column for each part.
-    const rest = jsonBuildObject({
-      ...standingColumns(position, viewerId),
-      open: sql<string[]>`array${open}`,
-      saved: marked('saved'),
-      seen: marked('seen'),
-      applied: marked('applied'),
-      owned: sql<string[]>`array(select org_id from organisation_owners where org_id = any(org_ids))`,
-      logos: sql<ByOrganisation<string>>`logos`,
-      answers: sql<ByOrganisation<ListingSummary['answers']>>`answers`,
-    });
-    return ctx.db.selectFrom([asked.as('asked'), organisations.as('organisations')]).select(rest.as('rest'));
-  },
-);
+  // One value costs the driver less than a column for each part.
+  const rest = jsonBuildObject({
+    open: sql<string[]>`array${open}`,
+    saved: marked('saved'),
+    seen: marked('seen'),
+    applied: marked('applied'),
+    owned: sql<string[]>`array(select org_id from organisation_owners where org_id = any(org_ids))`,
+    logos: sql<ByOrganisation<string>>`logos`,
+    answers: sql<ByOrganisation<ListingSummary['answers']>>`answers`,
+  });
+  return ctx.db.selectFrom([asked.as('asked'), organisations.as('organisations')]).select(rest.as('rest'));
+});
 
 type Rest = Awaited<ReturnType<typeof readRest>>[number]['rest'];
 
@@ -66,19 +60,15 @@ const toSummary = (listing: Traits, rest: Rest): ListingSummary => ({
   applied: rest.applied.includes(listing.id),
 });
 
-/** The rows for what was found in `view`. The database has the last word on what is still open. */
+/** The rows for what the index found. The database has the last word on what is still open. */
 export const readRows = async (
   ctx: Context,
-  { position, hidden }: View,
   viewerId: string,
   listings: Traits[],
-): Promise<{ rows: ListingSummary[]; isViewCurrent: boolean }> => {
+): Promise<ListingSummary[]> => {
+  if (listings.length === 0) return [];
   const ids = listings.map(({ id }) => id);
   const orgIds = listings.map(({ orgId }) => orgId);
-  const [{ rest }] = (await readRest(ctx, viewerId, ids, orgIds, position)) as [{ rest: Rest }];
-  const open = listings.filter(({ id }) => rest.open.includes(id));
-  return {
-    rows: open.map((listing) => toSummary(listing, rest)),
-    isViewCurrent: !rest.behind && String(rest.hidden) === String(hidden),
-  };
+  const [{ rest }] = (await readRest(ctx, viewerId, ids, orgIds)) as [{ rest: Rest }];
+  return listings.filter(({ id }) => rest.open.includes(id)).map((listing) => toSummary(listing, rest));
 };

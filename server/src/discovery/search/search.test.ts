@@ -102,10 +102,7 @@ describe('search', () => {
     const found = ids.map((id) => view.index.traitsOf(id));
     await edit(ids[0], { status: 'draft' });
     await edit(ids[1], { expiresAt: now });
-    expect(await readRows(server.ctx, view, student.id, found)).toEqual({
-      rows: [stored.get(ids[2])],
-      isViewCurrent: false,
-    });
+    expect(await readRows(server.ctx, student.id, found)).toEqual([stored.get(ids[2])]);
   });
 
   test('the next search sees a publication, an edit, a rename, a closing and a deletion', async () => {

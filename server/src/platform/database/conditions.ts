@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 
-import { unseen } from './prepared';
+import { opaque } from './prepared';
 
 export type Condition = RawBuilder<boolean>;
 
@@ -26,4 +26,4 @@ export const scanForWords = (text: RawBuilder<unknown>, typed: string): Conditio
   from (select ${text} as text offset 0) as scanned)`;
 
 export const isAnyOf = (column: string, ids: readonly string[]): Condition =>
-  sql`${sql.ref(column)} = any(${unseen(ids, 'uuid[]')})`;
+  sql`${sql.ref(column)} = any(${opaque(ids, 'uuid[]')})`;

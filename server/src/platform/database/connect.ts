@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { checkPoolAllowed } from './open-transaction';
 import { prepareMarkedStatements } from './prepared';
 import type { Database, Tables } from './tables';
 
@@ -33,8 +34,12 @@ export const connectDatabase = (connectionString: string, log: Logger): Database
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('connect', prepareMarkedStatements);
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection dropped'));
+  const connect = (): Promise<pg.PoolClient> => {
+    checkPoolAllowed();
+    return pool.connect();
+  };
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 };

@@ -1,5 +1,5 @@
+import { fold } from '@student-career/contract/platform/fold';
 import { stem } from 'porter2';
-import removeAccents from 'remove-accents';
 
 const LONGEST_WORD = 40;
 
@@ -18,13 +18,6 @@ const UNSTEMMED =
   /^(?:internal|international|engineer|universit|organi[sz]|experiment|animal|general|personal)/;
 
 export const isUnspaced = (token: string): boolean => STARTS_UNSPACED.test(token);
-
-/** Drops case, accents and width. Recomposing keeps Hangul and voiced kana whole. */
-export const fold = (text: string): string => {
-  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
-  const bare = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
-  return removeAccents(bare.toLowerCase().normalize('NFC')).replaceAll('ß', 'ss');
-};
 
 /** An unspaced run gives one word for each character: that character with the next. */
 export const wordsOfToken = (token: string): string[] => {

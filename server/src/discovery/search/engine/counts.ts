@@ -10,12 +10,12 @@ import type {
 } from '@student-career/contract/discovery/search';
 import { HOUR_MS } from '@student-career/contract/platform/time';
 
-import { countMeeting } from './census';
+import { cachePerIndex } from './cache';
+import { countMeeting } from './facet-counter';
 import { borderless, chosenValues, FILTERS } from './filters';
 import type { Scope } from './filters';
 import { keyOf } from './groups';
 import type { ListingIndex } from './listing-index';
-import { remembering } from './remember';
 import { intersectionOf, latestFirst } from './slots';
 import type { Slots } from './slots';
 
@@ -105,7 +105,7 @@ const countAfresh = (
   return Object.fromEntries(counts) as FilterCounts;
 };
 
-const rememberCounts = remembering<FilterCounts>(500);
+const cachedCounts = cachePerIndex<FilterCounts>(500);
 
 /**
  * How many of the matches each filter value would leave, with the other filters as they are. The searches
@@ -115,7 +115,7 @@ const rememberCounts = remembering<FilterCounts>(500);
 export const countFilters: typeof countAfresh = (scope, criteria, matches, chosen) => {
   const hour = Math.floor(scope.now / HOUR_MS);
   const key = JSON.stringify([hash('sha1', matches.words), { ...criteria, q: undefined }, hour]);
-  return rememberCounts(scope.index, key, () => countAfresh(scope, criteria, matches, chosen));
+  return cachedCounts(scope.index, key, () => countAfresh(scope, criteria, matches, chosen));
 };
 
 /** Leaving the tab is offered only when no other filter is in the way. */

@@ -44,10 +44,12 @@ export class Groups {
   private readonly byNames = new Map<string, Combination>();
   /** By slot, the code of its combination. */
   private codes: Uint32Array = new Uint32Array(0);
+  private slotCount = 0;
 
   /** `labelOf` is given where the names are ids. Other names are one group when their words are the same. */
   add(slot: number, names: readonly string[], labelOf?: (id: string) => string): void {
-    this.codes = withRoom(this.codes, slot + 1);
+    this.slotCount = slot + 1;
+    this.codes = withRoom(this.codes, this.slotCount);
     if (names.length === 0) return;
     const combination = this.byNames.get(names.join('\n')) ?? this.combine(names, labelOf);
     combination.slots.push(slot);
@@ -69,7 +71,7 @@ export class Groups {
   /** A new set. */
   select(id: string): Slots {
     const combinations = this.all.get(id)?.combinations ?? [];
-    const selected = noSlots(this.codes.length);
+    const selected = noSlots(this.slotCount);
     for (const { slots } of combinations) for (const slot of slots) selected.add(slot);
     return selected;
   }

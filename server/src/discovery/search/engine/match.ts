@@ -1,7 +1,7 @@
+import { cachePerIndex } from './cache';
 import type { Clause } from './clauses';
 import type { ListingIndex } from './listing-index';
 import { IMPACT_BITS, MAX_IMPACT } from './postings';
-import { remembering } from './remember';
 import { latestFirst, noSlots, unionOf } from './slots';
 import type { Slots } from './slots';
 
@@ -51,7 +51,7 @@ const read = (index: ListingIndex, { alternatives }: Clause, since: number, into
 /** Words in a smaller share of the listings are quick to read again. */
 const COMMON_SHARE = 1 / 8;
 /** Each takes a byte for every listing. It must be more than one search can ask for, since arrays are reused. */
-const rememberHolders = remembering<Holders & { readUpTo: number }>(200);
+const cachedHolders = cachePerIndex<Holders & { readUpTo: number }>(200);
 const ROOM_TO_GROW = 1.1;
 
 const noHolders = (capacity: number): Holders => ({
@@ -67,7 +67,7 @@ const commonHolders = (index: ListingIndex, clause: Clause): Holders => {
   const key = [...clause.alternatives]
     .map(([{ id }, { closeness, titlesOnly }]) => `${id} ${closeness} ${titlesOnly}`)
     .join();
-  const holders = rememberHolders(index, key, ({ slots, strengths } = { ...noHolders(0), readUpTo: 0 }) => {
+  const holders = cachedHolders(index, key, ({ slots, strengths } = { ...noHolders(0), readUpTo: 0 }) => {
     slots.words.fill(0);
     return { slots, strengths: strengths.fill(0), readUpTo: 0 };
   });

@@ -1,17 +1,17 @@
 import { inBatches } from '../../../platform/database/batches';
 import type { Condition, ListingIndex } from './listing-index';
 import { withRoom } from './lists';
-import { remembering } from './remember';
+import { cachePerIndex } from './remember';
 import { tallyCodes } from './slots';
 
 /** As many as fit the bits of a small integer. */
-const CONDITIONS_PER_CENSUS = 30;
+const CONDITIONS_PER_COUNTER = 30;
 
 /**
  * Which of some conditions each listing meets, as a pattern of bits. Listings share a few thousand patterns at
  * most, so one pass over the matches counts for all the conditions.
  */
-class Census {
+class FacetCounter {
   private readonly codesByPattern = new Map<number, number>();
   private readonly patterns: number[] = [];
   /** By slot, up to `coded`. */
@@ -53,10 +53,12 @@ class Census {
 }
 
 /** Enough for the currencies in use within an hour. */
-const rememberCensus = remembering<Census>(16);
+const cachedCounter = cachePerIndex<FacetCounter>(16);
 
 /** For each condition, how many of the listed slots meet it. */
 export const countMeeting = (index: ListingIndex, conditions: Condition[], list: Int32Array): number[] =>
-  [...inBatches(conditions, CONDITIONS_PER_CENSUS)].flatMap((batch) =>
-    rememberCensus(index, batch.map(({ key }) => key).join(), () => new Census(index, batch)).count(list),
+  [...inBatches(conditions, CONDITIONS_PER_COUNTER)].flatMap((batch) =>
+    cachedCounter(index, batch.map(({ key }) => key).join(), () => new FacetCounter(index, batch)).count(
+      list,
+    ),
   );
