@@ -109,7 +109,7 @@ const cachedCounts = cachePerIndex<FilterCounts>(500);
 
 /**
  * How many of the matches each filter value would leave, with the other filters as they are. The searches
- * that cost most to count are the ones that everybody makes, so answers are remembered by their set of
+ * that cost most to count are the ones that everybody makes, so answers are cached by their set of
  * matches. A slot never changes, so only the hour can outdate one.
  */
 export const countFilters: typeof countAfresh = (scope, criteria, matches, chosen) => {

@@ -1,7 +1,7 @@
 import { inBatches } from '../../../platform/database/batches';
+import { cachePerIndex } from './cache';
 import type { Condition, ListingIndex } from './listing-index';
 import { withRoom } from './lists';
-import { cachePerIndex } from './remember';
 import { tallyCodes } from './slots';
 
 /** As many as fit the bits of a small integer. */

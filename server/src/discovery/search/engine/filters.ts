@@ -119,7 +119,7 @@ export const FILTERS: Record<FilterName, Filter> = {
     () => [6, 12, 18, 24, 36, 48],
     ({ durationMonths }, months) => (durationMonths ?? NaN) <= months,
   ),
-  // The two bounds in time are rounded, so that one remembered answer serves for an hour or a day.
+  // The two bounds in time are rounded, so that one cached answer serves for an hour or a day.
   postedWithinDays: limit(
     'postedWithinDays',
     () => [1, 7, 30],

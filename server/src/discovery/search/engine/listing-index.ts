@@ -12,7 +12,7 @@ import { Vocabulary } from './vocabulary';
 import type { Word } from './vocabulary';
 import { weighWords } from './weigh';
 
-const REMEMBERED = { max: 4000, maxSize: 64 * 1024 * 1024 };
+const CACHE_LIMITS = { max: 4000, maxSize: 64 * 1024 * 1024 };
 
 /** Something that is true of a listing or not. Two with the same key are the same. */
 export interface Condition {
@@ -55,7 +55,7 @@ export class ListingIndex {
 
   private readonly filled = noSlots();
   private readonly conditions = new LRUCache<string, { slots: Slots; checked: number }>({
-    ...REMEMBERED,
+    ...CACHE_LIMITS,
     sizeCalculation: ({ slots }) => slots.words.byteLength,
   });
   /** No listing expires from `from` up to `until`, and `expired` did so before. */
@@ -133,7 +133,7 @@ export class ListingIndex {
   }
 
   /**
-   * The slots that meet a condition, emptied ones included. The answer is remembered, so only newer slots are
+   * The slots that meet a condition, emptied ones included. The answer is cached, so only newer slots are
    * checked the next time, and of those only the `candidates`. Callers must not change it.
    */
   where({ key, isMet }: Condition, candidates = (): Slots => this.filled): Slots {
