@@ -2,7 +2,7 @@
 @tailwind components;
 @tailwind utilities;
 
-/* What react-native-web gives a View and a Text, for the plain elements that stand in for them. */
+/* What react-native-web gives a View and a Text, for the elements that Touchable and AppText draw. */
 @layer base {
   [data-view] {
     position: relative;

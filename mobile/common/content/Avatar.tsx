@@ -35,7 +35,7 @@ const Avatar = ({ name, url, size = 44, square }: AvatarProps): ReactElement => 
     <AppText
       weight="bold"
       color={text}
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
       style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
     >
       {initialsOf(name)}

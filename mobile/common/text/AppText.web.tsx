@@ -1,5 +1,4 @@
-import type { CSSProperties, ElementType, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { AriaAttributes, CSSProperties, ElementType, ReactElement } from 'react';
 
 import { InsideText, useTextLook } from '@/common/text/textLook';
 import type { AppTextProps } from '@/common/text/textLook';
@@ -22,30 +21,36 @@ const cappedAt = (multiplier: number, variant: TextVariant): CSSProperties => {
   return { fontSize: capped(TYPE_SCALE[variant].size), lineHeight: capped(TYPE_SCALE[variant].line) };
 };
 
-const asCss = (style: AppTextProps['style']): CSSProperties => {
-  const { lineHeight, writingDirection, ...same } = StyleSheet.flatten(style) ?? {};
-  return {
-    ...same,
-    lineHeight: lineHeight && `${lineHeight}px`,
-    direction: writingDirection,
-  } as CSSProperties;
-};
+const asCss = ({
+  lineHeight,
+  writingDirection,
+  ...same
+}: NonNullable<AppTextProps['style']>): CSSProperties =>
+  ({ ...same, lineHeight: lineHeight && `${lineHeight}px`, direction: writingDirection }) as CSSProperties;
+
+/** Fails to compile when AppText gains a prop that is neither handled below nor an ARIA attribute. */
+const onlyAria = <Rest,>(rest: Rest & Record<Exclude<keyof Rest, keyof AriaAttributes>, never>): Rest => rest;
 
 /** One element, where react-native-web's Text would be five components and a dozen hooks. */
 const AppText = (props: AppTextProps): ReactElement => {
-  const { children, style, role, href, selectable, maxFontSizeMultiplier: cap } = props;
   const { nested, size, classes, lines } = useTextLook(props);
-  const Tag = (href ? 'a' : role === 'heading' ? `h${props['aria-level'] ?? 1}` : 'span') as ElementType;
+  const {
+    variant: _variant,
+    color: _color,
+    weight: _weight,
+    className: _className,
+    numberOfLines: _lines,
+    ...own
+  } = props;
+  const { children, style, role, href, selectable, onPress, maxFontSizeMultiplier: cap, ...rest } = own;
+  const Tag = (href ? 'a' : role === 'heading' ? `h${rest['aria-level'] ?? 1}` : 'span') as ElementType;
 
   const text = (
     <Tag
       {...(!nested && OUTERMOST)}
+      {...onlyAria(rest)}
       role={role}
-      aria-hidden={props['aria-hidden']}
-      aria-label={props['aria-label']}
-      aria-level={props['aria-level']}
-      aria-live={props['aria-live']}
-      onClick={props.onPress}
+      onClick={onPress}
       {...(href && { href, ...NEW_TAB })}
       className={selectable ? `select-text ${classes}` : classes}
       style={{

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { TextProps } from 'react-native';
+import type { TextProps, TextStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { TYPE_SCALE } from '@/constants/typography';
@@ -49,10 +49,8 @@ export interface AppTextProps extends Pick<
   TextProps,
   | 'children'
   | 'className'
-  | 'style'
   | 'numberOfLines'
   | 'selectable'
-  | 'allowFontScaling'
   | 'maxFontSizeMultiplier'
   | 'role'
   | 'aria-hidden'
@@ -62,6 +60,7 @@ export interface AppTextProps extends Pick<
   variant?: TextVariant;
   color?: TextColor;
   weight?: FontWeight;
+  style?: Pick<TextStyle, 'fontSize' | 'lineHeight' | 'textAlign' | 'writingDirection'>;
   'aria-level'?: number;
   onPress?: () => void;
   /** In a browser, makes the text an anchor that opens in a new tab. */
