@@ -5,23 +5,36 @@ import { openLink } from '@/utils/device/links';
 import type { PickedFile } from '@/utils/files/pickFiles';
 import { ApiError } from '@/utils/network/errors';
 import { bearerHeader, exchange, request } from '@/utils/network/http';
-import { sendFile } from '@/utils/network/sendFile';
+import { sendFileWatched, STALL_MS } from '@/utils/network/sendFileWatched';
+import type { UploadOptions } from '@/utils/network/sendFileWatched';
 import { SERVER_URL } from '@/utils/network/serverUrl';
 
-type OnProgress = (share: number) => void;
+/** Enough for the largest import. */
+const LONGEST_ANSWER_MS = 600_000;
+/** The server re-encodes pictures and remuxes videos, which may have to queue. */
+const ANSWER_MS = { document: STALL_MS, image: 30_000, video: 180_000 };
 
-/** Posts a file as multipart/form-data to any route. Progress runs from 0 to 1. */
+/** Posts a file as multipart/form-data to any route. */
 export const postFile = (
   path: string,
   file: PickedFile,
-  onProgress: OnProgress = () => {},
-): Promise<unknown> => exchange(() => sendFile(path, file, onProgress));
+  options: UploadOptions = { answerMs: LONGEST_ANSWER_MS },
+): Promise<unknown> => exchange(() => sendFileWatched(path, file, options));
 
-export const uploadFile = async (file: PickedFile, onProgress?: OnProgress): Promise<Media> => {
+/** Fails with TIMEOUT when it stalls, and with CANCELLED when `signal` is aborted. */
+export const uploadFile = async (
+  file: PickedFile,
+  onProgress?: UploadOptions['onProgress'],
+  signal?: AbortSignal,
+): Promise<Media> => {
   const limit = MAX_UPLOAD_BYTES[file.kind];
   if ((file.bytes ?? 0) > limit)
     throw new ApiError('TOO_LARGE', `This file is over the ${limit / 2 ** 20} MB limit`);
-  return (await postFile(uploadMedia.path, file, onProgress)) as Media;
+  return (await postFile(uploadMedia.path, file, {
+    onProgress,
+    signal,
+    answerMs: ANSWER_MS[file.kind],
+  })) as Media;
 };
 
 /** An image source for a /media path or a picked file. Nothing is loaded from another host. */

@@ -35,10 +35,6 @@ const FileField = <Values extends FieldValues>(props: FileFieldProps<Values>): R
     field.onChange(media.url);
     onUploaded?.(media);
   });
-  const choose = async (): Promise<void> => {
-    const file = await pickDocument(mimeTypes);
-    if (file) upload.start(file);
-  };
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error}>
@@ -59,7 +55,7 @@ const FileField = <Values extends FieldValues>(props: FileFieldProps<Values>): R
           icon="attach"
           label="Attach a file"
           busy={upload.busy}
-          onPress={() => attempt(choose)}
+          onPress={() => upload.choose(() => pickDocument(mimeTypes))}
         />
       )}
       <UploadStatus upload={upload} />

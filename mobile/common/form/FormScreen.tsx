@@ -6,6 +6,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import Button from '@/common/controls/Button';
 import FormError from '@/common/form/FormError';
 import KeyboardScreen from '@/common/form/KeyboardScreen';
+import { useHasPendingFiles } from '@/common/form/useFieldUpload';
 import { useLeaveGuard } from '@/common/form/useLeaveGuard';
 import { useSubmit } from '@/common/form/useSubmit';
 
@@ -25,7 +26,8 @@ const FormScreen = <Values extends FieldValues>(props: FormScreenProps<Values>):
   const submitted = useRef<string>(undefined);
   const snapshot = (): string => JSON.stringify(form.getValues());
 
-  useLeaveGuard(isDirty, () => submitted.current === snapshot());
+  const hasPendingFiles = useHasPendingFiles(form.control);
+  useLeaveGuard(isDirty || hasPendingFiles, () => submitted.current === snapshot());
 
   const { submit, busy, failure } = useSubmit(form, async (values) => {
     submitted.current = snapshot();

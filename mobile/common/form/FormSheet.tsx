@@ -4,6 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import Button from '@/common/controls/Button';
 import FormError from '@/common/form/FormError';
+import { useHasPendingFiles } from '@/common/form/useFieldUpload';
 import { confirmDiscard } from '@/common/form/useLeaveGuard';
 import { useSubmit } from '@/common/form/useSubmit';
 import Sheet from '@/common/overlays/Sheet';
@@ -34,13 +35,14 @@ const FormSheet = <Values extends FieldValues>(props: FormSheetProps<Values>): R
     children,
   } = props;
   const { isDirty } = useFormState({ control: form.control });
+  const unsaved = useHasPendingFiles(form.control) || isDirty;
   const { submit, busy, failure } = useSubmit(form, async (values) => {
     await onSubmit(values);
     onClose();
   });
 
   const cancel = async (): Promise<void> => {
-    if (!isDirty || (await confirmLeave())) onClose();
+    if (!unsaved || (await confirmLeave())) onClose();
   };
 
   const footer = (
@@ -51,7 +53,7 @@ const FormSheet = <Values extends FieldValues>(props: FormSheetProps<Values>): R
   );
 
   return (
-    <Sheet open guarded={isDirty} title={title} footer={footer} onClose={() => void cancel()}>
+    <Sheet open guarded={unsaved} title={title} footer={footer} onClose={() => void cancel()}>
       {children}
     </Sheet>
   );

@@ -28,7 +28,7 @@ const PictureField = <Values extends FieldValues>(props: PictureFieldProps<Value
   const url = field.value as string | null | undefined;
   const photos = usePhotoLibrary();
   const upload = useFieldUpload(control, (media) => field.onChange(media.url));
-  const choose = (): void => void photos.pickImages().then(([file]) => file && upload.start(file));
+  const choose = (): void => upload.choose(async () => (await photos.pickImages())[0]);
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error}>

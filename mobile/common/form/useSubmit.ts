@@ -1,7 +1,7 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { revealError } from '@/common/form/revealError';
-import { isUploading } from '@/common/form/useFieldUpload';
+import { waitForFiles } from '@/common/form/useFieldUpload';
 import { useAction } from '@/utils/input/useAction';
 import { messageOf } from '@/utils/network/errors';
 
@@ -12,13 +12,13 @@ export interface Submit {
   failure: string | undefined;
 }
 
-/** Checks the form, then saves. A failure leaves every value in place, so pressing again is the retry. */
+/** Waits for the form's files, checks it, then saves. A failure leaves every value in place for another press. */
 export const useSubmit = <Values extends FieldValues>(
   form: UseFormReturn<Values>,
   save: (values: Values) => Promise<unknown>,
 ): Submit => {
   const checkAndSave = async (): Promise<void> => {
-    if (isUploading(form.control)) throw new Error('Wait for the upload to finish, then try again');
+    await waitForFiles(form.control);
     await form.handleSubmit(save, revealError)();
   };
   const { run, busy, error } = useAction(checkAndSave, { inline: true });

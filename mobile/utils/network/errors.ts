@@ -2,7 +2,7 @@ import type { ErrorCode } from '@student-career/contract/platform/errors';
 
 export const OFFLINE_MESSAGE = "You're offline";
 
-type FailureCode = ErrorCode | 'OFFLINE' | 'TIMEOUT';
+type FailureCode = ErrorCode | 'OFFLINE' | 'TIMEOUT' | 'CANCELLED';
 
 const PASSING: FailureCode[] = ['OFFLINE', 'TIMEOUT', 'UNAVAILABLE', 'INTERNAL', 'RATE_LIMITED'];
 

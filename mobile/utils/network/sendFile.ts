@@ -10,9 +10,10 @@ export type SendFile = (
   path: string,
   file: PickedFile,
   onProgress: (share: number) => void,
+  signal: AbortSignal,
 ) => Promise<Answer>;
 
-export const sendFile: SendFile = async (path, { uri, name, mimeType }, onProgress) => {
+export const sendFile: SendFile = async (path, { uri, name, mimeType }, onProgress, signal) => {
   // The upload is named after the file on disk, and pickers give their copies random names.
   const folder = new Directory(Paths.cache, randomUUID());
   folder.create();
@@ -25,6 +26,7 @@ export const sendFile: SendFile = async (path, { uri, name, mimeType }, onProgre
       sessionType: 'foreground',
       fieldName: 'file',
       mimeType,
+      signal,
       headers: bearerHeader(),
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
     });
