@@ -42,6 +42,7 @@ export const bearerHeader = (): Record<string, string> => {
 };
 
 const unreachable = (cause: unknown): never => {
+  if (cause instanceof ApiError) throw cause;
   if (isAxiosError(cause) && cause.code === 'ETIMEDOUT') {
     throw new ApiError('TIMEOUT', 'The server took too long to answer');
   }
