@@ -1,4 +1,4 @@
-import { cleanMarkdown } from '../../markdown/clean';
+import { importedMarkdown } from '../../markdown/imported';
 import { wordsOf } from '../columns/match';
 import type { Cell, MappedRow } from '../columns/row';
 import { oneLine } from '../text';
@@ -19,8 +19,8 @@ const asList = (markdown: string): string =>
     : markdown;
 
 const section = (heading: string, source: string): string => {
-  const body = asList(cleanMarkdown(source));
-  return body && heading ? `${cleanMarkdown(`<h3>${heading}</h3>`)}\n\n${body}` : body;
+  const body = asList(importedMarkdown(source));
+  return body && heading ? `${importedMarkdown(`<h3>${heading}</h3>`)}\n\n${body}` : body;
 };
 
 const joined = (parts: string[]): string => parts.filter(Boolean).join('\n\n');
@@ -36,7 +36,7 @@ export const descriptionOf = (row: MappedRow): string => {
     return { text: joined(parts), closes: !isTitled && !headingOf(cell) };
   });
   return joined([
-    cleanMarkdown(row.cells('description')[0]?.values.join('\n\n') ?? ''),
+    importedMarkdown(row.cells('description')[0]?.values.join('\n\n') ?? ''),
     ...sections.sort((a, b) => Number(a.closes) - Number(b.closes)).map(({ text }) => text),
   ]);
 };

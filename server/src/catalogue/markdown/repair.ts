@@ -1,15 +1,5 @@
 // Repairs for the damage that text suffers on its way through scrapers and exports.
 
-const GARBLED: Record<string, string> = {
-  '¢': '•',
-  '™': '’',
-  '˜': '‘',
-  œ: '“',
-  '“': '–',
-  '”': '—',
-  '¦': '…',
-};
-
 /** Words that open sentences, and that no name such as "LinkedIn" or "React.Component" ends in. */
 const OPENER = String.raw`(?:The|This|These|Those|That|Our|You|Your|We|Are|If|It|An|Each|Who|What|Why|(?<!Linked|Check|Plug|Sign|Log)In|[BM]Sc)[ '’]`;
 /** Words that end a heading or a label, and so are often left stuck to what follows. */
@@ -46,11 +36,7 @@ const STAR_AFTER_STOP = /(?<=[:.]|[^\s*]\*\*)\* (?=\**[\p{Lu}\d])/u;
 const STAR_AFTER_WORD_OR_STOP = /(?<=[:.\p{Ll}]|[^\s*]\*\*)\* (?=\**[\p{Lu}\d])/u;
 const LONG_LINE = 200;
 
-/** Quotes, dashes and bullets that were once read in the wrong encoding. */
-export const mendPunctuation = (text: string): string =>
-  text.replace(/â€(.?)/g, (_all, last: string) => GARBLED[last] ?? `”${last}`);
-
-export const mendSpacing = (text: string): string => text.replace(LOST_SPACE, '$& ');
+export const repairSpacing = (text: string): string => text.replace(LOST_SPACE, '$& ');
 
 /** In "Duties:* Write code", the star that pairs with no other is the first bullet of a list. */
 const freeFirstBullet = (line: string, at: number, lines: string[]): string => {
@@ -64,7 +50,7 @@ const freeFirstBullet = (line: string, at: number, lines: string[]): string => {
 const withItemsApart = (text: string): string =>
   new Set(text.match(JOINED_PHRASE)).size >= MIN_JOINED ? text.replace(JOINED_WORDS, '\n$&') : text;
 
-export const mendLayout = (source: string): string => {
+export const repairLayout = (source: string): string => {
   const text = source.replace(ESCAPED_TWICE, '\\').replace(HEADING_MID_LINE, '\n\n$&');
   if (text.length > LONG_LINE && !text.includes('\n')) {
     return withItemsApart(text.replace(LOST_BREAK, '\n\n'))
