@@ -3,6 +3,8 @@ import { stripVTControlCharacters } from 'node:util';
 import { decodeHTMLStrict } from 'entities';
 import { remove as removeAccents } from 'remove-accents';
 
+import { printable } from '../markdown/characters';
+
 /** Lower-case words without accents or punctuation, for comparing names. Keeps C, C++ and C# apart. */
 export const nameKey = (name: string): string =>
   (/\P{ASCII}/u.test(name) ? removeAccents(name.normalize('NFKC')) : name)
@@ -15,11 +17,11 @@ export const nameKey = (name: string): string =>
 const MAY_NEED_TIDYING = /[^ -~]|[&<]| {2}/;
 
 const tidied = (value: string): string =>
-  stripVTControlCharacters(decodeHTMLStrict(value))
+  printable(stripVTControlCharacters(decodeHTMLStrict(value)).replace(/\p{Cc}/gu, ' '))
     .normalize()
     .replace(/[０-９．]/g, (char) => char.normalize('NFKC'))
     .replace(/<\/?(?:a|b|i|u|p|br|em|strong|span|div|ul|ol|li|su[bp]|h\d)\b[^<>]{0,500}>/gi, ' ')
-    .replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, ' ');
+    .replace(/[\s\u200b]+/gu, ' ');
 
 /** A cell as one line of plain text. */
 export const oneLine = (value: string): string =>

@@ -6,7 +6,7 @@ import { writeMarkdown } from './write';
 const UNSAFE_MARK = String.raw`<(?=[a-z/!?])(?!https?://[^\s<>]+>)|(?<=!)\[|\](?=:|\((?!https?://|mailto:))`;
 const UNESCAPED = new RegExp(String.raw`\\[^]|(${UNSAFE_MARK})`, 'gi');
 const ESCAPED = /\\([<[\]])|\\[^]/g;
-const HTML_DOCUMENT = /^<(?:p|div|ul|ol|h[1-6]|section|html)[\s>][^]*<\/\w+>$/i;
+const HTML_DOCUMENT = /^<(?:p|div|ul|ol|h[1-6]|section|html)[\s>][^]*>$/i;
 /** A bare address runs up to the next "<", and would take that bracket's escape with it. */
 const TAG_AFTER_ADDRESS = /((?::\/\/|www\.)[^\s<]*)(<(?=[a-z/!?]))?/gi;
 
