@@ -1,8 +1,8 @@
+import { parseMarkdown } from '@student-career/contract/platform/markdown';
 import { memo, useDeferredValue, useMemo } from 'react';
 import type { ReactElement } from 'react';
 
 import Blocks from '@/common/text/markdown/Blocks';
-import { parse } from '@/common/text/markdown/parse';
 
 /** About half a screen of text. The line that reaches past it is the last to be painted at once. */
 const FIRST_CHARACTERS = 400;
@@ -19,7 +19,7 @@ interface MarkdownProps {
 /** Markdown as selectable native text. It loads no image and runs no HTML. */
 const Markdown = ({ source }: MarkdownProps): ReactElement => {
   const shown = useDeferredValue(source, openingOf(source));
-  const tokens = useMemo(() => parse(shown), [shown]);
+  const tokens = useMemo(() => parseMarkdown(shown), [shown]);
   return <Blocks tokens={tokens} className="gap-3" />;
 };
 

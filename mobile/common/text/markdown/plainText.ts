@@ -1,4 +1,4 @@
-import { Lexer } from 'marked';
+import { parseMarkdown } from '@student-career/contract/platform/markdown';
 import type { MarkedToken, Token } from 'marked';
 
 const joined = (tokens: Token[]): string => (tokens as MarkedToken[]).map(textOf).join('');
@@ -11,4 +11,5 @@ const textOf = (token: MarkedToken): string => {
 };
 
 /** Markdown without its marks, for a place too narrow for formatting. */
-export const plainText = (source: string): string => joined(Lexer.lex(source)).replace(/\n+/g, '\n').trim();
+export const plainText = (source: string): string =>
+  joined(parseMarkdown(source)).replace(/\n+/g, '\n').trim();

@@ -4,7 +4,7 @@ import type { ListingForm } from '@student-career/contract/console/listings';
 
 import { readListing } from '../../catalogue/facts/read';
 import type { Reading } from '../../catalogue/facts/read';
-import { cleanMarkdown } from '../../catalogue/markdown/clean';
+import { editableMarkdown, safeMarkdown } from '../../catalogue/markdown/typed';
 
 const UNSTATED = { minYears: null, visa: null, minGpa: null, subject: null };
 
@@ -17,12 +17,15 @@ export const formOfContent = (content: ListingContent, reading: Reading): Listin
     const field = name as keyof typeof UNSTATED;
     return content[field] === reading[field];
   });
-  return listingFormSchema.cast({ ...content, ...Object.fromEntries(fromText) }, { stripUnknown: true });
+  const texts = {
+    description: editableMarkdown(content.description),
+    requirements: editableMarkdown(content.requirements),
+  };
+  return listingFormSchema.cast(
+    { ...content, ...texts, ...Object.fromEntries(fromText) },
+    { stripUnknown: true },
+  );
 };
-
-/** Stored text is clean already, and cleaning it twice can change it. */
-export const cleanIfEdited = (text: string, stored: string): string =>
-  text === stored ? text : cleanMarkdown(text);
 
 /** `before` gives what the form does not hold. */
 export const contentOfForm = (form: ListingForm, before: ListingContent): ListingContent => {
@@ -33,8 +36,8 @@ export const contentOfForm = (form: ListingForm, before: ListingContent): Listin
     ...form,
     timeZone: before.timeZone,
     postedAt: before.postedAt,
-    description: cleanIfEdited(form.description, before.description),
-    requirements: cleanIfEdited(form.requirements, before.requirements),
+    description: safeMarkdown(form.description),
+    requirements: safeMarkdown(form.requirements),
     locations,
     countries: [...new Set(countries)],
     remoteAnywhere: form.remoteAnywhere && form.workMode === 'remote',

@@ -5,6 +5,7 @@ import { DAY_MS } from '@student-career/contract/platform/time';
 import { tuple } from 'yup';
 
 import { DAYS_OF_WARNING } from '../../catalogue/listings/ageing';
+import { editableMarkdown, safeMarkdown } from '../../catalogue/markdown/typed';
 import { editableOrganisations } from '../../catalogue/organisations/ownership';
 import type { OrganisationRow } from '../../catalogue/organisations/tables';
 import type { Context } from '../../platform/context';
@@ -13,7 +14,6 @@ import { shifted } from '../../platform/local-time';
 import { publishOwnMedia } from '../../platform/media/access';
 import { decodeCursor, toPage } from '../../platform/paging';
 import { notFound } from '../../platform/refusal';
-import { cleanIfEdited } from './listing-form';
 
 /** As many as one request can renew. */
 const MAX_ENDING = 1000;
@@ -49,8 +49,8 @@ export const readManagedOrganisations = async (
 const pageOfRow = (row: OrganisationRow): PageForm => ({
   logoUrl: row.logoUrl,
   coverUrl: row.coverUrl,
-  about: row.about,
-  requirements: row.requirements,
+  about: editableMarkdown(row.about),
+  requirements: editableMarkdown(row.requirements),
   country: row.country,
   city: row.city,
   website: row.website,
@@ -96,8 +96,8 @@ export const savePage = async (
     .updateTable('organisations')
     .set({
       ...page,
-      about: cleanIfEdited(page.about, stored.about),
-      requirements: cleanIfEdited(page.requirements, stored.requirements),
+      about: safeMarkdown(page.about),
+      requirements: safeMarkdown(page.requirements),
       editedAt: ctx.now(),
     })
     .where('id', '=', orgId)
