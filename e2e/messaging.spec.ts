@@ -14,9 +14,7 @@ import { freshEmail } from './support/accounts';
 import { befriend, composer, converse, expectThread, messageWith, say, write } from './support/chat';
 import { expect, test } from './support/fixtures';
 
-test('acceptance check 11: both members of a new group get its message within 5 seconds', async ({
-  signUp,
-}) => {
+test('both members of a new group get its message within 5 seconds', async ({ signUp }) => {
   const [amara, mei, ravi] = await Promise.all(
     ['Amara Okoye', 'Mei Lin', 'Ravi Shah'].map((name) => signUp({ name })),
   );

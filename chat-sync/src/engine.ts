@@ -1,9 +1,9 @@
 import type { LogFrame, ServerFrame } from '@student-career/contract/chat/frames';
 import { Inbox } from './inbox';
-import { Link } from './link';
-import { Marks } from './marks';
 import { Outbox } from './outbox';
 import type { Parts } from './parts';
+import { Receipts } from './receipts';
+import { ReconnectingSocket } from './socket';
 import { Storage } from './storage';
 import { Store } from './store';
 import { Threads } from './threads';
@@ -46,21 +46,21 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
   const resync = (): void => {
     laterResync.cancel();
     outbox.sendAll();
-    marks.sendAgain();
+    receipts.sendAgain();
     void inbox.refresh();
     threads.catchUp();
   };
   const laterResync = new Timer(platform, () => store.state.connection === 'online' && resync());
 
   const alertTo = async (frame: LogFrame): Promise<void> => {
-    if (!store.state.conversations[frame.conversationId]) await inbox.lane.idle;
+    if (!store.state.conversations[frame.conversationId]) await inbox.loads.idle;
     const conversation = store.state.conversations[frame.conversationId];
     if (!conversation?.accepted || frame.deleted) return;
     if (!conversation.muted || frame.mentions.includes(platform.userId))
       platform.onAlert?.(messageIn(frame), conversation);
   };
 
-  const hear = (frame: ServerFrame): void => {
+  const receive = (frame: ServerFrame): void => {
     if (frame.type === 'resync') return resync();
     if (frame.type === 'error')
       return outbox.fail(frame.clientId ?? '', { code: frame.code, message: frame.message });
@@ -74,10 +74,10 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
     }
     if (frame.type === 'pong') return;
 
-    if (frame.type === 'read') marks.confirmRead(frame.conversationId, frame.seq);
-    if (frame.type === 'removed') marks.confirmRead(frame.conversationId, Infinity);
-    inbox.lane.hear(frame);
-    threads.hear(frame);
+    if (frame.type === 'read') receipts.confirmRead(frame.conversationId, frame.seq);
+    if (frame.type === 'removed') receipts.confirmRead(frame.conversationId, Infinity);
+    inbox.loads.receive(frame);
+    threads.receive(frame);
     if (frame.type === 'message_changed') platform.onMessageChanged?.(messageIn(frame));
     if (frame.type !== 'message' || !frame.authorId) return;
     typing.show(frame.conversationId, frame.authorId, false);
@@ -85,8 +85,8 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
     else void alertTo(frame);
   };
 
-  const link = new Link(platform, {
-    onFrame: (frame) => store.batch(() => hear(frame)),
+  const socket = new ReconnectingSocket(platform, {
+    onFrame: (frame) => store.batch(() => receive(frame)),
     onRefused: () => void inbox.refresh(),
     onChange: (connection) =>
       store.batch(() => {
@@ -95,15 +95,15 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
         else outbox.sendAll();
       }),
   });
-  const parts: Parts = { platform, store, link, onFailure: () => laterResync.start(RESYNC_PAUSE_MS) };
+  const parts: Parts = { platform, store, socket, onFailure: () => laterResync.start(RESYNC_PAUSE_MS) };
   const outbox = new Outbox(parts);
-  const marks = new Marks(parts);
+  const receipts = new Receipts(parts);
   const typing = new Typing(parts);
-  const storage = new Storage(parts, marks);
+  const storage = new Storage(parts, receipts);
   const threads = new Threads(parts, (messages) => outbox.confirm(messages));
   const inbox: Inbox = new Inbox(parts, {
     openIds: () => threads.openIds,
-    unconfirmedRead: (id) => marks.unconfirmedReads.get(id) ?? 0,
+    unconfirmedRead: (id) => receipts.unconfirmedReads.get(id) ?? 0,
     onFetched: (conversation) => threads.keepUpWith(conversation),
   });
 
@@ -118,17 +118,17 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
     start: async () => {
       await storage.restore();
       for (const id of Object.keys(store.state.threads)) threads.of(id);
-      if (!stopped) link.open();
+      if (!stopped) socket.open();
     },
     stop: () => {
       const saved = storage.flush();
       stopped = true;
-      link.close();
+      socket.close();
       for (const cancel of timersDue) cancel();
       return saved;
     },
-    wake: () => link.wake(),
-    setForeground: (foreground) => (foreground ? link.wake() : void storage.flush()),
+    wake: () => socket.wake(),
+    setForeground: (foreground) => (foreground ? socket.wake() : void storage.flush()),
 
     loadInbox: (filter) => inbox.refresh(filter),
     loadMoreInbox: (filter) => inbox.loadMore(filter),
@@ -143,7 +143,7 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
     markRead: (id, seq) => {
       const { readSeq = 0, lastMessage, markedUnread } = store.state.conversations[id] ?? {};
       const reached = seq ?? lastMessage?.seq ?? 0;
-      if (reached > readSeq) marks.read(id, reached);
+      if (reached > readSeq) receipts.read(id, reached);
       inbox.showAsRead(id, reached);
       if (seq === undefined && markedUnread)
         inbox.updateSettings(id, { markedUnread: false }).catch(() => undefined);

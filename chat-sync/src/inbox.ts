@@ -12,7 +12,7 @@ import type {
 import type { ServerFrame } from '@student-career/contract/chat/frames';
 import { MAX_PAGE_SIZE } from '@student-career/contract/platform/paging';
 import { afterFrame, afterReading } from './conversation';
-import { isGone, Lane } from './lane';
+import { isGone, LoadQueue } from './load-queue';
 import type { Parts } from './parts';
 import { selectInbox } from './select';
 import { reuse, withEntry } from './store';
@@ -32,14 +32,14 @@ export interface InboxNeeds {
 
 /** Keeps the conversations, their lists and the badge in step with the server. */
 export class Inbox {
-  readonly lane: Lane;
+  readonly loads: LoadQueue;
   private readonly unsavedSettings = new Set<{ id: string; settings: Partial<ConversationSettings> }>();
 
   constructor(
     private readonly parts: Parts,
     private readonly needs: InboxNeeds,
   ) {
-    this.lane = new Lane(parts.store, (frame) => this.applyFrame(frame));
+    this.loads = new LoadQueue(parts.store, (frame) => this.applyFrame(frame));
   }
 
   /** Replaces all that is held, since any of it may have changed unheard. */
@@ -52,7 +52,7 @@ export class Inbox {
       const limit = Math.min(Math.max(held, INBOX_PAGE_SIZE), MAX_PAGE_SIZE);
       return { filter, ...(await platform.request(listConversations, { query: { filter, limit } })) };
     };
-    return this.lane.run('refresh', {
+    return this.loads.run('refresh', {
       fetch: () => Promise.all([platform.request(getBadge, {}), Promise.all(filters().map(readList))]),
       apply: ([badge, pages]) => {
         const listed = new Set(pages.flatMap(({ items }) => items.map(({ id }) => id)));
@@ -72,7 +72,7 @@ export class Inbox {
   }
 
   loadMore(filter: InboxFilter): Promise<void> {
-    return this.lane.run(`more ${filter}`, {
+    return this.loads.run(`more ${filter}`, {
       fetch: () => {
         const cursor = this.parts.store.state.lists[filter]?.nextCursor;
         if (!cursor) return undefined;
@@ -87,7 +87,7 @@ export class Inbox {
   }
 
   load(id: string): Promise<void> {
-    return this.lane.run(id, {
+    return this.loads.run(id, {
       fetch: () => this.parts.platform.request(getConversation, { params: { id } }),
       apply: (conversation) => this.accept(conversation),
       fail: (failure) => (isGone(failure) ? this.drop(id) : this.parts.onFailure(failure)),
@@ -102,7 +102,7 @@ export class Inbox {
     try {
       await this.parts.platform.request(updateConversationSettings, { params: { id }, body: settings });
       // An answer that is already on its way may be from before the change.
-      await this.lane.idle;
+      await this.loads.idle;
     } catch (failure) {
       this.patch(id, Object.fromEntries(Object.entries(before ?? {}).filter(([name]) => name in settings)));
       throw failure;

@@ -12,7 +12,7 @@ export class Outbox {
   constructor(private readonly parts: Parts) {
     this.unconfirmed = new Timer(parts.platform, () => {
       if (!this.pending.some(({ state }) => state === 'sending')) return;
-      parts.link.wake();
+      parts.socket.wake();
       this.sendAll();
     });
   }
@@ -49,7 +49,7 @@ export class Outbox {
   }
 
   retry(clientId: string): void {
-    this.parts.link.wake();
+    this.parts.socket.wake();
     if (this.find(clientId)?.state !== 'uploading') this.advance(clientId);
   }
 
@@ -95,7 +95,7 @@ export class Outbox {
       listingId: listing?.id,
       replyToId: replyTo?.id,
     };
-    this.parts.link.send({ type: 'send', conversationId, clientId, ...content });
+    this.parts.socket.send({ type: 'send', conversationId, clientId, ...content });
     this.unconfirmed.restart(CONFIRM_WAIT_MS);
   }
 

@@ -1,4 +1,4 @@
-import type { Link } from './link';
+import type { ReconnectingSocket } from './socket';
 import type { Store } from './store';
 import type { ChatPlatform, Failure } from './types';
 
@@ -6,7 +6,7 @@ import type { ChatPlatform, Failure } from './types';
 export interface Parts {
   platform: ChatPlatform;
   store: Store;
-  link: Link;
+  socket: ReconnectingSocket;
   /** A load failed, so the state may be behind until it is tried again. */
   onFailure: (failure: Failure) => void;
 }

@@ -1,5 +1,5 @@
-import type { Marks } from './marks';
 import type { Parts } from './parts';
+import type { Receipts } from './receipts';
 import { byInboxOrder } from './select';
 import { Timer } from './timer';
 import type { ChatState, PendingMessage, Thread } from './types';
@@ -46,7 +46,7 @@ export class Storage {
 
   constructor(
     private readonly parts: Parts,
-    private readonly marks: Marks,
+    private readonly receipts: Receipts,
   ) {}
 
   /** What the user did while storage was being read is kept beside what it held. */
@@ -58,7 +58,7 @@ export class Storage {
       this.read<ChatState['drafts']>(DRAFTS_KEY),
       this.read<[string, number][]>(READS_KEY),
     ]);
-    for (const [id, seq] of reads) this.marks.read(id, seq);
+    for (const [id, seq] of reads) this.receipts.read(id, seq);
     const resumed = outbox.map((held): PendingMessage =>
       held.state === 'failed' ? held : { ...held, state: 'sending' },
     );
@@ -97,7 +97,7 @@ export class Storage {
       this.write(CACHE_KEY, toCache(store.state));
       this.write(
         READS_KEY,
-        [...this.marks.unconfirmedReads].filter(([id]) => id in store.state.conversations),
+        [...this.receipts.unconfirmedReads].filter(([id]) => id in store.state.conversations),
       );
     });
     const drafts = new Timer(platform, () => this.write(DRAFTS_KEY, store.state.drafts));

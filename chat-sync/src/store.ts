@@ -54,7 +54,7 @@ export class Store {
     this.batch(() => (this.state = { ...this.state, ...changes }));
   }
 
-  /** Listeners hear of all that `work` changes at once. */
+  /** Listeners receive of all that `work` changes at once. */
   batch(work: () => unknown): void {
     this.depth++;
     try {

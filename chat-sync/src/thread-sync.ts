@@ -2,8 +2,8 @@ import type { ServerFrame } from '@student-career/contract/chat/frames';
 import { getHistory, listMessages } from '@student-career/contract/chat/messages';
 import type { Message } from '@student-career/contract/chat/messages';
 import { MAX_PAGE_SIZE } from '@student-career/contract/platform/paging';
-import { isGone, Lane } from './lane';
-import type { Load } from './lane';
+import { isGone, LoadQueue } from './load-queue';
+import type { Load } from './load-queue';
 import type { Parts } from './parts';
 import { withEntry } from './store';
 import type { Thread } from './types';
@@ -13,7 +13,7 @@ const GONE = { code: 'NOT_FOUND', message: 'You are no longer in this conversati
 
 /** Keeps one thread's window true. A closed one follows frames until it misses one, and catches up when opened. */
 export class ThreadSync {
-  readonly lane: Lane;
+  readonly loads: LoadQueue;
   /** How many screens show it. */
   views = 0;
   atEnd = true;
@@ -25,7 +25,7 @@ export class ThreadSync {
     private readonly id: string,
     private readonly onFetched: (messages: Message[]) => void,
   ) {
-    this.lane = new Lane(parts.store, (frame) => this.applyFrame(frame));
+    this.loads = new LoadQueue(parts.store, (frame) => this.applyFrame(frame));
   }
 
   get thread(): Thread {
@@ -56,7 +56,7 @@ export class ThreadSync {
   }
 
   extend(side: 'older' | 'newer'): Promise<void> {
-    if (this.thread.loading === side) return this.lane.idle;
+    if (this.thread.loading === side) return this.loads.idle;
     return this.load(side, {
       fetch: () => {
         const { messages, hasOlder, hasNewer } = this.thread;
@@ -119,7 +119,7 @@ export class ThreadSync {
     key: string,
     load: Omit<Load<Answer>, 'fail'>,
   ): Promise<void> {
-    return this.lane.run<Answer>(key, {
+    return this.loads.run<Answer>(key, {
       fetch: load.fetch,
       apply: (answer) => {
         load.apply(answer);

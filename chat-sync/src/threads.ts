@@ -47,8 +47,8 @@ export class Threads {
     };
   }
 
-  hear(frame: ServerFrame & { conversationId: string }): void {
-    this.syncs.get(frame.conversationId)?.lane.hear(frame);
+  receive(frame: ServerFrame & { conversationId: string }): void {
+    this.syncs.get(frame.conversationId)?.loads.receive(frame);
   }
 
   catchUp(): void {

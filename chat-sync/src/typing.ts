@@ -10,10 +10,11 @@ export class Typing {
   constructor(private readonly parts: Parts) {}
 
   setDraft(conversationId: string, text: string): void {
-    const { store, link, platform } = this.parts;
+    const { store, socket, platform } = this.parts;
     if (text === (store.state.drafts[conversationId] ?? '')) return;
     store.set({ drafts: withEntry(store.state.drafts, conversationId, text || undefined) });
-    if (!text || this.justTold.has(conversationId) || !link.send({ type: 'typing', conversationId })) return;
+    if (!text || this.justTold.has(conversationId) || !socket.send({ type: 'typing', conversationId }))
+      return;
     this.justTold.add(conversationId);
     platform.schedule(() => this.justTold.delete(conversationId), TYPING_INTERVAL_MS);
   }

@@ -1,66 +1,40 @@
-import dayjs from 'dayjs';
+import ical from 'ical-generator';
+
+import { DAY_MS } from './time';
 
 export const CALENDAR_MIME_TYPE = 'text/calendar';
 
 export interface CalendarEvent {
   /** The same id replaces the event when its file is opened again. */
   id: string;
+  /** Rises with each change. A calendar ignores a copy that is no newer than the one it has. */
+  sequence?: number;
   title: string;
   description?: string;
+  location?: string;
   /** A whole day as YYYY-MM-DD, or two moments in ISO 8601. */
   when: { day: string } | { start: string; end: string };
 }
 
-const MAX_LINE_BYTES = 75;
+/** The format allows no control character but the line break. */
+const printable = (text = ''): string => text.replace(/\r\n?/g, '\n').replace(/[^\n\P{Cc}]/gu, ' ');
 
-const escaped = (text: string): string =>
-  text
-    .replace(/[\\;,]/g, '\\$&')
-    .replace(/\r\n|[\r\n]/g, '\\n')
-    .replace(/\p{Cc}/gu, ' ');
-
-const bytesIn = (character: string): number =>
-  1 + [0x80, 0x800, 0x10000].filter((limit) => (character.codePointAt(0) ?? 0) >= limit).length;
-
-/** A long line goes on after a break and a space, never in the middle of a character. */
-const folded = (line: string): string => {
-  let result = '';
-  let used = 0;
-  for (const character of line) {
-    if (used + bytesIn(character) > MAX_LINE_BYTES) {
-      result += '\r\n ';
-      used = 1;
-    }
-    result += character;
-    used += bytesIn(character);
-  }
-  return result;
-};
-
-const utc = (moment: string | Date): string => new Date(moment).toISOString().replace(/[-:]|\.\d+/g, '');
-
-const timeLines = (when: CalendarEvent['when']): string[] =>
+const timesOf = (when: CalendarEvent['when']): { start: Date; end: Date; allDay: boolean } =>
   'day' in when
-    ? [
-        `DTSTART;VALUE=DATE:${dayjs(when.day).format('YYYYMMDD')}`,
-        `DTEND;VALUE=DATE:${dayjs(when.day).add(1, 'day').format('YYYYMMDD')}`,
-      ]
-    : [`DTSTART:${utc(when.start)}`, `DTEND:${utc(when.end)}`];
+    ? { start: new Date(when.day), end: new Date(Date.parse(when.day) + DAY_MS), allDay: true }
+    : { start: new Date(when.start), end: new Date(when.end), allDay: false };
 
 /** The text of an .ics file (RFC 5545) with one event. */
-export const calendarFile = ({ id, title, description, when }: CalendarEvent, now = new Date()): string =>
-  [
-    'BEGIN:VCALENDAR',
-    'VERSION:2.0',
-    'PRODID:-//Student Career Platform//EN',
-    'BEGIN:VEVENT',
-    `UID:${escaped(id)}`,
-    `DTSTAMP:${utc(now)}`,
-    ...timeLines(when),
-    `SUMMARY:${escaped(title)}`,
-    ...(description ? [`DESCRIPTION:${escaped(description)}`] : []),
-    'END:VEVENT',
-    'END:VCALENDAR',
-  ]
-    .map((line) => `${folded(line)}\r\n`)
-    .join('');
+export const calendarFile = (event: CalendarEvent, now = new Date()): string => {
+  const calendar = ical({ prodId: { company: 'Student Career', product: 'App', language: 'EN' } });
+  calendar.createEvent({
+    ...timesOf(event.when),
+    id: event.id,
+    sequence: event.sequence ?? 0,
+    stamp: now,
+    summary: printable(event.title),
+    description: printable(event.description) || null,
+    location: printable(event.location) || null,
+  });
+  return `${calendar.toString()}\r\n`;
+};

@@ -170,7 +170,7 @@ describe('the inbox', () => {
     };
     await say(amara, await startChat(amara, [mei]), 'Hello');
     expect(await countQueries()).toEqual([1, 4]);
-    for (let turn = 0; turn < 10; turn++) await startChat(amara, [mei], 'Group');
+    for (let index = 0; index < 10; index++) await startChat(amara, [mei], 'Group');
     expect(await countQueries()).toEqual([11, 4]);
   });
 

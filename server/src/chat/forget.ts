@@ -3,10 +3,10 @@ import { sql } from 'kysely';
 
 import type { Context } from '../platform/context';
 import { toJson } from '../platform/database/tables';
-import { unseat } from './conversations/seats';
+import { removeFromGroups } from './conversations/members';
 import { announce } from './events';
 import { ERASED, markRewritten } from './log';
-import { holdConversations, selectMemberships } from './membership';
+import { lockConversations, selectMemberships } from './membership';
 import { withdrawUnreadMail } from './unread-mail';
 
 const traces = (userId: string) => ({
@@ -63,7 +63,7 @@ export const forgetChatAccount = async (ctx: Context, userId: string): Promise<v
   const memberships = await selectMemberships(ctx, userId).select('conversationId').execute();
   const touched = [...memberships, ...(await findTraces(ctx, userId))];
   const conversationIds = [...new Set(touched.map(({ conversationId }) => conversationId))];
-  await holdConversations(ctx, conversationIds);
+  await lockConversations(ctx, conversationIds);
 
   // Read again now that they are held, since an admin may have removed the account meanwhile.
   const groups = await selectMemberships(ctx, userId)
@@ -72,7 +72,7 @@ export const forgetChatAccount = async (ctx: Context, userId: string): Promise<v
     .where((eb) => eb('conversationId', '=', eb.fn.any(eb.val(conversationIds))))
     .execute();
   const positions = new Map(groups.map(({ conversationId, position }) => [conversationId, position]));
-  await unseat(ctx, { actorId: userId, memberId: userId }, positions);
+  await removeFromGroups(ctx, { actorId: userId, memberId: userId }, positions);
   // Looked for again now that the conversations are held, and with the lines that leaving has added.
   await markRewritten(
     ctx,

@@ -85,8 +85,8 @@ export const requireMembership = async (
   return membership;
 };
 
-/** The query that holds conversations, always in one order. It gives them as they are after any wait. */
-export const holding = (
+/** Locks conversations, always in the same order, and reads them as they are once the lock is granted. */
+export const selectLocked = (
   ctx: Context,
   ids: string[],
 ): SelectQueryBuilder<Tables, 'conversations', { id: string; position: number }> =>
@@ -97,16 +97,16 @@ export const holding = (
     .orderBy('id')
     .forNoKeyUpdate();
 
-const lockConversations = builtOnce(holding);
+const takeLocks = builtOnce(selectLocked);
 
-/** Holds conversations to the end of the transaction, and gives their positions. */
-export const holdConversations = async (ctx: Context, ids: string[]): Promise<Map<string, number>> => {
-  const rows = await lockConversations(ctx, [...new Set(ids)]);
+/** Locks conversations until the end of the transaction, and gives their positions. */
+export const lockConversations = async (ctx: Context, ids: string[]): Promise<Map<string, number>> => {
+  const rows = await takeLocks(ctx, [...new Set(ids)]);
   return new Map(rows.map(({ id, position }) => [id, position]));
 };
 
 /** The membership is read after the wait for the lock, so a removal that came first is seen. */
-export const holdMembership: typeof requireMembership = async (ctx, userId, conversationId) => {
-  await holdConversations(ctx, [conversationId]);
+export const lockMembership: typeof requireMembership = async (ctx, userId, conversationId) => {
+  await lockConversations(ctx, [conversationId]);
   return requireMembership(ctx, userId, conversationId);
 };

@@ -10,7 +10,7 @@ import { useTestServer } from '../../testing/server';
 import type { Tester } from '../../testing/server';
 import { MAX_APPROACHES_PER_DAY } from './conversations/invite';
 import { findMessages } from './messages/search';
-import { PostOffice } from './messages/send';
+import { SendQueue } from './messages/send';
 import { found, history, refused } from './testing/calls';
 import { say, signUpCircle, startChat, uploadImage } from './testing/device';
 
@@ -143,7 +143,7 @@ describe('messages', () => {
     for (const postFirst of [true, false]) {
       const url = await uploadImage(amara);
       const message = await say(amara, params, { imageUrl: url });
-      const post = await amara.call(createPost, { body: { mediaUrls: [url] } });
+      const queue = await amara.call(createPost, { body: { mediaUrls: [url] } });
       const deletions = [
         () => amara.call(deletePost, { params: { id: post.id } }),
         () => amara.call(messages.deleteMessage, { params: { id: message.id } }),
@@ -162,8 +162,8 @@ describe('messages', () => {
   test('an account may send at least 300 messages a minute, and start 100 conversations with strangers a day', async () => {
     const [amara, mei, ravi] = await signUpCircle(server, 'Amara', 'Mei', 'Ravi');
     const { id: conversationId } = await startChat(amara, [mei]);
-    const post = new PostOffice({ ...server.ctx, config: { ...server.ctx.config, requestsPerMinute: 600 } });
-    const send = () => post.send({ conversationId, authorId: amara.id }, { text: 'Fast' });
+    const queue = new SendQueue({ ...server.ctx, config: { ...server.ctx.config, requestsPerMinute: 600 } });
+    const send = () => queue.send({ conversationId, authorId: amara.id }, { text: 'Fast' });
     await Promise.all(Array.from({ length: 300 }, send));
     await refused(send(), 'RATE_LIMITED');
     server.advance(MINUTE_MS);

@@ -55,8 +55,8 @@ test('under random sends, edits, joins, removals, drops and restarts, each phone
     // Starting the embedded database takes a second, so only some runs restart the server.
     const restartAt = runs++ % 3 === 0 ? script.length >> 1 : -1;
     try {
-      for (const [turn, step] of script.entries()) {
-        if (turn === restartAt) await server.restart();
+      for (const [index, step] of script.entries()) {
+        if (index === restartAt) await server.restart();
         await world.play(step);
       }
       for (const phone of world.phones) phone.setOnline(true);
@@ -116,10 +116,10 @@ test('a clock that is two days behind changes neither the order nor the preview'
   const [amara, mei] = await signUpCircle(server, 'Amara', 'Mei');
   const [chat, other] = [await startChat(amara, [mei]), await startChat(amara, [mei], 'Other')];
   const phones = [await switchOn(amara), await switchOn(mei, -2 * DAY_MS)];
-  for (const [turn, phone] of phones.entries()) {
+  for (const [index, phone] of phones.entries()) {
     await open(phone, chat);
     server.advance(1000);
-    phone.engine.send(chat.id, { text: `Turn ${turn}` });
+    phone.engine.send(chat.id, { text: `Turn ${index}` });
     await expect.poll(() => phone.state.outbox).toEqual([]);
   }
   for (const phone of phones) {

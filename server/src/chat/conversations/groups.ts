@@ -8,10 +8,10 @@ import { announce } from '../events';
 import { discardImage } from '../images';
 import { appendLines } from '../log';
 import type { NewLine } from '../log';
-import { holdMembership } from '../membership';
+import { lockMembership } from '../membership';
 import type { Membership } from '../membership';
-import { checkInvitees, seatInvitees } from './invite';
-import { named, readSeats, setAdmins, unseat } from './seats';
+import { checkInvitees, addInvitees } from './invite';
+import { named, readGroupMembers, setAdmins, removeFromGroups } from './members';
 
 export const requireRoomFor = (memberCount: number): void => {
   if (memberCount > MAX_GROUP_MEMBERS) {
@@ -32,13 +32,13 @@ export const announceAdded = (
     })),
   );
 
-const holdGroup = async (
+const lockGroup = async (
   ctx: Context,
   userId: string,
   id: string,
   as: 'admin' | 'member',
 ): Promise<Membership> => {
-  const actor = await holdMembership(ctx, userId, id);
+  const actor = await lockMembership(ctx, userId, id);
   if (!actor.isGroup) throw new Refusal('INVALID_INPUT', 'That can be done only in a group.');
   if (as === 'admin' && !actor.isAdmin) throw new Refusal('FORBIDDEN', 'Only an admin can do that.');
   return actor;
@@ -50,7 +50,7 @@ export const changeGroup = async (
   id: string,
   changes: { name?: string; pictureUrl?: string | null },
 ): Promise<void> => {
-  const actor = await holdGroup(ctx, userId, id, 'admin');
+  const actor = await lockGroup(ctx, userId, id, 'admin');
   const stored = await ctx.db
     .selectFrom('conversations')
     .select(['name', 'pictureUrl'])
@@ -70,7 +70,7 @@ export const changeGroup = async (
   await discardImage(ctx, stored.pictureUrl);
 };
 
-/** The group is held while its members are counted, so two admins who add at once cannot overfill it. */
+/** The group is locked while its members are counted, so two admins who add at once cannot overfill it. */
 export const addToGroup = async (
   ctx: Context,
   userId: string,
@@ -78,14 +78,14 @@ export const addToGroup = async (
   memberIds: string[],
 ): Promise<void> => {
   const inviter = await lockAccount(ctx, userId);
-  const actor = await holdGroup(ctx, userId, id, 'admin');
-  const present = new Set((await readSeats(ctx, [id])).map((member) => member.id));
+  const actor = await lockGroup(ctx, userId, id, 'admin');
+  const present = new Set((await readGroupMembers(ctx, [id])).map((member) => member.id));
   const newIds = [...new Set(memberIds)].filter((memberId) => !present.has(memberId));
   if (newIds.length === 0) return;
   requireRoomFor(present.size + newIds.length);
 
   const invitees = await checkInvitees(ctx, inviter, newIds, 'group');
-  await seatInvitees(ctx, actor, invitees, actor.position + 1);
+  await addInvitees(ctx, actor, invitees, actor.position + 1);
   await announceAdded(ctx, actor, invitees);
   await appendLines(ctx, actor, [{ event: 'added', people: named(invitees) }]);
 };
@@ -96,8 +96,8 @@ export const changeAdmin = async (
   { id, userId: memberId }: { id: string; userId: string },
   isAdmin: boolean,
 ): Promise<void> => {
-  const actor = await holdGroup(ctx, userId, id, 'admin');
-  const roster = await readSeats(ctx, [id]);
+  const actor = await lockGroup(ctx, userId, id, 'admin');
+  const roster = await readGroupMembers(ctx, [id]);
   const member = roster.find((found) => found.id === memberId);
   if (!member) throw notFound('member')();
   if (member.isAdmin === isAdmin) return;
@@ -113,6 +113,6 @@ export const removeFromGroup = async (
   userId: string,
   { id, userId: memberId }: { id: string; userId: string },
 ): Promise<void> => {
-  const { position } = await holdGroup(ctx, userId, id, memberId === userId ? 'member' : 'admin');
-  await unseat(ctx, { actorId: userId, memberId }, new Map([[id, position]]));
+  const { position } = await lockGroup(ctx, userId, id, memberId === userId ? 'member' : 'admin');
+  await removeFromGroups(ctx, { actorId: userId, memberId }, new Map([[id, position]]));
 };

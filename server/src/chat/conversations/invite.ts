@@ -32,7 +32,7 @@ const countApproach = async (ctx: Context, userId: string): Promise<void> => {
   await ctx.db.insertInto('approaches').values({ userId, createdAt: ctx.now() }).execute();
 };
 
-/** The people whom the inviter may bring into a conversation, or a refusal. The inviter's account must be held. */
+/** The people whom the inviter may bring into a conversation, or a refusal. The inviter's account must be locked. */
 export const checkInvitees = async (
   ctx: Context,
   inviter: Account,
@@ -69,15 +69,15 @@ export const checkInvitees = async (
 };
 
 /** Makes them members who read from `joinedSeq` on. */
-export const seatInvitees = async (
+export const addInvitees = async (
   ctx: Context,
   { userId: invitedBy, conversationId }: { userId: string; conversationId: string },
   invitees: Invitee[],
   joinedSeq: number,
 ): Promise<void> => {
-  const seat = { conversationId, invitedBy, joinedSeq, readSeq: joinedSeq - 1 };
+  const row = { conversationId, invitedBy, joinedSeq, readSeq: joinedSeq - 1 };
   await ctx.db
     .insertInto('members')
-    .values(invitees.map(({ id, knowsInviter }) => ({ ...seat, userId: id, accepted: knowsInviter })))
+    .values(invitees.map(({ id, knowsInviter }) => ({ ...row, userId: id, accepted: knowsInviter })))
     .execute();
 };

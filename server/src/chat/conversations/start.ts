@@ -9,9 +9,9 @@ import { Refusal } from '../../platform/refusal';
 import { announce, changedFor } from '../events';
 import { appendLines } from '../log';
 import { announceAdded, requireRoomFor } from './groups';
-import { checkInvitees, seatInvitees } from './invite';
+import { checkInvitees, addInvitees } from './invite';
 
-const seatFounder = (ctx: Context, founder: { userId: string; conversationId: string }, isAdmin: boolean) =>
+const addFounder = (ctx: Context, founder: { userId: string; conversationId: string }, isAdmin: boolean) =>
   ctx.db
     .insertInto('members')
     .values({ ...founder, isAdmin, accepted: true, joinedSeq: 1, readSeq: 0 })
@@ -38,8 +38,8 @@ const openDirect = async (ctx: Context, user: Account, otherId: string): Promise
 
   const opener = { userId: user.id, conversationId: id };
   if (created) {
-    await seatFounder(ctx, opener, false);
-    await seatInvitees(ctx, opener, await checkInvitees(ctx, user, [otherId], 'direct'), 1);
+    await addFounder(ctx, opener, false);
+    await addInvitees(ctx, opener, await checkInvitees(ctx, user, [otherId], 'direct'), 1);
   } else {
     await ctx.db
       .updateTable('members')
@@ -67,8 +67,8 @@ const startGroup = async (
     .executeTakeFirstOrThrow();
 
   const founder = { userId: user.id, conversationId: id };
-  await seatFounder(ctx, founder, true);
-  await seatInvitees(ctx, founder, invitees, 1);
+  await addFounder(ctx, founder, true);
+  await addInvitees(ctx, founder, invitees, 1);
   await announceAdded(ctx, founder, invitees);
   await appendLines(ctx, { ...founder, position: 0 }, [{ event: 'created', name: group.name }]);
   return id;

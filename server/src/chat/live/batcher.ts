@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTick, setTimeout as sleep } from 'node:timers/promises';
 
 import type { Context } from '../../platform/context';
 
@@ -28,7 +28,7 @@ export class Batcher<Item> {
   private async drain(): Promise<void> {
     // It always waits once, so `working` is set before it is cleared, also when nothing was added.
     do {
-      await (this.pauseMs > 0 && this.waiting.length < MAX_BATCH_SIZE ? sleep(this.pauseMs) : nextTurn());
+      await (this.pauseMs > 0 && this.waiting.length < MAX_BATCH_SIZE ? sleep(this.pauseMs) : nextTick());
       await this.work(this.waiting.splice(0, MAX_BATCH_SIZE)).catch((err: unknown) =>
         this.ctx.log.error({ err }, 'A batch of chat work failed'),
       );

@@ -4,13 +4,13 @@ import type { ServerFrame } from '@student-career/contract/chat/frames';
 import { Sender } from 'ws';
 import type { WebSocket } from 'ws';
 
-import { inShortTurns } from './turns';
+import { timeSlicedQueue } from './time-slices';
 
 /** A device that falls this far behind is dropped, and catches up over HTTP when it is back. */
 const MAX_BACKLOG_BYTES = 1024 * 1024;
 
 /** How long an unhurried frame waits for company. */
-const PATIENCE_MS = 100;
+const LOW_PRIORITY_DELAY_MS = 100;
 
 const WHOLE_TEXT = { fin: true, opcode: 1, mask: false };
 
@@ -20,10 +20,10 @@ export const encode = (frame: ServerFrame): Buffer =>
 
 /** One device's socket. */
 export class Connection {
-  private static readonly queue = inShortTurns<Connection>((connection) => connection.flush());
-  private readonly corked: Buffer[] = [];
+  private static readonly queue = timeSlicedQueue<Connection>((connection) => connection.flush());
+  private readonly buffered: Buffer[] = [];
   private isQueued = false;
-  private patience: NodeJS.Timeout | undefined;
+  private delay: NodeJS.Timeout | undefined;
   private answeredPing = true;
 
   constructor(
@@ -41,18 +41,18 @@ export class Connection {
 
   /** Sockets are written to in turn, and all that one is sent while it waits leaves in one write. */
   send(frame: Buffer): void {
-    this.corked.push(frame);
+    this.buffered.push(frame);
     this.joinQueue();
   }
 
   /** For a frame that nobody is waiting for. In a busy conversation it leaves with the next message, at no cost. */
-  sendUnhurried(frame: Buffer): void {
-    if (this.corked.push(frame) === 1)
-      this.patience = setTimeout(() => this.joinQueue(), PATIENCE_MS).unref();
+  sendLowPriority(frame: Buffer): void {
+    if (this.buffered.push(frame) === 1)
+      this.delay = setTimeout(() => this.joinQueue(), LOW_PRIORITY_DELAY_MS).unref();
   }
 
   /** Drops the socket if it has not answered since the last call. */
-  checkPulse(): void {
+  checkAlive(): void {
     if (!this.answeredPing) return this.socket.terminate();
     this.answeredPing = false;
     this.socket.ping();
@@ -69,14 +69,14 @@ export class Connection {
   private joinQueue(): void {
     if (this.isQueued) return;
     this.isQueued = true;
-    clearTimeout(this.patience);
+    clearTimeout(this.delay);
     Connection.queue(this);
   }
 
   /** Writing past `ws` is safe while compression is off, since it then writes its own frames whole and at once. */
   private flush(): void {
-    const bytes = this.corked.length > 1 ? Buffer.concat(this.corked) : this.corked[0];
-    this.corked.length = 0;
+    const bytes = this.buffered.length > 1 ? Buffer.concat(this.buffered) : this.buffered[0];
+    this.buffered.length = 0;
     this.isQueued = false;
     if (!bytes || !this.isOpen) return;
     if (this.transport.writableLength > MAX_BACKLOG_BYTES) return this.drop();

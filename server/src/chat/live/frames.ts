@@ -8,7 +8,7 @@ import { recordProgress } from '../conversations/receipts';
 import type { Progress } from '../conversations/receipts';
 import { announce } from '../events';
 import { GIVES_SIGNALS, selectMemberships } from '../membership';
-import { postOffice } from '../messages/send';
+import { sendQueue } from '../messages/send';
 import { Batcher } from './batcher';
 import { encode } from './connection';
 import type { Connection } from './connection';
@@ -45,7 +45,7 @@ const announceTyping = async (ctx: Context, typists: Typist[]): Promise<void> =>
 export const createFrameHandler = (
   ctx: Context,
 ): ((connection: Connection, text: string) => Promise<void>) => {
-  const post = postOffice(ctx);
+  const queue = sendQueue(ctx);
   const progress = new Batcher<Progress>(ctx, (reports) => recordProgress(ctx, reports), RECEIPT_PAUSE_MS);
   const typing = new Batcher<Typist>(ctx, (typists) => announceTyping(ctx, typists));
   const countFrame = createRateLimit(ctx, {
@@ -61,10 +61,10 @@ export const createFrameHandler = (
     if (frame.type !== 'send') return progress.add({ ...frame, userId });
 
     const sender = { conversationId, authorId: userId };
-    const stored = await post.send(sender, frame);
+    const stored = await queue.send(sender, frame);
     // A new message reaches its sender through the relay, as it does everyone.
     if (stored.repeated)
-      return { type: 'message', position: stored.seq, ...(await post.readStored(sender, stored)) };
+      return { type: 'message', position: stored.seq, ...(await queue.readStored(sender, stored)) };
   };
 
   return async (connection, text) => {

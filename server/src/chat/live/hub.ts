@@ -65,7 +65,7 @@ export class Hub {
 
   tell(userIds: Iterable<string>, frame: ServerFrame): void {
     const encoded = encode(frame);
-    const how = frame.type === 'receipts' ? 'sendUnhurried' : 'send';
+    const how = frame.type === 'receipts' ? 'sendLowPriority' : 'send';
     for (const userId of userIds) this.byUser.get(userId)?.forEach((connection) => connection[how](encoded));
   }
 
@@ -79,7 +79,7 @@ export class Hub {
     const share = this.beats++ % HEARTBEAT_SHARES;
     for (const [userId, connections] of this.byUser) {
       if (parseInt(userId.slice(0, 4), 16) % HEARTBEAT_SHARES !== share) continue;
-      connections.forEach((connection) => connection.checkPulse());
+      connections.forEach((connection) => connection.checkAlive());
       this.sessionChecks.add(...connections);
     }
   }

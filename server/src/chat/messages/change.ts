@@ -6,7 +6,7 @@ import { notify } from '../../platform/notifications/notify';
 import { notFound, Refusal } from '../../platform/refusal';
 import { discardImage } from '../images';
 import { ERASED, rewrite } from '../log';
-import { cannotSend, holdMembership } from '../membership';
+import { cannotSend, lockMembership } from '../membership';
 import { readMessage } from './history';
 import { emptyMessage, membersAmong } from './prepare';
 import { isReadableBy } from './select';
@@ -16,7 +16,7 @@ const ONE_EMOJI = new RegExp(String.raw`^(?:\p{RGI_Emoji}|\p{Extended_Pictograph
 const messageNotFound = notFound('message');
 
 /** Reads a message once its conversation is held, so that changes to it take turns. */
-const holdMessage = async (ctx: Context, userId: string, id: string) => {
+const lockMessage = async (ctx: Context, userId: string, id: string) => {
   const { conversationId, seq } = await ctx.db
     .selectFrom('messages')
     .select(['conversationId', 'seq'])
@@ -24,15 +24,15 @@ const holdMessage = async (ctx: Context, userId: string, id: string) => {
     .where('line', 'is', null)
     .where(isReadableBy(userId))
     .executeTakeFirstOrThrow(messageNotFound);
-  const member = await holdMembership(ctx, userId, conversationId);
+  const member = await lockMembership(ctx, userId, conversationId);
   const message = await readMessage(ctx, member, seq);
   if (!message) throw messageNotFound();
   return { message, canSend: member.canSend };
 };
 
 /** Whatever the other side would see is stopped by a block, as a message is. */
-const holdForChange = async (ctx: Context, userId: string, id: string): Promise<Message> => {
-  const { message, canSend } = await holdMessage(ctx, userId, id);
+const lockForChange = async (ctx: Context, userId: string, id: string): Promise<Message> => {
+  const { message, canSend } = await lockMessage(ctx, userId, id);
   if (!canSend) throw cannotSend();
   if (message.deleted) throw new Refusal('CONFLICT', 'That message was deleted.');
   return message;
@@ -48,7 +48,7 @@ export const edit = async (
   id: string,
   { text, mentions }: { text: string; mentions?: string[] },
 ): Promise<void> => {
-  const message = await holdForChange(ctx, userId, id);
+  const message = await lockForChange(ctx, userId, id);
   requireAuthor(message, userId);
   if (!text && !message.imageUrl && !message.listing && !message.interview) throw emptyMessage();
   if (text === message.text) return;
@@ -60,7 +60,7 @@ export const edit = async (
 };
 
 export const erase = async (ctx: Context, userId: string, id: string): Promise<void> => {
-  const { message } = await holdMessage(ctx, userId, id);
+  const { message } = await lockMessage(ctx, userId, id);
   requireAuthor(message, userId);
   if (message.deleted) return;
   await rewrite(ctx, message, ERASED);
@@ -79,7 +79,7 @@ export const react = async (
   emoji: string | null,
 ): Promise<void> => {
   if (emoji !== null && !ONE_EMOJI.test(emoji)) throw new Refusal('INVALID_INPUT', 'React with one emoji.');
-  const message = await holdForChange(ctx, userId, id);
+  const message = await lockForChange(ctx, userId, id);
   if (emoji === (message.reactions.find(({ userIds }) => userIds.includes(userId))?.emoji ?? null)) return;
 
   const reactions = withoutReactionOf(message.reactions, userId);
@@ -90,12 +90,12 @@ export const react = async (
 };
 
 export const pin = async (ctx: Context, userId: string, id: string, pinned: boolean): Promise<void> => {
-  const message = await holdForChange(ctx, userId, id);
+  const message = await lockForChange(ctx, userId, id);
   if (message.pinned !== pinned) await rewrite(ctx, message, { pinned });
 };
 
 export const pickTime = async (ctx: Context, userId: string, id: string, slot: string): Promise<void> => {
-  const message = await holdForChange(ctx, userId, id);
+  const message = await lockForChange(ctx, userId, id);
   const { interview, authorId, conversationId } = message;
   if (!interview || !authorId || authorId === userId) {
     throw new Refusal('FORBIDDEN', 'Only the applicant can pick a time.');

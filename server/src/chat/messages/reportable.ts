@@ -3,7 +3,7 @@ import { previewOf } from '@student-career/contract/chat/rules';
 import { notFound } from '../../platform/refusal';
 import type { Reportable } from '../../platform/reportable';
 import { ERASED, rewrite } from '../log';
-import { holdConversations } from '../membership';
+import { lockConversations } from '../membership';
 import { isReadableBy, selectMessages } from './select';
 
 /** A moderator sees the reported message and no other, so its quote is left out. Hiding one deletes it. */
@@ -29,7 +29,7 @@ export const reportableMessage: Reportable = {
       .where((eb) => eb.and({ id, deleted: false }))
       .executeTakeFirst();
     if (!message) return;
-    await holdConversations(ctx, [message.conversationId]);
+    await lockConversations(ctx, [message.conversationId]);
     await rewrite(ctx, message, ERASED);
   },
   // Reports alone never hide a message, so dismissing them has nothing to bring back.

@@ -19,7 +19,7 @@ import { requireMembership } from '../membership';
 import { edit, erase, pickTime, pin, react } from './change';
 import { readAfter, readHistory, readShared } from './history';
 import { findMessages } from './search';
-import { postOffice } from './send';
+import { sendQueue } from './send';
 
 export const serveMessages = (api: Api): void => {
   api.handle(listMessages, async ({ ctx, user, params, query }) =>
@@ -37,7 +37,7 @@ export const serveMessages = (api: Api): void => {
     nextCursor: null,
   }));
 
-  const post = postOffice(api.ctx);
+  const queue = sendQueue(api.ctx);
   api.handle(
     sendMessage,
     async ({ user, params, body, request }) => {
@@ -45,7 +45,7 @@ export const serveMessages = (api: Api): void => {
       const key = request.headers['idempotency-key'];
       const clientId = body.clientId ?? (key ? sha256(String(key)) : null);
       const sender = { conversationId: params.id, authorId: user.id };
-      return post.readStored(sender, await post.send(sender, { ...body, clientId }));
+      return queue.readStored(sender, await queue.send(sender, { ...body, clientId }));
     },
     { transaction: false },
   );

@@ -13,7 +13,7 @@ import { prepareMessage } from './prepare';
 import type { PreparedMessage, Sender } from './prepare';
 import { storeMessages } from './store';
 import type { Stored } from './store';
-import { createWordFiler } from './word-filer';
+import { createWordIndexer } from './word-index';
 
 interface Waiting {
   message: PreparedMessage;
@@ -67,21 +67,21 @@ const commit = async (ctx: Context, batch: Waiting[]): Promise<void> => {
       constraint === 'once_per_client_id' ? await settleRepeats(ctx, batch).catch(() => batch) : batch;
     if (rest.length < batch.length) return commit(ctx, rest);
     // A message that breaks a constraint, as when its image was just deleted, must not take others with it.
-    const isOnesFault = batch.length > 1 && /^2[23]/.test(code);
-    if (isOnesFault) for (const waiting of batch) await commit(ctx, [waiting]);
+    const isOneMessagesFault = batch.length > 1 && /^2[23]/.test(code);
+    if (isOneMessagesFault) for (const waiting of batch) await commit(ctx, [waiting]);
     else for (const { settle } of batch) settle(error as Error);
   }
 };
 
 /** Takes messages from every socket and request of this process, and commits them in batches. */
-export class PostOffice {
+export class SendQueue {
   private readonly batches: Batcher<Waiting>;
   private readonly countSend: (userId: string) => void;
   /** For each author, when their latest message will have joined the queue. */
   private readonly queued = new Map<string, Promise<unknown>>();
 
   constructor(private readonly ctx: Context) {
-    const noteStored = createWordFiler(ctx);
+    const noteStored = createWordIndexer(ctx);
     this.batches = new Batcher(ctx, async (batch) => {
       await commit(ctx, batch);
       noteStored(batch.length);
@@ -122,15 +122,15 @@ export class PostOffice {
     return new Promise((resolve, reject) => {
       const settle: Waiting['settle'] = (outcome = new Error('The message was given no answer.')) =>
         outcome instanceof Error ? reject(outcome) : resolve(outcome);
-      const turn: Promise<unknown> = (this.queued.get(sender.authorId) ?? Promise.resolve())
+      const queuing: Promise<unknown> = (this.queued.get(sender.authorId) ?? Promise.resolve())
         .then(async () =>
           this.batches.add({ message: await prepareMessage(this.ctx, sender, given), settle }),
         )
         .catch(reject)
-        .then(() => this.queued.get(sender.authorId) === turn && this.queued.delete(sender.authorId));
-      this.queued.set(sender.authorId, turn);
+        .then(() => this.queued.get(sender.authorId) === queuing && this.queued.delete(sender.authorId));
+      this.queued.set(sender.authorId, queuing);
     });
   }
 }
 
-export const postOffice = perServer((ctx) => new PostOffice(ctx));
+export const sendQueue = perServer((ctx) => new SendQueue(ctx));

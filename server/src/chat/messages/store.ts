@@ -10,7 +10,7 @@ import { toJson } from '../../platform/database/tables';
 import type { Refusal } from '../../platform/refusal';
 import { announce, changedFor } from '../events';
 import { storingEntries } from '../log';
-import { CAN_SEND, cannotSend, conversationNotFound, holdConversations, holding } from '../membership';
+import { CAN_SEND, cannotSend, conversationNotFound, lockConversations, selectLocked } from '../membership';
 import type { PreparedMessage, Sender } from './prepare';
 
 /** `repeated` means that the message was stored before, under the same `clientId`. */
@@ -19,7 +19,7 @@ export interface Stored {
   repeated: boolean;
 }
 
-interface Verdict {
+interface StoreResult {
   /** Null for somebody who is not a member. */
   canSend: boolean | null;
   /** The sender has yet to accept, or some member has archived it. */
@@ -28,13 +28,13 @@ interface Verdict {
 }
 
 /**
- * Holds the conversations, and numbers, stores and announces what their members may send. It gives a verdict on each
+ * Holds the conversations, and numbers, stores and announces what their members may send. It gives a result on each
  * message, in order. It stores nothing and gives none if members have come or gone while it waited, since it sees them
  * as they were before, or if somebody must be woken and it is not told that the caller will.
  */
 const tryStoring = builtOnce(
-  (ctx, messages: string, conversationIds: string[], willWake: boolean) => sql<Verdict>`
-    with held as materialized ${holding(ctx, conversationIds)}, judged as (
+  (ctx, messages: string, conversationIds: string[], willWake: boolean) => sql<StoreResult>`
+    with held as materialized ${selectLocked(ctx, conversationIds)}, judged as (
       select turn, message, sender.*,
         position + count(*) filter (where can_send) over (partition by sender.id order by turn) as seq
       from jsonb_array_elements(${opaque(messages, 'jsonb')}) with ordinality as given (message, turn)
@@ -78,23 +78,23 @@ const wakeMembers = async (ctx: Context, entries: Sender[]): Promise<void> => {
 };
 
 /** Nearly always one statement does it all. Otherwise it is tried again in a transaction that holds first. */
-const storeDistinct = async (root: Context, messages: PreparedMessage[]): Promise<Verdict[]> => {
+const storeDistinct = async (root: Context, messages: PreparedMessage[]): Promise<StoreResult[]> => {
   const given = toJson(messages.map((message) => ({ id: randomUUID(), ...message })));
   const conversationIds = [...new Set(messages.map((message) => message.conversationId))];
   try {
-    const verdicts = await tryStoring(root, given, conversationIds, false);
-    if (verdicts.length > 0) return verdicts;
+    const results = await tryStoring(root, given, conversationIds, false);
+    if (results.length > 0) return results;
   } catch (error) {
     if (!isDeadlock(error)) throw error;
   }
   return inTransaction(root, async (ctx) => {
-    await holdConversations(ctx, conversationIds);
-    const verdicts = await tryStoring(ctx, given, conversationIds, true);
+    await lockConversations(ctx, conversationIds);
+    const results = await tryStoring(ctx, given, conversationIds, true);
     await wakeMembers(
       ctx,
-      messages.filter((_, at) => verdicts[at]?.canSend && verdicts[at].wakes),
+      messages.filter((_, at) => results[at]?.canSend && results[at].wakes),
     );
-    return verdicts;
+    return results;
   });
 };
 
@@ -116,10 +116,10 @@ export const storeMessages = async (
     return { at: distinct.push(message) - 1, repeated: false };
   });
 
-  const verdicts = await storeDistinct(ctx, distinct);
+  const results = await storeDistinct(ctx, distinct);
   return places.map(({ at, repeated }) => {
-    const verdict = verdicts[at];
-    if (verdict?.canSend) return { seq: verdict.seq, repeated };
-    return verdict?.canSend === false ? cannotSend() : conversationNotFound();
+    const result = results[at];
+    if (result?.canSend) return { seq: result.seq, repeated };
+    return result?.canSend === false ? cannotSend() : conversationNotFound();
   });
 };

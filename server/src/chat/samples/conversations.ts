@@ -11,7 +11,7 @@ import { minutesEarlier } from '../../platform/backdate';
 import type { Context } from '../../platform/context';
 import { addToDay, localDay } from '../../platform/local-time';
 import { storeUpload } from '../../platform/media/store';
-import { sampleId, Scene } from './scene';
+import { sampleId, SampleConversation } from './builder';
 
 const HOUR = 60;
 const DAY = 24 * HOUR;
@@ -49,7 +49,7 @@ const applyAsStudent = async (ctx: Context, title: string, coverNote: string): P
 };
 
 const seedFriends = async (ctx: Context): Promise<void> => {
-  const tomas = await Scene.open(ctx, 9 * DAY + 30, ['student', 'tomas']);
+  const tomas = await SampleConversation.open(ctx, 9 * DAY + 30, ['student', 'tomas']);
   await tomas.say(9 * DAY + 30, 'student', 'How long should a cover note be?');
   await tomas.say(
     9 * DAY + 12,
@@ -59,7 +59,12 @@ const seedFriends = async (ctx: Context): Promise<void> => {
   await tomas.say(9 * DAY, 'student', 'Thanks, that helped a lot');
   await tomas.readBy('student', 'tomas');
 
-  const year = await Scene.open(ctx, 4 * DAY, ['zofia', 'minjun', ...FRIENDS.slice(0, -1)], 'Class of 2027');
+  const year = await SampleConversation.open(
+    ctx,
+    4 * DAY,
+    ['zofia', 'minjun', ...FRIENDS.slice(0, -1)],
+    'Class of 2027',
+  );
   await year.say(4 * DAY - 5, 'zofia', 'The careers fair is in the main hall this year. Who is going?');
   await year.say(4 * DAY - 40, 'minjun', 'I am. Does anyone have the floor plan?');
   const content = Readable.from(await sharp(Buffer.from(FLOOR_PLAN)).png().toBuffer());
@@ -68,12 +73,12 @@ const seedFriends = async (ctx: Context): Promise<void> => {
   await year.readBy('student');
   await year.set('student', { muted: true });
 
-  const sade = await Scene.open(ctx, 70, ['student', 'sade']);
+  const sade = await SampleConversation.open(ctx, 70, ['student', 'sade']);
   await sade.say(70, 'student', 'Did you hear back about the scholarship?');
   await sade.say(55, 'sade', 'Shortlisted! They want one more reference by the end of the month.');
   await sade.readBy('student', 'sade');
 
-  const request = await Scene.open(ctx, 5 * HOUR, ['minjun', 'student']);
+  const request = await SampleConversation.open(ctx, 5 * HOUR, ['minjun', 'student']);
   await request.say(
     5 * HOUR,
     'minjun',
@@ -87,7 +92,7 @@ const seedApplicantThreads = async (ctx: Context): Promise<void> => {
     'MSc Data Science',
     'I would like to start in autumn.',
   );
-  const lakeside = await Scene.open(ctx, 2 * DAY, ['educator', 'student']);
+  const lakeside = await SampleConversation.open(ctx, 2 * DAY, ['educator', 'student']);
   await lakeside.say(
     2 * DAY,
     'educator',
@@ -106,7 +111,7 @@ const seedApplicantThreads = async (ctx: Context): Promise<void> => {
   );
   // That queued a mail, and a sample account has no mailbox.
   await ctx.db.deleteFrom('outgoingMail').execute();
-  const jonas = await Scene.open(ctx, 2 * HOUR, ['professional', 'student']);
+  const jonas = await SampleConversation.open(ctx, 2 * HOUR, ['professional', 'student']);
   await jonas.say(2 * HOUR, 'professional', 'Hi Amara, I enjoyed reading about your bike-share project.');
   await jonas.say(100, 'student', 'Thank you! I am happy to walk you through it.');
   await jonas.readBy('student', 'professional');
@@ -119,7 +124,7 @@ const seedApplicantThreads = async (ctx: Context): Promise<void> => {
 };
 
 const seedPracticeGroup = async (ctx: Context): Promise<void> => {
-  const group = await Scene.open(ctx, 2 * DAY, FRIENDS, 'Interview practice');
+  const group = await SampleConversation.open(ctx, 2 * DAY, FRIENDS, 'Interview practice');
   const listingId = await sampleListing(ctx, 'Data Analyst Intern');
   const tip = await group.say(DAY + 2 * HOUR, 'ravi', 'This one takes second-years', { listingId });
   await group.react(tip, '👍', 'mei', 'sade', 'zofia');

@@ -23,7 +23,7 @@ import { expect } from 'vitest';
 
 import { Refused } from '../../../testing/client';
 import type { Tester, TestServer } from '../../../testing/server';
-import { postOffice } from '../messages/send';
+import { sendQueue } from '../messages/send';
 import { signUpCircle, startChat } from './device';
 import { callUnchecked, Phone } from './phone';
 
@@ -152,10 +152,10 @@ export class World {
   }
 
   flood({ id: authorId }: Tester, conversationId: string, count: number) {
-    const post = postOffice(this.server.ctx);
+    const queue = sendQueue(this.server.ctx);
     return Promise.allSettled(
-      Array.from({ length: count }, (_, turn) =>
-        post.send({ conversationId, authorId }, { text: `Flood ${turn}` }),
+      Array.from({ length: count }, (_, index) =>
+        queue.send({ conversationId, authorId }, { text: `Flood ${index}` }),
       ),
     );
   }

@@ -6,7 +6,7 @@ export const DELIVERY_PAUSE_MS = 1500;
 const READ_PAUSE_MS = 250;
 
 /** Tells the server how far this device has received, and how far its user has read. */
-export class Marks {
+export class Receipts {
   /** By conversation. Each is sent again after a drop or a restart, until the server confirms it. */
   readonly unconfirmedReads = new Map<string, number>();
   private readonly sent = { read: new Map<string, number>(), delivered: new Map<string, number>() };
@@ -36,7 +36,7 @@ export class Marks {
 
   private report(type: 'read' | 'delivered', conversationId: string, seq: number): void {
     if (seq <= (this.sent[type].get(conversationId) ?? 0)) return;
-    if (this.parts.link.send({ type, conversationId, seq })) this.sent[type].set(conversationId, seq);
+    if (this.parts.socket.send({ type, conversationId, seq })) this.sent[type].set(conversationId, seq);
   }
 
   private sendReads(): void {

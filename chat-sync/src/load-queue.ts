@@ -3,7 +3,7 @@ import type { Store } from './store';
 import type { Failure } from './types';
 
 export interface Load<Answer> {
-  /** Called when its turn comes. With no answer there is nothing to apply. */
+  /** Called when it reaches the front of the queue. With no answer there is nothing to apply. */
   fetch: () => Promise<Answer> | undefined;
   apply: (answer: Answer) => void;
   fail: (failure: Failure) => void;
@@ -15,7 +15,7 @@ export const isGone = (failure: Failure): boolean => failure.code === 'NOT_FOUND
  * Runs loads one at a time. An answer can be older than frames that overtook it on the way,
  * so those are played again on top of it.
  */
-export class Lane {
+export class LoadQueue {
   private readonly waiting = new Map<string, Promise<void>>();
   private overtaking: ServerFrame[] | undefined;
   /** Settles when every load that has been asked for so far is done. */
@@ -26,7 +26,7 @@ export class Lane {
     private readonly applyFrame: (frame: ServerFrame) => void,
   ) {}
 
-  hear(frame: ServerFrame): void {
+  receive(frame: ServerFrame): void {
     this.overtaking?.push(frame);
     this.applyFrame(frame);
   }

@@ -1,16 +1,16 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { SESSION_ENDED } from '@student-career/contract/chat/frames';
-import { ANSWER_WAIT_MS, Link, QUIET_MS } from './link';
+import { ANSWER_WAIT_MS, ReconnectingSocket, QUIET_MS } from './socket';
 import type { SocketEvents } from './types';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-const startLink = (random = 1) => {
+const connect = (random = 1) => {
   const sockets: (SocketEvents & { sent: string[]; openedAt: number })[] = [];
   const events = { onChange: vi.fn(), onFrame: vi.fn(), onRefused: vi.fn() };
-  const link = new Link(
+  const socket = new ReconnectingSocket(
     {
       random: () => random,
       schedule: (task, wait) => {
@@ -25,15 +25,15 @@ const startLink = (random = 1) => {
     },
     events,
   );
-  link.open();
-  return { link, events, sockets, latest: () => sockets.at(-1)! };
+  socket.open();
+  return { socket, events, sockets, latest: () => sockets.at(-1)! };
 };
 
 test.each([
   [1, [500, 1000, 2000, 4000, 8000, 16_000, 30_000, 30_000]],
   [0, [250, 500, 1000, 2000, 4000, 8000, 15_000, 15_000]],
 ])('waits double up to a ceiling, and chance %d takes up to half off', (random, expected) => {
-  const { latest } = startLink(random);
+  const { latest } = connect(random);
   const waits = expected.map(() => {
     const failedAt = Date.now();
     latest().onClose();
@@ -44,7 +44,7 @@ test.each([
 });
 
 test('a quiet socket is pinged, kept if it answers, and replaced if it does not', () => {
-  const { sockets, events, latest } = startLink();
+  const { sockets, events, latest } = connect();
   latest().onOpen();
   vi.advanceTimersByTime(QUIET_MS);
   expect(latest().sent).toEqual(['{"type":"ping"}']);
@@ -59,16 +59,16 @@ test('a quiet socket is pinged, kept if it answers, and replaced if it does not'
 });
 
 test('one drop is not yet offline, waking skips the wait, and an ended session is looked into', () => {
-  const { link, sockets, events, latest } = startLink();
+  const { socket, sockets, events, latest } = connect();
   latest().onOpen();
   latest().onClose(SESSION_ENDED);
   expect(events.onRefused).toHaveBeenCalledOnce();
-  link.wake();
+  socket.wake();
   latest().onClose();
   expect(events.onChange.mock.calls.flat()).toEqual(['online', 'connecting', 'offline']);
 
-  link.close();
-  link.wake();
+  socket.close();
+  socket.wake();
   vi.runAllTimers();
   expect(sockets).toHaveLength(2);
 });

@@ -8,7 +8,7 @@ import { append, linesBy } from '../log';
 import type { NewEntry, NewLine } from '../log';
 
 /** A person in a group. */
-interface Seat {
+interface GroupMember {
   conversationId: string;
   id: string;
   name: string;
@@ -18,7 +18,7 @@ interface Seat {
 export const named = (people: Line['people']): Line['people'] => people.map(({ id, name }) => ({ id, name }));
 
 /** Those who accepted come first, and among them the longest-standing. */
-export const readSeats = (ctx: Context, groupIds: string[]): Promise<Seat[]> =>
+export const readGroupMembers = (ctx: Context, groupIds: string[]): Promise<GroupMember[]> =>
   ctx.db
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.userId')
@@ -30,39 +30,39 @@ export const readSeats = (ctx: Context, groupIds: string[]): Promise<Seat[]> =>
     .orderBy('users.id')
     .execute();
 
-export const setAdmins = async (ctx: Context, seats: Seat[], isAdmin: boolean): Promise<void> => {
-  if (seats.length === 0) return;
+export const setAdmins = async (ctx: Context, members: GroupMember[], isAdmin: boolean): Promise<void> => {
+  if (members.length === 0) return;
   await ctx.db
     .updateTable('members')
     .set({ isAdmin })
     .where(
       sql<boolean>`(conversation_id, user_id) in (select * from unnest(
-        ${seats.map((seat) => seat.conversationId)}::uuid[], ${seats.map((seat) => seat.id)}::uuid[]))`,
+        ${members.map((row) => row.conversationId)}::uuid[], ${members.map((row) => row.id)}::uuid[]))`,
     )
     .execute();
 };
 
 /**
- * Takes a member out of any number of groups, which the caller holds at `positions`.
- * When the last admin goes, the longest-standing member takes over. The last member takes the group along.
+ * Takes a member out of any number of groups, which the caller has locked at `positions`.
+ * When the last admin goes, the longest-standing member takes over. A group with nobody left is deleted.
  */
-export const unseat = async (
+export const removeFromGroups = async (
   ctx: Context,
   { actorId, memberId }: { actorId: string; memberId: string },
   positions: Map<string, number>,
 ): Promise<void> => {
   const groupIds = [...positions.keys()];
-  const seatsIn = new Map(groupIds.map((id): [string, Seat[]] => [id, []]));
-  for (const seat of await readSeats(ctx, groupIds)) seatsIn.get(seat.conversationId)?.push(seat);
+  const membersOf = new Map(groupIds.map((id): [string, GroupMember[]] => [id, []]));
+  for (const row of await readGroupMembers(ctx, groupIds)) membersOf.get(row.conversationId)?.push(row);
 
-  const [emptied, heirs, entries]: [string[], Seat[], NewEntry[]] = [[], [], []];
+  const [emptied, newAdmins, entries]: [string[], GroupMember[], NewEntry[]] = [[], [], []];
   for (const [conversationId, position] of positions) {
-    const seats = seatsIn.get(conversationId) ?? [];
-    const member = seats.find(({ id }) => id === memberId);
+    const members = membersOf.get(conversationId) ?? [];
+    const member = members.find(({ id }) => id === memberId);
     if (!member) throw notFound('member')();
-    const rest = seats.filter((seat) => seat !== member);
-    const [heir] = rest;
-    if (!heir) {
+    const rest = members.filter((row) => row !== member);
+    const [successor] = rest;
+    if (!successor) {
       emptied.push(conversationId);
       continue;
     }
@@ -70,8 +70,8 @@ export const unseat = async (
       memberId === actorId ? { event: 'left' } : { event: 'removed', people: named([member]) },
     ];
     if (!rest.some(({ isAdmin }) => isAdmin)) {
-      heirs.push(heir);
-      lines.push({ event: 'promoted', people: named([heir]) });
+      newAdmins.push(successor);
+      lines.push({ event: 'promoted', people: named([successor]) });
     }
     entries.push(...linesBy({ userId: actorId, conversationId, position }, lines));
   }
@@ -89,6 +89,6 @@ export const unseat = async (
     .deleteFrom('conversations')
     .where((eb) => eb('id', '=', eb.fn.any(eb.val(emptied))))
     .execute();
-  await setAdmins(ctx, heirs, true);
+  await setAdmins(ctx, newAdmins, true);
   await append(ctx, entries);
 };

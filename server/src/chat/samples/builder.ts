@@ -16,16 +16,24 @@ export const sampleId = async (ctx: Context, person: SamplePerson): Promise<stri
   (await sampleAccount(ctx, person)).id;
 
 /** One sample conversation, played through the real rules. Times are in minutes before now. */
-export class Scene {
+export class SampleConversation {
   private constructor(
     private readonly ctx: Context,
     private readonly id: string,
   ) {}
 
   /** The first of `people` starts it. */
-  static async open(ctx: Context, ago: number, people: SamplePerson[], name?: string): Promise<Scene> {
+  static async open(
+    ctx: Context,
+    ago: number,
+    people: SamplePerson[],
+    name?: string,
+  ): Promise<SampleConversation> {
     const [founderId = '', ...memberIds] = await Promise.all(people.map((person) => sampleId(ctx, person)));
-    return new Scene(ctx, await startConversation(minutesEarlier(ctx, ago), founderId, { memberIds, name }));
+    return new SampleConversation(
+      ctx,
+      await startConversation(minutesEarlier(ctx, ago), founderId, { memberIds, name }),
+    );
   }
 
   /** Returns the message's id. */

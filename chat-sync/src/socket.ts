@@ -11,7 +11,7 @@ export const ANSWER_WAIT_MS = 8000;
 /** A socket that dies sooner counts as a failed try, so that a server in trouble is not hammered. */
 const STEADY_MS = 10_000;
 
-export interface LinkEvents {
+export interface ConnectionEvents {
   onChange: (connection: ChatState['connection']) => void;
   onFrame: (frame: ServerFrame) => void;
   /** A browser does not say why a socket was refused. A request would show whether the session has ended. */
@@ -19,7 +19,7 @@ export interface LinkEvents {
 }
 
 /** Keeps one socket open: it reconnects with backoff and jitter, and gives up on one that has gone silent. */
-export class Link {
+export class ReconnectingSocket {
   private socket: Socket | undefined;
   private state: 'idle' | 'opening' | 'open' | 'waiting' = 'idle';
   private failures = 0;
@@ -29,7 +29,7 @@ export class Link {
 
   constructor(
     private readonly platform: Pick<ChatPlatform, 'openSocket' | 'schedule' | 'random'>,
-    private readonly events: LinkEvents,
+    private readonly events: ConnectionEvents,
   ) {
     this.timers = {
       retry: new Timer(platform, () => this.open()),
