@@ -1,9 +1,14 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
-import { buyExtraSlot, createApplication, listApplications } from '../contract/src/applying/applications';
+import {
+  buyExtraSlot,
+  createApplication,
+  listApplications,
+  withdrawApplication,
+} from '../contract/src/applying/applications';
 import { createAttempt, getActivity } from '../contract/src/applying/learning';
 import { searchListings } from '../contract/src/discovery/search';
 import { getMe } from '../contract/src/people/accounts';
@@ -37,11 +42,36 @@ const earn = async ({ api }: Account, slug: string, right = 5) =>
   api(createAttempt, { params: { slug }, body: { answers: await answersTo(slug, right) } });
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+/** Twice on one spot, whatever is there by then. */
+const doubleTap = async (control: Locator, apartMs = 0) => {
+  await control.click({ trial: true });
+  const { x, y, width, height } = (await control.boundingBox())!;
+  const cdp = await control.page().context().newCDPSession(control.page());
+  const start = Date.now();
+  // The taps carry their own times, so that a busy machine cannot stretch the gap.
+  for (const after of [0, apartMs]) {
+    await control.page().waitForTimeout(after);
+    for (const type of ['mousePressed', 'mouseReleased'] as const) {
+      const spot = { x: x + width / 2, y: y + height / 2, timestamp: (start + after) / 1000 };
+      await cdp.send('Input.dispatchMouseEvent', { type, button: 'left', clickCount: 1, ...spot });
+    }
+  }
+};
+
+/** The next such request reaches the server, and its answer is lost. */
+const loseAnswer = (page: Page, path: string) =>
+  page.route(
+    (url) => url.pathname === path,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
-test('acceptance check 1: the 11th application of a day meets the limit, and an extra slot lifts it', async ({
-  signUp,
-}) => {
+test('the 11th application of a day meets the limit, and an extra slot lifts it', async ({ signUp }) => {
   const student = await signUp();
   const { page, open, api } = student;
   for (const topic of ['cv', 'cover-notes', 'interviews', 'offers', 'scams', 'funding'])
@@ -57,15 +87,14 @@ test('acceptance check 1: the 11th application of a day meets the limit, and an 
   await expect(button(page, /^Submit/)).toBeDisabled();
   expect((await api(listApplications)).items).toHaveLength(10);
 
-  await button(page, 'Redeem an extra slot').click();
+  await doubleTap(button(page, 'Redeem an extra slot'));
+  await button(page, 'Spend 20 coins').click();
   await button(page, /^Submit/).click();
   await expect(page.getByRole('heading', { name: 'My applications' })).toBeVisible();
   expect((await api(getMe)).coins).toBe(76);
 });
 
-test('acceptance check 2: with 3 coins Submit is disabled and the sheet says "2 coins short"', async ({
-  signUp,
-}) => {
+test('with 3 coins Submit is disabled and the sheet says "2 coins short"', async ({ signUp }) => {
   const student = await signUp();
   const { page, open, api } = student;
   await earn(student, 'cv-quiz', 2);
@@ -84,7 +113,7 @@ test('acceptance check 2: with 3 coins Submit is disabled and the sheet says "2 
   await expect(page.getByLabel('Cover note')).toHaveValue('Kept while I learn');
 });
 
-test('acceptance check 3: withdrawing a boosted application refunds 15 coins', async ({ signUp }) => {
+test('withdrawing a boosted application refunds 15 coins', async ({ signUp }) => {
   const { page, open } = await signUp();
   await open(`/opportunities/${jobs[0].id}`);
   await button(page, /^Apply/).click();
@@ -110,9 +139,55 @@ test('acceptance check 3: withdrawing a boosted application refunds 15 coins', a
   await expect(shown(page, /^Refund/).locator('../..')).toContainText('+15');
 });
 
-test('acceptance check 4: 4 of 5 right in a 20-coin quiz earns 16, and a retake earns 0', async ({
+test('a double tap on Apply sends nothing, the draft is kept whole, and a lost answer is not replayed', async ({
   signUp,
 }) => {
+  const { page, open, api } = await signUp();
+  await open(`/opportunities/${jobs[1].id}`);
+  await doubleTap(button(page, /^Apply/), 600);
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Attach a file').click();
+  await (await chooser).setFiles(A_CV);
+  await expect(button(page, 'Remove file')).toBeVisible();
+  await page.getByRole('switch', { name: 'Boost' }).click();
+  expect((await api(listApplications)).items).toEqual([]);
+
+  await page.reload();
+  await button(page, /^Apply/).click();
+  await expect(shown(page, A_CV.name)).toBeVisible();
+  await loseAnswer(page, '/applications');
+  await button(page, 'Submit · 15 coins').click();
+  await expect(shown(page, "You're offline").first()).toBeVisible();
+  const [first] = (await api(listApplications)).items;
+  await api(withdrawApplication, { params: { id: first.id } });
+
+  await page.reload();
+  await button(page, /^Apply/).click();
+  await button(page, 'Submit · 15 coins').click();
+  await expect(shown(page, 'Application sent')).toBeVisible();
+  expect((await api(listApplications)).items).toMatchObject([
+    { status: 'submitted', boosted: true, cvUrl: first.cvUrl },
+    { status: 'withdrawn' },
+  ]);
+});
+
+test('after a lost answer, a second extra slot is a second purchase', async ({ signUp }) => {
+  const student = await signUp();
+  const { page, open, api } = student;
+  for (const topic of ['cv', 'offers']) await earn(student, `${topic}-quiz`);
+  await open('/wallet');
+  await loseAnswer(page, '/applications/extra-slot');
+  for (const left of [10, 11]) {
+    await expect(shown(page, `${left} of ${left} applications left`)).toBeVisible();
+    await button(page, 'Redeem an extra slot').click();
+    await expect(shown(page, `You still have ${left} applications left today`)).toBeVisible();
+    await button(page, 'Spend 20 coins').click();
+  }
+  await expect(shown(page, '12 of 12 applications left')).toBeVisible();
+  expect((await api(getMe)).coins).toBe(15);
+});
+
+test('4 of 5 right in a 20-coin quiz earns 16, and a retake earns 0', async ({ signUp }) => {
   const { page, open, api } = await signUp();
   const { questions } = await api(getActivity, { params: { slug: 'cv-quiz' } });
   const answers = await answersTo('cv-quiz', 4);
@@ -120,7 +195,8 @@ test('acceptance check 4: 4 of 5 right in a 20-coin quiz earns 16, and a retake 
     await button(page, 'Start the questions').click();
     for (const [index, { options }] of questions.entries()) {
       await page.getByRole('radio', { name: options[answers[index]], exact: true }).click();
-      await button(page, /^(Next|Finish)$/).click();
+      if (index < questions.length - 1) await button(page, /^Next$/).click();
+      else await doubleTap(button(page, /^Finish$/), 400);
     }
     await expect(shown(page, '4 of 5 right')).toBeVisible();
   };
@@ -140,9 +216,7 @@ test('acceptance check 4: 4 of 5 right in a 20-coin quiz earns 16, and a retake 
   await expect(button(page, /Coins.*31.*60 XP to go/)).toBeVisible();
 });
 
-test('acceptance check 5: an advanced activity shows a lock and an upgrade prompt, and no player', async ({
-  signUp,
-}) => {
+test('an advanced activity shows a lock and an upgrade prompt, and no player', async ({ signUp }) => {
   const { page, open } = await signUp();
   await open('/learn');
   await button(page, /Negotiating your first offer.*Premium/).click();
@@ -157,7 +231,7 @@ test('acceptance check 5: an advanced activity shows a lock and an upgrade promp
   await expect(button(page, 'Start the questions')).toBeVisible();
 });
 
-test('acceptance check 6: test checkout gives Premium, the badge and 50 coins once', async ({ signUp }) => {
+test('test checkout gives Premium, the badge and 50 coins once', async ({ signUp }) => {
   const { page, open } = await signUp();
   await open('/more');
   await button(page, /^Plan$/).click();

@@ -5,6 +5,7 @@ import {
   getApplicant,
   listApplicants,
   listProspects,
+  listUndecided,
 } from '@student-career/contract/console/applicants';
 import type { Applicant, ApplicantFilter, ProspectFilter } from '@student-career/contract/console/applicants';
 import { MAX_PAGE_SIZE } from '@student-career/contract/platform/paging';
@@ -28,14 +29,21 @@ export const useApplicant = (id: string): ReadState<Applicant> => useRead(getApp
 export const useProspects = (query: ProspectFilter): ListOf<typeof listProspects> =>
   useList(listProspects, { query }, { keepPrevious: true });
 
-export const setStatuses = async (ids: string[], status: Answer): Promise<void> => {
+export const findUndecided = async (query: ApplicantFilter): Promise<string[]> =>
+  (await request(listUndecided, { query })).ids;
+
+/** Returns how many were left as they are, because their applicants had withdrawn. */
+export const setStatuses = async (ids: string[], status: Answer): Promise<number> => {
+  let withdrawn = 0;
   try {
     for (let from = 0; from < ids.length; from += MAX_PAGE_SIZE) {
-      await request(answerApplications, { body: { ids: ids.slice(from, from + MAX_PAGE_SIZE), status } });
+      const body = { ids: ids.slice(from, from + MAX_PAGE_SIZE), status };
+      withdrawn += (await request(answerApplications, { body })).withdrawn.length;
     }
   } finally {
     invalidateAll();
   }
+  return withdrawn;
 };
 
 export const downloadApplicants = async (query: ApplicantFilter): Promise<void> => {

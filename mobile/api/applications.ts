@@ -1,3 +1,5 @@
+import { AlreadySentError, requestOnce } from '@/api/intents';
+import { today } from '@/utils/wording/dates';
 import {
   boostApplication,
   buyExtraSlot,
@@ -7,10 +9,10 @@ import {
   listApplications,
   withdrawApplication,
 } from '@student-career/contract/applying/applications';
-import type { Allowance, Application, ApplicationForm } from '@student-career/contract/applying/applications';
+import type { Allowance, Application } from '@student-career/contract/applying/applications';
 import { getListing } from '@student-career/contract/catalogue/listings';
 import { listReminders, listSaved } from '@student-career/contract/discovery/saved';
-import type { ResponseOf } from '@student-career/contract/platform/endpoint';
+import type { BodyOf, ResponseOf } from '@student-career/contract/platform/endpoint';
 
 import { invalidate } from '@/api/invalidate';
 import { markListing } from '@/api/listings';
@@ -44,9 +46,26 @@ const showApplied = (listingId: string, applied: boolean): void => {
   invalidate(getListing, listSaved, listReminders);
 };
 
-export const submitApplication = async (opportunityId: string, form: ApplicationForm): Promise<void> => {
-  await request(createApplication, { body: { ...form, opportunityId } }).finally(refreshApplications);
-  showApplied(opportunityId, true);
+const isWithdrawnNow = async ({ id }: Application): Promise<boolean> =>
+  (await request(getApplication, { params: { id } })).status === 'withdrawn';
+
+export const submitApplication = async (body: BodyOf<typeof createApplication>): Promise<void> => {
+  const send = (): Promise<Application> =>
+    requestOnce(`apply:${body.opportunityId}`, createApplication, { body }, { wasUndone: isWithdrawnNow });
+  try {
+    // Whether an earlier version still stands is for the server to say: it takes one live application.
+    await send().catch((error: unknown) => {
+      if (error instanceof AlreadySentError) return send();
+      throw error;
+    });
+    showApplied(body.opportunityId, true);
+  } catch (error) {
+    // It may have gone through all the same, or have been sent from another device.
+    invalidate(getListing);
+    throw error;
+  } finally {
+    refreshApplications();
+  }
 };
 
 export const withdraw = async (id: string): Promise<void> => {
@@ -57,4 +76,8 @@ export const withdraw = async (id: string): Promise<void> => {
 export const redeemBoost = (id: string): Promise<Application> =>
   request(boostApplication, { params: { id } }).finally(refreshApplications);
 
-export const redeemExtraSlot = (): Promise<Allowance> => request(buyExtraSlot).finally(refreshCoins);
+/** Raising today's limit from one number is one purchase, however often it is tried. */
+export const redeemExtraSlot = ({ limit, left }: Allowance): Promise<Allowance> =>
+  requestOnce(`extra-slot:${today()}:${limit}`, buyExtraSlot, {
+    query: { limit: limit ?? undefined, left: left ?? undefined },
+  }).finally(refreshCoins);

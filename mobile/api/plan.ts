@@ -34,9 +34,11 @@ export const buyPremium = async (billing: Billing): Promise<User | null> => {
 export const restorePremium = async (billing: Billing): Promise<User | null> =>
   redeemReceipt(await billing.restore());
 
-/** Opens the store's own page for a subscription that is still active, and otherwise does nothing. */
-export const manageSubscription = async (): Promise<void> => {
+/** Opens the store's own page for a subscription that is still active. False if the user chose to keep it. */
+export const manageSubscription = async (): Promise<boolean> => {
   const plan = await request(getPlan);
-  if (plan.subscription?.status === 'active') await billingFor(plan)?.manage();
+  if (plan.subscription?.status !== 'active') return true;
+  const cancelled = await billingFor(plan)?.manage();
   invalidate(getPlan);
+  return cancelled !== false;
 };

@@ -2,6 +2,7 @@ import { object } from 'yup';
 import type { InferType } from 'yup';
 
 import { listingSummarySchema } from '../catalogue/listings';
+import type { ListingSummary } from '../catalogue/listings';
 import { endpoint } from '../platform/endpoint';
 import { choice, flag, id, instant, integer, listOf, text, typed } from '../platform/fields';
 import { mediaSchema } from '../platform/media';
@@ -16,6 +17,14 @@ export const APPLICATION_STATUSES = ['submitted', ...ANSWERS, 'withdrawn'] as co
 export type Answer = (typeof ANSWERS)[number];
 export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 
+/** The private details that can go with an application. */
+export const SHAREABLE = ['email', 'gpa', 'need'] as const;
+export type Shareable = (typeof SHAREABLE)[number];
+
+/** What applying to this listing shares, as it stands now. */
+export const sharedBy = ({ kind, basis }: Pick<ListingSummary, 'kind' | 'basis'>): Shareable[] =>
+  SHAREABLE.filter((detail) => detail !== 'need' || (kind === 'scholarship' && basis === 'need'));
+
 export const applicationSchema = object({
   id,
   userId: id,
@@ -27,6 +36,10 @@ export const applicationSchema = object({
   boosted: flag,
   status: choice(APPLICATION_STATUSES),
   refunded: flag,
+  /** Set while the deadline has passed and the listing has yet to close: the latest that the coins come back. */
+  refundDueAt: instant.nullable(),
+  /** What the applicant agreed to share. A later change to the listing adds nothing to it. */
+  shared: listOf(choice(SHAREABLE)),
   /** Every status so far, oldest first. */
   timeline: listOf(object({ status: choice(APPLICATION_STATUSES), at: instant })),
   createdAt: instant,
@@ -50,7 +63,11 @@ export const createApplication = endpoint({
   method: 'POST',
   path: '/applications',
   summary: 'Apply to a listing, paying in coins',
-  body: applicationFormSchema.shape({ opportunityId: id }),
+  body: applicationFormSchema.shape({
+    opportunityId: id,
+    /** False if the applicant was not told that their financial need would be shared. */
+    sharesNeed: flag.optional(),
+  }),
   response: applicationSchema,
 });
 
@@ -94,6 +111,8 @@ export const buyExtraSlot = endpoint({
   method: 'POST',
   path: '/applications/extra-slot',
   summary: 'Redeem coins for one more application today, on the free plan',
+  /** The count that the buyer saw. If it has risen since, as it does at midnight, nothing is sold. */
+  query: object({ limit: integer.optional(), left: integer.optional() }),
   response: allowanceSchema,
 });
 
@@ -102,4 +121,6 @@ export const answerApplications = endpoint({
   path: '/applications/answer',
   summary: "Set the status of applications to your organisation's listings",
   body: object({ ids: listOf(id).min(1).max(100), status: choice(ANSWERS) }),
+  /** The applications that were left as they are, because their applicants had withdrawn. */
+  response: object({ withdrawn: listOf(id) }),
 });

@@ -44,7 +44,7 @@ export const applicantSchema = object({
   cvUrl: text.nullable(),
   email: text.nullable(),
   gpa: amount.nullable(),
-  /** Null except on a need-based scholarship. */
+  /** Null unless the scholarship is need-based, and was when they applied. */
   needFlag: flag.nullable(),
 });
 
@@ -73,6 +73,14 @@ export const listApplicants = endpoint({
   summary: 'Applications to your listings: boosted ones first, then the newest',
   query: pageQuery.concat(applicantFilter),
   response: pageOf(applicantSchema),
+});
+
+export const listUndecided = endpoint({
+  method: 'GET',
+  path: '/console/applicants/undecided',
+  summary: 'The ids of all in that list who are neither accepted, rejected nor withdrawn',
+  query: applicantFilter,
+  response: object({ ids: listOf(id) }),
 });
 
 export const getApplicant = endpoint({

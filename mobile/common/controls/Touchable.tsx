@@ -1,3 +1,4 @@
+import { useGuardedPress } from '@/utils/input/useGuardedPress';
 import { useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Animated, Platform, Pressable } from 'react-native';
@@ -31,10 +32,17 @@ const StyledPressable = (props: PressableProps & { ref?: Ref<View> }): ReactElem
 );
 const SpringPressable = Animated.createAnimatedComponent(StyledPressable);
 
-/** Whatever can be tapped. It is a button unless `role` says otherwise. */
-const Touchable = ({ feedback = 'dim', className = '', style, ...rest }: TouchableProps): ReactElement => {
+/** Whatever can be tapped. It is a button unless `role` says otherwise, and it ignores stray taps. */
+const Touchable = ({
+  feedback = 'dim',
+  className = '',
+  style,
+  onPress,
+  ...rest
+}: TouchableProps): ReactElement => {
   const [scale] = useState(() => new Animated.Value(1));
   const still = useReducedMotion();
+  const press = useGuardedPress(onPress, rest['aria-label']);
   const springTo = (toValue: number): void => {
     if (!still) Animated.spring(scale, { ...SPRING, toValue }).start();
   };
@@ -42,6 +50,7 @@ const Touchable = ({ feedback = 'dim', className = '', style, ...rest }: Touchab
   return (
     <SpringPressable
       role="button"
+      onPress={press}
       onPressIn={() => springTo(PRESSED[feedback].scale)}
       onPressOut={() => springTo(1)}
       className={`${PRESSED[feedback].className} ${className}`}

@@ -1,8 +1,11 @@
+import { guardClicks } from '@/utils/input/guardClicks';
 import type { CSSProperties, KeyboardEvent, ReactElement } from 'react';
 
 import { useLongClick } from '@/utils/input/useLongClick';
 
 import type { TouchableProps } from './Touchable';
+
+guardClicks();
 
 const PRESSED = {
   dim: 'active:opacity-75 motion-safe:active:scale-95',

@@ -1,3 +1,4 @@
+import { useGuardedPress } from '@/utils/input/useGuardedPress';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
@@ -11,7 +12,7 @@ const Backdrop = ({ onPress }: BackdropProps): ReactElement => (
     accessible={false}
     // With any index, -1 included, a dialog would give it the focus.
     tabIndex={null as never}
-    onPress={() => onPress()}
+    onPress={useGuardedPress(onPress)}
     className="absolute inset-0 bg-black/50"
   />
 );

@@ -1,3 +1,4 @@
+import { longDate } from '@/utils/wording/dates';
 import type { Application } from '@student-career/contract/applying/applications';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,12 +11,19 @@ interface ApplicationTagsProps {
 }
 
 const ApplicationTags = ({ application }: ApplicationTagsProps): ReactElement => {
-  const { status, boosted, refunded, coinCost, listing } = application;
+  const { status, boosted, refunded, refundDueAt, coinCost, listing } = application;
   return (
     <View className="mt-1 flex-row flex-wrap gap-1.5">
       <Tag {...STATUS_TAGS[status]} />
       {boosted && <Tag label="Boosted" icon="flash" />}
-      {status === 'submitted' && listing.status === 'closed' && <Tag label="Listing closed" />}
+      {refundDueAt ? (
+        <>
+          <Tag label="Deadline passed" />
+          <Tag label={`Refund by ${longDate(refundDueAt)} unless reviewed`} />
+        </>
+      ) : (
+        status === 'submitted' && refunded && listing.status === 'closed' && <Tag label="Listing closed" />
+      )}
       {refunded && <Tag label={`${coinCost} coins refunded`} tone="good" />}
     </View>
   );

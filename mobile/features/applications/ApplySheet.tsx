@@ -1,9 +1,7 @@
-import { MAX_COVER_NOTE_LENGTH } from '@student-career/contract/applying/applications';
+import { MAX_COVER_NOTE_LENGTH, sharedBy } from '@student-career/contract/applying/applications';
 import { applicationCost, BOOST_COST, coinsShortMessage } from '@student-career/contract/applying/economy';
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
-import type { Media } from '@student-career/contract/platform/media';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -33,14 +31,17 @@ interface ApplySheetProps {
 const ApplySheet = ({ listing, onClose }: ApplySheetProps): ReactElement => {
   const me = useMe();
   const { coins = me.coins, allowance, lastCv } = useApplyContext().data ?? {};
-  const [newCv, setNewCv] = useState<Media>();
-  const { form, discardDraft } = useApplyForm(listing.id, lastCv?.url);
+  const { form, cvName, onCvUploaded, discardDraft } = useApplyForm(listing.id, lastCv);
   const { control } = form;
 
   const cost = applicationCost(!!useWatch({ control, name: 'boosted' }));
   const atLimit = allowance?.left === 0;
   const { submit, busy, failure } = useSubmit(form, async (values) => {
-    await submitApplication(listing.id, values);
+    await submitApplication({
+      ...values,
+      opportunityId: listing.id,
+      sharesNeed: sharedBy(listing).includes('need'),
+    });
     discardDraft();
     successFeedback();
     onClose();
@@ -50,7 +51,11 @@ const ApplySheet = ({ listing, onClose }: ApplySheetProps): ReactElement => {
 
   const footer = (
     <>
-      {atLimit ? <DailyLimitNotice coins={coins} /> : <FormError message={failure} />}
+      {atLimit ? (
+        <DailyLimitNotice allowance={allowance} cost={cost} coins={coins} />
+      ) : (
+        <FormError message={failure} />
+      )}
       {coins < cost && !atLimit && (
         <Notice tone="warn" action={{ label: 'Earn coins in Learn', onPress: () => router.push('/learn') }}>
           {coinsShortMessage(cost - coins)}
@@ -84,13 +89,7 @@ const ApplySheet = ({ listing, onClose }: ApplySheetProps): ReactElement => {
         placeholder="Why this one, and why you?"
         limit={MAX_COVER_NOTE_LENGTH}
       />
-      <FileField
-        control={control}
-        name="cvUrl"
-        label="CV"
-        fileName={(newCv ?? lastCv)?.name}
-        onUploaded={setNewCv}
-      />
+      <FileField control={control} name="cvUrl" label="CV" fileName={cvName} onUploaded={onCvUploaded} />
       <SwitchField
         control={control}
         name="boosted"

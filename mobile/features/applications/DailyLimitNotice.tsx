@@ -1,3 +1,4 @@
+import type { Allowance } from '@student-career/contract/applying/applications';
 import { coinsShortMessage, EXTRA_SLOT_COST } from '@student-career/contract/applying/economy';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -8,19 +9,28 @@ import Button from '@/common/controls/Button';
 import ExtraSlotButton from '@/features/applications/ExtraSlotButton';
 
 interface DailyLimitNoticeProps {
+  allowance: Allowance;
   coins: number;
+  /** Of the application itself, on top of the slot. */
+  cost: number;
 }
 
-const DailyLimitNotice = ({ coins }: DailyLimitNoticeProps): ReactElement => (
+const DailyLimitNotice = ({ allowance, coins, cost }: DailyLimitNoticeProps): ReactElement => (
   <View className="gap-2">
     <Notice tone="warn">
-      Daily limit reached. Your note is kept for tomorrow.
-      {coins < EXTRA_SLOT_COST && ` You are ${coinsShortMessage(EXTRA_SLOT_COST - coins)} of an extra slot.`}
+      Daily limit reached. Your draft is kept for tomorrow.
+      {coins < EXTRA_SLOT_COST + cost &&
+        ` You are ${coinsShortMessage(EXTRA_SLOT_COST + cost - coins)} of an extra slot and this application.`}
     </Notice>
     <View className="flex-row flex-wrap gap-2">
       <Button small variant="tinted" label="Upgrade" className="grow" onPress={() => router.push('/plan')} />
       <View className="grow">
-        <ExtraSlotButton coins={coins} label={`Extra slot · ${EXTRA_SLOT_COST} coins`} />
+        <ExtraSlotButton
+          allowance={allowance}
+          reserve={cost}
+          coins={coins}
+          label={`Extra slot · ${EXTRA_SLOT_COST} coins`}
+        />
       </View>
     </View>
   </View>

@@ -1,6 +1,7 @@
 import {
   boostApplication,
   createApplication,
+  getApplication,
   getApplyContext,
   listApplications,
 } from '@student-career/contract/applying/applications';
@@ -9,7 +10,7 @@ import { getPlan } from '@student-career/contract/applying/plan';
 import { getWallet } from '@student-career/contract/applying/wallet';
 import { BLANK_LISTING, getListing } from '@student-career/contract/catalogue/listings';
 import { getHome } from '@student-career/contract/discovery/home';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { invalidate } from '@/api/invalidate';
 import { useDrafts } from '@/stores/drafts';
@@ -50,6 +51,7 @@ test('the Apply sheet keeps the note, offers the last CV, and retries an unsent 
   await press('Submit · 5 coins');
   expect(await screen.findAllByText("You're offline")).not.toEqual([]);
   const sent = answer(createApplication, { id: 'sent' });
+  answer(getApplication, { status: 'submitted' });
   await press('Submit · 5 coins');
   await screen.findByText('My applications');
 
@@ -59,9 +61,29 @@ test('the Apply sheet keeps the note, offers the last CV, and retries an unsent 
     coverNote: 'I am the first in my family',
     cvUrl: '/media/cv',
     boosted: false,
+    sharesNeed: true,
   });
   expect(headers['Idempotency-Key']).toBe(lost.mock.lastCall[0].headers['Idempotency-Key']);
   expect(useDrafts.getState().byKey).toEqual({});
+});
+
+test('a tap on what has just appeared under the finger is ignored, and a later one is not', async () => {
+  answer(getListing, bursary);
+  answer(getApplyContext, { coins: 12, allowance, lastCv: null });
+  const sent = answer(createApplication, unreachable);
+  await renderApp('/opportunities/bursary');
+  const tap = async (name: RegExp, timestamp: number) => {
+    const control = await screen.findByRole('button', { name });
+    await act(
+      async () => void fireEvent.press(control, { nativeEvent: { pageX: 200, pageY: 800, timestamp } }),
+    );
+  };
+
+  await tap(/^Apply/, 1000);
+  await tap(/^Submit/, 1700);
+  expect(sent).not.toHaveBeenCalled();
+  await tap(/^Submit/, 2000);
+  expect(sent).toHaveBeenCalledTimes(1);
 });
 
 test('the player keeps its answers when handing in fails, then explains the wrong one', async () => {

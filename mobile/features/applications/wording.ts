@@ -1,3 +1,4 @@
+import { sharedBy } from '@student-career/contract/applying/applications';
 import type { Allowance, ApplicationStatus } from '@student-career/contract/applying/applications';
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 
@@ -15,8 +16,9 @@ export const STATUS_TAGS: Record<ApplicationStatus, { label: string; tone: Tone 
 export const applicationsLeft = ({ left, limit }: Allowance): string =>
   limit === null ? 'No limit' : `${left} of ${limit}`;
 
-export const whatIsShared = ({ orgName, kind, basis }: ListingSummary): string => {
-  const isNeedBased = kind === 'scholarship' && basis === 'need';
-  const details = isNeedBased ? 'email, GPA and whether you have financial need' : 'email and GPA';
-  return `${orgName} will see your profile, note and CV, with your ${details}.`;
+export const whatIsShared = (listing: ListingSummary): string => {
+  const details = sharedBy(listing).includes('need')
+    ? 'email, GPA and whether you have financial need'
+    : 'email and GPA';
+  return `${listing.orgName} will see your profile, note and CV, with your ${details}.`;
 };

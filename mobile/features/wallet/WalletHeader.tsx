@@ -63,7 +63,7 @@ const WalletHeader = ({ coins, onBoost }: WalletHeaderProps): ReactElement => {
             allowance && `${applicationsLeft(allowance)} applications left`,
             shortOf(EXTRA_SLOT_COST),
           )}
-          action={<ExtraSlotButton coins={coins} label={`${EXTRA_SLOT_COST} coins`} />}
+          action={<ExtraSlotButton allowance={allowance} coins={coins} label={`${EXTRA_SLOT_COST} coins`} />}
         />
       )}
 

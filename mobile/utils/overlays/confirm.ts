@@ -1,3 +1,4 @@
+import { followsTapClosely } from '@/utils/input/strayTaps';
 import { Alert, Platform } from 'react-native';
 
 import { useDialogs } from '@/stores/dialogs';
@@ -20,12 +21,14 @@ export const confirm = (question: Question): Promise<boolean> =>
       useDialogs.setState({ question: { ...question, cancelLabel, answer } });
       return;
     }
+    // Nobody reads a question that fast, so it is asked again.
+    const agree = (): void => answer(followsTapClosely() ? confirm(question) : true);
     Alert.alert(
       title,
       message,
       [
         { text: cancelLabel, style: 'cancel', onPress: () => answer(false) },
-        { text: confirmLabel, style: destructive ? 'destructive' : 'default', onPress: () => answer(true) },
+        { text: confirmLabel, style: destructive ? 'destructive' : 'default', onPress: agree },
       ],
       { cancelable: true, onDismiss: () => answer(false) },
     );

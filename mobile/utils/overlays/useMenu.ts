@@ -1,3 +1,4 @@
+import { followsTapClosely } from '@/utils/input/strayTaps';
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useCallback } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,8 +22,8 @@ export const useMenu = (): ShowMenu => {
   const scheme = useScheme();
   const { bottom } = useSafeAreaInsets();
 
-  return useCallback(
-    (candidates, title) => {
+  return useCallback<ShowMenu>(
+    function showMenu(candidates, title) {
       const items = candidates.filter((item) => !!item);
       const palette = PALETTES[scheme];
       showActionSheetWithOptions(
@@ -48,7 +49,11 @@ export const useMenu = (): ShowMenu => {
             paddingHorizontal: 4,
           },
         },
-        (index) => void items[index ?? items.length]?.onPress(),
+        (index) => {
+          const item = items[index ?? items.length];
+          if (item?.destructive && followsTapClosely()) showMenu(candidates, title);
+          else item?.onPress();
+        },
       );
     },
     [showActionSheetWithOptions, scheme, bottom],

@@ -7,13 +7,19 @@ import Button from '@/common/controls/Button';
 import { useAction } from '@/utils/input/useAction';
 import { confirm } from '@/utils/overlays/confirm';
 import { showToast } from '@/utils/overlays/toast';
-import { plural } from '@/utils/wording/words';
+import { dotted, plural } from '@/utils/wording/words';
 
 const CHOICES = [
   { status: 'rejected', label: 'Reject', variant: 'danger' },
   { status: 'reviewed', label: 'Mark reviewed', variant: 'tinted' },
   { status: 'accepted', label: 'Accept', variant: 'primary' },
 ] as const;
+
+const outcomeOf = (status: Answer, asked: number, withdrawn: number): string => {
+  const skipped = `${plural(withdrawn, 'applicant')} had withdrawn`;
+  if (withdrawn === asked) return `Nothing changed: ${skipped}`;
+  return dotted(`${plural(asked - withdrawn, 'application')} ${status}`, withdrawn > 0 && skipped);
+};
 
 interface AnswerButtonsProps {
   ids: string[];
@@ -31,8 +37,7 @@ const AnswerButtons = ({ ids, current, onAnswered }: AnswerButtonsProps): ReactE
       destructive: status === 'rejected',
     };
     if (status !== 'reviewed' && !(await confirm(question))) return;
-    await setStatuses(ids, status);
-    showToast(`${applications} ${status}`);
+    showToast(outcomeOf(status, ids.length, await setStatuses(ids, status)));
     onAnswered?.();
   });
 

@@ -1,11 +1,11 @@
-import { ANSWERS, APPLICATION_STATUSES } from '@student-career/contract/applying/applications';
+import { APPLICATION_STATUSES } from '@student-career/contract/applying/applications';
 import type { ApplicationStatus } from '@student-career/contract/applying/applications';
 import type { Applicant } from '@student-career/contract/console/applicants';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import { downloadApplicants, useApplicants } from '@/api/applicants';
+import { downloadApplicants, findUndecided, useApplicants } from '@/api/applicants';
 import { useManagedListing } from '@/api/consoleListings';
 import IconButton from '@/common/controls/IconButton';
 import { toggled } from '@/common/controls/options';
@@ -37,9 +37,12 @@ const ApplicantsScreen = (): ReactElement => {
   const listing = useManagedListing(listingId).data;
   const download = useAction(downloadApplicants);
 
-  const idsWith = (...statuses: ApplicationStatus[]): string[] =>
-    list.items.filter(({ status }) => statuses.includes(status)).map(({ id }) => id);
-  const answerable = idsWith('submitted', ...ANSWERS);
+  const selectUndecided = useAction(async () => setPicked(await findUndecided(filter)));
+  // What was picked under another tab is out of sight, and must not be answered.
+  const changeTab = (next: Tab): void => {
+    setTab(next);
+    setPicked(picked && []);
+  };
 
   const drawRow = (applicant: Applicant): ReactElement => {
     const { id, status } = applicant;
@@ -62,7 +65,7 @@ const ApplicantsScreen = (): ReactElement => {
       <IconButton
         icon="checkmark-done-outline"
         label="Select several"
-        disabled={answerable.length === 0}
+        disabled={list.items.length === 0}
         onPress={() => setPicked([])}
       />
       <IconButton
@@ -79,16 +82,11 @@ const ApplicantsScreen = (): ReactElement => {
       header={<TitleBar title="Applicants" subtitle={listing?.title} actions={actions} backTo="/console" />}
       footer={
         picked && (
-          // Only what is on screen is answered, whatever was picked under another tab.
-          <SelectionBar
-            ids={answerable.filter((id) => picked.includes(id))}
-            onSelectAll={() => setPicked(idsWith('submitted', 'reviewed'))}
-            onDone={() => setPicked(null)}
-          />
+          <SelectionBar ids={picked} onSelectAll={selectUndecided.run} onDone={() => setPicked(null)} />
         )
       }
     >
-      <UnderlineTabs options={TABS} value={tab} onChange={setTab} />
+      <UnderlineTabs options={TABS} value={tab} onChange={changeTab} />
       <PagedList
         key={tab}
         list={list}

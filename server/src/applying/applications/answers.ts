@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context';
 import { shifted } from '../../platform/local-time';
 import { notify } from '../../platform/notifications/notify';
 import { notFound } from '../../platform/refusal';
-import { statusChange } from './status';
+import { announceStatusChange, statusChange } from './status';
 
 /** An organisation is judged on applications that it has had this long to answer, from the last year. */
 const DAYS_TO_ANSWER = 14;
@@ -20,8 +20,13 @@ const NEWS: Record<Answer, string> = {
   rejected: 'is not taking your application further',
 };
 
-/** Sets the status of applications to the owner's listings and tells the applicants. Withdrawn ones stay so. */
-export const answer = async (ctx: Context, ownerId: string, ids: string[], status: Answer): Promise<void> => {
+/** Sets the status of applications to the owner's listings and tells the applicants. Returns those that stay withdrawn. */
+export const answer = async (
+  ctx: Context,
+  ownerId: string,
+  ids: string[],
+  status: Answer,
+): Promise<{ withdrawn: string[] }> => {
   const owned = await ctx.db
     .selectFrom('applications')
     .innerJoin('opportunities', 'opportunities.id', 'applications.opportunityId')
@@ -42,22 +47,21 @@ export const answer = async (ctx: Context, ownerId: string, ids: string[], statu
     .execute();
   if (owned.length < new Set(ids).size) throw notFound('application')();
 
+  const withdrawn = owned.filter((application) => application.status === 'withdrawn').map(({ id }) => id);
   const changing = owned.filter(
     (application) => application.status !== status && application.status !== 'withdrawn',
   );
-  if (changing.length === 0) return;
+  if (changing.length === 0) return { withdrawn };
+  const changedIds = changing.map((application) => application.id);
   await ctx.db
     .updateTable('applications')
     .set((eb) => ({
       ...statusChange(ctx, status),
       answeredAt: eb.fn.coalesce('answeredAt', eb.val(ctx.now())),
     }))
-    .where(
-      'id',
-      'in',
-      changing.map((application) => application.id),
-    )
+    .where('id', 'in', changedIds)
     .execute();
+  await announceStatusChange(ctx, changedIds);
   await notify(
     ctx,
     changing.flatMap(({ id, userId, title, name, emailApplicationUpdates }) =>
@@ -72,6 +76,7 @@ export const answer = async (ctx: Context, ownerId: string, ids: string[], statu
         : [],
     ),
   );
+  return { withdrawn };
 };
 
 /** Stores each organisation's share of applications answered, and its median wait. */

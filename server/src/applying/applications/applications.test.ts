@@ -1,5 +1,6 @@
 import {
   answerApplications,
+  buyExtraSlot,
   createApplication,
   getApplyContext,
   listApplications,
@@ -7,6 +8,7 @@ import {
 } from '@student-career/contract/applying/applications';
 import { getWallet } from '@student-career/contract/applying/wallet';
 import { closeListing, getListing, renewListings } from '@student-career/contract/catalogue/listings';
+import { listApplicants, listUndecided } from '@student-career/contract/console/applicants';
 import { getMe, updateMe } from '@student-career/contract/people/accounts';
 import { listNotifications } from '@student-career/contract/platform/notifications';
 import { DAY_MS, HOUR_MS } from '@student-career/contract/platform/time';
@@ -39,7 +41,7 @@ const accepted = (results: PromiseSettledResult<unknown>[]) =>
   results.filter((r) => r.status === 'fulfilled').length;
 
 describe('applying', () => {
-  test('acceptance check 1: the 11th application of a day is refused and not created', async () => {
+  test('the 11th application of a day is refused and not created', async () => {
     const student = await server.signUp({ coins: 150 });
     await applyToMany(student, jobs.slice(0, 10));
     expect(await coinsOf(student)).toBe(100);
@@ -55,7 +57,7 @@ describe('applying', () => {
     });
   });
 
-  test('acceptance check 2: a student with 3 coins is 2 coins short', async () => {
+  test('a student with 3 coins is 2 coins short', async () => {
     const student = await server.signUp({ coins: 3 });
     await expect(apply(student, jobs[0])).rejects.toMatchObject({
       code: 'INSUFFICIENT_COINS',
@@ -64,7 +66,7 @@ describe('applying', () => {
     expect((await student.call(listApplications)).items).toEqual([]);
   });
 
-  test('acceptance check 3: withdrawing a boosted application refunds 15 coins, once', async () => {
+  test('withdrawing a boosted application refunds 15 coins, once', async () => {
     const student = await server.signUp();
     const { id } = await apply(student, jobs[0], { boosted: true });
     expect(await coinsOf(student)).toBe(0);
@@ -139,6 +141,33 @@ describe('applying', () => {
 });
 
 describe('answers and closing', () => {
+  test('financial need is shown only to those who were told so when they applied', async () => {
+    const listingId = await employer.post({ kind: 'scholarship', basis: 'merit' });
+    const [early, unaware, late] = await Promise.all([1, 2, 3].map(() => server.signUp({ needFlag: true })));
+    await apply(early, listingId);
+    await server.ctx.db
+      .updateTable('opportunities')
+      .set({ basis: 'need' })
+      .where('id', '=', listingId)
+      .execute();
+    await apply(unaware, listingId, { sharesNeed: false });
+    expect((await apply(late, listingId)).shared).toContain('need');
+
+    const { items } = await employer.call(listApplicants, { query: { listingId } });
+    expect(items.map((applicant) => applicant.needFlag)).toEqual([true, null, null]);
+  });
+
+  test('an answer says which applications had been withdrawn, and the undecided leave them out', async () => {
+    const listingId = await employer.post();
+    const students = await Promise.all([1, 2, 3].map(() => server.signUp()));
+    const [gone, accepted, waiting] = await Promise.all(students.map((student) => apply(student, listingId)));
+    await withdraw(students[0], gone.id);
+
+    const body = { ids: [gone.id, accepted.id], status: 'accepted' as const };
+    expect(await employer.call(answerApplications, { body })).toEqual({ withdrawn: [gone.id] });
+    expect(await employer.call(listUndecided, { query: { listingId } })).toEqual({ ids: [waiting.id] });
+  });
+
   test('only the owner sets a status; the student is told in the inbox and by mail, and cannot withdraw', async () => {
     const student = await server.signUp();
     const { id } = await apply(student, jobs[0]);
@@ -209,12 +238,16 @@ describe('time', () => {
       deadline: '2027-01-19',
     });
 
+    const refundDue = async () => (await early.call(listApplications)).items[0].refundDueAt;
+    expect(await refundDue()).toBe('2027-02-19T08:00:00.000Z');
+
     server.advance(29 * DAY_MS);
     await server.runJob('age-listings');
     expect(await coinsOf(early)).toBe(10);
     server.advance(DAY_MS);
     await server.runJob('age-listings');
     expect(await coinsOf(early)).toBe(15);
+    expect(await refundDue()).toBeNull();
   });
 
   test('the allowance returns at local midnight, and a change of zone brings no more', async () => {
@@ -226,6 +259,9 @@ describe('time', () => {
 
     await student.call(updateMe, { body: { timeZone: 'Europe/London' } });
     server.advance(HOUR_MS / 2);
+    await expect(student.call(buyExtraSlot, { query: { limit: 10, left: 0 } })).rejects.toMatchObject({
+      message: expect.stringContaining('No slot was bought'),
+    });
     expect(accepted(await applyToMany(student, jobs.slice(10)))).toBe(10);
     server.advance(2 * HOUR_MS);
     expect((await student.call(getApplyContext)).allowance.left).toBe(0);

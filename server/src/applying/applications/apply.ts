@@ -1,5 +1,8 @@
-import type { Application, ApplicationForm } from '@student-career/contract/applying/applications';
+import { sharedBy } from '@student-career/contract/applying/applications';
+import type { Application, createApplication } from '@student-career/contract/applying/applications';
 import { applicationCost, APPLY_COST, BOOST_COST } from '@student-career/contract/applying/economy';
+import type { BodyOf } from '@student-career/contract/platform/endpoint';
+import type { ListingRow } from '../../catalogue/listings/tables';
 
 import { isOpenAt } from '../../catalogue/listings/expiry';
 import { spendCoins } from '../../people/accounts/ledger';
@@ -9,16 +12,16 @@ import { requireOwnMedia } from '../../platform/media/access';
 import { notFound, Refusal } from '../../platform/refusal';
 import { requireFreeSlot } from './allowance';
 import { readApplication } from './read';
-import { timelineStep } from './status';
+import { announceStatusChange, timelineStep } from './status';
 
 /** Holds the listing open to the end of the transaction, so that closing it cannot miss coins paid meanwhile. */
 export const holdOpenListing = async (
   ctx: Context,
   id: string,
-): Promise<{ title: string; orgId: string }> => {
+): Promise<Pick<ListingRow, 'title' | 'orgId' | 'kind' | 'basis'>> => {
   const { open, ...listing } = await ctx.db
     .selectFrom('opportunities')
-    .select(['title', 'orgId'])
+    .select(['title', 'orgId', 'kind', 'basis'])
     .select((eb) => eb.and([isOpenAt(ctx.now())(eb)]).as('open'))
     .where('id', '=', id)
     .forShare()
@@ -62,9 +65,15 @@ const refuseSecondApplication = async (
 export const apply = async (
   ctx: Context,
   userId: string,
-  { opportunityId, coverNote = '', cvUrl, boosted = false }: ApplicationForm & { opportunityId: string },
+  {
+    opportunityId,
+    coverNote = '',
+    cvUrl,
+    boosted = false,
+    sharesNeed = true,
+  }: BodyOf<typeof createApplication>,
 ): Promise<Application> => {
-  const { title, orgId } = await holdOpenListing(ctx, opportunityId);
+  const { title, orgId, ...terms } = await holdOpenListing(ctx, opportunityId);
   await requireReader(ctx, orgId, userId);
   if (cvUrl) await requireOwnMedia(ctx, userId, cvUrl, ['document', 'image']);
 
@@ -80,6 +89,7 @@ export const apply = async (
       coverNote,
       cvUrl: cvUrl || null,
       boosted,
+      shared: sharedBy(terms).filter((detail) => sharesNeed || detail !== 'need'),
       coinCost: applicationCost(boosted),
       status: 'submitted',
       timeline: timelineStep(ctx, 'submitted'),
@@ -93,5 +103,6 @@ export const apply = async (
     { reason: 'apply', amount: APPLY_COST, refId: id, label: title },
     { reason: 'boost', amount: boosted ? BOOST_COST : 0, refId: id, label: title },
   );
+  await announceStatusChange(ctx, [id]);
   return readApplication(ctx, userId, id);
 };

@@ -1,6 +1,8 @@
 import type { Application } from '@student-career/contract/applying/applications';
 import type { Media } from '@student-career/contract/platform/media';
 import type { Page, PageQuery } from '@student-career/contract/platform/paging';
+import { sql } from 'kysely';
+import { DAYS_TO_REVIEW } from '../../catalogue/listings/ageing';
 
 import { isOpenAt } from '../../catalogue/listings/expiry';
 import { readSummaries } from '../../catalogue/listings/summaries';
@@ -21,9 +23,18 @@ const selectOwn = (ctx: Context, userId: string) =>
       'boosted',
       'status',
       'refunded',
+      'shared',
       'timeline',
       'createdAt',
     ])
+    .select(
+      sql<
+        string | null
+      >`(select expires_at + make_interval(hours => ${DAYS_TO_REVIEW * 24}) from opportunities
+        where opportunities.id = opportunity_id and opportunities.status = 'open'
+          and deadline is not null and expires_at <= ${ctx.now()}
+          and applications.status = 'submitted' and not refunded)`.as('refundDueAt'),
+    )
     .where('userId', '=', userId);
 
 const withListings = async (

@@ -1,5 +1,6 @@
-import type { Allowance, Application } from '@student-career/contract/applying/applications';
+import type { Allowance, Application, buyExtraSlot } from '@student-career/contract/applying/applications';
 import { BOOST_COST, EXTRA_SLOT_COST } from '@student-career/contract/applying/economy';
+import type { QueryOf } from '@student-career/contract/platform/endpoint';
 
 import { spendCoins } from '../../people/accounts/ledger';
 import { isPremium } from '../../people/accounts/present';
@@ -26,9 +27,20 @@ export const redeemBoost = async (ctx: Context, userId: string, id: string): Pro
   return readApplication(ctx, userId, id);
 };
 
-export const redeemExtraSlot = async (ctx: Context, userId: string): Promise<Allowance> => {
+export const redeemExtraSlot = async (
+  ctx: Context,
+  userId: string,
+  seen: QueryOf<typeof buyExtraSlot>,
+): Promise<Allowance> => {
   const account = await lockAccount(ctx, userId);
   if (isPremium(ctx, account)) throw new Refusal('CONFLICT', 'Premium has no daily limit to raise.');
+  const { limit, left } = await readAllowance(ctx, account);
+  if ((seen.limit ?? limit) !== limit || (left ?? 0) > (seen.left ?? Infinity)) {
+    throw new Refusal(
+      'CONFLICT',
+      `No slot was bought, since your count has changed: ${left} of ${limit} left today.`,
+    );
+  }
   await spendCoins(ctx, userId, {
     reason: 'redeem',
     amount: EXTRA_SLOT_COST,

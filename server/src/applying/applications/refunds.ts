@@ -6,7 +6,7 @@ import { inBatches } from '../../platform/database/batches';
 import { notify } from '../../platform/notifications/notify';
 import { Refusal } from '../../platform/refusal';
 import { readApplication } from './read';
-import { statusChange } from './status';
+import { announceStatusChange, statusChange } from './status';
 
 const BATCH_SIZE = 1000;
 
@@ -60,6 +60,7 @@ export const withdraw = async (ctx: Context, userId: string, id: string): Promis
       .set(statusChange(ctx, 'withdrawn'))
       .where('id', '=', id)
       .execute();
+    await announceStatusChange(ctx, [id]);
   } else if (status !== 'withdrawn') {
     throw new Refusal('CONFLICT', 'This application has been reviewed, so it can no longer be withdrawn.');
   }

@@ -16,3 +16,7 @@ export const statusChange = (
   status,
   timeline: sql`timeline || ${timelineStep(ctx, status)}::jsonb`,
 });
+
+export const announceStatusChange = async (ctx: Context, ids: string[]): Promise<void> => {
+  for (const feature of ctx.features) await feature.onApplicationsChanged?.(ctx, ids);
+};

@@ -15,6 +15,7 @@ declare module '../../platform/database/tables' {
       userId: string | null;
       /** The listing's organisation, filled by a trigger. */
       receivedBy: GeneratedAlways<string>;
+      shared: Generated<Application['shared']>;
       refunded: Generated<boolean>;
       timeline: Json<Application['timeline']>;
       /** When the organisation first set a status. */

@@ -1,3 +1,5 @@
+import { sharedBy } from '@student-career/contract/applying/applications';
+import type { Shareable } from '@student-career/contract/applying/applications';
 import { MAX_EXPORTED_APPLICANTS } from '@student-career/contract/console/applicants';
 import type { Applicant, ApplicantFilter } from '@student-career/contract/console/applicants';
 import { flag, integer } from '@student-career/contract/platform/fields';
@@ -11,6 +13,8 @@ import type { Context } from '../../platform/context';
 import { decodeCursor, toPage } from '../../platform/paging';
 import { notFound, Refusal } from '../../platform/refusal';
 import { CANDIDATE_COLUMNS, toCandidate } from './candidates';
+
+const UNDECIDED = ['submitted', 'reviewed'] as const;
 
 const orderCursor = tuple([flag, integer]).defined();
 
@@ -31,7 +35,18 @@ const selectReceived = (ctx: Context, ownerId: string, selection: Selection, cou
     .$if(!!listingId, (all) => all.where('orgId', '=', listed));
   const first = ctx.db
     .selectFrom('applications')
-    .select(['id', 'seq', 'status', 'createdAt', 'userId', 'opportunityId', 'boosted', 'coverNote', 'cvUrl'])
+    .select([
+      'id',
+      'seq',
+      'status',
+      'createdAt',
+      'userId',
+      'opportunityId',
+      'boosted',
+      'coverNote',
+      'cvUrl',
+      'shared',
+    ])
     .where((eb) =>
       listingId ? eb('opportunityId', '=', listingId) : eb('receivedBy', '=', sql.ref<string>('owned.orgId')),
     )
@@ -64,7 +79,8 @@ const withPeople = async (ctx: Context, rows: Received[]): Promise<Applicant[]> 
   return rows.map((row) => {
     const account = byId.get(row.userId ?? '');
     const shared = row.status === 'withdrawn' ? undefined : account;
-    const isNeedBased = row.kind === 'scholarship' && row.basis === 'need';
+    const sees = (detail: Shareable): boolean =>
+      row.shared.includes(detail) && sharedBy(row).includes(detail);
     return {
       id: row.id,
       listingId: row.opportunityId,
@@ -75,9 +91,9 @@ const withPeople = async (ctx: Context, rows: Received[]): Promise<Applicant[]> 
       person: account ? toCandidate(ctx, account) : null,
       coverNote: shared ? row.coverNote : '',
       cvUrl: shared ? row.cvUrl : null,
-      email: shared?.email ?? null,
-      gpa: shared?.gpa ?? null,
-      needFlag: shared && isNeedBased ? shared.needFlag : null,
+      email: shared && sees('email') ? shared.email : null,
+      gpa: shared && sees('gpa') ? shared.gpa : null,
+      needFlag: shared && sees('need') ? shared.needFlag : null,
     };
   });
 };
@@ -98,6 +114,20 @@ export const readApplicant = async (ctx: Context, ownerId: string, id: string): 
   const [applicant] = await withPeople(ctx, rows);
   if (!applicant) throw notFound('application')();
   return applicant;
+};
+
+export const readUndecidedIds = async (
+  ctx: Context,
+  ownerId: string,
+  filter: ApplicantFilter,
+): Promise<string[]> => {
+  const statuses = UNDECIDED.filter((status) => status === (filter.status ?? status));
+  const ids: string[] = [];
+  for (const status of statuses) {
+    const rows = await selectReceived(ctx, ownerId, { ...filter, status }, MAX_EXPORTED_APPLICANTS).execute();
+    ids.push(...rows.map((row) => row.id));
+  }
+  return ids;
 };
 
 export const readAllApplicants = async (
