@@ -231,8 +231,10 @@ test('an advanced activity shows a lock and an upgrade prompt, and no player', a
   await expect(button(page, 'Start the questions')).toBeVisible();
 });
 
-test('test checkout gives Premium, the badge and 50 coins once', async ({ signUp }) => {
-  const { page, open } = await signUp();
+test('test checkout gives Premium, the badge and 50 coins once, and keeping it stops a deletion', async ({
+  signUp,
+}) => {
+  const { page, open, api } = await signUp();
   await open('/more');
   await button(page, /^Plan$/).click();
   await button(page, 'Get Premium').click();
@@ -250,4 +252,11 @@ test('test checkout gives Premium, the badge and 50 coins once', async ({ signUp
   await button(page, /^Wallet$/).click();
   await expect(shown(page, '65 coins')).toBeVisible();
   await expect(shown(page, '+50')).toHaveCount(1);
+
+  await open('/settings/delete');
+  await page.getByLabel('Type DELETE').fill('DELETE');
+  await button(page, 'Delete my account').click();
+  await button(page, 'Keep it').click();
+  await expect(shown(page, 'Nothing was deleted')).toBeVisible();
+  expect((await api(getMe)).plan).toBe('premium');
 });

@@ -6,10 +6,9 @@ import { isPremium } from '../../people/accounts/present';
 import type { Account } from '../../people/accounts/tables';
 import type { Context } from '../../platform/context';
 import { nextDayEnd } from '../../platform/counted-day';
-import { builtOnce } from '../../platform/database/prepared';
 import { Refusal } from '../../platform/refusal';
 
-const findCountedDay = builtOnce((ctx, userId: string) =>
+const findCountedDay = (ctx: Context, userId: string) =>
   ctx.db
     .selectFrom('allowanceDays')
     .select(['endsAt', 'extraSlots'])
@@ -22,11 +21,11 @@ const findCountedDay = builtOnce((ctx, userId: string) =>
         .where('status', '<>', sql.lit('withdrawn'))
         .as('used'),
     )
-    .where('userId', '=', userId),
-);
+    .where('userId', '=', userId)
+    .executeTakeFirst();
 
 const lastCountedDay = async (ctx: Context, userId: string) => {
-  const [day] = await findCountedDay(ctx, userId);
+  const day = await findCountedDay(ctx, userId);
   return { endsAt: day?.endsAt, today: day && new Date(day.endsAt) > ctx.now() ? day : undefined };
 };
 
@@ -43,7 +42,7 @@ export const readAllowance = async (ctx: Context, account: Account): Promise<All
   toAllowance(ctx, account, (await lastCountedDay(ctx, account.id)).today);
 
 /** Begins today's count if the last one has ended. The caller holds the account's lock. */
-const openToday = async (ctx: Context, account: Account): Promise<Allowance> => {
+const startCountedDay = async (ctx: Context, account: Account): Promise<Allowance> => {
   const { endsAt, today } = await lastCountedDay(ctx, account.id);
   if (!today) {
     const day = {
@@ -61,7 +60,7 @@ const openToday = async (ctx: Context, account: Account): Promise<Allowance> => 
 };
 
 export const requireFreeSlot = async (ctx: Context, account: Account): Promise<void> => {
-  if ((await openToday(ctx, account)).left === 0) {
+  if ((await startCountedDay(ctx, account)).left === 0) {
     throw new Refusal(
       'DAILY_LIMIT',
       `Daily limit reached. Upgrade, or redeem an extra slot for ${EXTRA_SLOT_COST} coins.`,
@@ -71,7 +70,7 @@ export const requireFreeSlot = async (ctx: Context, account: Account): Promise<v
 
 /** One more application until today's count ends. The caller holds the account's lock, and takes the coins. */
 export const addExtraSlot = async (ctx: Context, account: Account): Promise<void> => {
-  await openToday(ctx, account);
+  await startCountedDay(ctx, account);
   await ctx.db
     .updateTable('allowanceDays')
     .set((eb) => ({ extraSlots: eb('extraSlots', '+', 1) }))

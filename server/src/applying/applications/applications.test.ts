@@ -9,6 +9,7 @@ import {
 import { getWallet } from '@student-career/contract/applying/wallet';
 import { closeListing, getListing, renewListings } from '@student-career/contract/catalogue/listings';
 import { listApplicants, listUndecided } from '@student-career/contract/console/applicants';
+import { getManagedListing } from '@student-career/contract/console/listings';
 import { getMe, updateMe } from '@student-career/contract/people/accounts';
 import { listNotifications } from '@student-career/contract/platform/notifications';
 import { DAY_MS, HOUR_MS } from '@student-career/contract/platform/time';
@@ -238,6 +239,7 @@ describe('time', () => {
       deadline: '2027-01-19',
     });
 
+    expect((await employer.call(getManagedListing, { params: { id } })).awaitsClosing).toBe(true);
     const refundDue = async () => (await early.call(listApplications)).items[0].refundDueAt;
     expect(await refundDue()).toBe('2027-02-19T08:00:00.000Z');
 

@@ -21,7 +21,7 @@ const playChallenge = async (student: Tester, period = 'daily') =>
 const moveTo = (student: Tester, timeZone: string) => student.call(updateMe, { body: { timeZone } });
 
 describe('activities', () => {
-  test('acceptance check 4: 4 of 5 right in a 20-coin quiz pays 16, and a retake pays 0', async () => {
+  test('4 of 5 right in a 20-coin quiz pays 16, and a retake pays 0', async () => {
     const student = await server.signUp();
     expect(await play(server, student, 'cv-quiz', 4)).toMatchObject({
       score: 80,
@@ -41,7 +41,7 @@ describe('activities', () => {
     expect(completed).toEqual({ score: 80, coinsAwarded: 16 });
   });
 
-  test('acceptance check 5: an advanced activity is locked on the free plan, and again once premium ends', async () => {
+  test('an advanced activity is locked on the free plan, and again once premium ends', async () => {
     const premiumUntil = new Date(server.now.getTime() + HOUR_MS);
     const [free, premium] = await Promise.all([server.signUp(), server.signUp({ premiumUntil })]);
     const locked = (await free.call(listActivities)).items.filter((activity) => activity.locked);

@@ -5,7 +5,6 @@ import { isPremium } from '../../people/accounts/present';
 import type { Account } from '../../people/accounts/tables';
 import type { Context } from '../../platform/context';
 import { nextDayEnd } from '../../platform/counted-day';
-import { builtOnce } from '../../platform/database/prepared';
 import { endOfDay, localDay, shifted } from '../../platform/local-time';
 import { notFound, Refusal } from '../../platform/refusal';
 import { catalogue } from './catalogue';
@@ -97,14 +96,14 @@ class Progress {
   }
 }
 
-const findFirstAttempts = builtOnce((ctx, userId: string, since: string) =>
+const findFirstAttempts = (ctx: Context, userId: string, since: string) =>
   ctx.db
     .selectFrom('activityAttempts')
     .select(['activityId', 'score', 'coinsAwarded', 'countsUntil'])
     .where((eb) => eb.and({ userId, isRetake: false }))
     .where((eb) => eb('countsUntil', 'is', null).or('countsUntil', '>', since))
-    .orderBy('countsUntil', 'desc'),
-);
+    .orderBy('countsUntil', 'desc')
+    .execute();
 
 /** Leaves out old challenges, so it stays as small after years of them. */
 export const readProgress = async (ctx: Context, account: Account): Promise<Progress> =>

@@ -107,7 +107,7 @@ describe('redeeming', () => {
 });
 
 describe('the plan', () => {
-  test('acceptance check 6: a test purchase gives premium, and 50 coins once', async () => {
+  test('a test purchase gives premium, and 50 coins once', async () => {
     const student = await server.signUp();
     const receipt = newReceipt();
     const first = await buy(student, receipt);
