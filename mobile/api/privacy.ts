@@ -18,7 +18,7 @@ export const downloadMyData = async (): Promise<void> => {
 
 export const deleteAccount = async (confirm: string): Promise<void> => {
   // Only the store can stop its own billing.
-  await manageSubscription();
+  if (!(await manageSubscription())) throw new Error('Nothing was deleted, since you kept Premium.');
   await request(deleteMe, { body: { confirm } });
   eraseAccountStorage();
   await endSession();

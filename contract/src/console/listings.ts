@@ -92,6 +92,8 @@ export const managedRowSchema = listingSummarySchema.shape({
   /** A moderator has hidden it, so its owner cannot open it. */
   hidden: flag,
   expiresAt: instant.nullable(),
+  /** It has left search by its date, but nobody has closed it, so unreviewed applications await their refund. */
+  awaitsClosing: flag,
 });
 
 export const managedListingSchema = managedRowSchema.shape({

@@ -1,6 +1,6 @@
 import { answerApplications } from '@student-career/contract/applying/applications';
 import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
-import { listApplicants } from '@student-career/contract/console/applicants';
+import { listApplicants, listUndecided } from '@student-career/contract/console/applicants';
 import { listClaims } from '@student-career/contract/console/claims';
 import { getManagedListing, publishListing, updateListing } from '@student-career/contract/console/listings';
 import { listWaitingClaims, rejectClaim } from '@student-career/contract/console/moderation';
@@ -82,21 +82,23 @@ test('an entry-level listing that asks for years is published only after a quest
   expect(publish).toHaveBeenCalledTimes(1);
 });
 
-test('answering several leaves out a withdrawn application', async () => {
+test('answering all undecided reaches those not yet loaded, and says who had withdrawn', async () => {
   const applicant = { listingTitle: 'Analyst', createdAt, person: null, status: 'submitted' };
   const rows = [
     { ...applicant, id: 'a1' },
     { ...applicant, id: 'a2', status: 'withdrawn' },
   ];
   answer(listApplicants, pageWith(...rows) as never);
-  const setStatus = answer(answerApplications);
+  answer(listUndecided, { ids: ['a1', 'not-loaded'] });
+  const setStatus = answer(answerApplications, { withdrawn: ['not-loaded'] });
   await renderApp('/console/applicants', poster);
   expect(await screen.findAllByText('Deleted user')).toHaveLength(2);
   await press('Select several');
   await press('Select all undecided');
   await press('Reject');
   await answerConfirm('Reject');
-  expect(setStatus.mock.lastCall[0].body).toEqual({ ids: ['a1'], status: 'rejected' });
+  expect(setStatus.mock.lastCall[0].body).toEqual({ ids: ['a1', 'not-loaded'], status: 'rejected' });
+  await screen.findByText('1 application rejected · 1 applicant had withdrawn');
 });
 
 test('a moderator cannot reject a claim without a reason', async () => {

@@ -23,8 +23,10 @@ const LISTING_TAGS: Record<ManagedRow['status'], ToneTag> = {
   closed: { label: 'Closed', tone: 'neutral' },
 };
 
-export const listingTag = ({ status, hidden }: ManagedRow): ToneTag =>
-  hidden ? { label: 'Hidden', tone: 'danger' } : LISTING_TAGS[status];
+export const listingTag = ({ status, hidden, awaitsClosing, deadline }: ManagedRow): ToneTag => {
+  if (hidden) return { label: 'Hidden', tone: 'danger' };
+  return awaitsClosing && deadline ? { label: 'Deadline passed', tone: 'warn' } : LISTING_TAGS[status];
+};
 
 /** "Internship · Deadline 9 January", or when a listing with no deadline needs renewing. */
 export const listingLine = (listing: ManagedRow): string => {

@@ -26,7 +26,10 @@ export const yearsTag = (years: number): ToneTag => {
   return { label: `Asks for ${asked}`, tone: years < 2 ? 'warn' : 'danger' };
 };
 
-export const closingTag = ({ status, deadline, deadlineRecurs }: ListingSummary): ToneTag | null => {
+export const closingTag = ({ status, deadline, deadlineRecurs, applied }: ListingSummary): ToneTag | null => {
+  // An applicant's coins come back on closing, which can be 30 days after the deadline.
+  if (status === 'closed' && applied && deadline && daysUntil(deadline) < 0)
+    return { label: 'Deadline passed', tone: 'neutral' };
   if (status !== 'open') return { label: status === 'draft' ? 'Draft' : 'Closed', tone: 'neutral' };
   if (!deadline) return null;
   const days = daysUntil(deadline);

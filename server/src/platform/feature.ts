@@ -24,6 +24,8 @@ export interface Feature {
   reportable?: Partial<Record<ReportTargetType, Reportable>>;
   /** Runs in the transaction that closes listings, with those that it has closed. */
   onListingsClosed?: (ctx: Context, ids: string[]) => Promise<void>;
+  /** Runs in the transaction that makes applications or changes their status. */
+  onApplicationsChanged?: (ctx: Context, ids: string[]) => Promise<void>;
   /** Runs in the transaction that changes an account's role, just before the change. */
   onRoleChange?: (ctx: Context, userId: string) => Promise<void>;
   /**

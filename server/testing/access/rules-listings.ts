@@ -99,6 +99,7 @@ export const consoleRules = ({ ids, page }: World) => {
     rule(closeListing, ['owner'], on(ids.job)),
     rule(renewListings, ['owner'], { body: { ids: [ids.job] }, otherwise: [200] }),
     rule(applicants.listApplicants, SIGNED_IN, { query: { listingId: ids.job } }),
+    rule(applicants.listUndecided, SIGNED_IN, { query: { listingId: ids.job } }),
     rule(applicants.exportApplicants, SIGNED_IN, { query: { orgId: ids.company } }),
     rule(applicants.getApplicant, ['owner'], on(ids.application)),
     rule(applicants.getApplicant, ['owner'], on(ids.withdrawn)),

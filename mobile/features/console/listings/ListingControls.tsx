@@ -95,7 +95,7 @@ const ListingControls = ({ listing }: ListingControlsProps): ReactElement => {
             onPress={() => attempt(() => unpublish(id))}
           />
         )}
-        {status === 'open' && (
+        {(status === 'open' || listing.awaitsClosing) && (
           <Row
             bare
             destructive

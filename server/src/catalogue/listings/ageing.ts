@@ -8,7 +8,7 @@ import { notify } from '../../platform/notifications/notify';
 import { closeListings } from './close';
 import { listingExpiry, UNDATED_DAYS } from './expiry';
 
-const DAYS_TO_REVIEW = 30;
+export const DAYS_TO_REVIEW = 30;
 export const DAYS_OF_WARNING = 7;
 const BATCH_SIZE = 500;
 

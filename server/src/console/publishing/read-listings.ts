@@ -31,6 +31,7 @@ const selectRows = (ctx: Context, userId: string) =>
     .select((eb) => [
       'expiresAt',
       IS_HIDDEN.as('hidden'),
+      sql<boolean>`opportunities.status = 'open' and not ${isOpenAt(ctx.now())(eb)}`.as('awaitsClosing'),
       eb.fn.coalesce('applicants', eb.lit(0)).as('applicants'),
       eb.fn.coalesce('unreviewed', eb.lit(0)).as('unreviewed'),
     ]);
