@@ -17,8 +17,10 @@ import {
   typed,
   webAddress,
 } from '../platform/fields';
+import { factSchema } from './facts';
 import { feeSchema, paySchema } from './money';
 import { SUBJECTS } from './subjects';
+import { termSchema } from './terms';
 
 export const LISTING_KINDS = ['job', 'internship', 'program', 'scholarship'] as const;
 export const isWork = (kind: ListingKind): boolean => kind === 'job' || kind === 'internship';
@@ -29,10 +31,15 @@ export const SCHOLARSHIP_BASES = ['merit', 'need', 'other'] as const;
 export const WORK_MODES = ['onsite', 'hybrid', 'remote'] as const;
 export const STUDY_MODES = ['fulltime', 'parttime', 'campus', 'online'] as const;
 export const VISA_TERMS = ['sponsors', 'none', 'citizens'] as const;
+export const LISTING_LEVELS = ['student', 'entry', 'experienced', 'senior'] as const;
+export const isEntryLevel = (level: ListingLevel): boolean => level === 'student' || level === 'entry';
+export const QUALIFICATIONS = ['bachelor', 'master', 'doctorate', 'certificate'] as const;
 const MAX_DESCRIPTION_LENGTH = 50_000;
 
 export type ListingKind = (typeof LISTING_KINDS)[number];
 export type ListingStatus = (typeof LISTING_STATUSES)[number];
+export type ListingLevel = (typeof LISTING_LEVELS)[number];
+export type Qualification = (typeof QUALIFICATIONS)[number];
 export type VisaTerms = (typeof VISA_TERMS)[number];
 
 /** A place that could not be settled keeps its text in `city` and has no country. */
@@ -47,6 +54,7 @@ export const headlineSchema = object({
   kind: choice(LISTING_KINDS),
   title: typed('Title', 300).required('Enter a title'),
   employmentType: choice(EMPLOYMENT_TYPES).nullable(),
+  /** True for the levels `student` and `entry`. A poster who gives no level may set it. */
   entryLevel: flag,
   degreeLevel: choice(DEGREE_LEVELS).nullable(),
   basis: choice(SCHOLARSHIP_BASES).nullable(),
@@ -72,6 +80,15 @@ export const headlineSchema = object({
   /** Months of the year in which a program starts, 1 to 12. */
   intakes: listOf(integer.min(1).max(12)).max(12),
   studyModes: listOf(choice(STUDY_MODES)).max(STUDY_MODES.length),
+  // A new field needs a default, so that a client that does not know it can still post.
+  level: choice(LISTING_LEVELS).nullable().default(null),
+  terms: listOf(termSchema).max(12).default([]),
+  /** The occupation that the title names. */
+  role: typed('Role', 100).nullable().default(null),
+  qualification: choice(QUALIFICATIONS).nullable().default(null),
+  /** Where a program charges them differently. `tuition` then spans both. */
+  homeTuition: feeSchema.nullable().default(null),
+  internationalTuition: feeSchema.nullable().default(null),
 });
 
 /** The part that only the listing's own page shows. */
@@ -92,17 +109,6 @@ export const bodySchema = object({
 
 /** Everything that a poster or an imported file says about a listing. */
 export const listingContentSchema = headlineSchema.concat(bodySchema);
-
-/**
- * Something read out of the text, with the sentence that says it. Values by topic:
- * years "3"; visa one of VISA_TERMS; degree "bachelor", "master" or "doctorate";
- * graduation "2027" or "2027-2028"; skill its usual spelling, such as "SQL".
- */
-export const factSchema = object({
-  topic: choice(['years', 'visa', 'degree', 'graduation', 'skill']),
-  value: text,
-  sentence: text,
-});
 
 export const listingSummarySchema = headlineSchema.shape({
   id,

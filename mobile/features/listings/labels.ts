@@ -2,6 +2,8 @@ import type {
   DEGREE_LEVELS,
   EMPLOYMENT_TYPES,
   ListingKind,
+  ListingLevel,
+  Qualification,
   SCHOLARSHIP_BASES,
   STUDY_MODES,
   WORK_MODES,
@@ -31,6 +33,20 @@ export const EMPLOYMENT_TYPE_LABELS: Labels<typeof EMPLOYMENT_TYPES> = {
 export const DEGREE_LEVEL_LABELS: Labels<typeof DEGREE_LEVELS> = {
   undergrad: 'Undergraduate',
   postgrad: 'Postgraduate',
+};
+
+export const LEVEL_LABELS: Record<ListingLevel, string> = {
+  student: 'For students',
+  entry: 'Entry level',
+  experienced: 'Experienced',
+  senior: 'Senior',
+};
+
+export const QUALIFICATION_LABELS: Record<Qualification, string> = {
+  bachelor: "Bachelor's",
+  master: "Master's",
+  doctorate: 'Doctorate',
+  certificate: 'Certificate or diploma',
 };
 
 export const BASIS_LABELS: Labels<typeof SCHOLARSHIP_BASES> = {

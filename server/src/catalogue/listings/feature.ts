@@ -9,6 +9,7 @@ import { closeListings } from './close';
 import { readProgramCosts } from './costs';
 import { readDetail } from './detail';
 import { undatedExpiry } from './expiry';
+import { readListingsAgain } from './read-again';
 import { reportableListing } from './reportable';
 
 export const listings: Feature = {
@@ -37,7 +38,10 @@ export const listings: Feature = {
       return { renewed: Number(numUpdatedRows) };
     });
   },
-  jobs: [{ name: 'age-listings', cron: '*/15 * * * *', run: ageListings }],
+  jobs: [
+    { name: 'age-listings', cron: '*/15 * * * *', run: ageListings },
+    { name: 'read-listings-again', cron: '* * * * *', run: readListingsAgain },
+  ],
   reportable: { listing: reportableListing },
   onRoleChange: giveUpOrganisations,
   forgetAccount: giveUpOrganisations,

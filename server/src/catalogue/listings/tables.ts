@@ -18,6 +18,9 @@ interface OpportunitiesTable extends ContentTable {
   seq: GeneratedAlways<number>;
   orgId: string;
   facts: Json<Fact[]>;
+  /** For each field whose value was read from the text, what its poster or file had said. */
+  stated: Json<Partial<ListingContent>>;
+  readingVersion: number;
   postedAt: Timestamp | null;
   status: ListingStatus;
   closedBy: ClosedBy | null;
