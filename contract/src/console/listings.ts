@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import type { InferType, Schema, StringSchema } from 'yup';
 
+import { factSchema } from '../catalogue/facts';
 import {
   BLANK_LISTING,
   LISTING_STATUSES,
@@ -26,7 +27,13 @@ const KINDS_WITH: Partial<Record<keyof ListingContent, ListingKind[]>> = {
   remoteAnywhere: [...WORK, 'program'],
   minYears: WORK,
   visa: WORK,
+  level: WORK,
+  terms: WORK,
+  role: WORK,
+  qualification: ['program'],
   tuition: ['program'],
+  homeTuition: ['program'],
+  internationalTuition: ['program'],
   modules: ['program'],
   languages: ['program'],
   intakes: ['program'],
@@ -77,6 +84,8 @@ export const listingFormSchema = listingContentSchema
   .shape({
     pay: paySchema.shape(figures).nullable().transform(unstatedAsNull),
     tuition: feeForm,
+    homeTuition: feeForm.default(null),
+    internationalTuition: feeForm.default(null),
     award: feeForm,
     locations: listOf(placeForm).max(100),
     deadlineNote: optionalText('deadlineNote'),
@@ -103,6 +112,8 @@ export const managedListingSchema = managedRowSchema.shape({
   hasApplications: flag,
   /** Set when an entry-level listing asks for years of experience. */
   warning: text.nullable(),
+  /** A closing date found in the text. It counts only once it is saved as the deadline. */
+  deadlineHint: factSchema.nullable(),
 });
 
 export type ListingForm = InferType<typeof listingFormSchema>;

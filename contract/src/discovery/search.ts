@@ -5,13 +5,16 @@ import {
   DEGREE_LEVELS,
   EMPLOYMENT_TYPES,
   LISTING_KINDS,
+  LISTING_LEVELS,
   listingSummarySchema,
+  QUALIFICATIONS,
   SCHOLARSHIP_BASES,
   STUDY_MODES,
   WORK_MODES,
 } from '../catalogue/listings';
 import { currencyCode } from '../catalogue/money';
 import { SUBJECTS } from '../catalogue/subjects';
+import { termSchema } from '../catalogue/terms';
 import { endpoint } from '../platform/endpoint';
 import {
   amount,
@@ -55,6 +58,9 @@ const filtersSchema = object({
   /** States a pay above zero. False filters nothing, as for `entryLevel`. */
   paid: flag.optional(),
   entryLevel: flag.optional(),
+  level: repeated(choice(LISTING_LEVELS)),
+  term: repeated(termSchema),
+  qualification: repeated(choice(QUALIFICATIONS)),
   /** Asks for no more than this many years of experience, or does not say. */
   maxYears: amount.min(0).max(50).optional(),
   /** A program's duration. */

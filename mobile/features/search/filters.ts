@@ -1,6 +1,7 @@
 import type { ListingKind } from '@student-career/contract/catalogue/listings';
 import { formatAmount } from '@student-career/contract/catalogue/money';
 import { SUBJECT_LABELS } from '@student-career/contract/catalogue/subjects';
+import { termLabel } from '@student-career/contract/catalogue/terms';
 import type { FilterName, ValueCount } from '@student-career/contract/discovery/search';
 import { countryName } from '@student-career/contract/platform/countries';
 
@@ -8,6 +9,8 @@ import {
   BASIS_LABELS,
   DEGREE_LEVEL_LABELS,
   EMPLOYMENT_TYPE_LABELS,
+  LEVEL_LABELS,
+  QUALIFICATION_LABELS,
   STUDY_MODE_LABELS,
   WORK_MODE_LABELS,
 } from '@/features/listings/labels';
@@ -58,6 +61,9 @@ export const FILTERS: Record<Filter, FilterKind> = {
   visa: { label: named({ sponsors: 'Sponsors visas', possible: 'Visa not ruled out' }) },
   paid: { label: () => 'Paid' },
   entryLevel: { label: () => 'Entry level' },
+  level: { many: true, label: named(LEVEL_LABELS) },
+  term: { many: true, label: termLabel },
+  qualification: { many: true, label: named(QUALIFICATION_LABELS) },
   maxYears: {
     label: (years) => (years === '0' ? 'No years asked' : `Asks 0–${years} years`),
   },

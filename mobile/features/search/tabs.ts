@@ -45,6 +45,8 @@ const WORK_GROUPS: FilterGroup[] = [
     filters: ['entryLevel', 'maxYears'],
     hint: 'Years are read from the description, whatever level the listing claims.',
   },
+  { title: 'Level', filters: ['level'] },
+  { title: 'Term', filters: ['term'] },
   { title: 'Visa', filters: ['visa'], hint: '“Not ruled out” also keeps listings that do not say.' },
   { title: 'Pay', filters: ['paid', 'minPay'], hint: 'Leaves out listings that state no pay.' },
   { title: 'Work mode', filters: ['workMode'] },
@@ -95,6 +97,7 @@ export const TABS: Record<SearchTab, Tab> = {
     sorts: ['best', 'newest', 'deadline', 'tuition'],
     groups: [
       LEVEL,
+      { title: 'Qualification', filters: ['qualification'] },
       COUNTRY,
       { title: 'Duration', filters: ['maxMonths'] },
       TUITION,

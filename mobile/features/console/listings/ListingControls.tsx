@@ -9,6 +9,7 @@ import Notice from '@/common/content/Notice';
 import Row from '@/common/content/Row';
 import Tag from '@/common/content/Tag';
 import AppText from '@/common/text/AppText';
+import DeadlineHint from '@/features/console/listings/DeadlineHint';
 import { listingLine, listingTag } from '@/features/console/wording';
 import { openListing } from '@/features/listings/openListing';
 import { attempt } from '@/utils/input/useAction';
@@ -60,6 +61,7 @@ const ListingControls = ({ listing }: ListingControlsProps): ReactElement => {
         </Notice>
       )}
       {warning ? <Notice tone="warn">{warning}</Notice> : null}
+      <DeadlineHint listing={listing} />
       <Card className="py-2">
         {!isDraft && (
           <Row

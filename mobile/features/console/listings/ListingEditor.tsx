@@ -56,6 +56,9 @@ const ListingEditor = ({
   } as const;
   const form = useSchemaForm(listingFormSchema, {
     ...values,
+    // The form has one control for both.
+    level: values.level ?? (values.entryLevel ? 'entry' : null),
+    entryLevel: false,
     pay: values.pay ?? noAmount,
     tuition: values.tuition ?? noAmount,
     award: values.award ?? noAmount,
@@ -79,7 +82,7 @@ const ListingEditor = ({
         control={control}
         name="title"
         label="Title"
-        hint="The rest is optional. What you leave out shows as “Not stated”."
+        hint="The rest is optional. What you leave out is read from your text."
       />
       <TextField control={control} name="description" label="Description" {...PROSE_INPUT} />
       <TextField multiline control={control} name="requirements" label="Requirements" />

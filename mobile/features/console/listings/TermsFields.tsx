@@ -7,7 +7,6 @@ import { optionsFrom } from '@/common/controls/options';
 import ChoiceField from '@/common/form/ChoiceField';
 import CountryField from '@/common/form/CountryField';
 import NumberField from '@/common/form/NumberField';
-import SwitchField from '@/common/form/SwitchField';
 import WordsField from '@/common/form/WordsField';
 import FormSection from '@/features/console/listings/FormSection';
 import type { SectionProps } from '@/features/console/listings/FormSection';
@@ -16,6 +15,7 @@ import {
   BASIS_LABELS,
   DEGREE_LEVEL_LABELS,
   EMPLOYMENT_TYPE_LABELS,
+  LEVEL_LABELS,
   STUDY_MODE_LABELS,
 } from '@/features/listings/labels';
 import { VISA_TAGS } from '@/features/listings/tags';
@@ -31,9 +31,11 @@ interface TermsFieldsProps extends SectionProps {
 
 /** What the listing is, and whom it is for. */
 const TermsFields = ({ control, kind, saved }: TermsFieldsProps): ReactElement => {
-  const fromText = <Name extends 'minYears' | 'minGpa' | 'visa'>(name: Name): ManagedListing[Name] | null =>
-    saved?.form[name] === null ? saved[name] : null;
+  const fromText = <Name extends 'minYears' | 'minGpa' | 'visa' | 'level'>(
+    name: Name,
+  ): ManagedListing[Name] | null => (saved?.form[name] === null ? saved[name] : null);
   const visa = fromText('visa');
+  const level = fromText('level');
 
   return (
     <FormSection title="Details">
@@ -53,11 +55,13 @@ const TermsFields = ({ control, kind, saved }: TermsFieldsProps): ReactElement =
             label="Hours"
             options={optionsFrom(EMPLOYMENT_TYPE_LABELS)}
           />
-          <SwitchField
+          <ChoiceField
+            clearable
             control={control}
-            name="entryLevel"
-            label="Entry level"
-            hint="For students and recent graduates."
+            name="level"
+            label="Level"
+            options={optionsFrom(LEVEL_LABELS)}
+            hint={fromTextHint(level && LEVEL_LABELS[level])}
           />
           <NumberField
             decimal

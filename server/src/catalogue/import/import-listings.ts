@@ -2,6 +2,7 @@ import type { ImportReport } from '@student-career/contract/catalogue/imports';
 
 import type { Context } from '../../platform/context';
 import { inBatches } from '../../platform/database/batches';
+import type { Provenance } from '../listings/interpret';
 import type { Posting } from './listings/posting';
 import { byName, toOnly } from './matching/assign';
 import { Candidates } from './matching/merge';
@@ -30,7 +31,11 @@ export interface Run {
   progress?: Progress;
 }
 
-export type Item = Posting['content'] & { orgName: string; status: ReturnType<typeof statusOf> };
+export interface Item extends Provenance {
+  content: Posting['content'];
+  orgName: string;
+  status: ReturnType<typeof statusOf>;
+}
 
 /** The embedded database runs one transaction at a time, so requests wait for the whole of a batch. */
 const BATCH_SIZE = 50;
@@ -95,7 +100,9 @@ export const importListings = async (run: Run, postings: Posting[]): Promise<Ite
   };
   await saveChanges(run, changes, destination);
   return candidates.all.map(({ content, orgId, orgName, active }) => ({
-    ...content,
+    content,
+    owned: destination.isOwned(orgId),
+    now: ctx.now(),
     orgName: organisations.get(orgId)?.name ?? orgName,
     status: statusOf(active, destination.asDrafts),
   }));

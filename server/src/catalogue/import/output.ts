@@ -1,6 +1,7 @@
 import type { ImportRemark } from '@student-career/contract/catalogue/imports';
 
-import { readListing } from '../facts/read';
+import { interpret } from '../listings/interpret';
+import type { Item } from './import-listings';
 import type { Progress } from './report';
 import type { ImportResult } from './run';
 import type { Sheet } from './sheet';
@@ -70,6 +71,11 @@ export const describeResult = ({ sheet, report }: FileResult, dryRun = false): s
   ].join('\n  ');
 };
 
+const asStored = ({ content, orgName, status, ...provenance }: Item): object => {
+  const { stated, ...listing } = interpret(content, provenance);
+  return { ...listing, orgName, status };
+};
+
 /** One report for all the files. With several, each remark names its own. */
 export const jsonOf = (results: FileResult[], dryRun = false): object => {
   const remarks = (kind: 'refused' | 'warnings'): ImportRemark[] =>
@@ -88,10 +94,7 @@ export const jsonOf = (results: FileResult[], dryRun = false): object => {
     refused: remarks('refused'),
     warnings: remarks('warnings'),
     ...(dryRun && {
-      items: [
-        ...results.flatMap(({ items }) => items.map((item) => ({ ...item, ...readListing(item) }))),
-        ...universities,
-      ],
+      items: [...results.flatMap(({ items }) => items.map(asStored)), ...universities],
     }),
   };
 };

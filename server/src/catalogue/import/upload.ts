@@ -9,7 +9,7 @@ import type { QueryOf } from '@student-career/contract/platform/endpoint';
 
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
-import type { Reading } from '../facts/read';
+import { interpretInThread } from '../listings/thread';
 import type { Run } from './import-listings';
 import type { SourceFile } from './read/file';
 import { todayOf } from './report';
@@ -47,16 +47,14 @@ const importUpload = async (
 
 export const previewUpload = async (ctx: Context, upload: Upload): Promise<ImportPreview> => {
   const { report, items, columns } = await importUpload(ctx, upload, true);
-  const contents = items.slice(0, PREVIEW_ITEMS).map(({ orgName, status, ...content }) => content);
-  const readings = await inThread('readFacts', contents);
+  const listings = await interpretInThread(
+    items.slice(0, PREVIEW_ITEMS).map(({ content }) => [content, { owned: true, now: ctx.now() }]),
+  );
   return {
     ...report,
     columns,
     asDrafts: upload.only.asDrafts,
-    items: contents.map((content, at) => {
-      const { facts, ...read } = readings[at] as Reading;
-      return { ...content, ...read };
-    }),
+    items: listings.map(({ facts, stated, ...content }) => content),
   };
 };
 

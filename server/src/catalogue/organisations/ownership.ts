@@ -4,6 +4,7 @@ import { updateAccount } from '../../people/accounts/store';
 import type { Context } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { closeListings } from '../listings/close';
+import { turnReadDeadlinesIntoHints } from '../listings/deadline-hints';
 import { undatedExpiry } from '../listings/expiry';
 
 /** A subquery for the organisations that an account is a verified owner of. */
@@ -40,6 +41,7 @@ export const addOwner = async (ctx: Context, userId: string, orgId: string): Pro
     .set({ status: 'published', draftedBy: null })
     .where('id', '=', orgId)
     .execute();
+  await turnReadDeadlinesIntoHints(ctx, orgId);
   await ctx.db
     .updateTable('opportunities')
     .set({ expiresAt: undatedExpiry(ctx.now(), 'owned') })

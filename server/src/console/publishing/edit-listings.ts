@@ -14,7 +14,7 @@ import { hasApplications, IS_HIDDEN, lockOwnListing } from './read-listings';
 import type { OwnListing } from './read-listings';
 import { requireEditable } from './workspace';
 
-const ownedNow = (ctx: Context) => ({ owned: true, now: ctx.now() });
+const ownedNow = (ctx: Context) => ({ owned: true, typed: true, now: ctx.now() });
 
 /** When it would leave search if it opened now, which must lie ahead. */
 const futureExpiry = (ctx: Context, content: ListingContent): string | null => {

@@ -1,31 +1,24 @@
-import type { ListingContent } from '@student-career/contract/catalogue/listings';
+import type { Fact, ListingContent } from '@student-career/contract/catalogue/listings';
 import { listingFormSchema } from '@student-career/contract/console/listings';
 import type { ListingForm } from '@student-career/contract/console/listings';
 
 import { readListing } from '../../catalogue/facts/read';
-import type { Reading } from '../../catalogue/facts/read';
+import { statedContent } from '../../catalogue/listings/interpret';
+import type { Interpreted } from '../../catalogue/listings/interpret';
 import { editableMarkdown, safeMarkdown } from '../../catalogue/markdown/typed';
 
-const UNSTATED = { minYears: null, visa: null, minGpa: null, subject: null };
-
-/** What the text says when no field speaks over it. */
-export const readTextAlone = (content: ListingContent): Reading => readListing({ ...content, ...UNSTATED });
-
 /** A value that came from the text is left empty. Saved back, it would outlive the sentence that gave it. */
-export const formOfContent = (content: ListingContent, reading: Reading): ListingForm => {
-  const fromText = Object.entries(UNSTATED).filter(([name]) => {
-    const field = name as keyof typeof UNSTATED;
-    return content[field] === reading[field];
-  });
+export const formOf = (listing: Interpreted): ListingForm => {
   const texts = {
-    description: editableMarkdown(content.description),
-    requirements: editableMarkdown(content.requirements),
+    description: editableMarkdown(listing.description),
+    requirements: editableMarkdown(listing.requirements),
   };
-  return listingFormSchema.cast(
-    { ...content, ...texts, ...Object.fromEntries(fromText) },
-    { stripUnknown: true },
-  );
+  return listingFormSchema.cast({ ...statedContent(listing), ...texts }, { stripUnknown: true });
 };
+
+/** A closing date that the text gives, while the owner has set none. */
+export const deadlineHint = ({ deadline, facts }: Interpreted): Fact | null =>
+  deadline ? null : (facts.find(({ topic }) => topic === 'deadline') ?? null);
 
 /** `before` gives what the form does not hold. */
 export const contentOfForm = (form: ListingForm, before: ListingContent): ListingContent => {
@@ -47,9 +40,11 @@ export const contentOfForm = (form: ListingForm, before: ListingContent): Listin
 };
 
 /** The text counts even where the field says less, since applicants read both. */
-export const experienceWarning = (content: ListingContent, reading: Reading): string | null => {
+export const experienceWarning = (content: ListingContent): string | null => {
+  if (!content.entryLevel) return null;
+  const reading = readListing({ ...content, minYears: null });
   const years = Math.max(content.minYears ?? 0, reading.minYears ?? 0);
-  if (!content.entryLevel || years < 1) return null;
+  if (years < 1) return null;
   const sentence =
     years === reading.minYears && reading.facts.find(({ topic }) => topic === 'years')?.sentence;
   const asked = `${years}+ ${years === 1 ? 'year' : 'years'}`;

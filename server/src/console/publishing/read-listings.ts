@@ -16,7 +16,7 @@ import { probe, scanForWords } from '../../platform/database/conditions';
 import { builtOnce } from '../../platform/database/prepared';
 import { pageBySeq } from '../../platform/paging';
 import { notFound } from '../../platform/refusal';
-import { experienceWarning, formOfContent, readTextAlone } from './listing-form';
+import { deadlineHint, experienceWarning, formOf } from './listing-form';
 import { requireEditable } from './workspace';
 
 /** Hiding closes a listing but leaves a draft as it is, and going back to draft must be no way to dodge it. */
@@ -84,11 +84,11 @@ export const readManagedListing = async (
   const stored = await selectOwn(ctx, userId, id).executeTakeFirstOrThrow(notFound('listing'));
   const [row] = await findRow(ctx, userId, id);
   if (!row) throw notFound('listing')();
-  const reading = readTextAlone(stored);
   return {
     ...row,
-    form: formOfContent(stored, reading),
+    form: formOf(stored),
     hasApplications: await hasApplications(ctx, id),
-    warning: experienceWarning(stored, reading),
+    warning: experienceWarning(stored),
+    deadlineHint: deadlineHint(stored),
   };
 };

@@ -1,12 +1,11 @@
-import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
 import type { ListingContent, ListingStatus } from '@student-career/contract/catalogue/listings';
 
-import type { Standing } from '../../listings/expiry';
-import { contentValues } from '../../listings/row';
+import type { Provenance } from '../../listings/interpret';
+import { contentValues, STORED_FIELDS } from '../../listings/row';
 import type { Identity } from '../matching/identity';
 
 /** A listing that is to be created or rewritten. */
-export interface Entry extends Standing {
+export interface Entry extends Provenance {
   id: string;
   orgId: string;
   status: ListingStatus;
@@ -23,12 +22,11 @@ export interface Rows {
 
 const columnOf = (name: string): string => name.replace(/[A-Z]/g, '_$&').toLowerCase();
 
-const CONTENT = [...Object.keys(BLANK_LISTING), 'facts', 'expiresAt'];
-const NAMES = [...CONTENT, 'id', 'orgId', 'status', 'closedBy', 'createdAt'].map(
+const NAMES = [...STORED_FIELDS, 'id', 'orgId', 'status', 'closedBy', 'createdAt'].map(
   (name) => [name, columnOf(name)] as const,
 );
 
-export const CONTENT_COLUMNS = CONTENT.map(columnOf);
+export const CONTENT_COLUMNS = STORED_FIELDS.map(columnOf);
 export const INSERTED_COLUMNS = NAMES.map(([, column]) => column);
 
 const listingRow = ({ id, orgId, status, content, owned, now }: Entry): object => {

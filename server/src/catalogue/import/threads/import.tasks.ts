@@ -1,16 +1,10 @@
 // What the importer does in threads. The readers are large, so only a task that reads loads them.
-import type { ListingContent } from '@student-career/contract/catalogue/listings';
-
-import { readListing } from '../../facts/read';
-import type { Reading } from '../../facts/read';
 import type { FileSettings } from '../listings/context';
 import type { SheetReading } from '../read-rows';
 import type { UploadReading, UploadToRead } from '../read-upload';
 import type { Sheet } from '../sheet';
 
 export { rowsOf } from '../store/rows';
-
-export const readFacts = (contents: ListingContent[]): Reading[] => contents.map(readListing);
 
 export const readPart = async (part: { sheet: Sheet; settings: FileSettings }): Promise<SheetReading> =>
   (await import('../read-rows')).readRows(part.sheet, part.settings);

@@ -2,11 +2,14 @@ import {
   DEGREE_LEVELS,
   EMPLOYMENT_TYPES,
   LISTING_KINDS,
+  LISTING_LEVELS,
+  QUALIFICATIONS,
   SCHOLARSHIP_BASES,
   STUDY_MODES,
   WORK_MODES,
 } from '@student-career/contract/catalogue/listings';
 import { SUBJECTS } from '@student-career/contract/catalogue/subjects';
+import { termsFrom } from '@student-career/contract/catalogue/terms';
 import { FILTER_NAMES, VISA_CHOICES } from '@student-career/contract/discovery/search';
 import type { FilterName, SearchCriteria } from '@student-career/contract/discovery/search';
 import { DAY_MS, HOUR_MS } from '@student-career/contract/platform/time';
@@ -50,20 +53,17 @@ const offering = (
 
 const oneOf = (
   name: FilterName,
-  values: readonly (string | number)[],
+  values: readonly (string | number)[] | ((scope: Scope) => string[]),
   read: (traits: Traits) => unknown,
 ): Filter =>
-  offering(
-    () => values,
-    (_scope, value) => ({
-      value,
-      key: `${name} ${value}`,
-      isMet: (traits) => {
-        const own = read(traits);
-        return Array.isArray(own) ? own.some((each) => String(each) === value) : String(own) === value;
-      },
-    }),
-  );
+  offering(typeof values === 'function' ? values : () => values, (_scope, value) => ({
+    value,
+    key: `${name} ${value}`,
+    isMet: (traits) => {
+      const own = read(traits);
+      return Array.isArray(own) ? own.some((each) => String(each) === value) : String(own) === value;
+    },
+  }));
 
 /** `toBound` turns the chosen value into what `passes` compares against. */
 const limit = (
@@ -109,6 +109,13 @@ export const FILTERS: Record<FilterName, Filter> = {
   ),
   paid: oneOf('paid', ['true'], ({ pay }) => (pay?.max ?? pay?.min ?? 0) > 0),
   entryLevel: oneOf('entryLevel', ['true'], ({ entryLevel }) => entryLevel),
+  level: oneOf('level', LISTING_LEVELS, ({ level }) => level),
+  term: oneOf(
+    'term',
+    ({ now }) => termsFrom(new Date(now).getUTCFullYear(), 3),
+    ({ terms }) => terms,
+  ),
+  qualification: oneOf('qualification', QUALIFICATIONS, ({ qualification }) => qualification),
   maxYears: limit(
     'maxYears',
     () => [0, 1, 2, 3, 5],
