@@ -20,7 +20,7 @@ const postMediaSchema = mediaSchema.pick(['url', 'width', 'height', 'durationSec
 
 const writingSchema = object({ id, authorId: id, author: personSchema, text, createdAt: instant });
 
-const originalSchema = writingSchema.shape({ media: listOf(postMediaSchema) });
+const originalSchema = writingSchema.shape({ media: listOf(postMediaSchema), repostCount: integer });
 
 const likesSchema = object({ liked: flag, likeCount: integer });
 
@@ -28,6 +28,7 @@ export const postSchema = originalSchema.concat(likesSchema).shape({
   repostOf: id.nullable(),
   /** What `repostOf` names, or null once you can no longer see it. */
   original: originalSchema.nullable(),
+  /** Of the comments that you can see. */
   commentCount: integer,
   /** Only its author and moderators are given a hidden post. */
   hidden: flag,
@@ -131,5 +132,5 @@ export const createComment = endpoint({
 export const deleteComment = endpoint({
   method: 'DELETE',
   path: '/comments/:id',
-  summary: 'Delete your comment',
+  summary: 'Delete your comment, or any comment on your post',
 });

@@ -5,6 +5,13 @@ import { flag, id, integer, listOf, text, typed } from '../platform/fields';
 import { pageOf, pageQuery } from '../platform/paging';
 import { personSchema } from './accounts';
 
+/** A search gives at most this many people whom you do not follow, so that nobody can page through every account. */
+export const MAX_STRANGERS_FOUND = 50;
+
+/** One letter would match too many strangers. In Chinese, Japanese and Korean, one character can be a name. */
+export const findsStrangers = (typed: string): boolean =>
+  /[^\s!-/:-@[-`{-~]{2}|[\u3400-\u9fff\uac00-\ud7af]/.test(typed);
+
 /** A person, with the organisation for which a moderator has verified them. */
 export const contactSchema = personSchema.shape({ orgId: id.nullable(), orgName: text.nullable() });
 
@@ -31,7 +38,7 @@ const peoplePage = { query: pageQuery, response: pageOf(listedPersonSchema) };
 export const searchPeople = endpoint({
   method: 'GET',
   path: '/people',
-  summary: 'People whom you may message, by the start of any word of their name. Those you follow come first',
+  summary: `People whom you may message, by the start of any word of their name. Those you follow come first. Two letters or more also find up to ${MAX_STRANGERS_FOUND} others`,
   query: pageQuery.shape({ q: typed('The search', 100).default('') }),
   response: pageOf(listedPersonSchema),
 });

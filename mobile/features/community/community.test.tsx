@@ -26,6 +26,7 @@ const aPost = (overrides: Partial<Post> = {}): Post => ({
   liked: false,
   likeCount: 2,
   commentCount: 0,
+  repostCount: 0,
   hidden: false,
   trending: false,
   createdAt: '2026-01-01T00:00:00.000Z',

@@ -4,9 +4,21 @@ import type { Page, PageQuery } from '@student-career/contract/platform/paging';
 import { PERSON_COLUMNS, toPerson } from '../people/accounts/present';
 import type { Account } from '../people/accounts/tables';
 import type { Context } from '../platform/context';
+import { spendQuota } from '../platform/daily-quota';
+import type { DailyQuota } from '../platform/daily-quota';
+import { retractActivity } from '../platform/notifications/activity';
 import { pageBySeq } from '../platform/paging';
 import { notFound } from '../platform/refusal';
-import { canOpenPost, holdShownPost, isShownTo } from './visibility';
+import { notifyAuthor } from './notifications';
+import { canOpenPost, isShownTo, lockShownPost } from './visibility';
+
+export const MAX_COMMENTS_A_DAY = 200;
+
+const COMMENTS: DailyQuota = {
+  name: 'comments',
+  perDay: MAX_COMMENTS_A_DAY,
+  why: `You can write ${MAX_COMMENTS_A_DAY} comments a day.`,
+};
 
 export const readComments = async (
   ctx: Context,
@@ -41,19 +53,26 @@ export const addComment = async (
   postId: string,
   text: string,
 ): Promise<Comment> => {
-  await holdShownPost(ctx, author.id, postId);
+  const post = await lockShownPost(ctx, author.id, postId);
+  await spendQuota(ctx, author.id, COMMENTS);
   const comment = await ctx.db
     .insertInto('comments')
     .values({ postId, authorId: author.id, text, createdAt: ctx.now() })
     .returning(['id', 'postId', 'authorId', 'text', 'createdAt'])
     .executeTakeFirstOrThrow();
+  await notifyAuthor(ctx, post, 'comment', { actorId: author.id, sourceId: comment.id });
   return { ...comment, author: toPerson(ctx, author) };
 };
 
-export const removeComment = async (ctx: Context, authorId: string, id: string): Promise<void> => {
-  await ctx.db
+/** Its writer may remove a comment, and so may the author of the post. */
+export const removeComment = async (ctx: Context, userId: string, id: string): Promise<void> => {
+  const { authorId } = await ctx.db
     .deleteFrom('comments')
-    .where((eb) => eb.and({ id, authorId }))
-    .returning('id')
+    .using('posts')
+    .whereRef('posts.id', '=', 'comments.postId')
+    .where('comments.id', '=', id)
+    .where((eb) => eb.or({ 'comments.authorId': userId, 'posts.authorId': userId }))
+    .returning('comments.authorId')
     .executeTakeFirstOrThrow(notFound('comment'));
+  await retractActivity(ctx, authorId, id);
 };

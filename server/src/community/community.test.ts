@@ -13,21 +13,24 @@ import {
 import type { NewPost, Post } from '@student-career/contract/community/posts';
 import { createReport } from '@student-career/contract/console/reports';
 import type { ReportTargetType } from '@student-career/contract/console/reports';
-import { getMe, updateMe } from '@student-career/contract/people/accounts';
+import { getMe, updateMe, updatePreferences } from '@student-career/contract/people/accounts';
 import { deleteMe } from '@student-career/contract/people/privacy';
-import { blockPerson, followPerson } from '@student-career/contract/people/relations';
+import { blockPerson, followPerson, unfollowPerson } from '@student-career/contract/people/relations';
+import { listNotifications, readNotifications } from '@student-career/contract/platform/notifications';
 import { DAY_MS } from '@student-career/contract/platform/time';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { A_PDF } from '../../testing/listings';
 import { useTestServer } from '../../testing/server';
 import type { Tester } from '../../testing/server';
 import { aVideo } from '../../testing/video';
+import { deleteAccount } from '../people/privacy/delete-account';
 import { inTransaction } from '../platform/context';
 import { reportableOf } from '../platform/reportable';
-import { TRENDING_COUNT } from './feed';
+import { MAX_COMMENTS_A_DAY } from './comments';
+import { TRENDING_COUNT, TRENDING_PER_AUTHOR } from './feed';
 
 const server = useTestServer();
 let mei: Tester, ravi: Tester, sade: Tester, tomas: Tester;
@@ -37,10 +40,10 @@ const forgetPosts = () => server.ctx.db.deleteFrom('posts').execute();
 beforeEach(async () => {
   await forgetPosts();
   [mei, ravi, sade, tomas] = await Promise.all([
-    server.signUp(),
-    server.signUp(),
-    server.signUp(),
-    server.signUp(),
+    server.signUp({ name: 'Mei' }),
+    server.signUp({ name: 'Ravi' }),
+    server.signUp({ name: 'Sade' }),
+    server.signUp({ name: 'Tomas' }),
   ]);
 });
 
@@ -80,14 +83,32 @@ test("the feed holds one's own, followed and trending posts, latest first", asyn
 });
 
 test('only the hottest posts trend, and a day of age halves the worth of likes', async () => {
-  await like(await post(sade, 'Yesterday, three likes'), ravi, sade, tomas);
-  await like(await post(sade, 'Yesterday, five likes'), mei, ravi, sade, tomas, await server.signUp());
+  const authors = await Promise.all(
+    Array.from({ length: TRENDING_COUNT / TRENDING_PER_AUTHOR }, () => server.signUp()),
+  );
+  await like(await post(sade, 'Yesterday, three likes'), mei, ravi, tomas);
+  await like(await post(sade, 'Yesterday, five likes'), ...authors.slice(0, 5));
   server.advance(DAY_MS);
-  for (let count = 0; count < TRENDING_COUNT; count++) await like(await post(sade, 'Today'), ravi, tomas);
+  for (const author of [...authors, ...authors]) await like(await post(author, 'Today'), ravi, tomas);
   expect(texts(await feedOf(mei))).toEqual([
     ...Array(TRENDING_COUNT - 1).fill('Today'),
     'Yesterday, five likes',
   ]);
+});
+
+test("Trending takes two posts of an author, and counts likes by mailbox, without the author's", async () => {
+  for (const text of ['First', 'Second', 'Third']) await like(await post(sade, text), ravi, tomas);
+  const signUpAll = (...emails: string[]) => Promise.all(emails.map((email) => server.signUp({ email })));
+  const [spammer, ...own] = await signUpAll('spam@example.org', 'spam+1@example.org', 'spam+2@example.org');
+  const aliases = await signUpAll('a.b@gmail.com', 'ab+x@gmail.com', 'ab@googlemail.com');
+  const spam = await post(spammer, 'Spam');
+  await like(spam, spammer, ...own, ...aliases);
+  expect(texts(await feedOf(mei))).toEqual(['Third', 'Second']);
+
+  await like(spam, ravi);
+  expect((await feedOf(mei))[0]).toMatchObject({ text: 'Spam', likeCount: 7 });
+  await ravi.call(unlikePost, at(spam));
+  expect(texts(await feedOf(mei))).toEqual(['Third', 'Second']);
 });
 
 test('pages give each post once and in order, while new ones arrive', async () => {
@@ -102,13 +123,15 @@ test('pages give each post once and in order, while new ones arrive', async () =
     fc.integer({ min: 1, max: 4 }),
     async (plan, limit) => {
       await forgetPosts();
-      const expected: string[] = [];
+      const shown: Post[] = [];
       for (const { by, hidden, hot } of plan) {
         const made = await post(by, 'Text');
         if (hot) await like(made, ravi, sade);
         if (hidden) await moderate('hide', 'post', made.id);
-        else if (by !== tomas || hot) expected.unshift(made.id);
+        else if (by !== tomas || hot) shown.unshift(made);
       }
+      const crowdedOut = shown.filter(({ authorId }) => authorId === tomas.id).slice(TRENDING_PER_AUTHOR);
+      const expected = shown.filter((each) => !crowdedOut.includes(each)).map(({ id }) => id);
       const seen: string[] = [];
       let cursor: string | undefined;
       do {
@@ -137,7 +160,9 @@ test.each([
   await comment(ravi, shared);
   await part();
 
-  expect(await feedOf(mei)).toMatchObject([{ text: 'Look', repostOf: his.id, original: null }]);
+  expect(await feedOf(mei)).toMatchObject([
+    { text: 'Look', repostOf: his.id, original: null, commentCount: 0 },
+  ]);
   expect((await mei.call(listPostsBy, at(ravi))).items).toEqual([]);
   expect((await mei.call(listComments, at(shared))).items).toEqual([]);
   expect(await statusOf(mei, url)).toBe(404);
@@ -231,7 +256,8 @@ test('counts follow likes and comments through repeats, deletion and moderation'
     await comment(sade, hers),
   ];
   await expect(comment(ravi, hers, ' ')).rejects.toMatchObject(INVALID);
-  await expect(mei.call(deleteComment, at(kept))).rejects.toMatchObject(NOT_FOUND);
+  await expect(sade.call(deleteComment, at(kept))).rejects.toMatchObject(NOT_FOUND);
+  await mei.call(deleteComment, at(await comment(tomas, hers, 'Removed by the author of the post')));
   await ravi.call(deleteComment, at(deleted));
   await report(mei, 'comment', rude.id);
   await moderate('hide', 'comment', rude.id);
@@ -241,7 +267,118 @@ test('counts follow likes and comments through repeats, deletion and moderation'
   expect(await ravi.call(getPost, at(hers))).toMatchObject({ liked: true, likeCount: 2, commentCount: 1 });
 });
 
-test("acceptance check 12: a deleted account's posts, likes and comments leave others' feeds", async () => {
+test('the comment count is what each reader is shown, through blocks, suspension and deletion', async () => {
+  const hers = await post(mei, 'Hello');
+  for (const author of [ravi, ravi, sade, tomas]) await comment(author, hers);
+  const counts = () =>
+    Promise.all(
+      [mei, sade].map(async (reader) => {
+        const { commentCount } = await reader.call(getPost, at(hers));
+        expect((await reader.call(listComments, at(hers))).items).toHaveLength(commentCount);
+        return commentCount;
+      }),
+    );
+  await ravi.call(blockPerson, { params: { userId: sade.id } });
+  await sade.call(blockPerson, { params: { userId: ravi.id } });
+  expect(await counts()).toEqual([4, 2]);
+  await moderate('hide', 'user', ravi.id);
+  expect(await counts()).toEqual([2, 2]);
+  await moderate('restore', 'user', ravi.id);
+  expect(await counts()).toEqual([4, 2]);
+  await moderate('hide', 'user', ravi.id);
+  await deleteAccount(server.ctx, ravi.id);
+  expect(await counts()).toEqual([2, 2]);
+});
+
+test('a post counts its reposts, until they are deleted or hidden', async () => {
+  const hers = await post(mei, 'Hello');
+  const first = await post(ravi, { repostOf: hers.id });
+  const second = await post(sade, { repostOf: first.id });
+  expect((await post(tomas, { repostOf: hers.id })).original?.repostCount).toBe(3);
+  await ravi.call(deletePost, at(first));
+  await moderate('hide', 'post', second.id);
+  expect((await mei.call(getPost, at(hers))).repostCount).toBe(1);
+});
+
+test('comments are limited by the day, and deleting one gives nothing back', async () => {
+  const hers = await post(mei, 'Hello');
+  await comment(ravi, hers);
+  const quota = server.ctx.db.updateTable('dailyQuotas').where('userId', '=', ravi.id);
+  await quota.set({ used: MAX_COMMENTS_A_DAY - 1 }).execute();
+  await ravi.call(deleteComment, at(await comment(ravi, hers)));
+  await expect(comment(ravi, hers)).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+  server.advance(DAY_MS);
+  await comment(ravi, hers);
+  expect((await mei.call(getPost, at(hers))).commentCount).toBe(2);
+});
+
+describe('notifications', () => {
+  const inbox = async () => (await mei.call(listNotifications)).items;
+  const titles = async () => (await inbox()).map(({ title }) => title);
+
+  test('those of one kind about one post gather until they are read', async () => {
+    const hers = await post(mei, `I got it!\n${'Long '.repeat(30)}`);
+    await like(hers, mei, ravi, ravi);
+    await follow(ravi, mei);
+    const shared = await post(sade, { repostOf: hers.id });
+    for (const author of [tomas, sade, tomas, mei]) await comment(author, hers);
+    expect(await inbox()).toMatchObject([
+      { title: 'Tomas and Sade commented on your post', link: `/posts/${hers.id}` },
+      { title: 'Sade reposted your post', link: `/posts/${shared.id}` },
+      { title: 'Ravi followed you', link: `/people/${ravi.id}` },
+      { title: 'Ravi liked your post', body: expect.stringMatching(/^“I got it! Long .{60,66}…”$/) },
+    ]);
+
+    for (const fan of [await server.signUp(), tomas, sade]) await like(hers, fan);
+    expect(await mei.call(listNotifications)).toMatchObject({ unread: 4 });
+    expect((await titles())[0]).toBe('Sade and 3 others liked your post');
+    await mei.call(readNotifications, { body: {} });
+    await follow(sade, mei);
+    await follow(tomas, mei);
+    expect((await inbox()).filter(({ read }) => !read)).toMatchObject([
+      { title: 'Tomas and Sade followed you', link: '/connections?tab=followers' },
+    ]);
+  });
+
+  const doEverything = async () => {
+    const hers = await post(mei, 'Hello');
+    await like(hers, sade);
+    await like(hers, ravi);
+    await follow(ravi, mei);
+    return { hers, said: await comment(ravi, hers), shared: await post(ravi, { repostOf: hers.id }) };
+  };
+
+  test.each<[string, (done: Awaited<ReturnType<typeof doEverything>>) => Promise<unknown>]>([
+    [
+      'undoes it',
+      async ({ hers, said, shared }) => {
+        await ravi.call(unlikePost, at(hers));
+        await ravi.call(unfollowPerson, { params: { userId: mei.id } });
+        await ravi.call(deleteComment, at(said));
+        await ravi.call(deletePost, at(shared));
+      },
+    ],
+    ['is blocked', () => mei.call(blockPerson, { params: { userId: ravi.id } })],
+    ['blocks', () => ravi.call(blockPerson, { params: { userId: mei.id } })],
+    ['is suspended', () => moderate('hide', 'user', ravi.id)],
+    ['deletes their account', () => deleteAccount(server.ctx, ravi.id)],
+  ])('somebody who %s leaves them', async (_case, leave) => {
+    const done = await doEverything();
+    expect(await titles()).toHaveLength(4);
+    await leave(done);
+    expect(await titles()).toEqual(['Sade liked your post']);
+  });
+
+  test('they go with their post, and the setting stops new ones', async () => {
+    await mei.call(deletePost, at((await doEverything()).hers));
+    await mei.call(updatePreferences, { body: { communityNotifications: false } });
+    await doEverything();
+    await follow(sade, mei);
+    expect(await titles()).toEqual(['Ravi followed you']);
+  });
+});
+
+test("a deleted account's posts, likes and comments leave others' feeds", async () => {
   await follow(ravi, mei);
   const url = await image(mei);
   const [hers, his] = [await post(mei, { mediaUrls: [url] }), await post(ravi, 'His')];

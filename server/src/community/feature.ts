@@ -14,11 +14,12 @@ import {
 import type { Feature } from '../platform/feature';
 import { addComment, readComments, removeComment } from './comments';
 import { readFeed } from './feed';
+import { setLiked } from './likes';
 import { readPost, readPostsBy } from './read';
 import { reportableComment, reportablePost } from './reportable';
 import { seedPosts } from './samples';
 import { isInShownPost } from './visibility';
-import { addPost, removePost, setLiked } from './write';
+import { addPost, removePost } from './write';
 
 export const community: Feature = {
   routes: (api) => {

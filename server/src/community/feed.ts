@@ -13,6 +13,21 @@ import { isShownTo } from './visibility';
 /** A fixed number, so that strangers never crowd out the people whom one follows. */
 export const TRENDING_COUNT = 20;
 
+/** So that one author cannot fill a newcomer's feed. */
+export const TRENDING_PER_AUTHOR = 2;
+
+/** Reads down the index of heat, and passes over a post whose author has enough hotter ones. */
+const HOTTEST = sql`
+  select id, seq, author_id, hidden from posts
+  where vote_count > 1 and not hidden
+    and (select suspended_at is null from users where id = posts.author_id)
+    and not exists (
+      select from posts hotter
+      where hotter.author_id = posts.author_id and hotter.vote_count > 1 and not hotter.hidden
+        and (heat(hotter.vote_count, hotter.created_at), hotter.seq) > (heat(posts.vote_count, posts.created_at), posts.seq)
+      offset ${sql.lit(TRENDING_PER_AUTHOR - 1)})
+  order by heat(vote_count, created_at) desc, seq desc limit ${sql.lit(TRENDING_COUNT)}`;
+
 const seqCursor = number().integer().min(0).max(Number.MAX_SAFE_INTEGER).defined();
 
 /**
@@ -34,10 +49,7 @@ const findNextPosts = builtOnce((_ctx, viewerId: string, before: number, wanted:
       ) as author
       where (select suspended_at is null from users where id = author.id)
       order by seq desc limit ${wanted}
-    ), hottest as (
-      select id, seq, author_id, hidden from posts where like_count > 1 and not hidden
-      order by heat(like_count, created_at) desc limit ${sql.lit(TRENDING_COUNT)}
-    )
+    ), hottest as (${HOTTEST})
     select post.id, post.seq, false as trending
     from latest_authors author, lateral (${nextPosts} limit ${wanted}) post
     union all

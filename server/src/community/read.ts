@@ -1,9 +1,11 @@
 import type { Original, Post, PostMedia } from '@student-career/contract/community/posts';
 import type { Page, PageQuery } from '@student-career/contract/platform/paging';
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 
 import { PERSON_COLUMNS, toPerson } from '../people/accounts/present';
 import type { Account } from '../people/accounts/tables';
+import { blockedIdsOf } from '../people/relations/conditions';
 import type { Context } from '../platform/context';
 import { isAnyOf, probe } from '../platform/database/conditions';
 import { builtOnce } from '../platform/database/prepared';
@@ -19,15 +21,22 @@ const ATTACHED = sql<AttachedFile[]>`(
   ) order by a.position), '[]')
   from post_media a join media m using (url) where a.post_id = posts.id)`;
 
+/** The stored count leaves out what nobody sees. Blocks differ by viewer, so they are taken off here. */
+const commentsShownTo = (viewerId: string): RawBuilder<number> => sql`comment_count - (
+  select count(*) from comments c
+  where posts.comment_count > 0 and c.post_id = posts.id and c.author_id = any(${blockedIdsOf(viewerId)})
+    and not c.hidden and not c.author_suspended)`;
+
 const selectPosts = (ctx: Context, viewerId: string) =>
   ctx.db
     .selectFrom('posts')
     .innerJoin('users', 'users.id', 'posts.authorId')
     .select(PERSON_COLUMNS)
-    .select(['posts.id as postId', 'text', 'repostOf', 'likeCount', 'commentCount', 'hidden'])
+    .select(['posts.id as postId', 'text', 'repostOf', 'likeCount', 'repostCount', 'hidden'])
     .select([
       'posts.createdAt',
       ATTACHED.as('media'),
+      commentsShownTo(viewerId).as('commentCount'),
       probe(sql`from post_likes l where l.post_id = posts.id and l.user_id = ${viewerId}`).as('liked'),
     ]);
 
@@ -46,6 +55,7 @@ const toOriginal = (ctx: Context, row: PostRow): Original => ({
   author: toPerson(ctx, row),
   text: row.text,
   media: toMedia(row.media),
+  repostCount: row.repostCount,
   createdAt: row.createdAt,
 });
 

@@ -1,3 +1,4 @@
+import { retractActivity } from '../platform/notifications/activity';
 import { notFound } from '../platform/refusal';
 import type { Reportable } from '../platform/reportable';
 import { readPost } from './read';
@@ -6,7 +7,10 @@ import { canOpenPost, isShownTo } from './visibility';
 const REPORTERS_TO_HIDE = 3;
 
 const hiding = (table: 'posts' | 'comments'): Pick<Reportable, 'hide' | 'restore'> => ({
-  hide: ({ db }, id) => db.updateTable(table).set({ hidden: true }).where('id', '=', id).execute(),
+  hide: async (ctx, id) => {
+    const hidden = ctx.db.updateTable(table).set({ hidden: true }).where('id', '=', id).returning('authorId');
+    for (const { authorId } of await hidden.execute()) await retractActivity(ctx, authorId, id);
+  },
   restore: ({ db }, id) => db.updateTable(table).set({ hidden: false }).where('id', '=', id).execute(),
 });
 

@@ -8,7 +8,8 @@ import { daysEarlier } from '../platform/backdate';
 import type { Context } from '../platform/context';
 import { storeUpload } from '../platform/media/store';
 import { addComment } from './comments';
-import { addPost, setLiked } from './write';
+import { setLiked } from './likes';
+import { addPost } from './write';
 
 interface SamplePost {
   by: SamplePerson;

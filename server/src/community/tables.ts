@@ -15,12 +15,16 @@ declare module '../platform/database/tables' {
   interface Tables {
     posts: WritingColumns & {
       repostOf: string | null;
-      /** Triggers keep both counts. */
+      /** Triggers keep the counts. */
       likeCount: GeneratedAlways<number>;
       commentCount: GeneratedAlways<number>;
+      repostCount: GeneratedAlways<number>;
+      voteCount: GeneratedAlways<number>;
     };
     postMedia: { url: string; postId: string; position: number };
     postLikes: { postId: string; userId: string };
-    comments: WritingColumns & { postId: string };
+    /** The likes that count towards Trending. */
+    trendingVotes: { postId: string; userId: string; mailbox: string };
+    comments: WritingColumns & { postId: string; authorSuspended: GeneratedAlways<boolean> };
   }
 }

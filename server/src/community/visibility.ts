@@ -20,15 +20,18 @@ export const canOpenPost = (viewer: Account): Condition =>
     ? sql`true`
     : sql`(posts.author_id = ${viewer.id} or ${isShownTo(viewer.id, 'posts')})`;
 
+export interface LockedPost {
+  id: string;
+  authorId: string;
+  text: string;
+  repostOf: string | null;
+}
+
 /** For adding to a post. The lock makes its deletion wait until the like or comment is stored. */
-export const holdShownPost = (
-  ctx: Context,
-  viewerId: string,
-  id: string,
-): Promise<{ repostOf: string | null }> =>
+export const lockShownPost = (ctx: Context, viewerId: string, id: string): Promise<LockedPost> =>
   ctx.db
     .selectFrom('posts')
-    .select('repostOf')
+    .select(['id', 'authorId', 'text', 'repostOf'])
     .where('id', '=', id)
     .where(isShownTo(viewerId, 'posts'))
     .forKeyShare()

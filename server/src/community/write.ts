@@ -1,11 +1,14 @@
 import { POST_MEDIA_TYPES } from '@student-career/contract/community/posts';
-import type { Likes, NewPost } from '@student-career/contract/community/posts';
+import type { NewPost } from '@student-career/contract/community/posts';
 
 import type { Context } from '../platform/context';
 import { requireOwnMedia } from '../platform/media/access';
 import { discardUploads } from '../platform/media/discard';
+import { retractActivity } from '../platform/notifications/activity';
 import { notFound, Refusal } from '../platform/refusal';
-import { holdShownPost } from './visibility';
+import { notifyAuthor, removeNotificationsAbout } from './notifications';
+import { lockShownPost } from './visibility';
+import type { LockedPost } from './visibility';
 
 /** Gives the post's files in their stored order. */
 const checkFiles = async (
@@ -39,9 +42,9 @@ const attach = async (ctx: Context, postId: string, urls: string[]): Promise<voi
 };
 
 /** Sharing a repost shares its original, so reposts never nest. */
-const originalOf = async (ctx: Context, viewerId: string, id: string): Promise<string> => {
-  const { repostOf } = await holdShownPost(ctx, viewerId, id);
-  return repostOf ? originalOf(ctx, viewerId, repostOf) : id;
+const originalOf = async (ctx: Context, viewerId: string, id: string): Promise<LockedPost> => {
+  const post = await lockShownPost(ctx, viewerId, id);
+  return post.repostOf ? originalOf(ctx, viewerId, post.repostOf) : post;
 };
 
 /** Gives the new post's id. Runs in the request's transaction. */
@@ -51,17 +54,19 @@ export const addPost = async (ctx: Context, authorId: string, post: NewPost): Pr
   if (!repostOf && !text && mediaUrls.length === 0) {
     throw new Refusal('INVALID_INPUT', 'Write something, or add a photo or video.');
   }
+  const original = repostOf ? await originalOf(ctx, authorId, repostOf) : undefined;
   const { id } = await ctx.db
     .insertInto('posts')
-    .values({
-      authorId,
-      text,
-      repostOf: repostOf && (await originalOf(ctx, authorId, repostOf)),
-      createdAt: ctx.now(),
-    })
+    .values({ authorId, text, repostOf: original?.id, createdAt: ctx.now() })
     .returning('id')
     .executeTakeFirstOrThrow();
   await attach(ctx, id, await checkFiles(ctx, authorId, post));
+  if (original)
+    await notifyAuthor(ctx, original, 'repost', {
+      actorId: authorId,
+      sourceId: id,
+      actorLink: `/posts/${id}`,
+    });
   return id;
 };
 
@@ -72,27 +77,10 @@ export const removePost = async (ctx: Context, authorId: string, id: string): Pr
     .where((eb) => eb.and({ id, authorId }))
     .returning('id')
     .executeTakeFirstOrThrow(notFound('post'));
+  await removeNotificationsAbout(ctx, authorId, id);
+  await retractActivity(ctx, authorId, id);
   await discardUploads(
     ctx,
     files.map(({ url }) => url),
   );
-};
-
-export const setLiked = async (
-  ctx: Context,
-  userId: string,
-  postId: string,
-  liked: boolean,
-): Promise<Likes> => {
-  await holdShownPost(ctx, userId, postId);
-  const like = { userId, postId };
-  const write = liked
-    ? ctx.db
-        .insertInto('postLikes')
-        .values(like)
-        .onConflict((conflict) => conflict.doNothing())
-    : ctx.db.deleteFrom('postLikes').where((eb) => eb.and(like));
-  await write.execute();
-  const counted = ctx.db.selectFrom('posts').select('likeCount').where('id', '=', postId);
-  return { liked, ...(await counted.executeTakeFirstOrThrow()) };
 };

@@ -6,7 +6,6 @@ import { sql } from 'kysely';
 import { readPeople } from '../../people/accounts/present';
 import type { Context } from '../../platform/context';
 import { pageBySeq } from '../../platform/paging';
-import { reportableOf } from '../../platform/reportable';
 import { ANSWERABLE_IDS, authorAmong } from './answerable';
 
 /** Of one thing's reports, the queue quotes this many. */
@@ -33,21 +32,16 @@ const withAuthors = async <Row extends { answerableIds: string[] }>(
 export const readCases = async (ctx: Context, page: PageQuery): Promise<Page<ReportCase>> => {
   const firstReports = ctx.db
     .selectFrom('reports')
-    .select(['id', 'targetType', 'createdAt', ANSWERABLE_IDS])
+    .select(['id', 'targetType', 'createdAt', 'autoHidden', ANSWERABLE_IDS])
     .select([
       sql<number>`(select count(*) ${SAME_CASE})`.as('count'),
       sql<string[]>`(select array_agg(reason order by seq) ${QUOTED})`.as('reasons'),
       sql<ReportCase['versions']>`(select jsonb_agg(distinct snapshot) ${QUOTED})`.as('versions'),
-      sql<number>`(select count(other.reporter_id) ${SAME_CASE})`.as('reporters'),
     ])
     .where('status', '=', sql.lit('open'))
     .where(sql<boolean>`not exists (select ${SAME_CASE} and other.seq < reports.seq)`);
   const { items, nextCursor } = await pageBySeq(firstReports, 'reports.seq', page, 'asc');
-  const cases = items.map(({ reporters, ...row }) => ({
-    ...row,
-    autoHidden: reporters >= (reportableOf(ctx, row.targetType).hideAt ?? Infinity),
-  }));
-  return { items: await withAuthors(ctx, cases), nextCursor };
+  return { items: await withAuthors(ctx, items), nextCursor };
 };
 
 export const readTakedowns = async (ctx: Context, page: PageQuery): Promise<Page<Takedown>> => {

@@ -181,7 +181,7 @@ describe('reports', () => {
     }
   });
 
-  test('three reporters hide a post, and dismissing brings it back, unless a moderator hid it', async () => {
+  test('three reporters hide a post, and after a dismissal only a moderator can', async () => {
     const [author, reader] = [await server.signUp(), await server.signUp()];
     const params = { id: (await author.call(createPost, { body: { text: 'Buy my notes' } })).id };
     const { id } = await report('post', params.id);
@@ -192,10 +192,17 @@ describe('reports', () => {
     expect(await cases()).toMatchObject([
       { id, count: 3, autoHidden: true, author: { id: author.id }, versions: [{ text: 'Buy my notes' }] },
     ]);
+    const aboutIt = { body: expect.stringContaining('“Buy my notes”'), link: `/posts/${params.id}` };
+    expect(await lastNotice(author)).toMatchObject({ title: 'Your post is hidden for now', ...aboutIt });
     await decide(id, 'dismiss');
-    expect((await reader.call(getPost, { params })).text).toBe('Buy my notes');
+    expect(await lastNotice(author)).toMatchObject({ title: 'Your post is visible again', ...aboutIt });
 
-    await decide((await report('post', params.id)).id, 'hide');
+    for (let count = 0; count < 3; count++) await report('post', params.id);
+    expect((await reader.call(getPost, { params })).text).toBe('Buy my notes');
+    const [again] = await cases();
+    expect(again).toMatchObject({ count: 3, autoHidden: false });
+    await decide(again.id, 'hide');
+    expect(await lastNotice(author)).toMatchObject({ title: 'A moderator has hidden your post', ...aboutIt });
     const late = { targetType: 'post' as const, targetId: params.id, reason: 'Spam', createdAt: server.now };
     const snapshot = toJson({ title: 'Post', text: '', mediaUrls: [], link: null });
     const raced = server.ctx.db
@@ -204,6 +211,29 @@ describe('reports', () => {
       .returning('id');
     await decide((await raced.executeTakeFirstOrThrow()).id, 'dismiss');
     await refused(reader.call(getPost, { params }), 'NOT_FOUND');
+  });
+
+  test('suspending a reporter drops their reports, and brings back what needed them to be hidden', async () => {
+    const [author, pest] = [await server.signUp(), await server.signUp({ email: 'pest@example.org' })];
+    const alias = await server.signUp({ email: 'pest+2@example.org' });
+    const ids = [];
+    for (const reporters of [[pest], [pest, alias]]) {
+      const { id: targetId } = await author.call(createPost, { body: { text: 'Harmless' } });
+      for (const reporter of reporters)
+        await reporter.call(createReport, { body: { targetType: 'post', targetId, reason: 'Spam' } });
+      for (let count = 0; count < 2; count++) await report('post', targetId);
+      ids.push(targetId);
+    }
+    await decide((await report('user', pest.id)).id, 'suspend');
+    const posts = await Promise.all(ids.map((id) => author.call(getPost, { params: { id } })));
+    expect(posts).toMatchObject([{ hidden: false }, { hidden: true }]);
+    const left = await cases();
+    expect(left).toMatchObject([
+      { count: 2, autoHidden: false },
+      { count: 3, autoHidden: true },
+    ]);
+    for (const { id } of left) await decide(id, 'dismiss');
+    await moderator.call(queue.liftSuspension, { params: { userId: pest.id } });
   });
 
   test('a reported comment can be hidden and restored', async () => {

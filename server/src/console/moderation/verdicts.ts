@@ -5,6 +5,8 @@ import { notify } from '../../platform/notifications/notify';
 import type { Notice } from '../../platform/notifications/notify';
 import { notFound, Refusal } from '../../platform/refusal';
 import { reportableOf } from '../../platform/reportable';
+import { lockCase, undoAutoHide } from '../reports/auto-hide';
+import { noticeAbout } from '../reports/notices';
 import { ANSWERABLE_IDS, authorAmong } from './answerable';
 import { record } from './log';
 import { suspend } from './suspensions';
@@ -12,7 +14,7 @@ import { suspend } from './suspensions';
 const readReport = async (ctx: Context, id: string) => {
   const report = await ctx.db
     .selectFrom('reports')
-    .select(['id', 'targetType', 'targetId', 'snapshot', ANSWERABLE_IDS])
+    .select(['id', 'targetType', 'targetId', 'authorId', 'snapshot', ANSWERABLE_IDS])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound('report'));
   return { ...report, personId: authorAmong(report.answerableIds) };
@@ -27,18 +29,23 @@ const tell = (ctx: Context, { answerableIds }: Report, notice: Omit<Notice, 'use
   );
 
 /** Resolves every open report about the same thing. Of two moderators who decide at once, one is refused. */
-const resolveCase = async (ctx: Context, { id, targetType, targetId }: Report): Promise<void> => {
+const resolveCase = async (
+  ctx: Context,
+  { id, targetType, targetId }: Report,
+): Promise<{ autoHidden: boolean }> => {
+  await lockCase(ctx, targetId);
   const resolved = await ctx.db
     .updateTable('reports')
     .set({ status: 'resolved' })
     .where((eb) => eb.and({ targetType, targetId, status: 'open' }))
-    .returning('id')
+    .returning(['id', 'autoHidden'])
     .execute();
   if (!resolved.some((row) => row.id === id)) throw new Refusal('CONFLICT', 'This has been decided already.');
+  return { autoHidden: resolved.some((row) => row.autoHidden) };
 };
 
 const takeDown = async (ctx: Context, moderatorId: string, report: Report, reason: string): Promise<void> => {
-  const { targetType, targetId, personId, snapshot } = report;
+  const { targetType, targetId, personId } = report;
   await reportableOf(ctx, targetType).hide(ctx, targetId);
   await ctx.db
     .insertInto('takedowns')
@@ -46,17 +53,11 @@ const takeDown = async (ctx: Context, moderatorId: string, report: Report, reaso
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await record(ctx, { moderatorId, action: 'hide', personId, subject: targetType, reason });
-  const title = `A moderator has hidden your ${targetType}`;
-  await tell(ctx, report, { title, body: `${snapshot.title}: ${reason}` });
-};
-
-const dismiss = async (ctx: Context, moderatorId: string, report: Report): Promise<void> => {
-  const { targetType, targetId, personId } = report;
-  const { hideAt, restore } = reportableOf(ctx, targetType);
-  const takedown = ctx.db.selectFrom('takedowns').select('seq').where('targetId', '=', targetId);
-  // It undoes what the reports did, and never what a moderator decided.
-  if (hideAt !== undefined && !(await takedown.executeTakeFirst())) await restore(ctx, targetId);
-  await record(ctx, { moderatorId, action: 'dismiss', personId, subject: targetType });
+  await tell(
+    ctx,
+    report,
+    noticeAbout(report, `A moderator has hidden your ${targetType}`, `Reason: ${reason}`),
+  );
 };
 
 export const decide = async (
@@ -66,8 +67,12 @@ export const decide = async (
   { verdict, reason = '' }: { verdict: Verdict; reason?: string },
 ): Promise<void> => {
   const report = await readReport(ctx, id);
-  await resolveCase(ctx, report);
-  if (verdict === 'dismiss') return dismiss(ctx, moderatorId, report);
+  const { autoHidden } = await resolveCase(ctx, report);
+  if (verdict === 'dismiss') {
+    if (autoHidden) await undoAutoHide(ctx, report);
+    const { personId, targetType } = report;
+    return record(ctx, { moderatorId, action: 'dismiss', personId, subject: targetType });
+  }
 
   // To hide an account is to suspend it.
   const isAccount = report.targetType === 'user';
@@ -79,7 +84,7 @@ export const decide = async (
 
 export const restoreHidden = async (ctx: Context, moderatorId: string, reportId: string): Promise<void> => {
   const report = await readReport(ctx, reportId);
-  const { targetType, targetId, personId, snapshot } = report;
+  const { targetType, targetId, personId } = report;
   await ctx.db
     .deleteFrom('takedowns')
     .where('reportId', '=', reportId)
@@ -87,6 +92,6 @@ export const restoreHidden = async (ctx: Context, moderatorId: string, reportId:
     .executeTakeFirstOrThrow(() => new Refusal('CONFLICT', 'This is no longer hidden.'));
   await reportableOf(ctx, targetType).restore(ctx, targetId);
   await record(ctx, { moderatorId, action: 'restore', personId, subject: targetType });
-  const body = targetType === 'listing' ? `${snapshot.title} can be reopened.` : snapshot.title;
-  await tell(ctx, report, { title: `A moderator has restored your ${targetType}`, body });
+  const detail = targetType === 'listing' ? 'You can reopen it.' : undefined;
+  await tell(ctx, report, noticeAbout(report, `A moderator has restored your ${targetType}`, detail));
 };

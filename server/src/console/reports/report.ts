@@ -1,22 +1,42 @@
 import type { Report, ReportTarget } from '@student-career/contract/console/reports';
 import { DAY_MS } from '@student-career/contract/platform/time';
 import { sql } from 'kysely';
-import type { SelectQueryBuilder } from 'kysely';
 
 import type { Account } from '../../people/accounts/tables';
+import { MAILBOX } from '../../people/relations/mailbox';
 import { lockName } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import { toJson } from '../../platform/database/tables';
-import type { Tables } from '../../platform/database/tables';
 import { shifted } from '../../platform/local-time';
 import { Refusal } from '../../platform/refusal';
 import { reportableOf } from '../../platform/reportable';
+import { hideIfReportedEnough, lockCase } from './auto-hide';
 
 export const MAX_REPORTS_A_DAY = 50;
+export const NEW_ACCOUNT_MS = 7 * DAY_MS;
+/** A new account's further reports reach the moderators, but hide nothing. */
+export const NEW_ACCOUNT_HIDES_A_DAY = 5;
 
-const countOf = async (reports: SelectQueryBuilder<Tables, 'reports', object>): Promise<number> => {
-  const counted = reports.select(sql<number>`count(*)::integer`.as('count'));
-  return (await counted.executeTakeFirstOrThrow()).count;
+/** What all the accounts of the reporter's mailbox have reported in the last day, apart from a report that this one repeats. */
+const countRecentReports = async (
+  ctx: Context,
+  reporterId: string,
+  { targetType, targetId }: ReportTarget,
+): Promise<{ all: number; hiding: number }> => {
+  const reporter = ctx.db.selectFrom('users').select(MAILBOX.as('mailbox')).where('id', '=', reporterId);
+  const { mailbox } = await reporter.executeTakeFirstOrThrow();
+  await lockName(ctx, `reporter ${mailbox}`);
+  return ctx.db
+    .selectFrom('users')
+    .innerJoin('reports', 'reports.reporterId', 'users.id')
+    .select([
+      sql<number>`count(*)`.as('all'),
+      sql<number>`count(*) filter (where can_hide and target_type = ${targetType})`.as('hiding'),
+    ])
+    .where(MAILBOX, '=', mailbox)
+    .where('reports.createdAt', '>', shifted(ctx.now(), -DAY_MS))
+    .where(sql<boolean>`(reporter_id, target_id, status) <> (${reporterId}, ${targetId}, 'open')`)
+    .executeTakeFirstOrThrow();
 };
 
 /** Runs in the request's transaction. */
@@ -25,20 +45,17 @@ export const fileReport = async (
   reporter: Account,
   { reason, ...target }: ReportTarget & { reason: string },
 ): Promise<Report> => {
-  const reports = ctx.db.selectFrom('reports');
-  const today = reports
-    .where('reporterId', '=', reporter.id)
-    .where('createdAt', '>', shifted(ctx.now(), -DAY_MS));
-  if ((await countOf(today)) >= MAX_REPORTS_A_DAY) {
+  const recent = await countRecentReports(ctx, reporter.id, target);
+  if (recent.all >= MAX_REPORTS_A_DAY) {
     throw new Refusal('FORBIDDEN', `You can send ${MAX_REPORTS_A_DAY} reports a day. Try again tomorrow.`);
   }
+  const isNew = reporter.createdAt > shifted(ctx.now(), -NEW_ACCOUNT_MS);
 
-  const { describe, hide, hideAt = Infinity } = reportableOf(ctx, target.targetType);
+  const { describe } = reportableOf(ctx, target.targetType);
   const { authorId, ...snapshot } = await describe(ctx, reporter, target.targetId);
   if (authorId === reporter.id) throw new Refusal('INVALID_INPUT', 'You cannot report yourself.');
 
-  // Reports that arrive together would each miss the others in the count.
-  await lockName(ctx, `report ${target.targetId}`);
+  await lockCase(ctx, target.targetId);
   const report = await ctx.db
     .insertInto('reports')
     .values({
@@ -47,6 +64,7 @@ export const fileReport = async (
       reporterId: reporter.id,
       authorId,
       snapshot: toJson(snapshot),
+      canHide: !isNew || recent.hiding < NEW_ACCOUNT_HIDES_A_DAY,
       createdAt: ctx.now(),
     })
     .onConflict((conflict) =>
@@ -57,12 +75,7 @@ export const fileReport = async (
     )
     .returning(['id', 'targetType', 'targetId', 'reason', 'status', 'createdAt'])
     .executeTakeFirstOrThrow();
-
-  // Deleted accounts do not count, or one person could report, delete the account and sign up again.
-  const open = reports
-    .where((eb) => eb.and({ ...target, status: 'open' }))
-    .where('reporterId', 'is not', null);
-  if ((await countOf(open)) >= hideAt) await hide(ctx, target.targetId);
+  await hideIfReportedEnough(ctx, { ...target, authorId, snapshot });
   return report;
 };
 

@@ -14,7 +14,7 @@ import type { Tester } from '../../../testing/server';
 import { inTransaction } from '../../platform/context';
 import { reportableOf } from '../../platform/reportable';
 import type { Reportable } from '../../platform/reportable';
-import { fileReport, MAX_REPORTS_A_DAY } from './report';
+import { fileReport, MAX_REPORTS_A_DAY, NEW_ACCOUNT_HIDES_A_DAY, NEW_ACCOUNT_MS } from './report';
 
 const server = useTestServer();
 
@@ -91,6 +91,33 @@ test('a threshold counts different people, also when they report at once', async
   const another = randomUUID();
   await Promise.all([one, two, three].map((reporter) => file(reporter, another)));
   expect(hide).toHaveBeenCalledOnce();
+});
+
+test('aliases of one mailbox are one reporter', async () => {
+  const { hide, file } = postsHiddenAtThree();
+  const id = randomUUID();
+  for (const email of ['kim@example.org', 'kim+1@example.org', 'kim+2@example.org', 'k.im@example.org']) {
+    await file(await server.signUp({ email }), id);
+  }
+  expect(hide).not.toHaveBeenCalled();
+  await file(await server.signUp(), id);
+  expect(hide).toHaveBeenCalledOnce();
+});
+
+test("a new account's mailbox helps to hide only a few things a day", async () => {
+  const { hide, file } = postsHiddenAtThree();
+  const [one, two] = [await server.signUp(), await server.signUp()];
+  server.advance(NEW_ACCOUNT_MS);
+  const reportWith = async (third: Tester) => {
+    const id = randomUUID();
+    for (const reporter of [one, two, third]) await file(reporter, id);
+  };
+  const newcomer = await server.signUp({ email: 'new@example.org' });
+  for (let count = 0; count <= NEW_ACCOUNT_HIDES_A_DAY; count++) await reportWith(newcomer);
+  await reportWith(await server.signUp({ email: 'new+again@example.org' }));
+  expect(hide).toHaveBeenCalledTimes(NEW_ACCOUNT_HIDES_A_DAY);
+  await reportWith(await server.signUp());
+  expect(hide).toHaveBeenCalledTimes(NEW_ACCOUNT_HIDES_A_DAY + 1);
 });
 
 test('only a moderator can open a reported upload, and only while the report is open', async () => {

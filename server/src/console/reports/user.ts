@@ -1,8 +1,10 @@
 import { giveUpOrganisations } from '../../catalogue/organisations/ownership';
 import { updateAccount } from '../../people/accounts/store';
 import { endSessions } from '../../people/auth/sessions';
+import { retractActivity } from '../../platform/notifications/activity';
 import { notFound } from '../../platform/refusal';
 import type { Reportable } from '../../platform/reportable';
+import { dropReportsBy } from './auto-hide';
 
 /** Hiding an account suspends it. Restoring it does not give back its organisations, which it must claim anew. */
 export const reportableUser: Reportable = {
@@ -19,6 +21,8 @@ export const reportableUser: Reportable = {
     await updateAccount(ctx, id, { suspendedAt: ctx.now() });
     await giveUpOrganisations(ctx, id);
     await endSessions(ctx, id);
+    await dropReportsBy(ctx, id);
+    await retractActivity(ctx, id);
   },
   restore: (ctx, id) => updateAccount(ctx, id, { suspendedAt: null }),
 };

@@ -17,6 +17,11 @@ export const hasBlocked = (blocker: Who, blocked: Who): Condition =>
 export const blockedEitherWay = (one: Who, other: Who): Condition =>
   sql`(${hasBlocked(one, other)} or ${hasBlocked(other, one)})`;
 
+/** The ids of all whom the account has blocked or is blocked by, as an array. */
+export const blockedIdsOf = (userId: string): Expression<string[]> => sql`array(
+  select blocked_id from blocks where blocker_id = ${userId}
+  union all select blocker_id from blocks where blocked_id = ${userId})`;
+
 /** A withdrawn application does not count: it is free, so it would be a way round Requests. */
 const hasAppliedTo = (applicant: Who, owner: Who): Condition =>
   probe(

@@ -11,8 +11,9 @@ import {
 } from '@student-career/contract/people/relations';
 
 import type { Feature } from '../../platform/feature';
-import { findPeople, listRelated, readProfile } from './read';
+import { listRelated, readProfile } from './read';
 import { block, follow, unblock, unfollow } from './relations';
+import { findPeople } from './search';
 
 export const relations: Feature = {
   routes: (api) => {

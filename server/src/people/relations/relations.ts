@@ -1,27 +1,42 @@
 import { publish } from '../../platform/bus';
 import type { Topic } from '../../platform/bus';
 import type { Context } from '../../platform/context';
+import { spendQuota } from '../../platform/daily-quota';
+import type { DailyQuota } from '../../platform/daily-quota';
+import {
+  notifyOfActivity,
+  retractActivity,
+  retractActivityBetween,
+} from '../../platform/notifications/activity';
 import { notFound, Refusal } from '../../platform/refusal';
 import { blockedEitherWay } from './conditions';
 
 /** A follow or a block between two people began or ended. */
 export const relationChanged: Topic<[string, string]> = 'relation-changed';
 
+export const MAX_FOLLOWS_A_DAY = 300;
+
+const FOLLOWS: DailyQuota = {
+  name: 'follows',
+  perDay: MAX_FOLLOWS_A_DAY,
+  why: `You can follow ${MAX_FOLLOWS_A_DAY} people a day.`,
+};
+
 type Change = (ctx: Context, userId: string, otherId: string) => Promise<void>;
 
-/** Holds both accounts while the change is made, so that a follow cannot slip past a block. */
+/** Locks both accounts while the change is made, so that a follow cannot slip past a block. */
 const between =
   (change: Change): Change =>
   async (ctx, userId, otherId) => {
     if (userId === otherId) throw new Refusal('INVALID_INPUT', 'Choose somebody other than yourself.');
-    const held = await ctx.db
+    const locked = await ctx.db
       .selectFrom('users')
       .select('id')
       .where('id', 'in', [userId, otherId])
       .orderBy('id')
       .forNoKeyUpdate()
       .execute();
-    if (held.length < 2) throw notFound('person')();
+    if (locked.length < 2) throw notFound('person')();
     await change(ctx, userId, otherId);
     await publish(ctx.db, relationChanged, [userId, otherId]);
   };
@@ -34,11 +49,24 @@ export const follow = between(async (ctx, followerId, followeeId) => {
     .where('suspendedAt', 'is', null)
     .executeTakeFirstOrThrow(notFound('person'));
   if (blocked) throw new Refusal('BLOCKED', 'You cannot follow this person.');
-  await ctx.db
+  const added = await ctx.db
     .insertInto('follows')
     .values({ followerId, followeeId })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .returning('seq')
+    .executeTakeFirst();
+  if (!added) return;
+  await spendQuota(ctx, followerId, FOLLOWS);
+  await notifyOfActivity(ctx, {
+    userId: followeeId,
+    actorId: followerId,
+    sourceId: followeeId,
+    batchKey: `follow ${followeeId}`,
+    title: 'followed you',
+    body: '',
+    link: '/connections?tab=followers',
+    actorLink: `/people/${followerId}`,
+  });
 });
 
 export const unfollow = between(async (ctx, followerId, followeeId) => {
@@ -46,6 +74,7 @@ export const unfollow = between(async (ctx, followerId, followeeId) => {
     .deleteFrom('follows')
     .where((eb) => eb.and({ followerId, followeeId }))
     .execute();
+  await retractActivity(ctx, followerId, followeeId);
 });
 
 export const block = between(async (ctx, blockerId, blockedId) => {
@@ -59,6 +88,7 @@ export const block = between(async (ctx, blockerId, blockedId) => {
     .where('followerId', 'in', [blockerId, blockedId])
     .where('followeeId', 'in', [blockerId, blockedId])
     .execute();
+  await retractActivityBetween(ctx, [blockerId, blockedId]);
 });
 
 export const unblock = between(async (ctx, blockerId, blockedId) => {

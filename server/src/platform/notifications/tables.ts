@@ -12,8 +12,17 @@ declare module '../database/tables' {
       body: string;
       link: string | null;
       onceKey: string | null;
+      /** Set where the title follows the names in `notificationActors`. */
+      batchKey: string | null;
       read: Generated<boolean>;
       createdAt: Timestamp;
+    };
+    notificationActors: {
+      seq: GeneratedAlways<number>;
+      notificationId: string;
+      actorId: string;
+      sourceId: string;
+      link: string | null;
     };
     outgoingMail: {
       id: GeneratedAlways<number>;
