@@ -15,6 +15,7 @@ import {
   timeZone,
   typed,
 } from '../platform/fields';
+import { isReservedName, RESERVED_NAME_MESSAGE } from './reserved-names';
 
 /** The moderator role is missing on purpose: only the operator grants it. */
 export const CHOOSABLE_ROLES = ['student', 'professional', 'educator'] as const;
@@ -58,7 +59,9 @@ export const userSchema = personSchema.shape({
 
 export const profileSchema = object({
   role: choice(CHOOSABLE_ROLES),
-  name: typed('Name', 80).required('Enter your name'),
+  name: typed('Name', 80)
+    .required('Enter your name')
+    .test('not-reserved', RESERVED_NAME_MESSAGE, (name) => !isReservedName(name ?? '')),
   country: countryCode.required('Choose your country'),
   educationLevel: choice(EDUCATION_LEVELS).required('Choose your education level'),
   /** Subject keys, or free text. */
@@ -74,6 +77,8 @@ export const profileSchema = object({
 export const preferencesSchema = object({
   emailApplicationUpdates: flag,
   emailUnreadMessages: flag,
+  /** Of follows, likes, comments and reposts. */
+  communityNotifications: flag,
   readReceipts: flag,
   groupInvites: choice(['anyone', 'following', 'nobody']),
   /** "Let universities contact me". */

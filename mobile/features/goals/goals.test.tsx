@@ -91,6 +91,7 @@ test('refused notifications turn reminders off, with no error', async () => {
   answer(getPreferences, {
     emailApplicationUpdates: true,
     emailUnreadMessages: true,
+    communityNotifications: true,
     readReceipts: true,
     groupInvites: 'anyone',
     openToUniversities: false,

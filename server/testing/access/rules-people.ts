@@ -80,7 +80,7 @@ export const communityRules = ({ ids, cast }: World) => [
   rule(community.likePost, allBut('blocked'), on(ids.post)),
   rule(community.unlikePost, allBut('blocked'), on(ids.post)),
   rule(community.createComment, allBut('blocked'), on(ids.post, { text: 'Hello' })),
-  rule(community.deleteComment, ['student'], on(ids.comment)),
+  rule(community.deleteComment, ['student', 'friend'], on(ids.comment)),
   rule(community.deletePost, ['student'], on(ids.post)),
 ];
 

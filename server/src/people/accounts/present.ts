@@ -69,6 +69,7 @@ export const toUser = (ctx: Context, account: Account): User => ({
 export const toPreferences = (account: Account): Preferences => ({
   emailApplicationUpdates: account.emailApplicationUpdates,
   emailUnreadMessages: account.emailUnreadMessages,
+  communityNotifications: account.communityNotifications,
   readReceipts: account.readReceipts,
   groupInvites: account.groupInvites,
   openToUniversities: account.openToUniversities,

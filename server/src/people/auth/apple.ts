@@ -1,3 +1,4 @@
+import { isReservedName } from '@student-career/contract/people/reserved-names';
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import type { JWTPayload } from 'jose';
 
@@ -73,7 +74,12 @@ export const verifyAppleToken = async (
 };
 
 /** The account is found by Apple's id alone. On first sight, a verified address joins the account that has it. */
-export const accountForApple = async (ctx: Context, identity: AppleIdentity, name = ''): Promise<Account> => {
+export const accountForApple = async (
+  ctx: Context,
+  identity: AppleIdentity,
+  givenName = '',
+): Promise<Account> => {
+  const name = isReservedName(givenName) ? '' : givenName;
   const { subject: appleSubject, email, nonceHash } = identity;
   await ctx.db
     .insertInto('appleNonces')

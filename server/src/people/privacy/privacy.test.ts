@@ -40,10 +40,12 @@ const NOT_EXPORTED = [
   'allowance_days',
   'apple_grants',
   'approaches',
+  'daily_quotas',
   'deleted_goal_items',
   'idempotency_keys',
   'media_passes',
   'moderation_log',
+  'notification_actors',
   'outgoing_mail',
   'sessions',
 ];
