@@ -3,29 +3,29 @@ import type { InferType } from 'yup';
 
 import { endpoint } from './endpoint';
 import { choice, integer, text } from './fields';
+import { formatsOf, UPLOAD_KINDS } from './media-formats';
+import type { UploadKind } from './media-formats';
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const MAX_IMAGE_SIDE = 1600;
 export const MAX_VIDEO_SECONDS = 180;
 export const MAX_CLIP_SECONDS = 60;
-export const MAX_UPLOAD_BYTES = {
+export const MAX_UPLOAD_BYTES: Record<UploadKind, number> = {
   image: 20 * MEGABYTE,
   document: 10 * MEGABYTE,
+  file: 25 * MEGABYTE,
   video: 100 * MEGABYTE,
-} as const;
+};
 
-export const DOCUMENT_MIME_TYPES = [
-  'application/pdf',
-  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-  'application/vnd.oasis.opendocument.text',
-];
+export const DOCUMENT_MIME_TYPES = formatsOf('document').map(({ mimeType }) => mimeType);
+export const FILE_MIME_TYPES = formatsOf('file').map(({ mimeType }) => mimeType);
 
 export const mediaSchema = object({
   /** A path on this server, such as /media/ID. */
   url: text,
-  /** A video of at most 60 seconds is a clip. */
-  type: choice(['image', 'video', 'clip', 'document']),
+  /** A video of at most 60 seconds is a clip. A PDF, DOCX or ODT of at most 10 MB is a document, and any other a file. */
+  type: choice(['image', 'video', 'clip', 'document', 'file']),
   name: text,
   bytes: integer,
   width: integer.nullable(),
@@ -39,6 +39,8 @@ export const uploadMedia = endpoint({
   method: 'POST',
   path: '/media',
   summary: 'Upload one file as multipart/form-data. It is private until it is sent or published',
+  /** With `kind`, a file of another kind is refused. */
+  query: object({ kind: choice(UPLOAD_KINDS).optional() }),
   response: mediaSchema,
 });
 

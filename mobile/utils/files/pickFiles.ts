@@ -1,4 +1,5 @@
 import { DOCUMENT_MIME_TYPES, MAX_IMAGE_SIDE } from '@student-career/contract/platform/media';
+import type { UploadKind } from '@student-career/contract/platform/media-formats';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
@@ -11,7 +12,7 @@ export interface PickedFile {
   uri: string;
   name: string;
   mimeType: string;
-  kind: 'image' | 'video' | 'document';
+  kind: UploadKind;
   bytes?: number;
   width?: number;
   height?: number;

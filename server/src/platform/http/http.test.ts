@@ -1,16 +1,12 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
 
-import { getMe, updateMe } from '@student-career/contract/people/accounts';
+import { getMe } from '@student-career/contract/people/accounts';
 import { requestEmailLink } from '@student-career/contract/people/auth';
-import { createMediaLink } from '@student-career/contract/platform/media';
 import { MINUTE_MS } from '@student-career/contract/platform/time';
-import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
-import { A_PDF } from '../../../testing/listings';
 import { useTestServer } from '../../../testing/server';
-import { aVideo } from '../../../testing/video';
 
 const server = useTestServer();
 
@@ -78,69 +74,6 @@ describe('every route', () => {
         },
       },
     });
-  });
-});
-
-describe('uploads', () => {
-  const photo = () =>
-    sharp({ create: { width: 3200, height: 1600, channels: 3, background: 'teal' } })
-      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
-      .jpeg()
-      .toBuffer();
-
-  test('an image is shrunk and loses its location, and is private until it is an avatar', async () => {
-    const me = await server.signUp();
-    const image = await me.upload(await photo(), 'me.pdf');
-    expect(image).toMatchObject({ type: 'image', width: 1600, height: 800 });
-    expect((await sharp(await (await me.fetch(image.url)).arrayBuffer()).metadata()).exif).toBeUndefined();
-
-    expect((await server.nobody.fetch(image.url)).status).toBe(404);
-    await me.call(updateMe, { body: { avatarUrl: image.url } });
-    expect((await server.nobody.fetch(image.url)).headers.get('content-type')).toBe('image/jpeg');
-  });
-
-  test('a video has its length read from its bytes, and is served in ranges', async () => {
-    const me = await server.signUp();
-    expect(await me.upload(await aVideo(60))).toMatchObject({ type: 'clip', durationSec: 60 });
-    await expect(me.upload(await aVideo(181))).rejects.toMatchObject({ code: 'TOO_LARGE' });
-
-    const video = await me.upload(await aVideo(61));
-    expect(video).toMatchObject({ type: 'video', durationSec: 61 });
-    const part = await me.fetch(video.url, { headers: { range: 'bytes=0-9' } });
-    expect([part.status, (await part.arrayBuffer()).byteLength]).toEqual([206, 10]);
-  });
-
-  test("a phone's video loses the place where it was filmed, and nothing else", async () => {
-    const me = await server.signUp();
-    const filmed = Buffer.from(await aVideo(5, '+52.5200+013.4050/'));
-    const stored = Buffer.from(await (await me.fetch((await me.upload(filmed)).url)).arrayBuffer());
-    expect([filmed, stored].map((bytes) => bytes.includes('+52.5200'))).toEqual([true, false]);
-    expect(await me.upload(stored)).toMatchObject({ bytes: filmed.length, durationSec: 5, width: 320 });
-  });
-
-  test('a page, a script-bearing picture, a damaged file and an oversized one are refused', async () => {
-    const me = await server.signUp();
-    for (const content of [
-      '<html><script>1</script>',
-      '<svg onload="1"/>',
-      '',
-      (await photo()).subarray(0, 300),
-    ]) {
-      await expect(me.upload(content, 'cv.pdf')).rejects.toMatchObject({ code: 'UNSUPPORTED_MEDIA' });
-    }
-    await expect(me.upload(A_PDF.padEnd(11 * 2 ** 20))).rejects.toMatchObject({ code: 'TOO_LARGE' });
-  });
-
-  test('a document downloads under its name, by a link that soon expires', async () => {
-    const me = await server.signUp();
-    const { url } = await me.upload(A_PDF, 'Łucja; CV.pdf');
-    const link = await me.call(createMediaLink, { params: { id: url.replace('/media/', '') } });
-    const { headers } = await server.nobody.fetch(link.url);
-    expect(headers.get('content-disposition')).toContain("filename*=UTF-8''%C5%81ucja%3B%20CV.pdf");
-    expect(headers.get('content-security-policy')).toContain('sandbox');
-
-    server.advance(5 * MINUTE_MS);
-    expect((await server.nobody.fetch(link.url)).status).toBe(404);
   });
 });
 

@@ -1,4 +1,6 @@
+import { MAX_UPLOAD_BYTES, MEGABYTE } from '@student-career/contract/platform/media';
 import type { Media } from '@student-career/contract/platform/media';
+import { nameFormats } from '@student-career/contract/platform/media-formats';
 
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
@@ -41,12 +43,18 @@ export const requireOwnMedia = async (
     .where((eb) => eb.and({ url, ownerId }))
     .executeTakeFirst();
   if (!media) throw new Refusal('INVALID_INPUT', 'Attach a file that you have uploaded.');
-  if (!types.includes(media.type))
-    throw new Refusal('INVALID_INPUT', `Attach a file of type ${types.join(' or ')}.`);
-  return media;
+  if (types.includes(media.type)) return media;
+  const formats = nameFormats(...types.map((type) => (type === 'clip' ? 'video' : type)));
+  const limit = types.includes('document')
+    ? ` A document can be ${MAX_UPLOAD_BYTES.document / MEGABYTE} MB at most.`
+    : '';
+  throw new Refusal(
+    'INVALID_INPUT',
+    `That file cannot be used here. Choose ${formats}.${media.type === 'file' ? limit : ''}`,
+  );
 };
 
-/** For what everyone sees: avatars, logos and covers. */
+/** For what everyone sees: avatars, logos and covers. A trigger makes it private again once none of them shows it. */
 export const publishOwnMedia: typeof requireOwnMedia = async (ctx, ownerId, url, types) => {
   const media = await requireOwnMedia(ctx, ownerId, url, types);
   await ctx.db.updateTable('media').set({ isPublic: true }).where('url', '=', url).execute();

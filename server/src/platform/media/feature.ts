@@ -39,11 +39,17 @@ export const media: Feature = {
   routes: (api) => {
     api.handle(
       uploadMedia,
-      async ({ ctx, user, request }) => {
-        const limits = { fileSize: MAX_UPLOAD_BYTES.video, files: 1, fields: 10 };
+      async ({ ctx, user, query: { kind }, request }) => {
+        // A longer file is cut one byte past the limit, which is enough for it to be refused.
+        const limits = { fileSize: MAX_UPLOAD_BYTES[kind ?? 'video'] + 1, files: 1, fields: 10 };
         const part = await request.file({ limits }).catch(() => undefined);
         if (!part) throw new Refusal('INVALID_INPUT', 'Send one file as multipart/form-data.');
-        return storeUpload(ctx, user.id, { name: part.filename, content: part.file });
+        return storeUpload(ctx, user.id, {
+          kind,
+          name: part.filename,
+          mimeType: part.mimetype,
+          content: part.file,
+        });
       },
       { transaction: false },
     );
@@ -53,16 +59,21 @@ export const media: Feature = {
       await sendMedia(ctx, reply, file);
     });
 
-    api.handle(createMediaLink, async ({ ctx, user, params: { id } }) => {
-      const { url } = await readableMedia(ctx, id, user.id);
-      const pass = newToken();
-      const expiresAt = shifted(ctx.now(), PASS_LIFETIME_MS);
-      await ctx.db
-        .insertInto('mediaPasses')
-        .values({ tokenHash: sha256(pass), mediaId: id, userId: user.id, expiresAt })
-        .execute();
-      return { url: `${url}?pass=${pass}` };
-    });
+    api.handle(
+      createMediaLink,
+      async ({ ctx, user, params: { id } }) => {
+        const { url } = await readableMedia(ctx, id, user.id);
+        const pass = newToken();
+        const expiresAt = shifted(ctx.now(), PASS_LIFETIME_MS);
+        await ctx.db
+          .insertInto('mediaPasses')
+          .values({ tokenHash: sha256(pass), mediaId: id, userId: user.id, expiresAt })
+          .execute();
+        return { url: `${url}?pass=${pass}` };
+      },
+      // An answer that is kept for retries would hold the pass unhashed.
+      { transaction: false },
+    );
   },
   jobs: [
     { name: 'remove-discarded-files', cron: '*/5 * * * *', run: removeDiscardedFiles },

@@ -1,94 +1,65 @@
-import { stat, writeFile } from 'node:fs/promises';
+import { rename, rm, stat } from 'node:fs/promises';
 
-import {
-  DOCUMENT_MIME_TYPES,
-  MAX_CLIP_SECONDS,
-  MAX_IMAGE_SIDE,
-  MAX_UPLOAD_BYTES,
-  MAX_VIDEO_SECONDS,
-} from '@student-career/contract/platform/media';
+import { MAX_CLIP_SECONDS, MAX_UPLOAD_BYTES, MEGABYTE } from '@student-career/contract/platform/media';
 import type { Media } from '@student-career/contract/platform/media';
-import { fileTypeFromFile } from 'file-type';
-import { FilePathSource, Input, MP4, QTFF, WEBM } from 'mediabunny';
-import sharp from 'sharp';
+import type { Format, UploadKind } from '@student-career/contract/platform/media-formats';
 
 import { Refusal } from '../refusal';
-import { removeVideoTags } from './video-tags';
+import { threadTasks } from '../workers/threads';
+import { PARTIAL_SUFFIX } from './files/keep';
+import { detectFormat } from './format';
+import type { Declared } from './format';
+import { cleanImage } from './image';
+import type * as videoTasks from './video.tasks';
 
-export type Inspection = Omit<Media, 'url' | 'name'> & { mimeType: string };
-type Kind = keyof typeof MAX_UPLOAD_BYTES;
+type Measures = Pick<Media, 'type' | 'width' | 'height' | 'durationSec'>;
+export type Inspection = Measures & { mimeType: string; bytes: number };
 
-const MAX_IMAGE_PIXELS = 60_000_000;
+/** mediabunny's buffers for reading and writing, and the index of a long video. */
+const REMUX_MEMORY_MB = 128;
 
-const MIME_TYPES: Record<Kind, string[]> = {
-  image: ['image/jpeg', 'image/png', 'image/webp', 'image/gif'],
-  video: ['video/mp4', 'video/quicktime', 'video/webm'],
-  document: DOCUMENT_MIME_TYPES,
-};
+const inThread = threadTasks<typeof videoTasks>('video');
 
-// The cache would keep a file open, and its old bytes, after it has been rewritten.
-sharp.cache(false);
-
-export const tooLarge = (kind: Kind): Refusal =>
-  new Refusal('TOO_LARGE', `The limit for ${kind}s is ${MAX_UPLOAD_BYTES[kind] / 2 ** 20} MB.`);
-
-const unreadable = (kind: Kind) => (): never => {
-  throw new Refusal('UNSUPPORTED_MEDIA', `That ${kind} is damaged or too large to read.`);
-};
-
-/** Encoding the image anew drops its metadata, the place where it was taken included. */
-const cleanImage = async (path: string, mimeType: string): Promise<Inspection> => {
-  const { data, info } = await sharp(path, { limitInputPixels: MAX_IMAGE_PIXELS })
-    .autoOrient()
-    .resize(MAX_IMAGE_SIDE, MAX_IMAGE_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .toBuffer({ resolveWithObject: true })
-    .catch(unreadable('image'));
-  await writeFile(path, data);
-  return {
-    type: 'image',
-    mimeType,
-    bytes: info.size,
-    width: info.width,
-    height: info.height,
-    durationSec: null,
-  };
-};
-
-const measureVideo = async (
-  path: string,
-): Promise<{ width: number; height: number; durationSec: number }> => {
-  const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM] });
+const cleanVideo = async (path: string, { mimeType }: Format, accountId: string): Promise<Measures> => {
+  const to = path + PARTIAL_SUFFIX;
   try {
-    const track = await input.getPrimaryVideoTrack();
-    if (!track) throw new Error('No picture');
-    const durationSec = Math.round(await input.computeDuration());
-    return { width: await track.getDisplayWidth(), height: await track.getDisplayHeight(), durationSec };
+    const video = await inThread(
+      'remux',
+      { from: path, to, mimeType },
+      { accountId, memoryMb: REMUX_MEMORY_MB },
+    );
+    await rename(to, path);
+    return { ...video, type: video.durationSec <= MAX_CLIP_SECONDS ? 'clip' : 'video' };
   } finally {
-    input.dispose();
+    await rm(to, { force: true });
   }
 };
 
-/** Learns what the file at `path` is from its bytes, checks the limits, and makes an image safe to share. */
-export const inspectUpload = async (path: string): Promise<Inspection> => {
-  const mimeType = (await fileTypeFromFile(path).catch(() => undefined))?.mime ?? '';
-  const kind = (Object.keys(MIME_TYPES) as Kind[]).find((name) => MIME_TYPES[name].includes(mimeType));
-  if (!kind) {
-    throw new Refusal(
-      'UNSUPPORTED_MEDIA',
-      'Upload a PDF, DOCX, ODT, JPEG, PNG, WebP, GIF, MP4, MOV or WebM file.',
-    );
-  }
-  const { size: bytes } = await stat(path);
-  if (bytes > MAX_UPLOAD_BYTES[kind]) throw tooLarge(kind);
+const clean = async (path: string, format: Format, bytes: number, accountId: string): Promise<Measures> => {
+  if (format.kind === 'video') return cleanVideo(path, format, accountId);
+  if (format.kind === 'image')
+    return { ...(await cleanImage(path, accountId)), type: 'image', durationSec: null };
+  const type = bytes > MAX_UPLOAD_BYTES.document ? 'file' : format.kind;
+  return { type, width: null, height: null, durationSec: null };
+};
 
-  if (kind === 'image') return cleanImage(path, mimeType);
-  if (kind === 'document')
-    return { type: kind, mimeType, bytes, width: null, height: null, durationSec: null };
+const checkSize = (bytes: number, kind: UploadKind): void => {
+  if (bytes <= MAX_UPLOAD_BYTES[kind]) return;
+  throw new Refusal('TOO_LARGE', `The limit for ${kind}s is ${MAX_UPLOAD_BYTES[kind] / MEGABYTE} MB.`);
+};
 
-  const video = await measureVideo(path).catch(unreadable('video'));
-  if (video.durationSec > MAX_VIDEO_SECONDS) {
-    throw new Refusal('TOO_LARGE', `A video can last ${MAX_VIDEO_SECONDS / 60} minutes at most.`);
-  }
-  if (mimeType !== 'video/webm') await removeVideoTags(path).catch(unreadable('video'));
-  return { type: video.durationSec <= MAX_CLIP_SECONDS ? 'clip' : 'video', mimeType, bytes, ...video };
+/** Learns what the file at `path` is, checks the limits, and rewrites an image or video so that it is safe to share. */
+export const inspectUpload = async (
+  path: string,
+  declared: Declared,
+  accountId: string,
+): Promise<Inspection> => {
+  const { size } = await stat(path);
+  if (size === 0) throw new Refusal('UNSUPPORTED_MEDIA', 'That file is empty.');
+  if (declared.kind) checkSize(size, declared.kind);
+  const format = await detectFormat(path, declared);
+  // A document that is too large for a CV can still be sent as a file.
+  checkSize(size, format.kind === 'document' ? 'file' : format.kind);
+  const measures = await clean(path, format, size, accountId);
+  return { ...measures, mimeType: format.mimeType, bytes: (await stat(path)).size };
 };

@@ -7,8 +7,10 @@ import type { Context } from '../context';
 import type { Tables } from '../database/tables';
 import { notFound } from '../refusal';
 import { fileStore } from './files/keep';
+import { safeName } from './format';
 
 const UNSATISFIABLE = -1;
+const DOWNLOADED = ['document', 'file'];
 
 /** Whatever a file holds, a browser must not run it as one of our pages. */
 const INERT = {
@@ -47,7 +49,7 @@ export const sendMedia = async (
       ...caching,
       'accept-ranges': 'bytes',
       'content-length': range ? range.end - range.start + 1 : file.bytes,
-      ...(file.type === 'document' && { 'content-disposition': contentDisposition(file.name) }),
+      ...(DOWNLOADED.includes(file.type) && { 'content-disposition': contentDisposition(safeName(file)) }),
     })
     .send(content);
 };

@@ -9,15 +9,15 @@ import { shifted } from '../local-time';
 import { Refusal } from '../refusal';
 import { MEDIA_COLUMNS } from './access';
 import { fileStore, withLocalCopy } from './files/keep';
-import { inspectUpload, tooLarge } from './inspect';
+import { safeName } from './format';
+import type { Declared } from './format';
+import { inspectUpload } from './inspect';
 
 const MAX_NAME_LENGTH = 120;
 const MAX_BYTES_PER_DAY = 2 ** 30;
 
-export interface Upload {
-  name: string;
-  /** `truncated` is set once the stream has passed the largest size that any file may have. */
-  content: Readable & { truncated?: boolean };
+export interface Upload extends Declared {
+  content: Readable;
 }
 
 const checkDailyVolume = async (ctx: Context, ownerId: string): Promise<void> => {
@@ -34,20 +34,20 @@ const checkDailyVolume = async (ctx: Context, ownerId: string): Promise<void> =>
 export const storeUpload = async (
   ctx: Context,
   ownerId: string,
-  { name, content }: Upload,
+  { content, ...declared }: Upload,
 ): Promise<Media> => {
   await checkDailyVolume(ctx, ownerId);
   const id = randomUUID();
   const inspection = await withLocalCopy(ctx, content, async (path) => {
-    if (content.truncated) throw tooLarge('video');
-    const found = await inspectUpload(path);
+    const found = await inspectUpload(path, declared, ownerId);
     await fileStore(ctx).put(id, path);
     return found;
   });
-  const shownName = [...name.replace(/\p{C}/gu, '')].slice(-MAX_NAME_LENGTH).join('') || 'file';
+  const shortName = [...declared.name.replace(/\p{C}/gu, '')].slice(-MAX_NAME_LENGTH).join('');
+  const name = safeName({ ...inspection, name: shortName });
   return ctx.db
     .insertInto('media')
-    .values({ ...inspection, id, ownerId, name: shownName, createdAt: ctx.now() })
+    .values({ ...inspection, id, ownerId, name, createdAt: ctx.now() })
     .returning(MEDIA_COLUMNS)
     .executeTakeFirstOrThrow()
     .catch(async (error: unknown) => {

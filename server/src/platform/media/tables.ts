@@ -10,7 +10,7 @@ declare module '../database/tables' {
       url: GeneratedAlways<string>;
       ownerId: string;
       mimeType: string;
-      /** Readable by anyone who has its address, which cannot be guessed. */
+      /** Readable by anyone who has its address, which cannot be guessed, while a profile or page shows it. */
       isPublic: Generated<boolean>;
       createdAt: Timestamp;
     };
