@@ -12,7 +12,7 @@ import { SERVER_URL } from '@/utils/network/serverUrl';
 /** Enough for the largest import. */
 const LONGEST_ANSWER_MS = 600_000;
 /** The server re-encodes pictures and remuxes videos, which may have to queue. */
-const ANSWER_MS = { document: STALL_MS, image: 30_000, video: 180_000 };
+const ANSWER_MS = { document: STALL_MS, file: STALL_MS, image: 30_000, video: 180_000 };
 
 /** Posts a file as multipart/form-data to any route. */
 export const postFile = (
@@ -30,7 +30,7 @@ export const uploadFile = async (
   const limit = MAX_UPLOAD_BYTES[file.kind];
   if ((file.bytes ?? 0) > limit)
     throw new ApiError('TOO_LARGE', `This file is over the ${limit / 2 ** 20} MB limit`);
-  return (await postFile(uploadMedia.path, file, {
+  return (await postFile(`${uploadMedia.path}?kind=${file.kind}`, file, {
     onProgress,
     signal,
     answerMs: ANSWER_MS[file.kind],
