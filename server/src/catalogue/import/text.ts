@@ -1,14 +1,13 @@
 import { stripVTControlCharacters } from 'node:util';
 
+import { fold } from '@student-career/contract/platform/fold';
 import { decodeHTMLStrict } from 'entities';
-import { remove as removeAccents } from 'remove-accents';
 
 import { printable } from '../markdown/characters';
 
 /** Lower-case words without accents or punctuation, for comparing names. Keeps C, C++ and C# apart. */
 export const nameKey = (name: string): string =>
-  (/\P{ASCII}/u.test(name) ? removeAccents(name.normalize('NFKC')) : name)
-    .toLowerCase()
+  fold(name)
     .replace(/['’.]/g, '')
     .replaceAll('&', ' and ')
     .replace(/[^\p{L}\p{M}\p{N}+#]+/gu, ' ')

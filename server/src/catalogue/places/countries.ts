@@ -33,6 +33,7 @@ const OTHER_NAMES: Record<string, string> = {
   PS: 'Palestinian Territory,Palestinian Authority',
   VA: 'Holy See',
   CY: 'Northern Cyprus',
+  SA: 'KSA',
   TL: 'East Timor',
   VG: 'Virgin Islands UK',
 };

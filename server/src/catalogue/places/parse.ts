@@ -1,10 +1,11 @@
 import type { Place } from '@student-career/contract/catalogue/listings';
 import { countryName } from '@student-career/contract/platform/countries';
 
-import { clipped, uniqueBy } from '../import/text';
+import { clipped } from '../import/text';
 import { countryNamed, countryOf } from './countries';
-import { placeKey } from './lists';
-import { settle } from './settle';
+import { namesWithoutCommas, withoutSiteCodes } from './layouts';
+import { distinctPlaces } from './lists';
+import { settle, statesNamed } from './settle';
 import type { Setting } from './settle';
 
 export interface Whereabouts {
@@ -16,12 +17,14 @@ export interface Whereabouts {
 
 const MAX_TEXT_LENGTH = 6000;
 const REMOTE =
-  /\b(?:(?:100% |fully )?remote(?:ly)?|work from home|home ?office|télétravail)\b(?: (?:in|from|within)\b)?/gi;
+  /\b(?:(?:100% |fully )?remote(?:ly)?|work from home|telework(?:er)?|home ?office|télétravail)\b(?: (?:in|from|within)\b)?/gi;
 /** Beside "Remote", a code is a country: "CA-Remote", "Remote (US; CA)". */
 const REMOTE_COUNTRIES = /(?<!, )\b[A-Z]{2}(?=-Remote\b(?!-))|(?<=Remote \()[A-Z]{2}(; [A-Z]{2})+(?=\))/g;
 const ANYWHERE = /\b(?:anywhere(?: in the world)?|worldwide|global(?:ly)?)\b(?! in\b)/gi;
 const FILLER =
-  /\b(?:hybrid|on-?site|hq|headquarters|office|only|anywhere in|multiple|various|locations?|greater|(?:metropolitan |metro )?area|unrestricted|tbd|\d{4,6}(?:-\d{4})?)\b/gi;
+  /\b(?:hybrid(?: in)?|on-?site|considered|metroplex|(?:east|west) coast|hq|headquarters|office|only|anywhere in|multiple|various|locations?|greater|(?:metropolitan |metro )?area|unrestricted|tbd|\d{4,6}(?:-\d{4})?)\b/gi;
+const TIME_ZONE =
+  /\b(?:(?:eastern|central|mountain|pacific|european)(?: \w+)? time(?: ?zones?)?|time ?zones?|(?:UTC|GMT|CES?T|[ECMP][SD]T)\b(?:[ +±/\d–-]|to\b|hours\b)*)/gi;
 const BETWEEN_PLACES = /[;/|\n•]| or | and | & | Or | And |(?<!,) OR /;
 /** Commas, brackets, spaced dashes, the space in "Aurora CO", and the dash in "US-Chicago" but not in "Saint-Denis". */
 const BETWEEN_NAMES = /[,():]|\s[-–]|[-–]\s|(?<=\b[A-Z]{2,3}|Canada)-|(?<=[a-z]) (?=[A-Z]{1,2}$)/;
@@ -45,7 +48,20 @@ const settleWidestFirst = (names: string[], setting: Setting): Place | undefined
   const [first = '', second = ''] = names;
   const stated = names.length > 1 ? countryOf(first) : undefined;
   const alone = names.length === 2 ? settle([second], { ...setting, stated, several: true }) : undefined;
+  const isState =
+    names.length === 2 && /^[A-Z]{2}$/.test(first) && statesNamed(first, setting.gazetteer).length > 0;
+  if (isState && setting.gazetteer.towns(second).some(({ state }) => state === first))
+    return settle([second, first], setting);
   return stated && (alone?.country ?? stated) === stated ? settle(names.toReversed(), setting) : undefined;
+};
+
+/** "Cartago Costa Rica", or a metropolitan area such as "Dallas-Fort Worth", which counts as its first city. */
+const settleUnpunctuated = (name: string, setting: Setting): Place | undefined => {
+  const names = namesWithoutCommas(name, setting.gazetteer);
+  if (names) return names.length > 1 ? settle(names, setting) : undefined;
+  const cities = name.split(/-+/, 2);
+  const isMetropolis = cities.length > 1 && cities.every((city) => setting.gazetteer.towns(city).length > 0);
+  return isMetropolis ? settle(cities.slice(0, 1), setting) : undefined;
 };
 
 /** The place that starts a list of names, and how many names it takes up. The longest reading wins. */
@@ -55,11 +71,11 @@ const firstPlace = (names: string[], setting: Setting): [Place | undefined, numb
     const place = settle(window, setting) ?? settleWidestFirst(window, setting);
     if (place) return [place, length];
   }
-  return [undefined, 1];
+  return [settleUnpunctuated(names[0] ?? '', setting), 1];
 };
 
 const placesIn = (segment: string, setting: Setting): Place[] => {
-  const all = namesIn(segment);
+  const all = namesIn(withoutSiteCodes(segment.trim(), setting.gazetteer));
   const names = all.filter((name) => !/^\d+\w? \S+ \S/.test(name));
   const places: Place[] = [];
   const unsettled: string[] = [];
@@ -80,6 +96,12 @@ const placesIn = (segment: string, setting: Setting): Place[] => {
   return [{ city: clipped(all.join(', '), 200), country: setting.stated ?? null }];
 };
 
+/** In "Berlin, Europe" the region only says where the town is. Remote work may be open to both. */
+const withoutBroaderRegions = (places: Place[], isRemote: boolean): Place[] =>
+  isRemote || !places.some(({ country }) => country)
+    ? places
+    : places.filter(({ city, country }) => city ?? country);
+
 /** Reads a location cell, which may list several places and say that the work is remote. */
 export const parsePlaces = (cell: string, setting: Setting): Whereabouts => {
   const text = cell.slice(0, MAX_TEXT_LENGTH);
@@ -88,13 +110,15 @@ export const parsePlaces = (cell: string, setting: Setting): Whereabouts => {
     .replace(REMOTE_COUNTRIES, (codes) => codes.replace(/[A-Z]{2}/g, (code) => `;${countryName(code)};`))
     .replace(REMOTE, ';')
     .replace(ANYWHERE, ';')
+    .replace(TIME_ZONE, ' ')
     .replace(FILLER, ' ');
   const several =
     namesIn(bare.replaceAll(';', ',')).length > 1 || segmentsOf(bare.replaceAll(';', '')).length > 1;
   const places = segmentsOf(bare).flatMap((segment) => placesIn(segment, { ...setting, several }));
+  const remote = text.search(REMOTE) >= 0 || text.search(ANYWHERE) >= 0;
   return {
-    places: uniqueBy(places, placeKey),
-    remote: text.search(REMOTE) >= 0 || text.search(ANYWHERE) >= 0,
+    places: distinctPlaces(withoutBroaderRegions(places, remote)),
+    remote,
     hybrid: /\bhybrid\b/i.test(text),
     anywhere: text.search(ANYWHERE) >= 0,
   };

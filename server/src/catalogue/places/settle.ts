@@ -1,9 +1,10 @@
 import type { Place } from '@student-career/contract/catalogue/listings';
 
+import { worldRegionNamed } from '@student-career/contract/catalogue/regions';
 import { nameKey } from '../import/text';
 import { countryNamed, countryOf } from './countries';
 import type { Gazetteer, Region, Town } from './gazetteer';
-import { spelledOut } from './spellings';
+import { spelledOut, usualName } from './spellings';
 
 /** What else is known about where a place is. */
 export interface Setting {
@@ -27,11 +28,11 @@ const FEDERAL = ['US', 'CA', 'AU'];
 const isBigCity = (name: string, { gazetteer }: Setting): boolean =>
   (gazetteer.towns(name)[0]?.population ?? 0) >= BIG_CITY;
 
-const statesNamed = (name: string, { gazetteer }: Setting): Region[] =>
+export const statesNamed = (name: string, gazetteer: Gazetteer): Region[] =>
   gazetteer.regions(name).filter(({ country }) => FEDERAL.includes(country));
 
 const placeAt = (city: string | null, country: string, region?: string): Place => ({
-  city: city && spelledOut(city),
+  city: city && usualName(spelledOut(city), country),
   ...(region && { region }),
   country,
 });
@@ -51,15 +52,20 @@ const likeliestTown = (name: string, { gazetteer, stated, usual, several }: Sett
 };
 
 const settleOne = (name: string, setting: Setting): Place | undefined => {
+  const world = worldRegionNamed(name);
+  if (world) return { city: null, region: world.label, country: null };
+
   const near = setting.stated ?? setting.usual;
   const isShortForm = spelledOut(name) !== name;
   const country = isShortForm ? undefined : countryOf(name);
-  const states = isShortForm ? [] : statesNamed(name, setting);
+  const states = isShortForm ? [] : statesNamed(name, setting.gazetteer);
   if (country && (states.length === 0 || country === near)) return placeAt(null, country);
 
   const state =
     states.find((each) => each.country === near) ?? (states.length === 1 && !country && states[0]);
-  const town = country || (state && !isBigCity(name, setting)) ? undefined : likeliestTown(name, setting);
+  const isCode = !isShortForm && /^[A-Z]{2}$/.test(name);
+  const mayBeTown = !country && !isCode && (!state || isBigCity(name, setting));
+  const town = mayBeTown ? likeliestTown(name, setting) : undefined;
   if (town) return placeAt(name, town.country);
   return state ? placeAt(null, state.country, name) : undefined;
 };
@@ -68,16 +74,16 @@ const settleOne = (name: string, setting: Setting): Place | undefined => {
 const settleTwo = (name: string, within: string, setting: Setting): Place | undefined => {
   const { gazetteer } = setting;
   const country = countryOf(within);
-  const states = statesNamed(within, setting);
+  const states = statesNamed(within, setting.gazetteer);
   const stateOf = (town: Town): Region | undefined =>
     states.find(
-      (each) => each.country === town.country && (town.country !== 'US' || each.code === town.adminCode),
+      (each) => each.country === town.country && (town.country !== 'US' || each.code === town.state),
     );
 
   const isRegion = gazetteer.regions(name).some((region) => region.country === country);
   const town = gazetteer.towns(name).find((each) => each.country === country || stateOf(each));
   const namesState =
-    isRegion && statesNamed(name, setting).length > 0 && (town?.population ?? 0) < KNOWN_TOWN;
+    isRegion && statesNamed(name, setting.gazetteer).length > 0 && (town?.population ?? 0) < KNOWN_TOWN;
   if (town && !namesState) return placeAt(name, town.country, stateOf(town)?.code);
   if (country && isRegion) return placeAt(null, country, name);
   if (country && countryOf(name) === country)
@@ -113,7 +119,7 @@ const settleThree = (name: string, region: string, last: string, setting: Settin
   if (!hasTown && (countryNamed(name) || (isBigCity(name, setting) && !known))) return undefined;
   if (!known) {
     const isAnotherPlace = isBigCity(region, setting) && nameKey(region) !== nameKey(name);
-    const mayBeState = statesNamed(last, setting).length > 0 && !hasTown;
+    const mayBeState = statesNamed(last, setting.gazetteer).length > 0 && !hasTown;
     if (isAnotherPlace || mayBeState || (countryNamed(region) ?? country) !== country) return undefined;
   }
   return placeAt(name, country, known && FEDERAL.includes(country) ? known.code : region);
@@ -123,5 +129,6 @@ const settleThree = (name: string, region: string, last: string, setting: Settin
 export const settle = (names: string[], setting: Setting): Place | undefined => {
   const [first = '', second, third] = names;
   if (second === undefined) return settleOne(first, setting);
+  if (names.some(worldRegionNamed)) return undefined;
   return third === undefined ? settleTwo(first, second, setting) : settleThree(first, second, third, setting);
 };
