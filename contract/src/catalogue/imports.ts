@@ -48,6 +48,7 @@ export const IMPORT_FIELD_LABELS = {
   nationalities: 'Eligible nationalities',
   url: 'Link',
   baseUrl: 'Site that partial links start from',
+  website: "Organisation's website",
   reference: 'Reference number',
   active: 'Open (yes or no)',
   ranking: 'Ranking',

@@ -25,6 +25,20 @@ describe('places', () => {
     ['Madrid, Barcelona', 'Madrid ES; Barcelona ES'],
     ['Sweden, Dublin, Singapore', 'null SE; Dublin IE; null SG'],
     ['Remote (US; CA)', 'null US; null CA'],
+    ['US-OH-DAYTON-BLDG 4 ~ 100 Main St ~ BLDG 4', 'Dayton US'],
+    ['USA.MD.Columbia', 'Columbia US'],
+    ['DEU Kassel - North Works (K12)', 'Kassel DE'],
+    ['GB-London-Canary Wharf', 'London GB'],
+    ['Canada-Ontario-Toronto', 'Toronto CA'],
+    ['WA-Seattle', 'Seattle US'],
+    ['Spain - Valencia', 'Valencia ES'],
+    ['Cartago  Costa Rica', 'Cartago CR'],
+    ['Greater Manchester Area, UK', 'Manchester GB'],
+    ['Dallas-Fort Worth Metroplex', 'Dallas US'],
+    ['3 Locations', ''],
+    ['München; Munich, Germany; Köln', 'Munich DE; Cologne DE'],
+    ['Hannover; Hanover, NH', 'Hanover DE; Hanover US'],
+    ['Springfield, IL; Springfield, MO', 'Springfield US; Springfield US'],
     ['Cambridge', 'Cambridge null'],
     ['Georgia', 'Georgia null'],
     ['Hanover, Atlantis', 'Hanover, Atlantis null'],
@@ -43,6 +57,9 @@ describe('places', () => {
     ['Remote', true, []],
     ['Anywhere (100% Remote)', true, []],
     ['Remote in the US', false, ['US']],
+    ['Remote in Canada or the United States (Eastern time)', false, ['CA', 'US']],
+    ['Remote, DACH', false, ['AT', 'CH', 'DE']],
+    ['Remote, EMEA', false, expect.arrayContaining(['DE', 'NG', 'AE'])],
   ])('%s is remote', async (location, remoteAnywhere, countries) => {
     expect(await readRow({ location })).toMatchObject({ workMode: 'remote', remoteAnywhere, countries });
   });
@@ -227,6 +244,13 @@ test('a code for the level is learned from the titles that name theirs', async (
   );
   const levels = items.filter(({ title }) => title === 'Plain').map(({ degreeLevel }) => degreeLevel);
   expect(levels).toEqual(['undergrad', 'postgrad', null, null]);
+});
+
+test("a university's domain is its website", async () => {
+  const { universities } = await read(
+    '[{"name":"Elm University","country":"Peru","domains":["elm.edu.pe"]}]',
+  );
+  expect(universities).toMatchObject([{ website: 'https://elm.edu.pe/' }]);
 });
 
 test('a spreadsheet error is no amount', async () => {

@@ -13,6 +13,7 @@ import type { Progress } from './report';
 import { rowsToWrite, statusOf } from './store/content';
 import type { Destination } from './store/content';
 import type { KnownOrganisation } from './store/directory';
+import { editProblems } from './store/edit-problems';
 import type { Step } from './store/lease';
 import { saveListings } from './store/listings';
 import type { Batch } from './store/listings';
@@ -90,13 +91,23 @@ export const importListings = async (run: Run, postings: Posting[]): Promise<Ite
 
   const known = [...organisations.values()].filter(({ isNew }) => !isNew).map(({ id }) => id);
   const identities = candidates.all.map(({ identity }) => identity);
-  const changes = await planChanges(candidates.all, await loadStored(ctx, known, identities));
+  const planned = await planChanges(candidates.all, await loadStored(ctx, known, identities));
+  const isOwned = (id: string): boolean => Boolean(owner ?? organisations.get(id)?.ownerEmails.length);
+  const updates = planned.flatMap(({ outcome, stored, candidate }) =>
+    outcome === 'updated' && isOwned(stored.orgId) ? [[stored.id, candidate.content] as const] : [],
+  );
+  const problems = await editProblems(ctx, new Map(updates));
+  const changes = planned.filter(({ stored, candidate }) => {
+    const reason = problems.get(stored?.id ?? '');
+    if (reason) report.refused.push({ row: candidate.row, reason });
+    return !reason;
+  });
   tally(report, changes);
 
   await saveOrganisations(step, [...organisations.values()], owner);
   const destination = {
     asDrafts: only?.asDrafts ?? false,
-    isOwned: (id: string) => Boolean(owner ?? organisations.get(id)?.ownerEmails.length),
+    isOwned,
   };
   await saveChanges(run, changes, destination);
   return candidates.all.map(({ content, orgId, orgName, active }) => ({

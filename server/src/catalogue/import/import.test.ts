@@ -214,6 +214,18 @@ describe('owners', () => {
     );
   });
 
+  test("a file obeys the editor's rules: no need basis or other kind once people have applied", async () => {
+    const [owner, student] = [await server.signUp(), await server.signUp()];
+    const award = (basis: string) => job({ kind: 'scholarship', basis, url: 'https://a.example/award' });
+    await run([award('merit')], { owner: owner.email });
+    await student.call(createApplication, { body: { opportunityId: await idOfFirst(), coverNote: 'Hello' } });
+    expect((await run([award('need')])).refused[0]?.reason).toContain('People have applied');
+    expect((await run([{ ...award('merit'), deadline: '2020-01-01' }])).refused[0]?.reason).toContain(
+      'has passed',
+    );
+    expect(await stored()).toMatchObject([{ basis: 'merit', deadline: null }]);
+  });
+
   test('what an owner or moderator closed stays closed, and an edit stays', async () => {
     const owner = await server.signUp();
     const rows = (description: string) => ['A', 'B', 'C'].map((title) => job({ title, description }));

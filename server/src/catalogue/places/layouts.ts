@@ -21,8 +21,10 @@ export const withoutSiteCodes = (text: string, gazetteer: Gazetteer): string => 
   const isState = (name = ''): boolean => gazetteer.regions(name).some((each) => each.country === country);
   const isTown = (name: string): boolean => gazetteer.towns(name).some((each) => each.country === country);
   const parts = rest.replace(/(?: [-~(]|--).*/, '').split('-');
-  const state =
-    code ?? (parts.length > 1 && isState(parts[0]) && isTown(parts[1] ?? '') ? parts.shift() : undefined);
+  const [head = '', next = ''] = parts;
+  const startsWithState =
+    isState(head) && isTown(next) && (!isTown(head) || statesNamed(head, gazetteer).length > 0);
+  const state = code ?? (startsWithState ? parts.shift() : undefined);
   const town = leadingTown(parts, isTown) ?? (code && isState(code) ? parts[0] : undefined);
   return town ? [town, isState(state) && state, country].filter(Boolean).join(', ') : text;
 };

@@ -1,4 +1,4 @@
-import { nameKey } from '../import/text';
+import { nameKey, unique } from '../import/text';
 
 const entries = (list: string): string[][] => list.split(/,\s*/).map((entry) => entry.split('='));
 
@@ -42,7 +42,7 @@ const NAMES: Record<string, string> = {
   SE: 'Gothenburg=Göteborg',
   UA: 'Kyiv=Kiev=Київ',
   US: 'New York=New York City',
-  CA: 'Quebec City=Québec=Ville de Québec',
+  CA: 'Québec=Quebec City=Ville de Québec',
   VN: 'Ho Chi Minh City=Saigon, Hanoi=Ha Noi',
 };
 
@@ -71,3 +71,7 @@ const capitalised = (name: string): string =>
 /** The one name under which a town is shown and filtered. */
 export const usualName = (name: string, country: string | null): string =>
   capitalised(townNames(name, country)[0] ?? name);
+
+/** This name, and the usual name of any town that is also known by it. */
+export const usualNames = (name: string): string[] =>
+  unique([name, ...Object.keys(NAMES).map((country) => usualName(name, country))]);

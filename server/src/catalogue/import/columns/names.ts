@@ -61,6 +61,8 @@ export const FIELD_NAMES: Record<Exclude<ImportField, 'ignore'>, string> = {
   nationalities:
     'nationalities nationality eligiblenationalities eligiblecountries supportedcountry supportedcountries citizenship countries',
   url: 'urldirect applyurl applicationurl applylink url absoluteurl hostedurl link redirecturl website webpages',
+  website:
+    'organisationwebsite organizationwebsite companywebsite employerwebsite companyurldirect hiringorganizationsameas hiringorganizationurl homepage domain domains',
   baseUrl: 'baseurl',
   reference: 'reference referencenumber ref id identifier guid slug',
   active: 'active isactive open isopen islisted isvisible status',

@@ -2,6 +2,7 @@ import { BLANK_LISTING, isWork } from '@student-career/contract/catalogue/listin
 import type { ListingContent, ListingKind } from '@student-career/contract/catalogue/listings';
 import { SUBJECT_LABELS, SUBJECTS } from '@student-career/contract/catalogue/subjects';
 
+import { consistent } from '../../listings/rules';
 import type { Deadline } from '../../values/deadline';
 import type { MappedRow } from '../columns/row';
 import { digestOf, identityOf } from '../matching/identity';
@@ -73,6 +74,12 @@ export const linkOf = (row: MappedRow): string | null => {
   return url?.href ?? null;
 };
 
+/** A bare domain will do. */
+export const websiteOf = (row: MappedRow): string | null => {
+  const url = URL.parse(row.text('website').replace(/^(?=[\w-]+(\.[\w-]+)+(\/|$))/, 'https://'));
+  return url && /^https?:$/.test(url.protocol) ? url.href : null;
+};
+
 const particularsOf = (
   row: MappedRow,
   content: ListingContent,
@@ -106,7 +113,7 @@ export const postingOf = (row: MappedRow, file: FileContext): Posting => {
     postedAt: postedAtOf(row, file),
     applyUrl: linkOf(row),
   };
-  const content = file.validated({ ...common, ...particularsOf(row, common, file) });
+  const content = file.validated(consistent({ ...common, ...particularsOf(row, common, file) }));
   const active = isActive(row);
   return {
     row: row.source.number,

@@ -6,7 +6,7 @@ import { currencyFor } from '../../values/money';
 import type { MappedRow } from '../columns/row';
 import type { FileContext } from '../listings/context';
 import { unitsOf } from '../listings/cost';
-import { linkOf, orgNameOf } from '../listings/posting';
+import { linkOf, orgNameOf, websiteOf } from '../listings/posting';
 import { descriptionOf, requirementsOf } from '../listings/prose';
 import { whereOf } from '../listings/where';
 import { quoted, RowProblem } from '../problems';
@@ -86,7 +86,7 @@ export const universityOf = (row: MappedRow, file: FileContext): UniversityRecor
     name,
     country,
     city,
-    website: linkOf(row),
+    website: linkOf(row) ?? websiteOf(row),
     about,
     requirements,
     ranking: rankingOf(row),

@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+
+import { loadGazetteer } from './gazetteer';
+import { coordinatesOf, findTown } from './locate';
+
+test.each([
+  ['Leeds, UK', undefined, 'Leeds GB 54 -2'],
+  ['münchen', undefined, 'Munich DE 48 12'],
+  ['Portland, ME', undefined, 'Portland US 44 -70'],
+  ['Windsor, NS', undefined, 'Windsor CA 45 -64'],
+  ['Cambridge', 'GB', 'Cambridge GB 52 0'],
+])('the typed town %s is found', async (typed, home, expected) => {
+  const town = findTown(typed, await loadGazetteer(), home)!;
+  expect([town.city, town.country, Math.round(town.latitude), Math.round(town.longitude)].join(' ')).toBe(
+    expected,
+  );
+});
+
+test('an ambiguous or unknown town, or a whole country, has no coordinates', async () => {
+  const gazetteer = await loadGazetteer();
+  expect(findTown('Cambridge', gazetteer)).toBeNull();
+  expect(coordinatesOf({ city: 'Atlantis Minor', country: 'GR' }, gazetteer)).toBeNull();
+  expect(coordinatesOf({ city: null, country: 'GR' }, gazetteer)).toBeNull();
+});
