@@ -13,9 +13,9 @@ const SHORT_FORMS = new Map(
 /** Towns with several names, by country. The first is the one that is shown. */
 const NAMES: Record<string, string> = {
   AT: 'Vienna=Wien',
-  BE: 'Brussels=Bruxelles=Brussel, Antwerp=Antwerpen=Anvers, Ghent=Gent=Gand, Leuven=Louvain, Bruges=Brugge',
+  BE: 'Brussels=Bruxelles, Antwerp=Antwerpen=Anvers, Ghent=Gent=Gand, Bruges=Brugge',
   CH: 'Geneva=Genève=Genf, Lucerne=Luzern, Zürich=Zuerich, Basel=Bâle, Bern=Berne, St. Gallen=Sankt Gallen',
-  CN: 'Beijing=Peking=北京, Shanghai=上海, Shenzhen=深圳',
+  CN: 'Beijing=北京, Shanghai=上海, Shenzhen=深圳',
   CZ: 'Prague=Praha=Prag',
   DE: `Munich=München=Muenchen, Cologne=Köln=Koeln, Nuremberg=Nürnberg=Nuernberg, Hanover=Hannover,
     Frankfurt=Frankfurt am Main=Frankfurt a. M., Freiburg=Freiburg im Breisgau, Düsseldorf=Duesseldorf,
@@ -62,6 +62,15 @@ const BY_KEY = new Map(
 /** Every name of a town, the one to show first. Hanover in Germany is also Hannover; the one in the US is not. */
 export const townNames = (name: string, country: string | null): string[] =>
   BY_KEY.get(`${country ?? ''} ${townKey(name)}`) ?? [name];
+
+const USUAL_WORDS = new Map(
+  [...BY_KEY].flatMap(([key, [usual = '']]) =>
+    usual.includes(' ') ? [] : [[key.slice(3), townKey(usual)] as const],
+  ),
+);
+
+/** One spelling for a word that may name a town, as within a university's name. Takes and gives a `nameKey`. */
+export const usualSpelling = (word: string): string => USUAL_WORDS.get(word) ?? word;
 
 export const spelledOut = (name: string): string => SHORT_FORMS.get(nameKey(name)) ?? name;
 
