@@ -249,6 +249,7 @@ test('a code for the level is learned from the titles that name theirs', async (
 test("a university's domain is its website", async () => {
   const { universities } = await read(
     '[{"name":"Elm University","country":"Peru","domains":["elm.edu.pe"]}]',
+    { kind: 'university' },
   );
   expect(universities).toMatchObject([{ website: 'https://elm.edu.pe/' }]);
 });
