@@ -1,10 +1,10 @@
 import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
-import type { ListingContent } from '@student-career/contract/catalogue/listings';
 import type { ListingForm } from '@student-career/contract/console/listings';
 import { sql } from 'kysely';
 
 import { listingExpiry, undatedExpiry } from '../../catalogue/listings/expiry';
 import { contentColumns } from '../../catalogue/listings/row';
+import { deadlineProblem, editProblem } from '../../catalogue/listings/rules';
 import { ownedOrganisations } from '../../catalogue/organisations/ownership';
 import type { Account } from '../../people/accounts/tables';
 import type { Context } from '../../platform/context';
@@ -16,13 +16,8 @@ import { requireEditable } from './workspace';
 
 const ownedNow = (ctx: Context) => ({ owned: true, typed: true, now: ctx.now() });
 
-/** When it would leave search if it opened now, which must lie ahead. */
-const futureExpiry = (ctx: Context, content: ListingContent): string | null => {
-  const expiresAt = listingExpiry(content, ownedNow(ctx));
-  if (expiresAt !== null && new Date(expiresAt) <= ctx.now()) {
-    throw new Refusal('CONFLICT', 'The deadline has passed. Choose a later one, or remove it.');
-  }
-  return expiresAt;
+const refuseWith = (problem: string | undefined): void => {
+  if (problem) throw new Refusal('CONFLICT', problem);
 };
 
 const refuseHidden = ({ hidden }: OwnListing): void => {
@@ -62,20 +57,11 @@ export const editListing = async (
   form: ListingForm,
 ): Promise<void> => {
   const stored = await lockOwnListing(ctx, poster.id, id);
-  // Turning need-based would show the need flag of people who never agreed to share it.
-  const changesTerms = form.kind !== stored.kind || (form.basis === 'need' && stored.basis !== 'need');
-  if (changesTerms && (await hasApplications(ctx, id))) {
-    throw new Refusal(
-      'CONFLICT',
-      'People have applied, so this listing cannot change kind or become need-based. Post a new one.',
-    );
-  }
-
   // A colleague in another zone who mends a typo must not move the deadline.
   const movesDeadline = form.deadline !== stored.deadline;
   const timeZone = movesDeadline ? poster.timeZone : stored.timeZone;
   const content = contentOfForm(form, { ...stored, timeZone });
-  if (movesDeadline && stored.status === 'open') futureExpiry(ctx, content);
+  refuseWith(editProblem({ ...stored, hasApplications: await hasApplications(ctx, id) }, content, ctx.now()));
   await ctx.db
     .updateTable('opportunities')
     .set({ ...contentColumns(content, ownedNow(ctx)), editedAt: ctx.now() })
@@ -98,7 +84,8 @@ export const publish = async (ctx: Context, userId: string, id: string): Promise
   const stored = await lockOwnListing(ctx, userId, id);
   await requireVerified(ctx, userId, stored.orgId);
   refuseHidden(stored);
-  const expiresAt = futureExpiry(ctx, stored);
+  refuseWith(deadlineProblem(stored, ctx.now()));
+  const expiresAt = listingExpiry(stored, ownedNow(ctx));
   await ctx.db
     .updateTable('opportunities')
     .set({ status: 'open', closedBy: null, expiresAt, postedAt: stored.postedAt ?? ctx.now() })

@@ -5,6 +5,7 @@ import type { ListingForm } from '@student-career/contract/console/listings';
 import { readListing } from '../../catalogue/facts/read';
 import { statedContent } from '../../catalogue/listings/interpret';
 import type { Interpreted } from '../../catalogue/listings/interpret';
+import { consistent } from '../../catalogue/listings/rules';
 import { editableMarkdown, safeMarkdown } from '../../catalogue/markdown/typed';
 
 /** A value that came from the text is left empty. Saved back, it would outlive the sentence that gave it. */
@@ -21,23 +22,14 @@ export const deadlineHint = ({ deadline, facts }: Interpreted): Fact | null =>
   deadline ? null : (facts.find(({ topic }) => topic === 'deadline') ?? null);
 
 /** `before` gives what the form does not hold. */
-export const contentOfForm = (form: ListingForm, before: ListingContent): ListingContent => {
-  const locations = form.locations.filter(({ city, region, country }) => city ?? region ?? country);
-  const countries =
-    form.kind === 'scholarship' ? form.countries : locations.flatMap(({ country }) => country ?? []);
-  return {
+export const contentOfForm = (form: ListingForm, before: ListingContent): ListingContent =>
+  consistent({
     ...form,
     timeZone: before.timeZone,
     postedAt: before.postedAt,
     description: safeMarkdown(form.description),
     requirements: safeMarkdown(form.requirements),
-    locations,
-    countries: [...new Set(countries)],
-    remoteAnywhere: form.remoteAnywhere && form.workMode === 'remote',
-    deadlineRecurs: form.deadlineRecurs && form.deadline !== null,
-    intakes: [...new Set(form.intakes)].sort((a, b) => a - b),
-  };
-};
+  });
 
 /** The text counts even where the field says less, since applicants read both. */
 export const experienceWarning = (content: ListingContent): string | null => {

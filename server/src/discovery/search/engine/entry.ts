@@ -1,5 +1,6 @@
 import type { Headline, ListingContent } from '@student-career/contract/catalogue/listings';
 import { countryName } from '@student-career/contract/platform/countries';
+import { townNames } from '../../../catalogue/places/spellings';
 
 import { proseOf } from '../../../platform/text/words';
 import type { Vocabulary } from './vocabulary';
@@ -35,7 +36,7 @@ export interface Entry {
 const labelsOf = (listing: Traits): (string | null | undefined)[] => [
   listing.orgName,
   ...listing.locations.flatMap(({ city, region, country }) => [
-    city,
+    ...(city ? townNames(city, country) : []),
     region,
     country && countryName(country),
   ]),

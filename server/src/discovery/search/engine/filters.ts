@@ -13,6 +13,7 @@ import { termsFrom } from '@student-career/contract/catalogue/terms';
 import { FILTER_NAMES, VISA_CHOICES } from '@student-career/contract/discovery/search';
 import type { FilterName, SearchCriteria } from '@student-career/contract/discovery/search';
 import { DAY_MS, HOUR_MS } from '@student-career/contract/platform/time';
+import { usualNames } from '../../../catalogue/places/spellings';
 
 import { fromDollars, toDollars } from '../../../catalogue/money/rates';
 import { yearlyPay, yearlyTuition } from '../../../catalogue/money/yearly';
@@ -95,7 +96,12 @@ export const FILTERS: Record<FilterName, Filter> = {
   kind: oneOf('kind', LISTING_KINDS, ({ kind }) => kind),
   orgId: { select: ({ index }, id) => index.groups.orgId.select(id) },
   country: { select: ({ index }, code) => index.groups.country.select(code).union(borderless(index)) },
-  city: { select: ({ index }, name) => index.groups.city.select(keyOf(name)) },
+  city: {
+    select: ({ index }, name) =>
+      usualNames(name)
+        .map((each) => index.groups.city.select(keyOf(each)))
+        .reduce((all, more) => all.union(more)),
+  },
   language: { select: ({ index }, name) => index.groups.language.select(keyOf(name)) },
   workMode: oneOf('workMode', WORK_MODES, ({ workMode }) => workMode),
   employmentType: oneOf('employmentType', EMPLOYMENT_TYPES, ({ employmentType }) => employmentType),

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { Rates } from '../../../catalogue/money/rates';
 import { yearlyPay, yearlyTuition } from '../../../catalogue/money/yearly';
+import { usualName } from '../../../catalogue/places/spellings';
 import type { Entry, Traits } from './entry';
 import { Groups } from './groups';
 import { Postings } from './postings';
@@ -173,7 +174,7 @@ export class ListingIndex {
     country.add(slot, isBorderless(traits) ? [] : traits.countries, countryName);
     city.add(
       slot,
-      traits.locations.flatMap((place) => place.city || []),
+      traits.locations.flatMap((place) => (place.city ? usualName(place.city, place.country) : [])),
     );
     language.add(slot, traits.languages);
   }
