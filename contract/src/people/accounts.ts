@@ -75,6 +75,8 @@ export const profileSchema = object({
 });
 
 export const preferencesSchema = object({
+  /** Off, only sign-in mail is sent. */
+  emailEnabled: flag,
   emailApplicationUpdates: flag,
   emailUnreadMessages: flag,
   /** Of follows, likes, comments and reposts. */

@@ -31,3 +31,11 @@ export const readNotifications = endpoint({
   summary: 'Mark one notification as read or, with no id, all of them',
   body: object({ id: id.optional() }),
 });
+
+export const unsubscribe = endpoint({
+  method: 'POST',
+  path: '/unsubscribe',
+  summary: "Stop all mail but sign-in mail. The address is in each mail's `List-Unsubscribe` header",
+  access: 'anyone',
+  query: object({ token: id }),
+});

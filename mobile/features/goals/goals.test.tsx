@@ -89,6 +89,7 @@ test('refused notifications turn reminders off, with no error', async () => {
   jest.mocked(scheduleNotificationAsync).mockClear();
   answer(listGoals, pageWith(aGoal([2])));
   answer(getPreferences, {
+    emailEnabled: true,
     emailApplicationUpdates: true,
     emailUnreadMessages: true,
     communityNotifications: true,

@@ -52,16 +52,19 @@ const PreferenceCards = ({ preferences }: PreferenceCardsProps): ReactElement =>
     <>
       <Card title="Notifications" className="gap-2">
         <DeviceAlertsRow />
-        {drawSwitch(
-          'emailApplicationUpdates',
-          'Email about applications',
-          'When a status changes, or somebody applies.',
-        )}
-        {drawSwitch(
-          'emailUnreadMessages',
-          'Email about unread messages',
-          'One email, when messages are left unread.',
-        )}
+        {drawSwitch('emailEnabled', 'Email', 'Off, you get only the emails that sign you in.')}
+        {preferences.emailEnabled &&
+          drawSwitch(
+            'emailApplicationUpdates',
+            'Email about applications',
+            'When a status changes, or somebody applies.',
+          )}
+        {preferences.emailEnabled &&
+          drawSwitch(
+            'emailUnreadMessages',
+            'Email about unread messages',
+            'One email, when messages are left unread.',
+          )}
       </Card>
       <Card title="Privacy" className="gap-2">
         {drawSwitch('readReceipts', 'Read receipts', 'Lets others see when you have read their messages.')}

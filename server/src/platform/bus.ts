@@ -1,4 +1,4 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
@@ -6,6 +6,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import type { Database } from './database/tables';
+import { Refusal } from './refusal';
 
 const CHANNEL = 'events';
 const RECONNECT_MS = 500;
@@ -14,6 +15,7 @@ const CONNECT_MS = 30_000;
 const KEEP_ALIVE_MS = 30_000;
 /** Every server shares this advisory lock. The database drops it with the connection. */
 const SERVING_LOCK = 7_140_001;
+const DELIVERY_WAIT_MS = 10_000;
 const RESUMED = Symbol('resumed');
 
 /** A name that carries the type of its payload: `const topic: Topic<{ id: string }> = 'name'`. */
@@ -91,6 +93,18 @@ export class Bus {
     await client.connect();
     if (this.owner.isServer) await client.query(`select pg_advisory_lock_shared(${SERVING_LOCK})`);
     await client.query(`LISTEN ${CHANNEL}`);
+  }
+
+  /** Behind a pooler in transaction mode, queries work and notifications never arrive, so chat would be silent. */
+  async checkDelivery(db: Database): Promise<void> {
+    const topic = 'delivery-check';
+    const heard = once(this.listeners, topic, { signal: AbortSignal.timeout(DELIVERY_WAIT_MS) }).catch(() => {
+      throw new Refusal(
+        'UNAVAILABLE',
+        'The database passes on no NOTIFY. Connect to it directly, or through a pooler in session mode.',
+      );
+    });
+    await Promise.all([heard, publish(db, topic, null)]);
   }
 
   async close(): Promise<void> {

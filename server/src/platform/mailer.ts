@@ -9,6 +9,8 @@ export interface Mail {
   text: string;
   /** The same for each try of one mail, so that a mailbox can tell a repeat. It goes into the Message-ID. */
   key?: string;
+  /** Where a mail program's Unsubscribe button posts. */
+  unsubscribeUrl?: string;
 }
 
 export type Mailer = (mail: Mail) => Promise<void>;
@@ -38,9 +40,12 @@ export const checkMailServer = async ({ smtpUrl }: Config): Promise<void> => {
 export const createMailer = ({ smtpUrl, mailFrom, publicUrl }: Config): Mailer => {
   if (!smtpUrl) return printMail;
   const transport = openTransport(smtpUrl);
-  return async ({ to, key, ...mail }) => {
+  return async ({ to, key, unsubscribeUrl, ...mail }) => {
     const messageId = key && `<${key}@${new URL(publicUrl).hostname}>`;
-    await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, messageId, ...mail });
+    const headers = unsubscribeUrl
+      ? { 'List-Unsubscribe': `<${unsubscribeUrl}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' }
+      : {};
+    await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, messageId, headers, ...mail });
   };
 };
 

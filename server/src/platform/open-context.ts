@@ -53,6 +53,7 @@ export const openContext = async (
     const bus = new Bus(connectionUrl, log, { isServer: role === 'server' });
     onClose(() => bus.close());
     await bus.listen();
+    if (config.databaseUrl && role === 'server') await bus.checkDelivery(db);
 
     const now = (): Date => new Date();
     return {

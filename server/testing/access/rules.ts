@@ -9,7 +9,11 @@ import * as accounts from '@student-career/contract/people/accounts';
 import * as auth from '@student-career/contract/people/auth';
 import * as privacy from '@student-career/contract/people/privacy';
 import * as media from '@student-career/contract/platform/media';
-import { listNotifications, readNotifications } from '@student-career/contract/platform/notifications';
+import {
+  listNotifications,
+  readNotifications,
+  unsubscribe,
+} from '@student-career/contract/platform/notifications';
 
 import { A_PDF } from '../listings';
 import { allBut, ANYONE, SIGNED_IN } from './cast';
@@ -26,6 +30,7 @@ const openRules = ({ ids }: World) => {
     rule(auth.getSignInOptions, ANYONE),
     rule(auth.requestEmailLink, ANYONE, { body: { email: 'new@example.org' } }),
     rule(auth.verifySignIn, ANYONE, { body: { token: ids.signInToken } }),
+    rule(unsubscribe, [], { query: { token: ids.goal } }),
     rule(auth.signInWithApple, [], { ...unproven, body: { identityToken: 'a.b.c', nonce: 'n'.repeat(16) } }),
   ];
 };

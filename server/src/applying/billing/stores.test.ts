@@ -166,6 +166,15 @@ test('a Play purchase is acknowledged, and an unknown token is refused', async (
   for (const token of ['unknown', '..', `${terms.id}?x`]) await refused(redeem(buyer, `google:${token}`));
 });
 
+test('a Play subscription that resumes after a pause of three months gives Premium again', async () => {
+  const { buyer, terms } = await newBuyer();
+  await redeem(buyer, await SELLERS['Google Play'](terms));
+  stores.play.get(terms.id).subscriptionState = 'SUBSCRIPTION_STATE_PAUSED';
+  expect(await afterDays(30 + 91, buyer)).toContain('free');
+  await SELLERS['Google Play']({ ...terms, end: inDays(31) });
+  expect(await afterDays(1, buyer)).toContain('premium');
+});
+
 test('deleting an account revokes its Apple sign-in, once Apple can be reached', async () => {
   const signIn = async (sub: string, authorizationCode: string) => {
     const nonce = randomUUID();

@@ -14,12 +14,15 @@ import type { PurchaseKey, Standing } from './purchase';
 const SOONEST_CHECK_MS = 5 * MINUTE_MS;
 const RETRY_MS = 30 * MINUTE_MS;
 /** Both stores give up on a failed payment within this time. */
-const FOLLOW_AFTER_END_MS = 60 * DAY_MS;
+const PAYMENT_RECOVERY_MS = 60 * DAY_MS;
+/** Google Play lets a subscriber pause for three months, and takes the next payment after that. */
+const LONGEST_PAUSE_MS = 93 * DAY_MS;
 
 /** Daily, and ever more often towards the end of the period, where a renewal is due. */
-const nextCheck = (now: Date, end: Date | string): string | null => {
+const nextCheck = ({ store }: PurchaseKey, now: Date, end: Date | string): string | null => {
   const left = new Date(end).getTime() - now.getTime();
-  if (left < -FOLLOW_AFTER_END_MS) return null;
+  const followFor = PAYMENT_RECOVERY_MS + (store === 'play' ? LONGEST_PAUSE_MS : 0);
+  if (left < -followFor) return null;
   return shifted(now, Math.min(Math.max(Math.abs(left) / 2, SOONEST_CHECK_MS), DAY_MS));
 };
 
@@ -33,7 +36,7 @@ const settle = async (
 ): Promise<Account> => {
   const now = root.now();
   // A soon check sends the acknowledgement again if it fails here.
-  const checkAt = nextCheck(now, standing.acknowledge ? now : standing.premiumUntil);
+  const checkAt = nextCheck(key, now, standing.acknowledge ? now : standing.premiumUntil);
   const account = await inTransaction(root, (ctx) => recordStanding(ctx, key, standing, checkAt));
   await standing
     .acknowledge?.()
@@ -82,7 +85,9 @@ export const followPurchases = async (ctx: Context): Promise<void> => {
       await (hasMoved ? postpone(null) : settle(ctx, key, standing));
     } catch (err) {
       ctx.log.warn({ err, userId: key.userId }, 'A purchase could not be checked');
-      await postpone(nextCheck(ctx.now(), premiumUntil) && shifted(ctx.now(), RETRY_MS));
+      const next = nextCheck(key, ctx.now(), premiumUntil);
+      // A store that refuses the purchase will say the same in half an hour.
+      await postpone(err instanceof Refusal ? next : next && shifted(ctx.now(), RETRY_MS));
     }
   }
 };

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile, rm, truncate, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { closeListing } from '@student-career/contract/catalogue/listings';
@@ -286,6 +286,12 @@ describe('a restart', () => {
 
     await truncate(path, (await readFile(path)).length - 20);
     await expect(readSnapshot(path, index.rates)).rejects.toThrow();
+
+    // A file cannot replace a folder, so this write fails at its last step.
+    const folder = join(server.ctx.config.dataDir, 'blocked');
+    await mkdir(join(folder, 'inside'), { recursive: true });
+    await expect(writeSnapshot(folder, index)).rejects.toThrow();
+    expect(await readdir(server.ctx.config.dataDir)).not.toContain(`blocked.${process.pid}.tmp`);
     await rm(path);
   });
 });

@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { open, rename } from 'node:fs/promises';
+import { open, rename, rm } from 'node:fs/promises';
 import type { FileHandle } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { deserialize, serialize } from 'node:v8';
@@ -74,8 +74,13 @@ export const writeSnapshot = async (path: string, index: ListingIndex): Promise<
     for (const batch of batches) yield encode(JSON.stringify(batch.map((entry) => entry?.traits)));
   };
   const draft = `${path}.${process.pid}.tmp`;
-  await pipeline(frames, createWriteStream(draft, { flush: true }));
-  await rename(draft, path);
+  try {
+    await pipeline(frames, createWriteStream(draft, { flush: true }));
+    await rename(draft, path);
+  } finally {
+    // After a failure it would keep a full disk full.
+    await rm(draft, { force: true });
+  }
 };
 
 const restore = async (file: FileHandle, rates: Rates): Promise<ListingIndex> => {
@@ -96,7 +101,7 @@ const restore = async (file: FileHandle, rates: Rates): Promise<ListingIndex> =>
   while (index.entries.length < slots) {
     for (const traits of JSON.parse(await readFrame<string>(file)) as (Traits | null)[]) {
       const sequence = sequences[index.entries.length];
-      if (traits && sequence) index.seat({ traits, sequence });
+      if (traits && sequence) index.fillSlot({ traits, sequence });
       else index.skipSlot();
     }
   }

@@ -85,6 +85,25 @@ test('a mail whose acceptance was not recorded comes again with the same Message
   expect(ids.slice(2).sort()).toEqual(ids.slice(0, 2).sort());
 });
 
+test('one click in a mail program stops further mail, and opening the link does not', async () => {
+  const { url, inbox, close } = await startMailServer();
+  onTestFinished(close);
+  const ctx = { ...server.ctx, mailer: createMailer({ ...server.ctx.config, smtpUrl: url }) };
+  const mail = { userId: (await server.signUp()).id, subject: 'News', body: 'Hello' };
+  const send = () => queueMail(ctx, [mail]).then(() => deliverQueuedMail(ctx));
+
+  await send();
+  expect(inbox[0].content).toContain('List-Unsubscribe-Post: List-Unsubscribe=One-Click');
+  const link =
+    server.url + /^List-Unsubscribe:\s+<https:\/\/careers\.example\.org(\S+)>/m.exec(inbox[0].content)![1];
+  expect((await fetch(link, { redirect: 'manual' })).headers.get('location')).toMatch(/\/app\/settings$/);
+  await send();
+  const body = new URLSearchParams({ 'List-Unsubscribe': 'One-Click' });
+  expect((await fetch(link, { method: 'POST', body })).status).toBe(204);
+  await send();
+  expect(inbox).toHaveLength(2);
+});
+
 describe('a second server, whose way to the database can be cut', () => {
   const second = new TestServer({});
   const connections = new Set<Socket>();

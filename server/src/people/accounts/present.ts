@@ -67,6 +67,7 @@ export const toUser = (ctx: Context, account: Account): User => ({
 });
 
 export const toPreferences = (account: Account): Preferences => ({
+  emailEnabled: account.emailEnabled,
   emailApplicationUpdates: account.emailApplicationUpdates,
   emailUnreadMessages: account.emailUnreadMessages,
   communityNotifications: account.communityNotifications,

@@ -9,6 +9,7 @@ interface UsersTable extends PreferenceColumns {
   id: Generated<string>;
   /** Null where Apple gave no verified address. */
   email: string | null;
+  unsubscribeToken: Generated<string>;
   appleSubject: string | null;
   role: Generated<Role>;
   name: Generated<string>;

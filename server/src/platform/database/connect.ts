@@ -10,6 +10,12 @@ const { builtins } = pg.types;
 const POOL_SIZE = 10;
 const POOL_WAIT_MS = 30_000;
 
+/**
+ * Compiling a plan, or starting workers, takes longer than our queries. The default cost of a random read is a
+ * spinning disk's, which makes it scan a table to find a thousand rows. A pooler would refuse these as start-up options.
+ */
+const PLANNER_SETTINGS = 'set jit = off; set max_parallel_workers_per_gather = 0; set random_page_cost = 1.1';
+
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
 
 /** Values arrive in the form in which the API gives them out. */
@@ -23,9 +29,8 @@ export const connectDatabase = (connectionString: string, log: Logger): Database
   const pool = new pg.Pool({
     connectionString,
     types,
-    // Compiling a plan, or starting workers, takes longer than our queries, and a high estimate sets either off.
-    // The default cost of a random read is a spinning disk's, which makes it scan a table to find a thousand rows.
-    options: '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1',
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types do not say so.
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
     max: POOL_SIZE,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: POOL_WAIT_MS,

@@ -58,7 +58,11 @@ describe('every route', () => {
           ).toBe(401);
       }
     }
-    expect(open.filter((path) => !path.startsWith('/auth/')).sort()).toEqual(['/health', '/media/{id}']);
+    expect(open.filter((path) => !path.startsWith('/auth/')).sort()).toEqual([
+      '/health',
+      '/media/{id}',
+      '/unsubscribe',
+    ]);
   });
 
   test('is described in the OpenAPI document from its schemas', async () => {

@@ -3,9 +3,11 @@ import { listNotifications, readNotifications } from '@student-career/contract/p
 import type { Feature } from '../feature';
 import { countUnread, markRead, readInbox } from './inbox';
 import { deliverQueuedMail } from './outbox';
+import { serveUnsubscribe } from './unsubscribe';
 
 export const notifications: Feature = {
   routes: (api) => {
+    serveUnsubscribe(api);
     api.handle(listNotifications, async ({ ctx, user, query }) => ({
       ...(await readInbox(ctx, user.id, query)),
       unread: await countUnread(ctx, user.id),

@@ -3,7 +3,9 @@ import { MINUTE_MS } from '@student-career/contract/platform/time';
 import type { Context } from '../context';
 import { inBatches } from '../database/batches';
 import { shifted } from '../local-time';
+import { appLink } from '../mailer';
 import { sha256 } from '../secrets';
+import { unsubscribeUrl } from './unsubscribe';
 
 export interface QueuedMail {
   userId: string;
@@ -30,7 +32,16 @@ const nextDueMail = (ctx: Context) =>
   ctx.db
     .selectFrom('outgoingMail')
     .innerJoin('users', 'users.id', 'outgoingMail.userId')
-    .select(['outgoingMail.id', 'subject', 'body', 'tries', 'email', 'isSample'])
+    .select([
+      'outgoingMail.id',
+      'subject',
+      'body',
+      'tries',
+      'email',
+      'emailEnabled',
+      'unsubscribeToken',
+      'isSample',
+    ])
     .where('dueAt', '<=', ctx.now().toISOString())
     .orderBy('dueAt')
     .limit(1)
@@ -53,7 +64,16 @@ export const deliverQueuedMail = async (ctx: Context): Promise<void> => {
     // The id alone would not do: after a restore, the same ids go to other mails.
     const key = sha256(JSON.stringify([id, email, subject, body]));
     try {
-      if (email && !mail.isSample) await ctx.mailer({ to: email, subject, text: body, key });
+      if (email && mail.emailEnabled && !mail.isSample) {
+        const text = `${body}\n\nChoose which email you get: ${appLink(ctx.config, '/settings')}`;
+        await ctx.mailer({
+          to: email,
+          subject,
+          text,
+          key,
+          unsubscribeUrl: unsubscribeUrl(ctx, mail.unsubscribeToken),
+        });
+      }
     } catch (err) {
       ctx.log.warn({ err, mailId: id }, 'A mail could not be sent');
       if (mail.tries + 1 < MAX_TRIES) continue;

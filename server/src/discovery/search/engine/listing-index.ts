@@ -93,11 +93,11 @@ export class ListingIndex {
       if (inTitle && !this.titles.hasMet(word)) this.vocabulary.noteInTitle(word);
       (inTitle ? this.titles : this.bodies).add(word, slot, impact);
     });
-    this.seat(entry);
+    this.fillSlot(entry);
   }
 
   /** Takes the next slot for a listing whose words are in the postings already. */
-  seat(entry: Entry): void {
+  fillSlot(entry: Entry): void {
     const { traits } = entry;
     const slot = this.entries.push(entry) - 1;
     this.slotsById.set(traits.id, slot);
