@@ -52,8 +52,8 @@ const serverLayers = SERVER_GROUPS.slice(0, -1).flatMap((row, level) =>
   }),
 );
 
-const HTTP = ['axios', 'swr', 'swr/*', '@/utils/network/http', '@/utils/network/sendFile'];
-const HTTP_CLIENT = ['mobile/utils/network/{http,sendFile,sendFile.web}.ts'];
+const HTTP = ['axios', 'swr', 'swr/*', '@/utils/network/http', '@/utils/network/sendFile*'];
+const HTTP_CLIENT = ['mobile/utils/network/{http,sendFile*}.ts'];
 const SCREENS = ['@/features/*', '@/app/*'];
 const ABOVE_UTILS = [...SCREENS, '@/common/*', '@/api/*'];
 
