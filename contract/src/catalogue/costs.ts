@@ -26,7 +26,8 @@ export const totalText = (total: Fee): string =>
 export const getProgramCosts = endpoint({
   method: 'GET',
   path: '/opportunities/:id/costs',
-  summary: "A program's estimated whole cost, with the university whose living costs it uses",
+  summary:
+    "A program's estimated tuition and living for the caller, with the university whose living costs it uses",
   response: costEstimateSchema.shape({
     university: object({ ranking: integer.nullable(), city: text.nullable(), country: text.nullable() }),
   }),

@@ -29,6 +29,11 @@ export const FACT_TOPICS = [
   'studyLevel', // A key of STUDY_LEVEL_LABELS
   'field', // One of SUBJECTS
   'studyCountry', // "SE"
+  'qualification', // One of QUALIFICATIONS
+  'tuition', // No value: the listing's fields hold the fees
+  'teachingLanguage', // By its English name
+  'usualLanguage', // "English", with no sentence: the program names none, and its country mainly speaks it
+  'testScore', // "IELTS 6.5"
 ] as const;
 
 /** Something read out of the text, with the sentence that says it. A topic may have several. */

@@ -1,6 +1,7 @@
 import type { getProgramCosts } from '@student-career/contract/catalogue/costs';
 import type { Place } from '@student-career/contract/catalogue/listings';
 import type { Fee } from '@student-career/contract/catalogue/money';
+import { feeStatusOf, tuitionFor } from '@student-career/contract/catalogue/tuition';
 import { countryName } from '@student-career/contract/platform/countries';
 import type { ResponseOf } from '@student-career/contract/platform/endpoint';
 import { sql } from 'kysely';
@@ -48,7 +49,8 @@ export const readProgramCosts = async (
   const program = await ctx.db
     .selectFrom('opportunities')
     .innerJoin('organisations', 'organisations.id', 'opportunities.orgId')
-    .select(['tuition', 'durationMonths', 'studyModes', 'locations'])
+    .select(['tuition', 'homeTuition', 'internationalTuition', 'countries'])
+    .select(['durationMonths', 'studyModes', 'locations'])
     .select(['tuitionPerYear', 'livingCostPerYear', 'currency', 'ranking', 'city', 'country'])
     .where((eb) => eb.and({ 'opportunities.id': id, kind: 'program' }))
     .where(isVisibleTo(ctx, viewer))
@@ -59,6 +61,12 @@ export const readProgramCosts = async (
   const living = fee
     ? { fee, source: "from the university's page" }
     : await livingNearby(ctx, locations[0] ?? { city, country });
-  const inputs = { ...program, usualTuition: yearly(program.tuitionPerYear, currency), living };
+  const inputs = {
+    ...program,
+    tuition: tuitionFor(program, viewer),
+    status: feeStatusOf(program, viewer),
+    usualTuition: yearly(program.tuitionPerYear, currency),
+    living,
+  };
   return { ...estimateCost(inputs, await ratesOf(ctx)), university: { ranking, city, country } };
 };

@@ -19,6 +19,7 @@ const estimate = (inputs: Partial<CostInputs>) =>
   estimateCost(
     {
       tuition: null,
+      status: null,
       usualTuition: null,
       durationMonths: 24,
       studyModes: [],
@@ -33,6 +34,8 @@ test.each<[string, Partial<CostInputs>, number | undefined]>([
   ['a whole fee', { tuition: fee(10_000, 'total') }, 34_000],
   ['three semesters', { tuition: fee(1500, 'semester'), durationMonths: 18 }, 22_500],
   ['nine months pay a whole year of tuition', { tuition: fee(10_000, 'year'), durationMonths: 9 }, 19_000],
+  ['14 months pay for 14', { tuition: fee(12_000, 'year'), durationMonths: 14 }, 28_000],
+  ['a fee for others only', { status: 'international', usualTuition: fee(5000, 'year') }, undefined],
   ['no tuition', { tuition: fee(0, null) }, 24_000],
   ['a fee with no period, for one year', { tuition: fee(8400, null), durationMonths: 12 }, 20_400],
   ['a fee with no period, for two years', { tuition: fee(8400, null) }, undefined],
@@ -45,7 +48,7 @@ test.each<[string, Partial<CostInputs>, number | undefined]>([
   ['online', { tuition: fee(10_000, 'year'), studyModes: ['online'] }, undefined],
   ['no duration', { tuition: fee(10_000, 'year'), durationMonths: null }, undefined],
   ['no living costs', { tuition: fee(10_000, 'year'), living: null }, undefined],
-])('the whole cost: %s', (_name, inputs, total) => {
+])('tuition and living: %s', (_name, inputs, total) => {
   expect(estimate(inputs).total?.min).toBe(total);
 });
 
@@ -57,7 +60,7 @@ test('a conversion is one of the steps, and an open range stays open', () => {
         'Tuition: from €10,000 a year, so from €20,000 over 24 months.',
         'Living, as stated: $10,000 a year, so $20,000 over 24 months.',
         'Living is €16,000 at the reference rate of 4 January 2027.',
-        'The living figure may leave out food, travel and visa fees.',
+        'Expect more: the living figure may leave out food, travel and visa fees.',
       ],
     },
   );

@@ -1,14 +1,17 @@
 import { moneyInSentence } from '@student-career/contract/catalogue/costs';
 import type { CostEstimate } from '@student-career/contract/catalogue/costs';
 import type { ListingContent } from '@student-career/contract/catalogue/listings';
-import { formatAmount, PERIODS_PER_YEAR } from '@student-career/contract/catalogue/money';
+import { formatAmount } from '@student-career/contract/catalogue/money';
 import type { Fee } from '@student-career/contract/catalogue/money';
+import type { FeeStatus } from '@student-career/contract/catalogue/tuition';
 import dayjs from 'dayjs';
 
 import { fromDollars, toDollars } from '../money/rates';
 import type { Rates } from '../money/rates';
 
 export interface CostInputs extends Pick<ListingContent, 'tuition' | 'durationMonths' | 'studyModes'> {
+  /** Which of the program's fees `tuition` is. Null where it has one for all. */
+  status: FeeStatus | null;
   /** What the university's page gives for its programs in general. */
   usualTuition: Fee | null;
   /** `source` says whose figure it is. */
@@ -30,21 +33,25 @@ const mapped = (fee: Fee, change: (amount: number) => number): Fee => ({
   period: null,
 });
 
-const overTime = (name: string, fee: Fee, times: number, months: number): Part => {
+const overTime = (name: string, fee: Fee, times: number, time: string): Part => {
   const cost = mapped(fee, (amount) => amount * times);
-  const sum = times === 1 ? '' : `, so ${moneyInSentence(cost)} over ${Math.round(months)} months`;
+  const sum = times === 1 ? '' : `, so ${moneyInSentence(cost)} over ${time}`;
   return { cost, step: `${name}: ${moneyInSentence(fee)}${sum}.` };
 };
+
+const inMonths = (months: number): string => `${Number(months.toFixed(1))} months`;
 
 const offersOnly = (modes: CostInputs['studyModes'], mode: 'online' | 'parttime'): boolean =>
   modes.includes(mode) && !modes.includes(mode === 'online' ? 'campus' : 'fulltime');
 
-const tuitionPart = ({ tuition, usualTuition, studyModes }: CostInputs, months: number): Part => {
+const tuitionPart = ({ tuition, status, usualTuition, studyModes }: CostInputs, months: number): Part => {
+  if (status && !tuition) return unknown(`No fee for ${status} students was found.`);
   // A university's usual figure is for full-time study on campus.
   const isUsual = !offersOnly(studyModes, 'online') && !offersOnly(studyModes, 'parttime');
   const fee = tuition ?? (isUsual ? usualTuition : null);
-  if (!fee) return unknown('Tuition is not stated.');
-  const name = tuition ? 'Tuition' : 'Usual tuition at this university, as the program states none';
+  if (!fee) return unknown('No tuition fee was found.');
+  const ownName = status ? `Tuition for ${status} students` : 'Tuition';
+  const name = tuition ? ownName : 'Usual tuition at this university, as none was found for the program';
   if (fee.max === 0) return { cost: mapped(fee, Number), step: `${name}: no charge.` };
 
   // Within one year, a yearly fee and a whole fee are the same.
@@ -53,24 +60,26 @@ const tuitionPart = ({ tuition, usualTuition, studyModes }: CostInputs, months: 
   }
   if (fee.period === null) {
     return unknown(
-      `Tuition is ${moneyInSentence(fee)}, and the listing does not say whether that is for a year or in all.`,
+      `Tuition is ${moneyInSentence(fee)}, but it is not clear whether that is for a year or in all.`,
     );
   }
+  if (fee.period === 'semester') {
+    const semesters = Math.ceil(months / 6);
+    return overTime(name, fee, semesters, `${semesters} semesters`);
+  }
   // A nine-month course is a whole academic year.
-  const charged =
-    fee.period === 'month' ? months : Math.max(Math.ceil(months / 6) * 6, fee.period === 'year' ? 12 : 6);
-  return overTime(name, fee, (charged / 12) * PERIODS_PER_YEAR[fee.period], months);
+  return overTime(name, fee, fee.period === 'month' ? months : Math.max(1, months / 12), inMonths(months));
 };
 
 const livingPart = ({ living, studyModes }: CostInputs, months: number): Part => {
   if (offersOnly(studyModes, 'online'))
     return unknown('It is taught online, so living costs depend on where you are.');
-  if (!living) return unknown('Living costs there are not stated.');
-  return overTime(`Living, ${living.source}`, living.fee, months / 12, months);
+  if (!living) return unknown('No living costs are known for that place.');
+  return overTime(`Living, ${living.source}`, living.fee, months / 12, inMonths(months));
 };
 
 // An imported figure can be rent and insurance alone.
-const CAVEAT = 'The living figure may leave out food, travel and visa fees.';
+const CAVEAT = 'Expect more: the living figure may leave out food, travel and visa fees.';
 
 /** Three figures are as many as an estimate deserves. */
 const roughly = (amount: number): number => Number(amount.toPrecision(3));
@@ -79,7 +88,7 @@ const roughly = (amount: number): number => Number(amount.toPrecision(3));
 export const estimateCost = (inputs: CostInputs, rates: Rates): CostEstimate => {
   const months = inputs.durationMonths;
   if (months === null) {
-    return { total: null, steps: ['The duration is not stated.', livingPart(inputs, 12).step] };
+    return { total: null, steps: ['No duration was found.', livingPart(inputs, 12).step] };
   }
 
   const [tuition, living] = [tuitionPart(inputs, months), livingPart(inputs, months)];

@@ -6,6 +6,7 @@ import { isEntryLevel } from '@student-career/contract/catalogue/listings';
 import type { ListingContent } from '@student-career/contract/catalogue/listings';
 
 import { readListing } from '../facts/read';
+import { readProgram } from '../study/read';
 
 export interface Provenance {
   /** Whether the organisation has a verified owner. */
@@ -37,9 +38,11 @@ const typedValues = (content: ListingContent): Partial<ListingContent> => ({
 /** The one way from stated content to a listing: for the editor, imports, previews and reading again. */
 export const interpret = (given: ListingContent, { owned, typed }: Provenance): Interpreted => {
   const { facts, ...read } = readListing(given);
+  const { facts: programFacts, ...program } = given.kind === 'program' ? readProgram(given) : { facts: [] };
   const content = {
     ...given,
     ...read,
+    ...program,
     ...(typed && typedValues(given)),
     // Coins wait on an owned listing's deadline, so one from the text is only a hint until the owner confirms it.
     ...(owned && pickFields(given, ['deadline', 'deadlineRecurs'])),
@@ -49,7 +52,9 @@ export const interpret = (given: ListingContent, { owned, typed }: Provenance): 
   const changed = CONTENT_FIELDS.filter((field) => !isDeepStrictEqual(content[field], given[field]));
   return {
     ...content,
-    facts: facts.filter(({ topic, value }) => topic !== 'level' || value === content.level),
+    facts: [...facts, ...programFacts].filter(
+      ({ topic, value }) => topic !== 'level' || value === content.level,
+    ),
     stated: pickFields(given, changed),
   };
 };

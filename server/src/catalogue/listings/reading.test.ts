@@ -1,3 +1,4 @@
+import { getProgramCosts } from '@student-career/contract/catalogue/costs';
 import { BLANK_LISTING, getListing } from '@student-career/contract/catalogue/listings';
 import { createListing, updateListing } from '@student-career/contract/console/listings';
 import { searchListings } from '@student-career/contract/discovery/search';
@@ -68,4 +69,24 @@ test('search filters by level and by term, and counts both', async () => {
   expect((await find({ level: ['senior'] })).items).toMatchObject([{ id: senior, entryLevel: false }]);
   expect((await find({})).counts?.term).toEqual([{ value: 'summer-2028', count: 1 }]);
   await expect(find({ term: ['fall'] })).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+});
+
+test('filters, sorting and the estimate use the fee that applies to the student', async () => {
+  const orgId = await addOrganisation(server.ctx, { type: 'university' });
+  const program = (moneyNote: string) =>
+    addListing(server.ctx, orgId, { kind: 'program', countries: ['GB'], durationMonths: 12, moneyNote });
+  const wide = await program('Home £9,000 a year, overseas £25,000 a year');
+  const narrow = await program('Home £10,000 a year, overseas £11,000 a year');
+  const homeOnly = await program('Home £11,000 a year');
+  const [local, visitor] = [await server.signUp({ country: 'GB' }), await server.signUp({ country: 'NG' })];
+  const found = async (student: typeof local, query: object) =>
+    (
+      await student.call(searchListings, { query: { orgId, currency: 'GBP', sort: 'tuition', ...query } })
+    ).items.map(({ id }) => id);
+
+  expect(await found(local, { maxTuition: 12_000 })).toEqual([wide, narrow, homeOnly]);
+  expect(await found(visitor, { maxTuition: 12_000 })).toEqual([narrow]);
+  expect(await found(visitor, {})).toEqual([narrow, wide, homeOnly]);
+  const { steps } = await visitor.call(getProgramCosts, { params: { id: wide } });
+  expect(steps[0]).toBe('Tuition for international students: £25,000 a year.');
 });

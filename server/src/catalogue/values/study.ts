@@ -2,22 +2,6 @@ import type { ListingContent } from '@student-career/contract/catalogue/listings
 
 import { nameKey, unique } from '../import/text';
 
-const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five', 'six'];
-const LENGTH = new RegExp(
-  `(\\d+(?:[.,]\\d+)?|\\b(?:${NUMBER_WORDS.join('|')}))(?: ?(?:-|–|to|or) ?[\\d.]+)?[ -]?(?:academic |calendar )?(year|yr|semester|month|week)`,
-  'i',
-);
-const MONTHS_IN: Record<string, number> = { year: 12, yr: 12, semester: 6, month: 1, week: 12 / 52 };
-
-/** The first length given, which by custom is the full-time one. A bare number takes its column's unit. */
-export const monthsIn = (text: string, column: string): number | null => {
-  const unit = /year|semester|month|week/i.exec(column)?.[0] ?? '';
-  const [, count = '', per = ''] = LENGTH.exec(/^[\d.,]+$/.test(text) ? `${text} ${unit}` : text) ?? [];
-  const number = NUMBER_WORDS.indexOf(count.toLowerCase()) + 1 || Number(count.replace(',', '.'));
-  const months = Math.round(number * (MONTHS_IN[per.toLowerCase()] ?? 0) * 10) / 10;
-  return months > 0 && months <= 120 ? months : null;
-};
-
 const MONTH_NAMES =
   'jan(uary)? feb(ruary)? mar(ch)? apr(il)? may june? july? aug(ust)? sep(t|tember)? oct(ober)? nov(ember)? dec(ember)?'
     .split(' ')

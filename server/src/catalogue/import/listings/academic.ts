@@ -1,8 +1,10 @@
 import type { ListingContent } from '@student-career/contract/catalogue/listings';
 
 import { countriesIn } from '../../places/countries';
+import { qualificationIn } from '../../study/awards';
+import { monthsIn } from '../../study/length';
 import { isYes } from '../../values/flags';
-import { degreeLevelIn, intakesIn, languagesIn, monthsIn, studyModesIn } from '../../values/study';
+import { degreeLevelIn, intakesIn, languagesIn, studyModesIn } from '../../values/study';
 import type { MappedRow } from '../columns/row';
 import { quoted, RowProblem } from '../problems';
 import { clipped, oneLine } from '../text';
@@ -19,7 +21,11 @@ const MERIT =
   /\bmerit|academic(ally)? (excellence|achievement|performance|record|talent|outstanding|ability)|(outstanding|excellent|high|strong) (academic|students?\b)|\bGPA of|minimum (\S+ )?GPA|grade point average/i;
 
 export const durationOf = (row: MappedRow): number | null =>
-  monthsIn(row.text('duration'), row.cells('duration')[0]?.column ?? '');
+  monthsIn(
+    row.text('duration'),
+    row.cells('duration')[0]?.column ?? '',
+    qualificationIn(row.text('title')) ? row.text('title') : row.all('level'),
+  );
 
 const modulesOf = (row: MappedRow): string[] =>
   (row.cells('modules')[0]?.values ?? [])
@@ -39,6 +45,10 @@ export const programFrom = (
     degreeLevelIn(title) ??
     file.levelsByCode.get(levelCodeOf(row)) ??
     null,
+  // A source may file "MSc/PGDip/PGCert" under the certificate, so a title that names an award is left to speak.
+  qualification: qualificationIn(title)
+    ? null
+    : (qualificationIn(row.all('level')) ?? file.qualificationsByCode.get(levelCodeOf(row)) ?? null),
   intakes: intakesIn(row.all('starts'), countries),
   languages: languagesIn(row.list('languages').join(',')),
   modules: modulesOf(row),

@@ -1,17 +1,18 @@
 import type { ImportField } from '@student-career/contract/catalogue/imports';
 import type { ListingContent } from '@student-career/contract/catalogue/listings';
+import type { Fees } from '@student-career/contract/catalogue/tuition';
 
+import { isBareAmount, readFees } from '../../study/fees';
 import { periodIn, rangeIn } from '../../values/amounts';
 import { currencyIn, currencyOfCountries } from '../../values/currencies';
 import { parseAward, payOf } from '../../values/money';
 import type { Units } from '../../values/money';
-import { parseTuition } from '../../values/tuition';
 import { wordsOf } from '../columns/match';
 import type { MappedRow } from '../columns/row';
 import { quoted } from '../problems';
 import { clipped, remembered } from '../text';
 
-type Cost = Partial<Pick<ListingContent, 'pay' | 'tuition' | 'award' | 'moneyNote'>>;
+type Cost = Partial<Fees & Pick<ListingContent, 'pay' | 'award' | 'moneyNote'>>;
 
 const MAX_NOTE_LENGTH = 1000;
 const LEFTOVER_CODE = /<\/?[a-z]|function ?\(|[{}]/;
@@ -65,9 +66,10 @@ export const payFrom = (row: MappedRow, countries: string[]): Cost => {
 
 export const tuitionFrom = (row: MappedRow, countries: string[]): Cost => {
   const text = (row.text('tuition') || row.text('award') || row.text('pay')).slice(0, 2 * MAX_NOTE_LENGTH);
-  const tuition = parseTuition(text, unitsOf(row, 'tuition', countries));
-  const isAboutFees = tuition !== null || /fee|tuition|cost|price|^\W*\d/i.test(text);
-  return { tuition, moneyNote: isAboutFees ? noteOf(text, tuition !== null) : null };
+  const fees = readFees(text, unitsOf(row, 'tuition', countries), countries[0]);
+  const isAboutFees = fees.tuition !== null || /fee|tuition|cost|price|^\W*\d/i.test(text);
+  const saysNoMore = fees.tuition !== null && (fees.tuition.max === 0 || isBareAmount(text));
+  return { ...fees, moneyNote: isAboutFees ? noteOf(text, saysNoMore) : null };
 };
 
 export const awardFrom = (row: MappedRow, countries: string[]): Cost => {
