@@ -41,7 +41,11 @@ const periodOf = (before: string, after: string): Fee['period'] => {
   const [leading = '', following = ''] = [before, after].map((words) => words.replace(NOT_A_PERIOD, ''));
   if (WHOLE.test(before)) return 'total';
   const isYearly = ONE_YEARS_FEE.test(after) || FOR_ACADEMIC_YEAR.test(before + after.slice(0, 35));
-  return feePeriod(periodIn(following.slice(0, 16)) ?? periodIn(leading) ?? (isYearly ? 'year' : undefined));
+  return feePeriod(
+    periodIn(following.replace(/^ ?\(\w+[- ]time\)/, '').slice(0, 16)) ??
+      periodIn(leading) ??
+      (isYearly ? 'year' : undefined),
+  );
 };
 
 /** With no currency sign anywhere, "fees - 10400" is still an amount. A year is not. */
