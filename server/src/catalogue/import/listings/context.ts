@@ -1,13 +1,15 @@
 import type { DateOrder } from '@student-career/contract/catalogue/imports';
-import type { ListingContent, ListingKind } from '@student-career/contract/catalogue/listings';
+import type { ListingContent, ListingKind, Qualification } from '@student-career/contract/catalogue/listings';
 
 import type { Gazetteer } from '../../places/gazetteer';
 import { parsePlaces } from '../../places/parse';
 import type { Whereabouts } from '../../places/parse';
+import { qualificationIn } from '../../study/awards';
 import { provenDateOrder, readDate } from '../../values/dates';
 import type { DateReading } from '../../values/dates';
 import { readDeadline } from '../../values/deadline';
 import type { DeadlineReading } from '../../values/deadline';
+import { degreeLevelIn } from '../../values/study';
 import type { MappedRow } from '../columns/row';
 import { remembered } from '../text';
 import { levelsByCode } from './level-codes';
@@ -21,7 +23,8 @@ export interface FileSettings {
   usualCountry: string | undefined;
   dateOrder: DateOrder | undefined;
   today: string;
-  levelsByCode: ReturnType<typeof levelsByCode>;
+  levelsByCode: Map<string, NonNullable<ListingContent['degreeLevel']>>;
+  qualificationsByCode: Map<string, Qualification>;
 }
 
 /** The settings, with readers that remember repeated cells. */
@@ -60,7 +63,8 @@ export const settingsOf = (
   kind,
   today,
   usualCountry: usualCountryOf(rows, gazetteer),
-  levelsByCode: levelsByCode(rows),
+  levelsByCode: levelsByCode(rows, degreeLevelIn),
+  qualificationsByCode: levelsByCode(rows, qualificationIn),
   dateOrder:
     dateOrder ??
     provenDateOrder(rows.flatMap((row) => [row.text('deadline'), row.text('posted'), row.text('starts')])),

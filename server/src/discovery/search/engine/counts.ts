@@ -114,7 +114,12 @@ const cachedCounts = cachePerIndex<FilterCounts>(500);
  */
 export const countFilters: typeof countAfresh = (scope, criteria, matches, chosen) => {
   const hour = Math.floor(scope.now / HOUR_MS);
-  const key = JSON.stringify([hash('sha1', matches.words), { ...criteria, q: undefined }, hour]);
+  const key = JSON.stringify([
+    hash('sha1', matches.words),
+    { ...criteria, q: undefined },
+    hour,
+    scope.homeCountries,
+  ]);
   return cachedCounts(scope.index, key, () => countAfresh(scope, criteria, matches, chosen));
 };
 

@@ -16,8 +16,10 @@ import { DAY_MS, HOUR_MS } from '@student-career/contract/platform/time';
 import { usualNames } from '../../../catalogue/places/spellings';
 
 import { fromDollars, toDollars } from '../../../catalogue/money/rates';
-import { yearlyPay, yearlyTuition } from '../../../catalogue/money/yearly';
+import { yearlyPay } from '../../../catalogue/money/yearly';
 import type { Traits } from './entry';
+import { yearlyFee } from './fees';
+import type { HomeCountries } from './fees';
 import { keyOf } from './groups';
 import { isBorderless } from './listing-index';
 import type { Condition, ListingIndex } from './listing-index';
@@ -29,6 +31,7 @@ export interface Scope {
   /** The moment from which "posted within" and "closes within" are measured. */
   now: number;
   currency: string;
+  homeCountries?: HomeCountries;
 }
 
 interface Filter {
@@ -76,7 +79,8 @@ const limit = (
   stepped: true,
   ...offering(values, (scope, value) => {
     const bound = toBound(Number(value), scope);
-    return { value, key: `${name} ${bound}`, isMet: (traits) => passes(traits, bound, scope) };
+    const payer = name.endsWith('Tuition') ? JSON.stringify(scope.homeCountries) : '';
+    return { value, key: `${name} ${bound} ${payer}`, isMet: (traits) => passes(traits, bound, scope) };
   }),
 });
 
@@ -153,12 +157,14 @@ export const FILTERS: Record<FilterName, Filter> = {
   minTuition: moneyLimit(
     'minTuition',
     [5_000, 10_000, 20_000, 30_000],
-    (traits, dollars, { index }) => yearlyTuition(index.rates, traits).high >= dollars,
+    (traits, dollars, { index, homeCountries = null }) =>
+      yearlyFee(index, homeCountries, traits).high >= dollars,
   ),
   maxTuition: moneyLimit(
     'maxTuition',
     [0, 5_000, 10_000, 20_000, 30_000, 50_000],
-    (traits, dollars, { index }) => yearlyTuition(index.rates, traits).low <= dollars,
+    (traits, dollars, { index, homeCountries = null }) =>
+      yearlyFee(index, homeCountries, traits).low <= dollars,
   ),
 };
 

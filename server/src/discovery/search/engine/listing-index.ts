@@ -1,3 +1,4 @@
+import { hasTwoFees } from '@student-career/contract/catalogue/tuition';
 import { countryName } from '@student-career/contract/platform/countries';
 import { LRUCache } from 'lru-cache';
 
@@ -52,6 +53,8 @@ export class ListingIndex {
     arrival: [] as number[],
     expiry: [] as number[],
   };
+  /** Where some program has charged home and international students differently. */
+  readonly twoFeeCountries = new Set<string>();
   latestArrival = 0;
 
   private readonly filled = noSlots();
@@ -108,6 +111,7 @@ export class ListingIndex {
     this.ranks.deadline.push(-Date.parse(traits.deadline ?? ''));
     this.ranks.pay.push(yearlyPay(this.rates, traits).high);
     this.ranks.tuition.push(-yearlyTuition(this.rates, traits).low);
+    if (hasTwoFees(traits) && traits.countries[0]) this.twoFeeCountries.add(traits.countries[0]);
     // Slots differ between processes, and a cursor must work on any of them.
     this.ranks.tiebreak.push(parseInt(traits.id.slice(-12), 16));
     this.ranks.arrival.push(traits.arrival);

@@ -1,3 +1,4 @@
+import type { FeePayer } from '@student-career/contract/catalogue/tuition';
 import type { SearchCriteria, SearchResult, SearchSort } from '@student-career/contract/discovery/search';
 import type { User } from '@student-career/contract/people/accounts';
 
@@ -7,6 +8,7 @@ import { clausesOf, widen } from './clauses';
 import type { Clause } from './clauses';
 import { countFilters, filterToDrop } from './counts';
 import type { Traits } from './entry';
+import { homeCountriesOf, tuitionRanks } from './fees';
 import { selectChosen } from './filters';
 import type { Scope } from './filters';
 import type { ListingIndex } from './listing-index';
@@ -70,11 +72,20 @@ export const visibleTo = (index: ListingIndex, hidden: string[], now: number): S
   return visible;
 };
 
-const scopeOf = (index: ListingIndex, { currency = 'USD' }: SearchCriteria, now: number): Scope => ({
+const scopeOf = (
+  index: ListingIndex,
+  { currency = 'USD' }: SearchCriteria,
+  now: number,
+  payer?: FeePayer,
+): Scope => ({
   index,
   now,
   currency,
+  homeCountries: homeCountriesOf(index, payer),
 });
+
+const ranksBy = (sort: Exclude<SearchSort, 'best'>, { index, homeCountries }: Scope): number[] =>
+  sort === 'tuition' && homeCountries ? tuitionRanks(index, homeCountries) : index.ranks[sort];
 
 /** The listings among `visible` that have every word and pass every filter. */
 export const fullMatches = (
@@ -82,18 +93,19 @@ export const fullMatches = (
   criteria: SearchCriteria,
   visible: Slots,
   now: number,
+  payer?: FeePayer,
 ): Slots => {
   const query = parseQuery(criteria.q ?? '');
   const clauses = clausesOf(index.vocabulary, query, readQuery(index, query));
   const meeting = slotsOf(clauses.map((clause) => meet(index, clause)));
-  const passing = selectChosen(scopeOf(index, criteria, now), criteria).values();
+  const passing = selectChosen(scopeOf(index, criteria, now, payer), criteria).values();
   return applyOperators(index, query, intersectionOf(visible, [...meeting, ...passing]));
 };
 
 export const search = (index: ListingIndex, request: SearchRequest): Found => {
   const { criteria, query, sort, limit, searcher, now, bookmark } = request;
   const startedAt = bookmark?.startedAt ?? now;
-  const scope = scopeOf(index, criteria, startedAt);
+  const scope = scopeOf(index, criteria, startedAt, searcher.profile);
   const chosen = selectChosen(scope, criteria);
   const filtered = (slots: Slots): Slots => intersectionOf(slots, [...chosen.values()]);
 
@@ -121,7 +133,11 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
   const ranked = takeRanked(
     index,
     browsing ? splitByPreference(full, preferencesOf(index, searcher.profile)) : tiers,
-    sort === 'best' ? (browsing ? index.ranks.newest : scoresOf(meeting, unionOf(tiers))) : index.ranks[sort],
+    sort === 'best'
+      ? browsing
+        ? index.ranks.newest
+        : scoresOf(meeting, unionOf(tiers))
+      : ranksBy(sort, scope),
     limit + 1,
     bookmark?.after,
   );
