@@ -17,7 +17,7 @@ const fill = (page: Page, name: string, text: string) =>
 const shown = (page: Page, text: string | RegExp) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
-test('acceptance check 10: an unverified educator’s program stays a draft until a moderator approves', async ({
+test('an unverified educator’s program stays a draft until a moderator approves', async ({
   signUp,
   account,
   server,

@@ -6,9 +6,7 @@ import { chooseFromMenu } from './support/menu';
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
 
-test('acceptance check 9: a task ticked offline shows on another device after reconnecting', async ({
-  signUp,
-}) => {
+test('a task ticked offline shows on another device after reconnecting', async ({ signUp }) => {
   const phone = await signUp();
   const { id } = await phone.api(createGoal, { body: { title: 'Finish the thesis', category: 'academic' } });
   for (const description of ['Write the outline', 'Run the study']) {

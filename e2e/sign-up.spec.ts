@@ -56,7 +56,7 @@ test('a new student signs up by the mail’s link and arrives at the screen that
   await expect(button('Continue with email')).toBeVisible();
 });
 
-test('an educator signs in by code and claims a university with evidence', async ({
+test('an educator signs in by code, after a reload, and claims a university with evidence', async ({
   page,
   server,
   account,
@@ -66,6 +66,8 @@ test('an educator signs in by code and claims a university with evidence', async
   await page.getByLabel('Email', { exact: true }).fill(email);
   await page.keyboard.press('Enter');
   await expect.poll(() => server.output).toContain(email);
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await page.reload();
   await page.getByLabel('Code', { exact: true }).fill(lastPrinted(server.output, /code: (\d+)/g));
   await page.keyboard.press('Enter');
 

@@ -1,7 +1,8 @@
 import { createClaim, listClaims } from '@student-career/contract/console/claims';
-import type { ClaimForm } from '@student-career/contract/console/claims';
+import type { Claim, ClaimForm } from '@student-career/contract/console/claims';
 import { getMe, getPreferences, updateMe, updatePreferences } from '@student-career/contract/people/accounts';
 import type { Preferences, Profile, User } from '@student-career/contract/people/accounts';
+import type { BodyOf } from '@student-career/contract/platform/endpoint';
 import { useEffect } from 'react';
 
 import { invalidate, invalidateAll, patchReads } from '@/api/invalidate';
@@ -19,7 +20,19 @@ export const useMe = (): User => {
   return user;
 };
 
-export const saveProfile = async (body: Partial<Profile>): Promise<void> => {
+/** `useMe` for a screen about the account, which fetches it whenever the screen comes into view. */
+export const useFreshMe = (): User => {
+  useRead(getMe, {});
+  return useMe();
+};
+
+export const fetchMe = async (): Promise<User> => {
+  const user = await request(getMe);
+  setSessionUser(user);
+  return user;
+};
+
+export const saveProfile = async (body: BodyOf<typeof updateMe>): Promise<void> => {
   setSessionUser(await request(updateMe, { body }));
   // Matches, rankings and every row with the user's name depend on the profile.
   invalidateAll();
@@ -51,9 +64,10 @@ export const savePreferences = async (body: Partial<Preferences>): Promise<void>
   patchReads(getPreferences, () => saved);
 };
 
-export const claimOrganisation = async (body: ClaimForm): Promise<void> => {
-  await request(createClaim, { body });
+export const claimOrganisation = async (body: ClaimForm): Promise<Claim> => {
+  const claim = await request(createClaim, { body });
   invalidate(listClaims, getMe);
+  return claim;
 };
 
 /** A complete profile ends Profile setup, so the session hears of it only once the claim is made too. */

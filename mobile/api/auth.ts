@@ -4,6 +4,7 @@ import type { BodyOf, ResponseOf } from '@student-career/contract/platform/endpo
 import type { ReadState } from '@/api/readState';
 import { dropAllReads } from '@/api/savedReads';
 import { useRead } from '@/api/useRead';
+import { awaitMail } from '@/stores/awaitedMail';
 import { endSession, startSession } from '@/stores/session';
 import { request } from '@/utils/network/http';
 
@@ -15,11 +16,16 @@ export const useSignInOptions = (): ReadState<SignInOptions> => useRead(auth.get
 export const sendSignInMail = async (email: string): Promise<string | undefined> =>
   (await request(auth.requestEmailLink, { body: { email } })).token;
 
+const enter = async (session: ResponseOf<typeof auth.verifySignIn>): Promise<void> => {
+  await startSession(session);
+  awaitMail(null);
+};
+
 export const signInByMail = async (body: BodyOf<typeof auth.verifySignIn>): Promise<void> =>
-  startSession(await request(auth.verifySignIn, { body }));
+  enter(await request(auth.verifySignIn, { body }));
 
 export const signInWithApple = async (body: BodyOf<typeof auth.signInWithApple>): Promise<void> =>
-  startSession(await request(auth.signInWithApple, { body }));
+  enter(await request(auth.signInWithApple, { body }));
 
 /** Works offline too. Drafts and queued edits stay for the account's next sign-in; saved reads go. */
 export const signOut = async (): Promise<void> => {

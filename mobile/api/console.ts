@@ -1,12 +1,13 @@
 import { listClaims } from '@student-career/contract/console/claims';
 import {
+  changePage,
   getWorkspace,
   listManagedOrganisations,
   switchOrganisation,
-  updatePage,
 } from '@student-career/contract/console/workspace';
 import type { PageForm, Workspace } from '@student-career/contract/console/workspace';
 import { getMe } from '@student-career/contract/people/accounts';
+import type { Changes } from '@student-career/contract/platform/changes';
 import { useEffect } from 'react';
 
 import { useMe } from '@/api/account';
@@ -37,8 +38,11 @@ export const useClaims = (): ListOf<typeof listClaims> => {
 export const switchTo = async (id: string): Promise<void> =>
   setSessionUser(await request(switchOrganisation, { params: { id } }));
 
-export const savePage = async (id: string, body: PageForm): Promise<void> => {
-  const saved = await request(updatePage, { params: { id }, body });
+export const fetchPage = async (id: string): Promise<PageForm> =>
+  (await request(getWorkspace, { params: { id } })).page;
+
+export const savePage = async (id: string, body: Changes<PageForm>): Promise<void> => {
+  const saved = await request(changePage, { params: { id }, body });
   patchReads(getWorkspace, (shown) => (shown.id === id ? saved : shown));
   // The logo is on every row of its listings.
   invalidateAll();

@@ -1,5 +1,6 @@
 import { closeListing, renewListings } from '@student-career/contract/catalogue/listings';
 import {
+  changeListing,
   createListing,
   deleteDraft,
   getManagedListing,
@@ -7,11 +8,14 @@ import {
   publishDrafts,
   publishListing,
   unpublishListing,
-  updateListing,
 } from '@student-career/contract/console/listings';
 import type { ListingForm, ManagedListing } from '@student-career/contract/console/listings';
+import type { Changes } from '@student-career/contract/platform/changes';
 import type { QueryOf } from '@student-career/contract/platform/endpoint';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
 
+import { endIntent, requestOnce } from '@/api/intents';
 import { invalidate, invalidateAll, patchReads } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
@@ -35,11 +39,18 @@ const show = (saved: ManagedListing): ManagedListing => {
   return saved;
 };
 
-export const saveNewListing = (orgId: string, body: ListingForm): Promise<ManagedListing> =>
-  request(createListing, { params: { id: orgId }, body }).then(show);
+/** For one open form, so that editing and saving it again after a lost answer makes no second draft unawares. */
+export const useSaveNewListing = (orgId: string): ((body: ListingForm) => Promise<ManagedListing>) => {
+  const [intent] = useState(() => `new-listing:${randomUUID()}`);
+  useEffect(() => () => endIntent(intent), [intent]);
+  return (body) => requestOnce(intent, createListing, { params: { id: orgId }, body }).then(show);
+};
 
-export const saveListing = (id: string, body: ListingForm): Promise<ManagedListing> =>
-  request(updateListing, { params: { id }, body }).then(show);
+export const fetchListingForm = async (id: string): Promise<ListingForm> =>
+  (await request(getManagedListing, { params: { id } })).form;
+
+export const saveListing = (id: string, body: Changes<ListingForm>): Promise<ManagedListing> =>
+  request(changeListing, { params: { id }, body }).then(show);
 
 export const publish = (id: string): Promise<unknown> =>
   request(publishListing, { params: { id } }).then(show);

@@ -7,6 +7,7 @@ import useSWRInfinite, { unstable_serialize } from 'swr/infinite';
 import { useWatcher } from '@/api/invalidate';
 import { readKey, saving, SWR_OPTIONS, useSavedCopy } from '@/api/readState';
 import type { ReadOptions, ReadState } from '@/api/readState';
+import { useOnReturn } from '@/utils/navigation/useOnReturn';
 import { isRetryable } from '@/utils/network/errors';
 import type { ApiError } from '@/utils/network/errors';
 import { requestLoosely } from '@/utils/network/http';
@@ -61,6 +62,9 @@ export const useList = <E extends Endpoint>(
       void mutate((old) => old?.map((page) => change(page as never) as Answer), { revalidate });
     }
   });
+
+  // Only the first page, however far the list was scrolled. New rows move its cursor, and then the rest follow.
+  useOnReturn(() => void mutate((pages) => pages, { revalidate: (_page, key) => !(key as PageKey)[1] }));
 
   const refused = error && !isRetryable(error);
   // After a failure, `data` may still be the previous input's answer.

@@ -4,6 +4,7 @@ import useSWR, { useSWRConfig } from 'swr';
 import { useWatcher } from '@/api/invalidate';
 import { readKey, saving, SWR_OPTIONS, useSavedCopy } from '@/api/readState';
 import type { ReadOptions, ReadState } from '@/api/readState';
+import { useOnReturn } from '@/utils/navigation/useOnReturn';
 import { isRetryable } from '@/utils/network/errors';
 import type { ApiError } from '@/utils/network/errors';
 import { requestLoosely } from '@/utils/network/http';
@@ -35,6 +36,8 @@ export const useRead = <E extends Endpoint>(
     // An edit discards the request that is under way, so that one is made again.
     else if (data) void mutate((old) => old && (change(old) as Data), { revalidate: isValidating });
   });
+
+  useOnReturn(() => void mutate());
 
   const refused = error && !isRetryable(error);
   // After a failure, `data` may still be the previous input's answer.

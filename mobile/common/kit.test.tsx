@@ -23,12 +23,15 @@ import { useList } from '@/api/useList';
 import { useRead } from '@/api/useRead';
 import Avatar from '@/common/content/Avatar';
 import Button from '@/common/controls/Button';
+import { searchOptions } from '@/common/controls/searchOptions';
+import { COUNTRY_OPTIONS } from '@/common/form/CountryField';
 import ErrorState from '@/common/states/ErrorState';
 import Markdown from '@/common/text/markdown/Markdown';
 import { setOnline } from '@/stores/connection';
 import { saveDraft, useDrafts } from '@/stores/drafts';
 import { currentSession, endSession, restoreSession, startSession } from '@/stores/session';
 import { answer, refuse, unreachable } from '@/testing/cannedServer';
+import { completeAnswer } from '@/testing/completeAnswer';
 import { press } from '@/testing/gestures';
 import { aUser, chooseFromMenu } from '@/testing/renderApp';
 import { notifyNow, replaceReminders } from '@/utils/device/notifications';
@@ -208,4 +211,37 @@ test.each([
   render(<ErrorState error={new ApiError(code, 'Why')} onRetry={jest.fn()} />);
   screen.getByText(title);
   expect(!!screen.queryByText('Retry')).toBe(retry);
+});
+
+test.each(
+  Object.entries({
+    UK: 'GB',
+    'u.k.': 'GB',
+    England: 'GB',
+    USA: 'US',
+    us: 'US',
+    america: 'US',
+    UAE: 'AE',
+    Turkey: 'TR',
+    turk: 'TR',
+    holland: 'NL',
+    'ivory coast': 'CI',
+    'czech republic': 'CZ',
+    'saint lucia': 'LC',
+    'trinidad and tobago': 'TT',
+    'the gambia': 'GM',
+    niger: 'NE',
+    "cote d'ivoire": 'CI',
+  }),
+)('the country picker puts first what is meant by "%s"', (typed, code) => {
+  expect(searchOptions(COUNTRY_OPTIONS, typed, ['UA'])[0].value).toBe(code);
+});
+
+test('a canned answer is completed from the contract, and checked against it', () => {
+  const { body, problems } = completeAnswer(getMe, { name: 'Mei', coins: 'many', colour: 'red' });
+  expect(body).toMatchObject({ name: 'Mei', role: 'student', skills: [], gpa: null });
+  expect(problems).toEqual([
+    'answer.colour is not in the contract',
+    expect.stringMatching(/^coins must be a/),
+  ]);
 });

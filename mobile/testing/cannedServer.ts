@@ -3,6 +3,7 @@ import { ERROR_STATUS } from '@student-career/contract/platform/errors';
 import type { ErrorCode } from '@student-career/contract/platform/errors';
 import { AxiosError } from 'axios';
 
+import { completeAnswer } from '@/testing/completeAnswer';
 import { client } from '@/utils/network/http';
 
 interface Call {
@@ -29,16 +30,27 @@ export const unreachable = (): never => {
   throw new AxiosError('Network Error', 'ERR_NETWORK');
 };
 
-const routes: { method: string; pattern: RegExp; handler: jest.Mock }[] = [];
+// Thrown during a request, a fault would only look to the app like a lost connection.
+const faults = new Set<string>();
+afterEach(() => {
+  const found = [...faults];
+  faults.clear();
+  if (found.length > 0) throw new Error(`Canned answers break the contract:\n${found.join('\n')}`);
+});
 
-/** Cans an endpoint's answer; the latest for an endpoint wins. The mock that it returns records each Call. */
+const routes: { endpoint: Endpoint; pattern: RegExp; handler: jest.Mock }[] = [];
+
+/**
+ * Cans an endpoint's answer; the latest for an endpoint wins. The mock that it returns records each Call.
+ * Fields that are left out get blank values, and one that the contract does not allow fails the test.
+ */
 export const answer = <E extends Endpoint>(
   endpoint: E,
   reply?: ResponseOf<E> | ((call: Call) => ResponseOf<E> | Promise<ResponseOf<E>>),
 ): jest.Mock<unknown, [Call]> => {
   const handler = jest.fn(typeof reply === 'function' ? reply : () => reply);
   const pattern = new RegExp(`^${endpoint.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
-  routes.unshift({ method: endpoint.method, pattern, handler });
+  routes.unshift({ endpoint, pattern, handler });
   return handler;
 };
 
@@ -49,7 +61,9 @@ export const pageWith = <Item>(...items: Item[]) => ({ items, nextCursor: null }
 
 client.defaults.adapter = async (config) => {
   const { url = '', method = '', params: query = {}, data, headers } = config;
-  const matches = routes.filter((route) => route.method === method.toUpperCase() && route.pattern.test(url));
+  const matches = routes.filter(
+    (route) => route.endpoint.method === method.toUpperCase() && route.pattern.test(url),
+  );
   // As on the server, /things/recent wins over /things/:id.
   const route = matches.find(({ pattern }) => !pattern.exec(url).groups) ?? matches[0];
   const respond = (status: number, body: unknown) => ({
@@ -63,7 +77,9 @@ client.defaults.adapter = async (config) => {
 
   try {
     const params = { ...route.pattern.exec(url).groups };
-    const body = await route.handler({ params, query, body: data && JSON.parse(data), headers });
+    const canned = await route.handler({ params, query, body: data && JSON.parse(data), headers });
+    const { body, problems } = completeAnswer(route.endpoint, canned);
+    for (const problem of problems) faults.add(`${route.endpoint.method} ${route.endpoint.path}: ${problem}`);
     return respond(body === undefined ? 204 : 200, body);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

@@ -8,6 +8,7 @@ import { ActionSheetIOS, Alert, Platform } from 'react-native';
 
 import ReadCache from '@/api/ReadCache';
 import { returnTo } from '@/features/shell/returnTo';
+import { awaitMail } from '@/stores/awaitedMail';
 import { setOnline } from '@/stores/connection';
 import { endSession, startSession } from '@/stores/session';
 import { answer, forgetAnswers } from '@/testing/cannedServer';
@@ -97,6 +98,7 @@ afterEach(async () => {
   forgetAnswers();
   setOnline(true);
   returnTo('/');
+  awaitMail(null);
   await endSession();
   await AsyncStorage.clear();
 });

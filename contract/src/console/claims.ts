@@ -13,6 +13,8 @@ export const claimSchema = object({
   userId: id,
   orgId: id,
   orgName: text,
+  /** The claimant's draft page that goes with this claim. */
+  draftId: id.nullable(),
   evidenceUrl: text.nullable(),
   status: choice(['pending', 'approved', 'rejected']),
   /** Why a moderator rejected it. */
@@ -22,6 +24,10 @@ export const claimSchema = object({
 
 export const claimFormSchema = object({
   orgName: typed('Organisation', 200).required('Enter the name of your organisation'),
+  /** Says which of several with that name is meant. */
+  orgId: id.nullable().optional(),
+  /** One of your draft pages that was meant for this organisation. It goes with this claim, listings included. */
+  draftId: id.nullable().optional(),
   evidenceUrl: text.max(200).nullable().optional(),
 });
 

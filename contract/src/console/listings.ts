@@ -11,10 +11,11 @@ import {
 import type { ListingContent, ListingKind } from '../catalogue/listings';
 import { feeSchema, paySchema } from '../catalogue/money';
 import type { Money } from '../catalogue/money';
+import { changesTo } from '../platform/changes';
 import { endpoint } from '../platform/endpoint';
 import { amount, choice, countryCode, flag, instant, integer, listOf, text, typed } from '../platform/fields';
 import { pageOf, pageQuery } from '../platform/paging';
-import { emptyAsNull, typedCurrency } from './workspace';
+import { emptyAsNull, typedAddress, typedCurrency } from './workspace';
 
 const WORK: ListingKind[] = ['job', 'internship'];
 
@@ -75,7 +76,7 @@ const placeForm = object({
   country: countryCode.nullable(),
 });
 
-const optionalText = (field: 'deadlineNote' | 'moneyNote' | 'applyUrl'): Schema<string | null> =>
+const optionalText = (field: 'deadlineNote' | 'moneyNote'): Schema<string | null> =>
   (listingContentSchema.fields[field] as StringSchema<string | null>).transform(emptyAsNull);
 
 /** A listing as its poster writes it. The server adds their time zone and the date of posting. */
@@ -90,7 +91,7 @@ export const listingFormSchema = listingContentSchema
     locations: listOf(placeForm).max(100),
     deadlineNote: optionalText('deadlineNote'),
     moneyNote: optionalText('moneyNote'),
-    applyUrl: optionalText('applyUrl'),
+    applyUrl: typedAddress('Address'),
   })
   .transform(blankOtherKinds);
 
@@ -146,8 +147,16 @@ export const getManagedListing = endpoint({
 export const updateListing = endpoint({
   method: 'PUT',
   path: '/console/listings/:id',
-  summary: 'Edit one of your listings. Imports leave it alone from then on',
+  summary: 'Replace one of your listings. Imports leave it alone from then on',
   body: listingFormSchema,
+  response: managedListingSchema,
+});
+
+export const changeListing = endpoint({
+  method: 'PATCH',
+  path: '/console/listings/:id',
+  summary: 'Change some fields of a listing. With `previous`, a field that has changed meanwhile is refused',
+  body: changesTo(listingFormSchema),
   response: managedListingSchema,
 });
 

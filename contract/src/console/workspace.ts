@@ -1,7 +1,9 @@
 import { object } from 'yup';
-import type { InferType } from 'yup';
+import type { InferType, StringSchema } from 'yup';
 
 import { userSchema } from '../people/accounts';
+import { changesTo } from '../platform/changes';
+import { CURRENCIES } from '../platform/currencies';
 import { endpoint } from '../platform/endpoint';
 import {
   amount,
@@ -24,7 +26,14 @@ export const emptyAsNull = (value: string | null): string | null => value?.trim(
 export const typedCurrency = text
   .trim()
   .uppercase()
-  .matches(/^[A-Z]{3}$/, 'Enter a currency code such as EUR');
+  .test('currency', 'Enter a currency code such as EUR', (code) => code == null || CURRENCIES.has(code));
+
+/** People leave out the scheme, as they do in a browser. */
+const withScheme = (address: string | null): string | null =>
+  address && /^([\p{L}\p{N}-]+\.)+\p{L}{2,}(:\d+)?([/?#]|$)/u.test(address) ? `https://${address}` : address;
+
+export const typedAddress = (label: string): StringSchema<string | null> =>
+  webAddress(label).nullable().transform(emptyAsNull).transform(withScheme);
 
 const cost = (label: string) => amount.label(label).min(0).max(1e12).nullable();
 
@@ -36,7 +45,7 @@ export const pageFormSchema = object({
   requirements: typed('Requirements', MAX_PAGE_TEXT_LENGTH),
   country: countryCode.nullable(),
   city: typed('City', 200).nullable().transform(emptyAsNull),
-  website: webAddress('Website').nullable().transform(emptyAsNull),
+  website: typedAddress('Website'),
   ranking: integer.label('Ranking').min(1).max(100_000).nullable(),
   tuitionPerYear: cost('Tuition'),
   livingCostPerYear: cost('Living cost'),
@@ -87,8 +96,16 @@ export const getWorkspace = endpoint({
 export const updatePage = endpoint({
   method: 'PUT',
   path: '/console/organisations/:id',
-  summary: "Edit your organisation's page",
+  summary: "Replace your organisation's page",
   body: pageFormSchema,
+  response: workspaceSchema,
+});
+
+export const changePage = endpoint({
+  method: 'PATCH',
+  path: '/console/organisations/:id',
+  summary: 'Change some fields of the page. With `previous`, a field that has changed meanwhile is refused',
+  body: changesTo(pageFormSchema),
   response: workspaceSchema,
 });
 

@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import type { InferType } from 'yup';
 
+import { previousValues } from '../platform/changes';
 import { endpoint } from '../platform/endpoint';
 import {
   amount,
@@ -102,8 +103,8 @@ export const getMe = endpoint({
 export const updateMe = endpoint({
   method: 'PATCH',
   path: '/me',
-  summary: 'Change any part of the profile',
-  body: profileSchema.partial(),
+  summary: 'Change any part of the profile. With `previous`, a field that has changed meanwhile is refused',
+  body: profileSchema.partial().shape({ previous: previousValues }),
   response: userSchema,
 });
 

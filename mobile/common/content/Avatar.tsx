@@ -47,7 +47,17 @@ const Avatar = ({ name, url, size = 44, square }: AvatarProps): ReactElement => 
       className={`items-center justify-center overflow-hidden ${ground}`}
       style={{ width: size, height: size, borderRadius: size * (square ? 0.27 : 0.5) }}
     >
-      {url ? <MediaImage url={url} fallback={monogram} style={{ width: size, height: size }} /> : monogram}
+      {url ? (
+        <MediaImage
+          url={url}
+          fallback={monogram}
+          // A logo is shown whole, on the white that most are drawn for.
+          contentFit={square ? 'contain' : 'cover'}
+          style={{ width: size, height: size, backgroundColor: square ? 'white' : undefined }}
+        />
+      ) : (
+        monogram
+      )}
     </View>
   );
 };

@@ -1,4 +1,3 @@
-import { fold } from '@student-career/contract/platform/fold';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import Icon from '@/common/content/Icon';
 import Row from '@/common/content/Row';
 import type { Option } from '@/common/controls/options';
 import SearchField from '@/common/controls/SearchField';
+import { searchOptions } from '@/common/controls/searchOptions';
 import AppText from '@/common/text/AppText';
 
 const MAX_SHOWN = 40;
@@ -22,11 +22,7 @@ interface OptionSearchProps {
 const OptionSearch = ({ options, chosen, multiple, onPick }: OptionSearchProps): ReactElement => {
   const [query, setQuery] = useState('');
   const [first] = useState(chosen);
-  const wanted = fold(query.trim());
-  const rank = ({ value }: Option): number => Number(fold(value) === wanted || first.includes(value));
-  const matches = options
-    .filter(({ value, label }) => fold(label).includes(wanted) || fold(value) === wanted)
-    .sort((a, b) => rank(b) - rank(a));
+  const matches = searchOptions(options, query, first);
 
   return (
     <View>

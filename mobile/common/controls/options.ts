@@ -1,6 +1,8 @@
 export interface Option<Value extends string = string> {
   value: Value;
   label: string;
+  /** Other names by which a search finds it. */
+  aliases?: readonly string[];
 }
 
 /** Turns `{ job: 'Jobs' }` into options for tabs, chips and choice fields. */

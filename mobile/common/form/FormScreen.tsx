@@ -16,12 +16,14 @@ interface FormScreenProps<Values extends FieldValues> {
   submitLabel: string;
   /** Saves, and may navigate away. What it throws is shown above the button. */
   onSubmit: (values: Values) => unknown;
+  /** Stands above the button, where it is always in view. */
+  notice?: ReactNode;
   children: ReactNode;
 }
 
 /** A form as a whole screen. It asks before unsaved changes are left behind. */
 const FormScreen = <Values extends FieldValues>(props: FormScreenProps<Values>): ReactElement => {
-  const { header, form, submitLabel, onSubmit, children } = props;
+  const { header, form, submitLabel, onSubmit, notice, children } = props;
   const { isDirty, errors } = useFormState({ control: form.control });
   const submitted = useRef<string>(undefined);
   const snapshot = (): string => JSON.stringify(form.getValues());
@@ -42,6 +44,7 @@ const FormScreen = <Values extends FieldValues>(props: FormScreenProps<Values>):
 
   const footer = (
     <>
+      {notice}
       <FormError message={Object.keys(errors).length > 0 ? 'Check the marked fields above' : failure} />
       <Button label={submitLabel} busy={busy} onPress={submit} />
     </>

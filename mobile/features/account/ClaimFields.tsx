@@ -7,6 +7,7 @@ import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useUniversitiesNamed } from '@/api/universities';
+import Icon from '@/common/content/Icon';
 import Row from '@/common/content/Row';
 import FileField from '@/common/form/FileField';
 import TextField from '@/common/form/TextField';
@@ -18,14 +19,14 @@ interface ClaimFieldsProps<Values extends ClaimForm> {
   role: Role;
 }
 
-/** Known universities are offered, since another spelling would start a second page. */
+/** Known universities are offered, since another spelling would start a second page, and some share a name. */
 const ClaimFields = <Values extends ClaimForm>(props: ClaimFieldsProps<Values>): ReactElement => {
   const control = props.control as unknown as Control<ClaimForm>;
   const isEducator = props.role === 'educator';
-  const { value, onChange } = useController({ control, name: 'orgName' }).field;
-  const typed = useDebounced(isEducator ? value.trim() : '');
-  const known = useUniversitiesNamed(typed);
-  const offered = known.some(({ name }) => name === value) ? [] : known;
+  const name = useController({ control, name: 'orgName' }).field;
+  const chosen = useController({ control, name: 'orgId' }).field;
+  const known = useUniversitiesNamed(useDebounced(isEducator ? name.value.trim() : ''));
+  const offered = chosen.value ? known.filter(({ id }) => id === chosen.value) : known;
 
   return (
     <>
@@ -33,6 +34,10 @@ const ClaimFields = <Values extends ClaimForm>(props: ClaimFieldsProps<Values>):
         <TextField
           control={control}
           name="orgName"
+          onChangeText={(typed) => {
+            name.onChange(typed);
+            chosen.onChange(null);
+          }}
           label={isEducator ? 'University' : 'Organisation'}
           hint="Its full name. A moderator checks that you speak for it. If it has no page yet, you can draft one and its listings while you wait."
         />
@@ -43,7 +48,13 @@ const ClaimFields = <Values extends ClaimForm>(props: ClaimFieldsProps<Values>):
             icon="school-outline"
             title={university.name}
             detail={addressText(university)}
-            onPress={() => onChange(university.name)}
+            role="radio"
+            aria-checked={university.id === chosen.value}
+            trailing={university.id === chosen.value && <Icon name="checkmark" color="info" />}
+            onPress={() => {
+              name.onChange(university.name);
+              chosen.onChange(university.id);
+            }}
           />
         ))}
       </View>

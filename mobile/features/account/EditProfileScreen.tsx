@@ -1,22 +1,25 @@
 import { CHOOSABLE_ROLES } from '@student-career/contract/people/accounts';
 import type { ReactElement } from 'react';
 
-import { saveProfile, useMe } from '@/api/account';
+import { fetchMe, saveProfile, useFreshMe } from '@/api/account';
 import ChoiceField from '@/common/form/ChoiceField';
+import ConflictNotice from '@/common/form/ConflictNotice';
 import FormScreen from '@/common/form/FormScreen';
 import NumberField from '@/common/form/NumberField';
 import PictureField from '@/common/form/PictureField';
+import { useEditForm } from '@/common/form/useEditForm';
 import WordsField from '@/common/form/WordsField';
 import TitleBar from '@/common/frame/TitleBar';
 import { ROLE_LABELS } from '@/constants/labels';
 import ProfileFields from '@/features/account/ProfileFields';
-import { useProfileForm } from '@/features/account/profileForm';
+import { profileFormSchema, profileOf } from '@/features/account/profileForm';
 import type { ProfileValues } from '@/features/account/profileForm';
 import { goBack } from '@/utils/navigation/routes';
 import { confirm } from '@/utils/overlays/confirm';
 import { showToast } from '@/utils/overlays/toast';
 
 const ROLES = CHOOSABLE_ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
+const LABELS = { avatarUrl: 'photo', gpa: 'grade', needFlag: 'financial need' };
 
 const confirmRoleChange = (): Promise<boolean> =>
   confirm({
@@ -27,15 +30,20 @@ const confirmRoleChange = (): Promise<boolean> =>
   });
 
 const EditProfileScreen = (): ReactElement => {
-  const me = useMe();
-  const form = useProfileForm(me);
+  const me = useFreshMe();
+  const { form, save, conflict } = useEditForm(profileFormSchema, {
+    saved: profileOf(me),
+    send: async (changes) => {
+      if (changes.role && me.orgId && !(await confirmRoleChange())) throw new Error('Nothing was saved');
+      await saveProfile(changes);
+    },
+    reload: async () => profileOf(await fetchMe()),
+  });
   const { control } = form;
   const isModerator = me.role === 'moderator';
 
-  const save = async ({ claiming, orgName, evidenceUrl, role, ...profile }: ProfileValues): Promise<void> => {
-    const changesRole = !isModerator && role !== me.role;
-    if (changesRole && me.orgId && !(await confirmRoleChange())) throw new Error('Nothing was saved');
-    await saveProfile(changesRole ? { ...profile, role } : profile);
+  const saveAndLeave = async (values: ProfileValues): Promise<void> => {
+    await save(values);
     showToast('Profile saved');
     goBack('/more');
   };
@@ -45,7 +53,8 @@ const EditProfileScreen = (): ReactElement => {
       header={<TitleBar title="Edit profile" backTo="/more" />}
       form={form}
       submitLabel="Save"
-      onSubmit={save}
+      onSubmit={saveAndLeave}
+      notice={<ConflictNotice conflict={conflict} labels={LABELS} />}
     >
       <PictureField control={control} name="avatarUrl" label="Photo" monogram={me.name} />
       <ProfileFields control={control} />

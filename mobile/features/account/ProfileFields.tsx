@@ -2,6 +2,7 @@ import { SUBJECT_LABELS } from '@student-career/contract/catalogue/subjects';
 import { MAX_GPA } from '@student-career/contract/people/accounts';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
 import { optionsFrom } from '@/common/controls/options';
 import ChoiceField from '@/common/form/ChoiceField';
@@ -10,13 +11,13 @@ import NumberField from '@/common/form/NumberField';
 import SwitchField from '@/common/form/SwitchField';
 import TextField from '@/common/form/TextField';
 import { EDUCATION_LEVEL_LABELS } from '@/constants/labels';
-import type { ProfileForm } from '@/features/account/profileForm';
+import type { ProfileValues } from '@/features/account/profileForm';
 
 const LEVELS = optionsFrom(EDUCATION_LEVEL_LABELS);
 const SUBJECTS = optionsFrom(SUBJECT_LABELS);
 
 interface ProfileFieldsProps {
-  control: ProfileForm['control'];
+  control: Control<ProfileValues>;
 }
 
 /** The fields that Profile setup and Edit profile share. */

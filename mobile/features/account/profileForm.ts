@@ -1,39 +1,24 @@
-import { claimFormSchema } from '@student-career/contract/console/claims';
 import { profileSchema } from '@student-career/contract/people/accounts';
 import type { User } from '@student-career/contract/people/accounts';
-import { flag, text } from '@student-career/contract/platform/fields';
-import type { UseFormReturn } from 'react-hook-form';
-import type { InferType } from 'yup';
+import { mixed } from 'yup';
+import type { InferType, Schema } from 'yup';
 
-import { useSchemaForm } from '@/common/form/useSchemaForm';
-import { deviceTimeZone } from '@/utils/wording/dates';
+/** A field that educators are not shown must not hold up their form with what was typed under another role. */
+const unlessEducator = <Field extends Schema>(field: Field): Field =>
+  field.when('role', ([role], shown) => (role === 'educator' ? mixed().nullable().strip() : shown)) as Field;
 
-/** The profile, and the claim that Profile setup can make with it. */
-const profileFormSchema = profileSchema.shape({
-  claiming: flag,
-  orgName: text.when('claiming', ([claiming], unused) =>
-    claiming ? (claimFormSchema.fields.orgName as typeof text) : unused,
-  ),
-  evidenceUrl: text.nullable(),
+/** The time zone is missing because it follows the device. */
+export const profileFormSchema = profileSchema.omit(['timeZone']).shape({
+  gpa: unlessEducator(profileSchema.fields.gpa as Schema<number | null>),
 });
 
 export type ProfileValues = InferType<typeof profileFormSchema>;
-export type ProfileForm = UseFormReturn<ProfileValues>;
 
-export const useProfileForm = (user: User): ProfileForm =>
-  useSchemaForm(profileFormSchema, {
+/** Until Profile setup has ended, some values that the form requires are null. */
+export const profileOf = (user: User): ProfileValues =>
+  ({
+    ...Object.fromEntries(
+      Object.keys(profileFormSchema.fields).map((field) => [field, user[field as keyof User]]),
+    ),
     role: user.role === 'moderator' ? 'professional' : user.role,
-    name: user.name,
-    country: user.country ?? undefined,
-    educationLevel: user.educationLevel ?? undefined,
-    interests: user.interests,
-    skills: user.skills,
-    graduationYear: user.graduationYear,
-    gpa: user.gpa,
-    needFlag: user.needFlag,
-    avatarUrl: user.avatarUrl,
-    timeZone: deviceTimeZone(),
-    claiming: false,
-    orgName: '',
-    evidenceUrl: null,
-  });
+  }) as ProfileValues;

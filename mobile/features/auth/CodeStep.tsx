@@ -13,16 +13,11 @@ import { useSchemaForm } from '@/common/form/useSchemaForm';
 import { useSubmit } from '@/common/form/useSubmit';
 import TitleBar from '@/common/frame/TitleBar';
 import AppText from '@/common/text/AppText';
+import type { SentMail } from '@/stores/awaitedMail';
 import { useAction } from '@/utils/input/useAction';
 import { showToast } from '@/utils/overlays/toast';
 
 const codeSchema = object({ code: signInCode });
-
-export interface SentMail {
-  email: string;
-  /** The link's token, which only a server in local mode gives back. */
-  token?: string;
-}
 
 interface CodeStepProps {
   mail: SentMail;

@@ -11,9 +11,9 @@ import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
 import { useSubmit } from '@/common/form/useSubmit';
 import AppleButton from '@/features/auth/AppleButton';
-import type { SentMail } from '@/features/auth/CodeStep';
 import Masthead from '@/features/auth/Masthead';
 import SampleAccounts from '@/features/auth/SampleAccounts';
+import type { SentMail } from '@/stores/awaitedMail';
 
 interface EmailStepProps {
   options: SignInOptions | undefined;

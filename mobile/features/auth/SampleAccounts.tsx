@@ -7,7 +7,7 @@ import Avatar from '@/common/content/Avatar';
 import Row from '@/common/content/Row';
 import AppText from '@/common/text/AppText';
 import { ROLE_LABELS } from '@/constants/labels';
-import type { SentMail } from '@/features/auth/CodeStep';
+import type { SentMail } from '@/stores/awaitedMail';
 import { useAction } from '@/utils/input/useAction';
 
 interface SampleAccountsProps {

@@ -80,13 +80,17 @@ test('an educator’s claim that fails keeps the form, and is repeated under the
   const failed = answer(createClaim, unreachable);
   await renderApp('/', newcomer);
 
+  // A wrong grade, typed under a role that has that field, must not hold up the form.
+  await press(/Student/);
+  await type('GPA (optional)', '85');
+  await press('Back');
   await press(/Educator/);
   await press('Finish');
   await screen.findByText('Enter the name of your organisation');
 
   await type('Name', 'Jonas Weber');
   await press(/^Country/);
-  await type('Search', 'turk');
+  await type('Search', 'turkey');
   await press(/rkiye/, 'radio');
   await press('Doctorate', 'radio');
   answer(
@@ -94,7 +98,7 @@ test('an educator’s claim that fails keeps the form, and is repeated under the
     pageWith({ id: 'lakeside', name: 'Lakeside University', city: null, country: 'CA' }),
   );
   await type('University', 'lakes');
-  await press(/^Lakeside University/);
+  await press(/^Lakeside University/, 'radio');
   await press('Finish');
   await screen.findByText("You're offline");
 
@@ -102,7 +106,11 @@ test('an educator’s claim that fails keeps the form, and is repeated under the
   answer(getMe, educator);
   await press('Finish');
   await screen.findByRole('tab', { name: 'More' });
-  expect(claimed.mock.lastCall[0].body).toEqual({ orgName: 'Lakeside University', evidenceUrl: null });
+  expect(claimed.mock.lastCall[0].body).toEqual({
+    orgName: 'Lakeside University',
+    orgId: 'lakeside',
+    evidenceUrl: null,
+  });
   expect(claimed.mock.lastCall[0].headers['Idempotency-Key']).toBe(
     failed.mock.lastCall[0].headers['Idempotency-Key'],
   );

@@ -2,7 +2,12 @@ import { answerApplications } from '@student-career/contract/applying/applicatio
 import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
 import { listApplicants, listUndecided } from '@student-career/contract/console/applicants';
 import { listClaims } from '@student-career/contract/console/claims';
-import { getManagedListing, publishListing, updateListing } from '@student-career/contract/console/listings';
+import {
+  changeListing,
+  getManagedListing,
+  listingFormSchema,
+  publishListing,
+} from '@student-career/contract/console/listings';
 import { listWaitingClaims, rejectClaim } from '@student-career/contract/console/moderation';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -12,9 +17,9 @@ import { answerConfirm, aUser, renderApp } from '@/testing/renderApp';
 
 const poster = aUser({ role: 'professional' });
 const createdAt = '2027-01-01T00:00:00.000Z';
-const form = { ...BLANK_LISTING, title: 'Analyst' };
+const form = listingFormSchema.cast({ ...BLANK_LISTING, title: 'Analyst' }, { stripUnknown: true });
 const aDraft = (values = {}) =>
-  ({ ...form, id: 'l1', status: 'draft', warning: null, form, ...values }) as never;
+  ({ id: 'l1', title: form.title, status: 'draft', warning: null, form, ...values }) as never;
 
 test('a rejected claim shows its reason, until a later one takes its place', async () => {
   const claim = { userId: poster.id, evidenceUrl: null, createdAt, status: 'rejected' as const };
@@ -32,9 +37,9 @@ test('a rejected claim shows its reason, until a later one takes its place', asy
   expect(screen.getByText(/A moderator is checking your claim/)).toBeTruthy();
 });
 
-test('the editor marks a wrong range, and sends an empty amount as not stated', async () => {
+test('the editor marks a wrong range, and sends only what changed', async () => {
   answer(getManagedListing, aDraft());
-  const save = answer(updateListing, refuse('CONFLICT', 'The deadline has passed.'));
+  const save = answer(changeListing, refuse('CONFLICT', 'The deadline has passed.'));
   await renderApp('/console/listings/l1/edit', poster);
   await type('From', '30');
   await type('Up to', '20');
@@ -48,13 +53,17 @@ test('the editor marks a wrong range, and sends an empty amount as not stated', 
   await type('Title', 'Junior Analyst');
   await press('Save');
   expect(await screen.findByText('The deadline has passed.')).toBeTruthy();
-  expect(save.mock.lastCall[0].body).toMatchObject({ title: 'Junior Analyst', pay: null, award: null });
+  expect(save.mock.lastCall[0].body).toEqual({
+    title: 'Junior Analyst',
+    kind: 'job',
+    previous: { title: 'Analyst', kind: 'job' },
+  });
   expect(screen.getByLabelText('Title').props.value).toBe('Junior Analyst');
 });
 
 test('an amount is read whichever mark groups its thousands', async () => {
   answer(getManagedListing, aDraft({ form: { ...form, locations: [{ city: null, country: 'DE' }] } }));
-  const save = answer(updateListing, refuse('CONFLICT', 'Not yet'));
+  const save = answer(changeListing, refuse('CONFLICT', 'Not yet'));
   await renderApp('/console/listings/l1/edit', poster);
   const amounts = {
     '50.000': 50_000,

@@ -8,7 +8,7 @@ export const ADDRESS_INPUT = {
   inputMode: 'url',
   autoCapitalize: 'none',
   autoCorrect: false,
-  placeholder: 'https://',
+  placeholder: 'www.example.org',
 } as const;
 
 export const CURRENCY_INPUT = {

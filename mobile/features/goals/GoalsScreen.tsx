@@ -35,6 +35,12 @@ const EMPTY = {
   archived: { title: 'Nothing archived', message: 'Archive a goal to put it aside with its tasks.' },
 };
 
+const NONE_ACTIVE = {
+  title: 'No active goals',
+  message: 'All your goals are reached or archived. What comes next?',
+  action: NEW_GOAL,
+};
+
 const drawCategory = (category: Goal['category'], goals: Goal[]): ReactElement => (
   <Fragment key={category}>
     {goals.length > 0 && <ListHeading title={CATEGORY_LABELS[category]} />}
@@ -53,7 +59,8 @@ const GoalsScreen = (): ReactElement => {
 
   const drawGoals = (all: Goal[]): ReactElement | ReactElement[] => {
     const goals = all.filter((goal) => goal.status === status);
-    if (goals.length === 0) return <EmptyState icon="flag-outline" {...EMPTY[status]} />;
+    const empty = status === 'active' && all.length > 0 ? NONE_ACTIVE : EMPTY[status];
+    if (goals.length === 0) return <EmptyState icon="flag-outline" {...empty} />;
     return GOAL_CATEGORIES.map((category) =>
       drawCategory(
         category,

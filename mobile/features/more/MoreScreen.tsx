@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useMe } from '@/api/account';
+import { useFreshMe } from '@/api/account';
 import { signOut } from '@/api/auth';
 import Card from '@/common/content/Card';
 import type { IconName } from '@/common/content/Icon';
@@ -33,7 +33,7 @@ const drawRow = ({ title, icon, route }: Destination): ReactElement => (
 );
 
 const MoreScreen = (): ReactElement => {
-  const me = useMe();
+  const me = useFreshMe();
 
   return (
     <Screen

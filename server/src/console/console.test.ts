@@ -11,7 +11,9 @@ import {
 } from '@student-career/contract/catalogue/listings';
 import * as people from '@student-career/contract/console/applicants';
 import { createClaim } from '@student-career/contract/console/claims';
+import type { Claim } from '@student-career/contract/console/claims';
 import * as listings from '@student-career/contract/console/listings';
+import { approveClaim, rejectClaim } from '@student-career/contract/console/moderation';
 import * as pages from '@student-career/contract/console/workspace';
 import { getMe, updateMe, updatePreferences } from '@student-career/contract/people/accounts';
 import { listNotifications } from '@student-career/contract/platform/notifications';
@@ -219,6 +221,110 @@ describe('applicants', () => {
     ]);
     await refused((await server.signUp({ role: 'educator' })).call(people.listProspects), 'NOT_VERIFIED');
     await refused((await signUpEmployer(server)).call(people.listProspects), 'NOT_VERIFIED');
+  });
+});
+
+describe('editing beside somebody else', () => {
+  test('a listing takes only the changed fields, and refuses one that has changed meanwhile', async () => {
+    const owner = await signUpEmployer(server);
+    const { id } = await draft(owner, { description: 'Needs 3+ years of experience.' });
+    const change = (body: object) => owner.call(listings.changeListing, { params: { id }, body });
+    const pay = { min: 20, max: 20, currency: 'EUR', period: 'hour' };
+    await change({ pay, previous: { pay: null } });
+    await change({ title: 'Clerk', previous: { title: 'Analyst' } });
+    // As after a lost answer.
+    await change({ title: 'Clerk', previous: { title: 'Analyst' } });
+    await refused(
+      change({ title: 'Typist', subject: 'law', previous: { title: 'Analyst' } }),
+      'CHANGED_MEANWHILE',
+    );
+    await refused(change({ pay: { ...pay, currency: 'EUO' } }), 'INVALID_INPUT');
+    expect(await change({ applyUrl: 'www.example.org/a', previous: { applyUrl: null } })).toMatchObject({
+      minYears: 3,
+      form: { title: 'Clerk', pay, minYears: null, applyUrl: 'https://www.example.org/a' },
+    });
+  });
+
+  test('of two changes to one field of a page or a profile, made at once, one is refused', async () => {
+    const owner = await signUpEmployer(server);
+    const params = { id: owner.orgId };
+    const { name } = await owner.call(getMe);
+    const outcomes = await Promise.allSettled(
+      ['Leeds', 'York'].flatMap((word) => [
+        owner.call(pages.changePage, { params, body: { city: word, previous: { city: null } } }),
+        owner.call(updateMe, { body: { name: word, previous: { name } } }),
+      ]),
+    );
+    const codes = outcomes.flatMap((outcome) => (outcome.status === 'rejected' ? outcome.reason.code : []));
+    expect(codes).toEqual(['CHANGED_MEANWHILE', 'CHANGED_MEANWHILE']);
+
+    const { city } = await pageOf(owner, owner.orgId);
+    const { page } = await owner.call(pages.changePage, { params, body: { website: 'example.org' } });
+    expect(page).toMatchObject({ city, website: 'https://example.org' });
+    await refused(
+      owner.call(pages.changePage, { params, body: { website: 'javascript:a.bc' } }),
+      'INVALID_INPUT',
+    );
+  });
+});
+
+describe('claims', () => {
+  const decide = async ({ id, orgId }: Claim, verdict: 'approve' | 'reject') => {
+    const moderator = await server.signUp({ role: 'moderator' });
+    if (verdict === 'approve') await moderator.call(approveClaim, { params: { id }, body: { orgId } });
+    else await moderator.call(rejectClaim, { params: { id }, body: { reason: 'No such name' } });
+  };
+  const misspelt = async (orgName: string) => {
+    const educator = await server.signUp({ role: 'educator', country: 'US' });
+    const claim = await educator.call(createClaim, { body: { orgName } });
+    await educator.call(listings.createListing, { params: { id: claim.orgId }, body: form() });
+    const titlesIn = async (id: string) =>
+      (await educator.call(listings.listManagedListings, { params: { id } })).items.map(({ title }) => title);
+    return { educator, claim, draftId: claim.draftId, titlesIn };
+  };
+
+  test('an id picks among namesakes, and brings a rejected claim’s drafts along on approval', async () => {
+    const named = { name: 'Lincoln University', type: 'university' as const };
+    await addOrganisation(server.ctx, { ...named, country: 'US' });
+    const orgId = await addOrganisation(server.ctx, { ...named, country: 'NZ' });
+    const { educator, claim, draftId, titlesIn } = await misspelt('Lincon University');
+    await decide(claim, 'reject');
+
+    const stranger = await server.signUp({ role: 'educator' });
+    await refused(stranger.call(createClaim, { body: { orgName: 'Mine', draftId } }), 'NOT_FOUND');
+    await refused(stranger.call(createClaim, { body: { orgName: 'Mine', orgId: draftId } }), 'NOT_FOUND');
+
+    const again = await educator.call(createClaim, { body: { orgName: named.name, orgId, draftId } });
+    expect(again).toMatchObject({ orgId, draftId });
+    await refused(titlesIn(orgId), 'NOT_FOUND');
+    await decide(again, 'approve');
+    expect(await titlesIn(orgId)).toEqual(['Analyst']);
+    expect((await educator.call(pages.listManagedOrganisations)).items).toMatchObject([{ id: orgId }]);
+  });
+
+  test('a corrected name renames the draft, and cannot be approved under the old one', async () => {
+    const { educator, claim, draftId, titlesIn } = await misspelt('Fel Collage');
+    const again = await educator.call(createClaim, { body: { orgName: 'Fell College', draftId } });
+    expect(again).toMatchObject({ orgId: draftId, orgName: 'Fell College' });
+    await refused(decide(claim, 'approve'), 'CONFLICT');
+    await decide(again, 'approve');
+    expect(await titlesIn(again.orgId)).toEqual(['Analyst']);
+  });
+
+  test('an owner takes drafts in at once, and a draft that was published meanwhile is left whole', async () => {
+    const { educator, draftId, titlesIn } = await misspelt('Tarn Schol');
+    const [owned, other] = [await addOrganisation(server.ctx), await addOrganisation(server.ctx)];
+    await addOwner(server.ctx, educator.id, owned);
+    await educator.call(createClaim, { body: { orgName: 'Owned', orgId: owned, draftId } });
+    expect(await titlesIn(owned)).toEqual(['Analyst']);
+
+    const second = await educator.call(createClaim, { body: { orgName: 'Tarn School' } });
+    const carrying = await educator.call(createClaim, {
+      body: { orgName: 'Other', orgId: other, draftId: second.draftId },
+    });
+    await decide(await educator.call(createClaim, { body: { orgName: 'Tarn School' } }), 'approve');
+    await decide(carrying, 'approve');
+    expect((await educator.call(pages.listManagedOrganisations)).items).toHaveLength(3);
   });
 });
 

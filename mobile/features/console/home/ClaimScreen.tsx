@@ -1,36 +1,27 @@
-import { claimFormSchema } from '@student-career/contract/console/claims';
-import type { ClaimForm } from '@student-career/contract/console/claims';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { claimOrganisation, useMe } from '@/api/account';
-import FormScreen from '@/common/form/FormScreen';
-import { useSchemaForm } from '@/common/form/useSchemaForm';
-import TitleBar from '@/common/frame/TitleBar';
-import ClaimFields from '@/features/account/ClaimFields';
-import { goBack } from '@/utils/navigation/routes';
-import { showToast } from '@/utils/overlays/toast';
+import { useClaims } from '@/api/console';
+import ClaimEditor from '@/features/console/home/ClaimEditor';
+import { standingClaims } from '@/features/console/home/ClaimsCard';
+import Loaded from '@/features/console/Loaded';
 
-const send = async (claim: ClaimForm): Promise<void> => {
-  await claimOrganisation(claim);
-  showToast('Sent to the moderators');
-  goBack('/console');
-};
-
+/** `again` is the id of a claim to correct, or to add evidence to. */
 const ClaimScreen = (): ReactElement => {
-  const { name = '' } = useLocalSearchParams<{ name?: string }>();
-  const { role } = useMe();
-  const form = useSchemaForm(claimFormSchema, { orgName: name, evidenceUrl: null });
+  const { again } = useLocalSearchParams<{ again?: string }>();
+  const claims = useClaims();
+  const earlier = claims.items.find(({ id }) => id === again);
+  const rejected = standingClaims(claims.items).find(
+    ({ status, draftId }) => status === 'rejected' && draftId,
+  );
+  const { orgName, orgId, draftId } = earlier ?? { orgName: '', orgId: null, draftId: null };
 
   return (
-    <FormScreen
-      header={<TitleBar title="Claim" backTo="/console" />}
-      form={form}
-      submitLabel="Send claim"
-      onSubmit={send}
-    >
-      <ClaimFields control={form.control} role={role} />
-    </FormScreen>
+    <Loaded title="Claim" read={claims}>
+      {() => (
+        <ClaimEditor values={{ orgName, orgId, draftId, evidenceUrl: null }} drafted={earlier ?? rejected} />
+      )}
+    </Loaded>
   );
 };
 

@@ -32,8 +32,7 @@ const ClaimsCard = ({ claims }: ClaimsCardProps): ReactElement => (
         bare
         title={claim.orgName}
         detail={`Sent ${timeAgo(claim.createdAt)}`}
-
-        onPress={() => router.push({ pathname: '/console/claim', params: { name: claim.orgName } })}
+        onPress={() => router.push({ pathname: '/console/claim', params: { again: claim.id } })}
       >
         <View className="my-1 flex-row">
           {claim.status === 'pending' ? (

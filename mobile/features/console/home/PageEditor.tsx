@@ -3,17 +3,30 @@ import type { PageForm, Workspace } from '@student-career/contract/console/works
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import { savePage } from '@/api/console';
+import { fetchPage, savePage } from '@/api/console';
+import ConflictNotice from '@/common/form/ConflictNotice';
 import CountryField from '@/common/form/CountryField';
 import FormScreen from '@/common/form/FormScreen';
 import NumberField from '@/common/form/NumberField';
 import PictureField from '@/common/form/PictureField';
 import TextField from '@/common/form/TextField';
-import { useSchemaForm } from '@/common/form/useSchemaForm';
+import { useEditForm } from '@/common/form/useEditForm';
 import TitleBar from '@/common/frame/TitleBar';
 import { ADDRESS_INPUT, CURRENCY_INPUT, PROSE_INPUT } from '@/features/console/inputs';
 import { goBack } from '@/utils/navigation/routes';
 import { showToast } from '@/utils/overlays/toast';
+
+const LINKED: (keyof PageForm)[][] = [
+  ['tuitionPerYear', 'currency'],
+  ['livingCostPerYear', 'currency'],
+  ['city', 'country'],
+];
+const LABELS = {
+  logoUrl: 'logo',
+  coverUrl: 'cover',
+  tuitionPerYear: 'tuition',
+  livingCostPerYear: 'living cost',
+};
 
 interface PageEditorProps {
   workspace: Workspace;
@@ -21,12 +34,18 @@ interface PageEditorProps {
 
 const PageEditor = ({ workspace }: PageEditorProps): ReactElement => {
   // Another device may switch the console meanwhile, and these values must not be saved to that page.
-  const [{ id, name, type, page }] = useState(workspace);
-  const form = useSchemaForm(pageFormSchema, page);
+  const [opened] = useState(workspace);
+  const { id, name, type, page } = workspace.id === opened.id ? workspace : opened;
+  const { form, save, conflict } = useEditForm(pageFormSchema, {
+    saved: page,
+    send: (changes) => savePage(id, changes),
+    reload: () => fetchPage(id),
+    linked: LINKED,
+  });
   const { control } = form;
 
-  const save = async (values: PageForm): Promise<void> => {
-    await savePage(id, values);
+  const saveAndLeave = async (values: PageForm): Promise<void> => {
+    await save(values);
     showToast('Page saved');
     goBack('/console');
   };
@@ -36,7 +55,8 @@ const PageEditor = ({ workspace }: PageEditorProps): ReactElement => {
       header={<TitleBar title="Edit page" subtitle={name} backTo="/console" />}
       form={form}
       submitLabel="Save"
-      onSubmit={save}
+      onSubmit={saveAndLeave}
+      notice={<ConflictNotice conflict={conflict} labels={LABELS} />}
     >
       <PictureField square control={control} name="logoUrl" label="Logo" monogram={name} />
       <PictureField

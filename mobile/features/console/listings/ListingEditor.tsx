@@ -1,8 +1,10 @@
 import type { ListingKind } from '@student-career/contract/catalogue/listings';
 import { SUBJECT_LABELS } from '@student-career/contract/catalogue/subjects';
-import { kindHas, listingFormSchema } from '@student-career/contract/console/listings';
+import { kindHas } from '@student-career/contract/console/listings';
 import type { ListingForm, ManagedListing } from '@student-career/contract/console/listings';
-import type { ReactElement } from 'react';
+import { useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { useWatch } from 'react-hook-form';
 
 import { useMe } from '@/api/account';
@@ -14,7 +16,6 @@ import NumberField from '@/common/form/NumberField';
 import SelectField from '@/common/form/SelectField';
 import SwitchField from '@/common/form/SwitchField';
 import TextField from '@/common/form/TextField';
-import { useSchemaForm } from '@/common/form/useSchemaForm';
 import TitleBar from '@/common/frame/TitleBar';
 import { ADDRESS_INPUT, PROSE_INPUT } from '@/features/console/inputs';
 import FormSection from '@/features/console/listings/FormSection';
@@ -22,7 +23,6 @@ import MoneyFields from '@/features/console/listings/MoneyFields';
 import PlaceFields from '@/features/console/listings/PlaceFields';
 import TermsFields, { fromTextHint } from '@/features/console/listings/TermsFields';
 import { KIND_NAMES } from '@/features/console/wording';
-import { currencyOf } from '@/utils/wording/currency';
 import { today } from '@/utils/wording/dates';
 
 const SUBJECT_OPTIONS = optionsFrom(SUBJECT_LABELS);
@@ -30,9 +30,8 @@ const SUBJECT_OPTIONS = optionsFrom(SUBJECT_LABELS);
 interface ListingEditorProps {
   title: string;
   submitLabel: string;
-  values: ListingForm;
-  /** Offered for an amount that is not yet stated. Left out, that of the listing's country. */
-  currency?: string | null;
+  form: UseFormReturn<ListingForm>;
+  notice?: ReactNode;
   /** Left out for a new listing. */
   saved?: ManagedListing;
   onSave: (form: ListingForm) => Promise<void>;
@@ -41,34 +40,19 @@ interface ListingEditorProps {
 const ListingEditor = ({
   title,
   submitLabel,
-  values,
-  currency,
+  form,
+  notice,
   saved,
   onSave,
 }: ListingEditorProps): ReactElement => {
   const { role, timeZone } = useMe();
-  const country = values.locations[0]?.country;
-  const noAmount = {
-    min: null,
-    max: null,
-    currency: currency ?? (country ? currencyOf(country) : ''),
-    period: 'year',
-  } as const;
-  const form = useSchemaForm(listingFormSchema, {
-    ...values,
-    // The form has one control for both.
-    level: values.level ?? (values.entryLevel ? 'entry' : null),
-    entryLevel: false,
-    pay: values.pay ?? noAmount,
-    tuition: values.tuition ?? noAmount,
-    award: values.award ?? noAmount,
-  });
+  const [firstKind] = useState(() => form.getValues('kind'));
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
 
   const usual: ListingKind[] = role === 'educator' ? ['program', 'scholarship'] : ['job', 'internship'];
-  const kinds = optionsFrom(KIND_NAMES).filter(({ value }) => usual.includes(value) || value === values.kind);
-  const subjectHint = fromTextHint(!values.subject && saved?.subject && SUBJECT_LABELS[saved.subject]);
+  const kinds = optionsFrom(KIND_NAMES).filter(({ value }) => usual.includes(value) || value === firstKind);
+  const subjectHint = fromTextHint(!saved?.form.subject && saved?.subject && SUBJECT_LABELS[saved.subject]);
 
   return (
     <FormScreen
@@ -76,6 +60,7 @@ const ListingEditor = ({
       form={form}
       submitLabel={submitLabel}
       onSubmit={onSave}
+      notice={notice}
     >
       {!saved?.hasApplications && <ChoiceField control={control} name="kind" label="Kind" options={kinds} />}
       <TextField

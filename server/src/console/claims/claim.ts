@@ -2,15 +2,14 @@ import type { Claim, ClaimForm } from '@student-career/contract/console/claims';
 import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 
-import { isNamed } from '../../catalogue/organisations/conditions';
-import { organisationKey } from '../../catalogue/organisations/key';
 import { ownsOrganisation } from '../../catalogue/organisations/ownership';
 import { lockAccount, updateAccount } from '../../people/accounts/store';
-import type { Account } from '../../people/accounts/tables';
 import type { Context } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { requireOwnMedia } from '../../platform/media/access';
 import { Refusal } from '../../platform/refusal';
+import { DRAFT_OF_CLAIM, mergeDraft } from './merge';
+import { settleTarget } from './target';
 
 const MAX_PENDING_CLAIMS = 5;
 
@@ -27,36 +26,19 @@ export const selectClaims = (ctx: Context): SelectQueryBuilder<Tables, 'claims' 
       'claims.status',
       'reason',
       'claims.createdAt',
+      DRAFT_OF_CLAIM.as('draftId'),
     ]);
 
-/** Of namesakes, the claimant's own draft is meant, and then the one in their country. */
-const findOrganisation = (ctx: Context, account: Account, name: string) =>
-  ctx.db
-    .selectFrom('organisations')
-    .select('id')
-    .where(isNamed(name))
-    .where((eb) => eb('status', '=', 'published').or('draftedBy', '=', account.id))
-    .orderBy((eb) => eb('status', '=', 'published'))
-    .orderBy((eb) => eb('country', 'is distinct from', account.country))
-    .orderBy((eb) => eb('nameKey', '!=', organisationKey(name)))
-    .executeTakeFirst();
-
-const draftOrganisation = async (ctx: Context, account: Account, name: string): Promise<{ id: string }> => {
-  const draft = await ctx.db
-    .insertInto('organisations')
-    .values({
-      type: account.role === 'educator' ? 'university' : 'company',
-      name,
-      nameKey: organisationKey(name),
-      country: account.country,
-      status: 'draft',
-      draftedBy: account.id,
-      createdAt: ctx.now(),
-    })
+/** An owner needs no moderator to bring their own drafts in. */
+const mergeIntoOwn = async (ctx: Context, userId: string, draftId: string, orgId: string): Promise<Claim> => {
+  await mergeDraft(ctx, draftId, orgId);
+  await updateAccount(ctx, userId, { orgId });
+  const { id } = await ctx.db
+    .insertInto('claims')
+    .values({ userId, orgId, status: 'approved', createdAt: ctx.now() })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await updateAccount(ctx, account.id, { orgId: draft.id });
-  return draft;
+  return selectClaims(ctx).where('claims.id', '=', id).executeTakeFirstOrThrow();
 };
 
 /** Opens a verification request. Claiming again while one is pending replaces its evidence. */
@@ -68,20 +50,23 @@ export const claimOrganisation = async (ctx: Context, userId: string, form: Clai
   const evidenceUrl = form.evidenceUrl || null;
   if (evidenceUrl) await requireOwnMedia(ctx, userId, evidenceUrl, ['document', 'image']);
 
-  const org =
-    (await findOrganisation(ctx, account, form.orgName)) ??
-    (await draftOrganisation(ctx, account, form.orgName));
-  if (await ownsOrganisation(ctx, userId, org.id))
-    throw new Refusal('CONFLICT', 'You already manage this organisation.');
+  const { orgId, draftId } = await settleTarget(ctx, account, form);
+  if (await ownsOrganisation(ctx, userId, orgId)) {
+    if (!draftId) throw new Refusal('CONFLICT', 'You already manage this organisation.');
+    return mergeIntoOwn(ctx, userId, draftId, orgId);
+  }
 
   const { id } = await ctx.db
     .insertInto('claims')
-    .values({ userId, orgId: org.id, evidenceUrl, createdAt: ctx.now() })
+    .values({ userId, orgId, draftId, evidenceUrl, createdAt: ctx.now() })
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'orgId'])
         .where('status', '=', sql.lit('pending'))
-        .doUpdateSet((eb) => ({ evidenceUrl: eb.fn.coalesce('excluded.evidenceUrl', 'claims.evidenceUrl') })),
+        .doUpdateSet((eb) => ({
+          evidenceUrl: eb.fn.coalesce('excluded.evidenceUrl', 'claims.evidenceUrl'),
+          draftId: eb.fn.coalesce('excluded.draftId', 'claims.draftId'),
+        })),
     )
     .returning('id')
     .executeTakeFirstOrThrow();

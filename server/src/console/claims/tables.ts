@@ -8,6 +8,8 @@ declare module '../../platform/database/tables' {
     claims: Pick<Claim, 'userId' | 'orgId' | 'evidenceUrl' | 'reason'> & {
       id: Generated<string>;
       seq: GeneratedAlways<number>;
+      /** Another page, drafted under a wrong name, that is merged into this one on approval. */
+      draftId: string | null;
       status: Generated<Claim['status']>;
       createdAt: Timestamp;
     };

@@ -1,5 +1,7 @@
 import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
+import { listingFormSchema } from '@student-career/contract/console/listings';
 import type { ListingForm } from '@student-career/contract/console/listings';
+import type { Changes } from '@student-career/contract/platform/changes';
 import { sql } from 'kysely';
 
 import { listingExpiry, undatedExpiry } from '../../catalogue/listings/expiry';
@@ -7,9 +9,10 @@ import { contentColumns } from '../../catalogue/listings/row';
 import { deadlineProblem, editProblem } from '../../catalogue/listings/rules';
 import { ownedOrganisations } from '../../catalogue/organisations/ownership';
 import type { Account } from '../../people/accounts/tables';
+import { applyChanges } from '../../platform/changes';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
-import { contentOfForm } from './listing-form';
+import { contentOfForm, formOf } from './listing-form';
 import { hasApplications, IS_HIDDEN, lockOwnListing } from './read-listings';
 import type { OwnListing } from './read-listings';
 import { requireEditable } from './workspace';
@@ -54,9 +57,10 @@ export const editListing = async (
   ctx: Context,
   poster: Account,
   id: string,
-  form: ListingForm,
+  changes: Changes<ListingForm>,
 ): Promise<void> => {
   const stored = await lockOwnListing(ctx, poster.id, id);
+  const form = applyChanges(listingFormSchema, formOf(stored), changes);
   // A colleague in another zone who mends a typo must not move the deadline.
   const movesDeadline = form.deadline !== stored.deadline;
   const timeZone = movesDeadline ? poster.timeZone : stored.timeZone;

@@ -1,4 +1,5 @@
 import {
+  changeListing,
   createListing,
   deleteDraft,
   getManagedListing,
@@ -9,6 +10,7 @@ import {
   updateListing,
 } from '@student-career/contract/console/listings';
 import {
+  changePage,
   getWorkspace,
   listManagedOrganisations,
   switchOrganisation,
@@ -28,10 +30,12 @@ const organisationRoutes = (api: Api): void => {
     readManagedOrganisations(ctx, user.id, query),
   );
   api.handle(getWorkspace, ({ ctx, user, params }) => readWorkspace(ctx, user.id, params.id));
-  api.handle(updatePage, async ({ ctx, user, params: { id }, body }) => {
-    await savePage(ctx, user.id, id, body);
-    return readWorkspace(ctx, user.id, id);
-  });
+  for (const endpoint of [updatePage, changePage]) {
+    api.handle(endpoint, async ({ ctx, user, params: { id }, body }) => {
+      await savePage(ctx, user.id, id, body);
+      return readWorkspace(ctx, user.id, id);
+    });
+  }
   api.handle(switchOrganisation, async ({ ctx, user, params: { id } }) => {
     await requireEditable(ctx, user.id, id);
     return toUser(ctx, await updateAccount(ctx, user.id, { orgId: id }));
@@ -46,10 +50,12 @@ const listingRoutes = (api: Api): void => {
   api.handle(createListing, async ({ ctx, user, params, body }) =>
     readManagedListing(ctx, user.id, await addDraft(ctx, user, params.id, body)),
   );
-  api.handle(updateListing, async ({ ctx, user, params: { id }, body }) => {
-    await editListing(ctx, user, id, body);
-    return readManagedListing(ctx, user.id, id);
-  });
+  for (const endpoint of [updateListing, changeListing]) {
+    api.handle(endpoint, async ({ ctx, user, params: { id }, body }) => {
+      await editListing(ctx, user, id, body);
+      return readManagedListing(ctx, user.id, id);
+    });
+  }
   api.handle(publishListing, async ({ ctx, user, params: { id } }) => {
     await publish(ctx, user.id, id);
     return readManagedListing(ctx, user.id, id);

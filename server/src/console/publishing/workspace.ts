@@ -1,4 +1,6 @@
+import { pageFormSchema } from '@student-career/contract/console/workspace';
 import type { ManagedOrganisation, PageForm, Workspace } from '@student-career/contract/console/workspace';
+import type { Changes } from '@student-career/contract/platform/changes';
 import { id as uuid, text } from '@student-career/contract/platform/fields';
 import type { Page, PageQuery } from '@student-career/contract/platform/paging';
 import { DAY_MS } from '@student-career/contract/platform/time';
@@ -8,6 +10,7 @@ import { DAYS_OF_WARNING } from '../../catalogue/listings/ageing';
 import { editableMarkdown, safeMarkdown } from '../../catalogue/markdown/typed';
 import { editableOrganisations } from '../../catalogue/organisations/ownership';
 import type { OrganisationRow } from '../../catalogue/organisations/tables';
+import { applyChanges } from '../../platform/changes';
 import type { Context } from '../../platform/context';
 import { hasWordsStarting } from '../../platform/database/conditions';
 import { shifted } from '../../platform/local-time';
@@ -84,9 +87,14 @@ export const savePage = async (
   ctx: Context,
   userId: string,
   orgId: string,
-  page: PageForm,
+  changes: Changes<PageForm>,
 ): Promise<void> => {
-  const stored = await requireEditable(ctx, userId, orgId);
+  const stored = await selectEditable(ctx, userId)
+    .selectAll()
+    .where('id', '=', orgId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound('organisation'));
+  const page = applyChanges(pageFormSchema, pageOfRow(stored), changes);
   // A picture that is already on the page may be another owner's upload.
   for (const url of [page.logoUrl, page.coverUrl]) {
     const isNew = url !== null && url !== stored.logoUrl && url !== stored.coverUrl;

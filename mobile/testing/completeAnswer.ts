@@ -1,0 +1,74 @@
+import type { Endpoint } from '@student-career/contract/platform/endpoint';
+import type { Schema, ValidationError } from 'yup';
+
+const BLANKS = { string: '', number: 0, boolean: false, array: [], object: {} };
+const FORMATTED = [
+  '00000000-0000-4000-8000-000000000000',
+  '2027-01-01T00:00:00.000Z',
+  '2027-01-01',
+  'UTC',
+  'USD',
+  'US',
+  'x',
+  1,
+];
+
+/** The plainest value that the field allows. */
+const blankOf = (field: Schema): unknown => {
+  const { optional, nullable, oneOf, type } = field.describe();
+  if (optional) return undefined;
+  if (nullable) return null;
+  if (type === 'object') return {};
+  return [...oneOf, BLANKS[type], ...FORMATTED].find((value) => field.isValidSync(value, { strict: true }));
+};
+
+/** `value` with a blank in each field that it lacks. The paths of fields that the schema lacks go into `unknown`. */
+const complete = (schema, value, path: string, unknown: string[]): unknown => {
+  const field = schema.resolve({ value });
+  const given = value === undefined ? blankOf(field) : value;
+  if (Array.isArray(given) && field.innerType)
+    return given.map((item, index) => complete(field.innerType, item, `${path}[${index}]`, unknown));
+  if (!given || typeof given !== 'object' || !field.fields) return given;
+
+  unknown.push(
+    ...Object.keys(given)
+      .filter((name) => !(name in field.fields))
+      .map((name) => `${path}.${name}`),
+  );
+  return Object.fromEntries(
+    Object.keys(field.fields).map((name) => [
+      name,
+      complete(
+        field.fields[name].resolve({ value: given[name], parent: given }),
+        given[name],
+        `${path}.${name}`,
+        unknown,
+      ),
+    ]),
+  );
+};
+
+const violations = (schema: Schema, body: unknown): string[] => {
+  try {
+    schema.validateSync(body, { strict: true, abortEarly: false });
+    return [];
+  } catch (error) {
+    // Tests may use short ids such as "l1".
+    return (error as ValidationError).errors.filter((message) => !message.endsWith('must be a UUID'));
+  }
+};
+
+/** A canned answer as the real server would send it, with whatever in it the contract does not allow. */
+export const completeAnswer = (
+  { response }: Endpoint,
+  canned: unknown,
+): { body: unknown; problems: string[] } => {
+  if (!response)
+    return { body: undefined, problems: canned === undefined ? [] : ['the real answer is empty'] };
+  const unknown: string[] = [];
+  const body = JSON.parse(JSON.stringify(complete(response, canned ?? {}, 'answer', unknown)));
+  return {
+    body,
+    problems: [...unknown.map((path) => `${path} is not in the contract`), ...violations(response, body)],
+  };
+};
