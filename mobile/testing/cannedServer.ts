@@ -42,7 +42,7 @@ const routes: { endpoint: Endpoint; pattern: RegExp; handler: jest.Mock }[] = []
 
 /**
  * Cans an endpoint's answer; the latest for an endpoint wins. The mock that it returns records each Call.
- * Fields that are left out get blank values, and one that the contract does not allow fails the test.
+ * The app gets exactly the contract's fields, blank where left out. A value that it forbids fails the test.
  */
 export const answer = <E extends Endpoint>(
   endpoint: E,

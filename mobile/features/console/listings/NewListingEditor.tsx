@@ -8,11 +8,11 @@ import type { ReactElement } from 'react';
 
 import { useSaveNewListing } from '@/api/consoleListings';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
+import { editorValues } from '@/features/console/listings/editorValues';
 import ListingEditor from '@/features/console/listings/ListingEditor';
-import { withBlankAmounts } from '@/features/console/listings/withBlankAmounts';
 
 const blankFor = ({ type, page: { city, country, currency } }: Workspace): ListingForm =>
-  withBlankAmounts(
+  editorValues(
     { ...BLANK_LISTING, kind: type === 'university' ? 'program' : 'job', locations: [{ city, country }] },
     currency,
   );

@@ -5,16 +5,20 @@ import type { ReactElement } from 'react';
 import { fetchListingForm, saveListing } from '@/api/consoleListings';
 import ConflictNotice from '@/common/form/ConflictNotice';
 import { useEditForm } from '@/common/form/useEditForm';
+import { editorValues } from '@/features/console/listings/editorValues';
 import ListingEditor from '@/features/console/listings/ListingEditor';
-import { withBlankAmounts } from '@/features/console/listings/withBlankAmounts';
 import { goBack } from '@/utils/navigation/routes';
 import { showToast } from '@/utils/overlays/toast';
 
-/** The kind decides which fields are stored, so every edit is made to one kind. */
-const LINKED = (Object.keys(listingFormSchema.fields) as (keyof ListingForm)[]).map(
-  (field): (keyof ListingForm)[] => [field, 'kind'],
-);
+type Field = keyof ListingForm;
+
+const LINKED: Field[][] = [
+  ['level', 'entryLevel'],
+  // The kind decides which fields are stored, so every edit is made to one kind.
+  ...Object.keys(listingFormSchema.fields).map((field): Field[] => [field as Field, 'kind']),
+];
 const LABELS = {
+  entryLevel: 'level',
   subject: 'field',
   locations: 'places',
   minGpa: 'minimum GPA',
@@ -36,7 +40,7 @@ const SavedListingEditor = ({ listing }: SavedListingEditorProps): ReactElement 
     send: (changes) => saveListing(id, changes),
     reload: () => fetchListingForm(id),
     linked: LINKED,
-    toForm: withBlankAmounts,
+    toForm: editorValues,
   });
 
   const saveAndLeave = async (values: ListingForm): Promise<void> => {

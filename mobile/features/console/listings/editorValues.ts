@@ -2,8 +2,8 @@ import type { ListingForm } from '@student-career/contract/console/listings';
 
 import { currencyOf } from '@/utils/wording/currency';
 
-/** Gives the amounts that are not yet stated their fields, in `currency` or else that of the listing's country. */
-export const withBlankAmounts = (values: ListingForm, currency?: string | null): ListingForm => {
+/** A listing as its editor shows it. An amount that is not stated starts in `currency`, or that of its country. */
+export const editorValues = (values: ListingForm, currency?: string | null): ListingForm => {
   const country = values.locations[0]?.country;
   const blank = {
     min: null,
@@ -13,6 +13,9 @@ export const withBlankAmounts = (values: ListingForm, currency?: string | null):
   } as const;
   return {
     ...values,
+    // The form has one control for both.
+    level: values.level ?? (values.entryLevel ? 'entry' : null),
+    entryLevel: false,
     pay: values.pay ?? blank,
     tuition: values.tuition ?? blank,
     award: values.award ?? blank,
