@@ -99,11 +99,12 @@ test('saved reads stay within their limit and keep the newest', () => {
 test('a list pages on, and shows a write on every page, also when it was off screen for it', async () => {
   let version = 'old';
   answer(listNotifications, ({ query }) => ({
-    items: [`${version} ${query.cursor ?? 'first'}`],
+    items: [{ title: `${version} ${query.cursor ?? 'first'}` }],
     nextCursor: query.cursor ? null : 'second',
   }));
   const { result, rerender } = mount((limit = 1) => useList(listNotifications, { query: { limit } }));
-  const shows = (...items) => waitFor(() => expect(result.current.items).toEqual(items));
+  const shows = (...items) =>
+    waitFor(() => expect(result.current.items.map(({ title }) => title)).toEqual(items));
 
   await shows('old first');
   act(() => result.current.loadMore());
