@@ -82,6 +82,7 @@ export const consoleRules = ({ ids, page }: World) => {
     ...editors.flatMap(([actor, id]) => [
       rule(pages.getWorkspace, [actor], on(id)),
       rule(pages.updatePage, [actor], on(id, page)),
+      rule(pages.changePage, [actor], on(id, { city: 'Leeds', previous: { city: page.city } })),
       rule(pages.switchOrganisation, [actor], on(id)),
       rule(editor.listManagedListings, [actor], on(id)),
       rule(editor.createListing, [actor], on(id, form)),
@@ -90,6 +91,7 @@ export const consoleRules = ({ ids, page }: World) => {
     rule(commitImport, ['owner'], { ...on(ids.company), file }),
     rule(editor.getManagedListing, ['owner'], on(ids.draft)),
     rule(editor.updateListing, ['owner'], on(ids.job, form)),
+    rule(editor.changeListing, ['owner'], on(ids.job, { title: 'Clerk' })),
     rule(editor.publishListing, ['owner'], on(ids.draft)),
     rule(editor.publishListing, [], on(ids.hiddenListing)),
     rule(editor.publishDrafts, ['owner'], on(ids.company)),

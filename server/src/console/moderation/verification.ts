@@ -9,7 +9,7 @@ import type { Context } from '../../platform/context';
 import { notify } from '../../platform/notifications/notify';
 import { pageBySeq } from '../../platform/paging';
 import { Refusal } from '../../platform/refusal';
-import { mergeDraft } from '../claims/merge';
+import { DRAFT_OF_CLAIM, mergeDraft } from '../claims/merge';
 import { record } from './log';
 
 /** A draft whose name has been published since it was started gives way to that page, and so makes no twin. */
@@ -53,7 +53,7 @@ export const readWaitingClaims = async (ctx: Context, page: PageQuery): Promise<
 
 const lockPending = (ctx: Context, id: string) =>
   selectPending(ctx)
-    .select(['userId', 'orgId', 'name', 'nameKey'])
+    .select(['userId', 'orgId', 'name', 'nameKey', DRAFT_OF_CLAIM.as('draftId')])
     .where('claims.id', '=', id)
     .forUpdate('claims')
     .executeTakeFirstOrThrow(() => new Refusal('CONFLICT', 'This request is no longer waiting.'));
@@ -65,7 +65,7 @@ export const approve = async (
   id: string,
   shownOrgId: string,
 ): Promise<void> => {
-  const { userId, orgId, name, nameKey } = await lockPending(ctx, id);
+  const { userId, orgId, draftId, name, nameKey } = await lockPending(ctx, id);
   // Two drafts of one name that are approved together would each miss the other.
   await lockName(ctx, `organisation ${nameKey}`);
   const { grantedId } = await selectPending(ctx)
@@ -78,6 +78,7 @@ export const approve = async (
 
   await ctx.db.updateTable('claims').set({ status: 'approved' }).where('id', '=', id).execute();
   if (grantedId !== orgId) await mergeDraft(ctx, orgId, grantedId);
+  if (draftId && draftId !== orgId) await mergeDraft(ctx, draftId, grantedId);
   await addOwner(ctx, userId, grantedId);
   await record(ctx, { moderatorId, action: 'approve', personId: userId, subject: name });
   const body = 'You can now publish its listings and read their applicants.';
