@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { createPost, listFeed } from '../contract/src/community/posts';
+import { createComment, createPost, listFeed, listPostsBy } from '../contract/src/community/posts';
 import { createReport } from '../contract/src/console/reports';
 import { getMe } from '../contract/src/people/accounts';
 import { followPerson } from '../contract/src/people/relations';
@@ -22,7 +22,11 @@ test('a post with photos survives being offline, and one with a clip plays', asy
   await open('/community');
   await button(page, 'New post').click();
   await page.getByLabel('Your post').fill('Graduation day');
-  await attach(page, 'Add photos', Array(5).fill('wide.png'));
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add photos').click();
+  await expect(button(page, 'Adding your files…')).toBeDisabled();
+  await (await chooser).setFiles(Array(5).fill(join(__dirname, 'files', 'wide.png')));
+  await expect(page.getByText('1 photo was left out.')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Remove photo/ })).toHaveCount(4);
 
   await page.context().setOffline(true);
@@ -34,6 +38,13 @@ test('a post with photos survives being offline, and one with a clip plays', asy
   await expect(button(page, 'Open photo 4 of 4').locator('img')).toHaveJSProperty('naturalWidth', 1600);
   expect((await api(listFeed)).items.filter(({ text }) => text === 'Graduation day')).toHaveLength(1);
 
+  await button(page, 'Open photo 3 of 4').click();
+  await button(page, 'Next photo').click();
+  await expect(page.getByRole('img', { name: 'Photo 4 of 4' })).toBeVisible();
+  await page.keyboard.press('ArrowRight');
+  await expect(page.getByRole('img', { name: 'Photo 1 of 4' })).toBeVisible();
+  await button(page, 'Close').click();
+
   await button(page, 'New post').click();
   await expect(page.getByLabel('Your post')).toHaveValue('');
   await attach(page, 'Add video', ['clip.webm']);
@@ -44,6 +55,53 @@ test('a post with photos survives being offline, and one with a clip plays', asy
   await expect
     .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime))
     .toBeGreaterThan(0);
+});
+
+test('a post whose answer is lost is published once, after a restart or an edit', async ({ signUp }) => {
+  const { page, open, api, user } = await signUp();
+  const published = async () =>
+    (await api(listPostsBy, { params: { id: user.id } })).items.map(({ text }) => text);
+  const postAndLoseAnswer = async () => {
+    await page.route('**/posts', async (route) => {
+      if (route.request().method() !== 'POST') return route.fallback();
+      await route.fetch();
+      await route.fulfill({ status: 502 });
+    });
+    await button(page, 'Post').click();
+    await button(page, 'Retry').waitFor();
+    await page.unroute('**/posts');
+  };
+
+  await open('/posts/new');
+  await page.getByLabel('Your post').fill('First');
+  await postAndLoseAnswer();
+  await page.reload();
+  await button(page, 'Post').click();
+  await button(page, 'New post').click();
+  expect(await published()).toEqual(['First']);
+
+  await page.getByLabel('Your post').fill('Secnod');
+  await attach(page, 'Add photos', ['wide.png']);
+  await postAndLoseAnswer();
+  await page.getByLabel('Your post').fill('Second');
+  await button(page, 'Retry').click();
+  await expect(page.getByText('An earlier version of this post is already published.')).toBeVisible();
+  expect(await published()).toEqual(['Secnod', 'First']);
+  await button(page, 'Post again').click();
+  await expect.poll(published).toEqual(['Second', 'Secnod', 'First']);
+});
+
+test('an author hears of a comment, and deletes it', async ({ signUp, account }) => {
+  const { page, open, api } = await signUp();
+  const { id } = await api(createPost, { body: { text: 'Any tips for Monday?' } });
+  const ravi = await account({ name: 'Ravi Menon' });
+  await ravi.api(createComment, { params: { id }, body: { text: 'Give up' } });
+  await open('/notifications');
+  await page.getByText('Ravi Menon commented on your post').click();
+  await button(page, 'Options for Ravi Menon’s comment').click();
+  await chooseFromMenu(page, 'Delete comment');
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Comment, 0 comments')).toBeVisible();
 });
 
 test('a follower likes, comments on, reposts and reports a post', async ({ signUp, account }) => {
@@ -66,6 +124,7 @@ test('a follower likes, comments on, reposts and reports a post', async ({ signU
   await button(page, 'Back').click();
   await expect(button(page, 'Comment, 1 comment')).toBeVisible();
   await expect(button(page, 'Unlike, 1 like')).toBeVisible();
+  await expect(button(page, 'Share, 1 repost')).toBeVisible();
 
   for (const other of [await account(), await account()]) {
     await other.api(createReport, { body: { targetType: 'post', targetId: id, reason: 'Spam' } });
@@ -84,9 +143,7 @@ test('a follower likes, comments on, reposts and reports a post', async ({ signU
   await expect(page.getByText('Proud of her')).toHaveCount(0);
 });
 
-test('acceptance check 12: a deleted account’s posts leave other feeds, and its old session is refused', async ({
-  signUp,
-}) => {
+test('a deleted account’s posts leave other feeds, and its old session is refused', async ({ signUp }) => {
   const phone = await signUp({ name: 'Sade Okafor' });
   const laptop = await signUp({ email: phone.email });
   const reader = await signUp();

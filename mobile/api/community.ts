@@ -10,13 +10,15 @@ import {
   listPostsBy,
   unlikePost,
 } from '@student-career/contract/community/posts';
-import type { NewPost, Post } from '@student-career/contract/community/posts';
+import type { Comment, NewPost, Post } from '@student-career/contract/community/posts';
 
+import { requestOnce } from '@/api/intents';
 import { invalidate, patchReads } from '@/api/invalidate';
 import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
+import { hasCode } from '@/utils/network/errors';
 import { request } from '@/utils/network/http';
 
 export type PagedPosts = ListOf<typeof listFeed>;
@@ -40,10 +42,15 @@ const markPost = (id: string, change: Partial<Post>): void => {
 
 export const refreshPosts = (): void => invalidate(getPost, listComments, ...POST_LISTS);
 
-export const publishPost = async (body: NewPost): Promise<void> => {
-  await request(createPost, { body });
-  invalidate(...POST_LISTS);
-};
+const isPostDeleted = ({ id }: Post): Promise<boolean> =>
+  request(getPost, { params: { id } }).then(
+    () => false,
+    (error: unknown) => hasCode(error, 'NOT_FOUND'),
+  );
+
+/** Also after a failure, the posts are read again: it may be only the answer that was lost. */
+export const publishPost = (draftKey: string, body: NewPost): Promise<Post> =>
+  requestOnce(draftKey, createPost, { body }, { wasUndone: isPostDeleted }).finally(refreshPosts);
 
 export const removePost = async (id: string): Promise<void> => {
   await request(deletePost, { params: { id } });
@@ -61,10 +68,23 @@ export const toggleLike = async ({ id, liked, likeCount }: Post): Promise<void> 
   }
 };
 
-export const addComment = async (id: string, text: string): Promise<void> => {
-  await request(createComment, { params: { id }, body: { text } });
-  refreshPosts();
+/** A comment that is older than the latest hundred is taken to be there still. */
+const isCommentDeleted = async ({ id, postId, createdAt }: Comment): Promise<boolean> => {
+  const { items, nextCursor } = await request(listComments, {
+    params: { id: postId },
+    query: { limit: 100 },
+  });
+  const reachesIt = !nextCursor || items.some((other) => other.createdAt < createdAt);
+  return reachesIt && !items.some((other) => other.id === id);
 };
+
+export const addComment = (draftKey: string, id: string, text: string): Promise<Comment> =>
+  requestOnce(
+    draftKey,
+    createComment,
+    { params: { id }, body: { text } },
+    { wasUndone: isCommentDeleted },
+  ).finally(refreshPosts);
 
 export const removeComment = async (id: string): Promise<void> => {
   await request(deleteComment, { params: { id } });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { addComment } from '@/api/community';
 import FormSheet from '@/common/form/FormSheet';
 import TextField from '@/common/form/TextField';
-import { useSchemaForm } from '@/common/form/useSchemaForm';
+import { keepDraft, useDraftForm } from '@/features/community/useDraftForm';
 
 interface CommentSheetProps {
   postId: string;
@@ -12,13 +12,15 @@ interface CommentSheetProps {
 }
 
 const CommentSheet = ({ postId, onClose }: CommentSheetProps): ReactElement => {
-  const form = useSchemaForm(newCommentSchema, { text: '' });
+  const draftKey = `comment:${postId}`;
+  const { form, clear } = useDraftForm(draftKey, newCommentSchema);
   return (
     <FormSheet
       title="Add a comment"
       form={form}
       submitLabel="Post comment"
-      onSubmit={({ text }) => addComment(postId, text)}
+      onSubmit={({ text }) => addComment(draftKey, postId, text).then(clear)}
+      confirmLeave={keepDraft}
       onClose={onClose}
     >
       <TextField

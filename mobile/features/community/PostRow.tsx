@@ -72,7 +72,12 @@ const PostRow = ({ post, actions, onComment }: PostRowProps): ReactElement => {
             onPress={onComment ?? (() => router.push(`/posts/${id}`))}
           />
           {shared && (
-            <PostButton icon="repeat" label="Share" caption="Share" onPress={() => actions.repost(shared)} />
+            <PostButton
+              icon="repeat"
+              label={shared.repostCount ? `Share, ${plural(shared.repostCount, 'repost')}` : 'Share'}
+              caption={shared.repostCount ? numeral(shared.repostCount) : 'Share'}
+              onPress={() => actions.repost(shared)}
+            />
           )}
         </View>
       )}

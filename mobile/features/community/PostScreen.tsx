@@ -36,7 +36,7 @@ const PostScreen = (): ReactElement => {
         writing={comment}
         options={{
           label: `Options for ${comment.author.name}’s comment`,
-          onPress: () => actions.showOptions('comment', comment),
+          onPress: () => actions.showOptions('comment', comment, read.data?.authorId),
         }}
       />
       <View className="pl-11">

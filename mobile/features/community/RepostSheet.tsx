@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { publishPost } from '@/api/community';
 import FormSheet from '@/common/form/FormSheet';
 import TextField from '@/common/form/TextField';
-import { useSchemaForm } from '@/common/form/useSchemaForm';
+import { keepDraft, useDraftForm } from '@/features/community/useDraftForm';
 import { showToast } from '@/utils/overlays/toast';
 
 interface RepostSheetProps {
@@ -14,14 +14,23 @@ interface RepostSheetProps {
 }
 
 const RepostSheet = ({ original, onClose }: RepostSheetProps): ReactElement => {
-  const form = useSchemaForm(postTextSchema, { text: '' });
+  const draftKey = `repost:${original.id}`;
+  const { form, clear } = useDraftForm(draftKey, postTextSchema, true);
   const repost = async ({ text }: { text: string }): Promise<void> => {
-    await publishPost({ text, repostOf: original.id });
+    await publishPost(draftKey, { text, repostOf: original.id });
+    clear();
     showToast('Reposted');
   };
 
   return (
-    <FormSheet title="Share this post" form={form} submitLabel="Repost" onSubmit={repost} onClose={onClose}>
+    <FormSheet
+      title="Share this post"
+      form={form}
+      submitLabel="Repost"
+      onSubmit={repost}
+      confirmLeave={keepDraft}
+      onClose={onClose}
+    >
       <TextField
         multiline
         control={form.control}

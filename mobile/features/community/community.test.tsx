@@ -97,6 +97,23 @@ test('discarding a post during its upload does not publish it', async () => {
   expect(create).not.toHaveBeenCalled();
 });
 
+test('an upload can be cancelled, which keeps the draft for another try', async () => {
+  jest
+    .mocked(sendFile)
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValue({ status: 200, data: { url: '/media/talk' } });
+  answer(listFeed, pageWith());
+  const create = answer(createPost, aPost());
+  await renderApp('/posts/new');
+  await pickVideoOf(5);
+  await press('Post');
+  await press('Cancel upload');
+  expect(create).not.toHaveBeenCalled();
+  await press('Post');
+  await screen.findByText('No posts yet');
+  expect(create.mock.lastCall[0].body).toMatchObject({ mediaUrls: ['/media/talk'] });
+});
+
 test('a like that fails is put back, and a repost of what has gone cannot be shared', async () => {
   answer(listFeed, pageWith(aPost({ repostOf: 'gone' })));
   const like = answer(likePost, refuse('NOT_FOUND', 'That post was not found.'));

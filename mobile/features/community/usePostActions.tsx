@@ -18,8 +18,8 @@ type Kind = keyof typeof REMOVALS;
 
 export interface PostActions {
   repost: (original: Original) => void;
-  /** Offers Delete on one's own, and Report on anyone else's. */
-  showOptions: (kind: Kind, writing: Writing) => void;
+  /** Offers Delete on one's own, and Report on anyone else's. A post's author can also delete its comments. */
+  showOptions: (kind: Kind, writing: Writing, postAuthorId?: string) => void;
 }
 
 /** The screen draws `sheets`, since a row can leave its list while somebody is typing in one. */
@@ -36,17 +36,20 @@ export const usePostActions = (
     if (!(await confirm({ ...question, confirmLabel: 'Delete', destructive: true }))) return;
     attempt(async () => {
       await REMOVALS[kind](id);
-      showToast(`Your ${kind} is deleted`);
+      showToast(`The ${kind} is deleted`);
       onDeleted?.(kind);
     });
   };
 
-  const showOptions: PostActions['showOptions'] = (kind, { id, authorId }) =>
-    showMenu([
-      authorId === myId
-        ? { label: `Delete ${kind}`, destructive: true, onPress: () => remove(kind, id) }
-        : { label: `Report ${kind}`, onPress: () => setReporting({ targetType: kind, targetId: id }) },
-    ]);
+  const showOptions: PostActions['showOptions'] = (kind, { id, authorId }, postAuthorId) => {
+    const deletion = { label: `Delete ${kind}`, destructive: true, onPress: () => remove(kind, id) };
+    const report = {
+      label: `Report ${kind}`,
+      onPress: () => setReporting({ targetType: kind, targetId: id }),
+    };
+    if (authorId === myId) showMenu([deletion]);
+    else showMenu(postAuthorId === myId ? [report, deletion] : [report]);
+  };
 
   const closeReport = (): void => {
     setReporting(null);

@@ -23,7 +23,7 @@ const TABS = optionsFrom({
 
 const ModerationScreen = (): ReactElement => {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('claims');
-  // Held here, since a row may leave the list while its reason is being typed.
+  // Kept here, since a row may leave the list while its reason is being typed.
   const [request, askReason] = useState<ReasonRequest>();
 
   return (

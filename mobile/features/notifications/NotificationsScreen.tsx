@@ -35,9 +35,11 @@ const drawRow = (notification: InboxNotification): ReactElement => (
       </View>
     }
   >
-    <AppText variant="detail" color="muted">
-      {notification.body}
-    </AppText>
+    {notification.body !== '' && (
+      <AppText variant="detail" color="muted">
+        {notification.body}
+      </AppText>
+    )}
   </Row>
 );
 
@@ -60,7 +62,7 @@ const NotificationsScreen = (): ReactElement => {
           <EmptyState
             icon="notifications-outline"
             title="Nothing new"
-            message="Answers to your applications and new matches for your saved searches arrive here."
+            message="Answers to your applications, matches for your saved searches and reactions to your posts arrive here."
             action={{ label: 'Search listings', onPress: () => router.dismissTo('/search') }}
           />
         }

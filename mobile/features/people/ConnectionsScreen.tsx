@@ -1,4 +1,5 @@
 import type { ListedPerson } from '@student-career/contract/people/relations';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -21,7 +22,8 @@ const drawPerson = (person: ListedPerson): ReactElement => (
 );
 
 const ConnectionsScreen = (): ReactElement => {
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('find');
+  const asked = useLocalSearchParams<{ tab?: string }>().tab;
+  const [tab, setTab] = useState(TABS.find(({ value }) => value === asked)?.value ?? 'find');
   const lists = { following: useFollowing(), followers: useFollowers() };
   const findPeople = { label: 'Find people', onPress: () => setTab('find') };
 

@@ -1,3 +1,4 @@
+import { findsStrangers, MAX_STRANGERS_FOUND } from '@student-career/contract/people/relations';
 import type { ListedPerson } from '@student-career/contract/people/relations';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { usePeopleSearch } from '@/api/people';
 import SearchField from '@/common/controls/SearchField';
 import EmptyState from '@/common/states/EmptyState';
 import PagedList from '@/common/states/PagedList';
+import AppText from '@/common/text/AppText';
 import { useDebounced } from '@/utils/input/useDebounced';
 
 interface PeopleSearchProps {
@@ -17,9 +19,11 @@ interface PeopleSearchProps {
 const PeopleSearch = ({ header, renderPerson }: PeopleSearchProps): ReactElement => {
   const [text, setText] = useState('');
   const query = useDebounced(text.trim());
-  const empty = query
+  const people = usePeopleSearch(query);
+  const isCutShort = people.items.filter(({ following }) => !following).length >= MAX_STRANGERS_FOUND;
+  const empty = findsStrangers(query)
     ? { title: 'Nobody by that name', message: 'Check the spelling, or try only a first name.' }
-    : { title: 'Find people', message: 'Search by name. Those you follow appear here first.' };
+    : { title: 'Find people', message: 'Type two letters or more of a name. Those you follow come first.' };
 
   return (
     <>
@@ -31,8 +35,13 @@ const PeopleSearch = ({ header, renderPerson }: PeopleSearchProps): ReactElement
         className="mx-5"
       />
       {header}
+      {isCutShort && (
+        <AppText variant="detail" color="muted" className="px-5 py-2">
+          There may be more. Type more of the name to find them.
+        </AppText>
+      )}
       <PagedList
-        list={usePeopleSearch(query)}
+        list={people}
         renderItem={renderPerson}
         empty={<EmptyState icon="people-outline" {...empty} />}
       />

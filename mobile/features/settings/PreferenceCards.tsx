@@ -52,6 +52,11 @@ const PreferenceCards = ({ preferences }: PreferenceCardsProps): ReactElement =>
     <>
       <Card title="Notifications" className="gap-2">
         <DeviceAlertsRow />
+        {drawSwitch(
+          'communityNotifications',
+          'Community activity',
+          'When somebody follows you, or likes, comments on or reposts your post.',
+        )}
         {drawSwitch('emailEnabled', 'Email', 'Off, you get only the emails that sign you in.')}
         {preferences.emailEnabled &&
           drawSwitch(

@@ -19,6 +19,8 @@ export interface Attachments {
   /** A frame of the video, where this device could take one. */
   poster: PickedFile | undefined;
   accessRefused: boolean;
+  /** Picked files are still on their way from the picker. */
+  preparing: boolean;
   /** Why the last pick was not taken. */
   problem: string | undefined;
   /** From 0 to 1, over all the files. */
@@ -28,7 +30,9 @@ export interface Attachments {
   addVideo?: () => Promise<void>;
   remove: (file: PickedFile) => void;
   /** Gives the files' addresses. After a failure, only those that did not arrive are sent again. */
-  upload: () => Promise<PostFiles>;
+  upload: (signal: AbortSignal) => Promise<PostFiles>;
+  /** A file can be in one post only, so a second post must send its own copies. */
+  forgetUploads: () => void;
 }
 
 export const useAttachments = (): Attachments => {
@@ -45,40 +49,47 @@ export const useAttachments = (): Attachments => {
     const frame = await shrinkImage(
       await frameAt(video.uri, Math.min(POSTER_SECOND, (video.durationSec ?? 0) / 2)),
     );
-    setPosters((held) => new Map(held).set(video, frame));
+    setPosters((earlier) => new Map(earlier).set(video, frame));
   };
 
   const add = (picked: PickedFile[]): void => {
     const tooLong = picked.some(({ durationSec = 0 }) => Math.round(durationSec) > MAX_VIDEO_SECONDS);
     setProblem(tooLong ? `A video can last ${MAX_VIDEO_SECONDS / 60} minutes at most.` : undefined);
     if (tooLong) return;
-    setFiles((held) => [...held, ...picked].slice(0, MAX_POST_IMAGES));
+    setFiles((earlier) => [...earlier, ...picked].slice(0, MAX_POST_IMAGES));
     // A video that this device cannot decode is still posted, without a picture.
     if (picked[0]?.kind === 'video') takePoster(picked[0]).catch(() => undefined);
   };
 
-  const uploadOnce = async (file: PickedFile, onProgress?: (share: number) => void): Promise<string> => {
-    const url = uploaded.current.get(file) ?? (await uploadFile(file, onProgress)).url;
+  const uploadOnce = async (
+    file: PickedFile,
+    signal: AbortSignal,
+    onProgress?: (share: number) => void,
+  ): Promise<string> => {
+    const url = uploaded.current.get(file) ?? (await uploadFile(file, onProgress, signal)).url;
     uploaded.current.set(file, url);
     return url;
   };
 
-  const upload = async (): Promise<PostFiles> => {
+  const upload = async (signal: AbortSignal): Promise<PostFiles> => {
     const mediaUrls: string[] = [];
     const showProgress = (share: number): void => setProgress((mediaUrls.length + share) / files.length);
-    for (const file of files) mediaUrls.push(await uploadOnce(file, showProgress));
-    return { mediaUrls, posterUrl: poster && (await uploadOnce(poster)) };
+    showProgress(0);
+    for (const file of files) mediaUrls.push(await uploadOnce(file, signal, showProgress));
+    return { mediaUrls, posterUrl: poster && (await uploadOnce(poster, signal)) };
   };
 
   return {
     files,
     poster,
     accessRefused: library.refused,
+    preparing: library.preparing,
     problem,
     progress,
     addImages: room > 0 ? () => library.pickImages(room).then(add) : undefined,
     addVideo: files.length === 0 ? () => library.pickVideo().then(add) : undefined,
     remove: (file) => setFiles(files.filter((other) => other !== file)),
     upload,
+    forgetUploads: () => uploaded.current.clear(),
   };
 };
