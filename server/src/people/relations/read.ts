@@ -1,8 +1,10 @@
 import type { ListedPerson, PersonProfile } from '@student-career/contract/people/relations';
 import type { Page, PageQuery } from '@student-career/contract/platform/paging';
 import { sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../../platform/context';
+import type { Tables } from '../../platform/database/tables';
 import { pageBySeq } from '../../platform/paging';
 import { notFound } from '../../platform/refusal';
 import type { Account } from '../accounts/tables';
@@ -12,7 +14,10 @@ import type { ContactRow } from './contacts';
 
 type ListedRow = ContactRow & { following: boolean };
 
-export const selectListed = (ctx: Context, viewerId: string) =>
+export const selectListed = (
+  ctx: Context,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'users', ListedRow> =>
   selectContacts(ctx).select(follows(viewerId, USER).as('following')).where('users.suspendedAt', 'is', null);
 
 export const toListed = (ctx: Context, row: ListedRow): ListedPerson => ({
