@@ -59,14 +59,22 @@ const asVideo = ({
   durationSec: duration ? duration / (Platform.OS === 'web' ? 1 : 1000) : undefined,
 });
 
-export const pickFromLibrary = async (kind: 'images' | 'videos', limit: number): Promise<PickedFile[]> => {
+export interface LibraryPick {
+  files: PickedFile[];
+  /** How many were chosen beyond the limit, which a browser's dialog cannot enforce. */
+  surplus: number;
+}
+
+export const pickFromLibrary = async (kind: 'images' | 'videos', limit: number): Promise<LibraryPick> => {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: kind,
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
   });
   const chosen = assets?.slice(0, limit) ?? [];
-  return kind === 'videos'
-    ? chosen.map(asVideo)
-    : Promise.all(chosen.map(({ uri, mimeType }) => shrinkImage(uri, mimeType)));
+  const files =
+    kind === 'videos'
+      ? chosen.map(asVideo)
+      : await Promise.all(chosen.map(({ uri, mimeType }) => shrinkImage(uri, mimeType)));
+  return { files, surplus: (assets?.length ?? 0) - chosen.length };
 };

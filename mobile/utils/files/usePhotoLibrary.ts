@@ -5,10 +5,13 @@ import { onForeground } from '@/utils/device/foreground';
 import { pickFromLibrary } from '@/utils/files/pickFiles';
 import type { PickedFile } from '@/utils/files/pickFiles';
 import { showToast } from '@/utils/overlays/toast';
+import { plural } from '@/utils/wording/words';
 
 interface PhotoLibrary {
   /** When true, hide the attach control and show PhotoAccessNote. */
   refused: boolean;
+  /** From opening the picker until its photos are shrunk. A form must not be sent meanwhile. */
+  preparing: boolean;
   /** Both give an empty list when the user cancels or refuses. */
   pickImages: (limit?: number) => Promise<PickedFile[]>;
   pickVideo: () => Promise<PickedFile[]>;
@@ -16,6 +19,7 @@ interface PhotoLibrary {
 
 export const usePhotoLibrary = (): PhotoLibrary => {
   const [refused, setRefused] = useState(false);
+  const [preparing, setPreparing] = useState(false);
 
   useEffect(() => {
     const check = (): void =>
@@ -30,11 +34,24 @@ export const usePhotoLibrary = (): PhotoLibrary => {
     const { granted } = await requestMediaLibraryPermissionsAsync();
     setRefused(!granted);
     if (!granted) return [];
-    return pickFromLibrary(kind, limit).catch(() => {
+    setPreparing(true);
+    try {
+      const { files, surplus } = await pickFromLibrary(kind, limit);
+      if (surplus > 0)
+        showToast(`${plural(surplus, 'photo was', 'photos were')} left out. There is room for ${limit}.`);
+      return files;
+    } catch {
       showToast('That file could not be read. Choose another.');
       return [];
-    });
+    } finally {
+      setPreparing(false);
+    }
   };
 
-  return { refused, pickImages: (limit = 1) => pick('images', limit), pickVideo: () => pick('videos', 1) };
+  return {
+    refused,
+    preparing,
+    pickImages: (limit = 1) => pick('images', limit),
+    pickVideo: () => pick('videos', 1),
+  };
 };
