@@ -1,7 +1,7 @@
 import { mixed, object } from 'yup';
 
 import { endpoint } from '../platform/endpoint';
-import { instant, text } from '../platform/fields';
+import { id, instant, listOf, repeated, text } from '../platform/fields';
 
 export const DELETE_WORD = 'DELETE';
 
@@ -16,11 +16,36 @@ export const deleteMe = endpoint({
   body: deletionSchema,
 });
 
+export const findDeletedAccounts = endpoint({
+  method: 'GET',
+  path: '/auth/deleted-accounts',
+  summary: 'Which of these accounts were deleted. A device asks before it erases what it holds for one',
+  access: 'anyone',
+  query: object({ id: repeated(id) }),
+  response: object({ ids: listOf(id) }),
+});
+
 export const exportMe = endpoint({
   method: 'GET',
   path: '/me/export',
   summary: 'Everything stored about the account, by table',
   response: object({ exportedAt: instant, data: mixed<Record<string, object[]>>().defined() }),
+});
+
+export const createExportLink = endpoint({
+  method: 'POST',
+  path: '/me/export/link',
+  summary:
+    "An address at which a browser can download the account's data and files for the next five minutes",
+  response: object({ url: text }),
+});
+
+export const readExportArchive = endpoint({
+  method: 'GET',
+  path: '/me/export/archive',
+  summary: 'A ZIP of the same JSON as `GET /me/export`, and of the uploads',
+  access: 'anyone',
+  query: object({ pass: text.max(100) }),
 });
 
 export const getOperator = endpoint({

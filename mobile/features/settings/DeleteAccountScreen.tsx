@@ -2,7 +2,7 @@ import { DELETE_WORD, deletionSchema } from '@student-career/contract/people/pri
 import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
-import { deleteAccount } from '@/api/privacy';
+import { DELETED_MESSAGE, deleteAccount } from '@/api/privacy';
 import Notice from '@/common/content/Notice';
 import Button from '@/common/controls/Button';
 import FormError from '@/common/form/FormError';
@@ -15,11 +15,11 @@ import AppText from '@/common/text/AppText';
 import { showToast } from '@/utils/overlays/toast';
 
 const DeleteAccountScreen = (): ReactElement => {
-  const { plan, verified } = useMe();
+  const { id, plan, verified } = useMe();
   const form = useSchemaForm(deletionSchema, { confirm: '' });
   const { submit, busy, failure } = useSubmit(form, async ({ confirm }) => {
-    await deleteAccount(confirm);
-    showToast('Your account is deleted');
+    await deleteAccount(id, confirm);
+    showToast(DELETED_MESSAGE);
   });
 
   const footer = (

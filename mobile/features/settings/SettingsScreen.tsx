@@ -33,7 +33,7 @@ const SettingsScreen = (): ReactElement => {
           bare
           icon="download-outline"
           title="Download my data"
-          detail={download.busy && 'Gathering it…'}
+          detail={download.busy ? 'Preparing…' : 'A ZIP of your data and files'}
           onPress={download.run}
         />
         <Row bare icon="log-out-outline" title="Sign out" detail={email} onPress={() => void signOut()} />

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useConnectionWatch } from '@/api/connection';
+import { useDeletionWatch } from '@/api/privacy';
 import ToastHost from '@/common/overlays/ToastHost';
 import DialogProvider from '@/features/shell/DialogProvider';
 import Themed from '@/features/shell/Themed';
@@ -12,6 +13,7 @@ import { useStartUp } from '@/features/shell/useStartUp';
 const AppRoot = (): ReactElement | null => {
   const ready = useStartUp();
   useConnectionWatch();
+  useDeletionWatch();
   if (!ready) return null;
 
   return (

@@ -24,23 +24,39 @@ export const accountStorage = {
   },
 };
 
+const prefixOf = (userId: string): string => `account:${userId}:`;
+
+const keysStarting = async (start: string): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
+
 const load = async (start: string): Promise<Map<string, string>> => {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
+  const keys = await keysStarting(start);
   const pairs = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
   return new Map(pairs.map(([key, value]) => [key.slice(start.length), value ?? '']));
 };
 
 export const openAccountStorage = async (userId: string | null): Promise<void> => {
-  const next = userId && `account:${userId}:`;
+  const next = userId && prefixOf(userId);
   entries = next ? await load(next) : new Map<string, string>();
   prefix = next;
   for (const listener of listeners) listener();
 };
 
-/** For a deleted account: leaves nothing of it on the device, and takes no last saves either. */
-export const eraseAccountStorage = (): void => {
-  accountStorage.keys().forEach(accountStorage.removeItem);
-  prefix = null;
+/** The accounts that have anything stored on this device. */
+export const storedAccountIds = async (): Promise<string[]> => [
+  ...new Set((await keysStarting('account:')).flatMap((key) => key.split(':')[1] ?? [])),
+];
+
+const erasers = new Set<(userId: string) => unknown>();
+
+/** For what an account keeps outside this storage, such as files. */
+export const onAccountErased = (erase: (userId: string) => unknown): void => void erasers.add(erase);
+
+/** For a deleted account, once its session has ended. Its entries go last, so that an interrupted erasure is repeated. */
+export const eraseAccountStorage = async (userId: string): Promise<void> => {
+  await Promise.allSettled([...erasers].map(async (erase) => await erase(userId)));
+  const keys = await keysStarting(prefixOf(userId));
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 };
 
 /** Runs after every sign-in and sign-out. State kept outside React resets itself here. */

@@ -9,6 +9,7 @@ import {
 } from '@student-career/contract/goals/goals';
 
 import type { Feature } from '../platform/feature';
+import { GOALS_EXPORT } from './export';
 import { readGoals } from './read';
 import { seedGoals } from './samples';
 import { addGoal, addTask, changeGoal, changeTask, remove } from './write';
@@ -24,4 +25,5 @@ export const goals: Feature = {
     api.handle(deleteTask, ({ ctx, user, params }) => remove(ctx, 'tasks', user.id, params.id));
   },
   samples: seedGoals,
+  exported: GOALS_EXPORT,
 };

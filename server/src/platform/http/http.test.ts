@@ -60,6 +60,7 @@ describe('every route', () => {
     }
     expect(open.filter((path) => !path.startsWith('/auth/')).sort()).toEqual([
       '/health',
+      '/me/export/archive',
       '/media/{id}',
       '/unsubscribe',
     ]);
