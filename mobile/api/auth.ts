@@ -6,6 +6,7 @@ import { dropAllReads } from '@/api/savedReads';
 import { useRead } from '@/api/useRead';
 import { awaitMail } from '@/stores/awaitedMail';
 import { endSession, startSession } from '@/stores/session';
+import { clearDeviceFiles } from '@/utils/files/clearDeviceFiles';
 import { request } from '@/utils/network/http';
 
 export type SignInOptions = ResponseOf<typeof auth.getSignInOptions>;
@@ -27,9 +28,10 @@ export const signInByMail = async (body: BodyOf<typeof auth.verifySignIn>): Prom
 export const signInWithApple = async (body: BodyOf<typeof auth.signInWithApple>): Promise<void> =>
   enter(await request(auth.signInWithApple, { body }));
 
-/** Works offline too. Drafts and queued edits stay for the account's next sign-in; saved reads go. */
+/** Works offline too. Drafts and queued edits stay for the account's next sign-in; saved reads and files go. */
 export const signOut = async (): Promise<void> => {
   request(auth.signOut).catch(() => undefined);
   dropAllReads();
   await endSession();
+  await clearDeviceFiles();
 };

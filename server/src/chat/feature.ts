@@ -1,5 +1,6 @@
 import type { Feature } from '../platform/feature';
 import { serveConversations } from './conversations/routes';
+import { CHAT_EXPORT } from './export';
 import { forgetChatAccount } from './forget';
 import { sharesImage } from './images';
 import { serveSocket } from './live/socket';
@@ -19,4 +20,5 @@ export const chat: Feature = {
   reportable: { message: reportableMessage },
   sharesMedia: sharesImage,
   forgetAccount: forgetChatAccount,
+  exported: CHAT_EXPORT,
 };

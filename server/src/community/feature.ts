@@ -13,6 +13,7 @@ import {
 
 import type { Feature } from '../platform/feature';
 import { addComment, readComments, removeComment } from './comments';
+import { COMMUNITY_EXPORT } from './export';
 import { readFeed } from './feed';
 import { setLiked } from './likes';
 import { readPost, readPostsBy } from './read';
@@ -39,4 +40,5 @@ export const community: Feature = {
   samples: seedPosts,
   sharesMedia: isInShownPost,
   reportable: { post: reportablePost, comment: reportableComment },
+  exported: COMMUNITY_EXPORT,
 };

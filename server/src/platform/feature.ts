@@ -1,6 +1,7 @@
 import type { ReportTargetType } from '@student-career/contract/console/reports';
 
 import type { Context } from './context';
+import type { ExportSections } from './export-section';
 import type { Api } from './http/api';
 import type { Reportable } from './reportable';
 
@@ -20,6 +21,8 @@ export interface Feature {
   samples?: (ctx: Context) => Promise<void>;
   /** Whether this feature has sent the private upload at `url` to the account. */
   sharesMedia?: (ctx: Context, userId: string, url: string) => Promise<boolean>;
+  /** Its part of "Download my data", by the name of each list. */
+  exported?: ExportSections;
   /** The kinds of thing of this feature's that can be reported. */
   reportable?: Partial<Record<ReportTargetType, Reportable>>;
   /** Runs in the transaction that closes listings, with those that it has closed. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { basename } from 'node:path';
 
 import * as learning from '@student-career/contract/applying/learning';
@@ -75,7 +76,9 @@ const goalRules = ({ ids }: World) => {
 const accountRules = ({ quiz: { slug, answers } }: World) => [
   ...forEveryAccount(accounts.getMe, accounts.getPreferences, getHome, getWallet, learning.listActivities),
   ...forEveryAccount(listNotifications, readNotifications, plan.getPlan, plan.cancelSubscription),
-  ...forEveryAccount(privacy.exportMe, privacy.getOperator, auth.signOut),
+  ...forEveryAccount(privacy.exportMe, privacy.createExportLink, privacy.getOperator, auth.signOut),
+  rule(privacy.readExportArchive, [], { query: { pass: 'guessed' } }),
+  rule(privacy.findDeletedAccounts, ANYONE, { query: { id: [randomUUID()] } }),
   rule(accounts.updateMe, SIGNED_IN, { body: { skills: ['SQL'] } }),
   rule(accounts.updateMe, [], { body: { role: 'moderator' }, otherwise: [400] }),
   rule(accounts.updatePreferences, SIGNED_IN, { body: { readReceipts: false } }),

@@ -11,6 +11,7 @@ import {
 
 import { ownedOrganisations } from '../../catalogue/organisations/ownership';
 import type { Feature } from '../../platform/feature';
+import { APPLYING_EXPORT } from '../export';
 import { readAllowance } from './allowance';
 import { answer, refreshAnswerRecords } from './answers';
 import { apply } from './apply';
@@ -53,4 +54,5 @@ export const applications: Feature = {
       .where('userId', '=', userId)
       .execute();
   },
+  exported: APPLYING_EXPORT,
 };

@@ -21,6 +21,7 @@ import { toUser } from '../../people/accounts/present';
 import { updateAccount } from '../../people/accounts/store';
 import type { Feature } from '../../platform/feature';
 import type { Api } from '../../platform/http/api';
+import { CONSOLE_EXPORT } from '../export';
 import { addDraft, editListing, publish, publishAll, removeDraft, unpublish } from './edit-listings';
 import { readManagedListing, readManagedListings } from './read-listings';
 import { readManagedOrganisations, readWorkspace, requireEditable, savePage } from './workspace';
@@ -75,4 +76,5 @@ export const publishing: Feature = {
     organisationRoutes(api);
     listingRoutes(api);
   },
+  exported: CONSOLE_EXPORT,
 };

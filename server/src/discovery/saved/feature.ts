@@ -7,6 +7,7 @@ import {
 } from '@student-career/contract/discovery/saved';
 
 import type { Feature } from '../../platform/feature';
+import { DISCOVERY_EXPORT } from '../export';
 import { listSavedListings } from './list';
 import { sendDueReminders, upcomingReminders } from './reminders';
 import { recordView, save, unsave } from './store';
@@ -22,4 +23,5 @@ export const saved: Feature = {
     api.handle(markSeen, ({ ctx, user, params }) => recordView(ctx, user, params.id));
   },
   jobs: [{ name: 'deadline-reminders', cron: '0 * * * *', run: sendDueReminders }],
+  exported: DISCOVERY_EXPORT,
 };

@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 
 import { answerApplications, createApplication } from '@student-career/contract/applying/applications';
 import { verifyReceipt } from '@student-career/contract/applying/plan';
@@ -25,11 +26,12 @@ import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 
 import { play } from '../../../testing/learning';
-import { A_PDF, addOrganisation, signUpEmployer } from '../../../testing/listings';
+import { A_PDF, addListing, addOrganisation, signUpEmployer } from '../../../testing/listings';
 import { useTestServer } from '../../../testing/server';
 import type { Tester } from '../../../testing/server';
 import { addOwner } from '../../catalogue/organisations/ownership';
-import { EXPORTED_TABLES } from './export';
+import type { ExportSection } from '../../platform/export-section';
+import { exportSections, readSection } from './export';
 
 /** In the leaver's name and address, and in everything that they write. */
 const MARK = 'zqxmark';
@@ -110,7 +112,9 @@ const linkStores = async () => {
 
 const claimOrganisations = async () => {
   const moderator = await server.signUp({ role: 'moderator' });
-  await addOwner(server.ctx, leaver.id, await addOrganisation(server.ctx));
+  const orgId = await addOrganisation(server.ctx);
+  await addOwner(server.ctx, leaver.id, orgId);
+  await addListing(server.ctx, orgId);
   await leaver.call(createClaim, {
     body: { orgName: 'A draft', evidenceUrl: (await leaver.upload(A_PDF)).url },
   });
@@ -191,13 +195,33 @@ test('every foreign key has an index, so that no deletion reads a whole table', 
 });
 
 test('the download covers each of those tables that is not withheld, and nothing of other people', async () => {
-  const classified = [...Object.keys(EXPORTED_TABLES), ...NOT_EXPORTED];
+  const classified = [
+    ...exportSections(server.ctx).map(([name, { table = name }]) => table),
+    ...NOT_EXPORTED,
+  ];
   expect((await tablesAboutPeople()).filter((name) => !classified.includes(name))).toEqual([]);
 
   const { data } = await leaver.call(exportMe);
   expect(Object.keys(data).filter((name) => data[name].length === 0)).toEqual([]);
-  expect(data.applications).toMatchObject([{ cover_note: MARK }]);
-  expect(JSON.stringify(data)).not.toMatch(new RegExp(`${friend.email}|Hello`));
+  expect(data).toMatchObject({
+    applications: [
+      { cover_note: MARK, listing_title: expect.any(String), organisation_name: expect.any(String) },
+    ],
+    follows: [{ followee_id: friend.id, followee_name: 'Test Student' }],
+    posts: [{ text: MARK, media_urls: [expect.stringMatching('^/media/')] }],
+    reactions: expect.arrayContaining([
+      expect.objectContaining({ emoji: '👍', conversation_name: 'Study group' }),
+    ]),
+  });
+  expect(JSON.stringify(data)).not.toMatch(new RegExp(`${friend.email}|Hello|"Yes"`));
+});
+
+test('the download is the same whatever the size of its pages', async () => {
+  const rowsIn = async (name: string, section: ExportSection) =>
+    (await Readable.from(readSection(server.ctx, leaver.id, name, section)).toArray()).flat();
+  for (const [name, section] of exportSections(server.ctx)) {
+    expect(await rowsIn(name, { ...section, rowsPerPage: 1 }), name).toEqual(await rowsIn(name, section));
+  }
 });
 
 test('deleting needs the word, and then leaves nothing personal in any table or file', async () => {
