@@ -1,0 +1,135 @@
+// What a line is about, where no heading says so.
+import type { SectionName } from '@student-career/contract/catalogue/sections';
+
+import { sectionOf } from '../facts/headings';
+import { anyOf } from '../facts/patterns';
+
+const LEGAL = anyOf(
+  /equal (?:employment )?opportunit|affirmative action|employment equity|without regard to|regardless of (?:\w+ ){0,2}(?:race|age|gender)|sexual orientation/,
+  /reasonable (?:accommodation|adjustment)|accommodations? (?:is|are|will be|during|throughout|for (?:applicants|candidates|people|persons))|(?:require|request|need)s? (?:an? |any )?accommodation/,
+  /privacy (?:notice|policy|statement)|personal (?:data|information)|e-verify|fair chance|arrest (?:and|or) conviction|unsolicited|recruitment (?:fraud|scam)|phishing/,
+  /(?:committed|dedicated|commitment) to (?:\w+ ){0,5}(?:divers|inclusi|equity)|applications from (?:all|everyone|women|indigenous|people)|underrepresented|(?:traditional|ancestral|unceded) (?:territor|lands)/,
+  /artificial intelligence (?:\S+ ){0,6}(?:screen|hiring|recruit)|unabhängig von (?:geschlecht|alter|herkunft)|chancengleichheit|schwerbehindert/,
+);
+/** Who may take the job must never be folded away with the small print around it. */
+const ELIGIBILITY = anyOf(
+  /\bvisas?\b.{0,60}sponsor|sponsor\w*\b.{0,60}\b(?:visas?|h-?1b|immigration)|(?:without|require|offer|provide|for) (?:\w+ ){0,2}sponsorship/,
+  /(?:authori[sz]ed|authori[sz]ation|eligible|entitled|right) to work in|\bitar\b|security clearance|must be an? (?:\S+ ){1,2}citizen/,
+);
+const PAY = anyOf(
+  /^\S+ offers:|^(?:\w+ ){0,2}(?:pay|salary|wage|compensation|remuneration|rate of pay|gehalt|vergütung|salaire|rémunération)(?: \w+)?:/,
+  /\b(?:salary|pay|compensation|wage|hourly|OTE) (?:range|rate|band|for this|package)|base (?:pay|salary)|total (?:compensation|rewards)|benefits (?:include|package)|^compensation\b/,
+);
+const APPLYING = anyOf(
+  /^(?:to apply|apply (?:now|today|online|here|by)|please (?:submit|send|apply|email|include)|interested\b|if you(?:'re| are) interested|jetzt bewerben)/,
+  /only (?:those|candidates|applicants|shortlisted) (?:\w+ ){0,5}(?:contacted|selected)|thank all (?:applicants|candidates)|freuen uns auf (?:deine|ihre) bewerbung/,
+);
+/** "Job type: Full-time". */
+const LABELLED =
+  /^(?:[\w/-]+ ){0,2}(?:type|types|locations?|city|site|schedule|shifts?|hours(?: \w+ \w+)?|date|deadline|duration|length|department|id|number|title|union|status|category|url|headquarters|arrangement|reports to|fte)(?: \w+)? ?: ?\S/i;
+const ABOUT_THE_ROLE = anyOf(
+  /\b(?:looking for|seeking|seeks|hiring|recruiting|searching for|you(?:'ll|'re| will| are)|(?:this|the) (?:role|position|job|intern)|opportunity (?:to|for)|opening)\b/,
+  /\b(?:suchen|sucht|recherch\w+|buscamos)\b/,
+);
+const INTRODUCES_THE_ROLE =
+  /\b(?:(?:looking for|seeking|hiring|searching for) an? |in this (?:role|position)|this (?:role|position) (?:is|will))/i;
+const ABOUT_THE_COMPANY = anyOf(
+  /^(?:founded|established|headquartered|since \d{4}|(?:with|for) (?:over|more than)|our (?:mission|vision|purpose|story)|we(?:'re| are) (?:an?|the|one of) )/,
+  /\b(?:leading|leader in|largest|founded in|headquartered|our mission)\b/,
+);
+
+const MAX_LABELLED_LENGTH = 50;
+const LIST_MAJORITY = 0.5;
+/** Verbs that open a duty, without their endings: "Manage", "Manages", "Managing". */
+const DUTY_VERBS =
+  `act administer advis analy[sz] architect assess assist attend automat build champion collaborat collect
+  communicat complet conduct contribut coordinat creat defin deliver deploy design develop document draft driv enhanc
+  ensur establish evaluat execut facilitat follow gather generat guid handl help identif[yi] implement improv integrat
+  investigat lead liais maintain manag mentor monitor operat optimi[sz] organi[sz] overse own participat partner perform
+  plann? prepar present process produc provid report research resolv respond review runn? schedul serv shipp? supervis
+  support test track train translat troubleshoot updat work writ`.split(/\s+/);
+
+const ITEM_CUES: [SectionName, RegExp][] = [
+  [
+    'required',
+    anyOf(
+      /\b(?:experience (?:in|with|of|as|working|using)|years?'? (?:of |in )?(?:\w+ )?experience|degree|diploma|ability to|able to|knowledge of|proficien|familiar|skills\b|understanding of|must\b|erfahrung|kenntnisse)/,
+      /^(?:an? |you(?:'re| are| have) )?(?:strong|excellent|proven|solid|current|pursuing|enrolled|bachelor|master|passion|comfortable|demonstr|minimum|valid|willing|\d+\S* years)/,
+    ),
+  ],
+  [
+    'duties',
+    new RegExp(`^(?:you(?:'ll| will) )?(?:\\w+ly )?(?:${DUTY_VERBS.join('|')})(?:e|es|s|ing|eing)?[ ,]`, 'i'),
+  ],
+  [
+    'benefits',
+    /\b(?:insurance|dental|pension|401\(?k|rrsp|vacation|holidays?|paid (?:time|leave)|annual leave|pto|parental|discounts?|stipend|allowance|gym|free \w+|competitive (?:salary|pay|comp)|urlaub|benefits?|perks?|bonus|career (?:growth|advancement|development)|well-?being)/i,
+  ],
+];
+
+/** The section that a paragraph belongs to whatever heading it stands under. */
+export const sectionOfParagraph = (text: string): SectionName | undefined => {
+  if (PAY.test(text.slice(0, 160))) return 'benefits';
+  if (ELIGIBILITY.test(text) && !/e-verify/i.test(text)) return 'required';
+  if (LEGAL.test(text)) return 'legal';
+  return APPLYING.test(text) || LABELLED.test(text) ? 'details' : undefined;
+};
+
+const WISH =
+  /\b(?:thrilled|delighted|great|nice|love it|even better) if you\b|\balso (?:have|bring)\b|\bbonus\b/i;
+
+export const isWish = (text: string): boolean => WISH.test(text);
+
+/** What a paragraph that still belongs to a section tends to hold. */
+const CONTINUES: Partial<Record<SectionName, RegExp>> = {
+  duties: /\byou(?:'ll| will)?\b|\b(?:role|position|intern|duties|responsib\w+)\b/i,
+  required: /\b(?:experience|skills?|degree|must|required|qualif\w+|abilit\w+|knowledge|someone|ideal)\b/i,
+  preferred: /\b(?:experience|skills?|preferred|asset|plus|knowledge)\b/i,
+  benefits:
+    /benefit|\b(?:pa(?:y|id)|salar\w+|compensation|offers?|leave|bonus|equity|insurance|perks?)\b|[$£€]/i,
+};
+
+export const mayContinue = (section: SectionName, text: string): boolean =>
+  CONTINUES[section]?.test(text) ?? true;
+
+/** What is needed to tell words about the employer from words about the job. Both are in lower case. */
+export interface Names {
+  company: string;
+  title: string;
+}
+
+export const isAboutTheRole = (text: string, { title }: Names): boolean =>
+  ABOUT_THE_ROLE.test(text) || (title !== '' && text.toLowerCase().includes(title));
+
+/** Stricter, for a paragraph that stands under a heading about the company. */
+export const introducesTheRole = (text: string, { title }: Names): boolean =>
+  INTRODUCES_THE_ROLE.test(text) || (title.includes(' ') && text.toLowerCase().includes(title));
+
+export const isAboutTheCompany = (text: string, names: Names): boolean => {
+  const opening = text
+    .slice(0, 200)
+    .toLowerCase()
+    .replace(/^(?:here )?(?:at|bei|chez) /, '');
+  return (
+    !isAboutTheRole(text, names) && (opening.startsWith(names.company) || ABOUT_THE_COMPANY.test(opening))
+  );
+};
+
+/** The section that most of a list's items point to. */
+export const sectionOfList = (items: string[]): SectionName | undefined =>
+  ITEM_CUES.find(
+    ([, cue]) =>
+      items.length > 1 && items.filter((item) => cue.test(item)).length > LIST_MAJORITY * items.length,
+  )?.[0];
+
+export const sectionOfHeading = (text: string): SectionName | undefined => {
+  const kind = sectionOf(text.replace(/\bwill you\b/i, 'you will'));
+  return kind === 'applying' ? 'details' : kind;
+};
+
+/** For a line such as "Job summary: …" or "Employer: Acme". */
+export const sectionOfLabel = (text: string): SectionName | undefined => {
+  const [, label, rest = ''] = /^([^.:]{3,40}): (.+)/.exec(text) ?? [];
+  if (!label) return undefined;
+  return sectionOfHeading(label) ?? (rest.length <= MAX_LABELLED_LENGTH ? 'details' : undefined);
+};
