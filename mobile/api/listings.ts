@@ -1,11 +1,15 @@
 import { getProgramCosts } from '@student-career/contract/catalogue/costs';
-import { getListing } from '@student-career/contract/catalogue/listings';
+import { HEADLINE_FIELDS, pickFields } from '@student-career/contract/catalogue/listing-fields';
+import { BLANK_LISTING, getListing } from '@student-career/contract/catalogue/listings';
 import type { Listing, ListingSummary } from '@student-career/contract/catalogue/listings';
+import { comparePay } from '@student-career/contract/catalogue/pay';
+import type { PayComparison } from '@student-career/contract/catalogue/pay';
 import { listListingCards } from '@student-career/contract/chat/messages';
 import { listSaved, markSeen } from '@student-career/contract/discovery/saved';
 import { listScholarshipMatches } from '@student-career/contract/discovery/scholarships';
 import { listSimilar, searchListings } from '@student-career/contract/discovery/search';
 import type { ResponseOf } from '@student-career/contract/platform/endpoint';
+import { useMemo } from 'react';
 import { create } from 'zustand';
 
 import { patchReads } from '@/api/invalidate';
@@ -23,13 +27,35 @@ const useTappedRow = create<{ row?: ListingSummary }>(() => ({}));
 onAccountChange(() => useTappedRow.setState({ row: undefined }));
 
 /** Call it before opening a listing, so that Detail paints from the row while the rest loads. */
-export const rememberSummary = (row: ListingSummary): void => useTappedRow.setState({ row });
+export const rememberSummary = (row: ListingSummary): void =>
+  useTappedRow.setState({ row: withAllFields(row) });
 
 export const useRememberedSummary = (id: string): ListingSummary | undefined =>
   useTappedRow(({ row }) => (row?.id === id ? row : undefined));
 
-export const useListing = (id: string | undefined): ReadState<Listing> =>
-  useRead(getListing, id ? { params: { id } } : null, { offline: true });
+/** A copy that an earlier release saved lacks the fields added since. */
+export const withAllFields = <Row extends ListingSummary>(row: Row): Row => ({
+  ...pickFields(BLANK_LISTING, HEADLINE_FIELDS),
+  ...row,
+});
+
+const ADDED_TO_DETAIL = {
+  readFields: [],
+  source: null,
+  outline: [],
+  converted: null,
+  orgWebsite: null,
+  note: '',
+};
+
+export const useListing = (id: string | undefined): ReadState<Listing> => {
+  const read = useRead(getListing, id ? { params: { id } } : null, { offline: true });
+  const data = useMemo(() => read.data && { ...ADDED_TO_DETAIL, ...withAllFields(read.data) }, [read.data]);
+  return { ...read, data };
+};
+
+export const usePayComparison = (id: string): PayComparison | null | undefined =>
+  useRead(comparePay, { params: { id } }).data?.comparison;
 
 export const useProgramCosts = (id: string): ReadState<ResponseOf<typeof getProgramCosts>> =>
   useRead(getProgramCosts, { params: { id } }, { offline: true });

@@ -19,6 +19,7 @@ import {
 } from '../platform/fields';
 import { factSchema } from './facts';
 import { feeSchema, paySchema } from './money';
+import { passageSchema } from './sections';
 import { SUBJECTS } from './subjects';
 import { termSchema } from './terms';
 
@@ -130,6 +131,17 @@ export const listingSummarySchema = headlineSchema.shape({
 
 export const listingSchema = listingSummarySchema.concat(bodySchema).shape({
   facts: listOf(factSchema),
+  /** The fields whose values were read from the text. The others come from `source`. */
+  readFields: listOf(text),
+  /** Who gave its fields: the organisation, or the site that it was imported from. Null for an unnamed file. */
+  source: text.nullable(),
+  /** How its text sorts into sections. Empty where it is best read as posted. */
+  outline: listOf(passageSchema),
+  /** Its pay, award or the caller's fee, in the currency of the caller's country. */
+  converted: feeSchema.omit(['period']).shape({ rateDate: day }).nullable(),
+  orgWebsite: text.nullable(),
+  /** The caller's private note. */
+  note: text,
   /** The owner whom Message reaches. */
   contactId: id.nullable(),
 });

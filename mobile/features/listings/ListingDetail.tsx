@@ -10,6 +10,7 @@ import StaleNote from '@/common/states/StaleNote';
 import ApplyBar from '@/features/listings/detail/ApplyBar';
 import DetailBody from '@/features/listings/detail/DetailBody';
 import DetailHead from '@/features/listings/detail/DetailHead';
+import EvidenceSheet from '@/features/listings/detail/EvidenceSheet';
 import HeaderActions from '@/features/listings/detail/HeaderActions';
 import { hasCode } from '@/utils/network/errors';
 
@@ -38,14 +39,16 @@ const ListingDetail = ({ id }: ListingDetailProps): ReactElement => {
       footer={listing && <ApplyBar listing={listing} />}
     >
       <StaleNote read={read} />
-      {listing && <DetailHead listing={listing} />}
-      {read.data ? (
-        <DetailBody listing={read.data} />
-      ) : read.error ? (
-        <ErrorState error={read.error} onRetry={read.refresh} />
-      ) : (
-        <Skeleton bare shape="text" count={listing ? 3 : 6} />
-      )}
+      <EvidenceSheet>
+        {listing && <DetailHead listing={listing} />}
+        {read.data ? (
+          <DetailBody listing={read.data} />
+        ) : read.error ? (
+          <ErrorState error={read.error} onRetry={read.refresh} />
+        ) : (
+          <Skeleton bare shape="text" count={listing ? 3 : 6} />
+        )}
+      </EvidenceSheet>
     </Screen>
   );
 };

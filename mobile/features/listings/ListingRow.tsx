@@ -31,7 +31,7 @@ interface ListingRowProps {
 
 const ListingRow = ({ listing, onOpen, onMenu, ...rest }: ListingRowProps): ReactElement => {
   const { title, saved, seen } = listing;
-  const home = useMe().country;
+  const me = useMe();
 
   const open = (): void => {
     rememberSummary(listing);
@@ -70,7 +70,10 @@ const ListingRow = ({ listing, onOpen, onMenu, ...rest }: ListingRowProps): Reac
       orgName={listing.orgName}
       logoUrl={listing.orgLogoUrl}
       title={heading}
-      lines={[dotted(listing.orgName, placeSeenFrom(home, listing)), dotted(termsText(listing), ...notes)]}
+      lines={[
+        dotted(listing.orgName, placeSeenFrom(me.country, listing)),
+        dotted(termsText(listing, me), ...notes),
+      ]}
       tags={rowTags(listing)}
       actions={actions}
       onPress={open}

@@ -1,7 +1,8 @@
-import type { ListingSummary, VisaTerms } from '@student-career/contract/catalogue/listings';
+import type { ListingLevel, ListingSummary, VisaTerms } from '@student-career/contract/catalogue/listings';
 import dayjs from 'dayjs';
 
 import type { Tone } from '@/constants/colors';
+import { LEVEL_LABELS } from '@/features/listings/labels';
 import { answerRateText } from '@/features/listings/wording';
 import { daysUntil, relativeDay, shortDate } from '@/utils/wording/dates';
 
@@ -40,7 +41,7 @@ export const closingTag = ({ status, deadline, deadlineRecurs, applied }: Listin
   return { label: `Closes ${tone === 'warn' ? relativeDay(deadline) : shortDate(deadline)}`, tone };
 };
 
-const hasDistantDeadline = ({ status, deadline }: ListingSummary): boolean =>
+export const hasDistantDeadline = ({ status, deadline }: ListingSummary): boolean =>
   status === 'open' && deadline !== null && daysUntil(deadline) > CLOSING_SOON_DAYS;
 
 /** For a row's small print: a deadline too distant for a tag or, with none, how old a job is. */
@@ -53,13 +54,23 @@ export const dateNote = (listing: ListingSummary): string | undefined => {
   return `Posted ${longAgo ? dayjs(postedAt).format('MMM YYYY') : relativeDay(postedAt).replace(/^on /, '')}`;
 };
 
+const LEVEL_TAGS: Partial<Record<ListingLevel, ToneTag>> = {
+  student: { label: LEVEL_LABELS.student, tone: 'good' },
+  entry: { label: LEVEL_LABELS.entry, tone: 'good' },
+  senior: { label: LEVEL_LABELS.senior, tone: 'neutral' },
+};
+
+/** Every internship is for students, so only a job's level is news. */
+const levelTag = ({ kind, level }: ListingSummary): ToneTag | null =>
+  (kind === 'job' && level && LEVEL_TAGS[level]) || null;
+
 /** What decides whether a listing is worth opening, most pressing first. */
 export const rowTags = (listing: ListingSummary): ToneTag[] => {
   const tags: (ToneTag | false | null)[] = [
     listing.applied && { label: 'Applied', tone: 'info' },
     !hasDistantDeadline(listing) && closingTag(listing),
     listing.visa && VISA_TAGS[listing.visa],
-    listing.minYears !== null && yearsTag(listing.minYears),
+    listing.minYears === null ? levelTag(listing) : yearsTag(listing.minYears),
     listing.answers && { label: answerRateText(listing.answers.rate), tone: 'neutral' },
     listing.isSample && { label: 'Sample', tone: 'neutral' },
   ];

@@ -1,9 +1,19 @@
 import type { ListingSummary, Place } from '@student-career/contract/catalogue/listings';
 import { formatMoney } from '@student-career/contract/catalogue/money';
+import type { Fee } from '@student-career/contract/catalogue/money';
+import { termLabel } from '@student-career/contract/catalogue/terms';
+import { feeStatusOf, tuitionFor } from '@student-career/contract/catalogue/tuition';
+import type { FeePayer, Fees } from '@student-career/contract/catalogue/tuition';
 import { countryName } from '@student-career/contract/platform/countries';
 import dayjs from 'dayjs';
 
-import { BASIS_LABELS, DEGREE_LEVEL_LABELS, WORK_MODE_LABELS } from '@/features/listings/labels';
+import { withAllFields } from '@/api/listings';
+import {
+  BASIS_LABELS,
+  DEGREE_LEVEL_LABELS,
+  QUALIFICATION_LABELS,
+  WORK_MODE_LABELS,
+} from '@/features/listings/labels';
 import { longDate } from '@/utils/wording/dates';
 import { dotted, plural } from '@/utils/wording/words';
 
@@ -47,26 +57,34 @@ export const deadlineText = ({
 }: Pick<ListingSummary, 'deadline' | 'deadlineRecurs'>): string | null =>
   deadline && (deadlineRecurs ? `Usually ${dayjs(deadline).format('D MMMM')}` : longDate(deadline));
 
-/** The pay, tuition or award, whichever the listing has. */
-export const moneyText = ({
-  pay,
-  tuition,
-  award,
-}: Pick<ListingSummary, 'pay' | 'tuition' | 'award'>): string | null => {
-  if (tuition?.max === 0) return 'No tuition';
-  const money = pay ?? tuition ?? award;
-  return money && formatMoney(money);
+export const feeText = (fee: Fee): string => (fee.max === 0 ? 'No tuition' : formatMoney(fee));
+
+/** The pay, tuition or award, whichever the listing has. Of a program's two fees, it is the viewer's. */
+export const moneyText = (
+  listing: Fees & Pick<ListingSummary, 'pay' | 'award' | 'countries'>,
+  viewer: FeePayer = { country: null },
+): string | null => {
+  const status = feeStatusOf(listing, viewer);
+  const fee = tuitionFor(listing, viewer);
+  if (status) return fee ? `${feeText(fee)} (${status})` : `No ${status} fee found`;
+  const money = listing.pay ?? listing.award;
+  return money ? formatMoney(money) : fee && feeText(fee);
 };
 
-/** "€1,800 a month · 6 months · Part-time". */
-export const termsText = (listing: ListingSummary): string =>
-  dotted(
-    moneyText(listing),
-    listing.durationMonths !== null && durationText(listing.durationMonths),
+/** "€1,800 a month · Summer 2028 · 6 months · Part-time". */
+export const termsText = (row: ListingSummary, viewer?: FeePayer): string => {
+  const listing = withAllFields(row);
+  const { terms, durationMonths, qualification, degreeLevel, basis } = listing;
+  return dotted(
+    moneyText(listing, viewer),
+    terms.length > 0 &&
+      terms.slice(0, 1).map(termLabel).join() + (terms.length > 1 ? ` +${terms.length - 1}` : ''),
+    durationMonths !== null && durationText(durationMonths),
     listing.employmentType === 'parttime' && 'Part-time',
-    listing.degreeLevel && DEGREE_LEVEL_LABELS[listing.degreeLevel],
-    listing.basis && listing.basis !== 'other' && BASIS_LABELS[listing.basis],
+    qualification ? QUALIFICATION_LABELS[qualification] : degreeLevel && DEGREE_LEVEL_LABELS[degreeLevel],
+    basis && basis !== 'other' && BASIS_LABELS[basis],
   );
+};
 
 /** "Answers 9 in 10". It rounds down, so that "10 in 10" means every application. */
 export const answerRateText = (rate: number): string =>

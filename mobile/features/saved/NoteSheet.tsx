@@ -10,7 +10,7 @@ import { useSchemaForm } from '@/common/form/useSchemaForm';
 const noteSchema = trackingSchema.pick(['note']);
 
 interface NoteSheetProps {
-  listing: SavedListing;
+  listing: Pick<SavedListing, 'id' | 'title' | 'note'>;
   onClose: () => void;
 }
 

@@ -11,16 +11,19 @@ import ComparisonTable from '@/common/content/ComparisonTable';
 import type { ComparedRow } from '@/common/content/ComparisonTable';
 import Icon from '@/common/content/Icon';
 import AppText from '@/common/text/AppText';
-import { NOT_STATED } from '@/constants/labels';
 import { FIT_MARKS } from '@/features/listings/detail/FitLines';
-import { FACT_LABELS, keyFact, SEE_NOTE } from '@/features/listings/detail/keyFacts';
+import type { KeyFact } from '@/features/listings/detail/keyFact';
+import { KEY_FACTS } from '@/features/listings/detail/keyFacts';
 import { openListing } from '@/features/listings/openListing';
 import { answersText } from '@/features/listings/wording';
 import { dotted } from '@/utils/wording/words';
 
 const NOT_ITS_KIND = '–';
 
-const WholeCost = ({ id }: Pick<Listing, 'id'>): ReactNode => {
+const factNamed = ({ kind }: Listing, label: string): KeyFact | undefined =>
+  KEY_FACTS[kind].find((fact) => fact.label === label);
+
+const EstimatedCost = ({ id }: Pick<Listing, 'id'>): ReactNode => {
   const { data, error } = useProgramCosts(id);
   if (data?.total) return totalText(data.total);
   return data || error ? 'Not known' : '…';
@@ -32,13 +35,17 @@ interface SideBySideTableProps {
 
 const SideBySideTable = ({ listings }: SideBySideTableProps): ReactElement => {
   const me = useMe();
-  const labels = new Set(listings.flatMap(({ kind }) => FACT_LABELS[kind]));
+  const labels = new Set(listings.flatMap(({ kind }) => KEY_FACTS[kind].map(({ label }) => label)));
   const row = (label: string, cell: (listing: Listing) => ReactNode, long?: boolean): ComparedRow => ({
     label,
     cells: listings.map(cell),
     long,
   });
 
+  const factText = (listing: Listing, label: string): string | null | undefined => {
+    const cell = factNamed(listing, label)?.read(listing, me);
+    return cell?.value || cell?.note;
+  };
   const fit = (listing: Listing): ReactNode =>
     howYouFit(listing, me).map(({ verdict, text }) => (
       <AppText key={text}>
@@ -48,16 +55,18 @@ const SideBySideTable = ({ listings }: SideBySideTableProps): ReactElement => {
 
   const rows = [
     row('Organisation', ({ orgName }) => orgName),
-    ...[...labels].map((label) =>
-      row(label, (listing) => {
-        const value = FACT_LABELS[listing.kind].includes(label) ? keyFact(listing, label) : NOT_ITS_KIND;
-        if (value === SEE_NOTE) return label === 'Apply by' ? listing.deadlineNote : listing.moneyNote;
-        return value === NOT_STATED ? null : value;
-      }),
-    ),
+    ...[...labels]
+      .filter((label) =>
+        listings.some((listing) => factText(listing, label) || factNamed(listing, label)?.missing),
+      )
+      .map((label) =>
+        row(label, (listing) =>
+          factNamed(listing, label) ? factText(listing, label) || 'Not found' : NOT_ITS_KIND,
+        ),
+      ),
     labels.has('Tuition') &&
-      row('Whole cost with living', ({ id, kind }) =>
-        kind === 'program' ? <WholeCost id={id} /> : NOT_ITS_KIND,
+      row('Tuition and living', ({ id, kind }) =>
+        kind === 'program' ? <EstimatedCost id={id} /> : NOT_ITS_KIND,
       ),
     listings.some(({ answers }) => answers) &&
       row('Answer record', ({ answers }) => (answers ? answersText(answers) : 'None yet')),

@@ -14,18 +14,25 @@ interface ApplyElsewhereProps {
 }
 
 /** Nobody here would read an application, so this sends the student on and then offers to keep track. */
-const ApplyElsewhere = ({ listing: { id, orgName, applyUrl } }: ApplyElsewhereProps): ReactElement => {
+const ApplyElsewhere = ({
+  listing: { id, orgName, applyUrl, orgWebsite },
+}: ApplyElsewhereProps): ReactElement => {
   const [asking, setAsking] = useState(false);
   const mark = useAction(() => setAppliedElsewhere(id, true));
 
+  const link = applyUrl ?? orgWebsite;
   const start = (): void => {
-    if (applyUrl) openLink(applyUrl);
+    if (link) openLink(link);
     setAsking(true);
   };
 
   if (!asking) {
     return applyUrl === null ? (
-      <Button label={`Apply directly with ${orgName}`} onPress={start} />
+      <Button
+        label={`Apply directly with ${orgName}`}
+        icon={link ? 'open-outline' : undefined}
+        onPress={start}
+      />
     ) : (
       <Button label="Apply on their site" icon="open-outline" disabled={!applyUrl} onPress={start} />
     );
@@ -34,7 +41,7 @@ const ApplyElsewhere = ({ listing: { id, orgName, applyUrl } }: ApplyElsewherePr
   return (
     <View className="gap-2">
       <AppText variant="small" aria-live="polite">
-        {applyUrl
+        {link
           ? 'Did you apply? Mark it to keep track of it in Saved.'
           : 'This listing gives no address, so apply through their own website or office. Then mark it to keep track of it in Saved.'}
       </AppText>

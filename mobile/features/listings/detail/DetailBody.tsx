@@ -1,18 +1,20 @@
 import type { Listing } from '@student-career/contract/catalogue/listings';
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { recordSeen } from '@/api/listings';
-import AppText from '@/common/text/AppText';
-import Markdown from '@/common/text/markdown/Markdown';
 import AfterDescription from '@/features/listings/detail/AfterDescription';
+import Description from '@/features/listings/detail/description/Description';
 import FitCard from '@/features/listings/detail/FitCard';
+import NoteCard from '@/features/listings/detail/NoteCard';
+import NoteSheet from '@/features/saved/NoteSheet';
 
 interface DetailBodyProps {
   listing: Listing;
 }
 
 const DetailBody = ({ listing }: DetailBodyProps): ReactElement => {
+  const [noting, setNoting] = useState(false);
   // What starts out of sight is drawn, and the visit recorded, once the top has been painted.
   const later = useDeferredValue<Listing | null>(listing, null);
   const unseenId = later?.seen === false ? later.id : undefined;
@@ -22,13 +24,11 @@ const DetailBody = ({ listing }: DetailBodyProps): ReactElement => {
 
   return (
     <>
+      {listing.saved && listing.note ? <NoteCard note={listing.note} onEdit={() => setNoting(true)} /> : null}
       <FitCard listing={listing} />
-      {listing.description ? (
-        <Markdown source={listing.description} />
-      ) : (
-        <AppText color="muted">No description was given.</AppText>
-      )}
-      {later && <AfterDescription listing={later} />}
+      <Description listing={listing} />
+      {later && <AfterDescription listing={later} onNote={setNoting} />}
+      {noting && <NoteSheet listing={listing} onClose={() => setNoting(false)} />}
     </>
   );
 };

@@ -47,7 +47,7 @@ const DetailHead = ({ listing }: DetailHeadProps): ReactElement => (
       <AppText selectable role="heading" variant="title">
         {listing.title}
       </AppText>
-      <SourcedTags tags={headlineTags(listing)} />
+      <SourcedTags marked tags={headlineTags(listing)} />
     </View>
     <FactGrid listing={listing} />
   </View>

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import Button from '@/common/controls/Button';
 import AppText from '@/common/text/AppText';
 
-/** Longer than this, as a hundred countries are, a note would push the description off the screen. */
-const FOLDS_PAST_CHARACTERS = 400;
+/** Longer than this, a note would push the description off the screen. */
+const FOLDS_PAST_CHARACTERS = 200;
 
 interface FactNoteProps {
   label: string;

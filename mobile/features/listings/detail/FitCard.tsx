@@ -17,7 +17,7 @@ interface FitCardProps {
 const FitCard = ({ listing }: FitCardProps): ReactElement => {
   const lines = howYouFit(listing, useMe());
   return (
-    <Card ground="fill" className="gap-2">
+    <Card ground="fill" className="gap-1 pb-3">
       <View className="flex-row items-center justify-between">
         <AppText role="heading" aria-level={2} variant="label" weight="bold">
           How you fit

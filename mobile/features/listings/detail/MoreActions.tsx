@@ -11,9 +11,10 @@ import { openLink } from '@/utils/device/links';
 
 interface MoreActionsProps {
   listing: Listing;
+  onNote: () => void;
 }
 
-const MoreActions = ({ listing }: MoreActionsProps): ReactElement => {
+const MoreActions = ({ listing, onNote }: MoreActionsProps): ReactElement => {
   const { id, applyUrl } = listing;
   const [reporting, setReporting] = useState(false);
   const calendar = calendarAction(listing);
@@ -21,6 +22,9 @@ const MoreActions = ({ listing }: MoreActionsProps): ReactElement => {
 
   return (
     <View className="border-y border-line py-2">
+      {!listing.note && listing.status !== 'draft' && (
+        <Row bare icon="create-outline" title="Add a private note" onPress={onNote} />
+      )}
       {calendar && <Row bare icon="calendar-outline" title={calendar.label} onPress={calendar.onPress} />}
       {applied && <Row bare icon="checkmark-done-outline" title={applied.label} onPress={applied.onPress} />}
       {applyUrl ? (

@@ -24,11 +24,11 @@ const ProgramCosts = ({ listing: { id, orgId, orgName, orgLogoUrl } }: ProgramCo
 
   return (
     <>
-      <Section title="Whole cost with living">
+      <Section title="Tuition and living">
         {data ? (
           <Card ground="fill" className="gap-1.5">
             <AppText selectable variant="control">
-              {data.total ? totalText(data.total) : 'Too little is stated for a total'}
+              {data.total ? totalText(data.total) : 'Too little is known for a total'}
             </AppText>
             {data.steps.map((step) => (
               <AppText key={step} selectable variant="detail" color="muted">

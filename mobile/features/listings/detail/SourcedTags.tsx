@@ -1,53 +1,45 @@
-import { useState } from 'react';
+import { use } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import Tag from '@/common/content/Tag';
 import Touchable from '@/common/controls/Touchable';
-import Sheet from '@/common/overlays/Sheet';
-import AppText from '@/common/text/AppText';
 import type { SourcedTag } from '@/features/listings/detail/detailTags';
+import { ShowEvidence } from '@/features/listings/detail/evidence';
 
 // A tag is 22 px high in a 44 px target. The targets of two lines share the gap between them.
-const SLOT = '-my-[5px] min-h-11 max-w-full justify-center py-2';
+const SLOT = '-my-[7px] min-h-11 min-w-11 max-w-full justify-center py-2';
 
 interface SourcedTagsProps {
   tags: SourcedTag[];
+  /** Marks those that open a sentence, for a row in which only some do. */
+  marked?: boolean;
 }
 
-/** Each tag that was read from the text opens the sentence that it came from. */
-const SourcedTags = ({ tags }: SourcedTagsProps): ReactElement | null => {
-  const [opened, setOpened] = useState<SourcedTag>();
+/** A tag opens the sentence that it was read from, or names its source. */
+const SourcedTags = ({ tags, marked }: SourcedTagsProps): ReactElement | null => {
+  const show = use(ShowEvidence);
   if (tags.length === 0) return null;
 
   return (
-    <View className="-my-1.5 flex-row flex-wrap gap-x-1.5">
-      {tags.map(({ sentence, ...tag }) =>
-        sentence ? (
+    <View className="-my-1 flex-row flex-wrap gap-x-1.5">
+      {tags.map(({ evidence, ...tag }) => {
+        const isQuoted = !!evidence?.quotes.length;
+        return evidence ? (
           <Touchable
             key={tag.label}
-            aria-label={`${tag.label}: show the sentence`}
-            onPress={() => setOpened({ ...tag, sentence })}
+            aria-label={`${tag.label}: show the ${isQuoted ? 'sentence' : 'source'}`}
+            onPress={() => show(evidence)}
             className={SLOT}
           >
-            <Tag {...tag} icon="information-circle-outline" />
+            <Tag icon={marked && isQuoted ? 'information-circle-outline' : undefined} {...tag} />
           </Touchable>
         ) : (
           <View key={tag.label} className={SLOT}>
             <Tag {...tag} />
           </View>
-        ),
-      )}
-      <Sheet open={!!opened} title={opened?.label ?? ''} onClose={() => setOpened(undefined)}>
-        <View className="gap-3">
-          <View className="border-l-2 border-accent pl-3">
-            <AppText selectable>{opened?.sentence}</AppText>
-          </View>
-          <AppText variant="detail" color="muted">
-            This tag was read automatically from that sentence. If the two differ, go by the sentence.
-          </AppText>
-        </View>
-      </Sheet>
+        );
+      })}
     </View>
   );
 };

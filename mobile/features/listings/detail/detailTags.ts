@@ -1,28 +1,45 @@
-import type { Fact } from '@student-career/contract/catalogue/listings';
+import { BENEFIT_LABELS } from '@student-career/contract/catalogue/facts';
+import type { Benefit, Fact, Restriction } from '@student-career/contract/catalogue/facts';
+import type { FitProfile } from '@student-career/contract/catalogue/fit';
+import { hasSkill } from '@student-career/contract/catalogue/fit/abilities';
+import { factsOn } from '@student-career/contract/catalogue/fit/rule';
 
+import type { IconName } from '@/common/content/Icon';
+import { originOf, quoting } from '@/features/listings/detail/evidence';
+import type { Evidence } from '@/features/listings/detail/evidence';
 import type { ShownListing } from '@/features/listings/detail/shown';
-import { closingTag, VISA_TAGS, yearsTag } from '@/features/listings/tags';
+import { closingTag, hasDistantDeadline, VISA_TAGS, yearsTag } from '@/features/listings/tags';
 import type { ToneTag } from '@/features/listings/tags';
 import { daysUntil, relativeDay, shortDate } from '@/utils/wording/dates';
 
-/** A tag that was read from the text has the sentence that says it. */
-export type SourcedTag = ToneTag & { sentence?: string };
+export type SourcedTag = ToneTag & { evidence?: Evidence; icon?: IconName };
 
-const DEGREE_NAMES: Record<string, string> = {
-  bachelor: "Bachelor's degree",
-  master: "Master's degree",
-  doctorate: 'Doctorate',
+/** The others are conditions of most jobs, and have their line under "How you fit". */
+const RESTRICTION_TAGS: Partial<Record<Restriction, string>> = {
+  clearance: 'Security clearance',
+  'export-rules': 'Export rules',
+  'no-student-visas': 'No student visas',
 };
-
-const factsOn = ({ facts = [] }: ShownListing, topic: Fact['topic']): Fact[] =>
-  facts.filter((fact) => fact.topic === topic);
 
 const tagsOn = (
   listing: ShownListing,
   topic: Fact['topic'],
-  label = (value: string) => value,
+  tagOf: (value: string) => Omit<SourcedTag, 'evidence'> | undefined,
 ): SourcedTag[] =>
-  factsOn(listing, topic).map(({ value, sentence }) => ({ label: label(value), tone: 'neutral', sentence }));
+  factsOn(listing, topic).flatMap(({ value, sentence }) => {
+    const tag = tagOf(value);
+    return tag ? { ...tag, evidence: quoting(tag.label, sentence) } : [];
+  });
+
+const fieldTag = (
+  listing: ShownListing,
+  tag: ToneTag,
+  field: 'visa' | 'minYears',
+  topic: Fact['topic'],
+): SourcedTag => ({
+  ...tag,
+  evidence: listing.facts && { title: tag.label, ...originOf(listing, [field], [topic]) },
+});
 
 const RECENT_DAYS = 14;
 const STALE_DAYS = 90;
@@ -40,15 +57,31 @@ const postedTag = ({ postedAt, deadline, status }: ShownListing): SourcedTag | n
 export const headlineTags = (listing: ShownListing): SourcedTag[] => {
   const { visa, minYears, isSample } = listing;
   const tags: (SourcedTag | false | null)[] = [
-    closingTag(listing),
-    visa && { ...VISA_TAGS[visa], sentence: factsOn(listing, 'visa')[0]?.sentence },
-    minYears !== null && { ...yearsTag(minYears), sentence: factsOn(listing, 'years')[0]?.sentence },
-    ...tagsOn(listing, 'degree', (degree) => DEGREE_NAMES[degree] ?? degree),
-    ...tagsOn(listing, 'graduation', (years) => `Graduating ${years.replace('-', '–')}`),
+    !hasDistantDeadline(listing) && closingTag(listing),
+    visa && fieldTag(listing, VISA_TAGS[visa], 'visa', 'visa'),
+    ...tagsOn(listing, 'restriction', (value) => {
+      const label = RESTRICTION_TAGS[value as Restriction];
+      return label ? { label, tone: 'warn' } : undefined;
+    }),
+    minYears !== null && fieldTag(listing, yearsTag(minYears), 'minYears', 'years'),
     postedTag(listing),
     isSample && { label: 'Sample', tone: 'neutral' },
   ];
   return tags.filter((tag) => !!tag);
 };
 
-export const skillTags = (listing: ShownListing): SourcedTag[] => tagsOn(listing, 'skill');
+/** Those that the profile has come first. */
+export const skillTags = (
+  listing: ShownListing,
+  topic: 'skill' | 'preferredSkill',
+  profile: FitProfile,
+): SourcedTag[] =>
+  tagsOn(listing, topic, (label) =>
+    hasSkill(profile, label) ? { label, tone: 'good', icon: 'checkmark' } : { label, tone: 'neutral' },
+  ).sort((a, b) => Number(b.tone === 'good') - Number(a.tone === 'good'));
+
+export const benefitTags = (listing: ShownListing): SourcedTag[] =>
+  tagsOn(listing, 'benefit', (value) => ({ label: BENEFIT_LABELS[value as Benefit], tone: 'info' }));
+
+export const testTags = (listing: ShownListing): SourcedTag[] =>
+  tagsOn(listing, 'testScore', (label) => ({ label, tone: 'info' }));

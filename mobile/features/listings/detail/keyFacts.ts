@@ -1,95 +1,184 @@
+import { STUDY_LEVEL_LABELS } from '@student-career/contract/catalogue/facts';
+import type { Fact } from '@student-career/contract/catalogue/facts';
+import { gradeText } from '@student-career/contract/catalogue/fit/education';
+import { factsOn, valuesOf } from '@student-career/contract/catalogue/fit/rule';
 import type { ListingKind, Place } from '@student-career/contract/catalogue/listings';
+import { SUBJECT_LABELS } from '@student-career/contract/catalogue/subjects';
 import { countryName } from '@student-career/contract/platform/countries';
 
-import { NOT_STATED } from '@/constants/labels';
+import { DEADLINE, INTAKES, LENGTH, START } from '@/features/listings/detail/dateFacts';
+import type { Cell, KeyFact } from '@/features/listings/detail/keyFact';
+import { AWARD, PAY, TUITION } from '@/features/listings/detail/moneyFacts';
 import type { ShownListing } from '@/features/listings/detail/shown';
 import {
   BASIS_LABELS,
   DEGREE_LEVEL_LABELS,
   EMPLOYMENT_TYPE_LABELS,
+  LEVEL_LABELS,
+  QUALIFICATION_LABELS,
   STUDY_MODE_LABELS,
-  WORK_MODE_LABELS,
 } from '@/features/listings/labels';
 import { VISA_TAGS } from '@/features/listings/tags';
-import { deadlineText, durationText, moneyText, placeText } from '@/features/listings/wording';
-import { longDate, monthName } from '@/utils/wording/dates';
-import { dotted } from '@/utils/wording/words';
+import { placeText } from '@/features/listings/wording';
 
-export const SEE_NOTE = 'See the note below';
-export const PLACES_IN_GRID = 3;
-export const COUNTRIES_IN_GRID = 3;
+const NAMES_IN_CELL = 3;
 
-/** Empty or null where the listing does not say, and undefined while that part is still loading. */
-type Reader = (listing: ShownListing) => string | null | undefined;
+const labelled = (listing: ShownListing, topic: Fact['topic'], labels: Record<string, string>): string =>
+  valuesOf(factsOn(listing, topic))
+    .map((value) => labels[value] ?? value)
+    .join(', ');
 
-const length = ({ durationMonths }: ShownListing): string | null =>
-  durationMonths === null ? null : durationText(durationMonths);
+const countryList = (codes: string[]): Cell => {
+  const names = codes.map(countryName).sort().join(', ');
+  return codes.length > NAMES_IN_CELL
+    ? { value: `${codes.length} countries`, full: names }
+    : { value: names };
+};
 
-/** One city is given with its country. Hybrid and on-site work are named under "Work". */
-const place: Reader = ({ locations, remoteAnywhere, workMode }) => {
-  const inFull = ({ city, region, country }: Place): Place => ({
-    city: [...new Set([city, region, country && countryName(country)])].filter(Boolean).join(', '),
-    country,
-  });
-  return placeText(
-    {
-      locations: locations.length === 1 ? locations.map(inFull) : locations,
-      remoteAnywhere,
-      workMode: workMode === 'remote' ? workMode : null,
+const codesOn = (listing: ShownListing, topic: Fact['topic']): string[] =>
+  valuesOf(factsOn(listing, topic)).flatMap((codes) => codes.split(',').filter(Boolean));
+
+const inFull = ({ city, region, country }: Place): Place => ({
+  city: [...new Set([city ?? region, country && countryName(country)])].filter(Boolean).join(', '),
+  country,
+});
+
+const PLACE: KeyFact = {
+  label: 'Place',
+  missing: 'place',
+  fields: ['locations', 'workMode'],
+  topics: ['workMode'],
+  read: (listing) => {
+    const { locations } = listing;
+    const named = { ...listing, locations: locations.map(inFull) };
+    return {
+      value: placeText(locations.length === 1 ? named : listing, NAMES_IN_CELL),
+      full: locations.length > 1 && named.locations.map(({ city }) => city).join('\n'),
+    };
+  },
+};
+
+const WORK_TERMS: KeyFact[] = [
+  {
+    label: 'Hours',
+    fields: ['employmentType'],
+    topics: ['employmentType'],
+    read: ({ employmentType }) => ({ value: employmentType && EMPLOYMENT_TYPE_LABELS[employmentType] }),
+  },
+  {
+    label: 'Languages',
+    fields: [],
+    topics: ['language'],
+    read: (listing) => ({ value: labelled(listing, 'language', {}) }),
+  },
+  {
+    label: 'Visa',
+    missing: 'visa sponsorship',
+    fields: ['visa'],
+    isTagged: true,
+    read: ({ visa }) => ({ value: visa && VISA_TAGS[visa].label }),
+  },
+];
+
+const LEVEL: KeyFact = {
+  label: 'Level',
+  fields: ['level'],
+  topics: ['level'],
+  read: ({ level }) => ({ value: level && LEVEL_LABELS[level] }),
+};
+
+const PROGRAM_TERMS: KeyFact[] = [
+  {
+    label: 'Leads to',
+    fields: ['qualification', 'degreeLevel'],
+    topics: ['qualification'],
+    read: ({ qualification, degreeLevel }) => ({
+      value: qualification
+        ? QUALIFICATION_LABELS[qualification]
+        : degreeLevel && DEGREE_LEVEL_LABELS[degreeLevel],
+    }),
+  },
+  {
+    label: 'Taught in',
+    missing: 'teaching language',
+    fields: ['languages'],
+    topics: ['teachingLanguage'],
+    read: (listing) =>
+      factsOn(listing, 'usualLanguage').length > 0
+        ? {
+            value: 'Probably English',
+            remarks: ['No teaching language was found, and English is the main language where it is taught.'],
+          }
+        : { value: listing.languages.join(', ') },
+  },
+  {
+    label: 'Study',
+    fields: ['studyModes'],
+    read: ({ studyModes }) => ({ value: studyModes.map((mode) => STUDY_MODE_LABELS[mode]).join(', ') }),
+  },
+];
+
+const SCHOLARSHIP_TERMS: KeyFact[] = [
+  {
+    label: 'For nationals of',
+    missing: 'a limit on nationality',
+    fields: ['countries'],
+    topics: ['nationality'],
+    read: (listing) => {
+      const inText = codesOn(listing, 'nationality');
+      return countryList(inText.length > 0 ? inText : listing.countries);
     },
-    PLACES_IN_GRID,
-  );
-};
+  },
+  {
+    label: 'For residents of',
+    fields: [],
+    topics: ['residence'],
+    read: (listing) => countryList(codesOn(listing, 'residence')),
+  },
+  {
+    label: 'To study in',
+    fields: [],
+    topics: ['studyCountry'],
+    read: (listing) => countryList(codesOn(listing, 'studyCountry')),
+  },
+  {
+    label: 'Level',
+    missing: 'level of study',
+    fields: ['degreeLevel'],
+    topics: ['studyLevel'],
+    read: (listing) => ({
+      value:
+        labelled(listing, 'studyLevel', STUDY_LEVEL_LABELS) ||
+        (listing.degreeLevel && DEGREE_LEVEL_LABELS[listing.degreeLevel]),
+    }),
+  },
+  {
+    label: 'Field',
+    fields: [],
+    topics: ['field'],
+    read: (listing) => ({ value: labelled(listing, 'field', SUBJECT_LABELS) }),
+  },
+  { label: 'Basis', fields: ['basis'], read: ({ basis }) => ({ value: basis && BASIS_LABELS[basis] }) },
+  {
+    label: 'Minimum GPA',
+    fields: ['minGpa'],
+    topics: ['gpa'],
+    read: ({ minGpa }) => ({ value: minGpa === null ? null : gradeText(minGpa) }),
+  },
+];
 
-/** A source that gives words in place of a figure or a date has them shown under the grid. */
-const orNote = (value: string | null, note: string | null | undefined): string | null | undefined =>
-  value ?? (note && SEE_NOTE);
-
-const money: Reader = (listing) => orNote(moneyText(listing), listing.moneyNote);
-
-const READERS = {
-  Place: place,
-  Pay: money,
-  Tuition: money,
-  Award: money,
-  'Apply by': (listing) => orNote(deadlineText(listing), listing.deadlineNote),
-  Starts: (listing) =>
-    listing.startsOn === undefined
-      ? undefined
-      : dotted(
-          listing.startsOn ? longDate(listing.startsOn) : length(listing) && 'No date stated',
-          length(listing),
-        ),
-  Work: ({ employmentType, workMode }) =>
-    dotted(employmentType && EMPLOYMENT_TYPE_LABELS[employmentType], workMode && WORK_MODE_LABELS[workMode]),
-  Visa: ({ visa }) => visa && VISA_TAGS[visa].label,
-  Level: ({ degreeLevel }) => degreeLevel && DEGREE_LEVEL_LABELS[degreeLevel],
-  Duration: length,
-  Intakes: ({ intakes, startsOn }) =>
-    startsOn ? longDate(startsOn) : intakes?.map((month) => monthName(month)).join(', '),
-  Language: ({ languages }) => languages?.join(', '),
-  Study: ({ studyModes }) => studyModes?.map((mode) => STUDY_MODE_LABELS[mode]).join(', '),
-  Basis: ({ basis }) => basis && BASIS_LABELS[basis],
-  'Minimum GPA': ({ minGpa }) => minGpa?.toFixed(2).replace(/0$/, '') ?? null,
-  'Open to': ({ countries }) =>
-    countries.length > COUNTRIES_IN_GRID
-      ? `${countries.length} countries`
-      : countries.map(countryName).join(', ') || 'No country limit stated',
-} satisfies Record<string, Reader>;
-
-export type FactLabel = keyof typeof READERS;
-
-const WORK: FactLabel[] = ['Place', 'Pay', 'Starts', 'Apply by', 'Work', 'Visa'];
-
-export const FACT_LABELS: Record<ListingKind, FactLabel[]> = {
-  job: WORK,
-  internship: WORK,
-  program: ['Place', 'Tuition', 'Duration', 'Apply by', 'Level', 'Intakes', 'Language', 'Study'],
-  scholarship: ['Award', 'Apply by', 'Basis', 'Level', 'Open to', 'Minimum GPA'],
-};
-
-/** Undefined while it loads. */
-export const keyFact = (listing: ShownListing, label: FactLabel): string | undefined => {
-  const value = READERS[label](listing);
-  return value === undefined ? undefined : value || NOT_STATED;
+export const KEY_FACTS: Record<ListingKind, KeyFact[]> = {
+  // Most jobs have no end and no set start, so it is no news that none was found.
+  job: [
+    PLACE,
+    PAY,
+    LEVEL,
+    DEADLINE,
+    { ...START, missing: undefined },
+    { ...LENGTH, missing: undefined },
+    ...WORK_TERMS,
+  ],
+  internship: [PLACE, PAY, START, LENGTH, DEADLINE, ...WORK_TERMS],
+  program: [PLACE, TUITION, LENGTH, INTAKES, DEADLINE, ...PROGRAM_TERMS],
+  scholarship: [AWARD, DEADLINE, ...SCHOLARSHIP_TERMS],
 };

@@ -1,5 +1,7 @@
 import { BODY_FIELDS } from '@student-career/contract/catalogue/listing-fields';
 import type { Listing } from '@student-career/contract/catalogue/listings';
+import { tuitionFor } from '@student-career/contract/catalogue/tuition';
+import { sql } from 'kysely';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
 import type { Account } from '../../people/accounts/tables';
@@ -7,7 +9,10 @@ import type { Context } from '../../platform/context';
 import { builtOnce } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
+import { inCurrencyOf } from '../money/convert';
+import { ratesOf } from '../money/rates';
 import { editableOrganisations } from '../organisations/ownership';
+import { outlineOf } from '../sections/outline';
 import { selectSummaries } from './summaries';
 
 /** A closed listing still opens. A draft is for its editors; one that was hidden, for them and moderators. */
@@ -32,6 +37,11 @@ export const requireVisible = (ctx: Context, viewer: Account, id: string): Promi
 const findListing = builtOnce((ctx, viewerId: string, role: Account['role'], id: string) =>
   selectSummaries(ctx, viewerId)
     .select([...BODY_FIELDS.map((field) => `opportunities.${field}` as const), 'facts'])
+    .select(['stated', 'editedAt', 'organisations.website as orgWebsite'])
+    .select(
+      sql<string>`coalesce((select note from saved_listings
+        where user_id = ${viewerId} and opportunity_id = opportunities.id), '')`.as('note'),
+    )
     .select((eb) =>
       eb
         .selectFrom('organisationOwners as owners')
@@ -46,7 +56,16 @@ const findListing = builtOnce((ctx, viewerId: string, role: Account['role'], id:
 );
 
 export const readDetail = async (ctx: Context, viewer: Account, id: string): Promise<Listing> => {
-  const [listing] = await findListing(ctx, viewer.id, viewer.role, id);
-  if (!listing) throw notFound('listing')();
-  return listing;
+  const [row] = await findListing(ctx, viewer.id, viewer.role, id);
+  if (!row) throw notFound('listing')();
+  const { stated, editedAt, ...listing } = row;
+  const site = URL.parse(listing.applyUrl ?? '')?.hostname.replace(/^www\./, '');
+  const money = listing.pay ?? listing.award ?? tuitionFor(listing, viewer);
+  return {
+    ...listing,
+    readFields: Object.keys(stated),
+    source: editedAt || listing.appliesHere || listing.isSample ? listing.orgName : (site ?? null),
+    outline: outlineOf(listing),
+    converted: inCurrencyOf(await ratesOf(ctx), viewer.country, money),
+  };
 };
