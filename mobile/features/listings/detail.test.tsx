@@ -12,6 +12,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { withAllFields } from '@/api/listings';
+import { KEY_FACTS } from '@/features/listings/detail/keyFacts';
+import { termsText } from '@/features/listings/wording';
 import { answer, pageWith, unreachable } from '@/testing/cannedServer';
 import { press, type } from '@/testing/gestures';
 import { answerConfirm, chooseFromMenu, renderApp } from '@/testing/renderApp';
@@ -26,6 +29,12 @@ const LISTING: Listing = {
   countries: ['US'],
   visa: 'none',
   facts: [{ topic: 'visa', value: 'none', sentence: 'We cannot sponsor visas.' }],
+  readFields: ['visa'],
+  source: 'Northwind',
+  outline: [],
+  converted: null,
+  orgWebsite: null,
+  note: '',
   orgId: '00000000-0000-4000-8000-0000000000b1',
   orgName: 'Northwind',
   orgLogoUrl: null,
@@ -64,6 +73,35 @@ test('Detail paints from the row while the rest loads, and then marks the listin
 
   await press('No visa sponsorship: show the sentence');
   expect(await screen.findByText('We cannot sponsor visas.')).toBeOnTheScreen();
+});
+
+test('a sorted description shows the note, ticks a requirement, and folds the small print', async () => {
+  const [needs, legal] = ['## Requirements\n\n- Good Python skills\n\n', 'We keep your data.'];
+  answer(getMe, aUser({ skills: ['Python'] }));
+  await openDetail({
+    saved: true,
+    note: 'Ask Ravi',
+    description: needs + legal,
+    facts: [{ topic: 'skill', value: 'Python', sentence: 'Good Python skills' }],
+    outline: [
+      { section: 'required', field: 'description', start: 0, end: needs.length },
+      { section: 'legal', field: 'description', start: needs.length, end: (needs + legal).length },
+    ],
+  });
+  expect(await screen.findByText('You have Python')).toBeOnTheScreen();
+  expect(screen.getByText('Ask Ravi')).toBeOnTheScreen();
+  expect(screen.queryByText(legal)).toBeNull();
+  await press('Legal notices');
+  expect(screen.getByText(legal)).toBeOnTheScreen();
+});
+
+test('a copy that release 0.2.0 saved has every field that is drawn', () => {
+  const { level, terms, homeTuition, readFields, source, outline, converted, note, ...older } = LISTING;
+  const shown = withAllFields(older as Listing);
+  expect(termsText(older as Listing)).toBe('');
+  expect(KEY_FACTS.internship.map(({ read }) => read(shown, { country: 'DE' }).value)).toContain(
+    'No visa sponsorship',
+  );
 });
 
 test('a bookmark that fails goes back, and one tapped off and on keeps its note', async () => {

@@ -37,7 +37,7 @@ export const requireVisible = (ctx: Context, viewer: Account, id: string): Promi
 const findListing = builtOnce((ctx, viewerId: string, role: Account['role'], id: string) =>
   selectSummaries(ctx, viewerId)
     .select([...BODY_FIELDS.map((field) => `opportunities.${field}` as const), 'facts'])
-    .select(['stated', 'editedAt', 'organisations.website as orgWebsite'])
+    .select(['stated', 'opportunities.editedAt', 'organisations.website as orgWebsite'])
     .select(
       sql<string>`coalesce((select note from saved_listings
         where user_id = ${viewerId} and opportunity_id = opportunities.id), '')`.as('note'),

@@ -1,11 +1,15 @@
 import { getProgramCosts } from '@student-career/contract/catalogue/costs';
 import { BLANK_LISTING, getListing } from '@student-career/contract/catalogue/listings';
-import { createListing, updateListing } from '@student-career/contract/console/listings';
+import { comparePay } from '@student-career/contract/catalogue/pay';
+import { createListing, getManagedListing, updateListing } from '@student-career/contract/console/listings';
+import { saveListing } from '@student-career/contract/discovery/saved';
 import { searchListings } from '@student-career/contract/discovery/search';
 import { expect, test } from 'vitest';
 
 import { addListing, addOrganisation, signUpEmployer } from '../../../testing/listings';
 import { useTestServer } from '../../../testing/server';
+import { SHIPPED_RATES } from '../money/rates';
+import { addOwner } from '../organisations/ownership';
 import { readListingsAgain } from './read-again';
 
 const server = useTestServer();
@@ -89,4 +93,71 @@ test('filters, sorting and the estimate use the fee that applies to the student'
   expect(await found(visitor, {})).toEqual([narrow, wide, homeOnly]);
   const { steps } = await visitor.call(getProgramCosts, { params: { id: wide } });
   expect(steps[0]).toBe('Tuition for international students: £25,000 a year.');
+});
+
+test("Detail gives the pay in the student's currency, its source, and a note that only its writer sees", async () => {
+  const orgId = await addOrganisation(server.ctx, { website: 'https://tern.example' });
+  const pay = { min: 20, max: 20, currency: 'USD', period: 'hour' } as const;
+  const id = await addListing(server.ctx, orgId, { pay, applyUrl: 'https://www.jobs.example/1' });
+  const writer = await server.signUp({ country: 'GB' });
+  await writer.call(saveListing, { params: { id }, body: { note: 'Ask Ravi' } });
+
+  expect(await writer.call(getListing, { params: { id } })).toMatchObject({
+    converted: { min: Number((20 * SHIPPED_RATES.perDollar.GBP).toPrecision(3)), currency: 'GBP' },
+    source: 'jobs.example',
+    orgWebsite: 'https://tern.example',
+    note: 'Ask Ravi',
+  });
+  const other = await server.signUp({ country: 'US' });
+  expect(await other.call(getListing, { params: { id } })).toMatchObject({ converted: null, note: '' });
+});
+
+test('pay is set against similar listings only where enough other employers give theirs', async () => {
+  const post = (orgId: string, amount: number, more = {}) =>
+    addListing(server.ctx, orgId, {
+      ...{ countries: ['NZ'], subject: 'law', level: 'entry', ...more },
+      pay: { min: amount, max: amount, currency: 'NZD', period: 'hour' },
+    } as const);
+  const id = await post(await addOrganisation(server.ctx), 40);
+  const student = await server.signUp();
+  const compared = async () => (await student.call(comparePay, { params: { id } })).comparison;
+
+  const large = await addOrganisation(server.ctx);
+  for (let count = 0; count < 9; count++) await post(large, 20);
+  expect(await compared()).toBeNull();
+
+  for (const amount of [24, 26, 28, 30, 32, 34]) await post(await addOrganisation(server.ctx), amount);
+  await post(await addOrganisation(server.ctx), 90, { level: 'senior' });
+  expect(await compared()).toEqual({
+    listings: 9,
+    employers: 7,
+    own: 40,
+    lowerQuartile: 20,
+    median: 26,
+    upperQuartile: 30,
+  });
+});
+
+test('on an owned listing, a closing date from the text is a hint until its owner saves it', async () => {
+  const description = 'Applications close on 14 March 2030.';
+  const orgId = await addOrganisation(server.ctx);
+  const id = await addListing(server.ctx, orgId, { description });
+  expect((await open(id)).deadline).toBe('2030-03-14');
+
+  const owner = await server.signUp({ role: 'professional' });
+  await addOwner(server.ctx, owner.id, orgId);
+  await asReadByOlderRules(id);
+  expect((await open(id)).deadline).toBeNull();
+  await readListingsAgain(server.ctx);
+  const { form, deadline, deadlineHint } = await owner.call(getManagedListing, { params: { id } });
+  expect([deadline, deadlineHint]).toEqual([
+    null,
+    { topic: 'deadline', value: '2030-03-14', sentence: description },
+  ]);
+
+  const body = { ...form, deadline: '2030-03-14' };
+  expect(await owner.call(updateListing, { params: { id }, body })).toMatchObject({
+    deadline: '2030-03-14',
+    deadlineHint: null,
+  });
 });
