@@ -17,7 +17,7 @@ import { KEY_FACTS } from '@/features/listings/detail/keyFacts';
 import { termsText } from '@/features/listings/wording';
 import { answer, pageWith, unreachable } from '@/testing/cannedServer';
 import { press, type } from '@/testing/gestures';
-import { answerConfirm, chooseFromMenu, renderApp } from '@/testing/renderApp';
+import { answerConfirm, aUser, chooseFromMenu, renderApp } from '@/testing/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 
@@ -50,9 +50,9 @@ const LISTING: Listing = {
 };
 const TRACKING = { note: 'Ask Ravi', remind: true, appliedAt: null };
 
-const openDetail = (overrides: Partial<Listing> = {}) => {
+const openDetail = (overrides: Partial<Listing> = {}, user = aUser()) => {
   answer(getListing, { ...LISTING, ...overrides });
-  return renderApp(`/opportunities/${LISTING.id}`);
+  return renderApp(`/opportunities/${LISTING.id}`, user);
 };
 
 test('Detail paints from the row while the rest loads, and then marks the listing as seen', async () => {
@@ -77,17 +77,19 @@ test('Detail paints from the row while the rest loads, and then marks the listin
 
 test('a sorted description shows the note, ticks a requirement, and folds the small print', async () => {
   const [needs, legal] = ['## Requirements\n\n- Good Python skills\n\n', 'We keep your data.'];
-  answer(getMe, aUser({ skills: ['Python'] }));
-  await openDetail({
-    saved: true,
-    note: 'Ask Ravi',
-    description: needs + legal,
-    facts: [{ topic: 'skill', value: 'Python', sentence: 'Good Python skills' }],
-    outline: [
-      { section: 'required', field: 'description', start: 0, end: needs.length },
-      { section: 'legal', field: 'description', start: needs.length, end: (needs + legal).length },
-    ],
-  });
+  await openDetail(
+    {
+      saved: true,
+      note: 'Ask Ravi',
+      description: needs + legal,
+      facts: [{ topic: 'skill', value: 'Python', sentence: 'Good Python skills' }],
+      outline: [
+        { section: 'required', field: 'description', start: 0, end: needs.length },
+        { section: 'legal', field: 'description', start: needs.length, end: (needs + legal).length },
+      ],
+    },
+    aUser({ skills: ['Python'] }),
+  );
   expect(await screen.findByText('You have Python')).toBeOnTheScreen();
   expect(screen.getByText('Ask Ravi')).toBeOnTheScreen();
   expect(screen.queryByText(legal)).toBeNull();

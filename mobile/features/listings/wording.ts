@@ -34,12 +34,14 @@ export const placeText = (
 
 const SHORT_NAMES: Record<string, string> = { US: 'US', GB: 'UK' };
 
+export const shortCountryName = (code: string): string => SHORT_NAMES[code] ?? countryName(code);
+
 /** As `placeText`, but a single town abroad gets its country: "Saint Petersburg, US". */
 export const placeSeenFrom = (home: string | null, listing: ListingSummary): string => {
   const [place, ...others] = listing.locations;
   if (!place?.city || !place.country || place.country === home || others.length > 0)
     return placeText(listing);
-  const country = SHORT_NAMES[place.country] ?? countryName(place.country);
+  const country = shortCountryName(place.country);
   const city = [...new Set([place.city, country])].join(', ');
   return placeText({ ...listing, locations: [{ ...place, city }] });
 };

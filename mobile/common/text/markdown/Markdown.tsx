@@ -5,12 +5,11 @@ import type { ReactElement } from 'react';
 import Blocks from '@/common/text/markdown/Blocks';
 import type { BlockOptions } from '@/common/text/markdown/Blocks';
 
-/** About half a screen of text, which is painted at once. */
+/** About half a screen of text. The line that reaches past it is the last to be painted at once. */
 const FIRST_CHARACTERS = 400;
 
-/** Up to the end of the line that reaches past `length` characters. */
-export const openingOf = (source: string, length: number): string => {
-  const end = source.indexOf('\n', length);
+const openingOf = (source: string): string => {
+  const end = source.indexOf('\n', FIRST_CHARACTERS);
   return end < 0 ? source : source.slice(0, end);
 };
 
@@ -20,7 +19,7 @@ interface MarkdownProps extends BlockOptions {
 
 /** Markdown as selectable native text. It loads no image and runs no HTML. */
 const Markdown = ({ source, ...options }: MarkdownProps): ReactElement => {
-  const shown = useDeferredValue(source, openingOf(source, FIRST_CHARACTERS));
+  const shown = useDeferredValue(source, openingOf(source));
   const tokens = useMemo(() => parseMarkdown(shown), [shown]);
   return <Blocks tokens={tokens} className="gap-3" {...options} />;
 };

@@ -19,7 +19,7 @@ import {
   STUDY_MODE_LABELS,
 } from '@/features/listings/labels';
 import { VISA_TAGS } from '@/features/listings/tags';
-import { placeText } from '@/features/listings/wording';
+import { placeText, shortCountryName } from '@/features/listings/wording';
 
 const NAMES_IN_CELL = 3;
 
@@ -39,7 +39,9 @@ const codesOn = (listing: ShownListing, topic: Fact['topic']): string[] =>
   valuesOf(factsOn(listing, topic)).flatMap((codes) => codes.split(',').filter(Boolean));
 
 const inFull = ({ city, region, country }: Place): Place => ({
-  city: [...new Set([city ?? region, country && countryName(country)])].filter(Boolean).join(', '),
+  city: [...new Set([city, region, country && (city ? shortCountryName : countryName)(country)])]
+    .filter(Boolean)
+    .join(', '),
   country,
 });
 

@@ -44,7 +44,7 @@ const LIST_MAJORITY = 0.5;
 const DUTY_VERBS =
   `act administer advis analy[sz] architect assess assist attend automat build champion collaborat collect
   communicat complet conduct contribut coordinat creat defin deliver deploy design develop document draft driv enhanc
-  ensur establish evaluat execut facilitat follow gather generat guid handl help identif[yi] implement improv integrat
+  ensur establish evaluat execut facilitat follow gain gather generat guid handl help identif[yi] implement improv integrat interact
   investigat lead liais maintain manag mentor monitor operat optimi[sz] organi[sz] overse own participat partner perform
   plann? prepar present process produc provid report research resolv respond review runn? schedul serv shipp? supervis
   support test track train translat troubleshoot updat work writ`.split(/\s+/);
@@ -102,8 +102,10 @@ export const isAboutTheRole = (text: string, { title }: Names): boolean =>
   ABOUT_THE_ROLE.test(text) || (title !== '' && text.toLowerCase().includes(title));
 
 /** Stricter, for a paragraph that stands under a heading about the company. */
-export const introducesTheRole = (text: string, { title }: Names): boolean =>
-  INTRODUCES_THE_ROLE.test(text) || (title.includes(' ') && text.toLowerCase().includes(title));
+export const introducesTheRole = (text: string, { title }: Names): boolean => {
+  const opening = text.slice(0, 150).toLowerCase();
+  return INTRODUCES_THE_ROLE.test(opening) || (title.includes(' ') && opening.includes(title));
+};
 
 export const isAboutTheCompany = (text: string, names: Names): boolean => {
   const opening = text

@@ -63,14 +63,14 @@ const underUnknownHeading = (lines: Line[], at: number, position: Position, name
   const isSubheading = body === 'nothing' || isSentence(line) || (line.depth > depth && line.depth < 7);
   const stated = sectionOfParagraph(line.text);
   if (stated) return stated;
-  if (isSubheading && CORE.has(headed)) return headed;
+  const listed = sectionOfList(itemsAfter(lines, at));
+  if (isSubheading && CORE.has(headed)) return headed === 'duties' && listed === 'required' ? listed : headed;
   if (
     /^why\b/i.test(line.text) &&
     (/join/i.test(line.text) || line.text.toLowerCase().includes(names.company))
   )
     return 'benefits';
   if (next?.kind === 'item') {
-    const listed = sectionOfList(itemsAfter(lines, at));
     if (goesWith(listed, headed)) return headed;
     return listed ?? (headed === 'legal' ? 'details' : headed);
   }
@@ -92,7 +92,7 @@ const announcedBy = (leadIn: string, items: string[], headed: SectionName): Sect
   const named = leadIn.endsWith(':') ? sectionOfHeading(lastSentence.slice(-MAX_LEAD_IN_LENGTH)) : undefined;
   const listed = sectionOfList(items);
   if (named === 'preferred' || (headed === 'required' && isWish(lastSentence))) return 'preferred';
-  if (!CORE.has(headed)) return named && CORE.has(named) ? named : listed;
+  if (!CORE.has(headed)) return listed ?? (named && CORE.has(named) ? named : undefined);
   const isClear = named === listed || items.length >= MIN_CLEAR_LIST;
   return isClear && !goesWith(listed, headed) ? listed : undefined;
 };
