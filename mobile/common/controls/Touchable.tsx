@@ -16,7 +16,14 @@ const PRESSED = {
 /** Only what both a phone and a browser support. */
 export interface TouchableProps extends Pick<
   PressableProps,
-  'className' | 'disabled' | 'role' | 'aria-busy' | 'aria-checked' | 'aria-label' | 'aria-selected'
+  | 'className'
+  | 'disabled'
+  | 'role'
+  | 'aria-busy'
+  | 'aria-checked'
+  | 'aria-expanded'
+  | 'aria-label'
+  | 'aria-selected'
 > {
   onPress: () => void;
   onLongPress?: () => void;

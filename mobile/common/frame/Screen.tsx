@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import OfflineBanner from '@/common/frame/OfflineBanner';
 import { InsidePane } from '@/common/frame/paneContext';
 import { SCROLLS_BY_KEY } from '@/common/frame/scrollsByKey';
+import { ScrollToView, useScrollToView } from '@/common/frame/useScrollToView';
 import { useRefreshControl } from '@/common/states/useRefreshControl';
 import { useScreenFocus } from '@/utils/navigation/useScreenFocus';
 
@@ -34,6 +35,7 @@ const Screen = (props: ScreenProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const inPane = use(InsidePane);
   const refreshControl = useRefreshControl(onRefresh);
+  const [scrollView, scrollTo] = useScrollToView();
   const frame = useScreenFocus();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const column = `w-full self-center ${wide || inPane ? 'max-w-[1200px]' : 'max-w-[720px]'}`;
@@ -58,12 +60,13 @@ const Screen = (props: ScreenProps): ReactElement => {
         {header}
         {scroll ? (
           <ScrollView
+            ref={scrollView}
             {...SCROLLS_BY_KEY}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerClassName={`grow px-5 pb-6 ${className}`}
           >
-            {children}
+            <ScrollToView value={scrollTo}>{children}</ScrollToView>
           </ScrollView>
         ) : (
           <View className={`flex-1 ${className}`}>{children}</View>

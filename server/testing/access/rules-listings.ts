@@ -7,6 +7,7 @@ import {
   getListing,
   renewListings,
 } from '@student-career/contract/catalogue/listings';
+import { comparePay } from '@student-career/contract/catalogue/pay';
 import * as applicants from '@student-career/contract/console/applicants';
 import * as claims from '@student-career/contract/console/claims';
 import * as editor from '@student-career/contract/console/listings';
@@ -30,7 +31,7 @@ export const browsingRules = ({ ids }: World) => [
   ...forEveryAccount(organisations.searchUniversities, organisations.listSavedUniversities),
   rule(search.searchListings, SIGNED_IN, { query: { orgId: ids.company, q: 'analyst' } }),
   rule(search.suggestSearches, SIGNED_IN, { query: { q: 'analyst secr' } }),
-  ...[getListing, search.listSimilar, saved.saveListing, saved.markSeen].flatMap((endpoint) => [
+  ...[getListing, comparePay, search.listSimilar, saved.saveListing, saved.markSeen].flatMap((endpoint) => [
     rule(endpoint, SIGNED_IN, on(ids.job)),
     rule(endpoint, ['owner'], on(ids.draft)),
     rule(endpoint, ['owner', 'moderator'], on(ids.hiddenListing)),

@@ -1,3 +1,4 @@
+import { comparePay } from '@student-career/contract/catalogue/pay';
 import {
   hideFromSearch,
   listHidden,
@@ -11,6 +12,7 @@ import { readDetail } from '../../catalogue/listings/detail';
 import type { Feature } from '../../platform/feature';
 import { fullMatches, visibleTo } from './engine/search';
 import { similarTo } from './engine/similar';
+import { compareWithSimilar } from './engine/similar-pay';
 import { suggest } from './engine/suggest';
 import { findListings } from './find';
 import { hide, readHidden, unhide } from './hidden';
@@ -34,6 +36,12 @@ export const search: Feature = {
       const { index, hidden } = await viewFor(ctx, user.id);
       const similar = similarTo(index, model, visibleTo(index, hidden, ctx.now().getTime()));
       return { items: await readRows(ctx, user.id, similar) };
+    });
+
+    api.handle(comparePay, async ({ ctx, user, params }) => {
+      const listing = await readDetail(ctx, user, params.id);
+      const { index } = await viewFor(ctx, user.id);
+      return { comparison: compareWithSimilar(index, listing, ctx.now().getTime()) };
     });
 
     api.handle(listHidden, ({ ctx, user, query }) => readHidden(ctx, user.id, query));
