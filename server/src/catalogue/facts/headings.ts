@@ -14,11 +14,11 @@ const LEGAL = anyOf(
 const PREFERRED = anyOf(
   WISHED_FOR,
   /^(?:bonus|assets?|pluses|plus|ideally|wunsch)$|^(?:assets|ideally|bonus(?! (?:and|&|pay|scheme|plan|struct)))\b|\(assets?\)/,
-  /stand out|set\w* you apart|extra credit|even better|(?:great|love|nice) (?:it )?if you|(?:additional|secondary) (?:qualif|skills)/,
+  /stand out|set\w* you apart|extra credit|even better|(?:great|love|nice) (?:it )?if you|(?:additional|secondary) (?:qualif|skills)|highly valued|^preference/,
   /schön zu haben|atouts?\b|se valora|deseable|valorable|mile widziane/,
 );
 /** "Required and preferred qualifications" holds requirements. */
-const FIRM = /\b(?:required|minimum|essential|must)\b(?<!not required)/i;
+const FIRM = /\b(?:required|minimum|essential|must)\b(?<!not \w+)/i;
 const APPLYING = anyOf(
   /how to apply|^(?:to )?apply\b|application (?:process|procedure|instruction|question|requirement)|next steps|^referral/,
   /(?:interview|hiring|recruitment|selection) (?:process|stages?|steps)|^interested\b|get in touch|^contact\b|submit (?:a|your)/,
@@ -26,9 +26,9 @@ const APPLYING = anyOf(
 );
 const BENEFITS = anyOf(
   /benefits?\b(?! (?:admin|manage))|perks|compensation|^(?:base |the )?(?:salary|pay|wage|remuneration|package)\b|\b(?:pay|salary|hourly) (?:range|rate)|rewards/,
-  /\b(?:we|we'll|we can) (?:offer|provide)|on offer|our offer|in it for you|in return|what we'll (?:bring|do for you|give)|^why (?:join|work|us|choose|intern|should you|you)/,
+  /\b(?:we|we'll|we can) (?:offer|provide)|on offer|\bcan offer|have to offer|pay types|our offer|in it for you|in return|what we'll (?:bring|do for you|give)|^why (?:join|work|us|choose|intern|should you|you)/,
   new RegExp(
-    `(?:${YOU_WILL}|you) (?:get|gain|enjoy|receive|learn$|love(?! doing))|what you can expect(?: from|$)`,
+    `(?:${YOU_WILL}|you) (?:get|gain|enjoy|receive|appreciate|learn$|love(?! doing))|what you can expect(?: from|$)`,
   ),
   /wir (?:dir |ihnen )?bieten|bieten wir|unser angebot|vorteile|vergütung|nous (?:vous )?offrons|avantages|rémunération|ofrecemos|beneficios|oferujemy/,
 );
@@ -38,7 +38,7 @@ const THE_PERSON = anyOf(
   new RegExp(
     `(?:${YOU_WILL}|you)(?: should| must| may| might)? (?:need|bring|have(?! the (?:\\w+ )?(?:opp|chance))|add|offer|thrive)`,
   ),
-  /\b(?:we|we're|we are|are we) (?:look(?:ing)? for|seek(?:ing)?|need|expect)|looking for someone|(?:good|great|right) (?:fit|match)|a match if|successful if|make you successful|who should apply/,
+  /\b(?:we|we're|we are|are we) (?:look(?:ing)? for|seek(?:ing)?|need|expect)|looking for someone|(?:good|great|right) (?:fit|match)|a match if|successful if|make you successful|who should apply|love this (?:role|job) if|someone who|personal (?:spec|qualit)/,
   /\b(?:dein|ihr|votre|your|tu) p[er]+o?fil|^p[er]+o?fil|mitbring|bringst du|bringen sie|auszeichnet|zeichnet (?:dich|sie) aus|wir suchen|buscamos/,
 );
 const DUTIES = anyOf(
@@ -59,10 +59,10 @@ const ABOUT = anyOf(
   /^(?:more |a (?:little )?bit )?about\b|who (?:we are|are we)|what we(?:'re| are)? (?:do|build|value)|how we work|^life at|^working at|get to know/,
   /^(?:our|the) (?:\w+ )?(?:company|team|story|mission|vision|values|culture|purpose|history|client|organi[sz]ation|stack)\b|^(?:company|team|department) (?:overview|description|profile)/,
   /^(?:tech(?:nology)? stack|culture|mission|values|company)$|(?:tools|technologies) we use|^we use$/,
-  /über uns|wer wir sind|unternehmen|à propos|qui sommes|l'entreprise|sobre nosotros|quiénes somos/,
+  /über uns|wer wir sind|unsere (?:mission|werte)|unternehmen|à propos|qui sommes|l'entreprise|sobre nosotros|quiénes somos/,
 );
 const DETAILS =
-  /^(?:[\w-]+ )?(?:locations?|schedule|hours(?: of work)?|type|deadline|dates?|duration|title|department|shift|reports to)$|^job details$/i;
+  /^(?:[\w-]+ )?(?:locations?|schedule|hours(?: of work)?|type|deadline|dates?|duration|title|department|shift|reports to)$|^(?:job |position )?details$|^work(?:ing)? (?:conditions|environment|style)$|^additional information$|^ability to commute|^reporting/i;
 
 /** The first that fits wins. */
 const RULES: [SectionKind, (heading: string) => boolean][] = [
@@ -94,9 +94,13 @@ const PLAIN_HEADING = anyOf(
   /^(?:about (?:us|you|the \w+)|(?:what|who) (?:we|you)['’\w ]{2,22}\??|(?:job|role|position) (?:description|summary|overview))$/,
 );
 
+export const isListItem = (line: string): boolean => LIST_ITEM.test(line);
+
+export const isPlainHeading = (text: string): boolean => PLAIN_HEADING.test(text);
+
 /** Whether a line of Markdown, whose words are `text`, serves as a heading. */
 export const isHeading = (line: string, text: string): boolean =>
   text.length <= MAX_HEADING_LENGTH &&
   (line.startsWith('#') ||
     (line.startsWith('**') && line.endsWith('**')) ||
-    (!LIST_ITEM.test(line) && (text.endsWith(':') || PLAIN_HEADING.test(text))));
+    (!isListItem(line) && (text.endsWith(':') || isPlainHeading(text))));

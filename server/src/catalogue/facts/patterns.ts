@@ -9,6 +9,9 @@ export const matchesIn = (text: string, pattern: RegExp): RegExpExecArray[] => {
   return matches;
 };
 
+/** Lower case with plain apostrophes. Keeps the length, so that a position in the result is one in the original. */
+export const lowered = (text: string): string => text.replaceAll('İ', 'I').toLowerCase().replaceAll('’', "'");
+
 /** The text just before and after a match. Rules look no further, which keeps them linear on any input. */
 export const around = (
   text: string,
@@ -26,7 +29,7 @@ export const around = (
 export const WISHED_FOR = anyOf(
   /\b(?:preferred|desirable|desired|advantage(?:ous)?|beneficial|helpful|an? (?:\w+ ){0,2}(?:asset|plus))\b/,
   /\b(?:(?:nice|good|great).to.haves?|a bonus|bonus (?:points|if|skills|qualifications)|not required)\b/,
-  /wünschenswert|von vorteil|\bun (?:plus|atout)\b|apprécié/,
+  /wünschenswert|von vorteil|\bun (?:plus|atout)\b|apprécié|deseable|se valora/,
 );
 
 /** The name of a degree or diploma of any level. */

@@ -1,45 +1,39 @@
 import { isWork } from '@student-career/contract/catalogue/listings';
-import type { Fact, ListingContent, VisaTerms } from '@student-career/contract/catalogue/listings';
+import type { ListingContent } from '@student-career/contract/catalogue/listings';
 
 import { readDegree, readGraduation, readMinGpa } from './education';
+import { Findings } from './findings';
+import type { Reading } from './findings';
+import { Prose } from './prose';
+import { readScholarship } from './scholarships/read';
 import { sentencesOf } from './sentences';
-import { readSkills } from './skills';
+import { readSkills } from './skills/read';
 import { classifySubject } from './subject';
-import { readVisa } from './visa';
-import { readYears } from './years';
+import { readWork } from './work/read';
+import { readYears } from './work/years';
 
-export type Reading = Pick<ListingContent, 'minYears' | 'visa' | 'minGpa' | 'subject'> & { facts: Fact[] };
+export type { Reading };
 
-/**
- * Reads a listing's text for what its fields leave unsaid. A value that the source states wins,
- * and a sentence that disagrees with it is not shown.
- */
+/** A course's description tells what it teaches and awards, so only its requirements say what it asks. */
+const readEntryRequirements = (requirements: Prose, found: Findings): void => {
+  found.fill('minYears', readYears(requirements), Number);
+  found.add(readDegree(requirements), readGraduation(requirements), ...readSkills(requirements));
+};
+
+/** Reads a listing's text for what its fields leave unsaid. The same content always gives the same reading. */
 export const readListing = (content: ListingContent): Reading => {
   const requirements = sentencesOf(content.requirements, 'required');
-  const body = [...requirements, ...sentencesOf(content.description, 'other')];
-  // A course's description tells what it teaches and awards, so only its requirements say what it asks.
-  const asking = isWork(content.kind)
-    ? [...body, { text: content.title, section: 'required' as const }]
-    : requirements;
+  const title = { text: content.title, section: 'title' as const };
+  const prose = new Prose([title, ...requirements, ...sentencesOf(content.description, 'other')]);
+  const found = new Findings(content);
+  found.set({ subject: content.subject ?? classifySubject(content) });
 
-  const years = readYears(asking);
-  const terms = isWork(content.kind) ? readVisa(asking) : undefined;
-  const minYears = content.minYears ?? (years ? Number(years.value) : null);
-  const visa = content.visa ?? (terms?.value as VisaTerms | undefined) ?? null;
-
-  const facts = [
-    Number(years?.value) === minYears ? years : undefined,
-    terms?.value === visa ? terms : undefined,
-    readDegree(asking),
-    readGraduation(asking),
-    ...readSkills(asking),
-  ].filter((fact) => fact !== undefined);
-
-  return {
-    minYears,
-    visa,
-    minGpa: content.minGpa ?? (isWork(content.kind) ? null : readMinGpa(body)),
-    subject: content.subject ?? classifySubject(content),
-    facts,
-  };
+  if (isWork(content.kind)) {
+    readWork(prose, found);
+  } else {
+    found.fill('minGpa', readMinGpa(prose), Number);
+    readEntryRequirements(new Prose(requirements), found);
+    if (content.kind === 'scholarship') readScholarship(prose, found);
+  }
+  return found.reading;
 };

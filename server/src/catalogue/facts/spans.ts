@@ -13,52 +13,59 @@ export interface Span {
 }
 
 const REACH = 200;
+const MAX_SPANS = 12;
 
-/** English, German and French, from zero upwards. */
+/** English, German, French and Spanish, from zero upwards. */
 const NUMBER_NAMES = [
   'zero',
   'one ein eine einem une un',
-  'two zwei deux',
-  'three drei trois',
-  'four vier quatre',
-  'five fünf cinq',
-  'six sechs',
+  'two zwei deux dos',
+  'three drei trois tres',
+  'four vier quatre cuatro',
+  'five fünf cinq cinco',
+  'six sechs seis',
   'seven sieben sept',
   'eight acht huit',
   'nine neun',
   'ten zehn dix',
   'eleven',
-  'twelve',
+  'twelve zwölf douze doce',
   'thirteen',
   'fourteen',
   'fifteen',
+  'sixteen',
 ];
 const NUMBERS = new Map(
   NUMBER_NAMES.flatMap((names, value) => names.split(' ').map((name) => [name, value] as const)),
 );
 
-const NUMBER = String.raw`\d{1,2}(?:[.,]\d)?|${[...NUMBERS.keys()].join('|')}`;
+export const numberOf = (written: string): number =>
+  NUMBERS.get(written.toLowerCase()) ?? Number(written.replace(',', '.'));
+
+export const NUMBER = String.raw`\d{1,2}(?:[.,]\d)?|${[...NUMBERS.keys()].join('|')}`;
 const ECHO = String.raw`(?: ?\(\d{1,2}(?:\+|[-–]\d{1,2})?\))?`;
 const OR_MORE = String.raw` ?\+| plus| or more`;
 const UP_TO = String.raw` ?(?:[-–—‑~]|(?:years? )?to(?: less than)?|or|bis|à) ?(?:${NUMBER})${ECHO}`;
-const UNIT = String.raw`(?:years?|yrs?|yoe|jahren?|jahr|jährige[nr]?|ans?|années?|lata?|(months?|monate|mois))\b`;
+const UNIT = String.raw`(?:years?|yrs?|yoe|jahren?|jahr|jährige[nr]?|ans?|années?|años?|lata?|(months?|monate|mois|meses))\b`;
 
-/** A quick test that spares most sentences the full pattern. */
-export const TIME_UNIT = /year|yr|yoe|month|j[aä]hr|monat|\d (?:an|lat)| ans\b|année|mois/i;
+/** Spares most sentences the full pattern. */
+export const TIME_UNIT = /year|yr|yoe|month|j[aä]hr|monat|\d (?:an|lat)| ans\b|année|año|mois/g;
 const SPAN = new RegExp(
   String.raw`(?<![\w$£€.,])(${NUMBER})${ECHO}\)?((?:${OR_MORE})?(?:${UP_TO})?(?:${OR_MORE})?)[ -]?(?:full )?${UNIT}`,
   'gi',
 );
 
 export const spansIn = (text: string): Span[] =>
-  matchesIn(text, SPAN).map((match) => {
-    const [, figure = '', threshold, months] = match;
-    const count = NUMBERS.get(figure.toLowerCase()) ?? Number(figure.replace(',', '.'));
-    return {
-      years: months ? Math.round(count / 1.2) / 10 : count,
-      isThreshold: Boolean(threshold),
-      inMonths: Boolean(months),
-      position: match.index,
-      ...around(text, match, REACH),
-    };
-  });
+  matchesIn(text, SPAN)
+    .slice(0, MAX_SPANS)
+    .map((match) => {
+      const [, figure = '', threshold, months] = match;
+      const count = numberOf(figure);
+      return {
+        years: months ? Math.round(count / 1.2) / 10 : count,
+        isThreshold: Boolean(threshold),
+        inMonths: Boolean(months),
+        position: match.index,
+        ...around(text, match, REACH),
+      };
+    });

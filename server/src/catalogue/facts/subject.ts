@@ -58,7 +58,7 @@ const RULES: [Subject, RegExp][] = [
   [
     'environment',
     stems(
-      'environment(?:al)?$, sustainab, climat, pollution, ecolog, conservation, agri, agronom, forest, marine, renewable, wildlife',
+      'environment(?:al)?$, sustainab, climat, pollution, ecolog, conservation, agri, agronom, horticult, hydrolog, forest, marine, renewable, wildlife',
     ),
   ],
   [
@@ -69,7 +69,7 @@ const RULES: [Subject, RegExp][] = [
   ['education', stems('education, teach, tutor, instructor, lecturer, pedagog, tesol, pgce, lehrer')],
   [
     'science',
-    stems(`scientist, laborator, lab$, bio, microbio, \\w*chemi, physics, astro, mathemat, geolog, geoscien,
+    stems(`scientist, laborator, lab$, bio, microbio, \\w*chemi, physics, astro, mathemat, geolog, geoscien, zoolog, botan,
     immunolog, molecular, (?:food|materials?) scien, genetic, genom, neuroscien, research (?:assist|associate|coord|tech)`),
   ],
   ['law', stems('policy, compliance, regulatory, human rights, public (?:affairs|admin)')],
@@ -110,10 +110,13 @@ const dominantSubject = (text: string): Subject | null => {
     : null;
 };
 
+/** The subject that a title or the name of a field belongs to. */
+export const subjectNamed = (name: string): Subject | undefined =>
+  RULES.find(([, words]) => name.search(words) >= 0)?.[0];
+
 /**
  * The title decides. Only a program falls back on its description: a job's opens with the employer's own
  * field, and a scholarship's with its donor's.
  */
 export const classifySubject = ({ kind, title, description }: ListingContent): Subject | null =>
-  RULES.find(([, words]) => title.search(words) >= 0)?.[0] ??
-  (kind === 'program' ? dominantSubject(description.slice(0, OPENING_LENGTH)) : null);
+  subjectNamed(title) ?? (kind === 'program' ? dominantSubject(description.slice(0, OPENING_LENGTH)) : null);

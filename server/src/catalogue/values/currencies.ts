@@ -22,7 +22,7 @@ const SIGNS: [RegExp, string[]][] = [
   [/£|\bpounds?\b/i, ['GBP']],
   [/\bRMB\b|\byuan\b|元/i, ['CNY']],
   [/[¥￥円]|\byen\b/i, ['JPY', 'CNY']],
-  [/₹|\bRs\b|\brupees?\b|\bLPA\b/i, ['INR', 'PKR', 'LKR', 'NPR']],
+  [/₹|\bRs\b|\brupees?\b|\bLPA\b|\bla(kh|c)s?\b/i, ['INR', 'PKR', 'LKR', 'NPR']],
   [/₩|원/, ['KRW']],
   [/zł/i, ['PLN']],
   [/Kč/, ['CZK']],

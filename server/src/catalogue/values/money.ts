@@ -1,14 +1,16 @@
 import { FEE_PERIODS, PERIODS_PER_YEAR } from '@student-career/contract/catalogue/money';
 import type { Fee, Pay } from '@student-career/contract/catalogue/money';
 
-import { periodIn, rangeIn } from './amounts';
-import type { Period, Range } from './amounts';
+import { payCycleIn, periodIn, rangeIn } from './amounts';
+import type { PayCycle, Period, Range } from './amounts';
 import { currencyIn } from './currencies';
 
 /** What the row says about an amount outside the amount's own cell. */
 export interface Units {
   currency?: string;
   period?: Period;
+  /** For pay, whose period may be several weeks or months. */
+  cycle?: PayCycle;
   /** The currency of the listing's place. */
   local?: string;
 }
@@ -23,22 +25,31 @@ const BELIEVABLE_YEARLY = { from: 2500, to: 3_000_000 };
 export const currencyFor = (text: string, { currency, local }: Units): string | undefined =>
   currencyIn(text, currency ?? local) ?? currency;
 
+/** "$50,000 a year, paid every two weeks" gives its period before it says how often. */
+const cycleOf = (text: string, units: Units): PayCycle | undefined =>
+  payCycleIn(text.replace(/\bpaid\b.*/i, '')) ??
+  payCycleIn(text) ??
+  units.cycle ??
+  (units.period && { period: units.period, count: 1 });
+
+/** Pay for a fortnight or half a month is given for one week or month, so that listings can be compared. */
 export const payOf = (range: Range | undefined, text: string, units: Units): Pay | null => {
   const currency = currencyFor(text, units) ?? units.local;
   const [low, high] = [range?.min || range?.max, range?.max || range?.min];
-  if (!range || !low || !high || low > high || !currency || /bi-?weekly|fortnight/i.test(text)) return null;
-
+  if (!range || !low || !high || low > high || !currency) return null;
   if (units.currency && units.currency !== currency) return null;
 
   const isDollarSized = DOLLAR_SIZED.includes(currency);
   const evident = (low >= YEARLY_FROM && 'year') || (high <= HOURLY_UP_TO && 'hour');
-  const period = periodIn(text) ?? units.period ?? (isDollarSized && evident);
-  if (!period || period === 'semester' || period === 'total') return null;
+  const { period, count } = cycleOf(text, units) ?? { period: isDollarSized && evident, count: 1 };
+  if (!period || !count || period === 'semester' || period === 'total') return null;
 
-  const times = PERIODS_PER_YEAR[period];
+  const times = PERIODS_PER_YEAR[period] / count;
   if (isDollarSized && (low * times < BELIEVABLE_YEARLY.from || high * times > BELIEVABLE_YEARLY.to))
     return null;
-  return { min: range.min || null, max: range.max || null, currency, period };
+  const perPeriod = (value: number | null): number | null =>
+    value ? Math.round((value / count) * 100) / 100 : null;
+  return { min: perPeriod(range.min), max: perPeriod(range.max), currency, period };
 };
 
 export const feePeriod = (period: Period | undefined): Fee['period'] =>

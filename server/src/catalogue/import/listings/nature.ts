@@ -1,18 +1,12 @@
-import type { ListingContent, ListingKind } from '@student-career/contract/catalogue/listings';
+import { isEntryLevel } from '@student-career/contract/catalogue/listings';
+import type { ListingContent, ListingKind, ListingLevel } from '@student-career/contract/catalogue/listings';
 
+import { termsIn } from '../../facts/work/terms';
+import { INTERNSHIP, JUNIOR, namesInternship, titleWords } from '../../facts/work/titles';
 import { isNo, isYes } from '../../values/flags';
 import type { MappedRow } from '../columns/row';
 import { quoted, RowProblem } from '../problems';
 import { nameKey } from '../text';
-
-const INTERNSHIP =
-  /\b(interns?|internships?|co ?op|apprentice(ship)?s?|praktik\w+|werkstudent\w*|working student|ausbildung|stagiaire|alternan(ce|t\w*)|apprentie?|stazy\w+|praktyk\w+|practicas|becario|estagi\w+|(summer|industrial|student|year) placement|placement (year|student)|summer (analyst|associate|student))\b|^stage\b(?! manager| hand)|インターン|인턴|实习/;
-/** Those who run internships are not interns. */
-const RUNS_INTERNSHIPS =
-  /\b(intern|internship|apprenticeship|co ?op)s? (program(me)?s? )?(manager|coordinator|director|recruiter|lead)\b/;
-const JUNIOR =
-  /\b(junior|jr|entry ?level|new grad\w*|graduate|grad|early career|trainee|student|berufseinst\w+|absolvent\w*|debutant\w*|mlodszy)\b|新卒|신입/;
-const SENIOR = /\b(senior|sr|staff|principal|lead|head|director|vp|chief)\b/;
 
 const KIND_WORDS: [ListingKind, RegExp][] = [
   ['internship', INTERNSHIP],
@@ -35,12 +29,9 @@ export const kindOf = (row: MappedRow, fileKind: ListingKind | undefined): Listi
 
   const type = kindNamed(row.text('employmentType'));
   if (type && type !== 'job') return type;
-  const title = nameKey(row.text('title'));
   const isSeasonal = /^(spring|summer|fall|autumn|winter) \d{4}$/i.test(row.text('starts'));
-  const isNamed = INTERNSHIP.test(title) && !RUNS_INTERNSHIPS.test(title);
-  return isNamed || isSeasonal || INTERNSHIP.test(nameKey(row.all('employmentType', 'level')))
-    ? 'internship'
-    : 'job';
+  const isMarked = INTERNSHIP.test(nameKey(row.all('employmentType', 'level')));
+  return namesInternship(titleWords(row.text('title'))) || isSeasonal || isMarked ? 'internship' : 'job';
 };
 
 const employmentTypeIn = (text: string): ListingContent['employmentType'] => {
@@ -55,15 +46,31 @@ const visaIn = (text: string): ListingContent['visa'] => {
   return isYes(text) || /offer|sponsors|available|provided/i.test(text) ? 'sponsors' : null;
 };
 
-type Terms = Pick<ListingContent, 'employmentType' | 'entryLevel' | 'visa' | 'minYears'>;
+/** Job boards' names for a level. The first that fits wins, so "Mid-Senior level" is not senior. */
+const LEVEL_WORDS: [ListingLevel, RegExp][] = [
+  ['student', /\bstudent\b/],
+  ['entry', JUNIOR],
+  ['experienced', /\b(mid|associate|intermediate|experienced|berufserfahren|confirme)\b/],
+  ['senior', /\b(senior|lead|principal|director|executive|teamleitung)\b/],
+];
 
+const levelOf = (row: MappedRow, kind: ListingKind): ListingContent['level'] => {
+  if (kind === 'internship') return null;
+  const words = nameKey(row.all('level', 'employmentType'));
+  return isYes(row.text('level')) ? 'entry' : (LEVEL_WORDS.find(([, name]) => name.test(words))?.[0] ?? null);
+};
+
+type Terms = Pick<ListingContent, 'employmentType' | 'level' | 'entryLevel' | 'terms' | 'visa' | 'minYears'>;
+
+/** What the row's columns state. The title and text are read later, with their sentences. */
 export const termsOf = (row: MappedRow, kind: ListingKind): Terms => {
-  const title = nameKey(row.text('title'));
-  const isMarked = isYes(row.text('level')) || JUNIOR.test(nameKey(row.all('level', 'employmentType')));
+  const level = levelOf(row, kind);
   const years = /^\d\d?(\.\d)?(?!\d)/.exec(row.text('minYears'));
   return {
-    employmentType: employmentTypeIn(row.all('employmentType')) ?? employmentTypeIn(title),
-    entryLevel: kind === 'internship' || isMarked || (JUNIOR.test(title) && !SENIOR.test(title)),
+    employmentType: employmentTypeIn(row.all('employmentType')),
+    level,
+    entryLevel: level ? isEntryLevel(level) : kind === 'internship',
+    terms: termsIn(row.all('starts')).slice(0, 12),
     visa: visaIn(row.text('visa')),
     minYears: years && Number(years[0]),
   };

@@ -1,17 +1,19 @@
-import type { Fact } from '@student-career/contract/catalogue/listings';
+import type { Fact } from '@student-career/contract/catalogue/facts';
 
-import { anyOf, QUALIFICATION, WISHED_FOR } from './patterns';
-import { factFrom } from './sentences';
-import type { Sentence } from './sentences';
-import { spansIn, TIME_UNIT } from './spans';
-import type { Span } from './spans';
+import { anyOf, QUALIFICATION, WISHED_FOR } from '../patterns';
+import { factAt } from '../prose';
+import type { Prose } from '../prose';
+import { factFrom } from '../sentences';
+import type { Sentence } from '../sentences';
+import { spansIn, TIME_UNIT } from '../spans';
+import type { Span } from '../spans';
 
 /** Larger figures are nearly always a company's age. */
 const MOST_YEARS_ASKED = 20;
 
-const EXPERIENCE = /rience|rfahrung/i;
+const EXPERIENCE = /no (?:\w+ ){0,2}experience|experience (?:is )?not|erfahrung|aucune exp/g;
 const EXPERIENCE_AFTER =
-  /^[^.;:]{0,90}?(?:exp[eé]rience|erfahrung|doświadcz|\bexp\b|track record)|^ ?\(required\)/i;
+  /^[^.;:]{0,90}?(?:exp[eé]rienc[ei]|erfahrung|doświadcz|\bexp\b|track record)|^ ?\(required\)/i;
 const EXPERIENCE_BEFORE =
   /(?:exp[eé]rience|erfahrung)(?: required| level| needed)?(?: ?[:(–-]| of| von| de| d['’]au moins)? ?(?:minimum |at least |typically |mindestens )?(?:of )?$/i;
 const EXPERIENCE_FOR = /^(?:experience|(?:you )?have (?:worked|been))\b.{0,100} for (?:at least )?$/i;
@@ -125,16 +127,19 @@ const demandOf = ({ text }: Sentence, neighbours: Sentence[]): Demand[] => {
 };
 
 /** The fewest years of experience with which somebody meets every stated requirement. */
-export const readYears = (sentences: Sentence[]): Fact | undefined => {
-  const demands: Demand[] = [];
-  sentences.forEach((sentence, index) => {
-    if (sentence.section === 'preferred' || !TIME_UNIT.test(sentence.text)) return;
-    demands.push(...demandOf(sentence, sentences.slice(Math.max(0, index - 1), index + 2)));
+export const readYears = (prose: Prose): Fact | undefined => {
+  const { sentences } = prose;
+  const demands = prose.sentencesWith(TIME_UNIT).flatMap((sentence) => {
+    if (sentence.section === 'preferred') return [];
+    const index = sentences.indexOf(sentence);
+    return demandOf(sentence, sentences.slice(Math.max(0, index - 1), index + 2));
   });
   const routes = demands.filter(({ isRoute }) => isRoute);
   const [asked] = highest([...demands.filter(({ isRoute }) => !isRoute), ...lowest(routes)]);
   if (asked) return factFrom('years', String(asked.years), asked.text, asked.position);
 
-  const open = sentences.find(({ text }) => EXPERIENCE.test(text) && NONE_NEEDED.test(text));
-  return open && factFrom('years', '0', open.text, open.text.search(NONE_NEEDED));
+  const open = prose
+    .mentions(EXPERIENCE)
+    .find(({ sentence }) => NONE_NEEDED.test(sentence.text.slice(0, 600)));
+  return open && factAt('years', '0', open);
 };

@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+
+import { read, valuesOf } from '../testing';
+
+const SCHOLARSHIP = { kind: 'scholarship', title: 'Pinecone Award' } as const;
+
+const conditionsIn = (text: string) =>
+  read(text, SCHOLARSHIP).facts.map(({ topic, value }) => `${topic} ${value}`.trim());
+
+test.each([
+  ['You must hold an offer, and must also be a Nepalese citizen.', ['nationality NP']],
+  ['Open to nationals of Ghana, Kenya and Sierra Leone.', ['nationality GH,KE,SL']],
+  ['Only U.S. citizens or permanent residents may apply.', ['nationality US']],
+  ['For students from developing countries.', ['nationality']],
+  ['Applicants must be residents of Canada.', ['residence CA']],
+  ['For people who are not Swiss citizens.', ['excludedNationality CH']],
+  ['Applications from Danish citizens will not be accepted.', ['excludedNationality DK']],
+  ['Open to all, regardless of citizenship. Preference is given to citizens of Peru.', []],
+  ['You must be a Canadian citizen or an international student.', []],
+  ['Applicants need not be citizens of France.', []],
+])('who may apply in %j', (text, conditions) => {
+  expect(conditionsIn(text)).toEqual(conditions);
+});
+
+test.each([
+  ["You must hold a bachelor's degree and be admitted to a master's programme.", ['master']],
+  ['For undergraduate and graduate students.', ['bachelor', 'master', 'doctorate']],
+  ['Supports postdoctoral research. You must have a PhD.', ['postdoc']],
+  ['For high school seniors who will graduate in June.', ['bachelor']],
+  ['For college students.', []],
+])('the levels funded in %j', (text, levels) => {
+  expect(valuesOf('studyLevel', text, SCHOLARSHIP)).toEqual(levels);
+});
+
+test.each([
+  ['For students majoring in nursing or chemistry.', ['field health', 'field science']],
+  ['Supports engineering students at a university in Norway.', ['field engineering', 'studyCountry NO']],
+  ['For study in any field. Our firm is a leader in the field of law.', []],
+  ['You must be enrolled at an accredited Irish college.', ['studyCountry IE']],
+])('field and country of study in %j', (text, conditions) => {
+  expect(conditionsIn(text)).toEqual(conditions);
+});
+
+test('a nationality in the text does not change which countries match', () => {
+  expect(read('Only citizens of Chile may apply.', SCHOLARSHIP)).not.toHaveProperty('countries');
+});

@@ -1,0 +1,21 @@
+import type { Fact } from '@student-career/contract/catalogue/facts';
+import type { ListingContent } from '@student-career/contract/catalogue/listings';
+
+import type { Findings } from '../findings';
+import type { Prose } from '../prose';
+import { readNationality } from './nationality';
+import { readFields, readStudyCountries } from './study';
+import { readStudyLevels } from './study-level';
+
+const degreeLevelOf = (levels: Fact[]): ListingContent['degreeLevel'] => {
+  const kinds = new Set(levels.map(({ value }) => (value === 'bachelor' ? 'undergrad' : 'postgrad')));
+  return kinds.size === 1 ? ([...kinds][0] ?? null) : null;
+};
+
+/** Reads whom and what a scholarship funds. `countries` decides who matches, so only the source may set it. */
+export const readScholarship = (prose: Prose, found: Findings): void => {
+  const { title, degreeLevel } = found.content;
+  const levels = readStudyLevels(prose);
+  found.set({ degreeLevel: degreeLevel ?? degreeLevelOf(levels) });
+  found.add(...readNationality(prose), ...levels, ...readFields(prose, title), ...readStudyCountries(prose));
+};

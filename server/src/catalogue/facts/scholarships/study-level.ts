@@ -1,0 +1,86 @@
+import type { Fact, StudyLevel } from '@student-career/contract/catalogue/facts';
+import { STUDY_LEVEL_LABELS } from '@student-career/contract/catalogue/facts';
+
+import { isDenied } from '../clauses';
+import { anyOf } from '../patterns';
+import { distinct, factAt } from '../prose';
+import type { Mention, Prose } from '../prose';
+
+/** The first that fits a mention decides. Somebody in their last year at school is funded for a first degree. */
+const NAMES: [RegExp, StudyLevel[]][] = [
+  [/post.?doc\w*/, ['postdoc']],
+  [/ph\.? ?d\b|(?:pre.?)?doctora\w+|dissertation/, ['doctorate']],
+  [/master(?:'?s|\b)|m\.?sc\b|mba\b|ll\.?m\b|m\.?a\.?(?= (?:in|or|prog|deg|stud))/, ['master']],
+  [
+    /under.?grad\w*|bachelor\w*|b\.?sc\b|freshm[ae]n|sophomores?|high.school seniors?|(?:college|university) (?:junior|senior)s?|transfer students?/,
+    ['bachelor'],
+  ],
+  [/(?:post.?)?graduate\b/, ['master', 'doctorate']],
+  [/(?:college|university|high.school)(?=,| (?:students?|or|and)\b)/, ['bachelor']],
+];
+const CUE = new RegExp(`\\b(?:${NAMES.map(([name]) => name.source).join('|')})`, 'g');
+/** "College students" may mean any level, so it only adds to a list that names others. */
+const VAGUE = /^(?:college|university|high.school)$/;
+const OPENS_LIST = /^(?: students?)?(?:,|,? or|,? and) (?:or |and )?(?:college|university|(?:post.?)?grad)/;
+
+const LEVEL_WORDS = String.raw`(?:(?:an?|the|their|your|his|her|or|and|of|at least|least|minimum|relevant|good|recogni[sz]ed|accredited|[\w']+'s|masters?|bachelors?|degree|first.class|honou?rs|\d\S*)[ ,/]+){0,6}`;
+/** A degree that one must already have is not the one that is funded. */
+const ALREADY_HELD = anyOf(
+  new RegExp(
+    String.raw`\b(?:hold\w*|ha(?:ve|s|ving)|possess\w*|complet(?:ed|ion)|earned|obtain(?:ed)?|receiv(?:e|ed)|finished|awarded|with|equivalent to|graduated|requires?|after|during|from|in your|began)[ :]+${LEVEL_WORDS}\(?$`,
+  ),
+  /\b(?:transcripts?|copy|certificate|diploma|gpa|grades?|average|record)\b[^.;]{0,30}$/,
+);
+const HELD_AFTER =
+  /^\S*(?: degree)?\)? (?:holders?|graduates?|transcripts?|diplomas?|certificates?|gpa|is required|or (?:its |an? )?equivalent)/;
+const FUNDED_AFTER =
+  /^\S* ?(?:(?:or|and|\/) ?\S+ )?(?:\S+ )?(?:students?|stud(?:y|ies)|program|course|level|candidates?|scholar|fellow|research|position|thesis|applicants?|school|education|work|assistant|stage|training)/;
+const FUNDED_BEFORE =
+  /\b(?:pursu\w+|enrol\w+|towards?|studying|admi(?:tted|ssion)|accepted|applying|entering|incoming|for|open to|undertak\w+|fund\w*|support\w*|seeking)\b[^.;]{0,50}$/;
+
+/** "Graduate" is also a verb, and somebody who has finished. */
+const GRADUATE_STUDY =
+  /^(?:,|\/| or| and)|^[ -](?:\w+ )?(?:stud|program|school|degree|level|research|work|fellow|scholar|assistant|course|education|award|training)/;
+
+const isFunded = (mention: Mention): boolean => {
+  const { before, word, after, sentence } = mention;
+  if (word === 'graduate' && !GRADUATE_STUDY.test(after)) return false;
+  if (sentence.section === 'title') return true;
+  if (isDenied(mention, 3) || /not eligible|ineligible/.test(after.slice(0, 50)) || HELD_AFTER.test(after))
+    return false;
+  const isPeople =
+    /^\S* (?:students?|candidates?|scholars|fellows)/.test(after) ||
+    /(?:uate|or|ore)s$|m[ae]n$/.test(word.replace(/bachelors/, ''));
+  if (isPeople && !/\bwith $/.test(before)) return true;
+  return !ALREADY_HELD.test(before) && (FUNDED_AFTER.test(after) || FUNDED_BEFORE.test(before));
+};
+
+const factsOf = (mention: Mention): Fact[] => {
+  const levels =
+    NAMES.find(([name]) => (mention.word + mention.after.slice(0, 10)).search(name) === 0)?.[1] ?? [];
+  return levels.map((level) => factAt('studyLevel', level, mention));
+};
+
+const isGeneral = ({ word }: Mention): boolean => /^(?:post.?)?graduate$/.test(word);
+
+/** The levels of study that are funded. The title speaks over the text, and "master's" over a general "graduate". */
+export const readStudyLevels = (prose: Prose): Fact[] => {
+  const funded = prose.mentions(CUE).filter(isFunded);
+  const definite = new Set(funded.filter(({ word }) => !VAGUE.test(word)).map(({ sentence }) => sentence));
+  const listed = funded.filter(
+    ({ word, after, sentence }) => !VAGUE.test(word) || (definite.has(sentence) && OPENS_LIST.test(after)),
+  );
+  const inTitle = listed.filter(({ sentence }) => sentence.section === 'title');
+  const chosen = inTitle.some((mention) => !isGeneral(mention)) ? inTitle : listed;
+
+  const exact = chosen.filter((mention) => /^(?:m|ph|doc|ll)/.test(mention.word));
+  const isNarrowed =
+    exact.length > 0 &&
+    !chosen.some(
+      (mention) => isGeneral(mention) && exact.some(({ sentence }) => sentence === mention.sentence),
+    );
+  const order = Object.keys(STUDY_LEVEL_LABELS);
+  return distinct(chosen.filter((mention) => !isNarrowed || !isGeneral(mention)).flatMap(factsOf)).sort(
+    (a, b) => order.indexOf(a.value) - order.indexOf(b.value),
+  );
+};

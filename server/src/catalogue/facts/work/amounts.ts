@@ -1,0 +1,68 @@
+import { figuresIn, rangeIn } from '../../values/amounts';
+import type { Figure, Range } from '../../values/amounts';
+
+/** An amount or range of money in a sentence, with the words on each side in lower case. */
+export interface Amount {
+  range: Range;
+  /** From its first sign to its last, as written. */
+  written: string;
+  before: string;
+  after: string;
+  position: number;
+}
+
+const REACH = 110;
+const UNIT = String.raw`(?: ?(?:[A-Z]{3}|[€$£]|zł|euros?))?(?: ?(?:\/ ?|per |an? )[a-z]{1,5}\.?| annually| hourly)?`;
+const SIGN = String.raw`(?:[A-Z]{1,3} ?)?[$€£₹¥]? ?`;
+const JOINS_RANGE = new RegExp(
+  `^\\.?${UNIT} ?(?:[-–—~]{1,2}|(?:up )?to|and|bis|und|à|et|a|y) ?${SIGN}$`,
+  'i',
+);
+/** A scale lists each of its steps: "$21.08, $21.69, $22.33". */
+const JOINS_STEPS = /^ ?[,/] ?[$€£] ?$/;
+/** After this, figures need no sign: "Salary: 65-74k". */
+const PAY_LABEL = /\b(?:salary|pay|compensation|gehalt|salaire|salario)(?: range| rate)? ?: ?$/i;
+
+/** Hourly rates are sometimes given to a tenth of a cent, and thousands with a stray space. */
+const tidied = (text: string): string =>
+  text
+    .replace(/(?<=\$ ?\d\d\.\d\d)\d\b(?![.,]\d)(?! ?(?:per year|a year|annual|\/ ?y))/g, ' ')
+    .replace(/(\d), (?=000\b)/g, '$1,');
+
+const continues = (figure: Figure, next: Figure | undefined, isFirst: boolean): boolean =>
+  next !== undefined &&
+  next.value >= figure.value &&
+  (JOINS_STEPS.test(figure.after.replace(/^ /, '')) ||
+    (isFirst && JOINS_RANGE.test(figure.after.replace(/^ {2}/, ' '))));
+
+export const amountsIn = (sentence: string): Amount[] => {
+  const text = tidied(sentence);
+  const figures = figuresIn(text);
+  const amounts: Amount[] = [];
+  for (let index = 0; index < figures.length; index++) {
+    const first = figures[index] as Figure;
+    let last = first;
+    while (continues(last, figures[index + 1], last === first)) last = figures[++index] as Figure;
+
+    const before = text.slice(Math.max(0, first.start - REACH), first.start);
+    const isLabelled = (last !== first || first.scale > 1) && PAY_LABEL.test(before);
+    if (!first.sign && !last.sign && !isLabelled) continue;
+    const after = text.slice(last.end, last.end + REACH);
+    const figuresOnly = [...new Set([first, last])]
+      .map(({ start, end }) => text.slice(start, end))
+      .join(' - ');
+    // The words next to the figures say whether they are a floor or a ceiling.
+    const range = rangeIn(
+      `${before.slice(-20).replace(/^.*\d/, '')}${figuresOnly}${/^\+(?! ?[a-z$£€\d])/i.test(after) ? '+' : ''}`,
+    );
+    if (!range) continue;
+    amounts.push({
+      range,
+      written: text.slice(Math.max(0, first.start - 6), last.end + 6),
+      before: before.toLowerCase(),
+      after: after.toLowerCase(),
+      position: first.start,
+    });
+  }
+  return amounts;
+};

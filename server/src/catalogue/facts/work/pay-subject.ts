@@ -1,0 +1,78 @@
+// What an amount is of. Postings also name bonuses, budgets, funding rounds and the size of deals.
+import { anyOf, matchesIn } from '../patterns';
+import type { Section } from '../sentences';
+import type { Amount } from './amounts';
+
+const BASE_PAY = anyOf(
+  /salar(?:y|ies|ied)|\bpay(?:s|ing|rate)?\b|\bwages?\b|compensation|\bcomp\b|remuneration|\brates?\b|\bhourly\b|\bbase\b|\bctc\b|\bpaid\b(?! time| \w+ leave| holiday| vacation)/,
+  /(?:hiring|annuali[sz]ed|starting|target) range|range for (?:this|the)|(?:current|expected|estimated) range|^\W*(?:(?:monthly|weekly|internship) )?stipend|(?:interns?|internship|position|role|fellows?) (?:\w+ ){1,4}stipend/,
+  /gehalt|vergütung|lohn\b|entgelt|verdienst|salaire|rémunération|gratification|salario|sueldo|retribución|remuneración|wynagrodzenie|stawka/,
+);
+/** Includes commission, so it counts only where no base pay is given. */
+const EARNINGS =
+  /\bote\b|on.target|\bearn(?:ings?)?\b|\bincome\b|total (?:target |cash )?comp\w*|\bpackage\b/;
+const SOMETHING_ELSE = anyOf(
+  /bonus|commission|budget|allowance|reimburs|stipend|credit|\bmatch|contribut|relocat|housing|tuition|mileage|per diem|differential|premium|\btips\b|referr|donat|discount|insurance|equity|\brsus?\b|stock/,
+  /raised?\b|fund(?:ing|ed|rais)|revenue|\barr\b|valu(?:e|ation)|\bsales\b(?! [a-z])|\bdeals?\b|quota|assets|invest(?:ed|ment|ors)|portfolio|projects?\b(?! manag| coord| eng)|\bcost|\bprice|\bfees?\b|\bspend|worth|\bsav(?:e|ing)|volume|less than|loan|prize/,
+  /zuschuss|gutschein|prämie|umsatz|\bprime\b|ticket|chiffre d'affaires/,
+);
+const SUBJECT = new RegExp(`(${EARNINGS.source})|(${BASE_PAY.source})|${SOMETHING_ELSE.source}`, 'g');
+
+const CURRENCY_AFTER = String.raw`^\+?(?: ?(?:[€$£]|zł|euros?|[a-z]{3}\b(?<!per|day|par|pro|ote|and|for|arr)))?(?: ?\/? ?(?:gross|net|brutt?o?|netto|bruts?|brutos?)\b)?`;
+const PERIOD_AFTER = new RegExp(
+  String.raw`${CURRENCY_AFTER}[ (,]*(h(?:ou)?r\b|(?:\/ ?|per |an? |each |every |pro |im |par |de l'|por |al )(?:\d |two )?(?:hour|hr|h|day|weeks?|wk|month|mo|year|yr|annum|annual\w*|stunde|std|tag|woche|monat|jahr|heure|jour|semaine|mois|an|hora|mes|año|godz\w*)\b|hourly|daily|(?:bi-?|semi-?)?(?:weekly|monthly)|annual(?:ly)?|yearly|p\.?[ah]\b|pcm|monatlich|jährlich|mensuels?|annuels?|mensuales|anuales)`,
+);
+const PERIOD_BEFORE =
+  /hourly|per (?:hour|day|week|month|year|annum)|(?:daily|day) rate|(?:bi-?|semi-?)?(?:weekly|monthly)|annual|yearly|stunden|monats|monatlich|jahres|horaire|mensuel|annuel|mensual|anual/g;
+const NAMED_AFTER =
+  /^[^.,;:+&()|•–—-]{0,32}?(?= (?:plus|and|with|based|depending|for|or|in addition)\b|[.,;:+&()|•–—-]|$)/;
+
+/** Words that may give the amount's period, the most trustworthy first. With none, its size may tell. */
+export const periodWordsOf = ({ before, after, written }: Amount, label: string): string[] => {
+  const stated = PERIOD_AFTER.exec(after)?.[1]?.replace(/std/, 'stunde').replace('anual', 'annual');
+  if (stated ?? /lpa/i.test(written)) return [stated ?? 'a year'];
+  const earlier = matchesIn(`${label} ${before}`, PERIOD_BEFORE).at(-1)?.[0];
+  return earlier ? [earlier.replace(/^anual/, 'annual').replace('horaire', 'hour'), ''] : [''];
+};
+
+/** 3: base pay, named. 2: unnamed, and shaped like pay. 1: earnings with commission. 0: something else. */
+const strengthOfLast = (words: string): number | undefined => {
+  const last = matchesIn(words, SUBJECT).at(-1);
+  return last && (last[1] ? 1 : last[2] ? 3 : 0);
+};
+
+export const strengthAsPay = (
+  { range, before, after }: Amount,
+  label: string,
+  section: Section,
+): { strength: number; usesLabel: boolean } => {
+  const period = PERIOD_AFTER.exec(after);
+  const rest = after.slice(period?.[0].length);
+  const namedAfter = /^\W{0,3}[mb](?:illion|n|m)?\b|^ ?(?:mio|mrd)/.test(after)
+    ? 0
+    : strengthOfLast(NAMED_AFTER.exec(rest)?.[0] ?? '');
+  const namedBefore = strengthOfLast(before);
+  const isStipend = namedBefore === 3 && /^ stipend/.test(rest);
+  if (namedAfter !== undefined && !isStipend) return { strength: namedAfter, usesLabel: false };
+
+  const isRange = range.min !== null && range.max !== null && range.min < range.max;
+  // "Salary plus up to $5,000" adds something else to the salary.
+  const isExtra = /(?:plus|\+|additional|extra|another) (?:an? |up to )?\W{0,4}$/.test(before);
+  if (isExtra) return { strength: 0, usesLabel: false };
+  // "Salary and bonus vary, with a range of" still gives the pay.
+  const isPayRange = isRange && /range (?:of|is) \W{0,4}$/.test(before) && BASE_PAY.test(before);
+  if (isPayRange) return { strength: 2, usesLabel: false };
+  if (namedBefore !== undefined) return { strength: namedBefore, usesLabel: false };
+
+  const labelled = /\d/.test(label) ? undefined : strengthOfLast(label);
+  const opensLine = before.replace(/\W|usd|cad|up to|from/g, '').length < 3;
+  if (labelled && (opensLine || isRange || period)) return { strength: labelled, usesLabel: true };
+
+  const isRate = /hour|hr|\bh\b|stunde|heure|day/.test(period?.[1] ?? '');
+  const standsAlone = (opensLine || section === 'title') && (isRange || /^\W*(?:$|\+)/.test(rest));
+  const isShapedLikePay =
+    isRate ||
+    standsAlone ||
+    (isRange && (period !== null || /^ ?\+ /.test(rest) || /[:|–-] ?\W{0,4}$/.test(before)));
+  return { strength: isShapedLikePay ? 2 : 0, usesLabel: false };
+};

@@ -1,0 +1,193 @@
+import { describe, expect, test } from 'vitest';
+
+import { read, valuesOf } from '../testing';
+
+const POSTED = { postedAt: '2030-02-01T12:00:00.000Z' };
+
+describe('pay', () => {
+  test.each([
+    ['The salary is £31,000 to £34,500, with a £500 travel budget.', '£31,000–£34,500 a year'],
+    ['## Compensation\n\n$90k-110k + equity', '$90,000–$110,000 a year'],
+    ['On-target earnings: $150,000. Base salary: $80,000.', '$80,000 a year'],
+    ['Hourly rate\n\n- Undergraduates: $24 an hour\n- Graduates: $29 an hour', '$24–$29 an hour'],
+    ['Wage: $18.215, $18.904, $19.551', '$18.21–$19.55 an hour'],
+    ['Interns are paid $2,400 every two weeks.', '$1,200 a week'],
+    ['Pay starts at $17/hr.', 'From $17 an hour'],
+    ['Jahresgehalt zwischen 42.000 € und 48.000 € brutto.', '€42,000–€48,000 a year'],
+    ['Rémunération : 1 200 € brut par mois.', '€1,200 a month'],
+    ['Salario: 24.000 € brutos anuales.', '€24,000 a year'],
+    ['CTC: 4-5 LPA', '₹400,000–₹500,000 a year'],
+    ['This is an unpaid placement.', 'Unpaid'],
+  ])('%j is %s', (text, pay) => {
+    expect(valuesOf('pay', text)).toEqual([pay]);
+  });
+
+  test.each([
+    'A signing bonus of $20,000.',
+    'You will close deals of $50,000 to $90,000.',
+    'We pay $16,000 towards tuition.',
+    'Competitive salary plus up to $25,000.',
+    'A wellness stipend of $400 a month.',
+    'Base pay range: $0.00 - $0.00',
+    'Three weeks of unpaid leave.',
+  ])('%j is not pay', (text) => {
+    expect(valuesOf('pay', text)).toEqual([]);
+  });
+});
+
+describe('dates', () => {
+  test.each([
+    ['## Closing date\n\nFriday 15th March', '2030-03-15'],
+    ['Send your CV by March 4, 2030.', '2030-03-04'],
+    ['Bewerbungsfrist: 15. März 2030', '2030-03-15'],
+    ['Date limite de candidature : 2 avril 2030', '2030-04-02'],
+    ['Fecha límite: 9 de abril de 2030', '2030-04-09'],
+    ['Closing date: 01/04/2030', '2030-04-01'],
+    ['Closing date: 03/04/2030', null],
+    ['Application deadline: 5 May 2029', null],
+    ['Priority goes to applications received by 1 March 2030.', null],
+    ['The contract runs until 30 June 2030.', null],
+  ])('the deadline in %j is %s', (text, deadline) => {
+    expect(read(text, POSTED).deadline).toBe(deadline);
+  });
+
+  test('the country settles the order of figures, and only a date of posting lends a year', () => {
+    expect(read('Closing date: 03/04/2030', { countries: ['GB'] }).deadline).toBe('2030-04-03');
+    expect(read('Closing date: 03/04/2030', { countries: ['US'] }).deadline).toBe('2030-03-04');
+    expect(read('Closing date: 15 March').deadline).toBeNull();
+  });
+
+  test.each([
+    ['The program runs from June 3 to August 23, 2030.', ['2030-06-03'], ['2.5']],
+    ['A six-month placement starting in September 2030.', ['2030-09'], ['6']],
+    ['Praktikum für 6 Monate, Beginn: 01.04.2030', ['2030-04-01'], ['6']],
+    ['Stage de 4 mois à partir du 2 mai 2030.', ['2030-05-02'], ['4']],
+    ['Duration: 10-12 weeks', [], ['2.5']],
+    ['For students graduating between December 2030 and June 2031.', [], []],
+    ['You get 16 weeks of parental leave after a 3 month probation.', [], []],
+    ['You are enrolled in a two-year program.', [], []],
+  ])('start and length in %j', (text, start, months) => {
+    expect([valuesOf('start', text, POSTED), valuesOf('duration', text, POSTED)]).toEqual([start, months]);
+  });
+
+  test.each([
+    ['2030 Summer Analyst', '', ['summer-2030']],
+    ['Co-op (Summer/Fall 2030)', '', ['summer-2030', 'autumn-2030']],
+    ['Summer Intern', 'Start date: 3 June 2030', ['summer-2030']],
+    ['Intern', 'An internship for winter 2031. You graduate in spring 2032.', ['winter-2031']],
+  ])('the terms of %j', (title, text, terms) => {
+    expect(read(text, { title }).terms).toEqual(terms);
+  });
+});
+
+test.each([
+  ['## Location\n\nRemote', 'remote'],
+  ['You will spend three (3) days a week in our Leeds office.', 'hybrid'],
+  ['This role is on-site and is not remote.', 'onsite'],
+  ['We are a remote-first company, but this is an in-person role.', 'onsite'],
+  ['2 jours de télétravail par semaine.', 'hybrid'],
+  ['Die Stelle ist 100% remote.', 'remote'],
+  ['Puesto 100% remoto.', 'remote'],
+  ['We do not offer remote work.', null],
+  ['Experience working in a remote-first team.', null],
+  ['This role may be remote after a year.', null],
+  ['- On-site parking', null],
+])('the work mode of %j is %s', (text, mode) => {
+  expect(read(text).workMode).toBe(mode);
+});
+
+test.each([
+  ['This is a part-time weekend role.', 'parttime'],
+  ['Job type: Full-time', 'fulltime'],
+  ['You work 15-20 hours per week.', 'parttime'],
+  ['Job types: Full-time, Part-time', null],
+  ['You must be a full-time student. Full-time employees get a pension.', null],
+])('the hours of %j are %s', (text, type) => {
+  expect(read(text).employmentType).toBe(type);
+});
+
+describe('level', () => {
+  test.each([
+    ['Analyst', 'One year of experience in an office.', 'entry'],
+    ['Analyst', 'This job suits recent graduates.', 'entry'],
+    ['Packer', 'A high school diploma or equivalent.', 'entry'],
+    ['Analyst', '3 years of experience.', 'experienced'],
+    ['Junior Analyst', '4 years of experience.', 'experienced'],
+    ['Senior Analyst', 'One year of experience.', 'senior'],
+    ['Staff Accountant', 'You will mentor new graduates.', null],
+    ['Assistant to the Director', '', null],
+    ['Graduate Engineer', '', 'entry'],
+    ['Student Ambassador', '', 'student'],
+  ])('%j with %j is %s', (title, text, level) => {
+    expect(read(text, { title }).level).toBe(level);
+  });
+
+  test('a poster’s level stays unless the text plainly contradicts it', () => {
+    expect(read('2 years of experience.', { level: 'entry' })).toMatchObject({
+      level: 'entry',
+      entryLevel: true,
+    });
+    expect(read('6 years of experience.', { level: 'entry' })).toMatchObject({
+      level: 'senior',
+      entryLevel: false,
+    });
+    expect(read('One year of experience.', { level: 'experienced' }).level).toBe('experienced');
+  });
+});
+
+describe('visa terms', () => {
+  test.each([
+    ['We sponsor work visas for new graduates.', 'sponsors'],
+    ['Visa sponsorship is available.', 'sponsors'],
+    ['We cannot sponsor visas for this role.', 'none'],
+    ['Sadly this post\n**does not**\noffer visa sponsorship.', 'none'],
+    ['You must be able to work here without sponsorship, now or later.', 'none'],
+    ['Sponsorship available?\n\nNo', 'none'],
+    ['Applicants must be U.S. citizens.', 'citizens'],
+    ['Open only to Irish citizens. We cannot sponsor visas.', 'citizens'],
+    ['You must be authorised to work in Ireland.', null],
+    ['You will reconcile Visa and Mastercard statements.', null],
+    ['Find sponsors for our regatta. We do not sponsor political events.', null],
+    ['Visa sponsorship may be available for some roles.', null],
+    ['You must be a Canadian citizen or hold a valid work permit.', null],
+    ['We hire without regard to race or citizenship.', null],
+    ['Our firm will arrange your work permit.', 'sponsors'],
+    ['We don’t offer visa support.', 'none'],
+    ['Holders of a student visa are not eligible.', 'none'],
+    ['Sponsorship is offered to exceptional candidates only.', null],
+    ['## Responsibilities\n- Help students with visa applications', null],
+    ['We sponsor visas in Oslo. We cannot sponsor visas in Bergen.', null],
+  ])('%j is %s', (text, terms) => {
+    expect(read(text).visa).toBe(terms);
+  });
+});
+
+test.each([
+  ['You must be eligible for DV clearance.', ['clearance']],
+  ['You must have the right to work in Ireland.', ['work-rights']],
+  ['You need a permanent right to work here.', ['permanent-rights']],
+  ['We cannot hire people on OPT or CPT.', ['no-student-visas']],
+  ['This work is subject to export controls.', ['export-rules']],
+  ['A security clearance is a plus. You can opt out of the pension.', []],
+  ['Clearance required: None', []],
+  ['Knowledge of ITAR and of customs clearance is required.', []],
+])('%j restricts by %j', (text, restrictions) => {
+  expect(valuesOf('restriction', text)).toEqual(restrictions);
+});
+
+test.each([
+  ['Fluent German and English.', ['German', 'English']],
+  ['Sehr gute Deutschkenntnisse.', ['German']],
+  ['You speak English; French is a plus.', ['English']],
+  ['Fluent Dutch or Danish.', []],
+  ['You write and polish copy for the German market.', []],
+])('%j requires the languages %j', (text, languages) => {
+  expect(valuesOf('language', text)).toEqual(languages);
+});
+
+test('benefits are what is offered to this applicant', () => {
+  const text =
+    '## Duties\n- Run the pension plan\n## Perks\n- Free lunch\n- No relocation support\n\nBenefits for full-time employees:\n- Stock options';
+  expect(valuesOf('benefit', text)).toEqual(['meals', 'equity']);
+  expect(valuesOf('benefit', text, { kind: 'internship' })).toEqual(['meals']);
+});
