@@ -29,6 +29,7 @@ export const IMPORT_FIELD_LABELS = {
   pay: 'Pay',
   payMin: 'Lowest pay',
   payMax: 'Highest pay',
+  payShown: 'Show the pay (yes or no)',
   payType: 'Type of pay',
   currency: 'Currency',
   period: 'Period of pay or fees',

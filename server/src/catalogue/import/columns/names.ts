@@ -39,6 +39,7 @@ export const FIELD_NAMES: Record<Exclude<ImportField, 'ignore'>, string> = {
     'paymin minpay salarymin minsalary minimumsalary salaryfrom payfrom minamount mincompensation compensationmin salaryminvalue compensationminvalue',
   payMax:
     'paymax maxpay salarymax maxsalary maximumsalary salaryto payto maxamount maxcompensation compensationmax salarymaxvalue compensationmaxvalue',
+  payShown: 'payshown showpay showsalary displaysalary shoulddisplaycompensationonjobpostings',
   payType: 'paytype compensationcompensationtype',
   currency: 'currency currencycode paycurrency salarycurrency compensationcurrency compensationcurrencycode',
   period:

@@ -86,11 +86,7 @@ export const scholarshipFrom = (row: MappedRow, content: ListingContent): Partia
   const text = `${title}. ${description} ${requirements}`;
   return {
     ...awardFrom(row, content.countries),
-    // "Must hold a bachelor's degree" names the level before the one that is funded.
-    degreeLevel:
-      degreeLevelIn(row.all('level')) ??
-      degreeLevelIn(title) ??
-      degreeLevelIn(description.replace(/\b(hold\w*|have|completed?|earned|with) an? \S+/gi, '')),
+    degreeLevel: degreeLevelIn(row.all('level')),
     basis: basisOf(row.text('basis'), text),
     minGpa: minGpaOf(row),
     countries: nationalitiesOf(row),

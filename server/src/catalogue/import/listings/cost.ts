@@ -3,8 +3,9 @@ import type { ListingContent } from '@student-career/contract/catalogue/listings
 import type { Fees } from '@student-career/contract/catalogue/tuition';
 
 import { isBareAmount, readFees } from '../../study/fees';
-import { periodIn, rangeIn } from '../../values/amounts';
+import { MISSING_VALUE, payCycleIn, periodIn, rangeIn } from '../../values/amounts';
 import { currencyIn, currencyOfCountries } from '../../values/currencies';
+import { isNo } from '../../values/flags';
 import { parseAward, payOf } from '../../values/money';
 import type { Units } from '../../values/money';
 import { wordsOf } from '../columns/match';
@@ -30,23 +31,27 @@ export const unitsOf = (row: MappedRow, field: ImportField, countries: string[],
   return {
     currency: currencyIn(stated('currency').toUpperCase(), local) ?? named.currency,
     period: periodIn(stated('period')) ?? named.period,
+    cycle: payCycleIn(stated('period')),
     local,
   };
 };
 
 /** The source's words are kept where they say more than the amount. */
 const noteOf = (text: string, wasRead: boolean): string | null => {
-  const saysMore = wasRead ? text.split(' ').length > 7 : /[\p{L}1-9]/u.test(text);
+  const saysMore = wasRead
+    ? text.split(' ').length > 7
+    : /[\p{L}1-9]/u.test(text) && !MISSING_VALUE.test(text);
   return saysMore && !LEFTOVER_CODE.test(text) ? clipped(text, MAX_NOTE_LENGTH) : null;
 };
 
 export const payFrom = (row: MappedRow, countries: string[]): Cost => {
+  if (isNo(row.text('payShown'))) return {};
   // Equity and bonuses may be listed beside the salary.
   const types = row.list('payType');
   const position = types.length > 0 ? types.findIndex((type) => /salary|wage|base/i.test(type)) : 0;
   const [low = '', high = ''] = [row.list('payMin')[position], row.list('payMax')[position]];
   const [min, max] = [low, high].map((bound) => rangeIn(bound)?.min || null);
-  for (const bound of [low, high].filter((each) => each && !rangeIn(each))) {
+  for (const bound of [low, high].filter((each) => each && !MISSING_VALUE.test(each) && !rangeIn(each))) {
     row.warnings.push(`The pay ${quoted(bound)} is not an amount, so it is left out.`);
   }
   const hasBounds = Boolean(min ?? max);
