@@ -9,6 +9,7 @@ import { InsidePane } from '@/common/frame/paneContext';
 import { SCROLLS_BY_KEY } from '@/common/frame/scrollsByKey';
 import { ScrollToView, useScrollToView } from '@/common/frame/useScrollToView';
 import { useRefreshControl } from '@/common/states/useRefreshControl';
+import { useIsWide } from '@/utils/device/useIsWide';
 import { useScreenFocus } from '@/utils/navigation/useScreenFocus';
 
 interface ScreenProps {
@@ -37,7 +38,8 @@ const Screen = (props: ScreenProps): ReactElement => {
   const refreshControl = useRefreshControl(onRefresh);
   const [scrollView, scrollTo] = useScrollToView();
   const frame = useScreenFocus();
-  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isWide = useIsWide();
+  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
   const column = `w-full self-center ${wide || inPane ? 'max-w-[1200px]' : 'max-w-[720px]'}`;
 
   const safeArea = {

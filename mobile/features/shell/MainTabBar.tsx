@@ -8,6 +8,7 @@ import Touchable from '@/common/controls/Touchable';
 import AppText from '@/common/text/AppText';
 import { useTabBadges } from '@/stores/tabBadges';
 import { tapFeedback } from '@/utils/device/haptics';
+import { useIsWide } from '@/utils/device/useIsWide';
 import { usePageTitle } from '@/utils/navigation/usePageTitle';
 
 /** `ground` is the colour of the tab's screen, which shows around the bar's rounded corners. */
@@ -19,7 +20,9 @@ export const TABS = [
   { name: 'more', label: 'More', icon: 'menu', ground: 'bg-canvas' },
 ] as const;
 
+/** A bar along the bottom of a phone, and a rail down the side of a wide window. */
 const MainTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
+  const isWide = useIsWide();
   const unread = useTabBadges((badges) => badges.messages);
   const current = TABS.find(({ name }) => name === state.routes[state.index]?.name);
   usePageTitle(current?.label);
@@ -31,6 +34,48 @@ const MainTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElem
     if (name !== current?.name) navigation.navigate(name, route?.params);
   };
 
+  const tabs = TABS.map(({ name, label, icon }) => {
+    const chosen = name === current?.name;
+    const count = name === 'messages' ? unread : 0;
+    const shape = isWide ? `min-h-16 rounded-2xl ${chosen ? 'bg-fill' : ''}` : 'min-h-14 flex-1 pt-1.5';
+    return (
+      <Touchable
+        key={name}
+        role="tab"
+        aria-selected={chosen}
+        aria-label={count > 0 ? `${label}, ${count} unread` : label}
+        onPress={() => open(name)}
+        className={`items-center justify-center gap-0.5 ${shape}`}
+      >
+        <Icon name={icon} size={26} color={chosen ? 'ink' : 'faint'} />
+        <AppText
+          variant="micro"
+          weight={chosen ? 'bold' : 'medium'}
+          color={chosen ? 'ink' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+        >
+          {label}
+        </AppText>
+        <CountBadge count={count} className="absolute left-1/2 top-1 ml-1" />
+      </Touchable>
+    );
+  });
+
+  if (isWide) {
+    return (
+      <View
+        role="navigation"
+        className="border-r border-line bg-surface"
+        style={{ paddingTop: insets.top, paddingLeft: insets.left }}
+      >
+        <View role="tablist" aria-orientation="vertical" className="w-[92px] gap-1.5 px-2 pt-4">
+          {tabs}
+        </View>
+      </View>
+    );
+  }
+
   return (
     <View role="navigation" className={`overflow-hidden web:order-last ${current?.ground}`}>
       <View
@@ -38,32 +83,7 @@ const MainTabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElem
         style={{ paddingBottom: Math.max(insets.bottom, 6) }}
       >
         <View role="tablist" className="w-full max-w-[720px] flex-row self-center px-2.5">
-          {TABS.map(({ name, label, icon }) => {
-            const chosen = name === current?.name;
-            const count = name === 'messages' ? unread : 0;
-            return (
-              <Touchable
-                key={name}
-                role="tab"
-                aria-selected={chosen}
-                aria-label={count > 0 ? `${label}, ${count} unread` : label}
-                onPress={() => open(name)}
-                className="min-h-14 flex-1 items-center justify-center gap-0.5 pt-1.5"
-              >
-                <Icon name={icon} size={26} color={chosen ? 'ink' : 'faint'} />
-                <AppText
-                  variant="micro"
-                  weight={chosen ? 'bold' : 'medium'}
-                  color={chosen ? 'ink' : 'muted'}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.1}
-                >
-                  {label}
-                </AppText>
-                <CountBadge count={count} className="absolute left-1/2 top-1 ml-1" />
-              </Touchable>
-            );
-          })}
+          {tabs}
         </View>
       </View>
     </View>
