@@ -1,12 +1,11 @@
 import { execFile } from 'node:child_process';
-import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+
+import { freePort } from '../testing/free-port';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -21,14 +20,6 @@ export interface Postgres {
   stop: (mode: 'fast' | 'immediate') => Promise<unknown>;
   start: () => Promise<unknown>;
 }
-
-const freePort = async (): Promise<number> => {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-};
 
 /**
  * Runs `work` beside a throwaway PostgreSQL on loopback, so that no database of anyone's is ever restarted.
