@@ -26,6 +26,8 @@ interface OpportunitiesTable extends ContentTable {
   closedBy: ClosedBy | null;
   /** From this moment an open listing is out of search and takes no applications. */
   expiresAt: Timestamp | null;
+  /** When a source last offered it, up to a week behind. Null if none ever has. */
+  confirmedAt: Timestamp | null;
   isSample: Generated<boolean>;
   /** When an owner last edited it. Imports leave such a listing alone. */
   editedAt: Timestamp | null;
