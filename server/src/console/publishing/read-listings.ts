@@ -13,7 +13,6 @@ import type { ListingRow } from '../../catalogue/listings/tables';
 import { editableOrganisations } from '../../catalogue/organisations/ownership';
 import type { Context } from '../../platform/context';
 import { probe, scanForWords } from '../../platform/database/conditions';
-import { builtOnce } from '../../platform/database/prepared';
 import { pageBySeq } from '../../platform/paging';
 import { notFound } from '../../platform/refusal';
 import { deadlineHint, experienceWarning, formOf } from './listing-form';
@@ -72,18 +71,15 @@ export const hasApplications = async (ctx: Context, listingId: string): Promise<
   return (await applications.limit(1).executeTakeFirst()) !== undefined;
 };
 
-const findRow = builtOnce((ctx, userId: string, id: string) =>
-  selectRows(ctx, userId).where('opportunities.id', '=', id),
-);
-
 export const readManagedListing = async (
   ctx: Context,
   userId: string,
   id: string,
 ): Promise<ManagedListing> => {
   const stored = await selectOwn(ctx, userId, id).executeTakeFirstOrThrow(notFound('listing'));
-  const [row] = await findRow(ctx, userId, id);
-  if (!row) throw notFound('listing')();
+  const row = await selectRows(ctx, userId)
+    .where('opportunities.id', '=', id)
+    .executeTakeFirstOrThrow(notFound('listing'));
   return {
     ...row,
     form: formOf(stored),
