@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import type { InferType } from 'yup';
 
+import { SUBJECTS } from '../catalogue/subjects';
 import { previousValues } from '../platform/changes';
 import { endpoint } from '../platform/endpoint';
 import {
@@ -16,13 +17,15 @@ import {
   timeZone,
   typed,
 } from '../platform/fields';
+import { gradeSchema, MAX_GPA } from './grades';
+import { lookingForSchema } from './looking-for';
 import { isReservedName, RESERVED_NAME_MESSAGE } from './reserved-names';
 
 /** The moderator role is missing on purpose: only the operator grants it. */
 export const CHOOSABLE_ROLES = ['student', 'professional', 'educator'] as const;
 export const ROLES = [...CHOOSABLE_ROLES, 'moderator'] as const;
 export const EDUCATION_LEVELS = ['school', 'undergrad', 'postgrad', 'doctorate', 'graduated'] as const;
-export const MAX_GPA = 4;
+export const MAX_SKILLS = 50;
 
 export type Role = (typeof ROLES)[number];
 export type EducationLevel = (typeof EDUCATION_LEVELS)[number];
@@ -42,11 +45,23 @@ export const personSchema = object({
 export const userSchema = personSchema.shape({
   email: text.nullable(),
   country: text.nullable(),
+  city: text.nullable(),
+  cityCoordinates: object({ latitude: amount, longitude: amount }).nullable(),
+  nationalities: listOf(text),
+  workRights: listOf(text),
+  university: text,
+  fieldOfStudy: text,
+  /** The subject that `fieldOfStudy` belongs to. */
+  fieldSubject: choice(SUBJECTS).nullable(),
+  headline: text,
+  showStudies: flag,
+  lookingFor: lookingForSchema,
   educationLevel: choice(EDUCATION_LEVELS).nullable(),
   interests: listOf(text),
   skills: listOf(text),
   graduationYear: integer.nullable(),
   gpa: amount.nullable(),
+  grade: gradeSchema.nullable().defined(),
   needFlag: flag,
   timeZone: text,
   premiumUntil: instant.nullable(),
@@ -63,13 +78,27 @@ export const profileSchema = object({
   name: typed('Name', 80)
     .required('Enter your name')
     .test('not-reserved', RESERVED_NAME_MESSAGE, (name) => !isReservedName(name ?? '')),
+  /** Where they live. */
   country: countryCode.required('Choose your country'),
+  /** A town in `country`. */
+  city: typed('Town or city', 80).nullable(),
+  nationalities: listOf(countryCode).max(5, 'Choose at most 5 nationalities'),
+  /** Countries where they may work with no sponsor, beyond those that their nationalities give. */
+  workRights: listOf(countryCode).max(50, 'Choose at most 50 countries'),
+  university: typed('University', 120),
+  fieldOfStudy: typed('Field of study', 80),
+  headline: typed('Headline', 120),
+  /** Lets others see, and search by, the university, field and headline. */
+  showStudies: flag,
+  lookingFor: lookingForSchema,
   educationLevel: choice(EDUCATION_LEVELS).required('Choose your education level'),
   /** Subject keys, or free text. */
   interests: listOf(typed('An interest', 60).required()).max(20),
-  skills: listOf(typed('A skill', 40).required()).max(50),
+  skills: listOf(typed('A skill', 40).required()).max(MAX_SKILLS, `List at most ${MAX_SKILLS} skills`),
   graduationYear: integer.label('Graduation year').min(1950).max(2100).nullable(),
   gpa: amount.label('GPA').min(0).max(MAX_GPA, `Give your GPA on a ${MAX_GPA}-point scale`).nullable(),
+  /** A grade on another scale. Giving this clears `gpa`, and the reverse. */
+  grade: gradeSchema.nullable().defined(),
   needFlag: flag,
   timeZone,
   avatarUrl: text.max(200).nullable(),

@@ -1,5 +1,5 @@
 import { SUBJECT_LABELS } from '@student-career/contract/catalogue/subjects';
-import { MAX_GPA } from '@student-career/contract/people/accounts';
+import { MAX_GPA } from '@student-career/contract/people/grades';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Control } from 'react-hook-form';

@@ -8,7 +8,9 @@ import { updateAccount } from './store';
 export const accounts: Feature = {
   routes: (api) => {
     api.handle(getMe, ({ ctx, user }) => toUser(ctx, user));
-    api.handle(updateMe, async ({ ctx, user, body }) => toUser(ctx, await updateProfile(ctx, user, body)));
+    api.handle(updateMe, async ({ ctx, user, body }) => toUser(ctx, await updateProfile(ctx, user, body)), {
+      transaction: false,
+    });
     api.handle(getPreferences, ({ user }) => toPreferences(user));
     api.handle(updatePreferences, async ({ ctx, user, body }) =>
       toPreferences(await updateAccount(ctx, user.id, body)),

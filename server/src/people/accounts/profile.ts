@@ -1,12 +1,24 @@
 import type { Role, updateMe } from '@student-career/contract/people/accounts';
+import { countryName } from '@student-career/contract/platform/countries';
 import type { BodyOf } from '@student-career/contract/platform/endpoint';
 
+import { subjectNamed } from '../../catalogue/facts/subject';
 import { refuseConflicts } from '../../platform/changes';
+import { inTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
+import { toJson } from '../../platform/database/tables';
 import { publishOwnMedia } from '../../platform/media/access';
+import { Refusal } from '../../platform/refusal';
+import { threadTasks } from '../../platform/workers/threads';
 import { toUser } from './present';
+import type * as tasks from './profile.tasks';
 import { lockAccount, updateAccount } from './store';
+import type { AccountChanges } from './store';
 import type { Account } from './tables';
+
+type Edit = BodyOf<typeof updateMe>;
+
+const inThread = threadTasks<typeof tasks>('profile');
 
 /** Verification was granted for one role, so it does not follow the account into another. */
 export const changeRole = async (ctx: Context, account: Account, role: Role): Promise<void> => {
@@ -15,15 +27,49 @@ export const changeRole = async (ctx: Context, account: Account, role: Role): Pr
   await updateAccount(ctx, account.id, { role });
 };
 
+const locateCity = async (account: Account, edit: Edit): Promise<AccountChanges> => {
+  const country = edit.country ?? account.country;
+  if (edit.city === undefined && country === account.country) return {};
+  const city = edit.city === undefined ? account.city : edit.city;
+  const nowhere = { city: null, cityCoordinates: null };
+  if (!city) return nowhere;
+  if (!country) throw new Refusal('INVALID_INPUT', 'Choose your country before your town.');
+
+  const coordinates = await inThread('locateTown', { typed: city, country }, { accountId: account.id });
+  // The country is written with its town, so that two edits at once cannot part them.
+  if (coordinates) return { country, city, cityCoordinates: toJson(coordinates) };
+  // Only the country was sent, so they have moved and left the town behind.
+  if (edit.city === undefined) return nowhere;
+  throw new Refusal(
+    'UNKNOWN_TOWN',
+    `“${city}” was not found in ${countryName(country)}. Check the spelling, or give the nearest larger town.`,
+  );
+};
+
+const gradeColumns = ({ gpa, grade }: Edit): AccountChanges => {
+  if (typeof gpa === 'number' && grade) throw new Refusal('INVALID_INPUT', 'Give gpa or grade, not both.');
+  if (grade) return { gpa: null, grade: toJson(grade) };
+  return { gpa, grade: typeof gpa === 'number' ? null : grade };
+};
+
 export const updateProfile = async (
-  ctx: Context,
+  root: Context,
   account: Account,
-  { previous, ...edit }: BodyOf<typeof updateMe>,
+  { previous, ...edit }: Edit,
 ): Promise<Account> => {
-  if (previous) refuseConflicts(toUser(ctx, await lockAccount(ctx, account.id)), { ...edit, previous });
-  const { role, ...changes } = edit;
-  // Profile setup always sends a role, and must not undo what the operator granted.
-  if (role && account.role !== 'moderator') await changeRole(ctx, account, role);
-  if (changes.avatarUrl) await publishOwnMedia(ctx, account.id, changes.avatarUrl, ['image']);
-  return updateAccount(ctx, account.id, changes);
+  const { role, gpa, grade, lookingFor, ...plain } = edit;
+  const changes: AccountChanges = {
+    ...plain,
+    ...gradeColumns({ gpa, grade }),
+    ...(await locateCity(account, edit)),
+    lookingFor: lookingFor && toJson(lookingFor),
+    fieldSubject: edit.fieldOfStudy === undefined ? undefined : (subjectNamed(edit.fieldOfStudy) ?? null),
+  };
+  return inTransaction(root, async (ctx) => {
+    if (previous) refuseConflicts(toUser(ctx, await lockAccount(ctx, account.id)), { ...edit, previous });
+    // Profile setup always sends a role, and must not undo what the operator granted.
+    if (role && account.role !== 'moderator') await changeRole(ctx, account, role);
+    if (edit.avatarUrl) await publishOwnMedia(ctx, account.id, edit.avatarUrl, ['image']);
+    return updateAccount(ctx, account.id, changes);
+  });
 };

@@ -5,6 +5,8 @@ import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { Account } from './tables';
 
+export type AccountChanges = Updateable<Tables['users']>;
+
 const selectAccount = (ctx: Context, id: string) =>
   ctx.db.selectFrom('users').selectAll().where('id', '=', id);
 
@@ -18,11 +20,7 @@ export const readAccount = (ctx: Context, id: string): Promise<Account> =>
 export const lockAccount = (ctx: Context, id: string): Promise<Account> =>
   selectAccount(ctx, id).forNoKeyUpdate().executeTakeFirstOrThrow(notFound('account'));
 
-export const updateAccount = (
-  ctx: Context,
-  id: string,
-  changes: Updateable<Tables['users']>,
-): Promise<Account> =>
+export const updateAccount = (ctx: Context, id: string, changes: AccountChanges): Promise<Account> =>
   Object.values(changes).every((value) => value === undefined)
     ? readAccount(ctx, id)
     : ctx.db

@@ -1,7 +1,11 @@
+import type { Subject } from '@student-career/contract/catalogue/subjects';
 import type { EducationLevel, Preferences, Role } from '@student-career/contract/people/accounts';
-import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Grade } from '@student-career/contract/people/grades';
+import type { LookingFor } from '@student-career/contract/people/looking-for';
+import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely';
 
-import type { Timestamp } from '../../platform/database/tables';
+import type { Coordinates } from '../../catalogue/places/gazetteer';
+import type { Json, Timestamp } from '../../platform/database/tables';
 
 type PreferenceColumns = { [Name in keyof Preferences]: Generated<Preferences[Name]> };
 
@@ -14,11 +18,22 @@ interface UsersTable extends PreferenceColumns {
   role: Generated<Role>;
   name: Generated<string>;
   country: string | null;
+  city: string | null;
+  cityCoordinates: Json<Coordinates> | null;
+  nationalities: Generated<string[]>;
+  workRights: Generated<string[]>;
+  university: Generated<string>;
+  fieldOfStudy: Generated<string>;
+  fieldSubject: Subject | null;
+  headline: Generated<string>;
+  showStudies: Generated<boolean>;
+  lookingFor: ColumnType<LookingFor, string | undefined, string>;
   educationLevel: EducationLevel | null;
   interests: Generated<string[]>;
   skills: Generated<string[]>;
   graduationYear: number | null;
   gpa: number | null;
+  grade: Json<Grade> | null;
   needFlag: Generated<boolean>;
   timeZone: Generated<string>;
   avatarUrl: string | null;
