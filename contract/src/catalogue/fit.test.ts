@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { EDUCATION_LEVELS } from '../people/accounts';
-import { howYouFit, lineChecker, verdictOn } from './fit';
-import type { FitProfile } from './fit';
-import { BLANK_LISTING, LISTING_KINDS } from './listings';
+import { RESTRICTION_LABELS } from './facts';
+import { eligibilityKey, eligibilityOf, howYouFit, lineChecker, verdictOn } from './fit';
+import type { Eligibility, FitProfile } from './fit';
+import { BLANK_LISTING, LISTING_KINDS, VISA_TERMS } from './listings';
 import type { Fact, Listing } from './listings';
 
 const AMARA: FitProfile = {
@@ -49,6 +50,16 @@ test.each<[Partial<Listing>, Partial<FitProfile>, string]>([
   [{ minGpa: 3.2 }, {}, 'yes: Your GPA meets the 3.2 minimum'],
   [{ minGpa: 3.25 }, { gpa: 3 }, 'no: Asks for a GPA of 3.25; yours is 3.0'],
   [{ minGpa: 3 }, { gpa: null }, 'check: Asks for a GPA of 3.0; your profile has none'],
+  [
+    { minGpa: 3.5 },
+    { gpa: null, grade: { scale: 'ten', value: 6 } },
+    'check: Asks for a GPA of 3.5; your 6 of 10 is roughly 2.5, so ask how they convert it',
+  ],
+  [
+    { minGpa: 3 },
+    { gpa: null, grade: { scale: 'uk', value: 70 } },
+    'check: Asks for a GPA of 3.0; your First (UK) is roughly 3.8, so ask how they convert it',
+  ],
   [{ minYears: 0 }, {}, 'yes: Needs no experience'],
   [{ minYears: 0.5 }, {}, 'check: Asks for 6+ months of experience'],
   [{ countries: ['DE'] }, {}, 'yes: Based in your country'],
@@ -72,7 +83,7 @@ test.each<[Partial<Listing>, Partial<FitProfile>, string]>([
   [
     { countries: ['DE'] },
     { nationalities: ['NG'] },
-    'check: Where you live, but your profile gives no right to work there',
+    'check: You would need a sponsor, and no word on sponsoring a visa was found',
   ],
   [{ level: 'senior' }, {}, 'check: A senior role, so it expects years of experience'],
   [asks('preferredSkill', 'Python'), {}, 'yes: Would like Python, which you have'],
@@ -103,8 +114,75 @@ test.each<[Partial<Listing>, Partial<FitProfile>, string]>([
   [asks('excludedNationality', 'US'), { nationalities: ['US'] }, 'no: Not for nationals of United States'],
   [asks('studyLevel', 'doctorate'), {}, 'no: For study at doctorate level, which is not your next step'],
   [asks('field', 'law'), {}, 'check: For law and policy, which is not among your interests'],
+  [asks('field', 'law'), { fieldSubject: 'law' }, 'yes: For law and policy, which is your interest'],
+  [asks('nationality', 'IN'), {}, 'check: For nationals of India; your profile has no nationality'],
+  [
+    asks('studyCountry', 'SE'),
+    { lookingFor: { kinds: [], roles: [], places: ['europe'], terms: [] } },
+    'yes: For study in Sweden, where you are looking',
+  ],
 ])('a scholarship with %j for %j has "%s"', (listing, profile, line) => {
   expect(fit({ kind: 'scholarship', ...listing }, profile)).toContain(line);
+});
+
+const inBritain = (listing: Partial<Listing>): Partial<Listing> => ({ countries: ['GB'], ...listing });
+const restricted = (restriction: string) => inBritain(asks('restriction', restriction));
+
+test.each<[Partial<Listing>, Partial<FitProfile>, Eligibility['outlook'], string?]>([
+  [inBritain({ visa: 'sponsors' }), {}, 'open'],
+  [inBritain({}), {}, 'unknown'],
+  [inBritain({ visa: 'none' }), {}, 'barred', 'No sponsorship'],
+  [inBritain({ visa: 'none', kind: 'internship' }), {}, 'unlikely', 'No sponsorship'],
+  [inBritain({ visa: 'none' }), { workRights: ['GB'] }, 'open'],
+  [{ countries: ['US'], visa: 'citizens', kind: 'internship' }, {}, 'barred', 'Needs citizenship'],
+  [restricted('work-rights'), {}, 'barred', 'Needs the right to work'],
+  [{ ...restricted('work-rights'), visa: 'sponsors' }, {}, 'open'],
+  [{ ...restricted('no-student-visas'), kind: 'internship' }, {}, 'barred', 'Needs permanent work rights'],
+  [restricted('permanent-rights'), { nationalities: ['IE'] }, 'open'],
+  [restricted('clearance'), {}, 'unlikely', 'Needs clearance'],
+  [restricted('clearance'), { nationalities: ['IN', 'GB'] }, 'open'],
+  [restricted('export-rules'), {}, 'unlikely', 'Export rules apply'],
+  [{ kind: 'scholarship', ...asks('nationality', 'NG') }, {}, 'barred', 'For other nationalities'],
+  [{ kind: 'scholarship', ...asks('field', 'law') }, {}, 'unlikely', 'For another field'],
+  [{ kind: 'scholarship', minGpa: 3.9 }, { gpa: null, grade: { scale: 'percent', value: 41 } }, 'open'],
+])('for an Indian student in Britain, %j with %j is %s', (listing, profile, outlook, obstacle?) => {
+  const student = { ...AMARA, country: 'GB', nationalities: ['IN'], ...profile };
+  expect(eligibilityOf({ ...BLANK_LISTING, ...listing }, student)).toEqual({ outlook, obstacle });
+});
+
+test('a listing is barred exactly when Detail shows a cross, and more rights never bar one', () => {
+  const codes = fc.subarray(['GB', 'IN', 'US']);
+  const listings = fc.record({
+    kind: fc.constantFrom(...LISTING_KINDS),
+    countries: codes,
+    visa: fc.constantFrom(...VISA_TERMS, null),
+    minGpa: fc.constantFrom(3.5, null),
+    facts: fc.subarray(
+      [
+        ...Object.keys(RESTRICTION_LABELS).map((restriction) => fact('restriction', restriction)),
+        ...[fact('degree', 'master'), fact('graduation', '2026'), fact('nationality', 'IN')],
+      ],
+      { maxLength: 2 },
+    ),
+  });
+  const profiles = fc.record({
+    country: fc.constantFrom('GB', 'US'),
+    nationalities: codes,
+    workRights: codes,
+  });
+  fc.assert(
+    fc.property(listings, profiles, (listing, rights) => {
+      const profile = { ...AMARA, ...rights };
+      const isBarred = (who: FitProfile) =>
+        eligibilityOf({ ...BLANK_LISTING, ...listing }, who).outlook === 'barred';
+      expect(isBarred(profile)).toBe(fit(listing, profile).some((line) => line.startsWith('no:')));
+      const entitled = { ...profile, workRights: [...profile.workRights, ...listing.countries] };
+      expect(isBarred(entitled) && !isBarred(profile)).toBe(false);
+      if (isBarred(entitled) !== isBarred(profile))
+        expect(eligibilityKey(entitled)).not.toBe(eligibilityKey(profile));
+    }),
+    { numRuns: 500 },
+  );
 });
 
 test('a line of the requirements is met only if all that was read from it is', () => {

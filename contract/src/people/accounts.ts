@@ -122,6 +122,21 @@ export type User = InferType<typeof userSchema>;
 export type Profile = InferType<typeof profileSchema>;
 export type Preferences = InferType<typeof preferencesSchema>;
 
+/** What a profile holds until these are given. A device may still have a copy from before they existed. */
+export const BLANK_DETAILS = {
+  city: null,
+  cityCoordinates: null,
+  nationalities: [],
+  workRights: [],
+  university: '',
+  fieldOfStudy: '',
+  fieldSubject: null,
+  headline: '',
+  showStudies: false,
+  lookingFor: { kinds: [], roles: [], places: [], terms: [] },
+  grade: null,
+} satisfies Partial<User>;
+
 export const getMe = endpoint({
   method: 'GET',
   path: '/me',

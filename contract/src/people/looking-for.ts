@@ -18,11 +18,11 @@ const place = text.test(
 
 /** An empty list means no preference. */
 export const lookingForSchema = object({
-  kinds: listOf(choice(LISTING_KINDS)).max(LISTING_KINDS.length),
+  kinds: listOf(choice(LISTING_KINDS)).max(LISTING_KINDS.length).default([]),
   /** Names from the vocabulary of roles. */
-  roles: listOf(typed('A role', 80).required()).max(10, 'Choose at most 10 roles'),
-  places: listOf(place).max(20, 'Choose at most 20 places'),
-  terms: listOf(termSchema).max(12, 'Choose at most 12 terms'),
+  roles: listOf(typed('A role', 80).required()).max(10, 'Choose at most 10 roles').default([]),
+  places: listOf(place).max(20, 'Choose at most 20 places').default([]),
+  terms: listOf(termSchema).max(12, 'Choose at most 12 terms').default([]),
 })
   .default(undefined)
   .defined();

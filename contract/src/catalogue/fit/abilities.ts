@@ -1,10 +1,9 @@
 import { inWords } from '../../platform/words';
-import type { Fact } from '../facts';
 import { SKILL_VARIANTS } from '../skills';
 import { SUBJECT_LABELS } from '../subjects';
 import type { Subject } from '../subjects';
 import { check, factsOn, valuesOf, yes } from './rule';
-import type { FitProfile, Rule } from './rule';
+import type { Condition, Conditions, FitProfile, Rule } from './rule';
 
 const isAmong = (words: string[], word: string): boolean =>
   words.some((other) => other.toLowerCase() === word.toLowerCase());
@@ -12,8 +11,8 @@ const isAmong = (words: string[], word: string): boolean =>
 export const hasSkill = ({ skills }: FitProfile, skill: string): boolean =>
   [skill, ...(SKILL_VARIANTS[skill] ?? [])].some((spelling) => isAmong(skills, spelling));
 
-export const hasInterest = ({ interests }: FitProfile, subject: Subject): boolean =>
-  isAmong(interests, subject) || isAmong(interests, SUBJECT_LABELS[subject]);
+export const hasInterest = ({ interests, fieldSubject }: FitProfile, subject: Subject): boolean =>
+  subject === fieldSubject || isAmong(interests, subject) || isAmong(interests, SUBJECT_LABELS[subject]);
 
 /** "data and AI", to follow other words. */
 export const subjectInSentence = (subject: Subject): string =>
@@ -47,15 +46,26 @@ export const seniority: Rule = (listing, { educationLevel }) => {
 };
 
 /** One sentence stands for a line only if it names all its skills. */
-const sharedFact = (facts: Fact[]): Fact | undefined =>
+const sharedFact = (facts: Condition[]): Condition | undefined =>
   facts.every(({ sentence }) => sentence === facts[0]?.sentence) ? facts[0] : undefined;
 
-export const skills: Rule = (listing, profile) => {
+const sortSkills = (listing: Conditions, profile: FitProfile): Record<'had' | 'lacking', Condition[]> => {
   const asked = factsOn(listing, 'skill');
   const had = asked.filter(({ value }) => hasSkill(profile, value));
   // Whoever has Python lacks nothing that "Python or R" asks for.
-  const choicesMet = had.map(({ sentence }) => sentence).filter((sentence) => / or /.test(sentence));
+  const choicesMet = had.map(({ sentence }) => sentence).filter((sentence = '') => / or /.test(sentence));
   const lacking = asked.filter((fact) => !had.includes(fact) && !choicesMet.includes(fact.sentence));
+  return { had, lacking };
+};
+
+/** How many of the skills that a listing requires are in the profile. */
+export const skillsMet = (listing: Conditions, profile: FitProfile): { had: number; asked: number } => {
+  const { had, lacking } = sortSkills(listing, profile);
+  return { had: had.length, asked: had.length + lacking.length };
+};
+
+export const skills: Rule = (listing, profile) => {
+  const { had, lacking } = sortSkills(listing, profile);
   const [held, missing] = [inWords(valuesOf(had)), inWords(valuesOf(lacking))];
   return [
     held ? yes(`Asks for ${held}, which you have`, sharedFact(had), `You have ${held}`) : [],

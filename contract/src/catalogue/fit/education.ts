@@ -1,9 +1,9 @@
 import type { EducationLevel } from '../../people/accounts';
+import { approximateGpa, gradeLabel } from '../../people/grades';
 import { inWords } from '../../platform/words';
-import type { Fact } from '../facts';
 import { isWork } from '../listings';
-import { check, factsOn, no, valuesOf, yes } from './rule';
-import type { Conditions, FitLine, Rule } from './rule';
+import { check, factsOn, no, unlikely, valuesOf, yes } from './rule';
+import type { Condition, Conditions, FitLine, Rule } from './rule';
 
 const DEGREES = {
   bachelor: { rank: 1, name: "a bachelor's degree", students: 'undergraduates' },
@@ -13,13 +13,17 @@ const DEGREES = {
 /** The rank of the degree being studied for. A graduate has a first degree, and may have more. */
 const STUDYING_FOR = { school: 0, undergrad: 1, postgrad: 2, doctorate: 3 };
 
-const degreeAsked = ({ kind }: Conditions, fact: Fact, level: EducationLevel): FitLine => {
+const degreeAsked = ({ kind }: Conditions, fact: Condition, level: EducationLevel): FitLine => {
   const { rank, name, students } = DEGREES[fact.value as keyof typeof DEGREES];
   const met = yes(`Asks for ${name}, and you have a degree`, fact, 'You have a degree');
-  if (level === 'graduated') return rank === 1 ? met : check(`Asks for ${name}`, fact, 'Check the level');
+  if (level === 'graduated') {
+    if (rank === 1) return met;
+    const wording = [`Asks for ${name}`, fact, 'Check the level'] as const;
+    return rank === 2 ? check(...wording) : unlikely(`Needs ${name}`, ...wording);
+  }
   if (STUDYING_FOR[level] > rank) return met;
   if (STUDYING_FOR[level] < rank)
-    return no(`Asks for ${name}, which is above your level`, fact, 'Above your level');
+    return no(`Needs ${name}`, `Asks for ${name}, which is above your level`, fact, 'Above your level');
   return kind === 'internship'
     ? yes(`Open to ${students}`, fact, 'Your level of study')
     : check(`Asks for ${name}, which you are still studying for`, fact, 'You are still studying for it');
@@ -40,9 +44,10 @@ export const degreeLevel: Rule = (listing, { educationLevel }) => {
   if (listing.degreeLevel === 'undergrad') {
     return beforeFirstDegree
       ? yes('Open to undergraduates')
-      : check('For undergraduates, and you have a degree');
+      : unlikely('For undergraduates', 'For undergraduates, and you have a degree');
   }
-  if (educationLevel === 'school') return no('For postgraduates, so it needs a first degree');
+  if (educationLevel === 'school')
+    return no('Needs a degree', 'For postgraduates, so it needs a first degree');
   if (listing.qualification === 'doctorate' && educationLevel !== 'doctorate') {
     return check("A doctorate, which usually follows a master's degree");
   }
@@ -60,21 +65,25 @@ export const graduation: Rule = (listing, { graduationYear }) => {
   const brief = `You graduate in ${graduationYear}`;
   return graduationYear >= Math.min(...years) && graduationYear <= Math.max(...years)
     ? yes(`${wanted}, as you are`, fact, brief)
-    : no(`${wanted}; your year is ${graduationYear}`, fact, brief);
+    : no(`For the class of ${years.join('–')}`, `${wanted}; your year is ${graduationYear}`, fact, brief);
 };
 
 export const gradeText = (gpa: number): string => (Number.isInteger(gpa) ? gpa.toFixed(1) : String(gpa));
 
-export const grades: Rule = (listing, { gpa }) => {
+export const grades: Rule = (listing, { gpa, grade }) => {
   const { minGpa } = listing;
   if (minGpa === null) return undefined;
   const [fact] = factsOn(listing, 'gpa');
   const asked = `Asks for a GPA of ${gradeText(minGpa)}`;
+  if (grade) {
+    const converted = `${gradeLabel({ gpa, grade })} is roughly ${gradeText(approximateGpa(grade))}`;
+    return check(`${asked}; your ${converted}, so ask how they convert it`, fact, `Your ${converted}`);
+  }
   if (gpa === null) return check(`${asked}; your profile has none`, fact, 'Your profile has no GPA');
   const brief = `Your GPA is ${gradeText(gpa)}`;
   return gpa >= minGpa
     ? yes(`Your GPA meets the ${gradeText(minGpa)} minimum`, fact, brief)
-    : no(`${asked}; yours is ${gradeText(gpa)}`, fact, brief);
+    : no(`Needs a GPA of ${gradeText(minGpa)}`, `${asked}; yours is ${gradeText(gpa)}`, fact, brief);
 };
 
 export const testScores: Rule = (listing) => {

@@ -1,6 +1,6 @@
 import type { User } from '../../people/accounts';
 import type { Fact } from '../facts';
-import type { Listing, ListingSummary } from '../listings';
+import type { Headline } from '../listings';
 
 /** `check` is what the profile cannot settle. `no` is a stated condition that the profile does not meet. */
 export type Verdict = 'no' | 'yes' | 'check';
@@ -12,29 +12,61 @@ export interface FitLine {
   sentence?: string;
   /** The same in fewer words, to stand beside that sentence. */
   brief?: string;
+  /** What rules this person out, or probably does, in words that fit a row: "Needs citizenship". */
+  obstacle?: string;
 }
 
 export type FitProfile = Pick<
   User,
   'country' | 'educationLevel' | 'interests' | 'skills' | 'graduationYear' | 'gpa' | 'needFlag'
-> & { nationalities?: readonly string[]; workRights?: readonly string[] };
+> &
+  Partial<Pick<User, 'nationalities' | 'workRights' | 'grade' | 'fieldSubject' | 'lookingFor'>>;
 
-/** A row has no facts, and then gets only the lines that its fields give. */
-export type Conditions = ListingSummary & Partial<Pick<Listing, 'facts'>>;
+/** The search index keeps facts without their sentences. */
+export type Condition = Omit<Fact, 'sentence'> & { sentence?: string };
+
+/** What the rules read of a listing. A row has no facts, and then gets only the lines that its fields give. */
+export type Conditions = Pick<
+  Headline,
+  | 'kind'
+  | 'countries'
+  | 'remoteAnywhere'
+  | 'visa'
+  | 'employmentType'
+  | 'degreeLevel'
+  | 'qualification'
+  | 'basis'
+  | 'minGpa'
+  | 'level'
+  | 'minYears'
+  | 'subject'
+> & { facts?: readonly Condition[] };
+
 export type Rule = (listing: Conditions, profile: FitProfile) => FitLine | FitLine[] | undefined;
 
 const line =
-  (verdict: Verdict) =>
-  (text: string, fact?: Fact, brief?: string): FitLine => ({
+  (verdict: Verdict, obstacle?: string) =>
+  (text: string, fact?: Condition, brief?: string): FitLine => ({
     verdict,
     text,
     sentence: fact?.sentence,
     brief,
+    obstacle,
   });
 
-export const [no, yes, check] = [line('no'), line('yes'), line('check')];
+type Wording = Parameters<ReturnType<typeof line>>;
 
-export const factsOn = ({ facts = [] }: Pick<Conditions, 'facts'>, ...topics: Fact['topic'][]): Fact[] =>
-  facts.filter(({ topic }) => topics.includes(topic));
+export const [yes, check] = [line('yes'), line('check')];
 
-export const valuesOf = (facts: Fact[]): string[] => facts.map(({ value }) => value);
+export const no = (obstacle: string, ...wording: Wording): FitLine => line('no', obstacle)(...wording);
+
+/** A condition that most people with this profile fail. It lowers a listing's rank, but is never a cross. */
+export const unlikely = (obstacle: string, ...wording: Wording): FitLine =>
+  line('check', obstacle)(...wording);
+
+export const factsOn = <Read extends Condition>(
+  { facts = [] }: { facts?: readonly Read[] },
+  ...topics: Fact['topic'][]
+): Read[] => facts.filter(({ topic }) => topics.includes(topic));
+
+export const valuesOf = (facts: Condition[]): string[] => facts.map(({ value }) => value);

@@ -2,8 +2,8 @@ import { RESTRICTION_LABELS } from '../facts';
 import type { Restriction } from '../facts';
 import { isWork } from '../listings';
 import { EEA } from '../tuition';
-import { check, factsOn, no, yes } from './rule';
-import type { Conditions, FitLine, FitProfile, Rule } from './rule';
+import { check, factsOn, no, unlikely, yes } from './rule';
+import type { Condition, Conditions, FitLine, FitProfile, Rule } from './rule';
 
 /** Groups of countries whose citizens may work in one another's with no visa. */
 const FREE_MOVEMENT = [EEA, ['GB', 'IE'], ['AU', 'NZ']];
@@ -21,66 +21,119 @@ export const countriesOpenTo = (profile: Rights): string[] => [
 const overlaps = (some: readonly string[] = [], others: string[]): boolean =>
   some.some((code) => others.includes(code));
 
-const citizensOnly = (listing: Conditions, profile: FitProfile, isAbroad: boolean): FitLine => {
-  const { countries } = listing;
-  const { nationalities = [], workRights } = profile;
-  const [fact] = factsOn(listing, 'visa');
-  if (overlaps(nationalities, countries)) return yes('For citizens only, and you are one', fact);
+/** How a person stands towards the countries of one listing. */
+interface Status {
+  livesThere: boolean;
+  isAbroad: boolean;
+  isCitizen: boolean;
+  /** As a citizen, or by free movement. A right that they only declared may be a visa that runs out. */
+  mayStay: boolean;
+  mayWork: boolean;
+  /** Their profile says where they may work, and it is elsewhere. */
+  needsSponsor: boolean;
+  /** Student visas usually allow an internship or part-time work in the country of study. */
+  mayWorkAsStudent: boolean;
+}
+
+const statusOf = ({ kind, countries, employmentType }: Conditions, profile: FitProfile): Status => {
+  const open = countriesOpenTo(profile);
+  const [livesThere, mayWork] = [countries.includes(profile.country ?? ''), overlaps(open, countries)];
+  return {
+    livesThere,
+    isAbroad: !livesThere && countries.length > 0,
+    isCitizen: overlaps(profile.nationalities, countries),
+    mayStay: overlaps(byCitizenship(profile), countries),
+    mayWork,
+    needsSponsor: !mayWork && open.length > 0 && countries.length > 0,
+    mayWorkAsStudent:
+      livesThere &&
+      profile.educationLevel !== 'graduated' &&
+      (kind === 'internship' || employmentType === 'parttime'),
+  };
+};
+
+const citizensOnly = (status: Status, { nationalities = [] }: FitProfile, fact?: Condition): FitLine => {
+  const obstacle = 'Needs citizenship';
+  if (status.isCitizen) return yes('For citizens only, and you are one', fact);
   // The rule often lets permanent residents in too.
-  if (countries.length === 0 || overlaps(workRights, countries)) return check('For citizens only', fact);
-  if (nationalities.length > 0) return no('For citizens only, and your nationality is another', fact);
-  return isAbroad ? no('Abroad, and for citizens only', fact) : check('For citizens only', fact);
+  if (status.mayWork) return check('For citizens only', fact);
+  if (status.needsSponsor && nationalities.length > 0) {
+    return no(obstacle, 'For citizens only, and your nationality is another', fact);
+  }
+  return status.isAbroad
+    ? no(obstacle, 'Abroad, and for citizens only', fact)
+    : check('For citizens only', fact);
+};
+
+/** For a listing that wants the right to work, and a profile that does not show it. */
+const withoutRight = (status: Status, obstacle: string, condition: string, fact?: Condition): FitLine => {
+  const brief = 'Check your right to work';
+  if (!status.needsSponsor && !status.isAbroad)
+    return check(`${condition}, so check your status`, fact, brief);
+  if (status.mayWorkAsStudent)
+    return unlikely(obstacle, `${condition}, so check whether a student visa will do`, fact, brief);
+  const why = status.needsSponsor ? 'you would need a sponsor' : 'you live in another country';
+  return no(obstacle, `${condition}, and ${why}`, fact, 'You would need a visa');
 };
 
 export const workplace: Rule = (listing, profile) => {
-  const { kind, countries, remoteAnywhere, visa } = listing;
+  const { kind, remoteAnywhere, visa } = listing;
   if (!isWork(kind)) return undefined;
   const [fact] = factsOn(listing, 'visa');
-  const atHome = countries.includes(profile.country ?? '');
-  const isAbroad = !atHome && countries.length > 0;
-  if (visa === 'citizens') return citizensOnly(listing, profile, isAbroad);
-  if (overlaps(countriesOpenTo(profile), countries)) return yes('You may work there with no sponsor');
-  if (remoteAnywhere && visa !== 'none') return yes('Remote from anywhere');
-  if (visa === 'sponsors' && (isAbroad || countriesOpenTo(profile).length > 0)) {
-    return yes(isAbroad ? 'Abroad, and sponsors visas' : 'Sponsors visas', fact);
+  const status = statusOf(listing, profile);
+  if (visa === 'citizens') return citizensOnly(status, profile, fact);
+  if (status.mayWork) return yes('You may work there with no sponsor');
+  if (visa === 'none') return withoutRight(status, 'No sponsorship', 'No visa sponsorship', fact);
+  if (remoteAnywhere) return yes('Remote from anywhere');
+  if (visa === 'sponsors' && (status.isAbroad || status.needsSponsor)) {
+    return yes(status.isAbroad ? 'Abroad, and sponsors visas' : 'Sponsors visas', fact);
   }
-  if (visa === 'none') {
-    return isAbroad
-      ? no(
-          'Abroad with no visa sponsorship, so you need the right to work there',
-          fact,
-          'You would need a visa',
-        )
-      : check('No visa sponsorship, so you need the right to work there', fact, 'Check your right to work');
-  }
-  if (isAbroad) return check('Abroad, and no word on sponsoring a visa was found');
-  if (!atHome) return undefined;
-  return countriesOpenTo(profile).length > 0
-    ? check('Where you live, but your profile gives no right to work there')
-    : yes('Based in your country');
+  if (status.isAbroad) return check('Abroad, and no word on sponsoring a visa was found');
+  if (!status.livesThere) return undefined;
+  if (!status.needsSponsor) return yes('Based in your country');
+  return status.mayWorkAsStudent
+    ? check('Where you live, so check that your visa allows this work')
+    : check('You would need a sponsor, and no word on sponsoring a visa was found');
 };
 
-/** Nobody's profile can settle a clearance. Citizenship settles the rest, and a right to work the first. */
-export const restrictions: Rule = (listing, profile) => {
-  const { countries, visa } = listing;
-  const isCitizen = overlaps(profile.nationalities, countries);
-  const isSettled: Record<Restriction, boolean> = {
-    'work-rights': visa === 'none' || visa === 'citizens' || overlaps(countriesOpenTo(profile), countries),
-    'permanent-rights': visa === 'citizens' || overlaps(byCitizenship(profile), countries),
-    'no-student-visas': visa === 'citizens' || overlaps(byCitizenship(profile), countries),
-    'export-rules': isCitizen,
-    clearance: false,
-  };
-  return factsOn(listing, 'restriction').flatMap((fact) => {
-    const restriction = fact.value as Restriction;
-    if (isSettled[restriction]) return [];
-    const label = RESTRICTION_LABELS[restriction];
-    return restriction === 'clearance' && !isCitizen
-      ? check(
-          `${label}, which usually takes citizenship or years of residence`,
-          fact,
-          'Check that you could get it',
-        )
-      : check(label, fact, 'Check this against your status');
-  });
+const restrictionLine = (fact: Condition, { visa }: Conditions, status: Status): FitLine | undefined => {
+  const restriction = fact.value as Restriction;
+  const label = RESTRICTION_LABELS[restriction];
+  const isOutsider = !status.mayWork && (status.needsSponsor || status.isAbroad);
+  const toCheck = check(label, fact, 'Check this against your status');
+  switch (restriction) {
+    case 'work-rights':
+      if (status.mayWork || visa === 'none' || visa === 'citizens') return undefined;
+      // An employer who sponsors may mean the right that its own visa gives.
+      return visa === 'sponsors' ? toCheck : withoutRight(status, 'Needs the right to work', label, fact);
+    case 'permanent-rights':
+    case 'no-student-visas':
+      if (status.mayStay || visa === 'citizens') return undefined;
+      return isOutsider ? no('Needs permanent work rights', label, fact, 'You would need a visa') : toCheck;
+    case 'export-rules':
+      if (status.isCitizen) return undefined;
+      return isOutsider
+        ? unlikely(
+            'Export rules apply',
+            `${label}, usually to citizens and permanent residents`,
+            fact,
+            'Probably not open to you',
+          )
+        : toCheck;
+    case 'clearance':
+      // Nobody's profile can settle a clearance.
+      return isOutsider
+        ? unlikely(
+            'Needs clearance',
+            `${label}, which usually takes citizenship or years of residence`,
+            fact,
+            'Probably not open to you',
+          )
+        : check(label, fact, 'Check that you could get it');
+  }
 };
+
+export const restrictions: Rule = (listing, profile) =>
+  factsOn(listing, 'restriction').flatMap(
+    (fact) => restrictionLine(fact, listing, statusOf(listing, profile)) ?? [],
+  );

@@ -4,6 +4,6 @@ import { coordinatesOf } from '../../catalogue/places/locate';
 
 /** `typed` is a town, perhaps with its state after a comma: "Portland, Maine". */
 export const locateTown = async (town: { typed: string; country: string }): Promise<Coordinates | null> => {
-  const [city = '', region = null] = town.typed.split(',').map((part) => part.trim());
+  const [city = '', region] = town.typed.split(',').map((part) => part.trim());
   return coordinatesOf({ city, region, country: town.country }, await loadGazetteer());
 };

@@ -4,7 +4,6 @@ import type { BodyOf } from '@student-career/contract/platform/endpoint';
 
 import { subjectNamed } from '../../catalogue/facts/subject';
 import { refuseConflicts } from '../../platform/changes';
-import { inTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import { toJson } from '../../platform/database/tables';
 import { publishOwnMedia } from '../../platform/media/access';
@@ -27,7 +26,8 @@ export const changeRole = async (ctx: Context, account: Account, role: Role): Pr
   await updateAccount(ctx, account.id, { role });
 };
 
-const locateCity = async (account: Account, edit: Edit): Promise<AccountChanges> => {
+/** The columns that say where they live after an edit. */
+export const locateCity = async (account: Account, edit: Edit): Promise<AccountChanges> => {
   const country = edit.country ?? account.country;
   if (edit.city === undefined && country === account.country) return {};
   const city = edit.city === undefined ? account.city : edit.city;
@@ -53,23 +53,21 @@ const gradeColumns = ({ gpa, grade }: Edit): AccountChanges => {
 };
 
 export const updateProfile = async (
-  root: Context,
+  ctx: Context,
   account: Account,
   { previous, ...edit }: Edit,
+  cityColumns: AccountChanges,
 ): Promise<Account> => {
+  if (previous) refuseConflicts(toUser(ctx, await lockAccount(ctx, account.id)), { ...edit, previous });
   const { role, gpa, grade, lookingFor, ...plain } = edit;
-  const changes: AccountChanges = {
+  // Profile setup always sends a role, and must not undo what the operator granted.
+  if (role && account.role !== 'moderator') await changeRole(ctx, account, role);
+  if (edit.avatarUrl) await publishOwnMedia(ctx, account.id, edit.avatarUrl, ['image']);
+  return updateAccount(ctx, account.id, {
     ...plain,
+    ...cityColumns,
     ...gradeColumns({ gpa, grade }),
-    ...(await locateCity(account, edit)),
     lookingFor: lookingFor && toJson(lookingFor),
     fieldSubject: edit.fieldOfStudy === undefined ? undefined : (subjectNamed(edit.fieldOfStudy) ?? null),
-  };
-  return inTransaction(root, async (ctx) => {
-    if (previous) refuseConflicts(toUser(ctx, await lockAccount(ctx, account.id)), { ...edit, previous });
-    // Profile setup always sends a role, and must not undo what the operator granted.
-    if (role && account.role !== 'moderator') await changeRole(ctx, account, role);
-    if (edit.avatarUrl) await publishOwnMedia(ctx, account.id, edit.avatarUrl, ['image']);
-    return updateAccount(ctx, account.id, changes);
   });
 };
