@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { BLANK_DETAILS } from '@student-career/contract/people/accounts';
 import type { User } from '@student-career/contract/people/accounts';
 import type { Session } from '@student-career/contract/people/auth';
 import { create } from 'zustand';
@@ -20,7 +21,7 @@ const enter = async (session: Session): Promise<void> => {
 
 export const restoreSession = async (): Promise<void> => {
   const [token, user] = await Promise.all([readToken(), AsyncStorage.getItem(USER_KEY)]);
-  if (token && user) await enter({ token, user: JSON.parse(user) as User });
+  if (token && user) await enter({ token, user: { ...BLANK_DETAILS, ...(JSON.parse(user) as User) } });
 };
 
 export const startSession = async (session: Session): Promise<void> => {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getMe } from '@student-career/contract/people/accounts';
+import { BLANK_DETAILS, getMe } from '@student-career/contract/people/accounts';
 import type { User } from '@student-career/contract/people/accounts';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
@@ -18,6 +18,7 @@ import { hideToast } from '@/utils/overlays/toast';
 require('react-native-reanimated').useReducedMotion = () => false;
 
 export const aUser = (overrides: Partial<User> = {}): User => ({
+  ...BLANK_DETAILS,
   id: '00000000-0000-4000-8000-000000000001',
   name: 'Amara Okoye',
   email: 'amara@example.com',

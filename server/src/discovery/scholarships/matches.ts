@@ -21,13 +21,13 @@ export const matchScholarships = async (
   account: Account,
   { orgId, cursor, limit }: PageQuery & { orgId?: string },
 ): Promise<Page<ScholarshipMatch>> => {
-  const { country, gpa, needFlag } = account;
+  const { country, nationalities, gpa, needFlag } = account;
   const from = decodeCursor(cursor, cursorSchema);
 
   let query = selectSummaries(ctx, account.id)
     .where('kind', '=', 'scholarship')
     .where(isOpenAt(ctx.now()))
-    .where(sql<boolean>`(countries = '{}' or ${country} = any(countries))`);
+    .where(sql<boolean>`(countries = '{}' or countries && ${[country, ...nationalities]})`);
   if (gpa !== null) query = query.where((eb) => eb('minGpa', 'is', null).or('minGpa', '<=', gpa));
   if (!needFlag) query = query.where('basis', 'is distinct from', 'need');
   if (orgId) query = query.where('opportunities.orgId', '=', orgId);

@@ -74,6 +74,7 @@ test('the query and the lines of "How you fit" agree on every profile', async ()
   }
   const profiles = fc.record({
     country: fc.constantFrom('NG', 'US'),
+    nationalities: fc.subarray(['DE', 'IN']),
     gpa: fc.constantFrom(null, 0, 3.29, 3.3),
     needFlag: fc.boolean(),
   });
