@@ -1,4 +1,5 @@
 import { AlreadySentError, requestOnce } from '@/api/intents';
+import { refreshTracker } from '@/api/tracker';
 import { today } from '@/utils/wording/dates';
 import {
   boostApplication,
@@ -10,6 +11,7 @@ import {
   withdrawApplication,
 } from '@student-career/contract/applying/applications';
 import type { Allowance, Application } from '@student-career/contract/applying/applications';
+import { getQuestions, setQuestions } from '@student-career/contract/applying/screening';
 import { getListing } from '@student-career/contract/catalogue/listings';
 import { listReminders, listSaved } from '@student-career/contract/discovery/saved';
 import type { BodyOf, ResponseOf } from '@student-career/contract/platform/endpoint';
@@ -23,14 +25,19 @@ import { useRead } from '@/api/useRead';
 import { refreshCoins } from '@/api/wallet';
 import { request } from '@/utils/network/http';
 
-export const useApplications = (): ListOf<typeof listApplications> =>
-  useList(listApplications, {}, { offline: true });
-
 export const useBoostableApplications = (): ListOf<typeof listApplications> =>
   useList(listApplications, { query: { boostable: true } });
 
 export const useApplication = (id: string): ReadState<Application> =>
   useRead(getApplication, { params: { id } }, { offline: true });
+
+export const useQuestions = (listingId: string): ReadState<ResponseOf<typeof getQuestions>> =>
+  useRead(getQuestions, { params: { id: listingId } });
+
+export const saveQuestions = async (listingId: string, questions: string[]): Promise<void> => {
+  await request(setQuestions, { params: { id: listingId }, body: { questions } });
+  invalidate(getQuestions);
+};
 
 export const useApplyContext = (): ReadState<ResponseOf<typeof getApplyContext>> =>
   useRead(getApplyContext, {});
@@ -38,6 +45,7 @@ export const useApplyContext = (): ReadState<ResponseOf<typeof getApplyContext>>
 /** Also after a refusal, which often means that another device has spent the coins or the last slot. */
 const refreshApplications = (): void => {
   refreshCoins();
+  refreshTracker();
   invalidate(listApplications, getApplication);
 };
 
@@ -61,7 +69,7 @@ export const submitApplication = async (body: BodyOf<typeof createApplication>):
     showApplied(body.opportunityId, true);
   } catch (error) {
     // It may have gone through all the same, or have been sent from another device.
-    invalidate(getListing);
+    invalidate(getListing, getQuestions);
     throw error;
   } finally {
     refreshApplications();

@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import type { InferType } from 'yup';
+import { MAX_QUESTIONS, screeningAnswerSchema } from './screening';
 
 import { listingSummarySchema } from '../catalogue/listings';
 import type { ListingSummary } from '../catalogue/listings';
@@ -31,6 +32,7 @@ export const applicationSchema = object({
   opportunityId: id,
   coverNote: text,
   cvUrl: text.nullable(),
+  answers: listOf(screeningAnswerSchema),
   /** All that was paid, the boost included. */
   coinCost: integer,
   boosted: flag,
@@ -65,6 +67,7 @@ export const createApplication = endpoint({
   summary: 'Apply to a listing, paying in coins',
   body: applicationFormSchema.shape({
     opportunityId: id,
+    answers: listOf(screeningAnswerSchema).max(MAX_QUESTIONS).optional(),
     /** False if the applicant was not told that their financial need would be shared. */
     sharesNeed: flag.optional(),
   }),

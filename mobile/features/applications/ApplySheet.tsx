@@ -1,3 +1,5 @@
+import ScreeningFields from '@/features/applications/ScreeningFields';
+import { useScreening } from '@/features/applications/useScreening';
 import { MAX_COVER_NOTE_LENGTH, sharedBy } from '@student-career/contract/applying/applications';
 import { applicationCost, BOOST_COST, coinsShortMessage } from '@student-career/contract/applying/economy';
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
@@ -33,6 +35,7 @@ const ApplySheet = ({ listing, onClose }: ApplySheetProps): ReactElement => {
   const { coins = me.coins, allowance, lastCv } = useApplyContext().data ?? {};
   const { form, cvName, onCvUploaded, discardDraft } = useApplyForm(listing.id, lastCv);
   const { control } = form;
+  const screening = useScreening(listing.id);
 
   const cost = applicationCost(!!useWatch({ control, name: 'boosted' }));
   const atLimit = allowance?.left === 0;
@@ -40,9 +43,11 @@ const ApplySheet = ({ listing, onClose }: ApplySheetProps): ReactElement => {
     await submitApplication({
       ...values,
       opportunityId: listing.id,
+      answers: screening.answers.filter(({ answer }) => answer),
       sharesNeed: sharedBy(listing).includes('need'),
     });
     discardDraft();
+    screening.discardDraft();
     successFeedback();
     onClose();
     router.push('/applications');
@@ -89,6 +94,7 @@ const ApplySheet = ({ listing, onClose }: ApplySheetProps): ReactElement => {
         placeholder="Why this one, and why you?"
         limit={MAX_COVER_NOTE_LENGTH}
       />
+      <ScreeningFields screening={screening} />
       <FileField control={control} name="cvUrl" label="CV" fileName={cvName} onUploaded={onCvUploaded} />
       <SwitchField
         control={control}

@@ -27,7 +27,14 @@ interface WithdrawButtonProps {
 const WithdrawButton = ({ application }: WithdrawButtonProps): ReactElement => {
   const { run, busy } = useAction(askThenWithdraw);
   return (
-    <Button variant="danger" label="Withdraw application" busy={busy} onPress={() => run(application)} />
+    <Button
+      small
+      variant="danger"
+      className="mt-3"
+      label="Withdraw application"
+      busy={busy}
+      onPress={() => run(application)}
+    />
   );
 };
 

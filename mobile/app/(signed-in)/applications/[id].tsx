@@ -1,1 +1,1 @@
-export { default } from '@/features/applications/ApplicationScreen';
+export { default } from '@/features/tracker/EntryScreen';

@@ -1,1 +1,1 @@
-export { default } from '@/features/applications/ApplicationsScreen';
+export { default } from '@/features/tracker/TrackerScreen';

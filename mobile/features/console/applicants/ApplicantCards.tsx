@@ -1,3 +1,5 @@
+import AnswerList from '@/features/applications/AnswerList';
+import NoteCard from '@/features/console/applicants/NoteCard';
 import type { Applicant, Candidate } from '@student-career/contract/console/applicants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -38,7 +40,7 @@ interface ApplicantCardsProps {
 }
 
 const ApplicantCards = ({ applicant }: ApplicantCardsProps): ReactElement => {
-  const { person, listingId, status, coverNote, cvUrl } = applicant;
+  const { person, listingId, status, coverNote, answers, cvUrl } = applicant;
 
   return (
     <>
@@ -55,11 +57,13 @@ const ApplicantCards = ({ applicant }: ApplicantCardsProps): ReactElement => {
         )}
         {cvUrl ? <PrivateFileRow title="Open CV" url={cvUrl} /> : null}
       </Card>
+      {person && <NoteCard applicant={applicant} />}
       {person && status !== 'withdrawn' ? (
-        <Card title="Cover note">
+        <Card title={answers.length > 0 ? 'Cover note and answers' : 'Cover note'}>
           <AppText selectable color={coverNote ? 'ink' : 'muted'}>
             {coverNote || 'They wrote none.'}
           </AppText>
+          <AnswerList answers={answers} />
         </Card>
       ) : (
         <Notice tone="info">{`They ${person ? 'withdrew' : 'deleted their account'}, so their note, CV and contact details are gone.`}</Notice>

@@ -1,7 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
+import type { ApplicantFilter } from '@student-career/contract/console/applicants';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useApplicant } from '@/api/applicants';
+import { useApplicant, useNeighbours } from '@/api/applicants';
+import IconButton from '@/common/controls/IconButton';
 import Screen from '@/common/frame/Screen';
 import TitleBar from '@/common/frame/TitleBar';
 import ReadView from '@/common/states/ReadView';
@@ -9,20 +11,39 @@ import AnswerButtons from '@/features/console/applicants/AnswerButtons';
 import ApplicantCards from '@/features/console/applicants/ApplicantCards';
 
 const ApplicantScreen = (): ReactElement => {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  // The other parameters are the filter of the list that led here. The server reads them from their text.
+  const { id, ...filter } = useLocalSearchParams<{ id: string }>();
   const read = useApplicant(id);
+  const { previousId, nextId } = useNeighbours(id, filter as ApplicantFilter) ?? {};
   const status = read.data?.status;
+
+  const actions = (
+    <>
+      <IconButton
+        icon="chevron-up"
+        label="Previous applicant"
+        disabled={!previousId}
+        onPress={() => router.setParams({ id: previousId })}
+      />
+      <IconButton
+        icon="chevron-down"
+        label="Next applicant"
+        disabled={!nextId}
+        onPress={() => router.setParams({ id: nextId })}
+      />
+    </>
+  );
 
   return (
     <Screen
       scroll
       ground="canvas"
       className="gap-2.5"
-      header={<TitleBar title="Applicant" backTo="/console/applicants" />}
-      footer={status && status !== 'withdrawn' && <AnswerButtons ids={[id]} current={status} />}
+      header={<TitleBar title="Applicant" backTo="/console/applicants" actions={actions} />}
+      footer={status && status !== 'withdrawn' && <AnswerButtons key={id} ids={[id]} current={status} />}
       onRefresh={read.refresh}
     >
-      <ReadView read={read}>{(applicant) => <ApplicantCards applicant={applicant} />}</ReadView>
+      <ReadView read={read}>{(applicant) => <ApplicantCards key={id} applicant={applicant} />}</ReadView>
     </Screen>
   );
 };

@@ -1,11 +1,14 @@
+import SearchField from '@/common/controls/SearchField';
+import FilterChips from '@/features/console/applicants/FilterChips';
+import { useDebounced } from '@/utils/input/useDebounced';
 import { APPLICATION_STATUSES } from '@student-career/contract/applying/applications';
 import type { ApplicationStatus } from '@student-career/contract/applying/applications';
-import type { Applicant } from '@student-career/contract/console/applicants';
+import type { Applicant, ApplicantFilter } from '@student-career/contract/console/applicants';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import { downloadApplicants, findUndecided, useApplicants } from '@/api/applicants';
+import { downloadApplicants, useApplicants } from '@/api/applicants';
 import { useManagedListing } from '@/api/consoleListings';
 import IconButton from '@/common/controls/IconButton';
 import { toggled } from '@/common/controls/options';
@@ -27,34 +30,43 @@ const TABS: Option<Tab>[] = [
   ...APPLICATION_STATUSES.map((value) => ({ value, label: STATUS_TAGS[value].label })),
 ];
 
+const TYPING_PAUSE_MS = 200;
+
+/** The filter goes along, for Previous and Next. */
+const openApplicant = (id: string, filter: ApplicantFilter): void => {
+  const given = Object.entries(filter).flatMap(([name, value]) =>
+    value === undefined ? [] : [[name, String(value)] as const],
+  );
+  router.push({ pathname: '/console/applicants/[id]', params: { ...Object.fromEntries(given), id } });
+};
+
 const ApplicantsScreen = (): ReactElement => {
   const { org: orgId, listing: listingId } = useLocalSearchParams<{ org?: string; listing?: string }>();
-  const [tab, setTab] = useState<Tab>('all');
+  const [choices, setChoices] = useState<ApplicantFilter>({});
   /** Null unless several are being selected. */
   const [picked, setPicked] = useState<string[] | null>(null);
-  const filter = { orgId, listingId, status: tab === 'all' ? undefined : tab };
+  const q = useDebounced(choices.q?.trim(), TYPING_PAUSE_MS);
+  const filter = { ...choices, orgId, listingId, q: q || undefined };
   const list = useApplicants(filter);
   const listing = useManagedListing(listingId).data;
   const download = useAction(downloadApplicants);
+  const isNarrowed = Object.values({ ...choices, sort: undefined }).some(
+    (value) => value !== undefined && value !== '',
+  );
 
-  const selectUndecided = useAction(async () => setPicked(await findUndecided(filter)));
-  // What was picked under another tab is out of sight, and must not be answered.
-  const changeTab = (next: Tab): void => {
-    setTab(next);
+  // What was picked under another filter is out of sight, and must not be answered.
+  const choose = (change: ApplicantFilter): void => {
+    setChoices({ ...choices, ...change });
     setPicked(picked && []);
   };
 
   const drawRow = (applicant: Applicant): ReactElement => {
     const { id, status } = applicant;
-    if (!picked)
-      return <ApplicantRow applicant={applicant} onPress={() => router.push(`/console/applicants/${id}`)} />;
-    if (status === 'withdrawn') return <ApplicantRow applicant={applicant} />;
+    const row = { applicant, oneListing: !!listingId };
+    if (!picked) return <ApplicantRow {...row} onPress={() => openApplicant(id, filter)} />;
+    if (status === 'withdrawn' || list.outdated) return <ApplicantRow {...row} />;
     return (
-      <ApplicantRow
-        applicant={applicant}
-        checked={picked.includes(id)}
-        onPress={() => setPicked(toggled(picked, id))}
-      />
+      <ApplicantRow {...row} checked={picked.includes(id)} onPress={() => setPicked(toggled(picked, id))} />
     );
   };
 
@@ -82,22 +94,43 @@ const ApplicantsScreen = (): ReactElement => {
       header={<TitleBar title="Applicants" subtitle={listing?.title} actions={actions} backTo="/console" />}
       footer={
         picked && (
-          <SelectionBar ids={picked} onSelectAll={selectUndecided.run} onDone={() => setPicked(null)} />
+          <SelectionBar key={JSON.stringify(filter)} filter={filter} ids={picked} onChange={setPicked} />
         )
       }
     >
-      <UnderlineTabs options={TABS} value={tab} onChange={changeTab} />
+      <SearchField
+        label="Search applicants"
+        className="mx-5 mb-1"
+        maxLength={80}
+        value={choices.q ?? ''}
+        onChangeText={(text) => choose({ q: text })}
+      />
+      <UnderlineTabs
+        options={TABS}
+        value={choices.status ?? 'all'}
+        onChange={(tab) => choose({ status: tab === 'all' ? undefined : tab })}
+      />
+      <FilterChips filter={filter} onChange={choose} />
       <PagedList
-        key={tab}
         list={list}
+        resetKey={JSON.stringify(filter)}
         renderItem={drawRow}
-        estimatedItemSize={98}
+        estimatedItemSize={110}
         empty={
-          <EmptyState
-            icon="people-outline"
-            title={tab === 'all' ? 'No applicants yet' : 'None with this status'}
-            message="You get a notice when somebody applies to an open listing."
-          />
+          isNarrowed ? (
+            <EmptyState
+              icon="people-outline"
+              title="Nobody matches"
+              message="Try fewer filters."
+              action={{ label: 'Clear filters', onPress: () => setChoices({}) }}
+            />
+          ) : (
+            <EmptyState
+              icon="people-outline"
+              title="No applicants yet"
+              message="You get a notice when somebody applies to an open listing."
+            />
+          )
         }
       />
     </Screen>

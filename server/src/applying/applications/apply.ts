@@ -3,6 +3,8 @@ import type { Application, createApplication } from '@student-career/contract/ap
 import { applicationCost, APPLY_COST, BOOST_COST } from '@student-career/contract/applying/economy';
 import type { BodyOf } from '@student-career/contract/platform/endpoint';
 import type { ListingRow } from '../../catalogue/listings/tables';
+import { toJson } from '../../platform/database/tables';
+import { checkAnswers } from './screening';
 
 import { isOpenAt } from '../../catalogue/listings/expiry';
 import { spendCoins } from '../../people/accounts/ledger';
@@ -69,6 +71,7 @@ export const apply = async (
     opportunityId,
     coverNote = '',
     cvUrl,
+    answers = [],
     boosted = false,
     sharesNeed = true,
   }: BodyOf<typeof createApplication>,
@@ -88,6 +91,7 @@ export const apply = async (
       opportunityId,
       coverNote,
       cvUrl: cvUrl || null,
+      answers: toJson(await checkAnswers(ctx, opportunityId, answers)),
       boosted,
       shared: sharedBy(terms).filter((detail) => sharesNeed || detail !== 'need'),
       coinCost: applicationCost(boosted),

@@ -8,6 +8,10 @@ import {
   listApplications,
   withdrawApplication,
 } from '@student-career/contract/applying/applications';
+import { getQuestions, setQuestions } from '@student-career/contract/applying/screening';
+import { requireVisible } from '../../catalogue/listings/detail';
+import { toJson } from '../../platform/database/tables';
+import { readQuestions, replaceQuestions } from './screening';
 
 import { ownedOrganisations } from '../../catalogue/organisations/ownership';
 import type { Feature } from '../../platform/feature';
@@ -28,6 +32,13 @@ export const applications: Feature = {
     api.handle(buyExtraSlot, ({ ctx, user, query }) => redeemExtraSlot(ctx, user.id, query));
     api.handle(withdrawApplication, ({ ctx, user, params }) => withdraw(ctx, user.id, params.id));
     api.handle(answerApplications, ({ ctx, user, body }) => answer(ctx, user.id, body.ids, body.status));
+    api.handle(getQuestions, async ({ ctx, user, params }) => {
+      await requireVisible(ctx, user, params.id);
+      return { questions: await readQuestions(ctx, params.id) };
+    });
+    api.handle(setQuestions, async ({ ctx, user, params, body }) => ({
+      questions: await replaceQuestions(ctx, user.id, params.id, body.questions),
+    }));
     api.handle(getApplyContext, async ({ ctx, user }) => ({
       coins: user.coins,
       allowance: await readAllowance(ctx, user),
@@ -50,7 +61,7 @@ export const applications: Feature = {
   forgetAccount: async (ctx, userId) => {
     await ctx.db
       .updateTable('applications')
-      .set({ coverNote: '', cvUrl: null })
+      .set({ coverNote: '', cvUrl: null, answers: toJson([]) })
       .where('userId', '=', userId)
       .execute();
   },

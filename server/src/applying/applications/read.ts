@@ -1,6 +1,7 @@
 import type { Application } from '@student-career/contract/applying/applications';
 import type { Media } from '@student-career/contract/platform/media';
 import type { Page, PageQuery } from '@student-career/contract/platform/paging';
+import type { RawBuilder } from 'kysely';
 import { sql } from 'kysely';
 import { DAYS_TO_REVIEW } from '../../catalogue/listings/ageing';
 
@@ -11,6 +12,13 @@ import { MEDIA_COLUMNS } from '../../platform/media/access';
 import { pageBySeq } from '../../platform/paging';
 import { notFound } from '../../platform/refusal';
 
+/** For a row of `applications` whose deadline has passed, when its listing will close by itself and refund it. */
+export const refundDueAt = (ctx: Context): RawBuilder<string | null> => sql`(
+  select expires_at + make_interval(hours => ${DAYS_TO_REVIEW * 24}) from opportunities
+  where opportunities.id = applications.opportunity_id and opportunities.status = 'open'
+    and deadline is not null and expires_at <= ${ctx.now()}
+    and applications.status = 'submitted' and not refunded)`;
+
 const selectOwn = (ctx: Context, userId: string) =>
   ctx.db
     .selectFrom('applications')
@@ -19,6 +27,7 @@ const selectOwn = (ctx: Context, userId: string) =>
       'opportunityId',
       'coverNote',
       'cvUrl',
+      'answers',
       'coinCost',
       'boosted',
       'status',
@@ -27,14 +36,7 @@ const selectOwn = (ctx: Context, userId: string) =>
       'timeline',
       'createdAt',
     ])
-    .select(
-      sql<
-        string | null
-      >`(select expires_at + make_interval(hours => ${DAYS_TO_REVIEW * 24}) from opportunities
-        where opportunities.id = opportunity_id and opportunities.status = 'open'
-          and deadline is not null and expires_at <= ${ctx.now()}
-          and applications.status = 'submitted' and not refunded)`.as('refundDueAt'),
-    )
+    .select(refundDueAt(ctx).as('refundDueAt'))
     .where('userId', '=', userId);
 
 const withListings = async (

@@ -16,12 +16,14 @@ declare module '../../platform/database/tables' {
       /** The listing's organisation, filled by a trigger. */
       receivedBy: GeneratedAlways<string>;
       shared: Generated<Application['shared']>;
+      answers: Json<Application['answers']>;
       refunded: Generated<boolean>;
       timeline: Json<Application['timeline']>;
       /** When the organisation first set a status. */
       answeredAt: Timestamp | null;
       createdAt: Timestamp;
     };
+    screeningQuestions: { opportunityId: string; questions: string[] };
     allowanceDays: { userId: string; startsAt: Timestamp; endsAt: Timestamp; extraSlots: Generated<number> };
   }
 }

@@ -1,16 +1,15 @@
 import { DELETED_USER } from '@student-career/contract/chat/rules';
 import type { Applicant } from '@student-career/contract/console/applicants';
-import Papa from 'papaparse';
 
-/** Tells Excel that the file is UTF-8. */
-const BYTE_ORDER_MARK = '\ufeff';
+import { Refusal } from '../../platform/refusal';
+import { toCsv } from '../../platform/text/csv';
+import type { CsvColumn } from '../../platform/text/csv';
 
-/** Papa's own pattern misses a formula in a cell of several lines, or after a space. */
-const STARTS_FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+const MAX_QUESTION_COLUMNS = 200;
 
 const yesOrNo = (value: boolean | null): string | null => (value === null ? null : value ? 'Yes' : 'No');
 
-const COLUMNS: Record<string, (applicant: Applicant) => string | number | null | undefined> = {
+const COLUMNS: Record<string, CsvColumn<Applicant>[1]> = {
   Name: ({ person }) => person?.name ?? DELETED_USER,
   Email: ({ email }) => email,
   Listing: ({ listingTitle }) => listingTitle,
@@ -25,11 +24,20 @@ const COLUMNS: Record<string, (applicant: Applicant) => string | number | null |
   Skills: ({ person }) => person?.skills.join(', '),
   'CV attached': ({ cvUrl }) => yesOrNo(cvUrl !== null),
   'Cover note': ({ coverNote }) => coverNote,
+  'Matching skills': ({ matchedSkills }) => matchedSkills.join(', '),
+  Shortlisted: ({ shortlisted }) => yesOrNo(shortlisted),
+  'Your note': ({ note }) => note,
 };
 
+/** After the fixed columns comes one for each screening question that somebody answered. */
 export const applicantsAsCsv = (applicants: Applicant[]): string => {
-  const cells = Object.values(COLUMNS);
-  const rows = applicants.map((applicant) => cells.map((cell) => cell(applicant)));
-  const options = { quotes: true, escapeFormulae: STARTS_FORMULA };
-  return BYTE_ORDER_MARK + Papa.unparse([Object.keys(COLUMNS), ...rows], options);
+  const questions = new Set(applicants.flatMap(({ answers }) => answers.map(({ question }) => question)));
+  if (questions.size > MAX_QUESTION_COLUMNS) {
+    throw new Refusal('TOO_LARGE', `An export holds ${MAX_QUESTION_COLUMNS} questions. Choose one listing.`);
+  }
+  const answerColumns = [...questions].map((asked): CsvColumn<Applicant> => [
+    asked,
+    ({ answers }) => answers.find(({ question }) => question === asked)?.answer,
+  ]);
+  return toCsv([...Object.entries(COLUMNS), ...answerColumns], applicants);
 };

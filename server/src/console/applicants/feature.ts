@@ -1,13 +1,28 @@
 import {
   exportApplicants,
   getApplicant,
+  getApplicantOptions,
+  getNeighbours,
+  messageApplicants,
+  reviewApplicant,
   listApplicants,
   listProspects,
   listUndecided,
 } from '@student-career/contract/console/applicants';
+import { randomUUID } from 'node:crypto';
+import { sha256 } from '../../platform/secrets';
+import { messageEach } from './message';
+import { forgetReviewsOf, review } from './review';
 
 import type { Feature } from '../../platform/feature';
-import { readAllApplicants, readApplicant, readApplicants, readUndecidedIds } from './applicants';
+import {
+  readAllApplicants,
+  readApplicant,
+  readApplicants,
+  readNeighbours,
+  readOptions,
+  readUndecidedIds,
+} from './applicants';
 import { readProspects } from './candidates';
 import { applicantsAsCsv } from './csv';
 import { announceApplicants, mailNewApplicants } from './news';
@@ -19,6 +34,17 @@ export const applicants: Feature = {
       ids: await readUndecidedIds(ctx, user.id, query),
     }));
     api.handle(getApplicant, ({ ctx, user, params }) => readApplicant(ctx, user.id, params.id));
+    api.handle(getApplicantOptions, ({ ctx, user, query }) => readOptions(ctx, user.id, query));
+    api.handle(getNeighbours, ({ ctx, user, params, query }) =>
+      readNeighbours(ctx, user.id, params.id, query),
+    );
+    api.handle(reviewApplicant, ({ ctx, user, params, body }) => review(ctx, user.id, params.id, body));
+    api.handle(
+      messageApplicants,
+      ({ ctx, user, body, request }) =>
+        messageEach(ctx, user.id, body, sha256(String(request.headers['idempotency-key'] || randomUUID()))),
+      { transaction: false },
+    );
     api.handle(exportApplicants, async ({ ctx, user, query }) => ({
       csv: applicantsAsCsv(await readAllApplicants(ctx, user.id, query)),
     }));
@@ -28,4 +54,5 @@ export const applicants: Feature = {
     { name: 'announce-applicants', cron: '* * * * *', run: announceApplicants },
     { name: 'mail-new-applicants', cron: '0 7 * * *', run: mailNewApplicants },
   ],
+  forgetAccount: forgetReviewsOf,
 };

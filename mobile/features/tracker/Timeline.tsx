@@ -1,19 +1,19 @@
-import type { Application } from '@student-career/contract/applying/applications';
+import type { Entry } from '@student-career/contract/tracker/tracked';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import AppText from '@/common/text/AppText';
-import { STATUS_TAGS } from '@/features/applications/wording';
-import { clockTime, longDate } from '@/utils/wording/dates';
+import { eventLabel } from '@/features/tracker/wording';
+import { longDate } from '@/utils/wording/dates';
 
 interface TimelineProps {
-  steps: Application['timeline'];
+  entry: Entry;
 }
 
-const Timeline = ({ steps }: TimelineProps): ReactElement => (
+const Timeline = ({ entry: { timeline, organisation } }: TimelineProps): ReactElement => (
   <View role="list" className="mt-2">
-    {steps.map(({ status, at }, index) => {
-      const isLatest = index === steps.length - 1;
+    {timeline.map((event, index) => {
+      const isLatest = index === timeline.length - 1;
       return (
         <View key={index} role="listitem" className="flex-row gap-3">
           <View className="items-center gap-1 pt-1.5">
@@ -21,9 +21,9 @@ const Timeline = ({ steps }: TimelineProps): ReactElement => (
             {!isLatest && <View className="w-px flex-1 bg-faint" />}
           </View>
           <View className={`flex-1 ${isLatest ? '' : 'pb-3'}`}>
-            <AppText variant="label">{STATUS_TAGS[status].label}</AppText>
+            <AppText variant="label">{eventLabel(event, organisation)}</AppText>
             <AppText variant="detail" color="muted">
-              {longDate(at)}, {clockTime(at)}
+              {longDate(event.at)}
             </AppText>
           </View>
         </View>

@@ -1,0 +1,51 @@
+import type { ScreeningAnswer } from '@student-career/contract/applying/screening';
+
+import { editableOrganisations } from '../../catalogue/organisations/ownership';
+import type { Context } from '../../platform/context';
+import { notFound, Refusal } from '../../platform/refusal';
+
+export const readQuestions = async (ctx: Context, listingId: string): Promise<string[]> => {
+  const stored = await ctx.db
+    .selectFrom('screeningQuestions')
+    .select('questions')
+    .where('opportunityId', '=', listingId)
+    .executeTakeFirst();
+  return stored?.questions ?? [];
+};
+
+export const replaceQuestions = async (
+  ctx: Context,
+  editorId: string,
+  listingId: string,
+  given: string[],
+): Promise<string[]> => {
+  await ctx.db
+    .selectFrom('opportunities')
+    .select('id')
+    .where('id', '=', listingId)
+    .where('orgId', 'in', editableOrganisations(ctx, editorId))
+    .forKeyShare()
+    .executeTakeFirstOrThrow(notFound('listing'));
+  const questions = [...new Set(given)];
+  await ctx.db
+    .insertInto('screeningQuestions')
+    .values({ opportunityId: listingId, questions })
+    .onConflict((conflict) => conflict.column('opportunityId').doUpdateSet({ questions }))
+    .execute();
+  return questions;
+};
+
+/** The answers that are not blank, in the listing's order. One to a question that it does not ask is refused. */
+export const checkAnswers = async (
+  ctx: Context,
+  listingId: string,
+  given: ScreeningAnswer[],
+): Promise<ScreeningAnswer[]> => {
+  const answers = given.filter(({ answer }) => answer);
+  if (answers.length === 0) return [];
+  const questions = await readQuestions(ctx, listingId);
+  if (answers.some(({ question }) => !questions.includes(question))) {
+    throw new Refusal('CONFLICT', 'The questions have changed. Check them, then submit again.');
+  }
+  return questions.flatMap((asked) => answers.find(({ question }) => question === asked) ?? []);
+};

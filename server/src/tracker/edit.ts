@@ -1,0 +1,106 @@
+import type { BodyOf } from '@student-career/contract/platform/endpoint';
+import { HOUR_MS } from '@student-career/contract/platform/time';
+import { MAX_OWN_ENTRIES } from '@student-career/contract/tracker/tracked';
+import type { createTracked, updateTracked } from '@student-career/contract/tracker/tracked';
+
+import { lockAccount } from '../people/accounts/store';
+import type { Account } from '../people/accounts/tables';
+import type { Context } from '../platform/context';
+import { endOfDay, localDay, shifted } from '../platform/local-time';
+import { requireOwnMedia } from '../platform/media/access';
+import { notFound, Refusal } from '../platform/refusal';
+import { eventNow, startingAt, withEvent } from './timeline';
+
+const EARLIEST_DAY = '2000-01-01';
+
+const lockEntry = (ctx: Context, userId: string, id: string) =>
+  ctx.db
+    .selectFrom('tracked')
+    .select(['source', 'opportunityId', 'stage', 'timeline'])
+    .where((eb) => eb.and({ id, userId }))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound('application'));
+
+/** Changes only what is given. Call inside a transaction, as with everything here. */
+export const changeEntry = async (
+  ctx: Context,
+  userId: string,
+  id: string,
+  { followedUp, cvUrl, ...change }: BodyOf<typeof updateTracked>,
+): Promise<void> => {
+  const { source, stage, timeline } = await lockEntry(ctx, userId, id);
+  const { title, organisation, url, posting } = change;
+  if (source !== 'own' && [title, organisation, url, posting].some((value) => value !== undefined)) {
+    throw new Refusal(
+      'CONFLICT',
+      'The title, organisation, link and text of this entry come from its listing.',
+    );
+  }
+  if (source === 'here' && cvUrl !== undefined) {
+    throw new Refusal('CONFLICT', 'This entry keeps the CV that was sent with the application.');
+  }
+  if (cvUrl) await requireOwnMedia(ctx, userId, cvUrl, ['document', 'image']);
+
+  const event = change.stage && change.stage !== stage ? change.stage : followedUp && 'followedUp';
+  await ctx.db
+    .updateTable('tracked')
+    .set({
+      ...change,
+      ...(cvUrl !== undefined && { cvUrl: cvUrl || null }),
+      ...(event && withEvent(timeline, eventNow(ctx, event))),
+      edited: true,
+    })
+    .where('id', '=', id)
+    .execute();
+};
+
+/** Now for today, and noon for an earlier day. */
+const momentOn = (ctx: Context, day: string | null | undefined, timeZone: string): string => {
+  const today = localDay(ctx.now(), timeZone);
+  if (!day || day === today) return ctx.now().toISOString();
+  if (day > today || day < EARLIEST_DAY)
+    throw new Refusal('INVALID_INPUT', 'Choose the day on which you applied.');
+  return shifted(endOfDay(day, timeZone), -12 * HOUR_MS);
+};
+
+/** Returns its id. */
+export const addEntry = async (
+  ctx: Context,
+  { id: userId, timeZone }: Account,
+  { title, organisation, appliedOn, ...details }: BodyOf<typeof createTracked>,
+): Promise<string> => {
+  await lockAccount(ctx, userId);
+  const own = ctx.db
+    .selectFrom('tracked')
+    .select('id')
+    .where((eb) => eb.and({ userId, source: 'own' }));
+  if (
+    await own
+      .offset(MAX_OWN_ENTRIES - 1)
+      .limit(1)
+      .executeTakeFirst()
+  ) {
+    const limit = MAX_OWN_ENTRIES.toLocaleString('en');
+    throw new Refusal('CONFLICT', `You can add ${limit} applications of your own. Remove some to add more.`);
+  }
+  const { id } = await ctx.db
+    .insertInto('tracked')
+    .values({ userId, source: 'own', title, organisation, ...startingAt(momentOn(ctx, appliedOn, timeZone)) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await changeEntry(ctx, userId, id, details);
+  return id;
+};
+
+export const removeEntry = async (ctx: Context, userId: string, id: string): Promise<void> => {
+  const { source, opportunityId } = await lockEntry(ctx, userId, id);
+  if (source === 'here')
+    throw new Refusal('CONFLICT', 'An application that was made here stays in your list.');
+  await ctx.db.deleteFrom('tracked').where('id', '=', id).execute();
+  if (!opportunityId) return;
+  await ctx.db
+    .updateTable('savedListings')
+    .set({ appliedAt: null })
+    .where((eb) => eb.and({ userId, opportunityId }))
+    .execute();
+};
