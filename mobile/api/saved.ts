@@ -7,6 +7,8 @@ import {
   unsaveListing,
 } from '@student-career/contract/discovery/saved';
 import type { DeadlineReminder, SavedGroup, Tracking } from '@student-career/contract/discovery/saved';
+import { getComingUp } from '@student-career/contract/tracker/coming-up';
+import { listTracked } from '@student-career/contract/tracker/tracked';
 
 import { invalidate } from '@/api/invalidate';
 import { markListing } from '@/api/listings';
@@ -33,7 +35,7 @@ const inTurn = async <Answer>(write: () => Promise<Answer>): Promise<Answer> => 
     return await written;
   } finally {
     // Fetching again is what updates the offline copies.
-    if (lastWrite === written) invalidate(listSaved, listReminders, getListing);
+    if (lastWrite === written) invalidate(listSaved, listReminders, getListing, listTracked, getComingUp);
   }
 };
 

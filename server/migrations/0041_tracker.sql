@@ -5,6 +5,8 @@ create table tracked (
   seq bigint generated always as identity,
   user_id uuid not null references users on delete cascade,
   source text not null check (source in ('here', 'marked', 'own')),
+  application_id uuid generated always as (case when source = 'here' then id end) stored
+    references applications on delete cascade,
   opportunity_id uuid references opportunities on delete set null,
   title text not null,
   organisation text not null,
@@ -60,5 +62,13 @@ create index on tracked (user_id, next_step_on) where next_step_on is not null;
 create index on tracked (next_step_on) where next_step_on is not null and remind;
 create index on tracked (user_id, active_at) where stage in ('applied', 'assessment', 'interview');
 create unique index one_marked_entry on tracked (user_id, opportunity_id) where source = 'marked';
+create index on tracked (application_id) where application_id is not null;
 create index on tracked (opportunity_id) where opportunity_id is not null;
 create index on tracked (cv_url) where cv_url is not null;
+
+create index on messages (((interview ->> 'applicationId')::uuid)) where interview ->> 'picked' is not null;
+create view booked_meetings as
+select id as message_id, conversation_id, (interview ->> 'applicationId')::uuid as application_id,
+  (interview ->> 'picked')::timestamptz as starts_at, (interview ->> 'minutes')::integer as minutes,
+  interview ->> 'place' as place
+from messages where interview ->> 'picked' is not null;

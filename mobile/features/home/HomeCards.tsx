@@ -1,3 +1,4 @@
+import ComingUpCard from '@/features/tracker/ComingUpCard';
 import type { Home } from '@student-career/contract/discovery/home';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
@@ -26,6 +27,7 @@ const HomeCards = ({ home }: HomeCardsProps): ReactElement => {
       {!seeksWork && <WorkCard />}
       <Standing home={home} />
       <Shortcuts />
+      <ComingUpCard />
       <MatchesCard matches={home.matches} />
       <Card title="Today's challenge" className="pb-2">
         {home.challenges.map((challenge) => (

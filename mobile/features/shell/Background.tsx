@@ -1,3 +1,4 @@
+import { useStepReminders } from '@/features/tracker/useStepReminders';
 import type { ReactElement } from 'react';
 
 import { useAccountSync } from '@/api/account';
@@ -13,6 +14,7 @@ const Background = (): ReactElement => {
   useNotificationUpdates();
   useChatConnection();
   useDeadlineReminders();
+  useStepReminders();
   useGoalUpkeep();
   return <MessageBanner />;
 };

@@ -13,7 +13,7 @@ import { shifted } from '../platform/local-time';
  */
 export const needsFollowUp = (ctx: Context): Condition => {
   const since = shifted(ctx.now(), -DAYS_BEFORE_FOLLOW_UP * DAY_MS);
-  const interviews = sql`from booked_meetings where application_id = tracked.id and starts_at > ${since}`;
+  const interviews = sql`from booked_meetings where booked_meetings.application_id = tracked.id and starts_at > ${since}`;
   const messages = sql`from applications
     join organisation_owners as owners on owners.org_id = received_by
     join conversations on pair = least(owners.user_id, tracked.user_id) || ' ' || greatest(owners.user_id, tracked.user_id)

@@ -5,6 +5,14 @@ import type { Json, Timestamp } from '../platform/database/tables';
 
 declare module '../platform/database/tables' {
   interface Tables {
+    bookedMeetings: {
+      messageId: string;
+      conversationId: string;
+      applicationId: string | null;
+      startsAt: Timestamp;
+      minutes: number;
+      place: string;
+    };
     tracked: {
       id: Generated<string>;
       seq: GeneratedAlways<number>;

@@ -1,8 +1,9 @@
 import { MAX_QUESTIONS, protectedTraitIn, questionText } from '@student-career/contract/applying/screening';
 import { listOf } from '@student-career/contract/platform/fields';
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { object } from 'yup';
 
@@ -20,6 +21,10 @@ import { showToast } from '@/utils/overlays/toast';
 
 const formSchema = object({ questions: listOf(questionText) });
 
+const formOf = (stored: string[]): { questions: string[] } => ({
+  questions: Array.from({ length: MAX_QUESTIONS }, (_, index) => stored[index] ?? ''),
+});
+
 interface QuestionsFormProps {
   listingId: string;
   stored: string[];
@@ -27,9 +32,12 @@ interface QuestionsFormProps {
 }
 
 const QuestionsForm = ({ listingId, stored, header }: QuestionsFormProps): ReactElement => {
-  const form = useSchemaForm(formSchema, {
-    questions: Array.from({ length: MAX_QUESTIONS }, (_, index) => stored[index] ?? ''),
-  });
+  const form = useSchemaForm(formSchema, formOf(stored));
+  // The first copy may be an old one. Until something is typed, the form follows the newest.
+  const { isDirty } = useFormState({ control: form.control });
+  useEffect(() => {
+    if (!isDirty) form.reset(formOf(stored));
+  }, [form, isDirty, stored]);
   const typed = useWatch({ control: form.control, name: 'questions' });
 
   const save = async ({ questions }: { questions: string[] }): Promise<void> => {

@@ -7,13 +7,15 @@ import { applicantsAsCsv } from './csv';
 
 test('no cell of an export starts a formula, and every text survives', () => {
   const risky = fc.string({ unit: fc.constantFrom(...'=+-@ \t\r\n",;aé') });
-  const applicant = { person: null, createdAt: '', needFlag: null, listingTitle: 'Job' };
+  const applicant = { person: null, createdAt: '', needFlag: null, listingTitle: 'Job', matchedSkills: [] };
   fc.assert(
-    fc.property(risky, (coverNote) => {
-      const csv = applicantsAsCsv([{ ...applicant, coverNote } as Applicant]);
+    fc.property(risky, (answer) => {
+      const csv = applicantsAsCsv([
+        { ...applicant, answers: [{ question: 'Why?', answer }] } as unknown as Applicant,
+      ]);
       const cell = Papa.parse<string[]>(csv, { delimiter: ',', newline: '\r\n' }).data[1].at(-1)!;
       expect(cell).not.toMatch(/^\s*[=+\-@]/);
-      expect([coverNote, `'${coverNote}`]).toContain(cell);
+      expect([answer, `'${answer}`]).toContain(cell);
     }),
   );
 });
