@@ -34,7 +34,7 @@ create table tracked (
 insert into tracked (id, user_id, source, opportunity_id, title, organisation, url, posting, stage, timeline, notes,
   cv_url, applied_at, active_at)
 select entry.id, user_id, source, opportunity_id, title, organisations.name, apply_url,
-  concat_ws(E'\n\n', nullif(description, ''), nullif(requirements, '')), stage, timeline, notes, cv_url, applied_at,
+  concat_ws(E'\n\n', nullif(description, ''), nullif(opportunities.requirements, '')), stage, timeline, notes, cv_url, applied_at,
   coalesce((timeline -> -1 ->> 'at')::timestamptz, applied_at)
 from (
   select id, user_id, 'here' as source, opportunity_id, '' as notes, cv_url, created_at as applied_at,

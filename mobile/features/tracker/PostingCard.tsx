@@ -21,7 +21,7 @@ const PostingCard = ({ posting, isMarkdown }: PostingCardProps): ReactElement =>
         bare
         icon="reader-outline"
         title={open ? 'Hide the posting' : 'Read the posting'}
-        detail="As it was when you applied"
+        detail="Kept here, even after it closes"
         onPress={() => setOpen(!open)}
       />
       {open && text}

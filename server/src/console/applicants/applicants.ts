@@ -95,7 +95,10 @@ export const readOptions = async (
   const { rows: years } = await sql<{ year: number }>`
     with recursive years (year) as (
       select 0 union all
-      select (select min((select min(sort_year) from applicants where ${belongsToOwned(scope)} and sort_year > year)) from ${owned})
+      select (
+        select next.sort_year from ${owned} cross join lateral (
+          select sort_year from applicants where ${belongsToOwned(scope)} and sort_year > year order by 1 limit 1
+        ) as next order by 1 limit 1)
       from years where year is not null
     )
     select year from years where year > 0 and year < ${UNKNOWN_YEAR}`.execute(ctx.db);
