@@ -52,7 +52,10 @@ test('a recruiter asks a question, sorts by skills, shortlists and writes to the
   server,
 }) => {
   const [email, file] = [freshEmail(), join(server.dataDir, 'orchard.csv')];
-  await writeFile(file, 'title,kind,description\nOrchard Analyst,job,You must know SQL and Python.');
+  await writeFile(
+    file,
+    'title,kind,description\nOrchard Analyst,job,You need experience with SQL and Python.',
+  );
   await server.cli('import', file, '--org', 'Orchard Data', '--owner', email);
   const { page, open } = await signUp({ email, name: 'Jonas Weber' });
   const mei = await signUp({ name: 'Mei Lin', skills: ['SQL', 'Python'], graduationYear: 2028 });

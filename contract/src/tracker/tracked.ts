@@ -27,14 +27,19 @@ const EVENTS = [...STAGES, 'reviewed', 'followedUp'] as const;
 
 export const timelineEventSchema = object({ event: choice(EVENTS), at: instant, byOrganisation: flag });
 
+/** People leave out the scheme, as in "www.example.org/jobs". */
+const toAddress = (value: unknown): unknown =>
+  typeof value === 'string' && /^[\w-]+(\.[\w-]+)+(\/|$)/.test(value)
+    ? `https://${value}`
+    : value === ''
+      ? null
+      : value;
+
 /** What describes a job found elsewhere. Other entries take it from their listing. */
 export const ownEntrySchema = object({
   title: typed('The title', 200).required('Enter the title'),
   organisation: typed('The organisation', 200).required('Enter the organisation'),
-  url: webAddress('The link')
-    .transform((value: unknown) => value || null)
-    .nullable()
-    .optional(),
+  url: webAddress('The link').transform(toAddress).nullable().optional(),
   posting: typed('The posting', MAX_POSTING_LENGTH).optional(),
 });
 

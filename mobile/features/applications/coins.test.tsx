@@ -7,9 +7,11 @@ import {
 } from '@student-career/contract/applying/applications';
 import { createAttempt, getActivity } from '@student-career/contract/applying/learning';
 import { getPlan } from '@student-career/contract/applying/plan';
+import { getQuestions } from '@student-career/contract/applying/screening';
 import { getWallet } from '@student-career/contract/applying/wallet';
 import { BLANK_LISTING, getListing } from '@student-career/contract/catalogue/listings';
 import { getHome } from '@student-career/contract/discovery/home';
+import { listTracked } from '@student-career/contract/tracker/tracked';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { invalidate } from '@/api/invalidate';
@@ -36,12 +38,14 @@ const bursary = {
 test('the Apply sheet keeps the note, offers the last CV, and retries an unsent application as the same write', async () => {
   answer(getListing, bursary);
   answer(getApplyContext, { coins: 12, allowance, lastCv: { url: '/media/cv', name: 'Amara CV.pdf' } });
-  answer(listApplications, pageWith());
+  answer(listTracked, { ...pageWith(), counts: [] });
+  answer(getQuestions, { questions: ['Which course?', 'Anything else?'] });
   await renderApp('/opportunities/bursary');
 
   await press(/^Apply/);
   await screen.findByText(/email, GPA and whether you have financial need/);
   await type('Cover note', 'I am the first in my family');
+  await type('Which course?', 'Law');
   await press('Close');
   await press(/^Apply/);
   await screen.findByDisplayValue('I am the first in my family');
@@ -61,6 +65,7 @@ test('the Apply sheet keeps the note, offers the last CV, and retries an unsent 
     coverNote: 'I am the first in my family',
     cvUrl: '/media/cv',
     boosted: false,
+    answers: [{ question: 'Which course?', answer: 'Law' }],
     sharesNeed: true,
   });
   expect(headers['Idempotency-Key']).toBe(lost.mock.lastCall[0].headers['Idempotency-Key']);

@@ -20,5 +20,5 @@ export const whatIsShared = (listing: ListingSummary): string => {
   const details = sharedBy(listing).includes('need')
     ? 'email, GPA and whether you have financial need'
     : 'email and GPA';
-  return `${listing.orgName} will see your profile, note and CV, with your ${details}.`;
+  return `${listing.orgName} will see your profile and what you enter here, with your ${details}.`;
 };

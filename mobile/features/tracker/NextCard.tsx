@@ -17,7 +17,7 @@ import EntrySheet from '@/features/tracker/EntrySheet';
 import { dayAndTime, MODULE_LABELS } from '@/features/tracker/wording';
 import { askToNotify } from '@/utils/device/notifications';
 import { useAction } from '@/utils/input/useAction';
-import { dayHeading } from '@/utils/wording/dates';
+import { longDate } from '@/utils/wording/dates';
 import { dotted } from '@/utils/wording/words';
 
 const stepSchema = progressSchema.pick(['nextStep', 'nextStepOn', 'remind']);
@@ -51,7 +51,7 @@ const NextCard = ({ entry }: NextCardProps): ReactElement => {
         chevron={!hasStep}
         icon="flag-outline"
         title={hasStep ? nextStep || 'Next step' : 'Add a next step'}
-        detail={nextStepOn && dotted(dayHeading(nextStepOn), remind && 'Reminder on')}
+        detail={nextStepOn && dotted(longDate(nextStepOn), remind && 'Reminder on')}
         onPress={() => setEditing(true)}
         action={
           hasStep && <Button small variant="tinted" label="Done" busy={finish.busy} onPress={finish.run} />

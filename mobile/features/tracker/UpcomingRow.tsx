@@ -8,12 +8,11 @@ import type { IconName } from '@/common/content/Icon';
 import Row from '@/common/content/Row';
 import IconButton from '@/common/controls/IconButton';
 import { openListing } from '@/features/listings/openListing';
-import { dayAndTime, MODULE_LABELS } from '@/features/tracker/wording';
+import { dayAndTime, MODULE_LABELS, nearDay } from '@/features/tracker/wording';
 import { askToNotify } from '@/utils/device/notifications';
 import { attempt } from '@/utils/input/useAction';
 import { showToast } from '@/utils/overlays/toast';
 import { useMenu } from '@/utils/overlays/useMenu';
-import { dayHeading } from '@/utils/wording/dates';
 import { dotted } from '@/utils/wording/words';
 
 const ICONS: Record<Upcoming['kind'], IconName> = {
@@ -36,7 +35,7 @@ interface UpcomingRowProps {
 const UpcomingRow = ({ item }: UpcomingRowProps): ReactElement => {
   const { kind, id, action, title, organisation, day, startsAt, remind, module } = item;
   const showMenu = useMenu();
-  const when = startsAt ? dayAndTime(startsAt) : day && dayHeading(day);
+  const when = startsAt ? dayAndTime(startsAt) : day && nearDay(day);
   const openMenu = (): void =>
     showMenu(
       [

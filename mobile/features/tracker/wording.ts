@@ -1,7 +1,8 @@
 import type { ModuleId } from '@student-career/contract/tracker/coming-up';
 import type { Stage, TimelineEvent } from '@student-career/contract/tracker/tracked';
+import dayjs from 'dayjs';
 
-import { clockTime, dayHeading } from '@/utils/wording/dates';
+import { clockTime, daysUntil, shortDate } from '@/utils/wording/dates';
 
 export const STAGE_LABELS: Record<Stage, string> = {
   applied: 'Applied',
@@ -34,5 +35,9 @@ export const eventLabel = ({ event, byOrganisation }: TimelineEvent, organisatio
     ? `${EVENT_LABELS[event]} ${event === 'offer' ? 'from' : 'by'} ${organisation}`
     : EVENT_LABELS[event];
 
-/** "Monday 4 January, 14:00". */
-export const dayAndTime = (moment: string): string => `${dayHeading(moment)}, ${clockTime(moment)}`;
+/** "Today", "Tomorrow" or "Mon 4 Jan". */
+export const nearDay = (date: string): string =>
+  ['Today', 'Tomorrow'][daysUntil(date)] ?? `${dayjs(date).format('ddd')} ${shortDate(date)}`;
+
+/** "Mon 4 Jan, 14:00". */
+export const dayAndTime = (moment: string): string => `${nearDay(moment)}, ${clockTime(moment)}`;

@@ -19,6 +19,7 @@ export const needsFollowUp = (ctx: Context): Condition => {
     join conversations on pair = least(owners.user_id, tracked.user_id) || ' ' || greatest(owners.user_id, tracked.user_id)
     where applications.id = tracked.id and position > 0 and conversations.active_at > ${since}`;
   const closedUnread = sql`from applications where applications.id = tracked.id and refunded`;
-  return sql`(stage in ('applied', 'assessment', 'interview') and tracked.active_at <= ${since} and next_step_on is null
+  return sql`(stage in ('applied', 'assessment', 'interview') and tracked.active_at <= ${since}
+    and (next_step_on is null or next_step_on < ${since.slice(0, 10)})
     and (source <> 'here' or not (${probe(closedUnread)} or ${probe(interviews)} or ${probe(messages)})))`;
 };

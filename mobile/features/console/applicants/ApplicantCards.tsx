@@ -61,7 +61,7 @@ const ApplicantCards = ({ applicant }: ApplicantCardsProps): ReactElement => {
       {person && status !== 'withdrawn' ? (
         <Card title={answers.length > 0 ? 'Cover note and answers' : 'Cover note'}>
           <AppText selectable color={coverNote ? 'ink' : 'muted'}>
-            {coverNote || 'They wrote none.'}
+            {coverNote || 'No cover note'}
           </AppText>
           <AnswerList answers={answers} />
         </Card>

@@ -54,6 +54,11 @@ const ApplicantRow = ({ applicant, bare, oneListing, checked, onPress }: Applica
           {`${matchedSkills.length} of ${plural(listingSkillCount, 'skill')}: ${matchedSkills.join(', ')}`}
         </AppText>
       )}
+      {listingSkillCount === 0 && !bare && person && person.skills.length > 0 ? (
+        <AppText variant="detail" color="muted" numberOfLines={1}>
+          {person.skills.join(', ')}
+        </AppText>
+      ) : null}
       <View className="mt-1 flex-row flex-wrap gap-1.5">
         <Tag {...STATUS_TAGS[status]} />
         {boosted && <Tag label="Boosted" icon="flash" />}

@@ -21,11 +21,12 @@ interface FilterChipsProps {
 }
 
 const FilterChips = ({ filter, onChange }: FilterChipsProps): ReactElement => {
-  const { skills = [], years = [] } = useApplicantOptions(filter) ?? {};
+  const options = useApplicantOptions(filter);
+  const { skills = [], years = [] } = options ?? {};
   const { listingId, sort, shortlisted, skill, year } = filter;
   const showMenu = useMenu();
   const sorts = (Object.keys(SORT_LABELS) as ApplicantSort[]).filter(
-    (each) => each !== 'match' || (listingId && skills.length > 0),
+    (each) => each !== 'match' || (listingId && options?.skills.length !== 0),
   );
 
   const chip = (title: string, chosen: string | false | undefined, choices: Choice[]): ReactElement => (
