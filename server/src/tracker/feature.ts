@@ -12,6 +12,7 @@ import type { Feature } from '../platform/feature';
 import { readComingUp } from './coming-up';
 import { entriesAsCsv } from './csv';
 import { addEntry, changeEntry, removeEntry } from './edit';
+import { TRACKER_EXPORT } from './export';
 import { readAllEntries, readEntries, readEntry } from './read';
 import { sendStepReminders, upcomingReminders } from './reminders';
 import { followApplications, followInterview, followMark } from './sync';
@@ -40,4 +41,5 @@ export const tracker: Feature = {
   onApplicationsChanged: followApplications,
   onInterviewBooked: followInterview,
   onAppliedElsewhere: followMark,
+  exported: TRACKER_EXPORT,
 };

@@ -1,0 +1,10 @@
+import type { ExportSections } from '../platform/export-section';
+
+export const TRACKER_EXPORT: ExportSections = {
+  tracked: {
+    owner: 'user_id',
+    orderBy: ['seq'],
+    omit: ['stage_rank', 'edited'],
+    rowsPerPage: 50,
+  },
+};
