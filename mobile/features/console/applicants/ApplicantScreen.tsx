@@ -1,4 +1,3 @@
-import type { ApplicantFilter } from '@student-career/contract/console/applicants';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -14,7 +13,7 @@ const ApplicantScreen = (): ReactElement => {
   // The other parameters are the filter of the list that led here. The server reads them from their text.
   const { id, ...filter } = useLocalSearchParams<{ id: string }>();
   const read = useApplicant(id);
-  const { previousId, nextId } = useNeighbours(id, filter as ApplicantFilter) ?? {};
+  const { previousId, nextId } = useNeighbours(id, filter) ?? {};
   const status = read.data?.status;
 
   const actions = (

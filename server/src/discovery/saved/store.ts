@@ -23,6 +23,10 @@ export const save = async (
     )
     .execute();
 
+  if (change.appliedAt !== undefined) {
+    for (const feature of ctx.features) await feature.onAppliedElsewhere?.(ctx, user.id, id);
+  }
+
   const oneTooMany = ctx.db.selectFrom('savedListings').select('seq').where('userId', '=', user.id);
   if (await oneTooMany.offset(MAX_SAVED_LISTINGS).limit(1).executeTakeFirst()) {
     const limit = MAX_SAVED_LISTINGS.toLocaleString('en');
