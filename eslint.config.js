@@ -26,7 +26,7 @@ const SERVER_GROUPS = [
   ['catalogue'],
   ['applying'],
   ['discovery', 'chat', 'community', 'goals'],
-  ['console'],
+  ['console', 'tracker'],
   ['operations'],
 ];
 /** The platform knows who is calling, and nothing else of the groups. */

@@ -137,6 +137,11 @@ const SCREENS: Record<string, Stop> = {
     at: '/console/listings/{program}/edit',
     shows: /Deadline/,
   },
+  '/console/listings/[id]/questions': {
+    as: 'educator',
+    at: '/console/listings/{program}/questions',
+    shows: /Answering is optional/,
+  },
   '/console/listings/new': { as: 'educator', shows: /Deadline/ },
   '/console/page': { as: 'educator', shows: /World ranking/ },
   '/console/prospects': { as: 'educator', shows: /Amara Obi/ },

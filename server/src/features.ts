@@ -27,6 +27,7 @@ import { relations } from './people/relations/feature';
 import type { Feature } from './platform/feature';
 import { media } from './platform/media/feature';
 import { notifications } from './platform/notifications/feature';
+import { tracker } from './tracker/feature';
 
 export const FEATURES: readonly Feature[] = [
   monitoring,
@@ -54,6 +55,7 @@ export const FEATURES: readonly Feature[] = [
   publishing,
   applicants,
   moderation,
+  tracker,
   goals,
   community,
   privacy,

@@ -92,7 +92,13 @@ test('an entry-level listing that asks for years is published only after a quest
 });
 
 test('answering all undecided reaches those not yet loaded, and says who had withdrawn', async () => {
-  const applicant = { listingTitle: 'Analyst', createdAt, person: null, status: 'submitted' };
+  const applicant = {
+    listingTitle: 'Analyst',
+    createdAt,
+    person: null,
+    status: 'submitted',
+    matchedSkills: [],
+  };
   const rows = [
     { ...applicant, id: 'a1' },
     { ...applicant, id: 'a2', status: 'withdrawn' },

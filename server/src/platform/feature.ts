@@ -29,6 +29,10 @@ export interface Feature {
   onListingsClosed?: (ctx: Context, ids: string[]) => Promise<void>;
   /** Runs in the transaction that makes applications or changes their status. */
   onApplicationsChanged?: (ctx: Context, ids: string[]) => Promise<void>;
+  /** Runs in the transaction in which an interview's time is settled. */
+  onInterviewBooked?: (ctx: Context, applicationId: string) => Promise<void>;
+  /** Runs in the transaction that marks a saved listing as applied to elsewhere, or takes the mark back. */
+  onAppliedElsewhere?: (ctx: Context, userId: string, listingId: string) => Promise<void>;
   /** Runs in the transaction that changes an account's role, just before the change. */
   onRoleChange?: (ctx: Context, userId: string) => Promise<void>;
   /**

@@ -37,6 +37,8 @@ export const SECRETS: Record<string, readonly Actor[]> = {
   secretpage: ['claimant', 'moderator'],
   secrethiddenlisting: ['owner', 'moderator'],
   secretsavednote: ['student'],
+  secretentry: ['student'],
+  secretreviewnote: ['owner'],
   secretsearch: ['student'],
   secretgoal: ['student'],
   secretgroup: ['student', 'friend'],

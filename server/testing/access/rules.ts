@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { basename } from 'node:path';
+import { trackerRules, triageRules } from './rules-tracker';
 
 import * as learning from '@student-career/contract/applying/learning';
 import * as plan from '@student-career/contract/applying/plan';
@@ -95,6 +96,8 @@ export const RULES: Record<string, (world: World) => Rule[]> = {
   browsing: browsingRules,
   applying: applyingRules,
   console: consoleRules,
+  tracker: trackerRules,
+  triage: triageRules,
   people: peopleRules,
   chat: chatRules,
   community: communityRules,

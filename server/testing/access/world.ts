@@ -1,6 +1,7 @@
 import { createApplication, withdrawApplication } from '@student-career/contract/applying/applications';
 import { getActivity, listActivities } from '@student-career/contract/applying/learning';
 import { createComment, createPost } from '@student-career/contract/community/posts';
+import { reviewApplicant } from '@student-career/contract/console/applicants';
 import { createClaim } from '@student-career/contract/console/claims';
 import { decideReport } from '@student-career/contract/console/moderation';
 import { createReport } from '@student-career/contract/console/reports';
@@ -10,6 +11,7 @@ import { saveListing } from '@student-career/contract/discovery/saved';
 import { saveSearch } from '@student-career/contract/discovery/saved-searches';
 import { createGoal, createTask } from '@student-career/contract/goals/goals';
 import { requestEmailLink } from '@student-career/contract/people/auth';
+import { createTracked } from '@student-career/contract/tracker/tracked';
 
 import { say, startChat, uploadImage } from '../../src/chat/testing/device';
 import { updateAccount } from '../../src/people/accounts/store';
@@ -36,13 +38,17 @@ const addListings = async ({ student, friend, owner, educator, claimant }: Cast)
   await friend.call(withdrawApplication, { params: { id: withdrawn } });
   await student.call(saveListing, { params: { id: job }, body: { note: 'secretsavednote' } });
   const claim = await claimant.call(createClaim, { body: { orgName: 'secretpage', evidenceUrl: evidence } });
+  const application = (await apply(student, 'secretcovernote', cv)).id;
+  await owner.call(reviewApplicant, { params: { id: application }, body: { note: 'secretreviewnote' } });
+  const entry = await student.call(createTracked, { body: { title: 'secretentry', organisation: 'Acme' } });
   return {
     job,
     cv,
     withdrawn,
     withdrawnCv,
     evidence,
-    application: (await apply(student, 'secretcovernote', cv)).id,
+    application,
+    ownEntry: entry.id,
     quietJob: await owner.post(),
     draft: await owner.post({ title: 'Analyst secretdraft', status: 'draft' }),
     hiddenListing: await owner.post({ title: 'Analyst secrethiddenlisting' }),

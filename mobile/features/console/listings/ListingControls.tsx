@@ -81,6 +81,13 @@ const ListingControls = ({ listing }: ListingControlsProps): ReactElement => {
           title="Edit"
           onPress={() => router.push(`/console/listings/${id}/edit`)}
         />
+        <Row
+          bare
+          chevron
+          icon="help-circle-outline"
+          title="Screening questions"
+          onPress={() => router.push(`/console/listings/${id}/questions`)}
+        />
         {status === 'open' && !deadline && (
           <Row
             bare

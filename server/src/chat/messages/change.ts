@@ -106,6 +106,7 @@ export const pickTime = async (ctx: Context, userId: string, id: string, slot: s
   if (new Date(picked) <= ctx.now()) throw new Refusal('CONFLICT', 'That time has passed. Ask for another.');
 
   await rewrite(ctx, message, { interview: toJson({ ...interview, picked }) });
+  for (const feature of ctx.features) await feature.onInterviewBooked?.(ctx, interview.applicationId);
   const body = `Your applicant ${interview.picked ? 'changed the' : 'picked an'} interview time.`;
   await notify(ctx, [
     { userId: authorId, title: interview.title, body, link: `/conversations/${conversationId}` },

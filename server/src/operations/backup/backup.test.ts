@@ -1,3 +1,4 @@
+import { listTracked } from '@student-career/contract/tracker/tracked';
 import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -213,6 +214,9 @@ describe('into an embedded database', () => {
         for (const [route, answer] of Object.entries<object>(answers)) {
           expect(await (await student.fetch(route)).json(), route).toMatchObject(answer);
         }
+        const marked = answers['/saved'].items.filter(({ appliedAt }: { appliedAt: unknown }) => appliedAt);
+        const { items: entries } = await student.call(listTracked);
+        expect(entries).toHaveLength(answers['/applications'].items.length + marked.length);
         for (const { ownerId, url, bytes } of await server.ctx.db.selectFrom('media').selectAll().execute()) {
           const download = await (await signedInAs(server, ownerId)).fetch(url);
           expect((await download.arrayBuffer()).byteLength).toBe(bytes);

@@ -40,7 +40,7 @@ const describe = async ({ db, config, now }: Context): Promise<Manifest> => {
 const copyTable = async (db: Database, table: Table, archive: ArchiveWriter): Promise<number> => {
   await sql`
     declare backup no scroll cursor for
-    select row_to_json(source)::text as line from (select ${columnList(table)} from ${sql.id(table.name)}) source
+    select row_to_json(source.*)::text as line from (select ${columnList(table)} from ${sql.id(table.name)}) source
   `.execute(db);
   for (let copied = 0; ;) {
     const { rows } = await sql<{ line: string }>`fetch ${sql.lit(ROWS_PER_ENTRY)} from backup`.execute(db);

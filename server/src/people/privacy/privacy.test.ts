@@ -1,3 +1,4 @@
+import { reviewApplicant } from '@student-career/contract/console/applicants';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
@@ -84,6 +85,7 @@ const applyAndPlan = async () => {
   const body = { opportunityId: params.id, coverNote: MARK, cvUrl: cv.url };
   const application = await leaver.call(createApplication, { body }, { 'idempotency-key': 'apply' });
   await employer.call(answerApplications, { body: { ids: [application.id], status: 'reviewed' } });
+  await employer.call(reviewApplicant, { params: { id: application.id }, body: { note: `Hello, ${MARK}` } });
   await leaver.call(createMediaLink, { params: { id: cv.url.replace('/media/', '') } });
   await leaver.call(saveListing, { params, body: { note: MARK } });
   await leaver.call(markSeen, { params });
