@@ -116,9 +116,7 @@ test('Saved goes by deadline and side by side, and opens offline after a reload'
   await expect(shown(page, 'This will load when the connection is back.')).toBeVisible();
 });
 
-test('acceptance check 8: a need-based scholarship is recommended only with the need flag', async ({
-  signUp,
-}) => {
+test('a need-based scholarship is recommended only with the need flag', async ({ signUp }) => {
   const { page, open } = await signUp();
   const answered = page.waitForResponse(/scholarships\/matches/);
   await open('/scholarships');

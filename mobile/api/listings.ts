@@ -45,6 +45,7 @@ const ADDED_TO_DETAIL = {
   outline: [],
   converted: null,
   orgWebsite: null,
+  sponsorLicence: null,
   note: '',
 };
 

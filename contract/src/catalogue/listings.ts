@@ -140,6 +140,8 @@ export const listingSchema = listingSummarySchema.concat(bodySchema).shape({
   /** Its pay, award or the caller's fee, in the currency of the caller's country. */
   converted: feeSchema.omit(['period']).shape({ rateDate: day }).nullable(),
   orgWebsite: text.nullable(),
+  /** The employer's entry in a government's register of visa sponsors. Null too where the posting refuses. */
+  sponsorLicence: object({ country: text, name: text, registerDate: day }).nullable(),
   /** The caller's private note. */
   note: text,
   /** The owner whom Message reaches. */

@@ -12,7 +12,7 @@ const SLOT = '-my-[7px] min-h-11 min-w-11 max-w-full justify-center py-2';
 
 interface SourcedTagsProps {
   tags: SourcedTag[];
-  /** Marks those that open a sentence, for a row in which only some do. */
+  /** Marks those that open, for a row in which only some do. */
   marked?: boolean;
 }
 
@@ -32,7 +32,7 @@ const SourcedTags = ({ tags, marked }: SourcedTagsProps): ReactElement | null =>
             onPress={() => show(evidence)}
             className={SLOT}
           >
-            <Tag icon={marked && isQuoted ? 'information-circle-outline' : undefined} {...tag} />
+            <Tag icon={marked ? 'information-circle-outline' : undefined} {...tag} />
           </Touchable>
         ) : (
           <View key={tag.label} className={SLOT}>

@@ -3,6 +3,8 @@ import type { Benefit, Fact, Restriction } from '@student-career/contract/catalo
 import type { FitProfile } from '@student-career/contract/catalogue/fit';
 import { hasSkill } from '@student-career/contract/catalogue/fit/abilities';
 import { factsOn } from '@student-career/contract/catalogue/fit/rule';
+import { countryName } from '@student-career/contract/platform/countries';
+import dayjs from 'dayjs';
 
 import type { IconName } from '@/common/content/Icon';
 import { originOf, quoting } from '@/features/listings/detail/evidence';
@@ -10,6 +12,7 @@ import type { Evidence } from '@/features/listings/detail/evidence';
 import type { ShownListing } from '@/features/listings/detail/shown';
 import { closingTag, hasDistantDeadline, VISA_TAGS, yearsTag } from '@/features/listings/tags';
 import type { ToneTag } from '@/features/listings/tags';
+import { shortCountryName } from '@/features/listings/wording';
 import { daysUntil, relativeDay, shortDate } from '@/utils/wording/dates';
 
 export type SourcedTag = ToneTag & { evidence?: Evidence; icon?: IconName };
@@ -41,6 +44,21 @@ const fieldTag = (
   evidence: listing.facts && { title: tag.label, ...originOf(listing, [field], [topic]) },
 });
 
+const licenceTag = ({ sponsorLicence, visa, countries }: ShownListing): SourcedTag | null => {
+  if (!sponsorLicence) return null;
+  const { country, name, registerDate } = sponsorLicence;
+  const label = `Employer is a licensed sponsor${countries.length > 1 ? ` (${shortCountryName(country)})` : ''}`;
+  const remarks = [
+    `From the government's register of visa sponsors (${countryName(country)}) of ${dayjs(registerDate).format('D MMMM YYYY')}. It was matched by name alone.`,
+    ...(visa ? [] : ['A licence lets an employer sponsor visas. Ask whether they will for this job.']),
+  ];
+  return {
+    label,
+    tone: 'info',
+    evidence: { title: label, value: `Listed as “${name}”`, quotes: [], remarks },
+  };
+};
+
 const RECENT_DAYS = 14;
 const STALE_DAYS = 90;
 
@@ -59,6 +77,7 @@ export const headlineTags = (listing: ShownListing): SourcedTag[] => {
   const tags: (SourcedTag | false | null)[] = [
     !hasDistantDeadline(listing) && closingTag(listing),
     visa && fieldTag(listing, VISA_TAGS[visa], 'visa', 'visa'),
+    licenceTag(listing),
     ...tagsOn(listing, 'restriction', (value) => {
       const label = RESTRICTION_TAGS[value as Restriction];
       return label ? { label, tone: 'warn' } : undefined;

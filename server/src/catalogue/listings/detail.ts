@@ -13,6 +13,7 @@ import { inCurrencyOf } from '../money/convert';
 import { ratesOf } from '../money/rates';
 import { editableOrganisations } from '../organisations/ownership';
 import { outlineOf } from '../sections/outline';
+import { SPONSOR_LICENCE } from '../sponsors/licence';
 import { selectSummaries } from './summaries';
 
 /** A closed listing still opens. A draft is for its editors; one that was hidden, for them and moderators. */
@@ -38,6 +39,7 @@ const findListing = builtOnce((ctx, viewerId: string, role: Account['role'], id:
   selectSummaries(ctx, viewerId)
     .select([...BODY_FIELDS.map((field) => `opportunities.${field}` as const), 'facts'])
     .select(['stated', 'opportunities.editedAt', 'organisations.website as orgWebsite'])
+    .select(SPONSOR_LICENCE.as('sponsorLicence'))
     .select(
       sql<string>`coalesce((select note from saved_listings
         where user_id = ${viewerId} and opportunity_id = opportunities.id), '')`.as('note'),
