@@ -7,6 +7,7 @@ import { Refusal } from '../../platform/refusal';
 import { backupCommand, restoreCommand } from './backup';
 import { grantModeratorCommand } from './grant-moderator';
 import { importCommand } from './import';
+import { importSponsorsCommand } from './import-sponsors';
 import { startCommand } from './start';
 
 process.setSourceMapsEnabled(true);
@@ -16,6 +17,7 @@ const program = new Command('student-career')
   .version(version)
   .addCommand(startCommand)
   .addCommand(importCommand)
+  .addCommand(importSponsorsCommand)
   .addCommand(grantModeratorCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand);
