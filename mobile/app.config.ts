@@ -7,6 +7,15 @@ import { version } from '../package.json';
 const APP_ID = process.env.APP_ID ?? 'app.studentcareer';
 const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 
+/** Libraries ask for these by default. The system's pickers and its calendar dialog need none. */
+const UNUSED_PERMISSIONS = [
+  'READ_CALENDAR',
+  'WRITE_CALENDAR',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+];
+
 const config: ExpoConfig = {
   name: 'Student Career',
   slug: 'student-career',
@@ -20,13 +29,19 @@ const config: ExpoConfig = {
     versionCode: Number(BUILD_NUMBER),
     // Cached chats and drafts stay on the phone, and out of its cloud backup.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#1B64DA' },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch. Expo 58 makes it the default.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-calendar',
+      { calendarPermission: 'Add deadlines and interviews to your calendar.', remindersPermission: false },
+    ],
     'expo-notifications',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-video',

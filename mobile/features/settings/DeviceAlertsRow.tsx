@@ -10,6 +10,11 @@ import { askToNotify, notificationsAllowed, silenceNotifications } from '@/utils
 
 const IN_BROWSER = Platform.OS === 'web';
 
+// Nothing is pushed: messages arrive over the app's own socket, and only a phone can schedule a reminder.
+const HINT = IN_BROWSER
+  ? 'New messages, and reminders for goals and deadlines, only while this page is open.'
+  : 'Reminders for goals and deadlines come at any time. New messages alert you only while the app is open.';
+
 /** A refused permission is no error: the switch stays off, and says where to allow it. */
 const DeviceAlertsRow = (): ReactElement => {
   const [on, setOn] = useState(false);
@@ -32,7 +37,7 @@ const DeviceAlertsRow = (): ReactElement => {
     <>
       <SwitchRow
         label="Alerts on this device"
-        hint="New messages, and reminders for goals and deadlines."
+        hint={HINT}
         value={on}
         onChange={(wanted) => void change(wanted)}
       />

@@ -1,2 +1,4 @@
-/** A browser keeps no copy of a picked file, and asks the server again before it shows a private picture. */
-export const clearDeviceFiles = (): Promise<void> => Promise.resolve();
+import { dropAllKeptFiles } from '@/utils/files/keptFiles';
+
+/** A browser keeps no other copy of a picked file, and asks the server again before it shows a private picture. */
+export const clearDeviceFiles = (): Promise<void> => dropAllKeptFiles().catch(() => undefined);

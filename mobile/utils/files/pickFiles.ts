@@ -2,7 +2,7 @@ import { DOCUMENT_MIME_TYPES, MAX_IMAGE_SIDE } from '@student-career/contract/pl
 import type { UploadKind } from '@student-career/contract/platform/media-formats';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync, VideoExportPreset } from 'expo-image-picker';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
@@ -70,6 +70,9 @@ export const pickFromLibrary = async (kind: 'images' | 'videos', limit: number):
     mediaTypes: kind,
     allowsMultipleSelection: limit > 1,
     selectionLimit: limit,
+    // These are for iOS. A minute of its camera's video can pass the size limit, in a codec that some browsers lack.
+    videoExportPreset: VideoExportPreset.H264_960x540,
+    shouldDownloadFromNetwork: true,
   });
   const chosen = assets?.slice(0, limit) ?? [];
   const files =

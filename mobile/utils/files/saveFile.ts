@@ -7,7 +7,7 @@ export interface GeneratedFile {
   text: string;
 }
 
-/** Hands a generated file (.ics, .csv, .json) to the share sheet. In a browser it downloads. */
+/** Hands a generated file such as a .csv to the share sheet. In a browser it downloads. */
 export const saveFile = async ({ name, mimeType, text }: GeneratedFile): Promise<void> => {
   const file = new File(Paths.cache, name.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
   file.create({ overwrite: true });

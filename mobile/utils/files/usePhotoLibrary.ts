@@ -1,4 +1,4 @@
-import { getMediaLibraryPermissionsAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { getMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { useEffect, useState } from 'react';
 
 import { onForeground } from '@/utils/device/foreground';
@@ -12,11 +12,12 @@ interface PhotoLibrary {
   refused: boolean;
   /** From opening the picker until its photos are shrunk. A form must not be sent meanwhile. */
   preparing: boolean;
-  /** Both give an empty list when the user cancels or refuses. */
+  /** Both give an empty list when the user cancels. */
   pickImages: (limit?: number) => Promise<PickedFile[]>;
   pickVideo: () => Promise<PickedFile[]>;
 }
 
+/** The system's picker needs no permission, so none is asked for. The phone's settings can still refuse access. */
 export const usePhotoLibrary = (): PhotoLibrary => {
   const [refused, setRefused] = useState(false);
   const [preparing, setPreparing] = useState(false);
@@ -31,9 +32,6 @@ export const usePhotoLibrary = (): PhotoLibrary => {
   }, []);
 
   const pick = async (kind: 'images' | 'videos', limit: number): Promise<PickedFile[]> => {
-    const { granted } = await requestMediaLibraryPermissionsAsync();
-    setRefused(!granted);
-    if (!granted) return [];
     setPreparing(true);
     try {
       const { files, surplus } = await pickFromLibrary(kind, limit);

@@ -2,7 +2,7 @@ import type { ErrorCode } from '@student-career/contract/platform/errors';
 
 export const OFFLINE_MESSAGE = "You're offline";
 
-type FailureCode = ErrorCode | 'OFFLINE' | 'TIMEOUT' | 'CANCELLED';
+type FailureCode = ErrorCode | 'OFFLINE' | 'TIMEOUT' | 'CANCELLED' | 'UNREADABLE_FILE';
 
 const PASSING: FailureCode[] = ['OFFLINE', 'TIMEOUT', 'UNAVAILABLE', 'INTERNAL', 'RATE_LIMITED'];
 
@@ -15,6 +15,11 @@ export class ApiError extends Error {
     this.code = code;
   }
 }
+
+/** Trying again cannot help: the file has to be picked anew. */
+export const unreadableFile = (): never => {
+  throw new ApiError('UNREADABLE_FILE', 'This file can no longer be read. Attach it again.');
+};
 
 export const hasCode = (error: unknown, code: FailureCode): boolean =>
   error instanceof ApiError && error.code === code;

@@ -2,6 +2,7 @@ import { fillPath } from '@student-career/contract/platform/endpoint';
 import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/platform/endpoint';
 import { errorSchema } from '@student-career/contract/platform/errors';
 import axios, { isAxiosError } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 import { randomUUID } from 'expo-crypto';
 
 import { setOnline } from '@/stores/connection';
@@ -28,9 +29,7 @@ type InputArgs<E extends Endpoint> = object extends InputOf<E> ? [input?: InputO
 
 export const client = axios.create({
   baseURL: SERVER_URL,
-  timeout: TIMEOUT_MS,
   paramsSerializer: { indexes: null },
-  transitional: { clarifyTimeoutError: true },
   validateStatus: null,
   // The app has no cookies, and each request would wait for the browser to look one up.
   withXSRFToken: false,
@@ -41,11 +40,27 @@ export const bearerHeader = (): Record<string, string> => {
   return session ? { Authorization: `Bearer ${session.token}` } : {};
 };
 
-const unreachable = (cause: unknown): never => {
-  if (cause instanceof ApiError) throw cause;
-  if (isAxiosError(cause) && cause.code === 'ETIMEDOUT') {
-    throw new ApiError('TIMEOUT', 'The server took too long to answer');
+/** Timed here, since Android reports its own time-out as a lost network. */
+const sendTimed = async (config: AxiosRequestConfig): Promise<Answer> => {
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+  try {
+    return await client.request({ ...config, signal: timeout.signal });
+  } catch (error) {
+    throw timeout.signal.aborted ? new ApiError('TIMEOUT', 'The server took too long to answer') : error;
+  } finally {
+    clearTimeout(timer);
   }
+};
+
+/** Fails when the server cannot be reached. */
+export const pingServer = (): Promise<Answer> => sendTimed({ url: '/health' });
+
+/** Only a lost network means offline, which closes the chat socket and later fetches every read again. */
+const explainFailure = (cause: unknown): never => {
+  if (cause instanceof ApiError) throw cause;
+  if (!isAxiosError(cause) || cause.code !== 'ERR_NETWORK')
+    throw new ApiError('INTERNAL', 'Something went wrong. Try again.');
   setOnline(false);
   throw new ApiError('OFFLINE', OFFLINE_MESSAGE);
 };
@@ -53,7 +68,7 @@ const unreachable = (cause: unknown): never => {
 /** Runs one exchange with the server, and turns every way in which it can fail into an ApiError. */
 export const exchange = async (send: () => Promise<Answer>): Promise<unknown> => {
   const token = currentSession()?.token;
-  const { status, data } = await send().catch(unreachable);
+  const { status, data } = await send().catch(explainFailure);
   // A late answer must neither show under the next account nor sign it out.
   if (token && token !== currentSession()?.token)
     throw new ApiError('UNAUTHENTICATED', 'You were signed out');
@@ -98,7 +113,7 @@ export const requestLoosely = (
   const url = fillPath(path, input.params);
   const send = (key?: string): Promise<unknown> =>
     exchange(() =>
-      client.request({
+      sendTimed({
         method,
         url,
         params: input.query,

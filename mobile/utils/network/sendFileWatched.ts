@@ -1,5 +1,6 @@
+import { locateFile } from '@/utils/files/keptFiles';
 import type { PickedFile } from '@/utils/files/pickFiles';
-import { ApiError } from '@/utils/network/errors';
+import { ApiError, unreadableFile } from '@/utils/network/errors';
 import type { Answer } from '@/utils/network/http';
 import { sendFile } from '@/utils/network/sendFile';
 
@@ -16,8 +17,13 @@ export interface UploadOptions {
 }
 
 /** Sends a file, and gives up when it stalls or is cancelled. */
-export const sendFileWatched = (path: string, file: PickedFile, options: UploadOptions): Promise<Answer> => {
+export const sendFileWatched = async (
+  path: string,
+  file: PickedFile,
+  options: UploadOptions,
+): Promise<Answer> => {
   const { onProgress, signal, answerMs } = options;
+  const uri = (await locateFile(file.uri)) ?? unreadableFile();
   const transfer = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -43,6 +49,6 @@ export const sendFileWatched = (path: string, file: PickedFile, options: UploadO
     if (signal?.aborted) return cancel();
     signal?.addEventListener('abort', cancel);
     allow(STALL_MS);
-    sendFile(path, file, advance, transfer.signal).then(resolve, reject);
+    sendFile(path, { ...file, uri }, advance, transfer.signal).then(resolve, reject);
   }).finally(() => clearTimeout(timer));
 };
