@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { invalidateAll } from '@/api/invalidate';
 import { onReconnect, setOnline, useIsOnline } from '@/stores/connection';
 import { onForeground } from '@/utils/device/foreground';
-import { client } from '@/utils/network/http';
+import { pingServer } from '@/utils/network/http';
 
 const PROBE_EVERY_MS = 3000;
 
@@ -13,7 +13,7 @@ const PROBE_EVERY_MS = 3000;
  * failing among those that succeed would start that again at once, for ever.
  */
 const probe = (): void =>
-  void client.get('/health').then(
+  void pingServer().then(
     () => setOnline(true),
     () => setOnline(false),
   );

@@ -48,7 +48,7 @@ jest.mock('expo-notifications', () => ({
 
 jest.mock('expo-image-picker', () => ({
   getMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  VideoExportPreset: {},
   launchImageLibraryAsync: jest.fn(async () => ({ assets: null })),
 }));
 

@@ -7,9 +7,10 @@ import { View } from 'react-native';
 import { mediaSource } from '@/api/media';
 import Icon from '@/common/content/Icon';
 import { onReconnect } from '@/stores/connection';
+import { useLocatedFile } from '@/utils/files/keptFiles';
 
 interface MediaImageProps extends Pick<ImageProps, 'alt' | 'contentFit' | 'style'> {
-  /** A /media path, private or not, or a picked file's uri. */
+  /** A /media path, private or not, or a picked or kept file's uri. */
   url: string;
   /** Stands in for a picture that did not load. Left out, an icon does. */
   fallback?: ReactElement;
@@ -23,12 +24,13 @@ const MediaImage = ({
   style,
   fallback,
 }: MediaImageProps): ReactElement => {
+  const located = useLocatedFile(url);
   // In a browser, a new source object would download the image again.
-  const source = useMemo(() => mediaSource(url), [url]);
+  const source = useMemo(() => (located ? mediaSource(located) : undefined), [located]);
   const [failedUrl, setFailedUrl] = useState<string>();
   useEffect(() => onReconnect(() => setFailedUrl(undefined)), []);
 
-  if (failedUrl === url) {
+  if (failedUrl === url || located === null) {
     return (
       fallback ?? (
         <View style={style} className="items-center justify-center bg-fill">

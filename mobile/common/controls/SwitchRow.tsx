@@ -30,7 +30,8 @@ const SwitchRow = ({ label, hint, value, onChange }: SwitchRowProps): ReactEleme
         ) : null}
       </Pressable>
       <Switch
-        aria-label={label}
+        // Unlike a View, a Switch on a phone ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: accent, false: faint }}

@@ -1,8 +1,7 @@
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
-import { CALENDAR_MIME_TYPE, calendarFile } from '@student-career/contract/platform/calendar';
 
 import { listingRoute } from '@/features/listings/openListing';
-import { saveFile } from '@/utils/files/saveFile';
+import { addToCalendar } from '@/utils/device/calendar';
 import { attempt } from '@/utils/input/useAction';
 import { publicLink } from '@/utils/network/serverUrl';
 import type { MenuItem } from '@/utils/overlays/useMenu';
@@ -20,9 +19,6 @@ export const calendarAction = (listing: ListingSummary): MenuItem | null => {
   };
   return {
     label: 'Add the deadline to a calendar',
-    onPress: () =>
-      attempt(() =>
-        saveFile({ name: 'deadline.ics', mimeType: CALENDAR_MIME_TYPE, text: calendarFile(event) }),
-      ),
+    onPress: () => attempt(() => addToCalendar(event)),
   };
 };
