@@ -50,7 +50,7 @@ export interface Graded {
 
 /** A rough guide, so it never decides whether somebody qualifies. */
 export const approximateGpa = ({ scale, value }: Grade): number => {
-  const { equivalents } = GRADE_SCALES[scale] as Scale;
+  const { equivalents } = GRADE_SCALES[scale];
   const [low, lowGpa] = equivalents.findLast(([grade]) => grade < value) ?? [0, 0];
   const [high, highGpa] = equivalents.find(([grade]) => grade > low) ?? [value, MAX_GPA];
   return Math.round((lowGpa + ((value - low) / (high - low)) * (highGpa - lowGpa)) * 10) / 10;

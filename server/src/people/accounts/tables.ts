@@ -1,10 +1,9 @@
 import type { Subject } from '@student-career/contract/catalogue/subjects';
-import type { EducationLevel, Preferences, Role } from '@student-career/contract/people/accounts';
+import type { EducationLevel, Preferences, Role, User } from '@student-career/contract/people/accounts';
 import type { Grade } from '@student-career/contract/people/grades';
 import type { LookingFor } from '@student-career/contract/people/looking-for';
 import type { ColumnType, Generated, GeneratedAlways, Selectable } from 'kysely';
 
-import type { Coordinates } from '../../catalogue/places/gazetteer';
 import type { Json, Timestamp } from '../../platform/database/tables';
 
 type PreferenceColumns = { [Name in keyof Preferences]: Generated<Preferences[Name]> };
@@ -19,7 +18,7 @@ interface UsersTable extends PreferenceColumns {
   name: Generated<string>;
   country: string | null;
   city: string | null;
-  cityCoordinates: Json<Coordinates> | null;
+  cityCoordinates: Json<NonNullable<User['cityCoordinates']>> | null;
   nationalities: Generated<string[]>;
   workRights: Generated<string[]>;
   university: Generated<string>;

@@ -1,30 +1,24 @@
-import type { Role, updateMe } from '@student-career/contract/people/accounts';
+import type { updateMe } from '@student-career/contract/people/accounts';
 import { countryName } from '@student-career/contract/platform/countries';
 import type { BodyOf } from '@student-career/contract/platform/endpoint';
 
-import { subjectNamed } from '../../catalogue/facts/subject';
-import { refuseConflicts } from '../../platform/changes';
-import type { Context } from '../../platform/context';
-import { toJson } from '../../platform/database/tables';
-import { publishOwnMedia } from '../../platform/media/access';
-import { Refusal } from '../../platform/refusal';
-import { threadTasks } from '../../platform/workers/threads';
-import { toUser } from './present';
-import type * as tasks from './profile.tasks';
-import { lockAccount, updateAccount } from './store';
-import type { AccountChanges } from './store';
-import type { Account } from './tables';
+import { subjectNamed } from '../catalogue/facts/subject';
+import { toUser } from '../people/accounts/present';
+import { changeRole } from '../people/accounts/role';
+import { lockAccount, updateAccount } from '../people/accounts/store';
+import type { AccountChanges } from '../people/accounts/store';
+import type { Account } from '../people/accounts/tables';
+import { refuseConflicts } from '../platform/changes';
+import type { Context } from '../platform/context';
+import { toJson } from '../platform/database/tables';
+import { publishOwnMedia } from '../platform/media/access';
+import { Refusal } from '../platform/refusal';
+import { threadTasks } from '../platform/workers/threads';
+import type * as tasks from './town.tasks';
 
 type Edit = BodyOf<typeof updateMe>;
 
-const inThread = threadTasks<typeof tasks>('profile');
-
-/** Verification was granted for one role, so it does not follow the account into another. */
-export const changeRole = async (ctx: Context, account: Account, role: Role): Promise<void> => {
-  if (role === account.role) return;
-  for (const feature of ctx.features) await feature.onRoleChange?.(ctx, account.id);
-  await updateAccount(ctx, account.id, { role });
-};
+const inThread = threadTasks<typeof tasks>('town');
 
 /** The columns that say where they live after an edit. */
 export const locateCity = async (account: Account, edit: Edit): Promise<AccountChanges> => {

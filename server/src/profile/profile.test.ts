@@ -4,7 +4,7 @@ import type { GradeScale } from '@student-career/contract/people/grades';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { useTestServer } from '../../../testing/server';
+import { useTestServer } from '../../testing/server';
 
 const server = useTestServer();
 
