@@ -24,7 +24,7 @@ const SERVER_GROUPS = [
   ['platform'],
   ['people'],
   ['catalogue'],
-  ['applying'],
+  ['profile', 'applying'],
   ['discovery', 'chat', 'community', 'goals'],
   ['console', 'tracker'],
   ['operations'],

@@ -27,11 +27,13 @@ import { relations } from './people/relations/feature';
 import type { Feature } from './platform/feature';
 import { media } from './platform/media/feature';
 import { notifications } from './platform/notifications/feature';
+import { profile } from './profile/feature';
 import { tracker } from './tracker/feature';
 
 export const FEATURES: readonly Feature[] = [
   monitoring,
   accounts,
+  profile,
   auth,
   media,
   notifications,

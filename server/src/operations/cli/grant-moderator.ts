@@ -10,7 +10,7 @@ export const grantModeratorCommand = new Command('grant-moderator')
   .action(async (address: string) => {
     const email = emailAddress.validateSync(address);
     const { accountForEmail } = await import('../../people/accounts/create');
-    const { changeRole } = await import('../../people/accounts/profile');
+    const { changeRole } = await import('../../people/accounts/role');
     await withData((root) =>
       inTransaction(root, async (ctx) => changeRole(ctx, await accountForEmail(ctx, email), 'moderator')),
     );

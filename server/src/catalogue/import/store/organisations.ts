@@ -1,5 +1,5 @@
 import { accountForEmail } from '../../../people/accounts/create';
-import { changeRole } from '../../../people/accounts/profile';
+import { changeRole } from '../../../people/accounts/role';
 import { inBatches } from '../../../platform/database/batches';
 import { organisationKey } from '../../organisations/key';
 import { addOwner } from '../../organisations/ownership';
