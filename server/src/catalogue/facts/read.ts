@@ -1,6 +1,7 @@
 import { isWork } from '@student-career/contract/catalogue/listings';
 import type { ListingContent } from '@student-career/contract/catalogue/listings';
 
+import { roleOfTitle } from '../roles/match';
 import { readDegree, readGraduation, readMinGpa } from './education';
 import { Findings } from './findings';
 import type { Reading } from './findings';
@@ -26,7 +27,8 @@ export const readListing = (content: ListingContent): Reading => {
   const title = { text: content.title, section: 'title' as const };
   const prose = new Prose([title, ...requirements, ...sentencesOf(content.description, 'other')]);
   const found = new Findings(content);
-  found.set({ subject: content.subject ?? classifySubject(content) });
+  const role = isWork(content.kind) ? (content.role ?? roleOfTitle(content.title)) : null;
+  found.set({ role, subject: content.subject ?? classifySubject({ ...content, role }) });
 
   if (isWork(content.kind)) {
     readWork(prose, found);

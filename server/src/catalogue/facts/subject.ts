@@ -1,4 +1,5 @@
 import type { ListingContent } from '@student-career/contract/catalogue/listings';
+import { roleNamed } from '@student-career/contract/catalogue/roles';
 import type { Subject } from '@student-career/contract/catalogue/subjects';
 
 /** A pattern for words that begin with any of the stems. A stem that ends in `$` is a whole word. */
@@ -118,5 +119,7 @@ export const subjectNamed = (name: string): Subject | undefined =>
  * The title decides. Only a program falls back on its description: a job's opens with the employer's own
  * field, and a scholarship's with its donor's.
  */
-export const classifySubject = ({ kind, title, description }: ListingContent): Subject | null =>
-  subjectNamed(title) ?? (kind === 'program' ? dominantSubject(description.slice(0, OPENING_LENGTH)) : null);
+export const classifySubject = ({ kind, title, role, description }: ListingContent): Subject | null =>
+  subjectNamed(title) ??
+  roleNamed(role ?? '')?.subject ??
+  (kind === 'program' ? dominantSubject(description.slice(0, OPENING_LENGTH)) : null);

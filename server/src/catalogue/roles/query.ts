@@ -1,0 +1,55 @@
+import { WORK_ROLES } from '@student-career/contract/catalogue/roles';
+import { skillNamed } from '@student-career/contract/catalogue/skills';
+import { fold } from '@student-career/contract/platform/fold';
+
+import { isGeneral, rankedMentions } from './match';
+import type { Sense } from './match';
+import { stemsOf } from './words';
+
+export interface RolesInQuery {
+  roles: readonly string[];
+  start: number;
+  end: number;
+  /** A word such as "analyst" or "operations", which many other roles' titles have too. */
+  vague: boolean;
+  /** The phrase's words that the roles themselves imply: "teacher", but not "maths", of "maths teacher". */
+  impliedWords: string[];
+}
+
+const WRITTEN_WORDS = WORK_ROLES.flatMap(({ name, titles, fields, vague }) =>
+  [...titles, ...fields, ...vague].flatMap((phrase) =>
+    (phrase === name ? name.toLowerCase() : phrase).split(' '),
+  ),
+);
+const wordsWhere = (test: (word: string) => unknown): Set<string> =>
+  new Set([...new Set(WRITTEN_WORDS)].filter(test).map(fold));
+
+const KNOWN_WORDS = wordsWhere(Boolean);
+const ABBREVIATIONS = wordsWhere((word) => /^[A-Z&]+$/.test(word));
+/** Whoever types "C#" or "Android" wants that very thing, and no other that the same role uses. */
+const TOOLS = wordsWhere((word) => /[A-Z]/.test(word) && skillNamed(word));
+
+/** Whether a folded word is spelt as in the vocabulary, and so is no typo. */
+export const isRoleWord = (word: string): boolean => KNOWN_WORDS.has(word);
+
+const impliedWordsOf = (phrase: string, { role, sign }: Sense): string[] => {
+  if (sign === 'vague') return [];
+  const inName = stemsOf(role.name).split(' ');
+  const words = phrase.split(' ');
+  const isImplied = (word: string, at: number): boolean =>
+    sign === 'fields' ||
+    inName.includes(stemsOf(word)) ||
+    (words.length === 1 ? ABBREVIATIONS.has(word) : at === words.length - 1);
+  return words.filter((word, at) => !TOOLS.has(word) && isImplied(word, at));
+};
+
+/** The roles that a search asks for, the main one first. A field typed alone, such as "hr", asks for its family. */
+export const rolesInQuery = (query: string): RolesInQuery[] =>
+  rankedMentions(query).flatMap(({ start, end, ...sense }) => {
+    const { role, sign } = sense;
+    const phrase = fold(query.slice(start, end));
+    if (TOOLS.has(phrase)) return [];
+    const isWholeField = sign !== 'titles' && isGeneral(role) && end - start === query.trim().length;
+    const roles = isWholeField ? role.family : [role.name];
+    return { roles, start, end, vague: sign === 'vague', impliedWords: impliedWordsOf(phrase, sense) };
+  });
