@@ -75,7 +75,7 @@ export const design: RoleFamilies = {
     },
     'Fashion designer': {
       titles: `apparel/textile/footwear/costume/jewelry/technical designer, fashion stylist, pattern maker,
-        tailor, seamstress, Modedesigner, styliste, couturier`,
+        tailor, seamstress, Modedesigner, couturier`,
       fields: 'fashion design',
       vague: 'fashion, apparel, textile',
     },

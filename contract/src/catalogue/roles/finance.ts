@@ -3,8 +3,8 @@ import type { RoleFamilies } from './entry';
 export const finance: RoleFamilies = {
   Accounting: {
     Accountant: {
-      titles: `CPA, accounting analyst/associate, accounts executive/officer, Buchhalter, Bilanzbuchhalter,
-        Finanzbuchhalter, comptable, contador, contable, księgowy, księgowa`,
+      titles: `CPA, accounting analyst/associate, Buchhalter, Bilanzbuchhalter, Finanzbuchhalter, comptable,
+        contador, contable, księgowy, księgowa, accounts officer`,
       fields: `accounting, accountancy, general ledger, financial reporting, Buchhaltung, Rechnungswesen,
         comptabilité, contabilidad`,
       near: 'Bookkeeper, Financial controller, Auditor, Tax adviser, Financial analyst',

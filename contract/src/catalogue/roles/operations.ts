@@ -118,8 +118,9 @@ export const operations: RoleFamilies = {
       near: 'Contract manager, Supply planner',
     },
     'Supply planner': {
-      titles: `demand/production/materials/inventory/capacity/master planner/scheduler/controller,
-        materials manager/coordinator`,
+      titles: `materials manager/coordinator,
+        demand/production/materials/inventory/capacity/master planner/scheduler,
+        production/materials controller`,
       fields: 'demand/production/supply planning, S&OP, Arbeitsvorbereitung',
       vague: 'planner, scheduler, planning',
       near: 'Inventory specialist',
@@ -152,7 +153,6 @@ export const operations: RoleFamilies = {
     'Inventory specialist': {
       titles: 'inventory/stock controller, storekeeper, store keeper, parts specialist/advisor/manager',
       fields: 'inventory, stock control, inventario',
-      vague: 'parts',
     },
     'Warehouse manager': {
       titles: `warehouse/distribution/fulfillment/depot manager/supervisor/lead,

@@ -16,8 +16,8 @@ export const software: RoleFamilies = {
         Engineering manager, Embedded engineer`,
     },
     'Backend developer': {
-      titles: `backend/server/API/Python/Ruby/Rails/Golang/Go/Node/Node.js/NodeJS/Django/Scala/Rust/Elixir/Perl developer/engineer/programmer,
-        back end developer/engineer`,
+      titles: `backend/API/Python/Ruby/Golang/Go/Node/Node.js/NodeJS/Django/Scala/Rust/Elixir/Perl developer/engineer/programmer,
+        back end developer/engineer, Rails/server developer`,
       fields: 'backend, back end',
       near: 'Full-stack developer, Java developer',
     },
