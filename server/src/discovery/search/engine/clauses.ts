@@ -2,6 +2,7 @@ import type { Query } from '../text/query';
 import { FIRST_JOB_WORDS, synonymsOf } from '../text/synonyms';
 import { equivalentsOf } from './reading';
 import type { Reading } from './reading';
+import { withRole } from './roles';
 import type { Vocabulary, Word } from './vocabulary';
 
 /** How much of a word's impact counts, by how it relates to what was typed. */
@@ -19,6 +20,8 @@ interface Alternative {
 export interface Clause {
   rarity: number;
   alternatives: Map<Word, Alternative>;
+  /** It adds to the score, and a full match need not meet it. */
+  optional?: boolean;
 }
 
 const looseClause = (vocabulary: Vocabulary, query: Query, readings: Reading[], reading: Reading): Clause => {
@@ -54,16 +57,20 @@ export const exactly = (words: Word[], rarity: number): Clause => ({
   alternatives: new Map(words.map((word) => [word, { closeness: CLOSENESS.same, titlesOnly: false }])),
 });
 
-export const clausesOf = (vocabulary: Vocabulary, query: Query, readings: Reading[]): Clause[] =>
-  readings.map((reading, at) => {
+export const clausesOf = (vocabulary: Vocabulary, query: Query, readings: Reading[]): Clause[] => {
+  const clauses = readings.map((reading, at) => {
     if (at < query.words.length) return looseClause(vocabulary, query, readings, reading);
     const word = vocabulary.find(reading.text);
     return exactly(word ? [word] : [], reading.rarity);
   });
+  const words = readings.slice(0, query.words.length).map(({ text }) => text);
+  return withRole(vocabulary, words, clauses);
+};
 
 /** For near matches: the clause, widened to title words that look like it, such as compounds that hold it. */
-export const widen = (vocabulary: Vocabulary, { rarity, alternatives }: Clause, text: string): Clause => {
-  if (OPPOSITES.includes(text)) return { rarity, alternatives };
+export const widen = (vocabulary: Vocabulary, clause: Clause, text: string): Clause => {
+  if (clause.optional || OPPOSITES.includes(text)) return clause;
+  const { rarity, alternatives } = clause;
   const wider = new Map(alternatives);
   for (const [word, likeness] of vocabulary.lookalikes(text)) {
     const closeness = likeness * CLOSENESS.lookalike;

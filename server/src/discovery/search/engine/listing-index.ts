@@ -92,7 +92,7 @@ export class ListingIndex {
   put(entry: Entry): void {
     this.remove(entry.traits.id);
     const slot = this.entries.length;
-    weighWords(this.vocabulary, entry.sequence, (word, impact, inTitle) => {
+    weighWords(this.vocabulary, entry, (word, impact, inTitle) => {
       if (inTitle && !this.titles.hasMet(word)) this.vocabulary.noteInTitle(word);
       (inTitle ? this.titles : this.bodies).add(word, slot, impact);
     });
@@ -129,7 +129,7 @@ export class ListingIndex {
     const slot = this.slotsById.get(id) ?? -1;
     const entry = this.entries[slot];
     if (!entry) return;
-    weighWords(this.vocabulary, entry.sequence, (word, _impact, inTitle) => {
+    weighWords(this.vocabulary, entry, (word, _impact, inTitle) => {
       (inTitle ? this.titles : this.bodies).release(word);
     });
     this.entries[slot] = undefined;

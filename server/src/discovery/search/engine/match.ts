@@ -20,6 +20,7 @@ export interface Met {
   /** The answer holds until the next call for any clause. */
   strengths: () => Uint8Array;
   weight: number;
+  optional?: boolean;
 }
 
 const raise = (
@@ -92,20 +93,24 @@ const spareFor = (capacity: number): typeof spare => {
 
 /** The answer holds until the index changes. */
 export const meet = (index: ListingIndex, clause: Clause): Met => {
+  const { optional } = clause;
   const weight = Math.round(clause.rarity * 10);
   if (index.listingsWith([...clause.alternatives.keys()]) > index.size * COMMON_SHARE) {
     const { slots, strengths } = commonHolders(index, clause);
-    return { slots, strengths: () => strengths, weight };
+    return { slots, strengths: () => strengths, weight, optional };
   }
   const capacity = index.entries.length;
   const slots = noSlots(capacity);
   const strengths = (): Uint8Array =>
     read(index, clause, 0, { slots, strengths: spareFor(capacity).strengths.fill(0, 0, capacity) }).strengths;
   strengths();
-  return { slots, strengths, weight };
+  return { slots, strengths, weight, optional };
 };
 
-export const slotsOf = (meeting: Met[]): Slots[] => meeting.map(({ slots }) => slots);
+const required = (meeting: Met[]): Met[] => meeting.filter(({ optional }) => !optional);
+
+/** A full match is in all of these. */
+export const slotsOf = (meeting: Met[]): Slots[] => required(meeting).map(({ slots }) => slots);
 
 /** By slot, for those of `within` only. Whole numbers, so the same on any process. They hold until the next call. */
 export const scoresOf = (meeting: Met[], within: Slots): Uint32Array => {
@@ -124,16 +129,17 @@ export const scoresOf = (meeting: Met[], within: Slots): Uint32Array => {
 
 /** Listings that score well without every word, or that lack only one of three or more. */
 export const nearMatches = (meeting: Met[], within: Slots): Slots => {
-  const candidates = unionOf(slotsOf(meeting)).intersection(within);
+  const candidates = unionOf(meeting.map(({ slots }) => slots)).intersection(within);
+  const words = required(meeting);
   const near = noSlots(candidates.words.length * 32);
-  if (meeting.length >= 3) {
+  if (words.length >= 3) {
     const all = candidates.clone();
-    for (const { slots } of meeting) {
+    for (const { slots } of words) {
       near.intersection(slots).union(all);
       all.intersection(slots);
     }
   }
-  const least = meeting.reduce((sum, { weight }) => sum + weight * MAX_IMPACT, 0) * LEAST_NEAR_SHARE;
+  const least = words.reduce((sum, { weight }) => sum + weight * MAX_IMPACT, 0) * LEAST_NEAR_SHARE;
   const scores = scoresOf(meeting, candidates);
   const list = latestFirst(candidates);
   for (let at = 0; at < list.length; at++) {

@@ -1,3 +1,4 @@
+import { isRoleWord } from '../../../catalogue/roles/query';
 import { isUnspaced } from '../../../platform/text/words';
 import type { Query } from '../text/query';
 import { synonymsOf } from '../text/synonyms';
@@ -36,6 +37,7 @@ const mend = (index: ListingIndex, text: string, used: number): string => {
   const toBeat = used * (isOddForm ? 1 : MISSPELT_RATIO);
   const suspect = used === 0 || (text.length >= 7 && toBeat < index.size);
   if (!suspect || text.length < 4 || /\P{L}/u.test(text) || isUnspaced(text)) return text;
+  if (isRoleWord(text)) return text;
 
   // Four letters are one edit from too many everyday words, so they are mended towards titles only.
   const inTitles = (word: Word): number => index.titles.listingsWith(word.id);

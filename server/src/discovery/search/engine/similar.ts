@@ -10,6 +10,7 @@ import type { ListingIndex } from './listing-index';
 import { meet, nearMatches, scoresOf } from './match';
 import { takeRanked } from './rank';
 import { readQuery } from './reading';
+import { roleClause } from './roles';
 import { latestFirst, unionOf } from './slots';
 import type { Slots } from './slots';
 
@@ -17,9 +18,9 @@ const MOST_SIMILAR = 6;
 const MOST_WORDS = 8;
 const SAME_COUNTRY_GAIN = 1.3;
 
-type Model = Pick<ListingSummary, 'id' | 'kind' | 'title' | 'subject' | 'countries'>;
+type Model = Pick<ListingSummary, 'id' | 'kind' | 'title' | 'role' | 'subject' | 'countries'>;
 
-/** Listings of the same kind whose words are near the model's title, then others in its field. */
+/** Listings of the same kind whose role or words are near the model's, then others in its field. */
 export const similarTo = (index: ListingIndex, model: Model, visible: Slots): Traits[] => {
   const scope = { index, now: 0, currency: 'USD' };
   const candidates = visible.new_intersection(FILTERS.kind.select(scope, model.kind));
@@ -28,7 +29,12 @@ export const similarTo = (index: ListingIndex, model: Model, visible: Slots): Tr
 
   const words = withoutFillers(wordsOf(model.title)).slice(0, MOST_WORDS);
   const query: Query = { words, unfinished: false, phrases: [], excluded: [], wordless: false };
-  const clauses = clausesOf(index.vocabulary, query, readQuery(index, query));
+  const clauses = clausesOf(index.vocabulary, query, readQuery(index, query)).filter(
+    ({ optional }) => !optional,
+  );
+  // The role counts as much as all of the title's words, many of which name only a team or a season.
+  const titleRarity = clauses.reduce((sum, { rarity }) => sum + rarity, 0);
+  if (model.role) clauses.push(roleClause(index.vocabulary, model.role, titleRarity));
   const meeting = clauses.map((clause) => meet(index, clause));
   const near = nearMatches(meeting, candidates);
   const tiers = [near];

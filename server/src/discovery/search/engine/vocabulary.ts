@@ -109,7 +109,7 @@ export class Vocabulary {
     return likeness;
   }
 
-  private intern(text: string): Word {
+  intern(text: string): Word {
     const known = this.byText.get(text);
     if (known) return known;
 

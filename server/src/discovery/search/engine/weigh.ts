@@ -1,4 +1,6 @@
+import type { Entry } from './entry';
 import { MAX_IMPACT } from './postings';
+import { roleImpact, roleWord } from './roles';
 import { SECTION_BREAK, unpackIds } from './sequence';
 import type { Vocabulary } from './vocabulary';
 
@@ -31,7 +33,7 @@ const tallyWord = (id: number, mark: number, distinct: number[]): void => {
 /** Visits each distinct word of a listing once. */
 export const weighWords = (
   vocabulary: Vocabulary,
-  sequence: Buffer,
+  { sequence, traits }: Entry,
   visit: (word: number, impact: number, inTitle: boolean) => void,
 ): void => {
   const { words } = vocabulary;
@@ -54,4 +56,6 @@ export const weighWords = (
     if (tally & IN_TITLE) visit(id, inTitle, true);
     else visit(id, tally & IN_LABELS ? LABEL_IMPACT : Math.ceil(bodyImpact(tally, ids.length)), false);
   }
+  if (traits.role)
+    visit(vocabulary.intern(roleWord(traits.role)).id, roleImpact(traits.title, inTitle), true);
 };
