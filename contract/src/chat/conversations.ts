@@ -31,10 +31,12 @@ export const sharedApplicationSchema = object({
   status: choice(APPLICATION_STATUSES),
 });
 
-/** Each member's own. A new message brings an archived conversation back, unless it is muted or a request. */
+/** Each member's own. A new message brings an archived conversation back. If it is muted, only a mention does. */
 export const conversationSettingsSchema = object({
   pinned: flag,
   muted: flag,
+  /** When a mute ends by itself. Setting `muted` without this mutes until further notice. */
+  mutedUntil: instant.nullable(),
   archived: flag,
   markedUnread: flag,
 });
@@ -52,6 +54,10 @@ export const conversationSchema = conversationSettingsSchema.shape({
   memberIds: listOf(id),
   /** You among them, in order of joining. */
   members: listOf(memberSchema),
+  /** How far the last 50 people to leave had come, so that a message stays seen by them. */
+  formerMembers: listOf(memberSchema.pick(['joinedSeq', 'deliveredSeq', 'seenSeq'])),
+  /** In a group, the members and authors whom you have blocked. Their messages count as neither unread nor mentions. */
+  blockedIds: listOf(id),
   /** In a direct conversation, newest first. */
   applications: listOf(sharedApplicationSchema),
   /** False while it comes from a stranger: it then gives no receipts, typing signal or alerts. */
@@ -63,6 +69,8 @@ export const conversationSchema = conversationSettingsSchema.shape({
   lastMessage: messageSchema.nullable(),
   unread: integer,
   unreadMentions: integer,
+  /** The oldest unread message that mentions you. */
+  nextMentionSeq: position.nullable(),
   readSeq: position,
   joinedSeq: position,
   position,

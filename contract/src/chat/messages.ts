@@ -1,3 +1,5 @@
+import { attachmentRequestSchema, attachmentSchema } from './attachments/kinds';
+import { shorthandRequestSchema, shorthandSchema } from './attachments/shorthand';
 import { object } from 'yup';
 import type { InferType } from 'yup';
 
@@ -7,12 +9,12 @@ import { choice, flag, id, instant, integer, listOf, repeated, text, typed } fro
 import { MAX_PAGE_SIZE, pageOf, pageQuery } from '../platform/paging';
 
 export const MAX_MESSAGE_LENGTH = 4000;
-export const MAX_CLIENT_ID_LENGTH = 100;
-export const MAX_POSITION = 2 ** 31 - 1;
+const MAX_CLIENT_ID_LENGTH = 100;
+const MAX_POSITION = 2 ** 31 - 1;
 export const MAX_GROUP_MEMBERS = 50;
-export const MAX_INTERVIEW_SLOTS = 5;
+const MAX_ATTACHMENTS = 15;
 export const QUICK_REACTIONS = ['👍', '❤️', '😂', '🎉', '😮', '🙏'] as const;
-export const SHARED_KINDS = ['pinned', 'images', 'listings'] as const;
+export const SHARED_KINDS = ['pinned', 'images', 'files', 'links', 'listings'] as const;
 const LINE_EVENTS = [
   'created',
   'added',
@@ -43,25 +45,7 @@ export const quoteSchema = object({
   preview: text,
 });
 
-export const proposalSchema = object({
-  /** The application that the interview is for. */
-  applicationId: id,
-  slots: listOf(instant)
-    .min(1, 'Offer at least one time')
-    .max(MAX_INTERVIEW_SLOTS, `Offer at most ${MAX_INTERVIEW_SLOTS} times`),
-  minutes: integer.label('The length').min(5).max(480),
-  /** An address, a phone number or a link to a call. */
-  place: typed('The place', 300),
-});
-
-/** `title` and `orgName` are the listing's. `picked` is one of `slots`. */
-export const interviewSchema = proposalSchema.shape({
-  title: text,
-  orgName: text,
-  picked: instant.nullable(),
-});
-
-export const messageSchema = object({
+export const messageSchema = shorthandSchema.shape({
   id,
   conversationId: id,
   /** Where it stands in the thread. It never changes. */
@@ -73,13 +57,9 @@ export const messageSchema = object({
   authorName: text,
   authorAvatarUrl: text.nullable(),
   clientId: text.nullable(),
-  /** With an image, its caption. Empty in a line and in a deleted message. */
+  /** Empty in a line and in a deleted message. */
   text,
-  imageUrl: text.nullable(),
-  imageSize: object({ width: integer, height: integer }).nullable(),
-  /** Enough to show offline. `listListingCards` has its current state. */
-  listing: object({ id, title: text, orgName: text }).nullable(),
-  interview: interviewSchema.nullable(),
+  attachments: listOf(attachmentSchema),
   line: lineSchema.nullable(),
   /** Null too where the original was sent before you joined. */
   replyTo: quoteSchema.nullable(),
@@ -95,13 +75,10 @@ export const messageSchema = object({
 const messageText = typed('A message', MAX_MESSAGE_LENGTH);
 const mentions = listOf(id).max(MAX_GROUP_MEMBERS).optional();
 
-/** It needs text, an image, a listing or an interview. */
-export const newMessageSchema = object({
+/** It needs text or an attachment. An attachment's `url` is your own upload, or one from a message that you can read. */
+export const newMessageSchema = shorthandRequestSchema.shape({
   text: messageText.nullable().optional(),
-  /** Your own upload, or an image from one of your conversations. */
-  imageUrl: text.max(200).nullable().optional(),
-  listingId: id.optional(),
-  interview: proposalSchema.optional().default(undefined),
+  attachments: listOf(attachmentRequestSchema).max(MAX_ATTACHMENTS).optional(),
   replyToId: id.optional(),
   /** The members whom the text names with @. They are alerted through a mute. */
   mentions,
@@ -111,21 +88,19 @@ export const newMessageSchema = object({
 });
 
 /** `position` is how far the log had come before the answer was read. `joinedSeq` is where yours starts. */
-const standing = { position, joinedSeq: position };
+const logRange = { position, joinedSeq: position };
 
 export const historySchema = object({
   items: listOf(messageSchema),
   hasOlder: flag,
   hasNewer: flag,
-  ...standing,
+  ...logRange,
 });
 
 export const messageHitSchema = object({ message: messageSchema, conversationTitle: text, isGroup: flag });
 
 export type Line = InferType<typeof lineSchema>;
 export type Quote = InferType<typeof quoteSchema>;
-export type Proposal = InferType<typeof proposalSchema>;
-export type Interview = InferType<typeof interviewSchema>;
 export type Message = InferType<typeof messageSchema>;
 export type NewMessage = InferType<typeof newMessageSchema>;
 export type History = InferType<typeof historySchema>;
@@ -142,7 +117,7 @@ export const listMessages = endpoint({
     changes: flag.default(false),
     limit: integer.min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
   }),
-  response: pageOf(messageSchema).shape(standing),
+  response: pageOf(messageSchema).shape(logRange),
 });
 
 export const getHistory = endpoint({
@@ -161,7 +136,8 @@ export const getHistory = endpoint({
 export const listShared = endpoint({
   method: 'GET',
   path: '/conversations/:id/shared',
-  summary: "A conversation's pinned messages, or those with an image or a listing, newest first",
+  summary:
+    "A conversation's pinned messages, or those with an image, a file, a link or a listing, newest first",
   query: pageQuery.shape({ kind: choice(SHARED_KINDS) }),
   response: pageOf(messageSchema),
 });
@@ -203,6 +179,19 @@ export const deleteMessage = endpoint({
   summary: 'Delete your message for everyone',
 });
 
+export const withdrawMessage = endpoint({
+  method: 'DELETE',
+  path: '/conversations/:id/outbox/:clientId',
+  summary: 'Delete the message that you sent under this `clientId`, if it was stored',
+});
+
+export const voteOnMessage = endpoint({
+  method: 'PUT',
+  path: '/messages/:id/vote',
+  summary: 'Replace your vote with these options of a poll or times of a meeting, counted from 0',
+  body: object({ options: listOf(integer.min(0)).max(100) }),
+});
+
 export const reactToMessage = endpoint({
   method: 'PUT',
   path: '/messages/:id/reaction',
@@ -220,6 +209,6 @@ export const pinMessage = endpoint({
 export const pickInterviewTime = endpoint({
   method: 'PUT',
   path: '/messages/:id/interview',
-  summary: 'Pick one of the proposed times, or another of them',
+  summary: 'The same as `PUT /messages/:id/meeting`',
   body: object({ slot: instant }),
 });

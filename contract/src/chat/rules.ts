@@ -1,19 +1,23 @@
+import { ofKind, rulesOf } from './attachments/kinds';
 import { inWords } from '../platform/words';
-import type { Attention, Conversation, InboxFilter, Member } from './conversations';
+import type { Attention, Conversation, InboxFilter, Member, SharedApplication } from './conversations';
 import type { Line, Message, Quote } from './messages';
 
 export const DELETED_USER = 'Deleted user';
 
 const PREVIEW_LENGTH = 120;
 
-export type Previewable = Pick<Message, 'text' | 'imageUrl' | 'listing' | 'interview' | 'deleted'>;
+export type Previewable = Pick<Message, 'text' | 'attachments' | 'deleted'>;
+
+export const isEmpty = ({ text, attachments }: { text: string; attachments: unknown[] }): boolean =>
+  text === '' && attachments.length === 0;
 
 /** A message in a few words, for the inbox, a quote or an alert. Lines have `describeLine`. */
-export const previewOf = ({ text, imageUrl, listing, interview, deleted }: Previewable): string => {
+export const previewOf = ({ text, attachments, deleted }: Previewable): string => {
   if (deleted) return 'Message deleted';
-  if (text) return [...text.replace(/\s+/g, ' ')].slice(0, PREVIEW_LENGTH).join('');
-  if (imageUrl) return 'Photo';
-  return interview ? 'Interview times' : (listing?.title ?? 'No longer available');
+  const [first] = attachments;
+  const words = text || (first && rulesOf(first).preview(first, ofKind(attachments, first.kind).length));
+  return words ? [...words.replace(/\s+/g, ' ')].slice(0, PREVIEW_LENGTH).join('') : 'No longer available';
 };
 
 export const quoteOf = (message: Previewable & Omit<Quote, 'preview'>): Quote => ({
@@ -45,30 +49,44 @@ export const describeLine = (
   }[event];
 };
 
-type Standing = Pick<
+export type InboxState = Pick<
   Conversation,
-  'id' | 'isGroup' | 'accepted' | 'muted' | 'archived' | 'markedUnread' | 'unread' | 'unreadMentions'
+  | 'id'
+  | 'isGroup'
+  | 'accepted'
+  | 'canSend'
+  | 'muted'
+  | 'archived'
+  | 'markedUnread'
+  | 'unread'
+  | 'unreadMentions'
 >;
 
-/** A group from a stranger is not one: it shows in the inbox at once. */
-const isRequest = ({ isGroup, accepted }: Standing): boolean => !isGroup && !accepted;
+/** A group from a stranger is no request: it shows in the inbox at once. A request ends with a block or its sender's account. */
+const isRequest = ({ isGroup, accepted, canSend }: InboxState): boolean => !isGroup && !accepted && canSend;
 
-export const attentionOf = (conversation: Standing): Attention => {
+export const attentionOf = (conversation: InboxState): Attention => {
   const { id, accepted, muted, archived, markedUnread, unread, unreadMentions } = conversation;
-  const alerting = muted ? unreadMentions : archived ? 0 : unread;
   return {
     id,
-    badge: accepted ? Math.max(alerting, markedUnread && !archived ? 1 : 0) : 0,
+    badge: accepted && !archived ? Math.max(muted ? unreadMentions : unread, Number(markedUnread)) : 0,
     isRequest: isRequest(conversation) && !archived,
   };
 };
 
-export const belongsIn = (filter: InboxFilter, conversation: Standing): boolean => {
-  if (conversation.archived) return filter === 'archived';
-  if (isRequest(conversation)) return filter === 'requests';
-  if (filter === 'unread') return conversation.unread > 0 || conversation.markedUnread;
-  return filter === 'all' || (filter === 'groups' && conversation.isGroup);
+export const belongsIn = (filter: InboxFilter, conversation: InboxState): boolean => {
+  const { archived, isGroup, accepted, unread, markedUnread } = conversation;
+  if (archived) return filter === 'archived';
+  if (!isGroup && !accepted) return filter === 'requests' && isRequest(conversation);
+  if (filter === 'unread') return unread > 0 || markedUnread;
+  return filter === 'all' || (filter === 'groups' && isGroup);
 };
+
+/** Whether a message is folded away for the viewer, and so raises no alert, badge or mention. */
+export const isFromBlocked = (
+  { blockedIds }: Pick<Conversation, 'blockedIds'>,
+  { authorId, line }: Pick<Message, 'authorId' | 'line'>,
+): boolean => !line && authorId !== null && blockedIds.includes(authorId);
 
 /** The other person in a direct conversation, unless their account is gone. */
 export const peerOf = ({ isGroup, members }: Conversation, viewerId: string): Member | undefined =>
@@ -76,15 +94,29 @@ export const peerOf = ({ isGroup, members }: Conversation, viewerId: string): Me
 
 export interface Delivery {
   state: 'sent' | 'delivered' | 'seen';
+  /** With those who have since left. */
+  seenCount: number;
   seenBy: Member[];
   /** Those who have it and have not been seen to read it. */
   deliveredTo: Member[];
 }
 
-export const deliveryOf = ({ members }: Conversation, { seq, authorId }: Message): Delivery => {
+export const deliveryOf = (
+  { members, formerMembers }: Conversation,
+  { seq, authorId }: Message,
+): Delivery => {
   const readers = members.filter((member) => member.id !== authorId && member.joinedSeq <= seq);
-  const seenBy = readers.filter((member) => member.seenSeq >= seq);
-  const deliveredTo = readers.filter((member) => member.seenSeq < seq && member.deliveredSeq >= seq);
-  const state = seenBy.length > 0 ? 'seen' : deliveredTo.length > 0 ? 'delivered' : 'sent';
-  return { state, seenBy, deliveredTo };
+  const everyone = [...readers, ...formerMembers.filter(({ joinedSeq }) => joinedSeq <= seq)];
+  const seenCount = everyone.filter(({ seenSeq }) => seenSeq >= seq).length;
+  const isDelivered = everyone.some(({ deliveredSeq }) => deliveredSeq >= seq);
+  return {
+    state: seenCount > 0 ? 'seen' : isDelivered ? 'delivered' : 'sent',
+    seenCount,
+    seenBy: readers.filter(({ seenSeq }) => seenSeq >= seq),
+    deliveredTo: readers.filter(({ seenSeq, deliveredSeq }) => seenSeq < seq && deliveredSeq >= seq),
+  };
 };
+
+/** Whether an application can still lead to an interview. */
+export const isLiveApplication = ({ status }: Pick<SharedApplication, 'status'>): boolean =>
+  status !== 'withdrawn' && status !== 'rejected';

@@ -1,3 +1,6 @@
+import { isBallot, isUpload, withVote } from '@student-career/contract/chat/attachments/kinds';
+import { contentColumns } from './content';
+import { cancelMeetings } from './meetings/settle';
 import { DELETED_USER } from '@student-career/contract/chat/rules';
 import { sql } from 'kysely';
 
@@ -14,7 +17,8 @@ const traces = (userId: string) => ({
   reacted: sql<boolean>`reactions <> '[]' and reactions @> ${toJson([{ userIds: [userId] }])}`,
   named: sql<boolean>`line is not null and line @> ${toJson({ people: [{ id: userId }] })}`,
   mentioned: sql<boolean>`mentions <> '{}' and mentions @> array[${userId}]::uuid[]`,
-  forwarded: sql<boolean>`image_url = any(array(select url from media where owner_id = ${userId}))`,
+  attached: sql<boolean>`attachments <> '[]' and attachments @> ${toJson([{ options: [{ userIds: [userId] }] }])}
+    or id = any(array(select message_id from message_uploads join media using (url) where owner_id = ${userId}))`,
 });
 
 const findTraces = (ctx: Context, userId: string) =>
@@ -24,8 +28,29 @@ const findTraces = (ctx: Context, userId: string) =>
     .where((eb) => eb.or(Object.values(traces(userId)).map((trace) => eb.parens(trace))))
     .execute();
 
+/** Takes the account's uploads, which others may have forwarded, and its votes out of other people's messages. */
+const eraseFromAttachments = async (ctx: Context, userId: string): Promise<void> => {
+  const uploads = await ctx.db.selectFrom('media').select('url').where('ownerId', '=', userId).execute();
+  const ownUrls = new Set(uploads.map(({ url }) => url));
+  const messages = await ctx.db
+    .selectFrom('messages')
+    .select(['id', 'text', 'attachments'])
+    .where(traces(userId).attached)
+    .execute();
+  for (const { id, text, attachments } of messages) {
+    const rest = attachments
+      .filter((attachment) => !isUpload(attachment) || !ownUrls.has(attachment.url))
+      .map((attachment) => (isBallot(attachment) ? withVote(attachment, userId, []) : attachment));
+    await ctx.db
+      .updateTable('messages')
+      .set(contentColumns({ text, attachments: rest }))
+      .where('id', '=', id)
+      .execute();
+  }
+};
+
 const eraseTraces = async (ctx: Context, userId: string): Promise<void> => {
-  const { written, reacted, named, mentioned, forwarded } = traces(userId);
+  const { written, reacted, named, mentioned } = traces(userId);
   const messages = ctx.db.updateTable('messages');
   const unsigned = { authorId: null, clientId: null };
   await messages
@@ -34,7 +59,7 @@ const eraseTraces = async (ctx: Context, userId: string): Promise<void> => {
     .where('line', 'is', null)
     .execute();
   await messages.set(unsigned).where(written).execute();
-  await messages.set({ imageUrl: null, imageSize: null }).where(forwarded).execute();
+  await eraseFromAttachments(ctx, userId);
   await messages
     .set({ mentions: sql`array_remove(mentions, ${userId}::uuid)` })
     .where(mentioned)
@@ -58,14 +83,19 @@ const eraseTraces = async (ctx: Context, userId: string): Promise<void> => {
     .execute();
 };
 
-/** Takes an account's text, images, reactions and name out of every conversation, also those that it had left. */
+/** Takes an account's text, uploads, reactions, votes and name out of every conversation, also those that it had left. */
 export const forgetChatAccount = async (ctx: Context, userId: string): Promise<void> => {
   const memberships = await selectMemberships(ctx, userId).select('conversationId').execute();
   const touched = [...memberships, ...(await findTraces(ctx, userId))];
   const conversationIds = [...new Set(touched.map(({ conversationId }) => conversationId))];
   await lockConversations(ctx, conversationIds);
 
-  // Read again now that they are held, since an admin may have removed the account meanwhile.
+  await cancelMeetings(
+    ctx,
+    sql`conversation_id = any(${conversationIds})
+      and (author_id = ${userId} or not (select is_group from conversations where id = conversation_id))`,
+  );
+  // Read again under the lock, since an admin may have removed the account meanwhile.
   const groups = await selectMemberships(ctx, userId)
     .select(['conversationId', 'position'])
     .where('isGroup', '=', true)
@@ -73,7 +103,7 @@ export const forgetChatAccount = async (ctx: Context, userId: string): Promise<v
     .execute();
   const positions = new Map(groups.map(({ conversationId, position }) => [conversationId, position]));
   await removeFromGroups(ctx, { actorId: userId, memberId: userId }, positions);
-  // Looked for again now that the conversations are held, and with the lines that leaving has added.
+  // Looked for again under the lock, and with the lines that leaving has added.
   await markRewritten(
     ctx,
     (await findTraces(ctx, userId)).map(({ id }) => id),

@@ -1,36 +1,26 @@
-// The only writer of positions. Callers hold the conversation, which gives its log one order.
+// The only writer of positions. Callers lock the conversation, which gives its log one order.
+import { contentColumns } from './content';
+import type { StoredContent } from './content';
 import type { Line, Message } from '@student-career/contract/chat/messages';
 import { sql } from 'kysely';
 import type { RawBuilder, Updateable } from 'kysely';
 
 import { MAX_PAYLOAD_BYTES, notifying } from '../platform/bus';
 import type { Context } from '../platform/context';
-import { builtOnce, opaque } from '../platform/database/prepared';
 import { toJson } from '../platform/database/tables';
 import type { Tables } from '../platform/database/tables';
 import { announce, chatEvents } from './events';
 import type { Membership } from './membership';
 
-export type Content = Partial<
-  Pick<
-    Message,
-    | 'clientId'
-    | 'text'
-    | 'imageUrl'
-    | 'imageSize'
-    | 'listing'
-    | 'interview'
-    | 'line'
-    | 'mentions'
-    | 'forwarded'
-  > & { replyToSeq: number }
+export type EntryFields = Partial<
+  StoredContent & Pick<Message, 'clientId' | 'line' | 'mentions' | 'forwarded'> & { replyToSeq: number }
 >;
 
-export type NewEntry = Content & { conversationId: string; authorId: string; seq: number };
+export type NewEntry = EntryFields & { conversationId: string; authorId: string; seq: number };
 
 /**
- * An entry's `LogEntry`, as the one event of a notice. It goes without its copy if that is too long, or has a quote:
- * each reader's view of a quote is worked out from the original.
+ * The bus notice for a new entry: one `LogEntry`. It carries a copy of the message unless that is too long or has a
+ * quote, which differs from reader to reader. Without a copy, the relay reads the message back.
  */
 const ARRIVAL = sql`jsonb_build_array(
   jsonb_build_array(entry->'conversationId', entry->'seq', entry->'seq') || case
@@ -38,21 +28,21 @@ const ARRIVAL = sql`jsonb_build_array(
     then entry else '[]' end)`;
 
 /**
- * The middle of a statement that stores and announces any number of messages. It follows a table `entries` of
- * `NewEntry` or `MessageCopy` values in JSON, and what comes after it must read `announced`.
+ * `with` clauses that store and announce any number of messages. They read a table `entries` of `NewEntry` or
+ * `MessageCopy` values in JSON. The statement must select from `announced`, or the notices are not sent.
  * A thread's times never run backwards, whatever the servers' clocks say.
  */
 export const storingEntries = (ctx: Context): RawBuilder<unknown> => sql`
   stored as (
-    insert into messages (id, conversation_id, seq, version, author_id, client_id, text, image_url, image_size,
-      listing, interview, line, reply_to_seq, mentions, forwarded, created_at)
+    insert into messages (id, conversation_id, seq, version, author_id, client_id, text, attachments,
+      attachment_text, has_links, line, reply_to_seq, mentions, forwarded, created_at)
     select coalesce(given.id, gen_random_uuid()), "conversationId", seq, seq, "authorId", "clientId",
-      coalesce(text, ''), "imageUrl", "imageSize", listing, interview, line, "replyToSeq", coalesce(mentions, '{}'),
-      coalesce(forwarded, false),
+      coalesce(text, ''), coalesce(attachments, '[]'), coalesce("attachmentText", ''), coalesce("hasLinks", false),
+      line, "replyToSeq", coalesce(mentions, '{}'), coalesce(forwarded, false),
       coalesce("createdAt", (select greatest(active_at, ${ctx.now()}) from conversations where id = "conversationId"))
     from entries, jsonb_to_record(entry) as given (
-      id uuid, "conversationId" uuid, seq integer, "authorId" uuid, "clientId" text, text text, "imageUrl" text,
-      "imageSize" jsonb, listing jsonb, interview jsonb, line jsonb, "replyToSeq" integer, mentions uuid[],
+      id uuid, "conversationId" uuid, seq integer, "authorId" uuid, "clientId" text, text text, attachments jsonb,
+      "attachmentText" text, "hasLinks" boolean, line jsonb, "replyToSeq" integer, mentions uuid[],
       forwarded boolean, "createdAt" timestamptz)
     returning conversation_id, seq, created_at
   ), moved as (
@@ -63,15 +53,12 @@ export const storingEntries = (ctx: Context): RawBuilder<unknown> => sql`
     select count(${notifying(chatEvents, ARRIVAL)}) from entries
   )`;
 
-const insertEntries = builtOnce(
-  (ctx, entries: string) => sql`
-    with entries as (select jsonb_array_elements(${opaque(entries, 'jsonb')}) as entry), ${storingEntries(ctx)}
-    select from announced`,
-);
-
 /** Each `seq` must be its conversation's next position. */
 export const append = async (ctx: Context, entries: NewEntry[]): Promise<void> => {
-  if (entries.length > 0) await insertEntries(ctx, toJson(entries));
+  if (entries.length === 0) return;
+  await sql`
+    with entries as (select jsonb_array_elements(${toJson(entries)}::jsonb) as entry), ${storingEntries(ctx)}
+    select from announced`.execute(ctx.db);
 };
 
 export type NewLine = Partial<Line> & Pick<Line, 'event'>;
@@ -131,11 +118,7 @@ export const markRewritten = async (ctx: Context, messageIds: string[]): Promise
 /** What is left of a deleted message. */
 export const ERASED: MessageChanges = {
   deleted: true,
-  text: '',
-  imageUrl: null,
-  imageSize: null,
-  listing: null,
-  interview: null,
+  ...contentColumns({ text: '', attachments: [] }),
   replyToSeq: null,
   mentions: [],
   reactions: toJson([]),

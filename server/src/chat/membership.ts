@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 
-import { blockedEitherWay, knows } from '../people/relations/conditions';
+import { blockedEitherWay, hasBlocked, knows } from '../people/relations/conditions';
 import type { Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/conditions';
 import type { Condition } from '../platform/database/conditions';
@@ -22,10 +22,15 @@ export const CAN_SEND: Condition = sql`(conversations.is_group or exists (
 /** Whether the others may learn that this member is typing, or has received or read something. */
 export const GIVES_SIGNALS: Condition = sql`(${IS_ACCEPTED} and ${CAN_SEND})`;
 
+/** Of `members`, or of another name for that table. */
+export const isMuted = (ctx: Context, members = 'members'): Condition =>
+  sql`(${sql.table(members)}.muted and coalesce(${sql.table(members)}.muted_until > ${ctx.now()}, true))`;
+
 /** The messages that the member has yet to read and can open, as the tail of a subquery. */
 export const UNREAD_MESSAGES = sql`from messages
   where messages.conversation_id = members.conversation_id and messages.seq > members.read_seq
-    and messages.author_id <> members.user_id and messages.line is null and not messages.deleted`;
+    and messages.author_id <> members.user_id and messages.line is null and not messages.deleted
+    and not ${hasBlocked(MEMBER, sql.ref('messages.authorId'))}`;
 
 export const NAMES_MEMBER: Condition = sql`(messages.mentions <> '{}' and members.user_id = any(messages.mentions))`;
 
@@ -67,12 +72,18 @@ export interface Membership {
   position: number;
 }
 
-const findMembership = builtOnce((ctx, userId: string, conversationId: string) =>
+const selectMembership = builtOnce((ctx, userId: string, conversationId: string) =>
   selectMemberships(ctx, userId)
     .select(['userId', 'conversationId', 'isGroup', 'isAdmin', 'joinedSeq', 'readSeq', 'position'])
     .select(CAN_SEND.as('canSend'))
     .where('conversationId', '=', conversationId),
 );
+
+export const findMembership = async (
+  ctx: Context,
+  userId: string,
+  conversationId: string,
+): Promise<Membership | undefined> => (await selectMembership(ctx, userId, conversationId))[0];
 
 /** To anyone but a member, a conversation does not exist. */
 export const requireMembership = async (
@@ -80,7 +91,7 @@ export const requireMembership = async (
   userId: string,
   conversationId: string,
 ): Promise<Membership> => {
-  const [membership] = await findMembership(ctx, userId, conversationId);
+  const membership = await findMembership(ctx, userId, conversationId);
   if (!membership) throw conversationNotFound();
   return membership;
 };

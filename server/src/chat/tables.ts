@@ -1,10 +1,10 @@
 import type { ConversationSettings } from '@student-career/contract/chat/conversations';
-import type { Interview, Line, Message } from '@student-career/contract/chat/messages';
+import type { Line, Message } from '@student-career/contract/chat/messages';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 import type { Json, Timestamp } from '../platform/database/tables';
 
-type SettingColumns = Record<keyof ConversationSettings, Generated<boolean>>;
+type SettingColumns = Record<Exclude<keyof ConversationSettings, 'mutedUntil'>, Generated<boolean>>;
 
 declare module '../platform/database/tables' {
   interface Tables {
@@ -14,7 +14,7 @@ declare module '../platform/database/tables' {
       name: string | null;
       isGroup: GeneratedAlways<boolean>;
       pictureUrl: string | null;
-      /** The last position taken in the log. Whoever takes the next must hold this row. */
+      /** The last position taken in the log. Whoever takes the next must lock this row. */
       position: Generated<number>;
       lastMessageSeq: Generated<number>;
       /** A trigger raises it when the members change. */
@@ -34,7 +34,14 @@ declare module '../platform/database/tables' {
       deliveredSeq: Generated<number>;
       seenSeq: Generated<number>;
       emailedSeq: Generated<number>;
+      /** `muted` stays set after this has passed, so read both through `isMuted`. */
+      mutedUntil: Timestamp | null;
     };
+    /** Filled by a trigger when a row of `members` goes. */
+    formerMembers: { conversationId: string; joinedSeq: number; deliveredSeq: number; seenSeq: number };
+    starredMessages: { seq: GeneratedAlways<number>; userId: string; messageId: string };
+    /** Kept by a trigger, from the `url` of each attachment. */
+    messageUploads: { messageId: string; url: string };
     approaches: { userId: string; createdAt: Timestamp };
     messages: {
       id: string;
@@ -45,11 +52,11 @@ declare module '../platform/database/tables' {
       version: number;
       authorId: string | null;
       clientId: string | null;
+      /** Write these four together, through `contentColumns`. */
       text: Generated<string>;
-      imageUrl: string | null;
-      imageSize: Json<NonNullable<Message['imageSize']>> | null;
-      listing: Json<NonNullable<Message['listing']>> | null;
-      interview: Json<Interview> | null;
+      attachments: ColumnType<Message['attachments'], string | undefined, string>;
+      attachmentText: Generated<string>;
+      hasLinks: Generated<boolean>;
       line: Json<Line> | null;
       replyToSeq: number | null;
       mentions: Generated<string[]>;

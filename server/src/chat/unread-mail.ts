@@ -7,7 +7,7 @@ import { shifted } from '../platform/local-time';
 import { appLink } from '../platform/mailer';
 import { queueMail } from '../platform/notifications/outbox';
 import { titleFor } from './conversations/inbox';
-import { IS_ACCEPTED, MEMBER, NAMES_MEMBER, UNREAD_MESSAGES } from './membership';
+import { IS_ACCEPTED, isMuted, MEMBER, NAMES_MEMBER, UNREAD_MESSAGES } from './membership';
 
 export const UNREAD_WAIT_MS = 30 * MINUTE_MS;
 
@@ -27,7 +27,7 @@ const claimDue = async (ctx: Context): Promise<{ userId: string; titles: string[
         and conversations.last_message_seq > members.read_seq and members.emailed_seq <= members.read_seq
         and reader.email_unread_messages and reader.suspended_at is null and ${IS_ACCEPTED}
         and exists (select ${UNREAD_MESSAGES} and messages.created_at <= ${shifted(ctx.now(), -UNREAD_WAIT_MS)}
-          and case when members.muted then ${NAMES_MEMBER} else not members.archived end)
+          and not members.archived and (not ${isMuted(ctx)} or ${NAMES_MEMBER}))
       returning members.user_id, ${titleFor(MEMBER)} as title
     )
     select user_id, array_agg(title order by title) as titles from due group by user_id

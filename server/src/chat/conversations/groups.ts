@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { requireOwnMedia } from '../../platform/media/access';
 import { notFound, Refusal } from '../../platform/refusal';
 import { announce } from '../events';
-import { discardImage } from '../images';
+import { discardChatUploads } from '../uploads';
 import { appendLines } from '../log';
 import type { NewLine } from '../log';
 import { lockMembership } from '../membership';
@@ -67,7 +67,7 @@ export const changeGroup = async (
   }
   await ctx.db.updateTable('conversations').set({ name, pictureUrl }).where('id', '=', id).execute();
   await appendLines(ctx, actor, lines);
-  await discardImage(ctx, stored.pictureUrl);
+  if (stored.pictureUrl) await discardChatUploads(ctx, [stored.pictureUrl]);
 };
 
 /** The group is locked while its members are counted, so two admins who add at once cannot overfill it. */

@@ -1,17 +1,20 @@
+import { MAX_GROUP_MEMBERS } from '@student-career/contract/chat/messages';
+import type { InboxState } from '@student-career/contract/chat/rules';
 import { MAX_UNREAD_COUNT } from '@student-career/contract/chat/conversations';
-import type { Conversation, ConversationSettings } from '@student-career/contract/chat/conversations';
+import type { Conversation } from '@student-career/contract/chat/conversations';
 import { DELETED_USER } from '@student-career/contract/chat/rules';
 import { sql } from 'kysely';
 
 import { hasBlocked } from '../../people/relations/conditions';
 import { selectContacts, toContact } from '../../people/relations/contacts';
 import type { Context } from '../../platform/context';
-import { isAnyOf } from '../../platform/database/conditions';
+import { isAnyOf, probe } from '../../platform/database/conditions';
 import type { Condition } from '../../platform/database/conditions';
 import { builtOnce } from '../../platform/database/prepared';
 import {
   CAN_SEND,
   IS_ACCEPTED,
+  isMuted,
   MEMBER,
   NAMES_MEMBER,
   selectOwnMemberships,
@@ -21,25 +24,47 @@ import type { MembershipQuery } from '../membership';
 import { isAmong, isReadableBy, selectMessages, toMessage } from '../messages/select';
 import { readSharedApplications } from './applications';
 
-type Standing = ConversationSettings &
-  Pick<Conversation, 'id' | 'isGroup' | 'accepted' | 'unread' | 'unreadMentions'>;
+type InboxRow = InboxState & Pick<Conversation, 'pinned'>;
 
-type ConversationRow = Standing & { lastMessageSeq: number } & Pick<
+type ConversationRow = InboxRow & { lastMessageSeq: number } & Pick<
     Conversation,
-    'name' | 'pictureUrl' | 'blocked' | 'canSend' | 'readSeq' | 'joinedSeq' | 'position' | 'activeAt'
+    | 'name'
+    | 'pictureUrl'
+    | 'mutedUntil'
+    | 'blocked'
+    | 'blockedIds'
+    | 'formerMembers'
+    | 'nextMentionSeq'
+    | 'readSeq'
+    | 'joinedSeq'
+    | 'position'
+    | 'activeAt'
   >;
+
+const BLOCKED_IDS = sql<string[]>`array(
+  select blocked_id from blocks
+  where is_group and blocker_id = members.user_id
+    and (${probe(sql`from members other where other.conversation_id = conversations.id and other.user_id = blocked_id`)}
+      or ${probe(sql`from messages where author_id = blocked_id and messages.conversation_id = conversations.id`)})
+  order by blocked_id)`;
+
+const FORMER_MEMBERS = sql<Conversation['formerMembers']>`to_json(array(
+  select json_build_object('joinedSeq', joined_seq, 'deliveredSeq', delivered_seq, 'seenSeq', seen_seq)
+  from former_members former where former.conversation_id = conversations.id
+  order by delivered_seq desc, seen_seq, joined_seq limit ${sql.lit(MAX_GROUP_MEMBERS)}))`;
 
 const countUnread = (condition: Condition) =>
   sql<number>`(select count(*) from (
     select ${UNREAD_MESSAGES} and ${condition} order by messages.seq limit ${sql.lit(MAX_UNREAD_COUNT)}) as counted)`;
 
 /** What decides where a conversation is listed, and what it adds to the badge. */
-export const selectStandings = (ctx: Context, userId: string): MembershipQuery<Standing> =>
+export const selectInboxStates = (ctx: Context, userId: string): MembershipQuery<InboxRow> =>
   selectOwnMemberships(ctx, userId).select([
     'conversations.id',
     'isGroup',
     'pinned',
-    'muted',
+    isMuted(ctx).as('muted'),
+    CAN_SEND.as('canSend'),
     'archived',
     'markedUnread',
     IS_ACCEPTED.as('accepted'),
@@ -48,7 +73,7 @@ export const selectStandings = (ctx: Context, userId: string): MembershipQuery<S
   ]);
 
 export const selectConversations = (ctx: Context, userId: string): MembershipQuery<ConversationRow> =>
-  selectStandings(ctx, userId).select([
+  selectInboxStates(ctx, userId).select([
     'name',
     'pictureUrl',
     'readSeq',
@@ -56,7 +81,14 @@ export const selectConversations = (ctx: Context, userId: string): MembershipQue
     'position',
     'lastMessageSeq',
     'activeAt',
-    CAN_SEND.as('canSend'),
+    sql<string | null>`case when ${isMuted(ctx)} then muted_until end`.as('mutedUntil'),
+    sql<
+      number | null
+    >`(select messages.seq ${UNREAD_MESSAGES} and ${NAMES_MEMBER} order by messages.seq limit 1)`.as(
+      'nextMentionSeq',
+    ),
+    BLOCKED_IDS.as('blockedIds'),
+    FORMER_MEMBERS.as('formerMembers'),
     sql<boolean>`not is_group and exists (select from members peer
       where peer.conversation_id = conversations.id and ${hasBlocked(MEMBER, sql.ref('peer.userId'))})`.as(
       'blocked',

@@ -14,7 +14,7 @@ export const changeSettings = async (
   // Knowing the inviter is written down here, so that storing a message need not work it out.
   await ctx.db
     .updateTable('members')
-    .set({ accepted: IS_ACCEPTED, ...changes })
+    .set({ accepted: IS_ACCEPTED, ...(changes.muted !== undefined && { mutedUntil: null }), ...changes })
     .where((eb) => eb.and({ userId, conversationId }))
     .execute();
   await announce(ctx, [changedFor({ userId, conversationId })]);

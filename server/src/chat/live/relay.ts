@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { probe } from '../../platform/database/conditions';
 import type { LogFrame } from '@student-career/contract/chat/frames';
 
 import { relationChanged } from '../../people/relations/relations';
@@ -53,18 +55,20 @@ const deliver = async (ctx: Context, hub: Hub, known: Rosters, events: ChatEvent
   }
 };
 
-/** A follow or a block can change the two people's direct conversation, and one's invitations from the other. */
-const readAffected = (ctx: Context, people: [string, string]) =>
-  selectMemberships(ctx)
+/** A follow or a block can change any conversation that the two people share, or in which one invited the other. */
+const readAffected = (ctx: Context, people: [string, string]) => {
+  const other = sql`case members.user_id when ${people[0]} then ${people[1]}::uuid else ${people[0]}::uuid end`;
+  return selectMemberships(ctx)
     .select(['userId', 'conversationId'])
     .where('userId', 'in', people)
     .where(IS_LISTED)
-    .where((eb) =>
-      eb('pair', '=', people.toSorted().join(' ')).or(
-        eb('invitedBy', 'in', people).and('accepted', '=', false),
-      ),
+    .where(
+      sql<boolean>`((invited_by = ${other} and not accepted)
+        or ${probe(sql`from members peer where peer.conversation_id = conversations.id and peer.user_id = ${other}`)}
+        or ${probe(sql`from messages where author_id = ${other} and messages.conversation_id = conversations.id`)})`,
     )
     .execute();
+};
 
 /** Passes what any process has committed on to this process's sockets, in the order of the commits. */
 export const startRelay = (ctx: Context, hub: Hub): void => {

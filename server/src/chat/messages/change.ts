@@ -1,22 +1,29 @@
+import { uploadUrls } from '@student-career/contract/chat/attachments/kinds';
+import type { Attachment } from '@student-career/contract/chat/attachments/kinds';
 import type { Message } from '@student-career/contract/chat/messages';
 
 import type { Context } from '../../platform/context';
-import { toJson } from '../../platform/database/tables';
-import { notify } from '../../platform/notifications/notify';
 import { notFound, Refusal } from '../../platform/refusal';
-import { discardImage } from '../images';
+import { handlerOf } from '../attachments/kinds';
+import { contentColumns } from '../content';
+import type { Content } from '../content';
 import { ERASED, rewrite } from '../log';
 import { cannotSend, lockMembership } from '../membership';
+import type { Membership } from '../membership';
+import { discardChatUploads } from '../uploads';
 import { readMessage } from './history';
-import { emptyMessage, membersAmong } from './prepare';
+import { membersAmong, requireContent } from './prepare';
 import { isReadableBy } from './select';
-
-const ONE_EMOJI = new RegExp(String.raw`^(?:\p{RGI_Emoji}|\p{Extended_Pictographic}\ufe0f?)$`, 'v');
 
 const messageNotFound = notFound('message');
 
-/** Reads a message once its conversation is held, so that changes to it take turns. */
-const lockMessage = async (ctx: Context, userId: string, id: string) => {
+interface Locked {
+  message: Message;
+  member: Membership;
+}
+
+/** Locks the conversation and then reads the message, so that two changes cannot overwrite each other. */
+const lockMessage = async (ctx: Context, userId: string, id: string): Promise<Locked> => {
   const { conversationId, seq } = await ctx.db
     .selectFrom('messages')
     .select(['conversationId', 'seq'])
@@ -27,15 +34,25 @@ const lockMessage = async (ctx: Context, userId: string, id: string) => {
   const member = await lockMembership(ctx, userId, conversationId);
   const message = await readMessage(ctx, member, seq);
   if (!message) throw messageNotFound();
-  return { message, canSend: member.canSend };
+  return { message, member };
 };
 
 /** Whatever the other side would see is stopped by a block, as a message is. */
-const lockForChange = async (ctx: Context, userId: string, id: string): Promise<Message> => {
-  const { message, canSend } = await lockMessage(ctx, userId, id);
-  if (!canSend) throw cannotSend();
-  if (message.deleted) throw new Refusal('CONFLICT', 'That message was deleted.');
-  return message;
+export const lockForChange = async (ctx: Context, userId: string, id: string): Promise<Locked> => {
+  const locked = await lockMessage(ctx, userId, id);
+  if (!locked.member.canSend) throw cannotSend();
+  if (locked.message.deleted) throw new Refusal('CONFLICT', 'That message was deleted.');
+  return locked;
+};
+
+/** For a kind of which a message has only one. */
+export const replaceAttachment = (
+  ctx: Context,
+  message: Content & Pick<Message, 'conversationId' | 'seq'>,
+  changed: Attachment,
+): Promise<void> => {
+  const attachments = message.attachments.map((held) => (held.kind === changed.kind ? changed : held));
+  return rewrite(ctx, message, contentColumns({ ...message, attachments }));
 };
 
 const requireAuthor = (message: Message, userId: string): void => {
@@ -48,67 +65,51 @@ export const edit = async (
   id: string,
   { text, mentions }: { text: string; mentions?: string[] },
 ): Promise<void> => {
-  const message = await lockForChange(ctx, userId, id);
+  const { message } = await lockForChange(ctx, userId, id);
   requireAuthor(message, userId);
-  if (!text && !message.imageUrl && !message.listing && !message.interview) throw emptyMessage();
   if (text === message.text) return;
   await rewrite(ctx, message, {
-    text,
+    ...contentColumns(requireContent({ ...message, text })),
     mentions: await membersAmong(ctx, message.conversationId, mentions ?? message.mentions),
     editedAt: ctx.now(),
   });
 };
 
+/** Deletes a message for everyone. Its conversation must be locked. */
+export const eraseMessage = async (
+  ctx: Context,
+  message: Pick<Message, 'conversationId' | 'seq' | 'authorId' | 'attachments'>,
+  deletedBy: string | null,
+): Promise<void> => {
+  await rewrite(ctx, message, ERASED);
+  for (const attachment of message.attachments)
+    await handlerOf(attachment).onDelete?.(ctx, message, attachment, deletedBy);
+  await discardChatUploads(ctx, uploadUrls(message.attachments));
+};
+
 export const erase = async (ctx: Context, userId: string, id: string): Promise<void> => {
   const { message } = await lockMessage(ctx, userId, id);
   requireAuthor(message, userId);
-  if (message.deleted) return;
-  await rewrite(ctx, message, ERASED);
-  await discardImage(ctx, message.imageUrl);
+  if (!message.deleted) await eraseMessage(ctx, message, userId);
 };
 
-const withoutReactionOf = (reactions: Message['reactions'], userId: string): Message['reactions'] =>
-  reactions
-    .map(({ emoji, userIds }) => ({ emoji, userIds: userIds.filter((id) => id !== userId) }))
-    .filter(({ userIds }) => userIds.length > 0);
-
-export const react = async (
+/** For a device that does not know whether its message arrived. */
+export const withdraw = async (
   ctx: Context,
-  userId: string,
-  id: string,
-  emoji: string | null,
+  authorId: string,
+  conversationId: string,
+  clientId: string,
 ): Promise<void> => {
-  if (emoji !== null && !ONE_EMOJI.test(emoji)) throw new Refusal('INVALID_INPUT', 'React with one emoji.');
-  const message = await lockForChange(ctx, userId, id);
-  if (emoji === (message.reactions.find(({ userIds }) => userIds.includes(userId))?.emoji ?? null)) return;
-
-  const reactions = withoutReactionOf(message.reactions, userId);
-  const same = reactions.find((reaction) => reaction.emoji === emoji);
-  if (same) same.userIds.push(userId);
-  else if (emoji) reactions.push({ emoji, userIds: [userId] });
-  await rewrite(ctx, message, { reactions: toJson(reactions) });
+  await lockMembership(ctx, authorId, conversationId);
+  const stored = await ctx.db
+    .selectFrom('messages')
+    .select('id')
+    .where((eb) => eb.and({ authorId, conversationId, clientId }))
+    .executeTakeFirst();
+  if (stored) await erase(ctx, authorId, stored.id);
 };
 
 export const pin = async (ctx: Context, userId: string, id: string, pinned: boolean): Promise<void> => {
-  const message = await lockForChange(ctx, userId, id);
+  const { message } = await lockForChange(ctx, userId, id);
   if (message.pinned !== pinned) await rewrite(ctx, message, { pinned });
-};
-
-export const pickTime = async (ctx: Context, userId: string, id: string, slot: string): Promise<void> => {
-  const message = await lockForChange(ctx, userId, id);
-  const { interview, authorId, conversationId } = message;
-  if (!interview || !authorId || authorId === userId) {
-    throw new Refusal('FORBIDDEN', 'Only the applicant can pick a time.');
-  }
-  const picked = new Date(slot).toJSON();
-  if (picked === interview.picked) return;
-  if (!interview.slots.includes(picked)) throw new Refusal('INVALID_INPUT', 'Pick one of the times offered.');
-  if (new Date(picked) <= ctx.now()) throw new Refusal('CONFLICT', 'That time has passed. Ask for another.');
-
-  await rewrite(ctx, message, { interview: toJson({ ...interview, picked }) });
-  for (const feature of ctx.features) await feature.onInterviewBooked?.(ctx, interview.applicationId);
-  const body = `Your applicant ${interview.picked ? 'changed the' : 'picked an'} interview time.`;
-  await notify(ctx, [
-    { userId: authorId, title: interview.title, body, link: `/conversations/${conversationId}` },
-  ]);
 };

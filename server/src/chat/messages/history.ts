@@ -1,3 +1,4 @@
+import { hasAttachment } from '../content';
 import { position } from '@student-career/contract/chat/messages';
 import type {
   getHistory,
@@ -36,7 +37,7 @@ const selectThread = (
         .where('conversationId', '=', conversationId),
     );
 
-const standingOf = ({ position, joinedSeq }: Membership) => ({ position, joinedSeq });
+const logRangeOf = ({ position, joinedSeq }: Membership) => ({ position, joinedSeq });
 
 const findMessage = builtOnce((ctx, userId: string, conversationId: string, seq: number) =>
   selectThread(ctx, { userId, conversationId }).where('messages.seq', '=', seq),
@@ -71,7 +72,7 @@ export const readAfter = async (
 
   const rows = await (changes ? logged : arrived.where('messages.line', 'is', null)).execute();
   const messages = rows.map((row) => toMessage(row, reader.joinedSeq));
-  return { ...toPage(messages, limit, (last) => (changes ? last.version : last.seq)), ...standingOf(reader) };
+  return { ...toPage(messages, limit, (last) => (changes ? last.version : last.seq)), ...logRangeOf(reader) };
 };
 
 export const readHistory = async (
@@ -98,14 +99,16 @@ export const readHistory = async (
     items: [...shownOlder, ...shownNewer].map((row) => toMessage(row, reader.joinedSeq)),
     hasOlder: older.length > shownOlder.length,
     hasNewer: newer.length > shownNewer.length,
-    ...standingOf(reader),
+    ...logRangeOf(reader),
   };
 };
 
 const SHARED: Record<SharedKind, Condition> = {
   pinned: sql`messages.pinned`,
-  images: sql`messages.image_url is not null`,
-  listings: sql`messages.listing is not null`,
+  images: hasAttachment('image'),
+  files: hasAttachment('file'),
+  links: sql`messages.has_links`,
+  listings: hasAttachment('listing'),
 };
 
 export const readShared = async (

@@ -1,51 +1,40 @@
-import type { Interview, NewMessage, Proposal } from '@student-career/contract/chat/messages';
+import { isBallot, rulesOf } from '@student-career/contract/chat/attachments/kinds';
+import type { Attachment, AttachmentRequest } from '@student-career/contract/chat/attachments/kinds';
+import { fromShorthand } from '@student-career/contract/chat/attachments/shorthand';
+import type { NewMessage } from '@student-career/contract/chat/messages';
+import { isEmpty } from '@student-career/contract/chat/rules';
 
-import { readSummaries } from '../../catalogue/listings/summaries';
 import type { Context } from '../../platform/context';
 import { notFound, Refusal } from '../../platform/refusal';
-import { readSharedApplications } from '../conversations/applications';
-import { sharesImage } from '../images';
-import type { Content } from '../log';
+import type { Sender } from '../attachments/handler';
+import { handlerOf } from '../attachments/kinds';
+import { storedContent } from '../content';
+import type { Content } from '../content';
+import type { EntryFields } from '../log';
 import { isReadableBy } from './select';
 
-export interface Sender {
-  conversationId: string;
-  authorId: string;
-}
+export type PreparedMessage = Sender & EntryFields;
 
-export type PreparedMessage = Sender & Content;
-
-const attachImage = async (ctx: Context, { authorId }: Sender, url: string): Promise<Content> => {
-  const image = await ctx.db
-    .selectFrom('media')
-    .select(['ownerId', 'isPublic', 'width', 'height'])
-    .where((eb) => eb.and({ url, type: 'image' }))
-    .executeTakeFirst();
-  // Not every image that they can read: a CV that they were sent is not theirs to pass on.
-  if (!image || !(image.ownerId === authorId || image.isPublic || (await sharesImage(ctx, authorId, url)))) {
-    throw new Refusal('INVALID_INPUT', 'Attach an image that you have uploaded or were sent.');
+const prepareAttachments = async (
+  ctx: Context,
+  sender: Sender,
+  requests: AttachmentRequest[],
+): Promise<Attachment[]> => {
+  const attachments: Attachment[] = [];
+  for (const request of requests) {
+    const { maxPerMessage } = rulesOf(request);
+    if (requests.filter(({ kind }) => kind === request.kind).length > maxPerMessage) {
+      throw new Refusal(
+        'INVALID_INPUT',
+        `A message can have at most ${maxPerMessage} of kind ${request.kind}.`,
+      );
+    }
+    attachments.push(await handlerOf(request).prepare(ctx, sender, request));
   }
-  const { width, height } = image;
-  return { imageUrl: url, imageSize: width && height ? { width, height } : null };
-};
-
-const attachListing = async (ctx: Context, { authorId }: Sender, id: string): Promise<Content['listing']> => {
-  const listing = (await readSummaries(ctx, authorId, [id])).get(id);
-  if (!listing) throw notFound('listing')();
-  return { id, title: listing.title, orgName: listing.orgName };
-};
-
-const proposeInterview = async (ctx: Context, sender: Sender, proposal: Proposal): Promise<Interview> => {
-  const application = (await readSharedApplications(ctx, sender.authorId, [sender.conversationId])).find(
-    ({ id, applicantId, status }) =>
-      id === proposal.applicationId && applicantId !== sender.authorId && status !== 'withdrawn',
-  );
-  if (!application) throw new Refusal('FORBIDDEN', 'You can propose an interview only to your applicant.');
-  const slots = [...new Set(proposal.slots.map((slot) => new Date(slot).toJSON()))].sort();
-  if (!slots.every((slot) => new Date(slot) > ctx.now())) {
-    throw new Refusal('INVALID_INPUT', 'Offer times that are still to come.');
+  if (attachments.filter(isBallot).length > 1) {
+    throw new Refusal('INVALID_INPUT', 'A message can have only one thing to vote on.');
   }
-  return { ...proposal, slots, title: application.title, orgName: application.orgName, picked: null };
+  return attachments;
 };
 
 const findOriginal = async (
@@ -78,7 +67,10 @@ export const membersAmong = async (
   return members.map((member) => member.userId);
 };
 
-export const emptyMessage = (): Refusal => new Refusal('INVALID_INPUT', 'Write a message first.');
+export const requireContent = (content: Content): Content => {
+  if (isEmpty(content)) throw new Refusal('INVALID_INPUT', 'Write a message first.');
+  return content;
+};
 
 /** Checks what a message refers to. Plain text needs no query. Membership is checked when it is stored. */
 export const prepareMessage = async (
@@ -86,18 +78,18 @@ export const prepareMessage = async (
   sender: Sender,
   given: NewMessage,
 ): Promise<PreparedMessage> => {
-  const { text, imageUrl, listingId, interview, replyToId, clientId, forwarded } = given;
-  if (!text && !imageUrl && !listingId && !interview) throw emptyMessage();
+  const { text, replyToId, clientId, forwarded } = given;
+  const attachments = await prepareAttachments(ctx, sender, [
+    ...fromShorthand(given),
+    ...(given.attachments ?? []),
+  ]);
   return {
     conversationId: sender.conversationId,
     authorId: sender.authorId,
     clientId,
     forwarded,
-    text: text ?? '',
+    ...storedContent(requireContent({ text: text ?? '', attachments })),
     mentions: await membersAmong(ctx, sender.conversationId, given.mentions),
-    ...(imageUrl && (await attachImage(ctx, sender, imageUrl))),
-    ...(listingId && { listing: await attachListing(ctx, sender, listingId) }),
-    ...(interview && { interview: await proposeInterview(ctx, sender, interview) }),
     ...(replyToId && { replyToSeq: await findOriginal(ctx, sender, replyToId) }),
   };
 };

@@ -1,8 +1,9 @@
+import { textsOf, uploadUrls } from '@student-career/contract/chat/attachments/kinds';
 import { previewOf } from '@student-career/contract/chat/rules';
 
 import { notFound } from '../../platform/refusal';
 import type { Reportable } from '../../platform/reportable';
-import { ERASED, rewrite } from '../log';
+import { eraseMessage } from './change';
 import { lockConversations } from '../membership';
 import { isReadableBy, selectMessages } from './select';
 
@@ -17,20 +18,21 @@ export const reportableMessage: Reportable = {
     return {
       authorId: message.authorId,
       title: 'Message',
-      text: [message.text || previewOf(message), message.interview?.place].filter(Boolean).join('\n'),
-      mediaUrls: message.imageUrl ? [message.imageUrl] : [],
+      text: [message.text, ...textsOf(message.attachments)].filter(Boolean).join('\n') || previewOf(message),
+      mediaUrls: uploadUrls(message.attachments),
       link: null,
     };
   },
   hide: async (ctx, id) => {
-    const message = await ctx.db
+    const stored = ctx.db
       .selectFrom('messages')
-      .select(['conversationId', 'seq'])
-      .where((eb) => eb.and({ id, deleted: false }))
-      .executeTakeFirst();
-    if (!message) return;
-    await lockConversations(ctx, [message.conversationId]);
-    await rewrite(ctx, message, ERASED);
+      .select(['conversationId', 'seq', 'authorId', 'attachments'])
+      .where((eb) => eb.and({ id, deleted: false }));
+    const found = await stored.executeTakeFirst();
+    if (!found) return;
+    await lockConversations(ctx, [found.conversationId]);
+    const message = await stored.executeTakeFirst();
+    if (message) await eraseMessage(ctx, message, null);
   },
   // Reports alone never hide a message, so dismissing them has nothing to bring back.
   restore: () => Promise.resolve(),

@@ -5,18 +5,22 @@ import {
   listListingCards,
   listMessages,
   listShared,
-  pickInterviewTime,
   pinMessage,
   reactToMessage,
   searchMessages,
   sendMessage,
+  voteOnMessage,
+  withdrawMessage,
 } from '@student-career/contract/chat/messages';
 
 import { readSummaries } from '../../catalogue/listings/summaries';
 import type { Api } from '../../platform/http/api';
 import { sha256 } from '../../platform/secrets';
 import { requireMembership } from '../membership';
-import { edit, erase, pickTime, pin, react } from './change';
+import { edit, erase, pin, withdraw } from './change';
+import { react, vote } from './respond';
+import { readStarIds, readStarred, star } from './stars';
+import { getStars, listStarred, starMessage } from '@student-career/contract/chat/stars';
 import { readAfter, readHistory, readShared } from './history';
 import { findMessages } from './search';
 import { sendQueue } from './send';
@@ -53,7 +57,12 @@ export const serveMessages = (api: Api): void => {
   api.handle(deleteMessage, ({ ctx, user, params }) => erase(ctx, user.id, params.id));
   api.handle(reactToMessage, ({ ctx, user, params, body }) => react(ctx, user.id, params.id, body.emoji));
   api.handle(pinMessage, ({ ctx, user, params, body }) => pin(ctx, user.id, params.id, body.pinned));
-  api.handle(pickInterviewTime, ({ ctx, user, params, body }) =>
-    pickTime(ctx, user.id, params.id, body.slot),
-  );
+  api.handle(voteOnMessage, ({ ctx, user, params, body }) => vote(ctx, user.id, params.id, body.options));
+  api.handle(withdrawMessage, ({ ctx, user, params }) => withdraw(ctx, user.id, params.id, params.clientId));
+
+  api.handle(starMessage, ({ ctx, user, params, body }) => star(ctx, user.id, params.id, body.starred));
+  api.handle(listStarred, ({ ctx, user, query }) => readStarred(ctx, user.id, query));
+  api.handle(getStars, async ({ ctx, user, params }) => ({
+    messageIds: await readStarIds(ctx, await requireMembership(ctx, user.id, params.id)),
+  }));
 };

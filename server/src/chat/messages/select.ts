@@ -1,3 +1,4 @@
+import { toShorthand } from '@student-career/contract/chat/attachments/shorthand';
 import type { Message, Quote } from '@student-career/contract/chat/messages';
 import { DELETED_USER, quoteOf } from '@student-career/contract/chat/rules';
 import type { Previewable } from '@student-career/contract/chat/rules';
@@ -9,7 +10,7 @@ import type { Condition } from '../../platform/database/conditions';
 import { opaque } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 
-export type MessageRow = Omit<Message, 'replyTo'> & {
+export type MessageRow = Omit<Message, 'replyTo' | keyof ReturnType<typeof toShorthand>> & {
   original: (Previewable & Omit<Quote, 'preview'>) | null;
 };
 
@@ -19,7 +20,7 @@ const authorName = (table: string): RawBuilder<string> =>
 /** A quote is read from its original each time, so it holds nothing that was edited away or deleted. */
 const ORIGINAL = sql<MessageRow['original']>`(
   select json_build_object('id', o.id, 'seq', o.seq, 'authorId', o.author_id, 'authorName', ${authorName('u')},
-    'text', o.text, 'imageUrl', o.image_url, 'listing', o.listing, 'interview', o.interview, 'deleted', o.deleted)
+    'text', o.text, 'attachments', o.attachments, 'deleted', o.deleted)
   from messages o left join users u on u.id = o.author_id
   where o.conversation_id = messages.conversation_id and o.seq = messages.reply_to_seq)`;
 
@@ -38,10 +39,7 @@ export const selectMessages = (ctx: Context): SelectQueryBuilder<Tables, 'messag
       'author.avatarUrl as authorAvatarUrl',
       'messages.clientId',
       'messages.text',
-      'messages.imageUrl',
-      'messages.imageSize',
-      'messages.listing',
-      'messages.interview',
+      'messages.attachments',
       'messages.line',
       'messages.mentions',
       'messages.reactions',
@@ -56,6 +54,7 @@ export const selectMessages = (ctx: Context): SelectQueryBuilder<Tables, 'messag
 /** A member reads from the moment of joining, and that goes for quotes too. */
 export const toMessage = ({ original, ...row }: MessageRow, joinedSeq: number): Message => ({
   ...row,
+  ...toShorthand(row.attachments),
   replyTo: original && original.seq >= joinedSeq ? quoteOf(original) : null,
 });
 

@@ -5,12 +5,13 @@ import type { DatabaseError } from 'pg';
 import { perServer } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import { createRateLimit } from '../../platform/rate-limit';
-import { notFound, Refusal } from '../../platform/refusal';
+import { Refusal } from '../../platform/refusal';
 import { Batcher } from '../live/batcher';
-import { requireMembership } from '../membership';
+import { findMembership } from '../membership';
 import { readMessage } from './history';
 import { prepareMessage } from './prepare';
-import type { PreparedMessage, Sender } from './prepare';
+import type { PreparedMessage } from './prepare';
+import type { Sender } from '../attachments/handler';
 import { storeMessages } from './store';
 import type { Stored } from './store';
 import { createWordIndexer } from './word-index';
@@ -109,12 +110,9 @@ export class SendQueue {
   }
 
   async readStored({ authorId, conversationId }: Sender, { seq }: Stored): Promise<Message> {
-    const message = await readMessage(
-      this.ctx,
-      await requireMembership(this.ctx, authorId, conversationId),
-      seq,
-    );
-    if (!message) throw notFound('message')();
+    const member = await findMembership(this.ctx, authorId, conversationId);
+    const message = member && (await readMessage(this.ctx, member, seq));
+    if (!message) throw new Refusal('CONFLICT', 'It was delivered before you left the conversation.');
     return message;
   }
 

@@ -2,16 +2,25 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
+import { hasBlocked } from '../../people/relations/conditions';
 import { inTransaction, isDeadlock } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import { probe } from '../../platform/database/conditions';
+import type { Condition } from '../../platform/database/conditions';
 import { builtOnce, opaque } from '../../platform/database/prepared';
 import { toJson } from '../../platform/database/tables';
 import type { Refusal } from '../../platform/refusal';
 import { announce, changedFor } from '../events';
 import { storingEntries } from '../log';
-import { CAN_SEND, cannotSend, conversationNotFound, lockConversations, selectLocked } from '../membership';
-import type { PreparedMessage, Sender } from './prepare';
+import {
+  CAN_SEND,
+  cannotSend,
+  conversationNotFound,
+  isMuted,
+  lockConversations,
+  selectLocked,
+} from '../membership';
+import type { PreparedMessage } from './prepare';
 
 /** `repeated` means that the message was stored before, under the same `clientId`. */
 export interface Stored {
@@ -22,62 +31,66 @@ export interface Stored {
 interface StoreResult {
   /** Null for somebody who is not a member. */
   canSend: boolean | null;
-  /** The sender has yet to accept, or some member has archived it. */
-  wakes: boolean | null;
+  /** The message accepts the conversation for its sender, or takes it out of somebody's archive. */
+  reopens: boolean | null;
   seq: number;
 }
 
+const AUTHOR = sql`(message->>'authorId')::uuid`;
+
+/** Whether `message`, in JSON, takes its conversation out of the archive of the member `other`. */
+const unarchives = (ctx: Context): Condition =>
+  sql`(other.archived and (other.user_id = ${AUTHOR} or (other.accepted
+    and (not ${isMuted(ctx, 'other')} or message->'mentions' ? other.user_id::text)
+    and not ${hasBlocked(sql.ref('other.userId'), AUTHOR)})))`;
+
 /**
- * Holds the conversations, and numbers, stores and announces what their members may send. It gives a result on each
- * message, in order. It stores nothing and gives none if members have come or gone while it waited, since it sees them
- * as they were before, or if somebody must be woken and it is not told that the caller will.
+ * One statement that locks the conversations, checks each sender, and numbers, stores and announces the messages.
+ * It returns one result for each message, in order. In two cases it stores nothing and returns no rows:
+ * - members joined or left while it waited for the lock, so that its view of them is out of date;
+ * - a message reopens its conversation, and the caller has not promised to do that with `callerReopens`.
  */
 const tryStoring = builtOnce(
-  (ctx, messages: string, conversationIds: string[], willWake: boolean) => sql<StoreResult>`
-    with held as materialized ${selectLocked(ctx, conversationIds)}, judged as (
-      select turn, message, sender.*,
-        position + count(*) filter (where can_send) over (partition by sender.id order by turn) as seq
-      from jsonb_array_elements(${opaque(messages, 'jsonb')}) with ordinality as given (message, turn)
-      left join held on held.id = (message->>'conversationId')::uuid
+  (ctx, messages: string, conversationIds: string[], callerReopens: boolean) => sql<StoreResult>`
+    with locked as materialized ${selectLocked(ctx, conversationIds)}, checked as (
+      select place, message, sender.*,
+        position + count(*) filter (where can_send) over (partition by sender.id order by place) as seq
+      from jsonb_array_elements(${opaque(messages, 'jsonb')}) with ordinality as given (message, place)
+      left join locked on locked.id = (message->>'conversationId')::uuid
       left join lateral (
-        select held.id, conversations.roster_version <> held.roster_version as is_outdated, ${CAN_SEND} as can_send,
-          not members.accepted or ${probe(sql`from members other where other.conversation_id = held.id
-            and other.archived and (not other.muted or other.user_id = members.user_id)`)} as wakes,
-          (select jsonb_build_object('authorName', name, 'authorAvatarUrl', avatar_url, 'rosterVersion', held.roster_version,
-            'createdAt', to_char(greatest(held.active_at, ${ctx.now()}) at time zone 'utc', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+        select locked.id, conversations.roster_version <> locked.roster_version as is_outdated, ${CAN_SEND} as can_send,
+          not members.accepted
+            or ${probe(sql`from members other where other.conversation_id = locked.id and ${unarchives(ctx)}`)} as reopens,
+          (select jsonb_build_object('authorName', name, 'authorAvatarUrl', avatar_url, 'rosterVersion', locked.roster_version,
+            'createdAt', to_char(greatest(locked.active_at, ${ctx.now()}) at time zone 'utc', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
             from users where id = members.user_id) as stamp
         from members join conversations on conversations.id = members.conversation_id
-        where members.conversation_id = held.id and members.user_id = (message->>'authorId')::uuid
+        where members.conversation_id = locked.id and members.user_id = ${AUTHOR}
         limit 1
       ) as sender on true
-    ), settled as (
-      select * from judged
-      where not exists (select from judged where is_outdated or (can_send and wakes and not ${opaque(willWake, 'boolean')}))
+    ), results as (
+      select * from checked
+      where not exists (
+        select from checked where is_outdated or (can_send and reopens and not ${opaque(callerReopens, 'boolean')}))
     ), entries as (
-      select message || stamp || jsonb_build_object('seq', seq) as entry from settled where can_send order by turn
+      select message || stamp || jsonb_build_object('seq', seq) as entry from results where can_send order by place
     ), ${storingEntries(ctx)}
-    select can_send, wakes, seq from settled, announced order by turn`,
+    select can_send, reopens, seq from results, announced order by place`,
 );
 
 /** Replying accepts a conversation, and a new message brings it out of the archive. */
-const wakeMembers = async (ctx: Context, entries: Sender[]): Promise<void> => {
-  if (entries.length === 0) return;
-  const conversationIds = entries.map((entry) => entry.conversationId);
-  const isSender = sql<boolean>`(conversation_id, user_id) in (
-    select * from unnest(${conversationIds}::uuid[], ${entries.map((entry) => entry.authorId)}::uuid[]))`;
-  const woken = await ctx.db
-    .updateTable('members')
-    .set({ accepted: true, archived: false })
-    .where('conversationId', 'in', conversationIds)
-    .where(
-      sql<boolean>`case when ${isSender} then archived or not accepted else archived and accepted and not muted end`,
-    )
-    .returning(['userId', 'conversationId'])
-    .execute();
-  await announce(ctx, woken.map(changedFor));
+const reopenConversations = async (ctx: Context, messages: PreparedMessage[]): Promise<void> => {
+  if (messages.length === 0) return;
+  const { rows } = await sql<{ userId: string; conversationId: string }>`
+    update members other set accepted = true, archived = false
+    from jsonb_array_elements(${toJson(messages)}::jsonb) as message
+    where other.conversation_id = (message->>'conversationId')::uuid
+      and (${unarchives(ctx)} or (other.user_id = ${AUTHOR} and not other.accepted))
+    returning other.user_id, other.conversation_id`.execute(ctx.db);
+  await announce(ctx, rows.map(changedFor));
 };
 
-/** Nearly always one statement does it all. Otherwise it is tried again in a transaction that holds first. */
+/** Nearly always one statement does it all. Otherwise it is tried again in a transaction that locks first. */
 const storeDistinct = async (root: Context, messages: PreparedMessage[]): Promise<StoreResult[]> => {
   const given = toJson(messages.map((message) => ({ id: randomUUID(), ...message })));
   const conversationIds = [...new Set(messages.map((message) => message.conversationId))];
@@ -90,9 +103,9 @@ const storeDistinct = async (root: Context, messages: PreparedMessage[]): Promis
   return inTransaction(root, async (ctx) => {
     await lockConversations(ctx, conversationIds);
     const results = await tryStoring(ctx, given, conversationIds, true);
-    await wakeMembers(
+    await reopenConversations(
       ctx,
-      messages.filter((_, at) => results[at]?.canSend && results[at].wakes),
+      messages.filter((_, at) => results[at]?.canSend && results[at].reopens),
     );
     return results;
   });

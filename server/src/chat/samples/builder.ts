@@ -8,7 +8,7 @@ import type { Context } from '../../platform/context';
 import { changeSettings, markRead } from '../conversations/settings';
 import { startConversation } from '../conversations/start';
 import { requireMembership } from '../membership';
-import { react } from '../messages/change';
+import { react } from '../messages/respond';
 import { prepareMessage } from '../messages/prepare';
 import { storeMessages } from '../messages/store';
 

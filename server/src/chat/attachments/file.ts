@@ -1,0 +1,12 @@
+import { Refusal } from '../../platform/refusal';
+import { findSendable } from '../uploads';
+import type { AttachmentHandler } from './handler';
+
+export const file: AttachmentHandler<'file'> = {
+  prepare: async (ctx, { authorId }, { kind, url }) => {
+    const upload = await findSendable(ctx, authorId, url);
+    if (!upload) throw new Refusal('INVALID_INPUT', 'Attach a file that you have uploaded or were sent.');
+    const { name, bytes, type, durationSec } = upload;
+    return { kind, url, name, size: bytes, isVideo: type === 'video' || type === 'clip', durationSec };
+  },
+};
