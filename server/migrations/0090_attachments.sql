@@ -1,4 +1,5 @@
 -- A message's image, listing and interview become a list of attachments.
+drop view if exists booked_meetings;
 alter table messages
   drop column words,
   add column attachments jsonb not null default '[]',
@@ -62,3 +63,17 @@ create index on messages (conversation_id, seq) where has_links;
 create index on messages using gin (attachments jsonb_path_ops) where attachments <> '[]';
 create index on messages (conversation_id) where attachments @> '[{"kind": "meeting"}]';
 create index on messages (meeting_start(attachments)) where attachments @> '[{"kind": "meeting"}]';
+
+create function meeting_application(attachments jsonb) returns uuid language sql immutable parallel safe
+return (jsonb_path_query_first(attachments, '$[*] ? (@.kind == "meeting").application.id') #>> '{}')::uuid;
+create index on messages (meeting_application(attachments)) where attachments @> '[{"kind": "meeting"}]';
+
+-- The interviews whose time is settled, for the tracker.
+create view booked_meetings as
+select id as message_id, conversation_id, meeting_application(attachments) as application_id,
+  meeting_start(attachments)::timestamptz as starts_at,
+  jsonb_path_query_first(attachments, '$[*] ? (@.kind == "meeting").minutes')::integer as minutes,
+  jsonb_path_query_first(attachments, '$[*] ? (@.kind == "meeting").place') #>> '{}' as place
+from messages
+where attachments @> '[{"kind": "meeting"}]'
+  and meeting_application(attachments) is not null and meeting_start(attachments) is not null;

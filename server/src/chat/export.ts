@@ -14,13 +14,25 @@ const conversationName = (userId: string): RawBuilder<unknown> => sql`(
 
 const IN_THREAD_ORDER = ['conversation_id', 'seq'];
 
+const ATTACHMENTS_WITHOUT_VOTERS = sql`to_jsonb(array(
+  select case when attachment ? 'options' then jsonb_set(attachment, '{options}', to_jsonb(array(
+    select choice - 'userIds' from jsonb_array_elements(attachment -> 'options') as choice))) else attachment end
+  from jsonb_array_elements(own.attachments) as attachment))`;
+
+/** Says which message was answered, and nothing of what it holds. */
+const ANSWERED_MESSAGE = {
+  message_id: sql`own.id`,
+  conversation_id: sql`own.conversation_id`,
+  conversation_name: conversationName,
+};
+
 export const CHAT_EXPORT: ExportSections = {
   members: { owner: 'user_id', orderBy: ['conversation_id'], add: { conversation_name: conversationName } },
   messages: {
     owner: 'author_id',
     orderBy: IN_THREAD_ORDER,
-    omit: ['author_id', 'reactions', 'words'],
-    add: { conversation_name: conversationName },
+    omit: ['author_id', 'reactions', 'words', 'attachments', 'attachment_text', 'has_links'],
+    add: { conversation_name: conversationName, attachments: ATTACHMENTS_WITHOUT_VOTERS },
   },
   reactions: {
     table: 'messages',
@@ -28,12 +40,24 @@ export const CHAT_EXPORT: ExportSections = {
     orderBy: IN_THREAD_ORDER,
     omit: 'all',
     add: {
-      message_id: sql`own.id`,
-      conversation_id: sql`own.conversation_id`,
-      conversation_name: conversationName,
+      ...ANSWERED_MESSAGE,
       emoji: (userId) => sql`(
         select reaction ->> 'emoji' from jsonb_array_elements(own.reactions) as reaction
         where reaction -> 'userIds' @> ${toJson([userId])} limit 1)`,
     },
   },
+  votes: {
+    table: 'messages',
+    owner: (userId) =>
+      sql`own.attachments <> '[]' and own.attachments @> ${toJson([{ options: [{ userIds: [userId] }] }])}`,
+    orderBy: IN_THREAD_ORDER,
+    omit: 'all',
+    add: {
+      ...ANSWERED_MESSAGE,
+      chosen: (userId) => sql`to_jsonb(array(
+        select choice - 'userIds' from jsonb_path_query(own.attachments, '$[*].options[*]') as choice
+        where choice -> 'userIds' @> ${toJson([userId])}))`,
+    },
+  },
+  starred_messages: { owner: 'user_id', orderBy: ['seq'] },
 };

@@ -6,10 +6,11 @@ import { file } from './file';
 import { image } from './image';
 import { listing } from './listing';
 import { meeting } from './meeting';
+import { poll } from './poll';
 import type { AttachmentRules } from './rules';
 
 /** Every kind of attachment. The server and the app each have a table that the compiler holds to this one. */
-const KINDS = { image, listing, file, meeting };
+const KINDS = { image, listing, file, meeting, poll };
 
 export type AttachmentKind = keyof typeof KINDS;
 export type Attachment<Kind extends AttachmentKind = AttachmentKind> = Parameters<

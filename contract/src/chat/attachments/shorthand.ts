@@ -7,6 +7,7 @@ import { id, instant, integer, text } from '../../platform/fields';
 import { ofKind } from './kinds';
 import type { Attachment, AttachmentRequest } from './kinds';
 import { meetingRequestSchema } from './meeting';
+import { pollRequestSchema, pollSchema } from './poll';
 
 const proposalSchema = meetingRequestSchema.pick(['slots', 'minutes', 'place']).shape({ applicationId: id });
 
@@ -15,6 +16,7 @@ export const shorthandRequestSchema = object({
   fileUrl: text.max(200).nullable().optional(),
   listingId: id.optional(),
   interview: proposalSchema.optional().default(undefined),
+  poll: pollRequestSchema.omit(['kind']).nullable().optional().default(undefined),
 });
 
 export const shorthandSchema = object({
@@ -23,6 +25,7 @@ export const shorthandSchema = object({
   file: object({ url: text, name: text, size: integer }).nullable(),
   listing: object({ id, title: text, orgName: text }).nullable(),
   interview: proposalSchema.shape({ title: text, orgName: text, picked: instant.nullable() }).nullable(),
+  poll: pollSchema.nullable(),
 });
 
 export const fromShorthand = (given: InferType<typeof shorthandRequestSchema>): AttachmentRequest[] => {
@@ -31,6 +34,7 @@ export const fromShorthand = (given: InferType<typeof shorthandRequestSchema>): 
   if (given.fileUrl) requests.push({ kind: 'file', url: given.fileUrl });
   if (given.listingId) requests.push({ kind: 'listing', id: given.listingId });
   if (given.interview) requests.push({ kind: 'meeting', ...given.interview });
+  if (given.poll) requests.push({ kind: 'poll', ...given.poll });
   return requests;
 };
 
@@ -39,6 +43,7 @@ export const toShorthand = (attachments: Attachment[]): InferType<typeof shortha
   const [file] = ofKind(attachments, 'file');
   const [listing] = ofKind(attachments, 'listing');
   const [meeting] = ofKind(attachments, 'meeting');
+  const [poll] = ofKind(attachments, 'poll');
   return {
     imageUrl: image?.url ?? null,
     imageSize: image?.width && image.height ? { width: image.width, height: image.height } : null,
@@ -54,6 +59,9 @@ export const toShorthand = (attachments: Attachment[]): InferType<typeof shortha
           place: meeting.place,
           picked: meeting.picked,
         }
+      : null,
+    poll: poll
+      ? { question: poll.question, options: poll.options, multiple: poll.multiple, closed: poll.closed }
       : null,
   };
 };

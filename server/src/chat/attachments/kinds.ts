@@ -5,8 +5,15 @@ import type { AttachmentHandler } from './handler';
 import { image } from './image';
 import { listing } from './listing';
 import { meeting } from './meeting';
+import { poll } from './poll';
 
-const HANDLERS: { [Kind in AttachmentKind]: AttachmentHandler<Kind> } = { image, listing, file, meeting };
+const HANDLERS: { [Kind in AttachmentKind]: AttachmentHandler<Kind> } = {
+  image,
+  listing,
+  file,
+  meeting,
+  poll,
+};
 
 export const handlerOf = ({ kind }: { kind: AttachmentKind }): AttachmentHandler<AttachmentKind> =>
   HANDLERS[kind];

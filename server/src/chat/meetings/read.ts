@@ -23,7 +23,7 @@ export type MeetingMessage = Pick<
 /** The booked time in ISO 8601, which sorts as text, or null. It is indexed. */
 export const MEETING_START = sql<string | null>`meeting_start(messages.attachments)`;
 
-export const isInConversationOf = (userId: string): Condition =>
+const isInConversationOf = (userId: string): Condition =>
   sql`messages.conversation_id = any(array(select conversation_id from members where user_id = ${userId}))`;
 
 /** The messages that propose a meeting and pass `condition`, soonest first. */
@@ -57,13 +57,4 @@ export const readUpcomingMeetings = async (ctx: Context, userId: string): Promis
       and exists ${accepted} and not ${hasBlocked(userId, sql.ref('messages.authorId'))}`,
   );
   return meetings.slice(0, MAX_PAGE_SIZE).flatMap(toBooked);
-};
-
-/** The interviews that an applicant has booked, past ones included, earliest first. Each has an `applicationId`. */
-export const readBookedInterviews = async (ctx: Context, applicantId: string): Promise<BookedMeeting[]> => {
-  const proposals = await readMeetings(
-    ctx,
-    sql`${isInConversationOf(applicantId)} and author_id <> ${applicantId}`,
-  );
-  return proposals.filter(({ meeting }) => meeting.application).flatMap(toBooked);
 };

@@ -60,6 +60,8 @@ export const settle = async (
     }
   }
   await change(ctx, { ...message, meeting }, { picked, cancelled: false }, userId);
+  if (!picked || !application) return;
+  for (const feature of ctx.features) await feature.onInterviewBooked?.(ctx, application.id);
 };
 
 /** Ends for good the meetings that pass `condition`, except those that have taken place. */

@@ -1,5 +1,5 @@
 // What members add to somebody's message: reactions and votes.
-import { isBallot, withVote } from '@student-career/contract/chat/attachments/kinds';
+import { isBallot, ofKind, withVote } from '@student-career/contract/chat/attachments/kinds';
 import type { Message } from '@student-career/contract/chat/messages';
 
 import type { Context } from '../../platform/context';
@@ -44,4 +44,14 @@ export const vote = async (ctx: Context, userId: string, id: string, chosen: num
   if (voted.options.every((option, index) => option === ballot.options[index])) return;
   handlerOf(ballot).checkVote?.(ballot, [...new Set(chosen)]);
   await replaceAttachment(ctx, message, voted);
+};
+
+export const endPoll = async (ctx: Context, userId: string, id: string): Promise<void> => {
+  const { message, member } = await lockForChange(ctx, userId, id);
+  const [poll] = ofKind(message.attachments, 'poll');
+  if (!poll) throw new Refusal('INVALID_INPUT', 'That message has no poll.');
+  if (message.authorId !== userId && !member.isAdmin) {
+    throw new Refusal('FORBIDDEN', 'Only whoever asked, or an admin, can close a poll.');
+  }
+  if (!poll.closed) await replaceAttachment(ctx, message, { ...poll, closed: true });
 };

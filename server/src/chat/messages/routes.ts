@@ -1,3 +1,4 @@
+import { closePoll } from '@student-career/contract/chat/attachments/poll';
 import {
   deleteMessage,
   editMessage,
@@ -18,7 +19,7 @@ import type { Api } from '../../platform/http/api';
 import { sha256 } from '../../platform/secrets';
 import { requireMembership } from '../membership';
 import { edit, erase, pin, withdraw } from './change';
-import { react, vote } from './respond';
+import { endPoll, react, vote } from './respond';
 import { readStarIds, readStarred, star } from './stars';
 import { getStars, listStarred, starMessage } from '@student-career/contract/chat/stars';
 import { readAfter, readHistory, readShared } from './history';
@@ -58,6 +59,7 @@ export const serveMessages = (api: Api): void => {
   api.handle(reactToMessage, ({ ctx, user, params, body }) => react(ctx, user.id, params.id, body.emoji));
   api.handle(pinMessage, ({ ctx, user, params, body }) => pin(ctx, user.id, params.id, body.pinned));
   api.handle(voteOnMessage, ({ ctx, user, params, body }) => vote(ctx, user.id, params.id, body.options));
+  api.handle(closePoll, ({ ctx, user, params }) => endPoll(ctx, user.id, params.id));
   api.handle(withdrawMessage, ({ ctx, user, params }) => withdraw(ctx, user.id, params.id, params.clientId));
 
   api.handle(starMessage, ({ ctx, user, params, body }) => star(ctx, user.id, params.id, body.starred));
