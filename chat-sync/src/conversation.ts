@@ -2,6 +2,7 @@
 import { MAX_UNREAD_COUNT } from '@student-career/contract/chat/conversations';
 import type { Conversation } from '@student-career/contract/chat/conversations';
 import type { Receipt, ServerFrame } from '@student-career/contract/chat/frames';
+import { isFromBlocked } from '@student-career/contract/chat/rules';
 import { messageIn, revised } from './window';
 
 /** `stale` means that the frame does not say enough, and the conversation must be fetched. */
@@ -32,14 +33,16 @@ const afterEntry = (
       stale: missedSome || (isUnread && (message.deleted || message.editedAt !== null)),
     };
   }
-  const counts = isUnread && !message.line && !message.deleted;
+  const counts = isUnread && !message.line && !message.deleted && !isFromBlocked(held, message);
+  const mentionsUser = counts && message.mentions.includes(userId);
   return {
     conversation: {
       ...moved,
       lastMessage: message,
       activeAt: message.createdAt,
       unread: plusOne(held.unread, counts),
-      unreadMentions: plusOne(held.unreadMentions, counts && message.mentions.includes(userId)),
+      unreadMentions: plusOne(held.unreadMentions, mentionsUser),
+      nextMentionSeq: held.nextMentionSeq ?? (mentionsUser ? message.seq : null),
     },
     stale: missedSome || frame.type === 'line',
   };
@@ -49,7 +52,10 @@ const afterEntry = (
 export const afterReading = (held: Conversation, seq: number): Outcome => {
   if (seq <= held.readSeq) return { conversation: held, stale: false };
   if (held.unread > 0 && seq < (held.lastMessage?.seq ?? 0)) return { conversation: held, stale: true };
-  return { conversation: { ...held, readSeq: seq, unread: 0, unreadMentions: 0 }, stale: false };
+  return {
+    conversation: { ...held, readSeq: seq, unread: 0, unreadMentions: 0, nextMentionSeq: null },
+    stale: false,
+  };
 };
 
 const afterReceipts = (held: Conversation, receipts: Receipt[]): Conversation => ({

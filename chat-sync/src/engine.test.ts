@@ -9,6 +9,7 @@ test('a stopped engine leaves no timer running', async () => {
     openSocket: () => ({ send: vi.fn(), close: vi.fn() }),
     request: () => Promise.reject(Object.assign(new Error('No connection'), { code: 'OFFLINE' })),
     upload: vi.fn(),
+    discardFile: vi.fn(),
     storage: { getItem: async () => null, setItem: async () => undefined },
     schedule: (task) => {
       due.add(task);

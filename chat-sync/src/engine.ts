@@ -1,4 +1,6 @@
+import { forwardedCopies } from '@student-career/contract/chat/attachments/kinds';
 import type { LogFrame, ServerFrame } from '@student-career/contract/chat/frames';
+import { isFromBlocked } from '@student-career/contract/chat/rules';
 import { Inbox } from './inbox';
 import { Outbox } from './outbox';
 import type { Parts } from './parts';
@@ -13,6 +15,9 @@ import { Typing } from './typing';
 import { messageIn } from './window';
 
 const RESYNC_PAUSE_MS = 5000;
+
+const refuse = (): Promise<never> =>
+  Promise.reject(Object.assign(new Error('Chat has stopped.'), { code: 'UNAVAILABLE' }));
 
 /** Once stopped, an engine keeps no timer and starts no request: the device may by then be another account's. */
 const untilStopped = (
@@ -30,10 +35,8 @@ const untilStopped = (
     due.add(cancel);
     return () => void (due.delete(cancel) && cancel());
   },
-  request: (endpoint, input) =>
-    isStopped()
-      ? Promise.reject(Object.assign(new Error('Chat has stopped.'), { code: 'UNAVAILABLE' }))
-      : device.request(endpoint, input),
+  request: (endpoint, input) => (isStopped() ? refuse() : device.request(endpoint, input)),
+  upload: (...transfer) => (isStopped() ? refuse() : device.upload(...transfer)),
 });
 
 /** One account's chat on one device. docs/chat-protocol.md explains how it keeps in step. */
@@ -53,9 +56,10 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
   const laterResync = new Timer(platform, () => store.state.connection === 'online' && resync());
 
   const alertTo = async (frame: LogFrame): Promise<void> => {
-    if (!store.state.conversations[frame.conversationId]) await inbox.loads.idle;
+    // The conversation may be new, or a block or a mute may be on its way.
+    await inbox.loads.idle;
     const conversation = store.state.conversations[frame.conversationId];
-    if (!conversation?.accepted || frame.deleted) return;
+    if (!conversation?.accepted || frame.deleted || isFromBlocked(conversation, frame)) return;
     if (!conversation.muted || frame.mentions.includes(platform.userId))
       platform.onAlert?.(messageIn(frame), conversation);
   };
@@ -65,13 +69,7 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
     if (frame.type === 'error')
       return outbox.fail(frame.clientId ?? '', { code: frame.code, message: frame.message });
     if (frame.type === 'typing') return typing.show(frame.conversationId, frame.userId, true);
-    if (frame.type === 'notified') {
-      // It may be news of an application, whose status conversations show.
-      for (const { id, applications } of Object.values(store.state.conversations)) {
-        if (applications.some(({ applicantId }) => applicantId === platform.userId)) void inbox.load(id);
-      }
-      return platform.onNotified?.();
-    }
+    if (frame.type === 'notified') return platform.onNotified?.();
     if (frame.type === 'pong') return;
 
     if (frame.type === 'read') receipts.confirmRead(frame.conversationId, frame.seq);
@@ -79,6 +77,7 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
     inbox.loads.receive(frame);
     threads.receive(frame);
     if (frame.type === 'message_changed') platform.onMessageChanged?.(messageIn(frame));
+    if (frame.type === 'conversation_changed' || frame.type === 'removed') platform.onConversationChanged?.();
     if (frame.type !== 'message' || !frame.authorId) return;
     typing.show(frame.conversationId, frame.authorId, false);
     if (frame.authorId === platform.userId) outbox.confirm([frame]);
@@ -121,14 +120,18 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
       if (!stopped) socket.open();
     },
     stop: () => {
-      const saved = storage.flush();
+      const saved = storage.close();
       stopped = true;
       socket.close();
       for (const cancel of timersDue) cancel();
       return saved;
     },
     wake: () => socket.wake(),
-    setForeground: (foreground) => (foreground ? socket.wake() : void storage.flush()),
+    setForeground: (foreground) => {
+      if (foreground) return socket.wake();
+      threads.hideAll();
+      void storage.flush();
+    },
 
     loadInbox: (filter) => inbox.refresh(filter),
     loadMoreInbox: (filter) => inbox.loadMore(filter),
@@ -139,7 +142,8 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
     loadOlder: (id) => threads.of(id).extend('older'),
     loadNewer: (id) => threads.of(id).extend('newer'),
     jumpTo: (id, seq) => threads.of(id).jumpTo(seq),
-    setAtEnd: (id, atEnd) => void (threads.of(id).atEnd = atEnd),
+    catchUp: (id) => threads.of(id).catchUp(),
+    setView: (id, view) => threads.of(id).setView(view),
     markRead: (id, seq) => {
       const { readSeq = 0, lastMessage, markedUnread } = store.state.conversations[id] ?? {};
       const reached = seq ?? lastMessage?.seq ?? 0;
@@ -148,14 +152,14 @@ export const createChatEngine = (device: ChatPlatform): ChatEngine => {
       if (seq === undefined && markedUnread)
         inbox.updateSettings(id, { markedUnread: false }).catch(() => undefined);
     },
-    setDraft: (id, text) => typing.setDraft(id, text),
+    setDraft: (id, changes) => typing.setDraft(id, changes),
 
     send,
-    forward: ({ text, imageUrl, listing }, toIds) => {
-      const copy = { text, imageUrl: imageUrl ?? undefined, listing: listing ?? undefined, forwarded: true };
-      for (const id of toIds) send(id, copy);
+    forward: ({ text, attachments: originals }, toIds) => {
+      const attachments = forwardedCopies(originals);
+      if (attachments) for (const id of toIds) send(id, { text, attachments, forwarded: true });
     },
     retry: (clientId) => outbox.retry(clientId),
-    discard: (clientId) => outbox.remove((held) => held.clientId === clientId),
+    discard: (clientId) => outbox.discard(clientId),
   };
 };

@@ -11,11 +11,13 @@ import type {
 } from '@student-career/contract/chat/conversations';
 import type { ServerFrame } from '@student-career/contract/chat/frames';
 import { MAX_PAGE_SIZE } from '@student-career/contract/platform/paging';
+import { DAY_MS } from '@student-career/contract/platform/time';
 import { afterFrame, afterReading } from './conversation';
 import { isGone, LoadQueue } from './load-queue';
 import type { Parts } from './parts';
 import { selectInbox } from './select';
 import { reuse, withEntry } from './store';
+import { Timer } from './timer';
 import type { InboxList } from './types';
 
 const INBOX_PAGE_SIZE = 30;
@@ -33,6 +35,7 @@ export interface InboxNeeds {
 /** Keeps the conversations, their lists and the badge in step with the server. */
 export class Inbox {
   readonly loads: LoadQueue;
+  private readonly muteExpiry: Timer;
   private readonly unsavedSettings = new Set<{ id: string; settings: Partial<ConversationSettings> }>();
 
   constructor(
@@ -40,6 +43,8 @@ export class Inbox {
     private readonly needs: InboxNeeds,
   ) {
     this.loads = new LoadQueue(parts.store, (frame) => this.applyFrame(frame));
+    this.muteExpiry = new Timer(parts.platform, () => this.expireMutes());
+    parts.store.watch(['conversations'], () => this.muteExpiry.restart(0));
   }
 
   /** Replaces all that is held, since any of it may have changed unheard. */
@@ -129,6 +134,18 @@ export class Inbox {
   private patch(id: string, settings: Partial<ConversationSettings>): void {
     const held = this.held(id);
     if (held) this.put({ ...held, ...settings });
+  }
+
+  /** The server sends no frame when a mute runs out. */
+  private expireMutes(): void {
+    const waits: number[] = [];
+    for (const { id, mutedUntil } of Object.values(this.parts.store.state.conversations)) {
+      if (!mutedUntil) continue;
+      const wait = Date.parse(mutedUntil) - this.parts.platform.now().getTime();
+      if (wait > 0) waits.push(wait);
+      else this.patch(id, { muted: false, mutedUntil: null });
+    }
+    if (waits.length > 0) this.muteExpiry.restart(Math.min(...waits, DAY_MS));
   }
 
   private drop(id: string): void {

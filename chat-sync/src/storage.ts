@@ -3,6 +3,8 @@ import type { Receipts } from './receipts';
 import { byInboxOrder } from './select';
 import { Timer } from './timer';
 import type { ChatState, PendingMessage, Thread } from './types';
+import { upgradeDrafts, upgradePending } from './upgrade';
+import type { StoredDrafts, StoredPending } from './upgrade';
 import { trimmed } from './window';
 
 /** A copy of what the server has, which can be thrown away. The other keys hold what only this device has. */
@@ -11,14 +13,17 @@ const OUTBOX_KEY = 'chat-outbox';
 const DRAFTS_KEY = 'chat-drafts';
 const READS_KEY = 'chat-reads';
 
+/** Raise it when a message or a conversation gains a field. A cache in another format is dropped. */
+const CACHE_FORMAT = 2;
 const CACHED_CONVERSATIONS = 40;
 const CACHED_MESSAGES = 40;
 const CACHE_PAUSE_MS = 2000;
 const DRAFT_PAUSE_MS = 300;
 
-type Cache = Pick<ChatState, 'conversations' | 'attention' | 'threads'> & { listed: boolean };
+type Cache = Pick<ChatState, 'conversations' | 'attention' | 'threads'> & { format: number; listed: boolean };
 
 const toCache = ({ conversations, attention, threads, lists }: ChatState): Cache => ({
+  format: CACHE_FORMAT,
   listed: lists.all?.loaded ?? false,
   attention,
   conversations: Object.fromEntries(
@@ -41,6 +46,7 @@ const toCache = ({ conversations, attention, threads, lists }: ChatState): Cache
 export class Storage {
   private readonly timers: Timer[] = [];
   private writing: Promise<unknown> = Promise.resolve();
+  private closed = false;
   /** Every pending message that this engine has held, by `clientId`. */
   private readonly handled = new Set<string>();
 
@@ -52,16 +58,19 @@ export class Storage {
   /** What the user did while storage was being read is kept beside what it held. */
   async restore(): Promise<void> {
     const { store } = this.parts;
-    const [cache, outbox = [], drafts, reads = []] = await Promise.all([
+    const [stored, outbox = [], drafts, reads = []] = await Promise.all([
       this.read<Cache>(CACHE_KEY),
-      this.read<PendingMessage[]>(OUTBOX_KEY),
-      this.read<ChatState['drafts']>(DRAFTS_KEY),
+      this.read<StoredPending[]>(OUTBOX_KEY),
+      this.read<StoredDrafts>(DRAFTS_KEY),
       this.read<[string, number][]>(READS_KEY),
     ]);
     for (const [id, seq] of reads) this.receipts.read(id, seq);
-    const resumed = outbox.map((held): PendingMessage =>
-      held.state === 'failed' ? held : { ...held, state: 'sending' },
-    );
+    const cache = stored?.format === CACHE_FORMAT ? stored : undefined;
+    const resumed = outbox
+      .map(upgradePending)
+      .map((held): PendingMessage =>
+        held.state === 'failed' || held.state === 'withdrawn' ? held : { ...held, state: 'sending' },
+      );
     const { state } = store;
     const isFetched = state.lists.all?.loaded;
     const list = { loaded: true, loading: false, error: null, nextCursor: null };
@@ -69,7 +78,7 @@ export class Storage {
     store.set({
       restored: true,
       outbox: [...resumed, ...state.outbox],
-      drafts: { ...drafts, ...state.drafts },
+      drafts: { ...upgradeDrafts(drafts), ...state.drafts },
       ...(cache &&
         !isFetched && {
           attention: cache.attention,
@@ -91,6 +100,12 @@ export class Storage {
     await this.writing;
   }
 
+  /** An upload that ends after this must not be saved: the storage may by then be another account's. */
+  close(): Promise<void> {
+    this.closed = true;
+    return this.flush();
+  }
+
   private keepSaving(): void {
     const { store, platform } = this.parts;
     const cache = new Timer(platform, () => {
@@ -108,7 +123,7 @@ export class Storage {
     let saved = '';
     store.watch(['outbox'], () => {
       const worthSaving = JSON.stringify(store.state.outbox.map(({ progress, ...rest }) => rest));
-      if (worthSaving !== saved) this.saveOutbox();
+      if (worthSaving !== saved && !this.closed) this.saveOutbox();
       saved = worthSaving;
     });
   }

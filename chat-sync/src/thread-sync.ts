@@ -6,7 +6,7 @@ import { isGone, LoadQueue } from './load-queue';
 import type { Load } from './load-queue';
 import type { Parts } from './parts';
 import { withEntry } from './store';
-import type { Thread } from './types';
+import type { Thread, ThreadView } from './types';
 import { BLANK_THREAD, covers, messageIn, withMessage, withPage, withWindow } from './window';
 
 const GONE = { code: 'NOT_FOUND', message: 'You are no longer in this conversation.' };
@@ -16,9 +16,12 @@ export class ThreadSync {
   readonly loads: LoadQueue;
   /** How many screens show it. */
   views = 0;
-  atEnd = true;
+  private view: ThreadView = { atEnd: true };
+  private inSight = true;
   /** Where the window should be once it can be loaded. */
   private target: number | undefined;
+  /** The user asked for the end, as by sending a message, and it has yet to load. */
+  private awaitsEnd = false;
 
   constructor(
     private readonly parts: Parts,
@@ -39,9 +42,15 @@ export class ThreadSync {
       store.set({ threads: withEntry(store.state.threads, this.id, { ...this.thread, ...changes }) });
   }
 
+  setView(view: ThreadView | null): void {
+    this.inSight = view !== null;
+    this.view = view ?? this.view;
+  }
+
   jumpTo(seq?: number): Promise<void> {
     this.target = seq;
-    this.atEnd = seq === undefined;
+    this.view = { atEnd: seq === undefined, seq };
+    this.awaitsEnd = seq === undefined && this.thread.hasNewer;
     return this.load('window', {
       fetch: () => {
         if (covers(this.thread, this.target)) return void this.update({ error: null });
@@ -51,7 +60,10 @@ export class ThreadSync {
           query: { around: this.target },
         });
       },
-      apply: (page) => this.update(withWindow(this.thread, page)),
+      apply: (page) => {
+        this.awaitsEnd = false;
+        this.update(withWindow(this.thread, page));
+      },
     });
   }
 
@@ -74,7 +86,7 @@ export class ThreadSync {
 
   /** Fetches all that the log gained after the last unbroken position. */
   catchUp(): Promise<void> {
-    if (!this.thread.loaded) return this.jumpTo(this.target);
+    if (!this.thread.loaded || (this.awaitsEnd && this.thread.hasNewer)) return this.jumpTo(this.target);
     return this.load('catch-up', {
       fetch: () => {
         const query = { after: this.thread.position, changes: true };
@@ -85,6 +97,7 @@ export class ThreadSync {
       apply: ({ items, nextCursor, position, joinedSeq }) => {
         if (joinedSeq !== this.thread.joinedSeq) return this.startAgain();
         if (nextCursor) return void this.reload();
+        this.markMissed(items);
         const inOrder = [...items].sort((a, b) => a.seq - b.seq);
         this.update({
           ...inOrder.reduce((thread, item) => this.adding(thread, item), this.thread),
@@ -98,15 +111,33 @@ export class ThreadSync {
   private reload(): Promise<void> {
     return this.load('reload', {
       fetch: () => {
-        const { messages } = this.thread;
-        const around = messages.at(this.atEnd ? -1 : messages.length / 2)?.seq ?? 0;
+        const last = this.thread.messages.at(-1)?.seq ?? 0;
+        const around = this.view.atEnd ? last : Math.min(this.view.seq ?? last, last);
         return this.parts.platform.request(getHistory, {
           params: { id: this.id },
           query: { around, limit: MAX_PAGE_SIZE },
         });
       },
-      apply: (page) => this.update(withWindow(this.thread, page)),
+      apply: (page) => {
+        this.markMissed(page.items);
+        this.update(withWindow(this.thread, page));
+      },
     });
+  }
+
+  /** Puts a divider above messages that the user did not see arrive, and stops the window from moving past them. */
+  private markMissed(arrived: Message[]): void {
+    const { store, platform } = this.parts;
+    const { messages, hasNewer, divider } = this.thread;
+    if (this.views === 0 || hasNewer || (divider && !this.view.atEnd)) return;
+    const { readSeq = 0, unread = 0 } = store.state.conversations[this.id] ?? {};
+    const afterSeq = Math.max(readSeq, messages.at(-1)?.seq ?? 0);
+    const missed = arrived.filter(
+      ({ seq, authorId, line }) => seq > afterSeq && authorId !== platform.userId && !line,
+    );
+    if (missed.length === 0) return;
+    this.view = { ...this.view, atEnd: false };
+    this.update({ divider: { afterSeq, count: Math.max(missed.length, unread), missed: true } });
   }
 
   /** Somebody who left and came back reads from the return, so what was held is void. */
@@ -137,7 +168,7 @@ export class ThreadSync {
 
   /** While a page is on its way nothing is dropped from the start, or the two would not meet. */
   private adding(thread: Thread, message: Message): Thread {
-    return withMessage(thread, message, this.atEnd && thread.loading !== 'older');
+    return withMessage(thread, message, this.view.atEnd && thread.loading !== 'older');
   }
 
   private applyFrame(frame: ServerFrame): void {
@@ -145,6 +176,7 @@ export class ThreadSync {
     const { loaded, loading, position } = this.thread;
     if (!('position' in frame) || frame.position <= position) return;
     if (loaded && frame.position === position + 1) {
+      if (frame.type === 'message' && !this.inSight) this.markMissed([frame]);
       const thread = frame.type === 'skipped' ? this.thread : this.adding(this.thread, messageIn(frame));
       this.update({ ...thread, position: frame.position });
     } else if (this.views > 0 && (loaded || !loading)) {

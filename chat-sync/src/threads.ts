@@ -17,7 +17,9 @@ export class Threads {
   constructor(
     private readonly parts: Parts,
     private readonly onFetched: (messages: Message[]) => void,
-  ) {}
+  ) {
+    parts.store.watch(['conversations'], () => this.recountMissed());
+  }
 
   get openIds(): string[] {
     return [...this.syncs].filter(([, sync]) => sync.views > 0).map(([id]) => id);
@@ -40,7 +42,7 @@ export class Threads {
     let isOpen = true;
     return () => {
       if (isOpen && --sync.views === 0) {
-        sync.atEnd = true;
+        sync.setView({ atEnd: true });
         sync.update({ divider: null });
       }
       isOpen = false;
@@ -55,10 +57,25 @@ export class Threads {
     for (const id of this.openIds) void this.of(id).catchUp();
   }
 
+  hideAll(): void {
+    for (const id of this.openIds) this.of(id).setView(null);
+  }
+
   /** Changes in bulk, such as an account's deletion, move a log on without a frame for each. */
   keepUpWith({ id, position }: Conversation): void {
     const sync = this.syncs.get(id);
     if (sync?.views && sync.thread.loaded && sync.thread.position < position) void sync.catchUp();
+  }
+
+  /** A window holds only some of what was missed. The conversation has the whole count. */
+  private recountMissed(): void {
+    for (const id of this.openIds) {
+      const { divider } = this.of(id).thread;
+      const { unread = 0, readSeq = 0 } = this.parts.store.state.conversations[id] ?? {};
+      if (divider?.missed && readSeq <= divider.afterSeq && unread > divider.count) {
+        this.of(id).update({ divider: { ...divider, count: unread } });
+      }
+    }
   }
 
   private async position(inbox: Inbox, id: string, seq?: number): Promise<void> {

@@ -1,3 +1,4 @@
+import type { Attachment, Upload } from '@student-career/contract/chat/attachments/kinds';
 import type {
   Attention,
   Conversation,
@@ -11,13 +12,6 @@ import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/pla
 export interface Failure {
   code: string;
   message: string;
-}
-
-/** A picture on the device, not yet uploaded. `uri` must still open after a restart. */
-export interface LocalImage {
-  uri: string;
-  width: number;
-  height: number;
 }
 
 export interface SocketEvents {
@@ -38,8 +32,10 @@ export interface ChatPlatform {
   openSocket: (events: SocketEvents) => Socket;
   /** Rejects with a `Failure`. */
   request: <E extends Endpoint>(endpoint: E, input: InputOf<E>) => Promise<ResponseOf<E>>;
-  /** Gives the upload's address. Progress runs from 0 to 1. */
-  upload: (image: LocalImage, onProgress: (share: number) => void) => Promise<string>;
+  /** Sends a file from the device, and gives its address on the server. Progress runs from 0 to 1. */
+  upload: (file: Upload, onProgress: (share: number) => void, signal: AbortSignal) => Promise<string>;
+  /** The device's copy at this `url` is no longer needed. */
+  discardFile: (url: string) => void;
   /** The account's own, shared with no other. */
   storage: {
     getItem: (key: string) => Promise<string | null>;
@@ -54,16 +50,16 @@ export interface ChatPlatform {
   onAlert?: (message: Message, conversation: Conversation) => void;
   /** A message was edited, deleted, pinned or the like, whether or not a window holds it. */
   onMessageChanged?: (message: Message) => void;
+  /** Something changed that no frame describes, such as a star, or every message of a deleted account. */
+  onConversationChanged?: () => void;
   /** The notification inbox has something new. */
   onNotified?: () => void;
 }
 
 export interface Outgoing {
   text?: string;
-  image?: LocalImage;
-  /** An image that is already on the server, as when forwarding. */
-  imageUrl?: string;
-  listing?: NonNullable<Message['listing']>;
+  /** An upload's `url` is a path on the server, or else names a file on the device that survives a restart. */
+  attachments?: Attachment[];
   /** From `quoteOf(message)`. */
   replyTo?: Quote;
   mentions?: string[];
@@ -73,12 +69,28 @@ export interface Outgoing {
 export interface PendingMessage extends Outgoing {
   clientId: string;
   conversationId: string;
+  /** Says where it was going, once the conversation is gone. */
+  conversationTitle?: string;
   /** By the device's clock, for display only. */
   createdAt: string;
-  /** `offline` goes by itself once connected. `failed` waits for `retry` or `discard`. */
-  state: 'uploading' | 'sending' | 'offline' | 'failed';
+  /**
+   * `offline` goes by itself once connected. `failed` waits for `retry` or `discard`.
+   * `withdrawn` was discarded, and stays until the server has deleted any copy that reached it.
+   */
+  state: 'uploading' | 'sending' | 'offline' | 'failed' | 'withdrawn';
+  /** The server's address for each of the device's files that has been uploaded. */
+  uploaded: Record<string, string>;
+  /** It went out on a socket, and no answer has said that it was not stored. */
+  mayHaveArrived: boolean;
   progress: number;
   error: Failure | null;
+}
+
+/** What a screen shows of a thread. */
+export interface ThreadView {
+  atEnd: boolean;
+  /** The newest message in view. */
+  seq?: number;
 }
 
 /** An unbroken stretch of a conversation, true as of `position`. */
@@ -94,8 +106,11 @@ export interface Thread {
   loading: 'window' | 'older' | 'newer' | null;
   /** NOT_FOUND means that you are not, or no longer, a member. */
   error: Failure | null;
-  /** What was unread on opening. The divider goes above the first message by another after `afterSeq`. */
-  divider: { afterSeq: number; count: number } | null;
+  /**
+   * What was unread on opening or, with `missed`, what came while the open thread was offline or out of sight.
+   * The divider goes above the first message by another after `afterSeq`.
+   */
+  divider: { afterSeq: number; count: number; missed?: boolean } | null;
 }
 
 export interface InboxList {
@@ -119,7 +134,7 @@ export interface ChatState {
   outbox: PendingMessage[];
   /** Who is typing, by conversation. */
   typing: Record<string, string[]>;
-  drafts: Record<string, string>;
+  drafts: Record<string, Outgoing>;
 }
 
 /** Functions that return a promise of a load never reject: the failure is in the state. */
@@ -149,16 +164,19 @@ export interface ChatEngine {
   loadNewer: (id: string) => Promise<void>;
   /** Makes the window hold `seq` or, without one, the end. It is also Retry after an error. */
   jumpTo: (id: string, seq?: number) => Promise<void>;
-  /** While the view is away from the end, a full window stops growing and drops nothing. */
-  setAtEnd: (id: string, atEnd: boolean) => void;
+  /** Resolves once the thread shows every change made so far. */
+  catchUp: (id: string) => Promise<void>;
+  /** While the view is away from the end, a full window stops growing and drops nothing. Null is out of sight. */
+  setView: (id: string, view: ThreadView | null) => void;
   /** Up to the newest message in view or, without `seq`, everything. It works offline. */
   markRead: (id: string, seq?: number) => void;
-  /** Call at each keystroke. Saves the draft, and tells the others that you are typing. */
-  setDraft: (id: string, text: string) => void;
+  /** Call at each keystroke. Changes those parts of the draft, and tells the others that you are typing. */
+  setDraft: (id: string, changes: Outgoing) => void;
 
   /** Returns the `clientId`. It leaves the draft alone. */
   send: (id: string, message: Outgoing) => string;
   forward: (message: Message, toIds: string[]) => void;
   retry: (clientId: string) => void;
+  /** Also stops its upload and, if it had arrived after all, deletes it for everyone. */
   discard: (clientId: string) => void;
 }

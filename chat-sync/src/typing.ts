@@ -1,6 +1,7 @@
 import { TYPING_INTERVAL_MS } from '@student-career/contract/chat/frames';
 import type { Parts } from './parts';
 import { withEntry } from './store';
+import type { Outgoing } from './types';
 
 /** Who is typing: others as the server tells it, and the user as their draft changes. */
 export class Typing {
@@ -9,11 +10,16 @@ export class Typing {
 
   constructor(private readonly parts: Parts) {}
 
-  setDraft(conversationId: string, text: string): void {
+  setDraft(conversationId: string, changes: Outgoing): void {
     const { store, socket, platform } = this.parts;
-    if (text === (store.state.drafts[conversationId] ?? '')) return;
-    store.set({ drafts: withEntry(store.state.drafts, conversationId, text || undefined) });
-    if (!text || this.justTold.has(conversationId) || !socket.send({ type: 'typing', conversationId }))
+    const draft = { ...store.state.drafts[conversationId], ...changes };
+    const isBlank = !draft.text && !draft.attachments?.length && !draft.replyTo;
+    store.set({ drafts: withEntry(store.state.drafts, conversationId, isBlank ? undefined : draft) });
+    if (
+      !changes.text ||
+      this.justTold.has(conversationId) ||
+      !socket.send({ type: 'typing', conversationId })
+    )
       return;
     this.justTold.add(conversationId);
     platform.schedule(() => this.justTold.delete(conversationId), TYPING_INTERVAL_MS);

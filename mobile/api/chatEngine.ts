@@ -1,17 +1,23 @@
 import { createChatEngine } from '@student-career/chat-sync/engine';
 import { CACHE_KEY } from '@student-career/chat-sync/storage';
 import type { ChatEngine, ChatPlatform, ChatState } from '@student-career/chat-sync/types';
+import type { Upload } from '@student-career/contract/chat/attachments/kinds';
 import type { Conversation } from '@student-career/contract/chat/conversations';
+import { listMeetings } from '@student-career/contract/chat/meetings';
+import { listShared, searchMessages } from '@student-career/contract/chat/messages';
 import type { Message } from '@student-career/contract/chat/messages';
+import { getStars, listStarred } from '@student-career/contract/chat/stars';
 import type { Session } from '@student-career/contract/people/auth';
 import type { ResponseOf } from '@student-career/contract/platform/endpoint';
 import { randomUUID } from 'expo-crypto';
 import { useSyncExternalStore } from 'react';
 
 import { openChatSocket } from '@/api/chatSocket';
-import { invalidateAll } from '@/api/invalidate';
+import { invalidate, invalidateAll } from '@/api/invalidate';
 import { uploadFile } from '@/api/media';
 import { currentSession, useSession } from '@/stores/session';
+import { dropKeptFile } from '@/utils/files/keptFiles';
+import type { PickedFile } from '@/utils/files/pickFiles';
 import { requestLoosely } from '@/utils/network/http';
 import { accountStorage } from '@/utils/storage/accountStorage';
 
@@ -38,13 +44,21 @@ const changes = createSignal<[Message]>();
 let engine: ChatEngine | undefined;
 let running = false;
 
+/** The server reads the real type from the bytes. */
+const toPicked = (upload: Upload): PickedFile => ({
+  uri: upload.url,
+  mimeType: 'application/octet-stream',
+  ...(upload.kind === 'image'
+    ? { name: 'photo', kind: 'image' }
+    : { name: upload.name, kind: upload.isVideo ? 'video' : 'file' }),
+});
+
 const platformFor = ({ token, user }: Session): ChatPlatform => ({
   userId: user.id,
   openSocket: (events) => openChatSocket(token, events),
   request: (endpoint, input) => requestLoosely(endpoint, input) as Promise<ResponseOf<typeof endpoint>>,
-  // The server reads the real type from the bytes.
-  upload: async ({ uri }, onProgress) =>
-    (await uploadFile({ uri, name: 'photo', mimeType: 'image/jpeg', kind: 'image' }, onProgress)).url,
+  upload: async (file, onProgress, signal) => (await uploadFile(toPicked(file), onProgress, signal)).url,
+  discardFile: (url) => void dropKeptFile(url),
   storage: {
     getItem: (key) => Promise.resolve(accountStorage.getItem(key)),
     setItem: (key, value) => Promise.resolve(accountStorage.setItem(key, value)),
@@ -58,6 +72,7 @@ const platformFor = ({ token, user }: Session): ChatPlatform => ({
   now: () => new Date(),
   onAlert: alerts.emit,
   onMessageChanged: changes.emit,
+  onConversationChanged: () => invalidate(listShared, searchMessages, getStars, listStarred, listMeetings),
   // What a notification tells of, such as a verdict or a refund, may be on screen.
   onNotified: invalidateAll,
 });

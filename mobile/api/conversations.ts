@@ -1,6 +1,7 @@
 import * as chat from '@student-career/contract/chat/conversations';
 import { listShared, searchMessages } from '@student-career/contract/chat/messages';
 import type { SharedKind } from '@student-career/contract/chat/messages';
+import { listStarred } from '@student-career/contract/chat/stars';
 import type { BodyOf } from '@student-career/contract/platform/endpoint';
 
 import { useList } from '@/api/useList';
@@ -28,10 +29,13 @@ export const removeMember = (id: string, userId: string): Promise<void> =>
   request(chat.removeMember, { params: { id, userId } });
 
 export const useConversationSearch = (q: string): ListOf<typeof chat.listConversations> =>
-  useList(chat.listConversations, { query: { q: q || undefined } }, { keepPrevious: true });
+  useList(chat.listConversations, q ? { query: { q } } : null, { keepPrevious: true });
 
 export const useMessageSearch = (q: string, conversationId?: string): ListOf<typeof searchMessages> =>
   useList(searchMessages, { query: { q, conversationId } }, { keepPrevious: true });
+
+export const useStarredMessages = (conversationId?: string): ListOf<typeof listStarred> =>
+  useList(listStarred, { query: { conversationId } });
 
 export const useSharedMessages = (id: string, kind: SharedKind): ListOf<typeof listShared> =>
   useList(listShared, { params: { id }, query: { kind } });

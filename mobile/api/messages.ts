@@ -1,8 +1,15 @@
+import { getApplyContext } from '@student-career/contract/applying/applications';
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import { closePoll } from '@student-career/contract/chat/attachments/poll';
+import { listMeetings, settleMeeting } from '@student-career/contract/chat/meetings';
+import type { BookedMeeting } from '@student-career/contract/chat/meetings';
 import * as messages from '@student-career/contract/chat/messages';
+import { getStars, listStarred, starMessage } from '@student-career/contract/chat/stars';
+import type { Media } from '@student-career/contract/platform/media';
 import { useEffect, useEffectEvent } from 'react';
 
-import { onMessageChanged } from '@/api/chatEngine';
+import { chatEngine, onMessageChanged } from '@/api/chatEngine';
+import { invalidate } from '@/api/invalidate';
 import { useRead } from '@/api/useRead';
 import { request } from '@/utils/network/http';
 
@@ -21,8 +28,54 @@ export const setReaction = (id: string, emoji: string | null): Promise<void> =>
 export const setPinned = (id: string, pinned: boolean): Promise<void> =>
   request(messages.pinMessage, { params: { id }, body: { pinned } });
 
-export const pickInterviewTime = (id: string, slot: string): Promise<void> =>
-  request(messages.pickInterviewTime, { params: { id }, body: { slot } });
+export const setStarred = async (id: string, starred: boolean): Promise<void> => {
+  await request(starMessage, { params: { id }, body: { starred } });
+  invalidate(getStars, listStarred);
+};
+
+// These three resolve once the thread shows their result, which may be after the server has answered.
+
+export const vote = async ({ id, conversationId }: messages.Message, options: number[]): Promise<void> => {
+  await request(messages.voteOnMessage, { params: { id }, body: { options } });
+  await chatEngine().catchUp(conversationId);
+};
+
+export const endPoll = async ({ id, conversationId }: messages.Message): Promise<void> => {
+  await request(closePoll, { params: { id } });
+  await chatEngine().catchUp(conversationId);
+};
+
+/** Null calls the booking off. */
+export const bookMeeting = async (
+  { id, conversationId }: messages.Message,
+  slot: string | null,
+): Promise<void> => {
+  await request(settleMeeting, { params: { id }, body: { slot } });
+  await chatEngine().catchUp(conversationId);
+};
+
+export const useBookedMeetings = (): BookedMeeting[] | undefined => {
+  useEffect(
+    () =>
+      onMessageChanged(({ deleted, attachments }) => {
+        const wasBooked = attachments.some(
+          (attachment) => attachment.kind === 'meeting' && attachment.sequence > 0,
+        );
+        if (deleted || wasBooked) invalidate(listMeetings);
+      }),
+    [],
+  );
+  return useRead(listMeetings, {}).data?.items;
+};
+
+export const useStarredIds = (id: string): string[] | undefined => {
+  const ids = useRead(getStars, { params: { id } }, { offline: true }).data?.messageIds;
+  // Every row reads this, so an empty answer must not count as a change.
+  return ids?.length ? ids : undefined;
+};
+
+export const useLastCv = (): Media | null | undefined =>
+  useRead(getApplyContext, {}, { offline: true }).data?.lastCv;
 
 /** The current state of up to 50 listings, in one request. One that is gone is left out. */
 export const useListingCards = (ids: string[]): ListingSummary[] | undefined =>
@@ -30,10 +83,6 @@ export const useListingCards = (ids: string[]): ListingSummary[] | undefined =>
     offline: true,
     keepPrevious: true,
   }).data?.items;
-
-/** Not through the outbox: a refusal belongs in the form, while its times can still be changed. */
-export const proposeInterview = (id: string, interview: messages.Proposal): Promise<messages.Message> =>
-  request(messages.sendMessage, { params: { id }, body: { interview } });
 
 /** Newest first. Pins may lie outside the loaded part of the thread, so they are read apart from it. */
 export const usePinnedMessages = (id: string): messages.Message[] => {

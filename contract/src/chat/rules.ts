@@ -1,6 +1,7 @@
 import { ofKind, rulesOf } from './attachments/kinds';
 import { inWords } from '../platform/words';
 import type { Attention, Conversation, InboxFilter, Member, SharedApplication } from './conversations';
+import { withoutMarks } from './formatting';
 import type { Line, Message, Quote } from './messages';
 
 export const DELETED_USER = 'Deleted user';
@@ -16,7 +17,10 @@ export const isEmpty = ({ text, attachments }: { text: string; attachments: unkn
 export const previewOf = ({ text, attachments, deleted }: Previewable): string => {
   if (deleted) return 'Message deleted';
   const [first] = attachments;
-  const words = text || (first && rulesOf(first).preview(first, ofKind(attachments, first.kind).length));
+  const words =
+    withoutMarks(text.slice(0, 4 * PREVIEW_LENGTH)).trim() ||
+    text ||
+    (first && rulesOf(first).preview(first, ofKind(attachments, first.kind).length));
   return words ? [...words.replace(/\s+/g, ' ')].slice(0, PREVIEW_LENGTH).join('') : 'No longer available';
 };
 

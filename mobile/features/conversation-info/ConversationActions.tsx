@@ -11,6 +11,8 @@ import { conversationActions } from '@/features/messages/conversationActions';
 import { toggleBlock } from '@/features/people/toggleBlock';
 import { attempt } from '@/utils/input/useAction';
 import { confirm } from '@/utils/overlays/confirm';
+import { useMenu } from '@/utils/overlays/useMenu';
+import { clockTime, shortDate } from '@/utils/wording/dates';
 
 const toInbox = (): void => router.dismissTo('/messages');
 
@@ -25,10 +27,10 @@ interface ConversationActionsProps {
 }
 
 const ConversationActions = ({ conversation }: ConversationActionsProps): ReactElement => {
-  const { id, isGroup, blocked } = conversation;
+  const { id, isGroup, blocked, mutedUntil } = conversation;
   const myId = useMe().id;
   const peer = peerOf(conversation, myId);
-  const { pin, mute, read, archive } = conversationActions(conversation);
+  const { pin, mute, read, archive } = conversationActions(conversation, useMenu());
 
   // Going back to the thread would read it again.
   const markAndLeave = (): void => {
@@ -44,8 +46,23 @@ const ConversationActions = ({ conversation }: ConversationActionsProps): ReactE
         title="Search this conversation"
         onPress={() => router.push(`/messages/search?in=${id}`)}
       />
+      <Row
+        icon="star-outline"
+        title="Starred messages"
+        onPress={() => router.push(`/messages/starred?in=${id}`)}
+      />
       {[pin, mute, { ...read, onPress: markAndLeave }, archive].map(({ icon, label, onPress }, place) => (
-        <Row key={place} icon={icon} title={label} onPress={onPress} />
+        <Row
+          key={place}
+          icon={icon}
+          title={label}
+          detail={
+            label === mute.label &&
+            mutedUntil &&
+            `Muted until ${shortDate(mutedUntil)}, ${clockTime(mutedUntil)}`
+          }
+          onPress={onPress}
+        />
       ))}
       {peer && (
         <Row

@@ -21,6 +21,8 @@ const TABS = optionsFrom<Tab>({
   details: 'Details',
   pinned: 'Pinned',
   images: 'Images',
+  files: 'Files',
+  links: 'Links',
   listings: 'Listings',
 });
 

@@ -46,7 +46,7 @@ const ConversationRow = ({ conversation, selected, onOpen }: ConversationRowProp
       }
       trailing={<ConversationMarks conversation={conversation} viewerId={me.id} />}
       onPress={() => onOpen(id)}
-      onLongPress={() => showMenu(Object.values(conversationActions(conversation)), title)}
+      onLongPress={() => showMenu(Object.values(conversationActions(conversation, showMenu)), title)}
     >
       {application && (
         <View className={largeText ? '' : 'flex-row'}>

@@ -15,6 +15,7 @@ import Screen from '@/common/frame/Screen';
 import SplitView from '@/common/frame/SplitView';
 import EmptyState from '@/common/states/EmptyState';
 import Inbox from '@/features/messages/Inbox';
+import Undelivered from '@/features/messages/Undelivered';
 import Thread from '@/features/thread/Thread';
 import { useIsWide } from '@/utils/device/useIsWide';
 import { dotted } from '@/utils/wording/words';
@@ -23,6 +24,7 @@ type Tab = Exclude<InboxFilter, 'archived'>;
 
 const ACTIONS = (
   <>
+    <IconButton icon="star-outline" label="Starred" onPress={() => router.push('/messages/starred')} />
     <IconButton icon="archive-outline" label="Archived" onPress={() => router.push('/messages/archived')} />
     <IconButton icon="search" label="Search messages" onPress={() => router.push('/messages/search')} />
     <IconButton icon="create-outline" label="New message" onPress={() => router.push('/messages/new')} />
@@ -54,6 +56,7 @@ const MessagesScreen = (): ReactElement => {
     <>
       <LargeTitleBar title="Messages" actions={ACTIONS} />
       <UnderlineTabs options={tabs} value={tab} onChange={setTab} />
+      <Undelivered />
       <Inbox key={tab} filter={tab} {...(isWide && { selectedId: openId, onOpen: setOpenId })} />
     </>
   );

@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import { useConversationSearch } from '@/api/conversations';
 import Avatar from '@/common/content/Avatar';
 import CheckMark from '@/common/content/CheckMark';
 import Row from '@/common/content/Row';
@@ -14,6 +13,7 @@ import Screen from '@/common/frame/Screen';
 import TitleBar from '@/common/frame/TitleBar';
 import EmptyState from '@/common/states/EmptyState';
 import PagedList from '@/common/states/PagedList';
+import { useRecipients } from '@/features/messages/useRecipients';
 import { useShared } from '@/features/messages/useShared';
 import { useDebounced } from '@/utils/input/useDebounced';
 import { goBack } from '@/utils/navigation/routes';
@@ -26,7 +26,7 @@ const ShareScreen = (): ReactElement => {
   const shared = useShared();
   const [text, setText] = useState('');
   const [chosen, setChosen] = useState<string[]>([]);
-  const found = useConversationSearch(useDebounced(text.trim()));
+  const recipients = useRecipients(useDebounced(text.trim()));
 
   const send = (): void => {
     shared?.sendTo(chosen);
@@ -61,7 +61,7 @@ const ShareScreen = (): ReactElement => {
         className="mx-5"
       />
       <PagedList
-        list={{ ...found, items: found.items.filter((conversation) => conversation.canSend) }}
+        list={recipients}
         header={
           !!listing && <Row chevron icon="person-add-outline" title="Somebody new" onPress={findPeople} />
         }

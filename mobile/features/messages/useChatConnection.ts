@@ -4,14 +4,16 @@ import { AppState } from 'react-native';
 
 import { chatEngine, onChatAlert, useChat } from '@/api/chatEngine';
 import { alertOfMessage } from '@/features/thread/alerts';
+import { useMeetingReminders } from '@/features/thread/attachments/meeting/useMeetingReminders';
 import { onReconnect } from '@/stores/connection';
 import { setMessagesBadge } from '@/stores/tabBadges';
 
-/** Ties the chat engine to the device: the network, the app's state, the tab's badge and alerts. */
+/** Ties the chat engine to the device: the network, the app's state, the tab's badge, alerts and reminders. */
 export const useChatConnection = (): void => {
   const engine = chatEngine();
   const badge = useChat(selectBadge);
 
+  useMeetingReminders();
   useEffect(() => setMessagesBadge(badge), [badge]);
   useEffect(() => onReconnect(() => engine.wake()), [engine]);
   useEffect(() => onChatAlert(alertOfMessage), []);

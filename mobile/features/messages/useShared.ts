@@ -1,3 +1,4 @@
+import { attachListing } from '@student-career/contract/chat/attachments/listing';
 import { previewOf } from '@student-career/contract/chat/rules';
 import { useLocalSearchParams } from 'expo-router';
 
@@ -20,9 +21,8 @@ export const useShared = (): Shared | undefined => {
 
   if (message) return { summary: previewOf(message), sendTo: (ids) => chatEngine().forward(message, ids) };
   if (!listing) return undefined;
-  const card = { id: listing.id, title: listing.title, orgName: listing.orgName };
   return {
     summary: listing.title,
-    sendTo: (ids) => ids.forEach((id) => chatEngine().send(id, { listing: card })),
+    sendTo: (ids) => ids.forEach((id) => chatEngine().send(id, { attachments: [attachListing(listing)] })),
   };
 };

@@ -8,6 +8,7 @@ import TitleBar from '@/common/frame/TitleBar';
 import EmptyState from '@/common/states/EmptyState';
 import ErrorState from '@/common/states/ErrorState';
 import Skeleton from '@/common/states/Skeleton';
+import Undelivered from '@/features/messages/Undelivered';
 import { markInView } from '@/features/thread/alerts';
 import LoadedThread from '@/features/thread/LoadedThread';
 import { goBack } from '@/utils/navigation/routes';
@@ -36,12 +37,13 @@ const Thread = ({ onLeave = backToInbox, ...props }: ThreadProps): ReactElement 
   useFocusEffect(useCallback(() => markInView(id), [id]));
 
   const error = thread?.error;
-  if (conversation && thread?.loaded && error?.code !== 'NOT_FOUND') {
+  if (conversation && thread && error?.code !== 'NOT_FOUND') {
     return <LoadedThread key={id} {...props} conversation={conversation} thread={thread} onLeave={onLeave} />;
   }
 
   return (
     <Screen header={<TitleBar title={conversation?.title} backTo="/messages" />}>
+      <Undelivered conversationId={id} />
       {!error ? (
         <Skeleton />
       ) : error.code === 'NOT_FOUND' ? (

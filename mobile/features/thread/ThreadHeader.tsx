@@ -9,7 +9,8 @@ import IconButton from '@/common/controls/IconButton';
 import TitleBar from '@/common/frame/TitleBar';
 import AppText from '@/common/text/AppText';
 import { conversationActions } from '@/features/messages/conversationActions';
-import { interviewable } from '@/features/thread/interview/proposalForm';
+import InterviewSheet from '@/features/thread/attachments/meeting/InterviewSheet';
+import { interviewable } from '@/features/thread/attachments/meeting/proposalForm';
 import { useThreadScope } from '@/features/thread/threadContext';
 import { openPerson } from '@/utils/navigation/routes';
 import { useMenu } from '@/utils/overlays/useMenu';
@@ -25,7 +26,7 @@ const ThreadHeader = ({ conversation, onLeave }: ThreadHeaderProps): ReactElemen
   const peer = peerOf(conversation, viewerId);
   const showMenu = useMenu();
 
-  const { mute, archive } = conversationActions(conversation);
+  const { mute, archive } = conversationActions(conversation, showMenu);
 
   const openMenu = (): void =>
     showMenu([
@@ -36,7 +37,7 @@ const ThreadHeader = ({ conversation, onLeave }: ThreadHeaderProps): ReactElemen
       peer && { label: 'View profile', onPress: () => openPerson(peer.id) },
       interviewable(conversation, viewerId).length > 0 && {
         label: 'Propose interview times',
-        onPress: () => show({ kind: 'interview' }),
+        onPress: () => show({ kind: 'form', Sheet: InterviewSheet }),
       },
       mute,
       {

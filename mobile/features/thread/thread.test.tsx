@@ -14,7 +14,7 @@ import { AppState } from 'react-native';
 
 import { chatEngine } from '@/api/chatEngine';
 import { directionOf, mentionsIn, spansOf } from '@/features/thread/bubble/spans';
-import { proposalFormSchema, toProposal } from '@/features/thread/interview/proposalForm';
+import { proposalFormSchema, toProposal } from '@/features/thread/attachments/meeting/proposalForm';
 import { newestInView } from '@/features/thread/list/geometry';
 import { buildRows } from '@/features/thread/list/rows';
 import { answer, pageWith } from '@/testing/cannedServer';

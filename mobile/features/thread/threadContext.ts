@@ -1,14 +1,17 @@
 import type { Message } from '@student-career/contract/chat/messages';
 import { createContext, use } from 'react';
+import type { ComponentType } from 'react';
 
-/** What lies over the thread. Messages are named by their row's key, so that a sheet follows their changes. */
+import type { FormProps } from '@/features/thread/attachments/view';
+
+/** What lies over the thread. A message is named by its id, so that a sheet follows its changes. */
 export type Overlay =
-  | { kind: 'actions' | 'details'; key: string }
-  | { kind: 'report'; messageId: string }
-  | { kind: 'image'; url: string; caption: string }
-  | { kind: 'interview' };
+  | { kind: 'actions' | 'details' | 'emoji' | 'votes' | 'report'; messageId: string }
+  | { kind: 'photos'; urls: string[]; startAt: number; caption: string }
+  | { kind: 'video'; link: string }
+  | { kind: 'form'; Sheet: ComponentType<FormProps> };
 
-/** What the composer is doing besides writing a new message. */
+/** What the composer was last asked to do besides writing a new message. */
 export interface Subject {
   kind: 'reply' | 'edit';
   message: Message;
@@ -22,7 +25,7 @@ export interface ThreadScope {
   show: (overlay: Overlay | null) => void;
   compose: (subject: Subject | null) => void;
   /** Scrolls to a message, loading it if need be. Without `seq`, to the end. */
-  reveal: (seq?: number) => void;
+  reveal: (seq?: number, edge?: 'top' | 'bottom') => void;
 }
 
 export const ThreadContext = createContext<ThreadScope | null>(null);

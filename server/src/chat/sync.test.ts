@@ -1,6 +1,14 @@
-import { selectBadge, selectInbox } from '@student-career/chat-sync/select';
+import { signUpEmployer } from '../../testing/listings';
+import { deliveryOf, quoteOf } from '@student-career/contract/chat/rules';
+import { blockPerson } from '@student-career/contract/people/relations';
+import { history, remove } from './testing/calls';
+import { selectBadge, selectInbox, selectRequestCount } from '@student-career/chat-sync/select';
 import { MAX_WINDOW } from '@student-career/chat-sync/window';
-import { removeMember } from '@student-career/contract/chat/conversations';
+import {
+  getConversation,
+  markConversationRead,
+  removeMember,
+} from '@student-career/contract/chat/conversations';
 import { deleteMessage, editMessage, listMessages } from '@student-career/contract/chat/messages';
 import { DAY_MS } from '@student-career/contract/platform/time';
 import fc from 'fast-check';
@@ -11,7 +19,7 @@ import type { Tester } from '../../testing/server';
 import { inTransaction } from '../platform/context';
 import { forgetChatAccount } from './forget';
 import { say, signUpCircle, startChat } from './testing/device';
-import { Phone } from './testing/phone';
+import { localFile, localPhoto, Phone } from './testing/phone';
 import { ACTIONS, World } from './testing/world';
 import type { Step } from './testing/world';
 
@@ -34,11 +42,27 @@ const open = async (phone: Phone, { id }: { id: string }, seq?: number) => {
 const textsOn = (phone: Phone, { id }: { id: string }) =>
   phone.state.threads[id]?.messages.map(({ text }) => text);
 
+const disconnect = async (phone: Phone) => {
+  phone.setOnline(false);
+  await eventually(() => expect(phone.state.connection).toBe('offline'));
+};
+
+/** Mei has a group with Amara open on her phone. */
+const openGroup = async () => {
+  const [amara, mei] = await signUpCircle(server, 'Amara', 'Mei');
+  const group = await startChat(amara, [mei], 'Class');
+  const phone = await switchOn(mei);
+  await open(phone, group);
+  return { amara, mei, group, phone };
+};
+
 const action = fc.constantFrom(
   ...(Object.keys(ACTIONS) as Step[0][]),
   'send',
   'send',
   'reply',
+  'attach',
+  'vote',
   'add',
   'reconnect',
 );
@@ -73,7 +97,9 @@ test('under random sends, edits, joins, removals, drops and restarts, each phone
         .select('clientId')
         .where('clientId', 'in', world.sent)
         .execute();
-      expect(new Set([...refused, ...stored.map(({ clientId }) => clientId)])).toEqual(new Set(world.sent));
+      expect(new Set([...refused, ...world.discarded, ...stored.map(({ clientId }) => clientId)])).toEqual(
+        new Set(world.sent),
+      );
     } finally {
       await Promise.all(world.phones.map(({ engine }) => engine.stop()));
     }
@@ -84,7 +110,7 @@ test('under random sends, edits, joins, removals, drops and restarts, each phone
 test('messages written offline survive a restart with the thread and the draft, and go once', async () => {
   const [amara, mei] = await signUpCircle(server, 'Amara', 'Mei');
   const chat = await startChat(amara, [mei]);
-  await say(mei, chat, 'Thursday?');
+  const question = await say(mei, chat, 'Thursday?');
   const phone = await switchOn(amara);
   await open(phone, chat);
 
@@ -93,15 +119,16 @@ test('messages written offline survive a restart with the thread and the draft, 
   await expect.poll(async () => (await mei.call(listMessages, { params: chat })).items).toHaveLength(2);
   phone.setOnline(false);
   await expect.poll(() => phone.state.connection).toBe('offline');
-  phone.engine.send(chat.id, { text: 'A photo', image: { uri: 'file:///photo.png', width: 40, height: 30 } });
-  phone.engine.setDraft(chat.id, 'Half a thought');
+  phone.engine.send(chat.id, { text: 'A photo', attachments: [localPhoto()] });
+  const draft = { text: 'Half a thought', attachments: [localPhoto()], replyTo: quoteOf(question) };
+  phone.engine.setDraft(chat.id, draft);
   phone.engine.markRead(chat.id);
   await phone.restart();
 
   phone.engine.openThread(chat.id);
   await expect.poll(() => phone.state.outbox.map(({ state }) => state)).toEqual(['offline', 'offline']);
   expect(textsOn(phone, chat)).toEqual(['Thursday?']);
-  expect(phone.state.drafts).toEqual({ [chat.id]: 'Half a thought' });
+  expect(phone.state.drafts).toEqual({ [chat.id]: draft });
 
   phone.setOnline(true);
   await expect
@@ -190,4 +217,131 @@ test('only a mention alerts through a mute, and a removal takes the conversation
   await expect.poll(() => phone.state.conversations).toEqual({});
   await phone.engine.stop();
   expect([...phone.disk.values()].join()).not.toContain('Loud');
+});
+
+test('messages go in the order written, past a file that is lost and one that is cancelled', async () => {
+  const { group, phone } = await openGroup();
+  await disconnect(phone);
+  const [album, lost] = [[localPhoto(), localPhoto(), localPhoto()], localPhoto()];
+  phone.lostFiles.add(lost.url);
+  phone.engine.send(group.id, { text: 'One' });
+  phone.engine.send(group.id, { text: 'Two', attachments: album });
+  phone.engine.send(group.id, { text: 'Lost', attachments: [lost] });
+  phone.engine.send(group.id, { text: 'Three' });
+  phone.setOnline(true);
+  await eventually(() => expect(textsOn(phone, group)).toEqual(['', 'One', 'Two', 'Three']));
+  expect(phone.state.outbox).toMatchObject([{ text: 'Lost', state: 'failed' }]);
+  expect(album.filter(({ url }) => !phone.lostFiles.has(url))).toEqual([]);
+
+  const cancelled = phone.engine.send(group.id, { attachments: [localFile()] });
+  phone.engine.send(group.id, { text: 'Four' });
+  phone.engine.discard(cancelled);
+  await eventually(() => expect(textsOn(phone, group)).toEqual(['', 'One', 'Two', 'Three', 'Four']));
+});
+
+test('deleting an unsent message that had in fact arrived deletes it for everyone', async () => {
+  const { amara, group, phone } = await openGroup();
+  phone.deaf = true;
+  const clientId = phone.engine.send(group.id, { text: 'Oops' });
+  await eventually(async () => expect(await history(amara, group)).toHaveLength(2));
+  await disconnect(phone);
+  expect(phone.state.outbox).toMatchObject([{ mayHaveArrived: true }]);
+  phone.engine.discard(clientId);
+  await phone.restart();
+  phone.setOnline(true);
+  await eventually(() => expect(phone.state.outbox).toEqual([]));
+  expect((await history(amara, group))[1]).toMatchObject({ deleted: true });
+});
+
+test('after missing 300 messages, an open thread keeps its place under a divider', async () => {
+  const { amara, group, phone } = await openGroup();
+  await disconnect(phone);
+  await new World(server).flood(amara, group.id, 300);
+  phone.setOnline(true);
+  await eventually(() =>
+    expect(phone.state.threads[group.id]).toMatchObject({
+      divider: { afterSeq: 1, count: 300, missed: true },
+      hasOlder: false,
+      hasNewer: true,
+    }),
+  );
+
+  await disconnect(phone);
+  phone.engine.send(group.id, { text: 'From far back' });
+  await eventually(() => expect(phone.state.threads[group.id]?.error).not.toBeNull());
+  phone.setOnline(true);
+  await eventually(() => expect(textsOn(phone, group)?.at(-1)).toBe('From far back'));
+});
+
+test("a removed member's unsent message stays with its reason, and what she had seen stays seen", async () => {
+  const { amara, mei, group, phone } = await openGroup();
+  const seen = await say(amara, group, 'Hello');
+  await mei.call(markConversationRead, { params: group, body: {} });
+  await disconnect(phone);
+  phone.engine.send(group.id, { text: 'Too late' });
+  await remove(amara, group, mei);
+  phone.setOnline(true);
+  await eventually(() =>
+    expect(phone.state.outbox).toMatchObject([
+      { state: 'failed', conversationTitle: 'Class', mayHaveArrived: false },
+    ]),
+  );
+  expect(deliveryOf(await amara.call(getConversation, { params: group }), seen).seenCount).toBe(1);
+});
+
+test("a blocked person's mention raises nothing, and their request goes", async () => {
+  const [amara, mei, ravi] = await signUpCircle(server, 'Amara', 'Mei', 'Ravi');
+  const group = await startChat(amara, [mei, ravi], 'Class');
+  await say(ravi, await startChat(ravi, [mei]), 'Hello');
+  const phone = await switchOn(mei);
+  expect(selectRequestCount(phone.state)).toBe(1);
+  await mei.call(blockPerson, { params: { userId: ravi.id } });
+  await eventually(() => expect(selectRequestCount(phone.state)).toBe(0));
+  await say(ravi, group, { text: '@Mei', mentions: [mei.id] });
+  await say(amara, group, 'Loud');
+  await eventually(() => expect(phone.alerts).toEqual(['Loud']));
+  expect(phone.state.conversations[group.id]).toMatchObject({ unread: 1, unreadMentions: 0 });
+});
+
+test('a mention brings a muted group out of the archive, and a mute for a while ends by itself', async () => {
+  const { amara, mei, group, phone } = await openGroup();
+  const mutedUntil = new Date(server.now.getTime() + 4000).toISOString();
+  await phone.engine.updateSettings(group.id, { muted: true, mutedUntil, archived: true });
+  const { seq } = await say(amara, group, { text: '@Mei', mentions: [mei.id] });
+  const held = () => phone.state.conversations[group.id];
+  await eventually(() => expect(held()).toMatchObject({ archived: false, muted: true, nextMentionSeq: seq }));
+  server.advance(5000);
+  await eventually(() => expect(held()?.muted).toBe(false));
+  expect(await mei.call(getConversation, { params: group })).toMatchObject({
+    muted: false,
+    mutedUntil: null,
+  });
+});
+
+test('the outbox and drafts that release 0.2.0 stored are sent and kept', async () => {
+  const [amara, mei] = await signUpCircle(server, 'Amara', 'Mei');
+  const chat = await startChat(amara, [mei]);
+  const listing = { id: await (await signUpEmployer(server)).post(), title: 'Junior Analyst', orgName: '' };
+  const image = { uri: 'file:///photo.png', width: 40, height: 30 };
+  const unsent = {
+    clientId: 'a',
+    conversationId: chat.id,
+    text: 'Look',
+    image,
+    listing,
+    state: 'offline',
+    error: null,
+  };
+  const phone = new Phone(server, amara);
+  phone.disk.set('chat-outbox', JSON.stringify([unsent]));
+  phone.disk.set('chat-drafts', JSON.stringify({ [chat.id]: 'Half' }));
+  await phone.start();
+  onTestFinished(() => phone.engine.stop());
+
+  expect(phone.state.drafts).toEqual({ [chat.id]: { text: 'Half' } });
+  await eventually(async () =>
+    expect(await history(mei, chat)).toMatchObject([
+      { text: 'Look', attachments: [{ kind: 'image' }, { id: listing.id }] },
+    ]),
+  );
 });

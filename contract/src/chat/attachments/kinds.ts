@@ -60,6 +60,18 @@ export const forwardedCopies = (attachments: Attachment[]): Attachment[] | null 
   return copies.every((copy) => copy !== null) ? copies : null;
 };
 
+/** Shares attachments out, in order, among as few messages as can hold them. */
+export const splitIntoMessages = (attachments: Attachment[]): Attachment[][] => {
+  const messages: Attachment[][] = [];
+  for (const attachment of attachments) {
+    const last = messages.at(-1);
+    if (last && ofKind(last, attachment.kind).length < rulesOf(attachment).maxPerMessage)
+      last.push(attachment);
+    else messages.push([attachment]);
+  }
+  return messages;
+};
+
 /** The ballot with one member's choices replaced. */
 export const withVote = <Voted extends Ballot>(ballot: Voted, userId: string, chosen: number[]): Voted => ({
   ...ballot,

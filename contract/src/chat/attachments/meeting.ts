@@ -6,10 +6,12 @@ import type { AttachmentRules } from './rules';
 
 export const MAX_MEETING_SLOTS = 10;
 
+export const meetingTitle = typed('The title', 120);
+
 export const meetingRequestSchema = object({
   kind: choice(['meeting']),
   /** An interview takes its listing's title instead. */
-  title: typed('The title', 120).optional(),
+  title: meetingTitle.optional(),
   /** Makes it an interview: only that applicant answers, and their pick books it. */
   applicationId: id.optional(),
   slots: listOf(instant)

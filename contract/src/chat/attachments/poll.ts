@@ -7,10 +7,12 @@ import type { AttachmentRules } from './rules';
 
 export const MAX_POLL_OPTIONS = 12;
 
+export const pollOption = typed('An option', 100);
+
 export const pollRequestSchema = object({
   kind: choice(['poll']),
   question: typed('The question', 200).required('Ask a question'),
-  options: listOf(typed('An option', 100).required('An option cannot be empty'))
+  options: listOf(pollOption.required('An option cannot be empty'))
     .min(2, 'Offer at least two options')
     .max(MAX_POLL_OPTIONS, `Offer at most ${MAX_POLL_OPTIONS} options`)
     .test('distinct', 'Two options are the same', (options = []) => new Set(options).size === options.length),

@@ -5,11 +5,13 @@ import { View } from 'react-native';
 
 import { setReaction } from '@/api/messages';
 import ListRow from '@/common/content/Row';
+import IconButton from '@/common/controls/IconButton';
 import Touchable from '@/common/controls/Touchable';
 import Sheet from '@/common/overlays/Sheet';
 import AppText from '@/common/text/AppText';
 import { actionsFor } from '@/features/thread/actions/messageActions';
 import type { Row } from '@/features/thread/list/rows';
+import { useIsStarred } from '@/features/thread/stars';
 import { useThreadScope } from '@/features/thread/threadContext';
 import { attempt } from '@/utils/input/useAction';
 
@@ -22,6 +24,7 @@ interface ActionsSheetProps {
 const ActionsSheet = ({ row, canSend, onClose }: ActionsSheetProps): ReactElement => {
   const { message, pending } = row;
   const scope = useThreadScope();
+  const starred = useIsStarred(message.id);
   const chosen = message.reactions.find(({ userIds }) => userIds.includes(scope.viewerId))?.emoji;
 
   const closeAnd = (run: () => unknown) => (): void => {
@@ -39,7 +42,7 @@ const ActionsSheet = ({ row, canSend, onClose }: ActionsSheetProps): ReactElemen
         {previewOf(message)}
       </AppText>
       {canSend && !pending && (
-        <View className="flex-row justify-between">
+        <View className="flex-row flex-wrap justify-between">
           {QUICK_REACTIONS.map((emoji) => (
             <Touchable
               key={emoji}
@@ -56,10 +59,16 @@ const ActionsSheet = ({ row, canSend, onClose }: ActionsSheetProps): ReactElemen
               </AppText>
             </Touchable>
           ))}
+          <IconButton
+            icon="add"
+            label="More reactions"
+            className="bg-fill"
+            onPress={() => scope.show({ kind: 'emoji', messageId: message.id })}
+          />
         </View>
       )}
       <View>
-        {actionsFor(row, scope, canSend).map(({ run, ...action }) => (
+        {actionsFor(row, scope, { canSend, starred }).map(({ run, ...action }) => (
           <ListRow key={action.title} bare {...action} aria-label={action.title} onPress={closeAnd(run)} />
         ))}
       </View>

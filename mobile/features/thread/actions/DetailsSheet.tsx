@@ -1,16 +1,15 @@
-import type { Conversation, Member } from '@student-career/contract/chat/conversations';
+import type { Conversation } from '@student-career/contract/chat/conversations';
 import type { Message } from '@student-career/contract/chat/messages';
 import { deliveryOf } from '@student-career/contract/chat/rules';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import Avatar from '@/common/content/Avatar';
-import Row from '@/common/content/Row';
 import Sheet from '@/common/overlays/Sheet';
 import AppText from '@/common/text/AppText';
+import PeopleGroups from '@/features/thread/actions/PeopleGroups';
+import type { PeopleGroup } from '@/features/thread/actions/PeopleGroups';
 import { useThreadScope } from '@/features/thread/threadContext';
 import { clockTime, longDate } from '@/utils/wording/dates';
-import { dotted } from '@/utils/wording/words';
+import { dotted, plural } from '@/utils/wording/words';
 
 const when = (moment: string): string => `${longDate(moment)} at ${clockTime(moment)}`;
 
@@ -24,10 +23,10 @@ interface DetailsSheetProps {
 const DetailsSheet = ({ message, conversation, onClose }: DetailsSheetProps): ReactElement => {
   const { createdAt, editedAt, reactions, authorId } = message;
   const mine = authorId === useThreadScope().viewerId;
-  const { seenBy, deliveredTo } = deliveryOf(conversation, message);
+  const { seenBy, seenCount, deliveredTo } = deliveryOf(conversation, message);
 
-  const groups: [heading: string, people: Member[]][] = [
-    ...reactions.map(({ emoji, userIds }): [string, Member[]] => [
+  const groups: PeopleGroup[] = [
+    ...reactions.map(({ emoji, userIds }): PeopleGroup => [
       `Reacted ${emoji}`,
       conversation.members.filter(({ id }) => userIds.includes(id)),
     ]),
@@ -40,18 +39,12 @@ const DetailsSheet = ({ message, conversation, onClose }: DetailsSheetProps): Re
       <AppText color="muted">
         {dotted(`Sent ${when(createdAt)}`, editedAt && `edited ${when(editedAt)}`)}
       </AppText>
-      {groups
-        .filter(([, people]) => people.length > 0)
-        .map(([heading, people]) => (
-          <View key={heading} role="group" aria-label={heading}>
-            <AppText role="heading" variant="small" weight="semibold">
-              {heading}
-            </AppText>
-            {people.map(({ id, name, avatarUrl }) => (
-              <Row key={id} bare title={name} leading={<Avatar name={name} url={avatarUrl} size={32} />} />
-            ))}
-          </View>
-        ))}
+      <PeopleGroups groups={groups} />
+      {mine && seenCount > seenBy.length && (
+        <AppText variant="detail" color="muted">
+          Seen by {plural(seenCount - seenBy.length, 'former member')}
+        </AppText>
+      )}
     </Sheet>
   );
 };

@@ -1,7 +1,8 @@
+import { forwardedCopies } from '@student-career/contract/chat/attachments/kinds';
 import { router } from 'expo-router';
 
 import { chatEngine } from '@/api/chatEngine';
-import { deleteMessage, setPinned } from '@/api/messages';
+import { deleteMessage, setPinned, setStarred } from '@/api/messages';
 import type { IconName } from '@/common/content/Icon';
 import type { Row } from '@/features/thread/list/rows';
 import type { ThreadScope } from '@/features/thread/threadContext';
@@ -26,20 +27,25 @@ const deletion = (title: string, message: string, remove: () => void): MessageAc
 });
 
 export const actionsFor = (
-  { rowKey, message, pending }: Row,
+  { message, pending }: Row,
   { conversationId, viewerId, show, compose }: ThreadScope,
-  canSend: boolean,
+  { canSend, starred }: Record<'canSend' | 'starred', boolean>,
 ): MessageAction[] => {
-  const { id, text, pinned, interview, forwarded } = message;
+  const { id, text, pinned, attachments, forwarded } = message;
   const mine = message.authorId === viewerId;
   const copy = text !== '' && ({ title: 'Copy', icon: 'copy-outline', run: () => copyText(text) } as const);
 
   const actions: (MessageAction | false)[] = pending
     ? [
         copy,
-        pending.state !== 'sending' &&
-          deletion('Delete unsent message', 'It has not reached anyone.', () =>
-            chatEngine().discard(pending.clientId),
+        // One that is on its way could be stored after the request to delete it.
+        !(pending.state === 'sending' && pending.mayHaveArrived) &&
+          deletion(
+            'Delete unsent message',
+            pending.mayHaveArrived
+              ? 'It may have arrived. If so, it will be deleted for everyone.'
+              : 'It has not reached anyone.',
+            () => chatEngine().discard(pending.clientId),
           ),
       ]
     : [
@@ -49,7 +55,7 @@ export const actionsFor = (
           run: () => compose({ kind: 'reply', message }),
         },
         copy,
-        !interview && {
+        forwardedCopies(attachments) !== null && {
           title: 'Forward',
           icon: 'arrow-redo-outline',
           run: () => router.push(`/messages/share?from=${conversationId}&message=${id}`),
@@ -67,9 +73,14 @@ export const actionsFor = (
           run: () => attempt(() => setPinned(id, !pinned)),
         },
         {
+          title: starred ? 'Unstar' : 'Star',
+          icon: starred ? 'star' : 'star-outline',
+          run: () => attempt(() => setStarred(id, !starred)),
+        },
+        {
           title: 'Details',
           icon: 'information-circle-outline',
-          run: () => show({ kind: 'details', key: rowKey }),
+          run: () => show({ kind: 'details', messageId: id }),
         },
         mine
           ? deletion('Delete for everyone', 'The thread will show that a message was deleted.', () =>

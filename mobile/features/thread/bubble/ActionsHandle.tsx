@@ -5,7 +5,7 @@ export interface ActionsHandleProps {
   onPress: () => void;
 }
 
-/** On phones a long press opens a message's actions. This unseen twin of it is for screen readers. */
+/** On phones a long press opens a message's actions. This invisible button is for screen readers. */
 const ActionsHandle = ({ onPress }: ActionsHandleProps): ReactElement => (
   <View
     accessible

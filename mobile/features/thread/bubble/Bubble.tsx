@@ -1,15 +1,14 @@
 import type { PendingMessage } from '@student-career/chat-sync/types';
 import type { Message } from '@student-career/contract/chat/messages';
-import { previewOf } from '@student-career/contract/chat/rules';
+import { isEmpty, previewOf } from '@student-career/contract/chat/rules';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import AppText from '@/common/text/AppText';
-import ListingCard from '@/features/thread/bubble/ListingCard';
+import { ALBUM_WIDTH } from '@/features/thread/attachments/Album';
+import Cards from '@/features/thread/attachments/Cards';
 import MessageText from '@/features/thread/bubble/MessageText';
-import Photo from '@/features/thread/bubble/Photo';
 import QuotedMessage from '@/features/thread/bubble/QuotedMessage';
-import InterviewCard from '@/features/thread/interview/InterviewCard';
 
 const LONG_PRESS_MS = 350;
 
@@ -21,9 +20,9 @@ interface BubbleProps {
 }
 
 const Bubble = ({ message, pending, mine, onLongPress }: BubbleProps): ReactElement => {
-  const { text, imageUrl, listing, interview, replyTo, forwarded, deleted } = message;
+  const { text, attachments, replyTo, forwarded } = message;
 
-  if (deleted || !(text || imageUrl || listing || interview)) {
+  if (isEmpty(message)) {
     return (
       <View className="shrink rounded-[18px] border border-line px-[13px] py-2">
         <AppText color="muted" className="italic">
@@ -34,8 +33,9 @@ const Bubble = ({ message, pending, mine, onLongPress }: BubbleProps): ReactElem
   }
 
   const stuck = pending?.state === 'offline' || pending?.state === 'failed';
-  const padding = imageUrl && !replyTo && !forwarded ? 'p-[3px]' : 'px-[13px] py-2';
-  const parts = { message, mine, onLongPress };
+  const others = attachments.map(({ kind }) => kind).filter((kind) => kind !== 'image');
+  const hasPhotos = others.length < attachments.length;
+  const parts = { message, sent: !pending, onLongPress };
 
   return (
     // Not a button itself, since it holds links and buttons.
@@ -44,8 +44,8 @@ const Bubble = ({ message, pending, mine, onLongPress }: BubbleProps): ReactElem
       tabIndex={-1}
       delayLongPress={LONG_PRESS_MS}
       onLongPress={onLongPress}
-      className={`max-w-[480px] shrink gap-1.5 rounded-[18px] web:cursor-auto web:outline-none ${padding} ${mine ? 'bg-button' : 'bg-fill'}`}
-      style={{ opacity: stuck ? 0.6 : 1 }}
+      className={`max-w-[480px] shrink gap-1.5 rounded-[18px] web:cursor-auto web:outline-none px-[13px] py-2 ${mine ? 'bg-button' : 'bg-fill'}`}
+      style={{ opacity: stuck ? 0.6 : 1, width: hasPhotos ? ALBUM_WIDTH : undefined }}
     >
       {forwarded && (
         <AppText variant="caption" color={mine ? 'white' : 'muted'} className="italic">
@@ -53,15 +53,16 @@ const Bubble = ({ message, pending, mine, onLongPress }: BubbleProps): ReactElem
         </AppText>
       )}
       {replyTo && <QuotedMessage quote={replyTo} mine={mine} onLongPress={onLongPress} />}
-      {imageUrl ? (
-        <Photo {...parts} url={imageUrl} progress={pending?.state === 'uploading' ? pending.progress : null}>
-          {text ? <MessageText {...parts} /> : null}
-        </Photo>
-      ) : text ? (
-        <MessageText {...parts} />
-      ) : null}
-      {listing && <ListingCard listing={listing} onLongPress={onLongPress} />}
-      {interview && <InterviewCard messageId={message.id} interview={interview} mine={mine} />}
+      {hasPhotos && (
+        // Photos go above the text, and reach almost to the bubble's edge.
+        <View
+          className={`-mx-2.5 ${replyTo || forwarded ? '' : '-mt-[5px]'} ${text || others[0] ? '' : '-mb-[5px]'}`}
+        >
+          <Cards kinds={['image']} {...parts} />
+        </View>
+      )}
+      {text ? <MessageText message={message} mine={mine} /> : null}
+      {others.length > 0 && <Cards kinds={others} {...parts} />}
     </Pressable>
   );
 };

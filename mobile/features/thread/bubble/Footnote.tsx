@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useChat } from '@/api/chatEngine';
 import AppText from '@/common/text/AppText';
+import { useIsStarred } from '@/features/thread/stars';
 import { deliveryText } from '@/features/thread/wording';
 import { clockTime } from '@/utils/wording/dates';
 import { dotted } from '@/utils/wording/words';
@@ -25,6 +26,7 @@ const Footnote = ({ message, timed, mine }: FootnoteProps): ReactElement | null 
     timed && clockTime(createdAt),
     !deleted && editedAt && 'Edited',
     pinned && 'Pinned',
+    useIsStarred(message.id) && !deleted && 'Starred',
     delivery,
   );
 

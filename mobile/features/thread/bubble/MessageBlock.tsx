@@ -8,6 +8,7 @@ import Bubble from '@/features/thread/bubble/Bubble';
 import Footnote from '@/features/thread/bubble/Footnote';
 import Reactions from '@/features/thread/bubble/Reactions';
 import SendState from '@/features/thread/bubble/SendState';
+import SwipeToReply from '@/features/thread/bubble/SwipeToReply';
 import type { Row } from '@/features/thread/list/rows';
 import { useThreadScope } from '@/features/thread/threadContext';
 import { tapFeedback } from '@/utils/device/haptics';
@@ -22,8 +23,8 @@ interface MessageBlockProps {
 
 /** A bubble on its author's side, with the name above it and its reactions and state below. */
 const MessageBlock = ({ row, highlighted }: MessageBlockProps): ReactElement => {
-  const { rowKey, message, pending, startsRun, endsRun } = row;
-  const { viewerId, isGroup, show } = useThreadScope();
+  const { message, pending, startsRun, endsRun } = row;
+  const { viewerId, isGroup, show, compose } = useThreadScope();
   const mine = message.authorId === viewerId;
   const named = isGroup && !mine;
 
@@ -31,7 +32,7 @@ const MessageBlock = ({ row, highlighted }: MessageBlockProps): ReactElement => 
     if (message.deleted) return;
     tapFeedback();
     Keyboard.dismiss();
-    show({ kind: 'actions', key: rowKey });
+    show({ kind: 'actions', messageId: message.id });
   };
 
   return (
@@ -43,12 +44,17 @@ const MessageBlock = ({ row, highlighted }: MessageBlockProps): ReactElement => 
       {named && <View className="w-[30px]">{startsRun && <AuthorPicture message={message} />}</View>}
       <View className={`flex-1 ${mine ? 'items-end' : 'items-start'}`}>
         {named && startsRun && <AuthorLine message={message} />}
-        <View className={`w-full ${mine ? 'flex-row-reverse' : 'flex-row'}`}>
-          <Bubble message={message} pending={pending} mine={mine} onLongPress={showActions} />
-          <View className="w-11 justify-center">
-            {!message.deleted && <ActionsHandle onPress={showActions} />}
+        <SwipeToReply
+          enabled={!pending && !message.deleted}
+          onReply={() => compose({ kind: 'reply', message })}
+        >
+          <View className={`w-full ${mine ? 'flex-row-reverse' : 'flex-row'}`}>
+            <Bubble message={message} pending={pending} mine={mine} onLongPress={showActions} />
+            <View className="w-11 justify-center">
+              {!message.deleted && <ActionsHandle onPress={showActions} />}
+            </View>
           </View>
-        </View>
+        </SwipeToReply>
         {message.reactions.length > 0 && <Reactions message={message} />}
         {pending ? (
           <SendState pending={pending} endsRun={endsRun} />

@@ -1,6 +1,4 @@
-import { linkifyit } from 'linkify-it';
-
-import { isSafeLink } from '@/utils/device/links';
+import { findLinks } from '@student-career/contract/chat/links';
 
 export interface Span {
   text: string;
@@ -12,8 +10,6 @@ export interface Named {
   id: string;
   name: string;
 }
-
-const links = linkifyit({ fuzzyLink: true });
 
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
@@ -50,17 +46,19 @@ const withMentions = (text: string, people: Named[]): Span[] => {
 export const spansOf = (text: string, people: Named[] = []): Span[] => {
   const spans: Span[] = [];
   let done = 0;
-  for (const { index, lastIndex, raw, url, schema } of links.match(text) ?? []) {
-    if (!isSafeLink(url)) continue;
-    const address = schema ? url : url.replace('http:', 'https:');
-    spans.push(...withMentions(text.slice(done, index), people), { text: raw, url: address });
-    done = lastIndex;
+  for (const { start, end, url } of findLinks(text)) {
+    spans.push(...withMentions(text.slice(done, start), people), { text: text.slice(start, end), url });
+    done = end;
   }
   return [...spans, ...withMentions(text.slice(done), people)].filter((span) => span.text);
 };
 
-/** Whom a text names. It is read from the text alone, so a saved draft needs nothing beside it. */
-export const mentionsIn = (text: string, people: Named[]): string[] => {
-  const named = new Set(spansOf(text, people).flatMap((span) => (span.isMention ? span.text : [])));
-  return people.filter(({ name }) => named.has(`@${name}`)).map(({ id }) => id);
+/** Whom a text names. Of people who share a name, only those last `picked` for it count. */
+export const mentionsIn = (text: string, people: Named[], picked: string[] = []): string[] => {
+  const names = spansOf(text, people).flatMap((span) => (span.isMention ? span.text.slice(1) : []));
+  return [...new Set(names)].flatMap((name) => {
+    const bearers = people.filter((person) => person.name === name).map(({ id }) => id);
+    const times = names.filter((other) => other === name).length;
+    return bearers.length === 1 ? bearers : picked.filter((id) => bearers.includes(id)).slice(-times);
+  });
 };

@@ -1,7 +1,10 @@
+import { ofKind, rulesOf } from '@student-career/contract/chat/attachments/kinds';
+import type { Attachment } from '@student-career/contract/chat/attachments/kinds';
 import { MAX_MESSAGE_LENGTH } from '@student-career/contract/chat/messages';
+import type { Message } from '@student-career/contract/chat/messages';
 import { previewOf } from '@student-career/contract/chat/rules';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import Avatar from '@/common/content/Avatar';
 import Icon from '@/common/content/Icon';
@@ -9,25 +12,32 @@ import MediaImage from '@/common/content/MediaImage';
 import Notice from '@/common/content/Notice';
 import Row from '@/common/content/Row';
 import Touchable from '@/common/controls/Touchable';
-import Attachment from '@/features/thread/composer/Attachment';
+import { viewOf } from '@/features/thread/attachments/kinds';
+import TrayItem from '@/features/thread/composer/TrayItem';
 import type { Composition } from '@/features/thread/composer/useComposition';
 import type { MentionPicker } from '@/features/thread/composer/useMentionPicker';
 import { useThreadScope } from '@/features/thread/threadContext';
-import type { Subject } from '@/features/thread/threadContext';
+import { fileDetail } from '@/features/thread/wording';
 import { numeral, plural } from '@/utils/wording/words';
+
+const detailOf = (attachment: Attachment): string =>
+  attachment.kind === 'file'
+    ? fileDetail(attachment)
+    : rulesOf(attachment).texts(attachment).slice(1).join(', ');
 
 interface TrayProps {
   composition: Composition;
-  subject: Subject | null;
+  edited: Message | null;
   mentions: MentionPicker;
+  onRemove: (attachment: Attachment) => void;
 }
 
 /** Everything that the composer shows above its input. */
-const Tray = ({ composition, subject, mentions }: TrayProps): ReactElement => {
-  const { photos, listing, excess } = composition;
-  const { viewerId, compose } = useThreadScope();
-  const editing = subject?.kind === 'edit';
-  const answered = subject?.message.authorId === viewerId ? 'yourself' : subject?.message.authorName;
+const Tray = ({ composition, edited, mentions, onRemove }: TrayProps): ReactElement => {
+  const { attachments, replyTo, cancel, excess } = composition;
+  const { viewerId } = useThreadScope();
+  const photos = ofKind(attachments, 'image');
+  const others = attachments.filter(({ kind }) => kind !== 'image');
 
   return (
     <>
@@ -46,39 +56,49 @@ const Tray = ({ composition, subject, mentions }: TrayProps): ReactElement => {
           ))}
         </View>
       )}
-      {subject && (
-        <Attachment
-          icon={editing ? 'pencil' : 'arrow-undo'}
-          title={editing ? 'Editing' : `Replying to ${answered}`}
-          detail={previewOf(subject.message)}
-          removeLabel={editing ? 'Cancel editing' : 'Cancel reply'}
-          onRemove={() => compose(null)}
+      {edited && (
+        <TrayItem
+          icon="pencil"
+          title="Editing"
+          detail={previewOf(edited)}
+          removeLabel="Cancel editing"
+          onRemove={cancel}
         />
       )}
-      {listing && (
-        <Attachment
-          icon="briefcase"
-          title={listing.title}
-          detail={listing.orgName}
-          removeLabel="Remove listing"
-          onRemove={composition.removeListing}
+      {replyTo && (
+        <TrayItem
+          icon="arrow-undo"
+          title={`Replying to ${replyTo.authorId === viewerId ? 'yourself' : replyTo.authorName}`}
+          detail={replyTo.preview}
+          removeLabel="Cancel reply"
+          onRemove={cancel}
         />
+      )}
+      {others.length > 0 && (
+        <ScrollView className="max-h-28" keyboardShouldPersistTaps="handled">
+          {others.map((attachment, index) => (
+            <TrayItem
+              key={index}
+              icon={viewOf(attachment.kind).icon}
+              title={rulesOf(attachment).texts(attachment)[0] ?? ''}
+              detail={detailOf(attachment)}
+              removeLabel={`Remove ${attachment.kind}`}
+              onRemove={() => onRemove(attachment)}
+            />
+          ))}
+        </ScrollView>
       )}
       {photos.length > 0 && (
-        <View className="flex-row gap-2 px-2">
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-2">
           {photos.map((photo, index) => (
-            <Touchable
-              key={index}
-              aria-label={`Remove photo ${index + 1}`}
-              onPress={() => composition.removePhoto(photo)}
-            >
-              <MediaImage url={photo.uri} style={{ width: 64, height: 64, borderRadius: 12 }} />
+            <Touchable key={index} aria-label={`Remove photo ${index + 1}`} onPress={() => onRemove(photo)}>
+              <MediaImage url={photo.url} style={{ width: 64, height: 64, borderRadius: 12 }} />
               <View className="absolute right-1 top-1 h-5 w-5 items-center justify-center rounded-full bg-black/70">
                 <Icon name="close" size={14} color="white" />
               </View>
             </Touchable>
           ))}
-        </View>
+        </ScrollView>
       )}
       {excess > 0 && (
         <Notice tone="danger">

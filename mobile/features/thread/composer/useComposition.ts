@@ -1,99 +1,110 @@
-import type { LocalImage } from '@student-career/chat-sync/types';
-import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import type { Outgoing } from '@student-career/chat-sync/types';
+import { splitIntoMessages } from '@student-career/contract/chat/attachments/kinds';
+import type { Attachment } from '@student-career/contract/chat/attachments/kinds';
+import { attachListing } from '@student-career/contract/chat/attachments/listing';
 import type { Conversation } from '@student-career/contract/chat/conversations';
 import { MAX_MESSAGE_LENGTH } from '@student-career/contract/chat/messages';
-import { quoteOf } from '@student-career/contract/chat/rules';
-import { useState } from 'react';
+import type { Message, Quote } from '@student-career/contract/chat/messages';
+import { isEmpty, quoteOf } from '@student-career/contract/chat/rules';
+import { useEffect, useRef, useState } from 'react';
 
 import { chatEngine, useChat } from '@/api/chatEngine';
 import { editMessage } from '@/api/messages';
-import { useLiveListing } from '@/features/thread/bubble/liveListings';
+import { useLiveListing } from '@/features/thread/attachments/liveListings';
 import { mentionsIn } from '@/features/thread/bubble/spans';
 import { useThreadScope } from '@/features/thread/threadContext';
-import type { Subject } from '@/features/thread/threadContext';
 import { useAction } from '@/utils/input/useAction';
-import { showToast } from '@/utils/overlays/toast';
-
-export const MAX_PHOTOS_AT_ONCE = 4;
 
 export interface Composition {
   text: string;
-  setText: (text: string) => void;
-  photos: LocalImage[];
-  addPhotos: (photos: LocalImage[]) => void;
-  removePhoto: (photo: LocalImage) => void;
-  listing: ListingSummary | undefined;
-  removeListing: () => void;
+  /** `mentionedId` is the member whom the picker has just put into the text. */
+  setText: (text: string, mentionedId?: string) => void;
+  attachments: Attachment[];
+  replyTo: Quote | undefined;
+  /** Ends the edit or else the reply. */
+  cancel: () => void;
   /** How many characters the text has too many. */
   excess: number;
   ready: boolean;
   submit: () => void;
 }
 
+/** Puts the listing that the thread was opened about into the draft, once. */
+const useStagedListing = ({ id, applications }: Conversation, listingId: string | undefined): void => {
+  const alreadyShown = applications.some(({ opportunityId }) => opportunityId === listingId);
+  const listing = useLiveListing(alreadyShown ? undefined : listingId);
+  const stagedId = useRef<string>(undefined);
+
+  useEffect(() => {
+    if (!listing || stagedId.current === listing.id) return;
+    stagedId.current = listing.id;
+    const others = chatEngine()
+      .getSnapshot()
+      .drafts[id]?.attachments?.filter(({ kind }) => kind !== 'listing');
+    chatEngine().setDraft(id, { attachments: [...(others ?? []), attachListing(listing)] });
+  }, [id, listing]);
+};
+
 /** What is being written, and sending it. An edit has a text of its own, so the draft outlives it. */
 export const useComposition = (
-  { id, members, applications }: Conversation,
-  subject: Subject | null,
+  conversation: Conversation,
+  edited: Message | null,
   aboutListingId: string | undefined,
 ): Composition => {
+  const { id, members } = conversation;
   const { compose, reveal } = useThreadScope();
-  const draft = useChat((state) => state.drafts[id] ?? '');
-  const [edit, setEdit] = useState<{ of: Subject; text: string }>();
-  const [photos, setPhotos] = useState<LocalImage[]>([]);
-  const [spentListingId, setSpentListingId] = useState<string>();
+  const engine = chatEngine();
+  const draft = useChat((state) => state.drafts[id]);
+  const [edit, setEdit] = useState<Outgoing & { of: Message }>();
+  useStagedListing(conversation, aboutListingId);
 
-  const alreadyShown = applications.some(({ opportunityId }) => opportunityId === aboutListingId);
-  const listing = useLiveListing(
-    alreadyShown || aboutListingId === spentListingId ? undefined : aboutListingId,
+  const current = edited
+    ? { text: edited.text, mentions: edited.mentions, ...(edit?.of === edited && edit) }
+    : draft;
+  const { text = '', attachments = [], replyTo, mentions: picked = [] }: Outgoing = current ?? {};
+  // The original may have been edited or deleted since the draft quoted it.
+  const original = useChat(
+    (state) => replyTo && state.threads[id]?.messages.find((held) => held.id === replyTo.id),
   );
-  const editing = subject?.kind === 'edit' ? subject : null;
-  const text = editing ? (edit?.of === editing ? edit.text : editing.message.text) : draft;
   const words = text.trim();
-  const attached = editing ? editing.message.imageUrl || editing.message.listing : photos[0] || listing;
   const excess = Math.max(0, words.length - MAX_MESSAGE_LENGTH);
 
-  const save = useAction(async ({ message }: Subject) => {
-    if (words !== message.text) await editMessage(message.id, words, mentionsIn(words, members));
+  const endEdit = (): void => {
+    setEdit(undefined);
     compose(null);
+  };
+  const save = useAction(async (message: Message) => {
+    if (words !== message.text) await editMessage(message.id, words, mentionsIn(words, members, picked));
+    endEdit();
   });
 
   const send = (): void => {
-    const engine = chatEngine();
-    const [image, ...morePhotos] = photos;
+    const [first, ...rest] = splitIntoMessages(attachments);
     engine.send(id, {
       text: words,
-      image,
-      listing: listing && { id: listing.id, title: listing.title, orgName: listing.orgName },
-      replyTo: subject ? quoteOf(subject.message) : undefined,
-      mentions: mentionsIn(words, members),
+      attachments: first,
+      replyTo,
+      mentions: mentionsIn(words, members, picked),
     });
-    for (const photo of morePhotos) engine.send(id, { image: photo });
-    engine.setDraft(id, '');
-    setPhotos([]);
-    if (listing) setSpentListingId(listing.id);
-    compose(null);
+    for (const more of rest) engine.send(id, { attachments: more });
+    engine.setDraft(id, { text: '', attachments: [], replyTo: undefined });
     reveal();
   };
 
-  const ready = !!(words || attached) && excess === 0 && !save.busy;
+  const ready =
+    !isEmpty({ text: words, attachments: edited?.attachments ?? attachments }) && excess === 0 && !save.busy;
   return {
     text,
-    setText: (next) => (editing ? setEdit({ of: editing, text: next }) : chatEngine().setDraft(id, next)),
-    photos: editing ? [] : photos,
-    addPhotos: (added) => {
-      if (photos.length + added.length > MAX_PHOTOS_AT_ONCE)
-        showToast(`Send up to ${MAX_PHOTOS_AT_ONCE} photos at once`);
-      setPhotos((held) => [...held, ...added].slice(0, MAX_PHOTOS_AT_ONCE));
+    setText: (next, mentionedId) => {
+      const changes = { text: next, mentions: mentionedId ? [...picked, mentionedId] : picked };
+      if (edited) setEdit({ ...changes, of: edited });
+      else engine.setDraft(id, changes);
     },
-    removePhoto: (photo) => setPhotos(photos.filter((held) => held !== photo)),
-    listing: editing ? undefined : listing,
-    removeListing: () => setSpentListingId(aboutListingId),
+    attachments,
+    replyTo: original ? quoteOf(original) : replyTo,
+    cancel: () => (edited ? endEdit() : engine.setDraft(id, { replyTo: undefined })),
     excess,
     ready,
-    submit: () => {
-      if (!ready) return;
-      if (editing) save.run(editing);
-      else send();
-    },
+    submit: () => (edited ? save.run(edited) : send()),
   };
 };

@@ -5,7 +5,7 @@ export interface DesktopInput {
   text: string;
   /** By the key's name, such as "Enter". With Shift, a key does what it always does. */
   keys: Partial<Record<string, () => void>>;
-  onPasteImage: (uri: string, mimeType: string) => void;
+  onPasteFiles: (files: File[]) => void;
 }
 
 export type UseDesktopInput = (input: RefObject<TextInput | null>, options: DesktopInput) => void;

@@ -5,8 +5,8 @@ import type { UseDesktopInput } from './useDesktopInput';
 /** Safari ends a composition before the key that confirmed it arrives, and marks that key with this code. */
 const COMPOSING = 229;
 
-/** Gives the text area what a browser's lacks: shortcuts, pasted images and a height that follows its text. */
-export const useDesktopInput: UseDesktopInput = (input, { text, keys, onPasteImage }) => {
+/** Gives the text area what a browser's lacks: shortcuts, pasted files and a height that follows its text. */
+export const useDesktopInput: UseDesktopInput = (input, { text, keys, onPasteFiles }) => {
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const run = keys[event.key];
     if (!run || event.shiftKey || event.isComposing || event.keyCode === COMPOSING) return;
@@ -17,11 +17,9 @@ export const useDesktopInput: UseDesktopInput = (input, { text, keys, onPasteIma
   const onPaste = useEffectEvent((event: ClipboardEvent) => {
     const { files = [], types = [] } = event.clipboardData ?? {};
     // Word processors and spreadsheets put a picture of the copied text beside the text.
-    if (types.includes('text/rtf')) return;
-    for (const file of [...files].filter(({ type }) => type.startsWith('image/'))) {
-      event.preventDefault();
-      onPasteImage(URL.createObjectURL(file), file.type);
-    }
+    if (types.includes('text/rtf') || files.length === 0) return;
+    event.preventDefault();
+    onPasteFiles([...files]);
   });
 
   useEffect(() => {

@@ -20,13 +20,13 @@ export interface MentionPicker {
 export const useMentionPicker = (
   { isGroup, members }: Conversation,
   text: string,
-  setText: (text: string) => void,
+  setText: (text: string, mentionedId: string) => void,
 ): MentionPicker => {
   const { viewerId } = useThreadScope();
   const [caret, setCaret] = useState(0);
   const [steps, setSteps] = useState(0);
 
-  const typed = isGroup ? /(?:^|\s)@([^\s@]*)$/.exec(text.slice(0, caret))?.[1] : undefined;
+  const typed = isGroup ? /(?:^|[^\w.@])@((?! )[^\n@]*)$/.exec(text.slice(0, caret))?.[1] : undefined;
   const suggestions = members
     .filter(
       ({ id, name }) =>
@@ -38,9 +38,9 @@ export const useMentionPicker = (
     suggestions,
     active: suggestions.at(steps % suggestions.length),
     move: (step) => setSteps(steps + step),
-    pick: ({ name }) => {
-      const before = `${text.slice(0, caret).replace(/[^\s@]*$/, '')}${name} `;
-      setText(before + text.slice(caret));
+    pick: ({ id, name }) => {
+      const before = `${text.slice(0, caret).replace(/[^@]*$/, '')}${name} `;
+      setText(before + text.slice(caret), id);
       setCaret(before.length);
       setSteps(0);
     },

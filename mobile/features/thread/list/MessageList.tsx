@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import EmptyState from '@/common/states/EmptyState';
 import ChatFrame, { CellContext } from '@/features/thread/list/ChatFrame';
 import JumpToEnd from '@/features/thread/list/JumpToEnd';
+import JumpToMention from '@/features/thread/list/JumpToMention';
 import PageEdge from '@/features/thread/list/PageEdge';
 import type { Row } from '@/features/thread/list/rows';
 import TypingLine from '@/features/thread/list/TypingLine';
@@ -22,8 +23,8 @@ interface MessageListProps {
 }
 
 const MessageList = ({ rows, thread, destination }: MessageListProps): ReactElement => {
-  const { scroller, placed, atEnd, onRowHeight, handlers } = useScrolling(rows, thread, destination);
-  const keepPlace = useKeepPlace(scroller, !thread.hasNewer);
+  const { scroller, placed, atEnd, follows, onRowHeight, handlers } = useScrolling(rows, thread, destination);
+  const keepPlace = useKeepPlace(scroller, follows);
 
   const [faded, setFaded] = useState<Destination>();
   useEffect(() => {
@@ -61,6 +62,7 @@ const MessageList = ({ rows, thread, destination }: MessageListProps): ReactElem
           <EmptyState icon="chatbubble-outline" title="No messages yet" message="Say hello below." />
         </View>
       )}
+      {!atEnd && <JumpToMention />}
       {!atEnd && <JumpToEnd />}
     </View>
   );

@@ -1,10 +1,12 @@
-import { describeLine } from '@student-career/contract/chat/rules';
+import { describeLine, isFromBlocked } from '@student-career/contract/chat/rules';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useChat } from '@/api/chatEngine';
 import AppText from '@/common/text/AppText';
 import MessageBlock from '@/features/thread/bubble/MessageBlock';
+import BlockedMessage from '@/features/thread/list/BlockedMessage';
 import type { Row } from '@/features/thread/list/rows';
 import { useThreadScope } from '@/features/thread/threadContext';
 import { dayHeading } from '@/utils/wording/dates';
@@ -16,6 +18,11 @@ interface MessageRowProps extends Row {
 const MessageRow = ({ highlighted, ...row }: MessageRowProps): ReactElement => {
   const { message, startsDay, unread } = row;
   const { viewerId } = useThreadScope();
+  const blocked = useChat(({ conversations }) => {
+    const conversation = conversations[message.conversationId];
+    return !!conversation && isFromBlocked(conversation, message);
+  });
+  const block = <MessageBlock row={row} highlighted={highlighted} />;
 
   return (
     <View>
@@ -43,8 +50,10 @@ const MessageRow = ({ highlighted, ...row }: MessageRowProps): ReactElement => {
         <AppText variant="detail" color="muted" className="px-8 pt-2.5 text-center">
           {describeLine(message, message.line, viewerId)}
         </AppText>
+      ) : blocked ? (
+        <BlockedMessage>{block}</BlockedMessage>
       ) : (
-        <MessageBlock row={row} highlighted={highlighted} />
+        block
       )}
     </View>
   );

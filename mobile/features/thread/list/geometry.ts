@@ -8,6 +8,13 @@ export const AT_END_WITHIN = 60;
 /** How much of a row must show before it counts as read. */
 const GLIMPSE = 16;
 
+/** The unread divider and a day's heading are part of the row below them. Each is about this high. */
+const HEADING_HEIGHT = 36;
+
+/** How far below its top edge a row's message starts. */
+export const headingsOf = ({ unread, startsDay }: Row): number =>
+  HEADING_HEIGHT * (Number(unread > 0) + Number(startsDay));
+
 export type Heights = ReadonlyMap<string, number>;
 
 /** The offset of a row's top edge, or NaN while a row on the way to it has not been measured. */

@@ -1,4 +1,5 @@
 import type { PendingMessage, Thread } from '@student-career/chat-sync/types';
+import { toShorthand } from '@student-career/contract/chat/attachments/shorthand';
 import type { Message } from '@student-career/contract/chat/messages';
 import { MINUTE_MS } from '@student-career/contract/platform/time';
 
@@ -43,11 +44,13 @@ const asMessage = (pending: PendingMessage, viewerId: string): Message => ({
   createdAt: pending.createdAt,
 });
 
+export const ownRowKey = (clientId: string): string => `own:${clientId}`;
+
 const dayOf = ({ createdAt }: Message): string => new Date(createdAt).toDateString();
 
 /** Newest first, as the inverted list takes them. */
 export const buildRows = (
-  { messages, hasOlder, hasNewer, divider }: Thread,
+  { messages, hasOlder, hasNewer, divider, loading, error }: Thread,
   unsent: PendingMessage[],
   viewerId: string,
 ): Row[] => {
@@ -71,11 +74,13 @@ export const buildRows = (
     const startsRun = !follows || startsDay || !!paused || unread > 0;
     if (above && !startsRun) above.endsRun = false;
 
-    const rowKey = authorId === viewerId && clientId ? `own:${clientId}` : id;
+    const rowKey = authorId === viewerId && clientId ? ownRowKey(clientId) : id;
     rows.push({ rowKey, message, pending, startsDay, unread, startsRun, endsRun: true });
   };
 
   for (const message of messages) add(message);
-  if (!hasNewer) for (const pending of unsent) add(asMessage(pending, viewerId), pending);
+  // Unsent messages belong at the end. While that cannot be loaded, they follow what there is.
+  if (!hasNewer || error || loading === 'window')
+    for (const pending of unsent) add(asMessage(pending, viewerId), pending);
   return rows.reverse();
 };

@@ -24,7 +24,7 @@ export const useKeepPlace: UseKeepPlace = (scroller, follow) => {
     };
     const restore = (): void => {
       if (anchor?.row.isConnected && anchor.row.offsetTop !== anchor.top) {
-        const staysAtEnd = anchor.follows && view.scrollTop <= AT_END_WITHIN;
+        const staysAtEnd = anchor.follows && following.current && view.scrollTop <= AT_END_WITHIN;
         view.scrollTop = staysAtEnd ? 0 : view.scrollTop + anchor.row.offsetTop - anchor.top;
       }
       remember();

@@ -7,6 +7,7 @@ import type { Page } from '@student-career/contract/platform/paging';
 import type { Context } from '../../platform/context';
 import { pageBySeq } from '../../platform/paging';
 import { notFound, Refusal } from '../../platform/refusal';
+import { announce, changedFor } from '../events';
 import type { Membership } from '../membership';
 import { selectHits, toHit } from './hits';
 import { isReadableBy } from './select';
@@ -26,13 +27,14 @@ export const star = async (
   messageId: string,
   starred: boolean,
 ): Promise<void> => {
-  await ctx.db
+  const { conversationId } = await ctx.db
     .selectFrom('messages')
-    .select('id')
+    .select('conversationId')
     .where('id', '=', messageId)
     .where('line', 'is', null)
     .where(isReadableBy(userId))
     .executeTakeFirstOrThrow(notFound('message'));
+  await announce(ctx, [changedFor({ userId, conversationId })]);
   const key = { userId, messageId };
   if (!starred) {
     await ctx.db

@@ -7,6 +7,7 @@ import type { Endpoint, InputOf, ResponseOf } from '@student-career/contract/pla
 import WebSocket from 'ws';
 import { mixed } from 'yup';
 
+import { A_PDF } from '../../../testing/listings';
 import type { Tester, TestServer } from '../../../testing/server';
 import { socketUrl, uploadImage } from './device';
 
@@ -20,11 +21,29 @@ const LONGEST_SHORT_WAIT_MS = 5000;
 export const callUnchecked = <E extends Endpoint>(person: Tester, endpoint: E, input?: InputOf<E>) =>
   person.call({ ...endpoint, response: endpoint.response && mixed() } as E, input) as Promise<ResponseOf<E>>;
 
+export const localPhoto = () => ({
+  kind: 'image' as const,
+  url: `kept:${randomUUID()}`,
+  width: 40,
+  height: 30,
+});
+
+export const localFile = () =>
+  ({
+    kind: 'file',
+    url: `kept:${randomUUID()}`,
+    name: 'notes.pdf',
+    size: 1,
+    isVideo: false,
+    durationSec: null,
+  }) as const;
+
 /** The app's own chat engine against the real server, on a network that a test can slow down and cut. */
 export class Phone {
   engine!: ChatEngine;
   readonly alerts: string[] = [];
   readonly disk = new Map<string, string>();
+  readonly lostFiles = new Set<string>();
   /** Answers wait this long, so frames overtake them. */
   lagMs = 0;
   /** Frames go out and none come in, as just before a dead connection is noticed. */
@@ -86,7 +105,13 @@ export class Phone {
       userId: this.owner.id,
       openSocket: (events) => this.openSocket(events),
       request: (endpoint, input) => this.overNetwork(() => callUnchecked(this.owner, endpoint, input)),
-      upload: () => this.overNetwork(() => uploadImage(this.owner)),
+      upload: async ({ kind, url }) => {
+        if (this.lostFiles.has(url)) throw { code: 'UNREADABLE_FILE', message: 'That file is gone.' };
+        return this.overNetwork(async () =>
+          kind === 'image' ? uploadImage(this.owner) : (await this.owner.upload(A_PDF, 'notes.pdf')).url,
+        );
+      },
+      discardFile: (url) => this.lostFiles.add(url),
       storage: {
         getItem: async (key) => this.disk.get(key) ?? null,
         setItem: async (key, value) => void this.disk.set(key, value),

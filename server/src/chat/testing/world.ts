@@ -1,3 +1,6 @@
+import { newMeeting } from '@student-career/contract/chat/attachments/meeting';
+import { closePoll, newPoll } from '@student-career/contract/chat/attachments/poll';
+import { settleMeeting } from '@student-career/contract/chat/meetings';
 import { selectBadge, selectInbox, selectRequestCount } from '@student-career/chat-sync/select';
 import { MAX_WINDOW } from '@student-career/chat-sync/window';
 import {
@@ -15,6 +18,7 @@ import {
   getHistory,
   pinMessage,
   reactToMessage,
+  voteOnMessage,
 } from '@student-career/contract/chat/messages';
 import type { Message } from '@student-career/contract/chat/messages';
 import { quoteOf } from '@student-career/contract/chat/rules';
@@ -25,7 +29,7 @@ import { Refused } from '../../../testing/client';
 import type { Tester, TestServer } from '../../../testing/server';
 import { sendQueue } from '../messages/send';
 import { signUpCircle, startChat } from './device';
-import { callUnchecked, Phone } from './phone';
+import { callUnchecked, localFile, localPhoto, Phone } from './phone';
 
 /** Who acts, where, and a number from which the action takes its other choices. */
 export interface Move {
@@ -44,11 +48,44 @@ const onMessage =
 
 const memberParams = ({ id, other }: Move) => ({ params: { id, userId: other.id } });
 
+const SLOTS = ['2100-01-01T10:00:00.000Z', '2100-01-02T10:00:00.000Z'];
+
+const ATTACHMENTS = [
+  () => [localPhoto(), localPhoto()],
+  () => [localFile()],
+  () => [newPoll({ question: 'Where?', options: ['Here', 'There'] })],
+  () => [newMeeting({ slots: SLOTS, minutes: 30, place: '' }, { title: 'Revision', application: null })],
+];
+
+const newestWith = ({ phone, id }: Move, ...kinds: string[]) =>
+  phone.state.threads[id]?.messages.findLast(({ attachments }) =>
+    attachments.some(({ kind }) => kinds.includes(kind)),
+  );
+
 export const ACTIONS = {
   send: ({ world, phone, id, pick, other }: Move) =>
     world.sent.push(phone.engine.send(id, { text: `Text ${pick}`, mentions: pick % 3 ? [] : [other.id] })),
   reply: ({ world, phone, id, message }: Move) =>
     message && world.sent.push(phone.engine.send(id, { text: 'Reply', replyTo: quoteOf(message) })),
+  attach: ({ world, phone, id, pick }: Move) =>
+    world.sent.push(phone.engine.send(id, { attachments: ATTACHMENTS[pick % 4]!() })),
+  discard: ({ world, phone }: Move) => {
+    const last = phone.state.outbox.at(-1);
+    if (!last) return;
+    world.discarded.push(last.clientId);
+    phone.engine.discard(last.clientId);
+  },
+  vote: (move: Move) => {
+    const params = newestWith(move, 'poll', 'meeting');
+    return params && move.phone.owner.call(voteOnMessage, { params, body: { options: [move.pick % 2] } });
+  },
+  settle: (move: Move) => {
+    const params = newestWith(move, 'poll', 'meeting');
+    if (params?.poll) return move.phone.owner.call(closePoll, { params });
+    return (
+      params && move.phone.owner.call(settleMeeting, { params, body: { slot: SLOTS[move.pick % 3] ?? null } })
+    );
+  },
   flood: ({ world, phone, id, pick }: Move) => world.flood(phone.owner, id, pick % 130),
   edit: onMessage((_, params, { world, message, pick }) =>
     world.authorOf(message!).call(editMessage, { params, body: { text: `Edit ${pick}`, mentions: [] } }),
@@ -78,7 +115,7 @@ export const ACTIONS = {
       .catch(() => undefined),
   read: ({ phone, id, message }: Move) => phone.engine.markRead(id, message?.seq),
   scroll: ({ phone: { engine }, id, pick, message }: Move) => {
-    engine.setAtEnd(id, pick % 2 === 0);
+    engine.setView(id, pick % 7 ? { atEnd: pick % 2 === 0, seq: message?.seq } : null);
     void [
       () => engine.loadOlder(id),
       () => engine.loadNewer(id),
@@ -114,6 +151,7 @@ const readWholeThread = async (reader: Tester, id: string): Promise<Message[] | 
 /** Four people on five phones, in two groups and a direct conversation that begins as a request. */
 export class World {
   readonly sent: string[] = [];
+  readonly discarded: string[] = [];
   people: Tester[] = [];
   phones: Phone[] = [];
   private ids: string[] = [];

@@ -1,4 +1,3 @@
-import type { Message } from '@student-career/contract/chat/messages';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,15 +7,11 @@ import AppText from '@/common/text/AppText';
 import BookmarkButton from '@/features/listings/BookmarkButton';
 import { openListing } from '@/features/listings/openListing';
 import { closingTag } from '@/features/listings/tags';
-import { useLiveListing } from '@/features/thread/bubble/liveListings';
+import { useLiveListing } from '@/features/thread/attachments/liveListings';
+import type { CardProps } from '@/features/thread/attachments/view';
 import { dotted } from '@/utils/wording/words';
 
-interface ListingCardProps {
-  listing: NonNullable<Message['listing']>;
-  onLongPress: () => void;
-}
-
-const ListingCard = ({ listing, onLongPress }: ListingCardProps): ReactElement => {
+const ListingCard = ({ attachments: [listing], onLongPress }: CardProps<'listing'>): ReactElement => {
   const live = useLiveListing(listing.id);
   const { id, title, orgName } = live ?? listing;
   const closing = live && closingTag(live)?.label.replace(/^./, (letter) => letter.toLowerCase());

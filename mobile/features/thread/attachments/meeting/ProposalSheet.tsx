@@ -1,11 +1,10 @@
-import type { Conversation } from '@student-career/contract/chat/conversations';
-import { MAX_INTERVIEW_SLOTS } from '@student-career/contract/chat/messages';
+import { MAX_MEETING_SLOTS } from '@student-career/contract/chat/attachments/meeting';
+import type { SharedApplication } from '@student-career/contract/chat/conversations';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { proposeInterview } from '@/api/messages';
 import Button from '@/common/controls/Button';
 import IconButton from '@/common/controls/IconButton';
 import ChoiceField from '@/common/form/ChoiceField';
@@ -14,37 +13,40 @@ import FormSheet from '@/common/form/FormSheet';
 import TextField from '@/common/form/TextField';
 import { useSchemaForm } from '@/common/form/useSchemaForm';
 import AppText from '@/common/text/AppText';
-import { interviewable, proposalFormSchema, toProposal } from '@/features/thread/interview/proposalForm';
-import type { ProposalForm } from '@/features/thread/interview/proposalForm';
-import { useThreadScope } from '@/features/thread/threadContext';
-import { zoneName } from '@/features/thread/wording';
+import { proposalFormSchema, toMeeting } from '@/features/thread/attachments/meeting/proposalForm';
+import { zoneName } from '@/features/thread/attachments/meeting/wording';
+import type { FormProps } from '@/features/thread/attachments/view';
 import { today } from '@/utils/wording/dates';
 
-const LENGTHS = [15, 30, 45, 60].map((minutes) => ({ value: String(minutes), label: `${minutes} min` }));
+const LENGTHS = [15, 30, 45, 60, 90, 120].map((minutes) => ({
+  value: String(minutes),
+  label: `${minutes} min`,
+}));
 
 const dayAfter = (date?: string): string => dayjs(date).add(1, 'day').format('YYYY-MM-DD');
 
-interface ProposalSheetProps {
-  conversation: Conversation;
-  onClose: () => void;
+interface ProposalSheetProps extends FormProps {
+  /** With any, the times are for an interview about one of them. */
+  applications?: SharedApplication[];
 }
 
-const ProposalSheet = ({ conversation, onClose }: ProposalSheetProps): ReactElement => {
-  const { viewerId, reveal } = useThreadScope();
-  const options = interviewable(conversation, viewerId).map(({ id, title }) => ({ value: id, label: title }));
+const ProposalSheet = ({
+  conversation,
+  applications = [],
+  onSend,
+  onClose,
+}: ProposalSheetProps): ReactElement => {
+  const isInterview = applications.length > 0;
+  const options = applications.map(({ id, title }) => ({ value: id, label: title }));
   const form = useSchemaForm(proposalFormSchema, {
     applicationId: options[0]?.value,
     slots: [{ date: dayAfter(), time: '10:00' }],
-    minutes: '30',
+    title: '',
+    minutes: isInterview ? '30' : '60',
     place: '',
   });
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'slots' });
-
-  const send = async (values: ProposalForm): Promise<void> => {
-    await proposeInterview(conversation.id, toProposal(values));
-    reveal();
-  };
 
   const addSlot = (): void => {
     const last = form.getValues('slots').at(-1);
@@ -53,15 +55,19 @@ const ProposalSheet = ({ conversation, onClose }: ProposalSheetProps): ReactElem
 
   return (
     <FormSheet
-      title="Propose interview times"
+      title={isInterview ? 'Propose interview times' : 'Find a time'}
       form={form}
       submitLabel="Send times"
-      onSubmit={send}
+      onSubmit={(values) => onSend(toMeeting(values, applications))}
       onClose={onClose}
     >
       <AppText variant="detail" color="muted">
-        Write them in {zoneName()}. {conversation.title} sees them in their own time zone, and picks one.
+        Write the times in {zoneName()}. {conversation.isGroup ? 'Everyone' : conversation.title} sees them in
+        their own time zone, and {isInterview ? 'picks one' : 'marks those that suit'}.
       </AppText>
+      {!isInterview && (
+        <TextField control={control} name="title" label="What for" placeholder="Revision session" />
+      )}
       {options.length > 1 && (
         <ChoiceField control={control} name="applicationId" label="For" options={options} />
       )}
@@ -94,7 +100,7 @@ const ProposalSheet = ({ conversation, onClose }: ProposalSheetProps): ReactElem
           )}
         </View>
       ))}
-      {fields.length < MAX_INTERVIEW_SLOTS && (
+      {fields.length < MAX_MEETING_SLOTS && (
         <Button small variant="tinted" icon="add" label="Add another time" onPress={addSlot} />
       )}
       <ChoiceField control={control} name="minutes" label="Length" options={LENGTHS} />

@@ -6,7 +6,7 @@ import type { IconName } from '@/common/content/Icon';
 import IconButton from '@/common/controls/IconButton';
 import AppText from '@/common/text/AppText';
 
-interface AttachmentProps {
+interface TrayItemProps {
   icon: IconName;
   title: string;
   detail: string;
@@ -14,8 +14,8 @@ interface AttachmentProps {
   onRemove: () => void;
 }
 
-/** A line above the input: the message being answered or edited, or a listing that will go along. */
-const Attachment = ({ icon, title, detail, removeLabel, onRemove }: AttachmentProps): ReactElement => (
+/** A line above the input: the message being answered or edited, or an attachment that will go along. */
+const TrayItem = ({ icon, title, detail, removeLabel, onRemove }: TrayItemProps): ReactElement => (
   <View className="flex-row items-center gap-1">
     <View className="w-11 items-center">
       <Icon name={icon} size={20} color="accent" />
@@ -32,4 +32,4 @@ const Attachment = ({ icon, title, detail, removeLabel, onRemove }: AttachmentPr
   </View>
 );
 
-export default Attachment;
+export default TrayItem;

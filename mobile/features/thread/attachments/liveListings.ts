@@ -1,4 +1,5 @@
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import { ofKind } from '@student-career/contract/chat/attachments/kinds';
 import { createContext, use } from 'react';
 
 import { useListingCards } from '@/api/messages';
@@ -11,9 +12,8 @@ export const LiveListings = createContext<ListingSummary[] | undefined>(undefine
 
 /** The current state of every listing in the thread, for `LiveListings`. */
 export const useLiveListings = (rows: Row[], stagedId: string | undefined): ListingSummary[] | undefined => {
-  const ids = new Set(
-    [stagedId, ...rows.map(({ message }) => message.listing?.id)].filter((id) => id !== undefined),
-  );
+  const shared = rows.flatMap(({ message }) => ofKind(message.attachments, 'listing').map(({ id }) => id));
+  const ids = new Set(stagedId ? [stagedId, ...shared] : shared);
   return useListingCards([...ids].slice(0, MAX_LIVE_CARDS).sort());
 };
 
