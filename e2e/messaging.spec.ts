@@ -166,13 +166,21 @@ test('an employer proposes interview times, and the student picks one in her own
   await jonas.page.getByRole('button', { name: 'Send times' }).click();
   await expect(jonas.page.getByText('Write it as 14:30')).toBeVisible();
   await jonas.page.getByRole('textbox', { name: 'Time 2' }).fill('14:15');
+  await jonas.page.getByRole('textbox', { name: 'Place' }).fill('Pier 4');
   await jonas.page.getByRole('button', { name: 'Send times' }).click();
 
   await amara.page.getByRole('radio', { name: /18:45–19:15/ }).click();
-  await expect(jonas.page.getByRole('radio', { name: /14:15–14:45/ })).toBeChecked();
+  await expect(messageWith(jonas.page, 'Interview booked')).toContainText('14:15–14:45');
+  await expect(amara.page.getByText('Shown in Kolkata time')).toBeVisible();
   const download = amara.page.waitForEvent('download');
   await amara.page.getByRole('button', { name: 'Add to calendar' }).click();
   const event = await readAll(await (await download).createReadStream());
   expect(event).toMatch(/DTSTART:\d{8}T131500Z\r\nDTEND:\d{8}T134500Z/);
   expect(event).toContain('SUMMARY:Interview: Harbour Analyst');
+  expect(event).toContain('SEQUENCE:1');
+  expect(event).toContain('LOCATION:Pier 4');
+
+  await jonas.api(answerApplications, { body: { ids: [application.id], status: 'rejected' } });
+  await expect(amara.page.getByText('Interview called off')).toBeVisible();
+  await expect(amara.page.getByLabel('Application for Harbour Analyst: Reviewed')).toBeHidden();
 });

@@ -54,8 +54,7 @@ test('the keyboard: Enter, an input method, Hebrew, and every action on a messag
   expect((await own.boundingBox()).x).toBeGreaterThan(195);
   expect((await theirs.boundingBox()).x).toBeLessThan(40);
 
-  await composer(page).focus();
-  await page.keyboard.press('Shift+Tab');
+  await page.getByRole('button', { name: 'Add to message' }).focus();
   for (const text of ['נתראה ב Zoom מחר', 'Zoom בשעה חמש מחר']) {
     await page.keyboard.press('Shift+Tab');
     await expect(messageWith(page, text).getByRole('button', { name: 'Message actions' })).toBeFocused();

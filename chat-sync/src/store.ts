@@ -54,7 +54,7 @@ export class Store {
     this.batch(() => (this.state = { ...this.state, ...changes }));
   }
 
-  /** Listeners receive of all that `work` changes at once. */
+  /** Listeners are called once, after all that `work` changes. */
   batch(work: () => unknown): void {
     this.depth++;
     try {

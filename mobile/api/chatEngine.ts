@@ -58,7 +58,7 @@ const platformFor = ({ token, user }: Session): ChatPlatform => ({
   openSocket: (events) => openChatSocket(token, events),
   request: (endpoint, input) => requestLoosely(endpoint, input) as Promise<ResponseOf<typeof endpoint>>,
   upload: async (file, onProgress, signal) => (await uploadFile(toPicked(file), onProgress, signal)).url,
-  discardFile: (url) => void dropKeptFile(url),
+  discardFile: dropKeptFile,
   storage: {
     getItem: (key) => Promise.resolve(accountStorage.getItem(key)),
     setItem: (key, value) => Promise.resolve(accountStorage.setItem(key, value)),

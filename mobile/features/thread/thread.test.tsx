@@ -14,7 +14,8 @@ import { AppState } from 'react-native';
 
 import { chatEngine } from '@/api/chatEngine';
 import { directionOf, mentionsIn, spansOf } from '@/features/thread/bubble/spans';
-import { proposalFormSchema, toProposal } from '@/features/thread/attachments/meeting/proposalForm';
+import { proposalFormSchema, toMeeting } from '@/features/thread/attachments/meeting/proposalForm';
+import { zoneName } from '@/features/thread/attachments/meeting/wording';
 import { newestInView } from '@/features/thread/list/geometry';
 import { buildRows } from '@/features/thread/list/rows';
 import { answer, pageWith } from '@/testing/cannedServer';
@@ -40,10 +41,7 @@ const aMessage = (seq: number, text: string, author = MEI, more = {}) => ({
   authorAvatarUrl: null,
   clientId: null,
   text,
-  imageUrl: null,
-  imageSize: null,
-  listing: null,
-  interview: null,
+  attachments: [],
   line: null,
   replyTo: null,
   mentions: [],
@@ -92,6 +90,8 @@ const openGroup = async (route = `/conversations/${GROUP}`, settings = {}) => {
     applications: [],
     accepted: true,
     blocked: false,
+    blockedIds: [],
+    formerMembers: [],
     canSend: true,
     pinned: false,
     muted: false,
@@ -146,13 +146,17 @@ test('a photo shows how far its upload is, and is sent once that is done', async
   let finish;
   jest.mocked(sendFile).mockImplementation(() => new Promise((resolve) => (finish = resolve)));
   await openGroup();
-  await act(async () => chatEngine().send(GROUP, { image: { uri: 'file:///a.jpg', width: 4, height: 3 } }));
+  await act(async () =>
+    chatEngine().send(GROUP, { attachments: [{ kind: 'image', url: 'file:///a.jpg', width: 4, height: 3 }] }),
+  );
   await waitFor(() => expect(sendFile).toHaveBeenCalled());
 
   await act(async () => jest.mocked(sendFile).mock.lastCall[2](0.4));
   expect(screen.getByRole('progressbar', { name: 'Uploading' })).toHaveAccessibilityValue({ now: 40 });
   await act(async () => finish({ status: 201, data: { url: '/media/a', type: 'image' } }));
-  await waitFor(() => expect(socket.sent.at(-1)).toMatchObject({ type: 'send', imageUrl: '/media/a' }));
+  await waitFor(() =>
+    expect(socket.sent.at(-1)).toMatchObject({ type: 'send', attachments: [{ url: '/media/a' }] }),
+  );
   expect(screen.queryByRole('progressbar', { name: 'Uploading' })).toBeNull();
 });
 
@@ -261,13 +265,16 @@ test('an interview time is read on either clock, and one that could be night or 
   const hourOf = (time: string) => {
     const form = proposalFormSchema.validateSync({
       applicationId: '00000000-0000-4000-8000-000000000001',
+      title: '',
       minutes: '30',
       place: '',
       slots: [{ date: '2099-01-05', time }],
     });
-    return clockTime(toProposal(form).slots[0]);
+    return clockTime(toMeeting(form, []).options[0].start);
   };
   const times = ['14:30', '1430', '2:30 PM', '2pm', '12 am', '12p.m.', '9', '02:30'];
   expect(times.map(hourOf)).toEqual(['14:30', '14:30', '14:30', '14:00', '0:00', '12:00', '9:00', '2:30']);
   expect(() => hourOf('2:30')).toThrow('Add am or pm');
+  for (const time of ['14:30 am', '0:15 pm']) expect(() => hourOf(time)).toThrow('Write it as');
+  expect(zoneName('Asia/Calcutta')).toBe('Kolkata time');
 });

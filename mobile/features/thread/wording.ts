@@ -4,6 +4,7 @@ import type { Message } from '@student-career/contract/chat/messages';
 import { DELETED_USER, deliveryOf, describeLine, previewOf } from '@student-career/contract/chat/rules';
 import { MEGABYTE } from '@student-career/contract/platform/media';
 
+import { runningTime } from '@/features/community/VideoStill';
 import { dotted } from '@/utils/wording/words';
 
 export const firstName = (name: string): string =>
@@ -26,8 +27,7 @@ export const typingText = ({ members }: Conversation, userIds: string[]): string
 export const fileDetail = ({ name, size, isVideo, durationSec }: FileAttachment): string =>
   dotted(
     isVideo ? 'Video' : /\.(\w{1,4})$/.exec(name)?.[1]?.toUpperCase(),
-    !!durationSec &&
-      `${Math.floor(durationSec / 60)}:${String(Math.floor(durationSec % 60)).padStart(2, '0')}`,
+    !!durationSec && runningTime(durationSec),
     size < MEGABYTE ? `${Math.ceil(size / 1024)} KB` : `${(size / MEGABYTE).toFixed(1)} MB`,
   );
 

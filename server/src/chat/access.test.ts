@@ -35,9 +35,10 @@ describe('who may read', () => {
     const routes = (Object.values({ ...chat, ...messages }) as Endpoint[]).filter(({ path }) =>
       path?.includes('/:id'),
     );
-    expect(routes).toHaveLength(17);
+    expect(routes).toHaveLength(19);
     const body = {
       text: 'x',
+      options: [0],
       name: 'x',
       memberIds: [stranger.id],
       isAdmin: true,
@@ -186,7 +187,7 @@ describe('careers', () => {
       lastMessage: { interview: { picked: slots[1], title: 'Analyst' }, listing: { id: listingId } },
     });
     expect((await employer.call(listNotifications)).items[0]).toMatchObject({
-      link: `/conversations/${conversation.id}`,
+      link: `/conversations/${conversation.id}?seq=1`,
     });
 
     const draftId = await employer.post({ status: 'draft' });

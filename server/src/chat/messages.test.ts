@@ -143,7 +143,7 @@ describe('messages', () => {
     for (const postFirst of [true, false]) {
       const url = await uploadImage(amara);
       const message = await say(amara, params, { imageUrl: url });
-      const queue = await amara.call(createPost, { body: { mediaUrls: [url] } });
+      const post = await amara.call(createPost, { body: { mediaUrls: [url] } });
       const deletions = [
         () => amara.call(deletePost, { params: { id: post.id } }),
         () => amara.call(messages.deleteMessage, { params: { id: message.id } }),

@@ -41,10 +41,6 @@ const AttachButtons = ({ conversation, library, onPick }: AttachButtonsProps): R
   const openMenu = (): void => {
     Keyboard.dismiss();
     showMenu([
-      interviewable(conversation, viewerId).length > 0 && {
-        label: 'Propose interview times',
-        onPress: () => show({ kind: 'form', Sheet: InterviewSheet }),
-      },
       { label: 'File', onPress: () => pickFile(FILE_MIME_TYPES) },
       !library.refused && { label: 'Video', onPress: () => onPick(library.pickVideo()) },
       { label: dotted('Send my CV', cv?.name), onPress: sendCv },
@@ -65,6 +61,15 @@ const AttachButtons = ({ conversation, library, onPick }: AttachButtonsProps): R
           color="muted"
           className="-ml-1"
           onPress={() => onPick(library.pickImages(MAX_ALBUM_SIZE))}
+        />
+      )}
+      {interviewable(conversation, viewerId).length > 0 && (
+        <IconButton
+          icon="calendar-outline"
+          label="Propose interview times"
+          color="muted"
+          className="-ml-1"
+          onPress={() => show({ kind: 'form', Sheet: InterviewSheet })}
         />
       )}
     </>

@@ -1,11 +1,13 @@
 import { ofKind, rulesOf } from '@student-career/contract/chat/attachments/kinds';
 import type { Attachment } from '@student-career/contract/chat/attachments/kinds';
+import type { Member } from '@student-career/contract/chat/conversations';
 import { MAX_MESSAGE_LENGTH } from '@student-career/contract/chat/messages';
 import type { Message } from '@student-career/contract/chat/messages';
 import { previewOf } from '@student-career/contract/chat/rules';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { chatEngine } from '@/api/chatEngine';
 import Avatar from '@/common/content/Avatar';
 import Icon from '@/common/content/Icon';
 import MediaImage from '@/common/content/MediaImage';
@@ -18,7 +20,7 @@ import type { Composition } from '@/features/thread/composer/useComposition';
 import type { MentionPicker } from '@/features/thread/composer/useMentionPicker';
 import { useThreadScope } from '@/features/thread/threadContext';
 import { fileDetail } from '@/features/thread/wording';
-import { numeral, plural } from '@/utils/wording/words';
+import { dotted, numeral, plural } from '@/utils/wording/words';
 
 const detailOf = (attachment: Attachment): string =>
   attachment.kind === 'file'
@@ -35,9 +37,17 @@ interface TrayProps {
 /** Everything that the composer shows above its input. */
 const Tray = ({ composition, edited, mentions, onRemove }: TrayProps): ReactElement => {
   const { attachments, replyTo, cancel, excess } = composition;
-  const { viewerId } = useThreadScope();
+  const { conversationId, viewerId } = useThreadScope();
   const photos = ofKind(attachments, 'image');
   const others = attachments.filter(({ kind }) => kind !== 'image');
+
+  /** Members who share a name are told apart by what they last wrote. */
+  const namesakeHint = ({ id, name }: Member): string | undefined => {
+    if (!mentions.suggestions.some((other) => other.name === name && other.id !== id)) return undefined;
+    const written = chatEngine().getSnapshot().threads[conversationId]?.messages ?? [];
+    const last = written.filter(({ authorId, line }) => authorId === id && !line).at(-1);
+    return last ? `Last wrote: ${previewOf(last)}` : 'Has not written lately';
+  };
 
   return (
     <>
@@ -48,7 +58,8 @@ const Tray = ({ composition, edited, mentions, onRemove }: TrayProps): ReactElem
               key={member.id}
               bare
               title={member.name}
-              aria-label={`Mention ${member.name}`}
+              detail={namesakeHint(member)}
+              aria-label={dotted(`Mention ${member.name}`, namesakeHint(member))}
               leading={<Avatar name={member.name} url={member.avatarUrl} size={30} />}
               selected={member === mentions.active}
               onPress={() => mentions.pick(member)}

@@ -64,7 +64,7 @@ export const useAttaching = (conversationId: string): Attaching => {
     },
     remove: (attachment) => {
       engine.setDraft(conversationId, { attachments: staged().filter((held) => held !== attachment) });
-      if (isUpload(attachment)) void dropKeptFile(attachment.url);
+      if (isUpload(attachment)) dropKeptFile(attachment.url);
     },
   };
 };

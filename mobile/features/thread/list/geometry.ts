@@ -24,8 +24,8 @@ export const topOf = (rows: Row[], heights: Heights, index: number): number =>
 /** The `seq` of the newest stored message that shows at this offset, once that can be told. */
 export const newestInView = (rows: Row[], heights: Heights, offset: number): number | undefined => {
   let top = 0;
-  return rows.find(({ rowKey, pending }) => {
-    top += heights.get(rowKey) ?? NaN;
-    return !pending && (offset === 0 || top > offset + GLIMPSE);
+  return rows.find((row) => {
+    top += heights.get(row.rowKey) ?? NaN;
+    return !row.pending && (offset === 0 || top - headingsOf(row) > offset + GLIMPSE);
   })?.message.seq;
 };

@@ -8,8 +8,9 @@ import type { Context } from '../../platform/context';
 import { changeSettings, markRead } from '../conversations/settings';
 import { startConversation } from '../conversations/start';
 import { requireMembership } from '../membership';
-import { react } from '../messages/respond';
+import { react, vote } from '../messages/respond';
 import { prepareMessage } from '../messages/prepare';
+import { star } from '../messages/stars';
 import { storeMessages } from '../messages/store';
 
 export const sampleId = async (ctx: Context, person: SamplePerson): Promise<string> =>
@@ -54,6 +55,14 @@ export class SampleConversation {
 
   async react(messageId: string, emoji: string, ...people: SamplePerson[]): Promise<void> {
     for (const person of people) await react(this.ctx, await sampleId(this.ctx, person), messageId, emoji);
+  }
+
+  async vote(messageId: string, options: number[], ...people: SamplePerson[]): Promise<void> {
+    for (const person of people) await vote(this.ctx, await sampleId(this.ctx, person), messageId, options);
+  }
+
+  async star(messageId: string, person: SamplePerson): Promise<void> {
+    await star(this.ctx, await sampleId(this.ctx, person), messageId, true);
   }
 
   async readBy(...people: SamplePerson[]): Promise<void> {

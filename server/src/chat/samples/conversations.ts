@@ -29,6 +29,8 @@ const FLOOR_PLAN = `<svg xmlns="http://www.w3.org/2000/svg" width="640" height="
   <path d="M174 420V266H390" fill="none" stroke="#F04452" stroke-width="6" stroke-dasharray="12 8"/>
 </svg>`;
 
+const PRACTICE_QUESTIONS = '1. Tell me about a project that went wrong.\n2. What does a left join return?\n';
+
 const befriend = async (ctx: Context): Promise<void> => {
   const ids = await Promise.all(FRIENDS.map((person) => sampleId(ctx, person)));
   const follows = ids.flatMap((followerId) =>
@@ -70,6 +72,14 @@ const seedFriends = async (ctx: Context): Promise<void> => {
   const content = Readable.from(await sharp(Buffer.from(FLOOR_PLAN)).png().toBuffer());
   const plan = await storeUpload(ctx, await sampleId(ctx, 'ravi'), { name: 'floor-plan.png', content });
   await year.say(3 * DAY, 'ravi', '', { imageUrl: plan.url });
+  const slots = [3, 4, 5].map((days) => `${addToDay(localDay(ctx.now(), 'UTC'), days)}T16:00:00Z`);
+  const times = await year.say(3 * DAY - 20, 'zofia', '', {
+    attachments: [
+      { kind: 'meeting', title: 'CV swap before the fair', slots, minutes: 60, place: 'Library café' },
+    ],
+  });
+  await year.vote(times, [0, 1], 'zofia', 'mei');
+  await year.vote(times, [1], 'ravi');
   await year.readBy('student');
   await year.set('student', { muted: true });
 
@@ -125,6 +135,20 @@ const seedApplicantThreads = async (ctx: Context): Promise<void> => {
 
 const seedPracticeGroup = async (ctx: Context): Promise<void> => {
   const group = await SampleConversation.open(ctx, 2 * DAY, FRIENDS, 'Interview practice');
+  const content = Readable.from(Buffer.from(PRACTICE_QUESTIONS));
+  const questions = await storeUpload(ctx, await sampleId(ctx, 'mei'), {
+    name: 'Practice questions.txt',
+    content,
+  });
+  const rules = 'How a round works:\n- *Bring one question each*\n- Ten minutes to answer, five for feedback';
+  await group.star(await group.say(DAY + 5 * HOUR, 'mei', rules, { fileUrl: questions.url }), 'student');
+  const poll = {
+    question: 'What shall we practise first?',
+    options: ['SQL', 'Case studies', 'Talking about a project'],
+  };
+  const asked = await group.say(DAY + 4 * HOUR, 'sade', '', { poll });
+  await group.vote(asked, [0], 'mei', 'ravi', 'sade');
+  await group.vote(asked, [2], 'tomas');
   const listingId = await sampleListing(ctx, 'Data Analyst Intern');
   const tip = await group.say(DAY + 2 * HOUR, 'ravi', 'This one takes second-years', { listingId });
   await group.react(tip, '👍', 'mei', 'sade', 'zofia');
