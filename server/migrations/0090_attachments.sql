@@ -60,7 +60,7 @@ return jsonb_path_query_first(attachments, '$[*] ? (@.kind == "meeting").picked'
 create index messages_words_idx on messages using gin (words) with (gin_pending_list_limit = 1024);
 create index on messages (conversation_id, seq) where attachments <> '[]';
 create index on messages (conversation_id, seq) where has_links;
-create index on messages using gin (attachments jsonb_path_ops) where attachments <> '[]';
+create index on messages using gin (attachments jsonb_path_ops) with (fastupdate = off) where attachments <> '[]';
 create index on messages (conversation_id) where attachments @> '[{"kind": "meeting"}]';
 create index on messages (meeting_start(attachments)) where attachments @> '[{"kind": "meeting"}]';
 

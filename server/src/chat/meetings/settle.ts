@@ -100,7 +100,6 @@ export const followApplications = async (ctx: Context, applicationIds: string[])
   if (ended.length === 0) return;
   await cancelMeetings(
     ctx,
-    sql`conversation_id = any(${ended.map(({ conversationId }) => conversationId)})
-      and jsonb_path_query_array(attachments, '$[*].application.id') ?| ${ended.map(({ id }) => id)}::text[]`,
+    sql`meeting_application(attachments) = any(${ended.map(({ id }) => id)}::uuid[])`,
   );
 };
