@@ -45,6 +45,7 @@ test('the inbox sorts friends from strangers, and pins, mutes, marks and archive
 
   await choose(/Mei Lin.*2 unread/, 'Pin');
   await choose(/Mei Lin.*Pinned/, 'Mute');
+  await chooseFromMenu(page, 'For 8 hours');
   await expect(badge).toContainText('1');
   await choose(/Ravi Rao.*1 unread/, 'Mark as read');
   await expect(badge).not.toContainText(/\d/);

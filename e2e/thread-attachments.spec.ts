@@ -73,7 +73,7 @@ test('an open thread that missed 150 messages stays in place, and none of them c
   await expect.poll(readSeq).toBe(seq);
 
   await page.context().setOffline(true);
-  await expect(page.getByText(/You're offline/)).toBeVisible();
+  await expect(page.getByText(/No connection/)).toBeVisible();
   await Promise.all(Array.from({ length: 149 }, (_, index) => say(mei, id, `Missed ${index}`)));
   await say(mei, id, { text: '@Amara Okoye?', mentions: [amara.user.id] });
   await page.context().setOffline(false);

@@ -53,7 +53,7 @@ const LoadedThread = (props: LoadedThreadProps): ReactElement => {
   );
   const scope = useMemo(
     () => ({ conversationId, viewerId, isGroup, show, compose, reveal }),
-    [conversationId, viewerId, isGroup, reveal],
+    [conversationId, viewerId, isGroup, compose, reveal],
   );
   const rows = useMemo(() => {
     const unsent = outbox.filter(

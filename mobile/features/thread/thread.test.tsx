@@ -16,7 +16,7 @@ import { chatEngine } from '@/api/chatEngine';
 import { directionOf, mentionsIn, spansOf } from '@/features/thread/bubble/spans';
 import { proposalFormSchema, toMeeting } from '@/features/thread/attachments/meeting/proposalForm';
 import { zoneName } from '@/features/thread/attachments/meeting/wording';
-import { newestInView } from '@/features/thread/list/geometry';
+import { headingsOf, newestInView } from '@/features/thread/list/geometry';
 import { buildRows } from '@/features/thread/list/rows';
 import { answer, pageWith } from '@/testing/cannedServer';
 import { press, type } from '@/testing/gestures';
@@ -217,8 +217,8 @@ test('rows get one heading a day and one divider, and an unsent message goes las
     ['Thursday works', false, 3, true, false],
     ['Can we practise?', true, 0, true, true],
   ]);
-  const heights = new Map(rows.map(({ rowKey }) => [rowKey, 50]));
-  expect([0, 80, 90, 200].map((offset) => newestInView(rows, heights, offset))).toEqual([4, 4, 3, 1]);
+  const heights = new Map(rows.map((row) => [row.rowKey, 50 + headingsOf(row)]));
+  expect([0, 80, 90, 230].map((offset) => newestInView(rows, heights, offset))).toEqual([4, 4, 3, 1]);
 });
 
 test('spans lose no text, link only safe addresses, and give a mention to the longest name', () => {
@@ -253,6 +253,8 @@ test('spans lose no text, link only safe addresses, and give a mention to the lo
     [],
     [],
   ]);
+  const namesakes = ['one', 'other'].map((id) => ({ id, name: 'Sam Lee' }));
+  expect(mentionsIn('@Sam Lee?', namesakes, ['one', 'other'])).toEqual(['other']);
   expect(['Zoom בשעה חמש', 'שלום means peace', 'שלום Mei', '12:30'].map(directionOf)).toEqual([
     'rtl',
     'ltr',

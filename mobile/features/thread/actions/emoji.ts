@@ -21,7 +21,7 @@ const emojiIn = (group?: string): Emoji[] =>
 export const findEmoji = (query: string, group: string): Emoji[] => {
   const typed = query.trim();
   if (!typed) return emojiIn(group);
-  if (/[\u2300-\u2bff\ufe0f\u{1f000}-\u{1faff}]/u.test(typed)) return [{ emoji: typed, name: typed }];
+  if (/\ufe0f|[\u2300-\u2bff\u{1f000}-\u{1faff}]/u.test(typed)) return [{ emoji: typed, name: typed }];
   const words = fold(typed).split(/\s+/);
   return emojiIn()
     .filter(({ name }) => words.every((word) => ` ${fold(name)}`.includes(` ${word}`)))
