@@ -4,7 +4,12 @@
  */
 export const SHEETS: Record<string, RegExp[][]> = {
   '/applications/[id]': [[/^Withdraw application/]],
-  '/conversations/[id]': [[/^Message actions/], [/^Message actions/, /^Details/]],
+  '/conversations/[id]': [
+    [/^Message actions/],
+    [/^Message actions/, /^Details/],
+    [/^Add to message/, /^Poll$/],
+    [/^See votes/],
+  ],
   '/conversations/[id]/info': [[/Change name or picture/]],
   '/goals/[id]': [[/^Goal options/], [/^Add a task/]],
   '/goals/edit': [[/^Target date/]],

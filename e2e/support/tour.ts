@@ -105,6 +105,7 @@ const SCREENS: Record<string, Stop> = {
   '/messages/new': { shows: /Mei Tanaka/ },
   '/messages/new-group': { shows: /Mei Tanaka/ },
   '/messages/search': { shows: /Search/ },
+  '/messages/starred': { shows: /Bring one question each/ },
   '/messages/share': { at: '/messages/share?listing={internship}', shows: /Interview practice/ },
   '/more': { shows: /Amara Obi/ },
   '/notifications': { shows: /Data Analyst Intern/ },

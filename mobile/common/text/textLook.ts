@@ -60,7 +60,7 @@ export interface AppTextProps extends Pick<
   variant?: TextVariant;
   color?: TextColor;
   weight?: FontWeight;
-  style?: Pick<TextStyle, 'fontSize' | 'lineHeight' | 'textAlign' | 'writingDirection'>;
+  style?: Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight' | 'textAlign' | 'writingDirection'>;
   'aria-level'?: number;
   onPress?: () => void;
   /** In a browser, makes the text an anchor that opens in a new tab. */

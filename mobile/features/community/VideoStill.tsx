@@ -6,7 +6,7 @@ import MediaImage from '@/common/content/MediaImage';
 import AppText from '@/common/text/AppText';
 
 /** "2:05". */
-const runningTime = (seconds: number): string =>
+export const runningTime = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 
 interface VideoStillProps {

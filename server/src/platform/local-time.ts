@@ -27,3 +27,7 @@ export const endOfDay = (day: string, zone: string): string =>
 
 export const shifted = (moment: Date | string, milliseconds: number): string =>
   new Date(new Date(moment).getTime() + milliseconds).toISOString();
+
+/** "Thursday 7 January at 17:00". */
+export const localMoment = (moment: Date | string, zone: string): string =>
+  dayjs(moment).tz(zone).format('dddd D MMMM [at] H:mm');

@@ -1,3 +1,6 @@
+import { closePoll } from '@student-career/contract/chat/attachments/poll';
+import * as meetings from '@student-career/contract/chat/meetings';
+import * as stars from '@student-career/contract/chat/stars';
 import * as chat from '@student-career/contract/chat/conversations';
 import * as messages from '@student-career/contract/chat/messages';
 import * as community from '@student-career/contract/community/posts';
@@ -62,6 +65,13 @@ export const chatRules = ({ ids, cast: { student, friend, stranger } }: World) =
     rule(messages.reactToMessage, MEMBERS, on(ids.message, { emoji: '👍' })),
     rule(messages.pinMessage, MEMBERS, on(ids.message, { pinned: true })),
     rule(messages.pickInterviewTime, ['student'], on(ids.interview, { slot: SLOT })),
+    rule(meetings.settleMeeting, ['student'], on(ids.interview, { slot: SLOT })),
+    rule(messages.voteOnMessage, MEMBERS, on(ids.ballot, { options: [0] })),
+    rule(closePoll, ['student'], on(ids.ballot)),
+    ...forEveryAccount(meetings.listMeetings, stars.listStarred),
+    rule(stars.starMessage, MEMBERS, on(ids.message, { starred: true })),
+    rule(stars.getStars, MEMBERS, on(ids.group)),
+    rule(messages.withdrawMessage, MEMBERS, { params: { id: ids.group, clientId: ids.message } }),
     rule(messages.deleteMessage, ['student'], on(ids.message)),
   ];
 };

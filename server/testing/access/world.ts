@@ -79,6 +79,7 @@ const addTalk = async ({ student, friend, owner }: Cast, applicationId: string) 
     direct: direct.id,
     chatImage,
     message: (await say(student, group, { text: 'secretgroup', imageUrl: chatImage })).id,
+    ballot: (await say(student, group, { poll: { question: 'secretgroup', options: ['Yes', 'No'] } })).id,
     interview: (await say(owner, direct, { interview })).id,
     post,
     postImage,

@@ -1,4 +1,5 @@
 import { reviewApplicant } from '@student-career/contract/console/applicants';
+import { starMessage } from '@student-career/contract/chat/stars';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
@@ -6,7 +7,7 @@ import { Readable } from 'node:stream';
 import { answerApplications, createApplication } from '@student-career/contract/applying/applications';
 import { verifyReceipt } from '@student-career/contract/applying/plan';
 import { createConversation, getBadge, getConversation } from '@student-career/contract/chat/conversations';
-import { reactToMessage, sendMessage } from '@student-career/contract/chat/messages';
+import { reactToMessage, sendMessage, voteOnMessage } from '@student-career/contract/chat/messages';
 import { createComment, createPost, likePost, listFeed } from '@student-career/contract/community/posts';
 import { createClaim } from '@student-career/contract/console/claims';
 import { rejectClaim } from '@student-career/contract/console/moderation';
@@ -150,8 +151,15 @@ const talk = async () => {
     });
     const reply = await friend.call(sendMessage, {
       params: { id },
-      body: { text: 'Yes', replyToId: sent.id, mentions: [leaver.id] },
+      body: {
+        text: 'Yes',
+        replyToId: sent.id,
+        mentions: [leaver.id],
+        poll: { question: 'Hello?', options: ['A', 'B'] },
+      },
     });
+    await leaver.call(voteOnMessage, { params: { id: reply.id }, body: { options: [1] } });
+    await leaver.call(starMessage, { params: { id: reply.id }, body: { starred: true } });
     await leaver.call(reactToMessage, { params: { id: reply.id }, body: { emoji: '👍' } });
     await leaver.call(sendMessage, { params: { id }, body: { text: `${MARK}, unread` } });
   }
