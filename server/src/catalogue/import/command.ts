@@ -1,71 +1,118 @@
-import { readFile, stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-
-import type { DateOrder, ImportKind } from '@student-career/contract/catalogue/imports';
 
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/refusal';
 import { parseDefaults } from './columns/match';
-import { describeResult, jsonOf, progressOnStderr, withOptions } from './output';
+import { describeResult, printJson, progressOnStderr, withOptions } from './output';
 import type { FileResult } from './output';
 import { FileProblem } from './problems';
+import type { SourceFile } from './read/file';
 import { checkSize } from './read/table';
 import { readInParts } from './read-in-parts';
+import type { FileReading } from './read-in-parts';
 import { todayOf } from './report';
 import { importReading } from './run';
-import { openSheet, requireNames } from './sheet';
-import type { Sheet } from './sheet';
+import { openSheet } from './sheet';
+import type { SourceOptions } from './sources/options';
+import { importSource } from './sources/runs';
+import { withSpool } from './spool';
+import type { Spool } from './spool';
+import { inThread } from './threads/pool';
 
-export interface CommandOptions {
-  kind?: ImportKind;
-  org?: string;
+export interface CommandOptions extends SourceOptions {
   owner?: string;
-  map?: string[];
-  set?: string[];
-  dateOrder?: DateOrder;
-  encoding?: string;
+  source?: string;
+  confirm?: boolean;
   dryRun?: boolean;
   json?: boolean;
 }
 
 const LIMITS = { bytes: 500 * 1024 * 1024, rows: 250_000 };
+const STANDARD_INPUT = '-';
 
-const openPath = async (path: string, options: CommandOptions): Promise<Sheet> => {
+const nameOf = (path: string): string => (path === STANDARD_INPUT ? 'standard input' : basename(path));
+
+const aboutFile = (path: string, { code, message }: Refusal): Refusal =>
+  new Refusal(code, `${path === STANDARD_INPUT ? nameOf(path) : path}: ${withOptions(message)}`);
+
+const naming =
+  (path: string) =>
+  (error: unknown): never => {
+    throw error instanceof Refusal ? aboutFile(path, error) : error;
+  };
+
+const openPath = async (path: string): Promise<SourceFile> => {
+  if (path === STANDARD_INPUT) return { name: '', bytes: process.stdin };
+  const found = await stat(path).catch(() => undefined);
+  if (!found) throw new FileProblem('There is no such file.');
+  if (found.isDirectory()) throw new FileProblem('This is a folder. Name the files in it.');
+  checkSize(found.size, LIMITS);
+  return { name: basename(path), bytes: createReadStream(path) };
+};
+
+const readPath = async (
+  ctx: Context,
+  path: string,
+  options: CommandOptions,
+  spool: Spool,
+): Promise<FileReading> => {
   const defaults = { ...parseDefaults(options.set ?? []), ...(options.org && { organisation: options.org }) };
-  try {
-    const found = await stat(path).catch(() => undefined);
-    if (!found) throw new FileProblem('There is no such file.');
-    if (found.isDirectory()) throw new FileProblem('This is a folder. Name the files in it.');
-    checkSize(found.size, LIMITS);
-    const file = { name: basename(path), bytes: await readFile(path) };
-    const sheet = await openSheet(file, { ...options, defaults, limits: LIMITS });
-    requireNames(sheet);
-    return sheet;
-  } catch (error) {
-    throw error instanceof Refusal
-      ? new Refusal(error.code, `${path}: ${withOptions(error.message)}`)
-      : error;
+  const isSource = options.source !== undefined;
+  const sheet = await openSheet(await openPath(path), {
+    ...options,
+    defaults,
+    spool,
+    limits: LIMITS,
+    mayBeEmpty: isSource,
+  });
+  if (isSource && sheet.layout.kind === 'university') {
+    throw new FileProblem('A source holds listings. Import universities without --source.');
   }
+  return readInParts(sheet, {
+    spool,
+    today: todayOf(ctx),
+    dateOrder: options.dateOrder,
+    progress: progressOnStderr(nameOf(path)),
+    readPart: (part) => inThread('readPart', part),
+  });
 };
 
-/** Opens every file first, so that one that cannot be read stops the command before anything is stored. */
-export const openPaths = async (paths: string[], options: CommandOptions): Promise<Sheet[]> => {
-  const sheets: Sheet[] = [];
-  for (const path of paths) sheets.push(await openPath(path, options));
-  return sheets;
-};
+async function* importEach(
+  ctx: Context,
+  paths: string[],
+  options: CommandOptions,
+  spool: Spool,
+): AsyncGenerator<FileResult> {
+  const { source } = options;
+  // Every file is read first, so that one that cannot be stops the command before anything is stored.
+  const readings: FileReading[] = [];
+  if (!source)
+    for (const path of paths) readings.push(await readPath(ctx, path, options, spool).catch(naming(path)));
 
-export const importSheets = async (ctx: Context, sheets: Sheet[], options: CommandOptions): Promise<void> => {
-  const results: FileResult[] = [];
-  for (const sheet of sheets) {
-    const progress = progressOnStderr(sheet.fileName);
-    const reading = await readInParts(sheet, { today: todayOf(ctx), dateOrder: options.dateOrder, progress });
-    const result = {
-      sheet,
-      ...(await importReading(ctx, reading, { ...options, progress, patienceMs: Infinity })),
-    };
-    if (!options.json) console.log(describeResult(result, options.dryRun));
-    results.push(result);
+  for (const path of paths) {
+    const run = { ...options, progress: progressOnStderr(nameOf(path)), patienceMs: Infinity };
+    const read = (remembered: SourceOptions): Promise<FileReading> =>
+      readPath(ctx, path, { ...remembered, source }, spool);
+    const result = source
+      ? importSource(ctx, { name: source }, { ...run, read })
+      : importReading(ctx, readings.shift() as FileReading, run);
+    yield { ...(await result.catch(naming(path))), path, fileName: nameOf(path) };
   }
-  if (options.json) console.log(JSON.stringify(jsonOf(results, options.dryRun)));
-};
+}
+
+/** Prints each file's report, and then fails if any of them could not be stored. */
+export const importPaths = (ctx: Context, paths: string[], options: CommandOptions): Promise<void> =>
+  withSpool(async (spool) => {
+    const results: FileResult[] = [];
+    for await (const result of importEach(ctx, paths, options, spool)) {
+      if (!options.json) console.log(describeResult(result, options.dryRun));
+      results.push(result);
+    }
+    if (options.json) await printJson(results, options.dryRun);
+    const problems = results.flatMap(({ path, problem }) =>
+      problem ? aboutFile(path, problem).message : [],
+    );
+    if (problems.length > 0) throw new FileProblem(problems.join('\n'));
+  });

@@ -1,33 +1,54 @@
-import { inBatches } from '../../platform/database/batches';
-import { readRows, settleFile } from './read-rows';
-import type { ReadOptions, SheetReading } from './read-rows';
+import { setAside } from './matching/candidates';
+import type { SpooledPosting } from './matching/candidates';
+import { emptyReading, readRows, settleFile } from './read-rows';
+import type { Part, ReadOptions, SheetReading } from './read-rows';
 import type { Progress } from './report';
 import type { Sheet } from './sheet';
-import { inOrder, inThread, THREADS } from './threads/pool';
+import { IN_MEMORY } from './spool';
+import type { Spool } from './spool';
+import { inOrder } from './threads/in-order';
 
-/** Fewer rows than this are read in about the time that a thread takes to start. */
-export const PART_ROWS = 2000;
+/** All that storing needs of a file. */
+export type FileReading = SheetReading<SpooledPosting> &
+  Pick<Sheet, 'rowCount' | 'notes' | 'columns' | 'unusedColumns' | 'guessedColumns'>;
 
-/** Shares a long sheet's rows among the threads. The result is the same as that of reading them in one go. */
+interface Options extends ReadOptions {
+  spool?: Spool;
+  progress?: Progress;
+  /** Reads one part of a long sheet. Left out, this thread does. */
+  readPart?: (part: Part) => Promise<SheetReading>;
+}
+
+const PARTS_AT_ONCE = 4;
+
+/** A sheet of which no row has been read. */
+export const unread = ({ rowCount, notes, columns, unusedColumns, guessedColumns }: Sheet): FileReading => ({
+  ...emptyReading(),
+  rowCount,
+  notes,
+  columns,
+  unusedColumns,
+  guessedColumns,
+});
+
+/** Reads a few parts at a time, and keeps in memory only what tells the postings apart. */
 export const readInParts = async (
   sheet: Sheet,
-  { progress, ...options }: ReadOptions & { progress?: Progress },
-): Promise<SheetReading> => {
+  { spool = IN_MEMORY, progress, readPart = readRows, ...options }: Options,
+): Promise<FileReading> => {
+  const { layout, parts, rowCount } = sheet;
   const settings = await settleFile(sheet, options);
-  const total = sheet.rows.length;
-  if (total <= PART_ROWS) return readRows(sheet, settings);
-
-  const parts: SheetReading[] = [];
-  const read = (rows: Sheet['rows']): Promise<SheetReading> =>
-    inThread('readPart', { sheet: { ...sheet, rows }, settings });
-  for await (const part of inOrder(inBatches(sheet.rows, PART_ROWS), THREADS + 1, read)) {
-    parts.push(part);
-    progress?.('Reading', Math.min(total, parts.length * PART_ROWS), total);
+  const read = parts.length > 1 ? readPart : readRows;
+  const whole = unread(sheet);
+  for await (const part of inOrder(parts, PARTS_AT_ONCE, (rows) => read({ rows, layout, settings }))) {
+    whole.postings.push(...part.postings.map((posting) => setAside(posting, spool)));
+    whole.universities.push(...part.universities);
+    whole.refused.push(...part.refused);
+    whole.warnings.push(...part.warnings);
+    whole.traces = whole.traces.concat(part.traces);
+    for (const [name, employer] of part.employers)
+      if (!whole.employers.has(name)) whole.employers.set(name, employer);
+    progress?.('Reading', whole.postings.length + whole.universities.length + whole.refused.length, rowCount);
   }
-  return {
-    postings: parts.flatMap(({ postings }) => postings),
-    universities: parts.flatMap(({ universities }) => universities),
-    refused: parts.flatMap(({ refused }) => refused),
-    warnings: parts.flatMap(({ warnings }) => warnings),
-  };
+  return whole;
 };

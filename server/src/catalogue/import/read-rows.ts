@@ -1,14 +1,21 @@
 import type { DateOrder, ImportRemark } from '@student-career/contract/catalogue/imports';
 
 import { loadGazetteer } from '../places/gazetteer';
-import { MappedRow } from './columns/row';
+import { provenDateOrder } from '../values/dates';
+import type { MappedRow } from './columns/row';
 import { contextOf, settingsOf } from './listings/context';
 import type { FileSettings } from './listings/context';
+import { employerOf } from './listings/employer';
+import type { Employer } from './listings/employer';
 import { postingOf } from './listings/posting';
 import type { Posting } from './listings/posting';
+import { tracesOfRow } from './listings/traces';
 import { RowProblem } from './problems';
-import { requireNames } from './sheet';
-import type { Sheet } from './sheet';
+import type { SourceRow } from './read/table';
+import { mappedRows, requireNames } from './sheet';
+import type { Layout, Sheet } from './sheet';
+import { unspool } from './spool';
+import type { Spooled } from './spool';
 import { universityOf } from './universities/record';
 import type { UniversityRecord } from './universities/record';
 
@@ -18,40 +25,79 @@ export interface ReadOptions {
 }
 
 /** What a sheet's rows became. A sheet holds either postings or universities. */
-export interface SheetReading {
-  postings: Posting[];
+export interface SheetReading<Item = Posting> {
+  postings: Item[];
+  /** By the organisation's name. */
+  employers: Map<string, Employer>;
   universities: UniversityRecord[];
   refused: ImportRemark[];
   warnings: ImportRemark[];
+  /** What the refused rows can still be known by. */
+  traces: string[];
 }
 
-const mappedRows = ({ rows, byField, defaults }: Sheet): MappedRow[] =>
-  rows.map((row) => new MappedRow(row, byField, defaults));
+/** Some of a sheet's rows, with all that is needed to read them. */
+export interface Part {
+  rows: Spooled<SourceRow[]>;
+  layout: Layout;
+  settings: FileSettings;
+}
 
-export const settleFile = async (sheet: Sheet, options: ReadOptions): Promise<FileSettings> => {
+export const emptyReading = <Item>(): SheetReading<Item> => ({
+  postings: [],
+  employers: new Map(),
+  universities: [],
+  refused: [],
+  warnings: [],
+  traces: [],
+});
+
+export const settleFile = async (sheet: Sheet, { today, dateOrder }: ReadOptions): Promise<FileSettings> => {
   requireNames(sheet);
-  const kind = sheet.kind === 'university' ? undefined : sheet.kind;
-  return settingsOf(mappedRows(sheet), await loadGazetteer(), { ...options, kind, name: sheet.fileName });
+  const { layout, sample, rowCount, tellingDates } = sheet;
+  return settingsOf(
+    mappedRows(layout, sample).filter(({ source }) => !source.fault),
+    await loadGazetteer(),
+    {
+      today,
+      rowCount,
+      kind: layout.kind === 'university' ? undefined : layout.kind,
+      dateOrder: dateOrder ?? provenDateOrder(tellingDates),
+    },
+  );
 };
 
-/** Reads a sheet, or a part of one. A bad row is noted and the rest go on. */
-export const readRows = async (sheet: Sheet, settings: FileSettings): Promise<SheetReading> => {
+/** A bad row is noted and the rest go on. */
+export const readRows = async ({ rows, layout, settings }: Part): Promise<SheetReading> => {
   const file = contextOf(settings, await loadGazetteer());
-  const reading: SheetReading = { postings: [], universities: [], refused: [], warnings: [] };
-  for (const row of mappedRows(sheet)) {
-    const { number, fault } = row.source;
+  const reading = emptyReading<Posting>();
+  const addPosting = (row: MappedRow): void => {
+    const posting = postingOf(row, file);
+    reading.postings.push(posting);
+    const employer = !reading.employers.has(posting.orgName) && employerOf(row);
+    if (employer) reading.employers.set(posting.orgName, employer);
+  };
+  for (const row of mappedRows(layout, unspool(rows))) {
+    const { number, fault, isHidden } = row.source;
     try {
       if (fault) throw new RowProblem(fault);
-      if (sheet.kind === 'university') reading.universities.push(universityOf(row, file));
-      else reading.postings.push(postingOf(row, file));
+      if (isHidden) row.warnings.push('The row is hidden in the workbook, and is imported all the same.');
+      if (layout.kind === 'university') reading.universities.push(universityOf(row, file));
+      else addPosting(row);
       reading.warnings.push(...row.warnings.map((reason) => ({ row: number, reason })));
     } catch (error) {
       if (!(error instanceof RowProblem)) throw error;
       reading.refused.push({ row: number, reason: error.message });
+      reading.traces.push(...tracesOfRow(row, file));
     }
   }
   return reading;
 };
 
+/** Reads a whole sheet in this thread. */
 export const readSheet = async (sheet: Sheet, options: ReadOptions): Promise<SheetReading> =>
-  readRows(sheet, await settleFile(sheet, options));
+  readRows({
+    rows: { value: sheet.parts.flatMap(unspool) },
+    layout: sheet.layout,
+    settings: await settleFile(sheet, options),
+  });

@@ -11,6 +11,7 @@ import { ownedOrganisations } from '../../catalogue/organisations/ownership';
 import type { Account } from '../../people/accounts/tables';
 import { applyChanges } from '../../platform/changes';
 import type { Context } from '../../platform/context';
+import { probe } from '../../platform/database/conditions';
 import { Refusal } from '../../platform/refusal';
 import { contentOfForm, formOf } from './listing-form';
 import { hasApplications, IS_HIDDEN, lockOwnListing } from './read-listings';
@@ -102,6 +103,14 @@ export const publishAll = async (ctx: Context, userId: string, orgId: string): P
   await requireEditable(ctx, userId, orgId);
   await requireVerified(ctx, userId, orgId);
   const now = ctx.now();
+  // Those that their file marks as filled or closed were drafts only because nothing unverified may be seen.
+  await ctx.db
+    .updateTable('opportunities')
+    .set({ status: 'closed', closedBy: 'source' })
+    .where((eb) => eb.and({ orgId, status: 'draft' }))
+    .where(probe(sql`from imported_listings where opportunity_id = opportunities.id and not is_active`))
+    .where((eb) => eb.not(IS_HIDDEN))
+    .execute();
   const { numUpdatedRows } = await ctx.db
     .updateTable('opportunities')
     .set({

@@ -8,6 +8,7 @@ import { backupCommand, restoreCommand } from './backup';
 import { grantModeratorCommand } from './grant-moderator';
 import { importCommand } from './import';
 import { importSponsorsCommand } from './import-sponsors';
+import { sourcesCommand } from './sources';
 import { startCommand } from './start';
 
 process.setSourceMapsEnabled(true);
@@ -18,6 +19,7 @@ const program = new Command('student-career')
   .addCommand(startCommand)
   .addCommand(importCommand)
   .addCommand(importSponsorsCommand)
+  .addCommand(sourcesCommand)
   .addCommand(grantModeratorCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand);

@@ -24,9 +24,9 @@ const KNOWN_NAMES = new Map(
 
 /** Levels of nesting that say nothing about what is inside them. */
 const WRAPPERS =
-  /(?<=^|\.)(categories|address|postalAddress|summaryComponents|fields|attributes|properties|value)\./g;
+  /(?<=^|\.)((categories|address|postalAddress|summaryComponents|fields|attributes|properties|value|jobPostingInfo|MatchedObjectDescriptor|UserArea|Details|jobAd|sections)\.|tt:)/g;
 const LEADING_WORD = /^(job|position|posting|vacancy|course|program|programme|scholarship|base)$/;
-const TRAILING_WORD = /^(name|value|text|raw)$/;
+const TRAILING_WORD = /^(name|value|text|raw|label|descriptor)$/;
 /** Units and years qualify a name, as in "Tuition per year (EUR)" and "2026 Rank". */
 const QUALIFIER = /^(\d+|range|per|in|annual|yearly|monthly|hourly|year|month|hour|semester|optional)$/;
 
@@ -34,11 +34,14 @@ const QUALIFIER = /^(\d+|range|per|in|annual|yearly|monthly|hourly|year|month|ho
 export const wordsOf = (name: string): string[] =>
   nameKey(name.replace(/(?<=\p{Ll})(?=\p{Lu})|\./gu, ' ')).split(' ');
 
+/** The same, without the levels of nesting that say nothing. */
+export const tellingWordsOf = (name: string): string[] => wordsOf(name.replace(WRAPPERS, ''));
+
 const columnKey = (name: string): string => wordsOf(name).join('') || name;
 
 /** A name as written, then with more and more of its padding taken off. */
 const readingsOf = (name: string): string[] => {
-  const words = wordsOf(name.replace(WRAPPERS, '')).filter(
+  const words = tellingWordsOf(name).filter(
     (word) => !QUALIFIER.test(word) && !CURRENCY_CODES.has(word.toUpperCase()),
   );
   const withoutLead = LEADING_WORD.test(words[0] ?? '') ? words.slice(1) : words;

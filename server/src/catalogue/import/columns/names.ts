@@ -7,50 +7,56 @@ import type { ImportField } from '@student-career/contract/catalogue/imports';
  */
 export const FIELD_NAMES: Record<Exclude<ImportField, 'ignore'>, string> = {
   title:
-    'title businesstitle position role vacancy job opportunity course program programme scholarship text name titel titre poste stelle',
+    'title businesstitle position role vacancy job opening opportunity course program programme scholarship text name titel titre poste stelle',
   organisation:
-    'organisation organization company employer hiringorganization hiringcompany org university institution academy school college sponsor provider agency funder author firma unternehmen entreprise',
+    'organisation organization company employer hiringorganization hiringcompany subcompany org university institution academy school college sponsor provider agency funder author firma unternehmen entreprise',
   kind: 'kind listingkind opportunitytype',
   description:
     'descriptionhtml description content contentencoded fulldescription body descriptionplain details about summary overview beschreibung',
   section:
-    'section responsibilities duties listscontent descriptionsjobdescription benefits inclusion additionalinformation additional',
+    'section responsibilities duties majorduties jobadsectionscompanydescriptiontext listscontent descriptionsjobdescription benefits inclusion additionalinformation otherinformation howtoapply additional',
   sectionTitle: 'sectiontitle liststext',
   requirements:
-    'requirements entryrequirements admissionrequirements qualifications minimumqualifications basicqualifications minimumqualrequirements preferredqualifications preferredskills criteria eligibility eligibilitycriteria',
-  location: 'alllocations locations location worklocation place where office campus ort standort lieu',
+    'requirements entryrequirements admissionrequirements qualifications qualificationsummary matchedobjectdescriptoruserareadetailseducation minimumqualifications basicqualifications minimumqualrequirements preferredqualifications preferredskills criteria eligibility eligibilitycriteria',
+  location:
+    'alllocations locations location locationlocation worklocation place where office campus ort standort lieu',
   otherLocations:
-    'otherlocations secondarylocationslocation additionallocations applicantlocationrequirements candidaterequiredlocation',
-  city: 'city locationcity addresslocality locationaddresslocality town stadt ville',
+    'otherlocations secondarylocationslocation additionallocations additionalofficesoffice applicantlocationrequirements candidaterequiredlocation',
+  city: 'city locationcity locationscity locationslocationcity atslocationcity addresslocality locationaddresslocality town stadt ville',
   region:
-    'state province stateprovince locationstate locationregion addressregion locationaddressregion region',
+    'state province stateprovince locationstate atslocationstate locationregion addressregion locationaddressregion region',
   country:
-    'countrycode alphatwocode country countryterritory locationcountry addresscountry locationaddresscountry land pays offices',
-  workMode: 'workmode workplacetype workplace locationtype remotetype workarrangement workfromhometype',
-  remote: 'remote isremote locationremote telecommuting',
-  employmentType: 'employmenttype commitment type types contracttype worktype employment schedule',
+    'countrycode alphatwocode country countryterritory locationcountry locationscountry locationslocationcountry atslocationcountry addresscountry locationaddresscountry land pays offices',
+  workMode:
+    'workmode workplacetype workplace locationtype remotetype remotestatus workarrangement workfromhometype',
+  remote: 'remote isremote locationremote telecommuting remoteindicator',
+  hybrid: 'hybrid ishybrid locationhybrid',
+  employmentType:
+    'employmenttype typeofemployment employmentstatus timetype commitment type types contracttype worktype employment schedule',
   level:
     'level degreelevel studylevel degree degreetype qualification modality seniority senioritylevel experiencelevel entrylevel',
-  minYears: 'minyears yearsofexperience minexperience',
+  minYears:
+    'minyears yearsofexperience minexperience monthsofexperience experiencerequirementsmonthsofexperience',
   visa: 'visa visasponsorship sponsorship',
   subject: 'subject field fieldofstudy discipline',
   pay: 'pay salary compensation wage payrate rate stipend remuneration salaryvalue gehalt salaire',
   payMin:
-    'paymin minpay salarymin minsalary minimumsalary salaryfrom payfrom minamount mincompensation compensationmin salaryminvalue compensationminvalue',
+    'paymin minpay salarymin minsalary minimumsalary salaryfrom payfrom minamount mincompensation compensationmin salaryminvalue compensationminvalue remunerationminimum payinputrangesmincents',
   payMax:
-    'paymax maxpay salarymax maxsalary maximumsalary salaryto payto maxamount maxcompensation compensationmax salarymaxvalue compensationmaxvalue',
+    'paymax maxpay salarymax maxsalary maximumsalary salaryto payto maxamount maxcompensation compensationmax salarymaxvalue compensationmaxvalue remunerationmaximum payinputrangesmaxcents',
   payShown: 'payshown showpay showsalary displaysalary shoulddisplaycompensationonjobpostings',
   payType: 'paytype compensationcompensationtype',
-  currency: 'currency currencycode paycurrency salarycurrency compensationcurrency compensationcurrencycode',
+  currency:
+    'currency currencycode paycurrency salarycurrency compensationcurrency compensationcurrencycode payinputrangescurrencytype',
   period:
-    'period payperiod salaryperiod interval payinterval salaryinterval compensationinterval salaryfrequency payfrequency compensationtimeframe salarytype salaryunit salaryunitcode',
+    'period payperiod salaryperiod interval payinterval salaryinterval compensationinterval salaryfrequency payfrequency compensationtimeframe salarytype salaryunit salaryunitcode remunerationdescription payinputrangestitle',
   tuition: 'tuition tuitionfees tuitionfee fees fee cost costs datecosts',
   award: 'award awardamount amount value funding',
   deadline:
-    'deadline applicationdeadline submissiondeadline closingdate closes closedate applyby validthrough expires expiresat expirydate expirationdate postuntil duedate dateregistrationdeadline bewerbungsfrist',
+    'deadline applicationdeadline submissiondeadline closingdate closes closedate applicationclosedate applyby validthrough expires expiresat expirydate expirationdate postuntil duedate dateregistrationdeadline bewerbungsfrist',
   timeZone: 'timezone',
   posted:
-    'posted dateposted posteddate postedat postedon postingdate firstpublished published publishedat publicationdate pubdate releaseddate createdat created date updatedat updated',
+    'jobpostinginfostartdate posted dateposted posteddate postedat postedon postingdate firstpublished published publishedat publicationdate publicationstartdate matchedobjectdescriptorpositionstartdate pubdate releaseddate createdat created date updatedat updated',
   starts: 'starts startson startdate start intakes intake beginning datestart terms term',
   duration: 'duration length durationmonths durationyears',
   languages: 'languages teachinglanguage languageofinstruction language',
@@ -61,11 +67,16 @@ export const FIELD_NAMES: Record<Exclude<ImportField, 'ignore'>, string> = {
   minGpa: 'mingpa minimumgpa gpa',
   nationalities:
     'nationalities nationality eligiblenationalities eligiblecountries supportedcountry supportedcountries citizenship countries',
-  url: 'urldirect applyurl applicationurl applylink url absoluteurl hostedurl link redirecturl website webpages',
+  url: 'urldirect applyurl applicationurl applylink applyuri url uri absoluteurl hostedurl externalurl link redirecturl externalpath website webpages',
   website:
     'organisationwebsite organizationwebsite companywebsite employerwebsite companyurldirect hiringorganizationsameas hiringorganizationurl homepage domain domains',
+  orgAbout:
+    'organisationdescription organizationdescription companydescription employerdescription aboutcompany aboutthecompany companyprofile hiringorganizationdescription',
+  orgSize:
+    'organisationsize organizationsize companysize employersize companynumemployees numberofemployees employees hiringorganizationnumberofemployees',
   baseUrl: 'baseurl',
-  reference: 'reference referencenumber ref id identifier guid slug',
+  reference:
+    'reference referencenumber id ref identifier guid matchedobjectid refnumber refno requisitionid reqid shortcode slug',
   active: 'active isactive open isopen islisted isvisible status',
   ranking: 'ranking rank worldrank worldranking globalrank',
   livingCost: 'livingcost livingcosts costofliving livingexpenses',

@@ -20,10 +20,13 @@ const PLACEHOLDER = /^(n\/?a|#n\/a|nan|null|undefined|\\n|[-–—.?]*)$/i;
 
 const MIN_FILLER_CELLS = 3;
 
-const blanked = (value: string): string => (value.length < 40 && PLACEHOLDER.test(value.trim()) ? '' : value);
+export const blanked = (value: string): string =>
+  value.length < 40 && PLACEHOLDER.test(value.trim()) ? '' : value;
 
 /** The fields whose columns are all used, in the file's order. */
 const JOINED: ImportField[] = ['section', 'requirements'];
+
+const ADDRESSES: ImportField[] = ['url', 'website'];
 
 export const columnsByField = (matches: ColumnMatch[]): ColumnsByField => {
   const order = ({ field, rank }: ColumnMatch): number => (JOINED.includes(field) ? 0 : rank);
@@ -59,7 +62,8 @@ export class MappedRow {
   cells(field: ImportField): Cell[] {
     const cells: Cell[] = [];
     for (const column of this.columns.get(field) ?? []) {
-      const values = this.source.cells.get(column)?.map(blanked);
+      const hyperlink = ADDRESSES.includes(field) && this.source.hyperlinks?.get(column);
+      const values = hyperlink ? [hyperlink] : this.source.cells.get(column)?.map(blanked);
       if (values?.some(Boolean)) cells.push({ column, values });
     }
     const fallback = this.defaults[field];

@@ -5,7 +5,7 @@ import type { Gazetteer } from '../../places/gazetteer';
 import { parsePlaces } from '../../places/parse';
 import type { Whereabouts } from '../../places/parse';
 import { qualificationIn } from '../../study/awards';
-import { provenDateOrder, readDate } from '../../values/dates';
+import { readDate } from '../../values/dates';
 import type { DateReading } from '../../values/dates';
 import { readDeadline } from '../../values/deadline';
 import type { DeadlineReading } from '../../values/deadline';
@@ -17,12 +17,13 @@ import { newValidator } from './validator';
 
 /** What the whole file settles for each of its rows. */
 export interface FileSettings {
-  name: string;
   /** The kind of rows that state none. Left out, each is a job or an internship, as its title says. */
   kind: ListingKind | undefined;
   usualCountry: string | undefined;
   dateOrder: DateOrder | undefined;
   today: string;
+  /** Its references are no greater than its number of rows, so they may only count them. */
+  isNumbered: boolean;
   levelsByCode: Map<string, NonNullable<ListingContent['degreeLevel']>>;
   qualificationsByCode: Map<string, Qualification>;
 }
@@ -54,21 +55,21 @@ const usualCountryOf = (rows: MappedRow[], gazetteer: Gazetteer): string | undef
     : undefined;
 };
 
+/** `rows` is a sample of the file's. */
 export const settingsOf = (
   rows: MappedRow[],
   gazetteer: Gazetteer,
-  { name, kind, today, dateOrder }: Pick<FileSettings, 'name' | 'kind' | 'today'> & { dateOrder?: DateOrder },
-): FileSettings => ({
-  name,
-  kind,
-  today,
-  usualCountry: usualCountryOf(rows, gazetteer),
-  levelsByCode: levelsByCode(rows, degreeLevelIn),
-  qualificationsByCode: levelsByCode(rows, qualificationIn),
-  dateOrder:
-    dateOrder ??
-    provenDateOrder(rows.flatMap((row) => [row.text('deadline'), row.text('posted'), row.text('starts')])),
-});
+  { rowCount, ...given }: Pick<FileSettings, 'kind' | 'today' | 'dateOrder'> & { rowCount: number },
+): FileSettings => {
+  const references = rows.flatMap((row) => row.text('reference') || []);
+  return {
+    ...given,
+    isNumbered: references.length > 0 && references.every((each) => Number(each) <= rowCount),
+    usualCountry: usualCountryOf(rows, gazetteer),
+    levelsByCode: levelsByCode(rows, degreeLevelIn),
+    qualificationsByCode: levelsByCode(rows, qualificationIn),
+  };
+};
 
 export const contextOf = (settings: FileSettings, gazetteer: Gazetteer): FileContext => {
   const { usualCountry: usual, dateOrder: order, today } = settings;

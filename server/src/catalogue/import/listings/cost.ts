@@ -44,12 +44,18 @@ const noteOf = (text: string, wasRead: boolean): string | null => {
   return saysMore && !LEFTOVER_CODE.test(text) ? clipped(text, MAX_NOTE_LENGTH) : null;
 };
 
+const boundOf = (row: MappedRow, field: ImportField, position: number): string => {
+  const text = row.list(field)[position] ?? '';
+  const isInCents = /^\d+$/.test(text) && /cents$/i.test(row.cells(field)[0]?.column ?? '');
+  return isInCents ? String(Number(text) / 100) : text;
+};
+
 export const payFrom = (row: MappedRow, countries: string[]): Cost => {
   if (isNo(row.text('payShown'))) return {};
   // Equity and bonuses may be listed beside the salary.
   const types = row.list('payType');
   const position = types.length > 0 ? types.findIndex((type) => /salary|wage|base/i.test(type)) : 0;
-  const [low = '', high = ''] = [row.list('payMin')[position], row.list('payMax')[position]];
+  const [low, high] = [boundOf(row, 'payMin', position), boundOf(row, 'payMax', position)];
   const [min, max] = [low, high].map((bound) => rangeIn(bound)?.min || null);
   for (const bound of [low, high].filter((each) => each && !MISSING_VALUE.test(each) && !rangeIn(each))) {
     row.warnings.push(`The pay ${quoted(bound)} is not an amount, so it is left out.`);

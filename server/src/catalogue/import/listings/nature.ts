@@ -60,19 +60,27 @@ const levelOf = (row: MappedRow, kind: ListingKind): ListingContent['level'] => 
   return isYes(row.text('level')) ? 'entry' : (LEVEL_WORDS.find(([, name]) => name.test(words))?.[0] ?? null);
 };
 
+const minYearsOf = (row: MappedRow): number | null => {
+  const text = row.text('minYears');
+  const isInMonths =
+    /months/i.test(row.cells('minYears')[0]?.column ?? '') || /^[\d\s+–-]+months/i.test(text);
+  const [figure] = (isInMonths ? /^\d{1,3}(?!\d)/ : /^\d\d?(\.\d)?(?!\d)/).exec(text) ?? [];
+  if (!figure) return null;
+  return isInMonths ? Number((Number(figure) / 12).toFixed(2)) : Number(figure);
+};
+
 type Terms = Pick<ListingContent, 'employmentType' | 'level' | 'entryLevel' | 'terms' | 'visa' | 'minYears'>;
 
 /** What the row's columns state. The title and text are read later, with their sentences. */
 export const termsOf = (row: MappedRow, kind: ListingKind): Terms => {
   const level = levelOf(row, kind);
-  const years = /^\d\d?(\.\d)?(?!\d)/.exec(row.text('minYears'));
   return {
     employmentType: employmentTypeIn(row.all('employmentType')),
     level,
     entryLevel: level ? isEntryLevel(level) : kind === 'internship',
     terms: termsIn(row.all('starts')).slice(0, 12),
     visa: visaIn(row.text('visa')),
-    minYears: years && Number(years[0]),
+    minYears: minYearsOf(row),
   };
 };
 

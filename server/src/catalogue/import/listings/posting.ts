@@ -8,7 +8,7 @@ import type { MappedRow } from '../columns/row';
 import { digestOf, identityOf } from '../matching/identity';
 import type { Identity } from '../matching/identity';
 import { quoted, RowProblem } from '../problems';
-import { nameKey } from '../text';
+import { clipped, nameKey } from '../text';
 import { durationOf, programFrom, scholarshipFrom } from './academic';
 import type { FileContext } from './context';
 import { payFrom } from './cost';
@@ -27,6 +27,7 @@ export interface Posting {
 }
 
 const MAX_ORG_NAME_LENGTH = 200;
+const MAX_REFERENCE_LENGTH = 500;
 
 const SUBJECT_BY_NAME = new Map(
   SUBJECTS.flatMap((subject) =>
@@ -61,11 +62,23 @@ const postedAtOf = (row: MappedRow, file: FileContext): string | null => {
   return date?.day ? date.instant : null;
 };
 
+export const referenceOf = (row: MappedRow): string => clipped(row.text('reference'), MAX_REFERENCE_LENGTH);
+
+/** A partial link starts from the base's own path, unless it repeats that. */
+const resolved = (link: string, base: URL | null): URL | null => {
+  const folder = base?.pathname.replace(/\/$/, '') ?? '';
+  const whole = /^\/(?!\/)/.test(link) && !link.startsWith(folder) ? folder + link : link;
+  return URL.parse(whole.replace(/^(?=www\.)/, 'https://'), base?.href);
+};
+
 export const linkOf = (row: MappedRow): string | null => {
-  const links = row.cells('url').map(({ values }) => values.find(Boolean)?.trim() ?? '');
-  const base = row.text('baseUrl') || undefined;
+  const links = [
+    ...row.cells('url').map(({ values }) => values.find(Boolean)?.trim() ?? ''),
+    ...row.cells('title').flatMap(({ column }) => row.source.hyperlinks?.get(column) ?? []),
+  ];
+  const base = URL.parse(row.text('baseUrl'));
   const url = links
-    .map((link) => URL.parse(link.replace(/^(?=www\.)/, 'https://'), base))
+    .map((link) => resolved(link, base))
     .find((each) => each && /^https?:$/.test(each.protocol));
   if (!url && links[0])
     row.warnings.push(
@@ -121,6 +134,6 @@ export const postingOf = (row: MappedRow, file: FileContext): Posting => {
     content,
     active,
     digest: digestOf(content, active),
-    identity: identityOf(content, row.text('reference'), file.name),
+    identity: identityOf(content, referenceOf(row), file.isNumbered),
   };
 };

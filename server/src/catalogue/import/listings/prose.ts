@@ -1,5 +1,5 @@
 import { importedMarkdown } from '../../markdown/imported';
-import { wordsOf } from '../columns/match';
+import { tellingWordsOf } from '../columns/match';
 import type { Cell, MappedRow } from '../columns/row';
 import { oneLine } from '../text';
 
@@ -8,7 +8,9 @@ const UNTITLED = /^(section|additional|lists content|descriptions .*|)$/;
 const HEADINGS: Record<string, string> = { inclusion: 'What it covers' };
 
 const headingOf = ({ column }: Cell): string => {
-  const name = wordsOf(column).join(' ');
+  const name = tellingWordsOf(column)
+    .join(' ')
+    .replace(/ text$/, '');
   return UNTITLED.test(name) ? '' : (HEADINGS[name] ?? name.charAt(0).toUpperCase() + name.slice(1));
 };
 

@@ -32,7 +32,7 @@ const fromParts = (row: MappedRow, file: FileContext): Whereabouts[] => {
 
 const workModeOf = (row: MappedRow, found: Whereabouts[]): ListingContent['workMode'] => {
   const stated = row.all('workMode');
-  if (/hybrid/i.test(stated)) return 'hybrid';
+  if (/hybrid/i.test(stated) || isYes(row.text('hybrid'))) return 'hybrid';
   if (/remote|telecommute|home/i.test(stated)) return 'remote';
   if (/on.?site|office|in.person/i.test(stated)) return 'onsite';
   if (found.some(({ hybrid }) => hybrid) || /[(\-–|,] ?hybrid ?(\)|$)/i.test(row.text('title')))

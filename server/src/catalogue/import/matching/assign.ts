@@ -1,11 +1,11 @@
 import type { Context } from '../../../platform/context';
-import type { Posting } from '../listings/posting';
 import { inTurns } from '../report';
 import { Directory } from '../store/directory';
 import type { KnownOrganisation } from '../store/directory';
 import { ownershipProblem } from '../store/organisations';
 import { addTo } from '../text';
 import { orgKey, soundsAcademic } from '../universities/names';
+import type { SpooledPosting as Posting } from './candidates';
 
 /** Gives a posting's organisation, or the reason why it cannot be imported. */
 type Assign = (posting: Posting) => KnownOrganisation | string;
@@ -31,11 +31,8 @@ export const byName = async (ctx: Context, postings: Posting[], owner?: string):
 
   const organisations = new Map<string, KnownOrganisation>();
   await inTurns([...groups], ([name, group]) => {
-    const isUniversity = soundsAcademic(name) || group.some(({ content }) => content.kind === 'program');
-    const countries = group.flatMap(
-      ({ content: { locations } }) => (locations.length === 1 && locations[0]?.country) || [],
-    );
-    const country = isUniversity ? commonest(countries) : null;
+    const isUniversity = soundsAcademic(name) || group.some(({ kind }) => kind === 'program');
+    const country = isUniversity ? commonest(group.flatMap((posting) => posting.country ?? [])) : null;
     organisations.set(
       name,
       directory.publisher({ name, country, type: isUniversity ? 'university' : 'company' }),

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 
 import { withoutBlanks } from '@student-career/contract/catalogue/listing-fields';
 import { isWork } from '@student-career/contract/catalogue/listings';
-import type { ListingContent } from '@student-career/contract/catalogue/listings';
+import type { ListingContent, Place } from '@student-career/contract/catalogue/listings';
 
 import { placeKey } from '../../places/lists';
 import { nameKey } from '../text';
@@ -12,39 +12,51 @@ export interface Identity {
   title: string;
   /** A hash of the wording, whatever its markup, or '' where there is none. */
   text: string;
-  /** Its addresses, without tracking parameters. */
-  links: string[];
-  /** The source's id, which means something only together with the site or file that issued it. */
-  references: string[];
-  site: string;
-  file: string;
+  /** Its address, without tracking parameters. */
+  link: string;
+  /** The source's id for it. */
+  reference: string;
+  /** The file's ids may only number its rows, and then they move when a row is added. */
+  isNumbered?: true;
+  /** Each as "town" or "town/state". */
   places: string[];
-  /** A program's level and length, since one title may be a bachelor's and a master's. */
-  variant: string;
-  /** Pay or fees and the deadline, in which the same wording may differ between cities. */
+  /** Whatever it states that makes another opening of the same title, such as its hours or its level. */
+  variant: Record<string, string | undefined>;
   money: string;
   deadline: string;
-  posted: string;
 }
+
+const VARIANT_FIELDS = [
+  'employmentType',
+  'workMode',
+  'level',
+  'terms',
+  'startsOn',
+  'durationMonths',
+  'degreeLevel',
+  'studyModes',
+] as const;
 
 const TRACKING = /^(utm_\w+|ref|refid|src|source|gh_src|trk|trackingid|fbclid|gclid)$/i;
 
-const hashOf = (value: unknown): string => hash('sha1', JSON.stringify(value), 'base64url');
+export const hashOf = (value: unknown): string => hash('sha1', JSON.stringify(value), 'base64url');
 
 /** Changes whenever the source changes anything about a posting. */
 export const digestOf = (content: ListingContent, active: boolean): string =>
   hashOf([withoutBlanks(content), active]);
 
-const wordingOf = (markdown: string): string =>
-  markdown
+export const wordingOf = (markdown: string): string => {
+  const letters = markdown
     .replace(/\]\([^)\s]*\)/g, '')
     .replace(/[\s!-/:-@[-`{-~\u2010-\u2027]+/g, '')
     .toLowerCase();
+  return letters && hashOf(letters);
+};
 
 /** An owner may have typed an address that cannot be read. */
-export const linkOf = (address: string | null): string | null => {
+export const linkKey = (address: string | null): string => {
   const url = URL.parse(address ?? '');
-  if (!url) return null;
+  if (!url) return '';
   const query = [...url.searchParams].filter(([name]) => !TRACKING.test(name));
   return `${url.host}${url.pathname.replace(/\/$/, '')}?${query.join('&')}${url.hash}`;
 };
@@ -52,23 +64,28 @@ export const linkOf = (address: string | null): string | null => {
 export const titleOf = ({ kind, title }: Pick<ListingContent, 'kind' | 'title'>): string =>
   `${isWork(kind) ? 'work' : kind} ${nameKey(title)}`;
 
-export const identityOf = (content: ListingContent, reference: string, file: string): Identity => {
-  const wording = wordingOf(content.description + content.requirements);
-  const link = linkOf(content.applyUrl);
+/** The words of the title itself. */
+export const titleWordsOf = ({ title }: Identity): string[] => title.split(' ').slice(1);
+
+const placeWithState = (place: Place): string =>
+  /^[A-Z]{2,3}$/.test(place.region ?? '') ? `${placeKey(place)}/${place.region}` : placeKey(place);
+
+export const identityOf = (content: ListingContent, reference = '', isNumbered = false): Identity => {
   const money = content.pay ?? content.tuition ?? content.award;
+  const variant = [
+    ...VARIANT_FIELDS.map((field) => [field, String(content[field] ?? '')] as const),
+    ['pay', content.pay?.period] as const,
+  ];
+  const isOnlyRemote = content.workMode === 'remote' && content.locations.length === 0;
   return {
     title: titleOf(content),
-    variant:
-      content.kind === 'program' ? [content.degreeLevel, content.durationMonths].filter(Boolean).join() : '',
-    text: wording && hashOf(wording),
-    links: link ? [link] : [],
-    // Small numbers may only count the rows, and then they move when a row is added.
-    references: /^\d{0,4}$/.test(reference) ? [] : [`${link ?? file} ${reference}`],
-    site: URL.parse(content.applyUrl ?? '')?.host ?? '',
-    file,
-    places: content.locations.map(placeKey),
-    money: money ? [money.min, money.max, money.currency].join() : '',
+    text: wordingOf(content.description + content.requirements),
+    link: linkKey(content.applyUrl),
+    reference,
+    ...(isNumbered && { isNumbered }),
+    places: isOnlyRemote ? ['remote'] : content.locations.map(placeWithState),
+    variant: Object.fromEntries(variant.filter(([, value]) => value)),
+    money: money ? [money.min, money.max, money.currency].join() : wordingOf(content.moneyNote ?? ''),
     deadline: content.deadline ?? '',
-    posted: content.postedAt ?? '',
   };
 };

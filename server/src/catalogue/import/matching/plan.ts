@@ -1,61 +1,106 @@
 import { inTurns } from '../report';
 import type { Stored } from '../store/stored';
-import type { Candidate } from './merge';
-import { inSamePlace, RETURN_RULES, RuleIndex, share } from './rules';
+import { addTo, unique } from '../text';
+import { contentOf, MAX_COMPARED } from './candidates';
+import type { Candidate } from './candidates';
+import { conflict, isLightEdit } from './evidence';
+import { RULES } from './rules';
+import type { Rule } from './rules';
 
 export type Change = { candidate: Candidate } & (
   | { outcome: 'created'; stored?: undefined }
   | { outcome: 'updated' | 'unchanged' | 'duplicates'; stored: Stored }
 );
 
-/** Pairs candidates with stored listings one rule at a time, so that a surer match is never taken by a looser one. */
-const pairUp = async (candidates: Candidate[], stored: Stored[]): Promise<Map<Candidate, Stored>> => {
-  const pairs = new Map<Candidate, Stored>();
-  const free = new Set(stored);
-  for (const rule of RETURN_RULES) {
-    if (free.size === 0 || pairs.size === candidates.length) break;
-    const index = new RuleIndex<Stored>(rule);
-    await inTurns([...free], (listing) => index.add(listing.orgId, listing));
-    await inTurns(candidates, (candidate) => {
-      const match =
-        !pairs.has(candidate) && index.find(candidate.orgId, candidate.identity, (each) => free.has(each));
-      if (!match) return;
-      pairs.set(candidate, match);
-      free.delete(match);
-    });
-  }
-  return pairs;
-};
+type ReadText = (listing: Stored) => Promise<string>;
 
-/**
- * Whether the candidate is the listing's own source speaking again, or a better one.
- * Any other copy leaves the content alone, or two files would overwrite each other at every import.
- */
-const supersedes = ({ identity: next, active }: Candidate, { identity: last, closedBy }: Stored): boolean => {
-  if (share(last.links, next.links) || share(last.references, next.references)) return true;
-  if (last.text && !next.text) return false;
-  if (!last.site && !next.site) return last.file === next.file || inSamePlace(last, next);
-  const isRepost =
-    last.site === next.site &&
-    inSamePlace(last, next) &&
-    (next.posted > last.posted || next.deadline > last.deadline);
-  return active && (isRepost || closedBy === 'source' || (!last.text && next.text !== ''));
+const keysOf = (rule: Rule, { orgId, identity, digest }: Candidate | Stored): string[] =>
+  rule.keys(identity, digest).map((key) => orgId + key);
+
+const indexed = async <T extends Candidate | Stored>(
+  rule: Rule,
+  items: T[],
+  keys?: Set<string>,
+): Promise<Map<string, T[]>> => {
+  const byKey = new Map<string, T[]>();
+  await inTurns(items, (item) => {
+    for (const key of keysOf(rule, item)) if (!keys || keys.has(key)) addTo(byKey, key, item);
+  });
+  return byKey;
 };
 
 /** An owner's edits and a moderator's decision stand, whatever the source says later. */
-export const isProtected = ({ editedAt, closedBy, digest }: Stored): boolean =>
-  editedAt !== null || digest === null || closedBy === 'moderator';
+export const isProtected = ({ editedAt, closedBy }: Stored): boolean =>
+  editedAt !== null || closedBy === 'moderator';
 
-export const planChanges = async (candidates: Candidate[], existing: Stored[]): Promise<Change[]> => {
-  const pairs = await pairUp(candidates, existing);
-  const changes: Change[] = [];
-  await inTurns(candidates, (candidate) => {
-    const { digest } = candidate;
-    const stored = pairs.get(candidate);
-    if (!stored) return void changes.push({ candidate, outcome: 'created' });
-    const isCopy = stored.digest !== digest && (stored.digest === null || !supersedes(candidate, stored));
-    const revision = stored.digest === digest || isProtected(stored) ? 'unchanged' : 'updated';
-    changes.push({ candidate, stored, outcome: isCopy ? 'duplicates' : revision });
-  });
-  return changes;
+/**
+ * A copy leaves the listing alone, or two files would overwrite each other at every import. It takes over only
+ * once the original is gone, or where it comes from a source and the original from none.
+ */
+const speaksFor = (
+  { active, identity }: Candidate,
+  stored: Stored,
+  rule: Rule,
+  isSource: boolean,
+): boolean => {
+  if (stored.digest === null) return false;
+  if (rule.isCopy)
+    return active && (!stored.isActive || (isSource && !stored.hasOtherSource && identity.link !== ''));
+  return true;
+};
+
+const outcomeOf = ({ digest, identity }: Candidate, stored: Stored): 'updated' | 'unchanged' => {
+  const isSame = digest === stored.digest && identity.reference === stored.identity.reference;
+  // A board's list of jobs often lacks the descriptions that its pages gave.
+  const losesText = stored.identity.text !== '' && identity.text === '';
+  return isSame || losesText || isProtected(stored) ? 'unchanged' : 'updated';
+};
+
+/** Pairs candidates with stored listings one rule at a time, so that a surer match is never taken by a looser one. */
+export const planChanges = async (
+  candidates: Candidate[],
+  listings: Stored[],
+  { readText, isSource }: { readText: ReadText; isSource: boolean },
+): Promise<Change[]> => {
+  const changes = new Map<Candidate, Change>();
+  const free = new Set(listings);
+  const pair = (candidate: Candidate, stored: Stored, rule: Rule): void => {
+    const outcome = speaksFor(candidate, stored, rule, isSource)
+      ? outcomeOf(candidate, stored)
+      : 'duplicates';
+    changes.set(candidate, { candidate, stored, outcome });
+    free.delete(stored);
+  };
+
+  for (const rule of RULES) {
+    const waiting = candidates.filter((candidate) => !changes.has(candidate));
+    if (free.size === 0 || waiting.length === 0) break;
+    const wanted = rule.needsUniqueKey && new Set((await indexed(rule, waiting)).keys());
+    const rivals = wanted && (await indexed(rule, candidates, wanted));
+    const index = await indexed(rule, wanted ? listings : [...free], wanted);
+    const listingsAt = (key: string): Stored[] => {
+      const found = index.get(key) ?? [];
+      return (rivals ? found.length === 1 && rivals.get(key)?.length === 1 : found.length <= MAX_COMPARED)
+        ? found
+        : [];
+    };
+
+    const edited: [Candidate, Stored][] = [];
+    await inTurns(waiting, (candidate) => {
+      const [stored, another] = unique(keysOf(rule, candidate).flatMap(listingsAt)).filter(
+        (each) => free.has(each) && rule.agrees(each.identity, candidate.identity),
+      );
+      if (!stored || (another && !rule.takesAny)) return;
+      if (rule.needsLightEdit && conflict(stored.identity.text, candidate.identity.text))
+        edited.push([candidate, stored]);
+      else pair(candidate, stored, rule);
+    });
+    for (const [candidate, stored] of edited) {
+      const { description, requirements } = contentOf(candidate);
+      if (free.has(stored) && isLightEdit(await readText(stored), `${description} ${requirements}`)) {
+        pair(candidate, stored, rule);
+      }
+    }
+  }
+  return candidates.map((candidate) => changes.get(candidate) ?? { candidate, outcome: 'created' });
 };

@@ -1,113 +1,127 @@
+// When a row is a listing that is already stored. In doubt it is not, and both are kept.
+import {
+  alterations,
+  areVariants,
+  conflict,
+  differences,
+  hasOwnLink,
+  hasOwnReference,
+  haveOtherReferences,
+  haveOtherTerms,
+  inOtherPlaces,
+  isMarked,
+  isTypoApart,
+  shareTitleWord,
+  siteOf,
+  townOf,
+} from './evidence';
 import type { Identity } from './identity';
 
-/** Two postings are the same if they share one of a rule's keys and the rule agrees. */
 export interface Rule {
-  keys: (identity: Identity) => string[];
-  agrees: (earlier: Identity, later: Identity) => boolean;
+  /** A row and a listing are compared if they share one of these. */
+  keys: (identity: Identity, digest: string | null) => string[];
+  agrees: (last: Identity, next: Identity) => boolean;
+  /** A key that two rows or two listings have proves nothing. */
+  needsUniqueKey?: true;
+  /** Of several listings that agree, any will do. Otherwise the row is none of them. */
+  takesAny?: true;
+  /** Where the descriptions differ, they must be nearly the same. */
+  needsLightEdit?: true;
+  /** The row is the same posting as shown somewhere else, so it does not speak for the listing. */
+  isCopy?: true;
 }
 
-export const share = (some: string[], others: string[]): boolean =>
-  some.some((each) => others.includes(each));
-
-/** Both state one of these terms, and differently. */
-const conflict = (a: Identity, b: Identity, ...terms: ('variant' | 'money' | 'deadline')[]): boolean =>
-  terms.some((term) => a[term] && b[term] && a[term] !== b[term]);
-
-export const inSamePlace = (a: Identity, b: Identity): boolean =>
-  a.places.length === 0 || b.places.length === 0 || share(a.places, b.places);
-
-const titleAndPlace = ({ title, places }: Identity): string[] =>
-  (places.length > 0 ? places : ['']).map((place) => `${title}|${place}`);
-
-const IDENTICAL: Rule = {
-  keys: ({ title, text, links, places, variant, money, deadline }) => [
-    [title, text, links[0], places[0], variant, money, deadline].join('|'),
-  ],
+const UNCHANGED: Rule = {
+  keys: ({ reference }, digest) => [`${digest}|${reference}`],
   agrees: () => true,
+  takesAny: true,
 };
 
-const SAME_REFERENCE: Rule = { keys: ({ references }) => references, agrees: () => true };
-
-/** A careers page may be the link of every posting, so a link alone proves nothing. */
-const SAME_LINK_AND_TITLE: Rule = {
-  keys: ({ title, links }) => links.map((link) => `${title}|${link}`),
-  agrees: (a, b) => inSamePlace(a, b) && !conflict(a, b, 'variant'),
+/** The rows of one vacancy in several towns may share its reference or its link. */
+const SAME_MARKS_AND_PLACE: Rule = {
+  keys: (each) => (isMarked(each) ? [[each.reference, each.link, each.title, each.places].join('|')] : []),
+  agrees: (last, next) => hasOwnReference(next) || !areVariants(last, next),
+  needsUniqueKey: true,
 };
 
-/** One posting for several cities, unless their terms differ. */
-const SAME_WORDING: Rule = {
-  keys: ({ title, text }) => (text ? [`${title}|${text}`] : []),
-  agrees: (a, b) => !conflict(a, b, 'variant') && (inSamePlace(a, b) || !conflict(a, b, 'money', 'deadline')),
+/** A reference or an address can be used again, for a job that has nothing else in common. */
+const isRecognisable = (last: Identity, next: Identity): boolean =>
+  shareTitleWord(last, next) || isTypoApart(last, next) || (last.text !== '' && last.text === next.text);
+
+const SAME_REFERENCE: Rule = {
+  keys: ({ reference }) => (reference ? [reference] : []),
+  agrees: (last, next) => {
+    if (last.link === next.link && hasOwnLink(next)) return true;
+    const isSibling = inOtherPlaces(last, next) || areVariants(last, next);
+    const isFirm = hasOwnReference(last) || hasOwnReference(next);
+    if (!isRecognisable(last, next)) return false;
+    if (conflict(last.link, next.link)) return isFirm && !isSibling && siteOf(last) === siteOf(next);
+    return isFirm || (!isSibling && alterations(last, next).length === 1);
+  },
+  needsUniqueKey: true,
 };
 
-/** Each board words a posting its own way. On one board, two wordings are two vacancies. */
-const ON_ANOTHER_BOARD: Rule = {
-  keys: titleAndPlace,
-  agrees: (a, b) =>
-    !conflict(a, b, 'variant', 'deadline') &&
-    (a.site !== b.site || !((a.text && b.text) || conflict(a, b, 'money'))),
+const SAME_LINK: Rule = {
+  keys: ({ link }) => (link ? [link] : []),
+  agrees: (last, next) => hasOwnLink(last) && !haveOtherReferences(last, next) && isRecognisable(last, next),
+  needsUniqueKey: true,
 };
 
-/** With no description on either, only the terms could tell one city's posting from another's. */
-const UNDESCRIBED: Rule = {
-  keys: ({ title, text }) => (text ? [] : [title]),
-  agrees: (a, b) => !conflict(a, b, 'variant', 'money', 'deadline'),
+const inEachTown = (key: string, { places }: Identity): string[] =>
+  places.length > 0 ? places.map((place) => `${key}|${townOf(place)}`) : [key];
+
+/** Nothing marks the row as another opening, and it has lost neither the listing's link nor its reference. */
+const mayBeSame = (last: Identity, next: Identity): boolean =>
+  [next.link, ''].includes(last.link) &&
+  (next.reference ? !haveOtherReferences(last, next) : !hasOwnReference(last)) &&
+  !areVariants(last, next) &&
+  !inOtherPlaces(last, next);
+
+const SAME_CONTENT: Rule = {
+  keys: (each) => inEachTown([each.title, each.text, each.money, each.deadline].join('|'), each),
+  agrees: (last, next) => mayBeSame(last, next) && !differences(last, next).includes('place'),
+  takesAny: true,
 };
 
-/** The file was edited and imported again. */
-const REWORDED: Rule = {
-  keys: titleAndPlace,
-  agrees: (a, b) => (!a.site && !b.site) || share(a.links, b.links),
+const isCorrection = (last: Identity, next: Identity): boolean =>
+  mayBeSame(last, next) && alterations(last, next).length <= 1;
+
+const ONE_CORRECTION: Rule = {
+  keys: (each) => inEachTown(each.title, each),
+  agrees: isCorrection,
+  needsLightEdit: true,
 };
 
-const MOVED: Rule = {
-  keys: ({ title, text, links, file }) =>
-    (links.length > 0 ? links : [file]).map((source) => `${title}|${text}|${source}`),
-  agrees: () => true,
+const PLACE_FILLED_IN: Rule = {
+  keys: ({ title, text }) => [`${title}|${text}`],
+  agrees: (last, next) => last.places.length === 0 && isCorrection(last, next),
 };
 
-const RETITLED: Rule = {
-  keys: ({ text, links }) => (text ? links.map((link) => `${text}|${link}`) : []),
-  agrees: inSamePlace,
+const TYPO_IN_TITLE: Rule = {
+  keys: (each) => (each.text ? inEachTown(each.text, each) : []),
+  agrees: (last, next) => isCorrection(last, next) && isTypoApart(last, next),
 };
 
-/** Between rows of one file, surest first. */
-export const REPEAT_RULES = [IDENTICAL, SAME_LINK_AND_TITLE, SAME_WORDING, ON_ANOTHER_BOARD, UNDESCRIBED];
+const SHOWN_ELSEWHERE: Rule = {
+  keys: (each) => (each.text ? inEachTown(`${each.title}|${each.text}`, each) : []),
+  agrees: (last, next) =>
+    (conflict(siteOf(last), siteOf(next)) ||
+      !(conflict(last.link, next.link) || haveOtherReferences(last, next))) &&
+    !haveOtherTerms(last, next) &&
+    !differences(last, next).includes('place'),
+  takesAny: true,
+  isCopy: true,
+};
 
-/** Between a file's postings and stored listings, one to one. `loadStored` must read all that these can match. */
-export const RETURN_RULES = [
-  IDENTICAL,
+/** Surest first. `loadStored` must read every listing that these can match. */
+export const RULES = [
+  UNCHANGED,
+  SAME_MARKS_AND_PLACE,
+  SAME_CONTENT,
   SAME_REFERENCE,
-  SAME_LINK_AND_TITLE,
-  SAME_WORDING,
-  ON_ANOTHER_BOARD,
-  REWORDED,
-  MOVED,
-  RETITLED,
-  UNDESCRIBED,
+  SAME_LINK,
+  ONE_CORRECTION,
+  PLACE_FILLED_IN,
+  TYPO_IN_TITLE,
+  SHOWN_ELSEWHERE,
 ];
-
-/** How many postings with one key are compared, so that thousands with one title do not take quadratic time. */
-const MAX_CANDIDATES = 50;
-
-/** Finds earlier postings by one rule. */
-export class RuleIndex<T extends { identity: Identity }> {
-  private readonly byKey = new Map<string, T[]>();
-
-  constructor(private readonly rule: Rule) {}
-
-  add(orgId: string, item: T, identity = item.identity): void {
-    for (const key of this.rule.keys(identity)) {
-      const items = this.byKey.get(orgId + key) ?? [];
-      if (items.length < MAX_CANDIDATES && !items.includes(item)) items.push(item);
-      this.byKey.set(orgId + key, items);
-    }
-  }
-
-  find(orgId: string, identity: Identity, isFree: (item: T) => boolean = () => true): T | undefined {
-    return this.rule
-      .keys(identity)
-      .flatMap((key) => this.byKey.get(orgId + key) ?? [])
-      .find((item) => isFree(item) && this.rule.agrees(item.identity, identity));
-  }
-}

@@ -1,58 +1,67 @@
-import { isUtf8 } from 'node:buffer';
-
-import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
+import { buffer, text as wholeText } from 'node:stream/consumers';
 
 import { FileProblem } from '../problems';
-import { readDelimited } from './grid';
+import { decode, inChunks } from './decode';
+import { readDelimited } from './delimited';
+import { readJson, readJsonLines } from './json';
 import { readSavedPage, readXml } from './markup';
-import { tableOfDocument } from './records';
-import { checkSize } from './table';
-import type { Reading, SourceTable } from './table';
-import { readWorkbook } from './workbook';
+import { lengthOf, peek } from './peek';
+import { checkRowCount, checkSize } from './table';
+import type { Limits, Reading, SourceRow, SourceTable } from './table';
+import { readWorkbook } from './workbook/workbook';
 
 export interface SourceFile {
   name: string;
-  bytes: Buffer;
+  bytes: Uint8Array | AsyncIterable<Uint8Array>;
 }
 
-const decode = (bytes: Buffer, encoding = 'utf-8'): string => {
-  if (!normalizeEncoding(encoding)) throw new FileProblem(`"${encoding}" is not a known text encoding.`);
-  const text = legacyHookDecode(bytes, encoding);
-  if (text.slice(0, 16).includes('\0'))
+type Options = Omit<Reading, 'notes'> & { encoding?: string };
+
+/** Enough to tell the format, and to hold a table's header. */
+const START_LENGTH = 100_000;
+const isLongEnough = (start: ArrayLike<unknown>[]): boolean => lengthOf(start) >= START_LENGTH;
+
+async function* withinSize({ bytes }: SourceFile, limits: Limits): AsyncGenerator<Uint8Array> {
+  let size = 0;
+  for await (const chunk of bytes instanceof Uint8Array ? [bytes] : bytes) {
+    checkSize((size += chunk.length), limits);
+    yield* inChunks(chunk);
+  }
+}
+
+async function* rowsOf(file: SourceFile, reading: Reading & Options): AsyncGenerator<SourceRow> {
+  const [firstChunks, chunks] = await peek(withinSize(file, reading.limits), isLongEnough);
+  const firstBytes = Buffer.concat(firstChunks);
+  if (firstBytes.toString('latin1', 0, 4) === 'PK\x03\x04') {
+    return yield* readWorkbook(await buffer(chunks), reading);
+  }
+  if (firstBytes.toString('hex', 0, 4) === 'd0cf11e0') {
+    throw new FileProblem('This is an old .xls workbook, or has a password. Save it as plain .xlsx or CSV.');
+  }
+
+  const [firstTexts, text] = await peek(decode(chunks, firstBytes, reading.encoding), isLongEnough);
+  const start = firstTexts.join('').trimStart();
+  if (start.slice(0, 16).includes('\0')) {
     throw new FileProblem('This is not a CSV, xlsx, JSON, XML or HTML file.');
-  if (text.includes('\ufffd') && !isUtf8(bytes)) {
-    throw new FileProblem(
-      'The text is not UTF-8. Save it as "CSV UTF-8", or set its encoding, such as windows-1252.',
-    );
   }
-  return text;
-};
-
-const parseJson = (text: string, name: string): unknown => {
-  try {
-    if (!/\.(jsonl|ndjson)$/i.test(name)) return JSON.parse(text);
-    return text.split('\n').flatMap((line) => (line.trim() ? [JSON.parse(line) as unknown] : []));
-  } catch (error) {
-    throw new FileProblem(`The JSON cannot be read: ${(error as Error).message}`);
-  }
-};
-
-/** Reads a file of any supported format into records. The content tells the format. */
-export const readTable = async (
-  { name, bytes }: SourceFile,
-  reading: Reading & { encoding?: string },
-): Promise<SourceTable> => {
-  const { limits } = reading;
-  checkSize(bytes.length, limits);
-  if (bytes.toString('latin1', 0, 4) === 'PK\x03\x04') return readWorkbook(bytes, reading);
-
-  const text = decode(bytes, reading.encoding);
-  const start = text.slice(0, 2000).trimStart();
-  if (/^(\{|\[\s*[[{"\]])/.test(start) || /\.json$/i.test(name))
-    return tableOfDocument(parseJson(text, name), limits);
-  if (!start.startsWith('<')) return readDelimited(text, reading);
+  if (/^\{.*\}\s*\n\{/.test(start) || /\.(jsonl|ndjson)$/i.test(file.name)) return yield* readJsonLines(text);
+  if (/^(\{|\[\s*[[{"\]])/.test(start) || /\.json$/i.test(file.name)) return yield* readJson(text, reading);
+  if (!start.startsWith('<')) return yield* readDelimited(text, start, reading);
   const isPage =
-    /^(<\?xml[^>]*>\s*)?(<!--[^]*?-->\s*)?<(!doctype html|html|script)\b/i.test(start) ||
-    /\.html?$/i.test(name);
-  return isPage ? readSavedPage(text, limits) : readXml(text, limits);
+    /^(<\?xml[^>]*>\s*)?(<!--[^]*?-->\s*)?<(!doctype html|html|script)\b/i.test(start.slice(0, 2000)) ||
+    /\.html?$/i.test(file.name);
+  yield* isPage ? readSavedPage(await wholeText(text)) : readXml(text, reading);
+}
+
+/** Streams the records of a file in any supported format. The content tells the format. */
+export const readTable = (file: SourceFile, options: Options): SourceTable => {
+  const notes = {};
+  const counted = async function* (): AsyncGenerator<SourceRow> {
+    let count = 0;
+    for await (const row of rowsOf(file, { ...options, notes })) {
+      checkRowCount(++count, options.limits);
+      yield row;
+    }
+  };
+  return { rows: counted(), notes };
 };

@@ -1,9 +1,9 @@
-import { DomUtils, ElementType, parseDocument } from 'htmlparser2';
+import { DomHandler, DomUtils, ElementType, parseDocument, Parser } from 'htmlparser2';
 import { jsonrepair } from 'jsonrepair';
 
 import { FileProblem } from '../problems';
-import { checkDepth, jobPostingsIn, tableOfDocument } from './records';
-import type { Limits, SourceTable } from './table';
+import { checkDepth, jobPostingsIn, LONG_LIST, recordsIn, rowsOfRecords } from './records';
+import type { Reading, SourceRow } from './table';
 
 type XmlElement = ReturnType<typeof DomUtils.findAll>[number];
 type XmlParent = Pick<XmlElement, 'children'>;
@@ -31,18 +31,47 @@ const dataOf = (element: XmlElement, depth: number): unknown => {
   );
 };
 
-/** Job feeds, RSS and Atom. The parser reads no DTD, so no entity can expand or point outside the file. */
-export const readXml = (text: string, limits: Limits): SourceTable => {
-  const [root] = elementsOf(parseDocument(text, { xmlMode: true }));
-  if (!root || !text.slice(-1000).includes(`</${root.name}`)) {
+/** Once a long run of elements proves to be the document's records, they are taken out of it as they close. */
+async function* recordsOf(text: AsyncIterable<string>, { score, notes }: Reading): AsyncGenerator<unknown> {
+  const recordsLeft = (): unknown[] =>
+    elementsOf(handler.root).flatMap((root) => recordsIn(dataOf(root, 0), score));
+  const closed: XmlElement[] = [];
+  const counts = new WeakMap<XmlParent, number>();
+  let list: Pick<XmlElement, 'parent' | 'name'> | undefined;
+  const handler: DomHandler = new DomHandler(null, { xmlMode: true }, (element) => {
+    const { parent, name } = element;
+    if (list?.parent === parent && list.name === name) closed.push(element);
+    if (list || !parent) return;
+    counts.set(parent, (counts.get(parent) ?? 0) + 1);
+    if (counts.get(parent) !== LONG_LIST) return;
+    const run = elementsOf(parent).filter((each) => each.name === name);
+    if (recordsLeft().length !== run.length) return;
+    list = { parent, name };
+    closed.push(...run);
+  });
+
+  const parser = new Parser(handler, { xmlMode: true });
+  let end = '';
+  for await (const piece of text) {
+    parser.write(piece);
+    end = (end + piece).slice(-1000);
+    for (const element of closed.splice(0)) {
+      DomUtils.removeElement(element);
+      yield dataOf(element, 0);
+    }
+  }
+  const [root] = elementsOf(handler.root);
+  if (!root || !end.includes(`</${root.name}`)) {
     throw new FileProblem('The XML is cut short: its outermost element is never closed.');
   }
   const publisher = elementsOf(root).find(({ name }) => name === 'publisher');
-  return {
-    ...tableOfDocument(dataOf(root, 0), limits),
-    publisher: publisher && DomUtils.textContent(publisher).trim(),
-  };
-};
+  notes.publisher = publisher && DomUtils.textContent(publisher).trim();
+  if (!list) yield* recordsLeft();
+}
+
+/** Job feeds, RSS and Atom. The parser reads no DTD, so no entity can expand or point outside the file. */
+export const readXml = (text: AsyncIterable<string>, reading: Reading): AsyncIterable<SourceRow> =>
+  rowsOfRecords(recordsOf(text, reading));
 
 /** Sites publish these blocks with raw line breaks and stray backslashes in them. */
 const parseLinkedData = (json: string): unknown => {
@@ -53,7 +82,7 @@ const parseLinkedData = (json: string): unknown => {
   }
 };
 
-export const readSavedPage = (html: string, limits: Limits): SourceTable => {
+export const readSavedPage = (html: string): AsyncIterable<SourceRow> => {
   const postings = jobPostingsIn(
     DomUtils.findAll(
       ({ attribs }) => attribs.type === 'application/ld+json',
@@ -61,5 +90,5 @@ export const readSavedPage = (html: string, limits: Limits): SourceTable => {
     ).map((script) => parseLinkedData(DomUtils.textContent(script))),
   );
   if (postings.length === 0) throw new FileProblem('The page holds no readable schema.org JobPosting.');
-  return tableOfDocument(postings, limits);
+  return rowsOfRecords(postings);
 };

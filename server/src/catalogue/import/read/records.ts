@@ -1,12 +1,16 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { FileProblem } from '../problems';
-import { checkRowCount } from './table';
-import type { Limits, SourceRow, SourceTable } from './table';
+import type { Reading, SourceRow } from './table';
 
 type Fields = Record<string, unknown>;
 
 const MAX_DEPTH = 40;
 const MAX_COLUMNS = 2000;
 const LINED_UP_ITEMS = 20;
+/** A list of this length is worth reading without holding it whole. */
+export const LONG_LIST = 500;
+const COUNT_NAME = /^(total_?(count|found|results|jobs)?|searchResultCountAll)$/i;
 const LIST_NAME =
   /^(jobs?|items?|entry|entries|results?|data|records?|rows?|(job_?)?postings?|positions?|vacanc(y|ies)|listings?|offers?|opportunit(y|ies)|courses?|programm?e?s?|scholarships?|universit(y|ies))$/i;
 
@@ -42,22 +46,53 @@ const transposed = (document: Fields): Fields[] | undefined => {
   );
 };
 
-/** Finds the list of records in a document of unknown shape. */
-const recordsIn = (document: unknown): unknown[] => {
+/** A record's columns, apart from those inside lists. */
+const namesIn = (record: unknown, path = ''): string[] =>
+  isFields(record)
+    ? Object.entries(record)
+        .slice(0, MAX_COLUMNS)
+        .flatMap(([name, inner]) => namesIn(inner, path ? `${path}.${name}` : name))
+    : [path];
+
+/** Three known names in one object are not chance. */
+const LEAST_MERIT = 3;
+
+const listIn = (document: unknown, score: Reading['score']): unknown[] => {
   if (!isFields(document)) return Array.isArray(document) ? document : [];
   const frame = transposed(document);
   if (frame) return frame;
 
-  const entries = Object.entries(document).filter(([, inner]) => isFields([inner].flat()[0]));
-  const named = entries.find(([name]) => LIST_NAME.test(name));
-  if (named) return recordsIn(named[1]);
-  if (Object.keys(document).some((name) => /^((job_?)?title|text)$/i.test(name))) {
+  const entries = Object.entries(document);
+  const nested = entries.filter(([, inner]) => isFields(Array.isArray(inner) ? inner[0] : inner));
+  const named = nested.find(([name]) => LIST_NAME.test(name));
+  if (named) return listIn(named[1], score);
+  if (entries.some(([name]) => /^((job_?)?title|text)$/i.test(name))) {
     return 'ttl' in document || 'lastBuildDate' in document ? [] : [document];
   }
-  const lists = entries.map(([, inner]) => recordsIn(inner));
-  if (lists.length > 1 && lists.every(({ length }) => length === 1)) return lists.flat();
-  return lists.reduce((longest, list) => (list.length > longest.length ? list : longest), []);
+  if (entries.some(([name, inner]) => LIST_NAME.test(name) && isDeepStrictEqual(inner, []))) return [];
+
+  const lists = nested.map(([, inner]) => listIn(inner, score));
+  const longest =
+    lists.length > 1 && lists.every(({ length }) => length === 1)
+      ? lists.flat()
+      : lists.reduce((best, list) => (list.length > best.length ? list : best), []);
+  // One posting with titled sections is a record itself, and not a list of them.
+  const merit = longest.length < LONG_LIST ? score(namesIn(document)) : 0;
+  return merit >= LEAST_MERIT && merit > score(namesIn(longest[0])) ? [document] : longest;
 };
+
+/** Finds the list of records in a document of unknown shape. */
+export const recordsIn = (document: unknown, score: Reading['score']): unknown[] => {
+  const postings = jobPostingsIn(document);
+  return postings.length > 0 ? postings : listIn(document, score);
+};
+
+/** The number of records that an answer says there are, on all of its pages. */
+export const statedCountIn = (document: unknown): number | undefined =>
+  [document, ...Object.values(isFields(document) ? document : {})]
+    .filter(isFields)
+    .flatMap((fields) => Object.entries(fields))
+    .flatMap(([name, value]) => (COUNT_NAME.test(name) && typeof value === 'number' ? value : []))[0];
 
 /** Nested names become "a.b". The first items of a list keep their position, so that sibling columns line up. */
 const flatten = (value: unknown, path: string, position: number, cells: SourceRow['cells']): void => {
@@ -75,18 +110,16 @@ const flatten = (value: unknown, path: string, position: number, cells: SourceRo
   }
 };
 
-export const tableOfDocument = (document: unknown, limits: Limits): SourceTable => {
-  const postings = jobPostingsIn(document);
+export async function* rowsOfRecords(
+  records: AsyncIterable<unknown> | Iterable<unknown>,
+): AsyncGenerator<SourceRow> {
   const columns = new Set<string>();
-  const records = postings.length > 0 ? postings : recordsIn(document);
-  checkRowCount(records.length, limits);
-  const rows = records.map((record, at): SourceRow => {
+  let number = 0;
+  for await (const record of records) {
     const cells: SourceRow['cells'] = new Map();
-    if (!isFields(record)) return { number: at + 1, cells, fault: 'The entry has no named fields.' };
-    flatten(record, '', 0, cells);
+    if (isFields(record)) flatten(record, '', 0, cells);
     for (const name of cells.keys()) columns.add(name);
     if (columns.size > MAX_COLUMNS) throw new FileProblem(`A file can have at most ${MAX_COLUMNS} fields.`);
-    return { number: at + 1, cells };
-  });
-  return { columns: [...columns], rows };
-};
+    yield { number: ++number, cells, fault: isFields(record) ? undefined : 'The entry has no named fields.' };
+  }
+}

@@ -1,13 +1,14 @@
-import type { ListingContent } from '@student-career/contract/catalogue/listings';
 import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import { editProblem } from '../../listings/rules';
+import { contentOf } from '../matching/candidates';
+import type { Candidate } from '../matching/candidates';
 
 /** Holds updates of owned listings to the editor's rules. Both maps are by listing id. */
 export const editProblems = async (
   ctx: Context,
-  updates: Map<string, ListingContent>,
+  updates: Map<string, Candidate>,
 ): Promise<Map<string, string>> => {
   const problems = new Map<string, string>();
   if (updates.size === 0) return problems;
@@ -22,7 +23,10 @@ export const editProblems = async (
     .where((eb) => eb('id', '=', eb.fn.any(eb.val([...updates.keys()]))))
     .execute();
   for (const stored of listings) {
-    const problem = editProblem(stored, updates.get(stored.id) ?? stored, ctx.now());
+    const candidate = updates.get(stored.id) as Candidate;
+    // A row that closes its listing may well give a deadline that has passed.
+    const status = candidate.active ? stored.status : 'closed';
+    const problem = editProblem({ ...stored, status }, contentOf(candidate), ctx.now());
     if (problem) problems.set(stored.id, problem);
   }
   return problems;

@@ -4,7 +4,7 @@ import { inBatches } from '../../../platform/database/batches';
 import { organisationKey } from '../../organisations/key';
 import { addOwner } from '../../organisations/ownership';
 import type { KnownOrganisation } from './directory';
-import type { Step } from './lease';
+import type { Step } from './pace';
 
 const INSERT_BATCH = 1000;
 const OWNER_BATCH = 20;

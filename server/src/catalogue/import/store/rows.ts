@@ -1,42 +1,43 @@
-import type { ListingContent, ListingStatus } from '@student-career/contract/catalogue/listings';
+import type { ListingStatus } from '@student-career/contract/catalogue/listings';
 
 import type { Provenance } from '../../listings/interpret';
 import { contentValues, STORED_FIELDS } from '../../listings/row';
-import type { Identity } from '../matching/identity';
+import { contentOf } from '../matching/candidates';
+import type { Candidate } from '../matching/candidates';
 
 /** A listing that is to be created or rewritten. */
 export interface Entry extends Provenance {
   id: string;
-  orgId: string;
   status: ListingStatus;
-  content: ListingContent;
-  identity: Identity;
-  digest: string;
+  candidate: Candidate;
+  /** A source offers it. */
+  isConfirmed: boolean;
 }
 
-/** Each table's rows as one JSON parameter, which costs the driver and the database far less than one for each cell. */
+/** Its row of each table as JSON, which costs the driver and the database far less than a parameter for each cell. */
 export interface Rows {
-  listings: Uint8Array;
-  sources: Uint8Array;
+  listing: string;
+  imported: string;
 }
 
 const columnOf = (name: string): string => name.replace(/[A-Z]/g, '_$&').toLowerCase();
 
-const NAMES = [...STORED_FIELDS, 'id', 'orgId', 'status', 'closedBy', 'createdAt'].map(
+const NAMES = [...STORED_FIELDS, 'id', 'orgId', 'status', 'closedBy', 'createdAt', 'confirmedAt'].map(
   (name) => [name, columnOf(name)] as const,
 );
 
 export const CONTENT_COLUMNS = STORED_FIELDS.map(columnOf);
 export const INSERTED_COLUMNS = NAMES.map(([, column]) => column);
 
-const listingRow = ({ id, orgId, status, content, owned, now }: Entry): object => {
+const listingRow = ({ id, status, candidate, owned, now, isConfirmed }: Entry): object => {
   const values: Record<string, unknown> = {
-    ...contentValues(content, { owned, now }),
+    ...contentValues(contentOf(candidate), { owned, now }),
     id,
-    orgId,
+    orgId: candidate.orgId,
     status,
     closedBy: status === 'closed' ? 'source' : null,
     createdAt: now,
+    confirmedAt: isConfirmed ? now : null,
   };
   return Object.fromEntries(NAMES.map(([name, column]) => [column, values[name]]));
 };
@@ -44,11 +45,14 @@ const listingRow = ({ id, orgId, status, content, owned, now }: Entry): object =
 /** The database refuses JSON with half a character in it, which is what cutting a text short can leave. */
 const ESCAPE_OR_HALF = /(\\\\)|\\ud[89a-f]\w\w/g;
 
-const encoded = (rows: object[]): Uint8Array =>
-  new TextEncoder().encode(JSON.stringify(rows).replace(ESCAPE_OR_HALF, '$1'));
+const encoded = (row: object): string => JSON.stringify(row).replace(ESCAPE_OR_HALF, '$1');
 
 /** Slow, since it reads the facts out of each text, so it runs in a thread. */
-export const rowsOf = (entries: Entry[]): Rows => ({
-  listings: encoded(entries.map(listingRow)),
-  sources: encoded(entries.map(({ id, identity, digest }) => ({ opportunity_id: id, identity, digest }))),
-});
+export const rowsOf = (entries: Entry[]): Rows[] =>
+  entries.map((entry) => {
+    const { identity, digest, active } = entry.candidate;
+    return {
+      listing: encoded(listingRow(entry)),
+      imported: encoded({ opportunity_id: entry.id, identity, digest, is_active: active }),
+    };
+  });

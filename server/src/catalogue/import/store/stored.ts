@@ -1,100 +1,135 @@
-import type { ListingContent, ListingStatus } from '@student-career/contract/catalogue/listings';
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 
 import type { Context } from '../../../platform/context';
+import { isAnyOf, probe } from '../../../platform/database/conditions';
 import type { Condition } from '../../../platform/database/conditions';
-import type { ClosedBy } from '../../listings/tables';
-import { identityOf, linkOf, titleOf } from '../matching/identity';
+import { statedContent } from '../../listings/interpret';
+import type { ListingRow } from '../../listings/tables';
+import type { Run } from '../import-listings';
+import { identityOf, linkKey, titleOf, titleWordsOf } from '../matching/identity';
 import type { Identity } from '../matching/identity';
 
+const COLUMNS = [
+  'id',
+  'orgId',
+  'title',
+  'status',
+  'closedBy',
+  'editedAt',
+  'deadline',
+  'expiresAt',
+  'confirmedAt',
+] as const;
+
 /** A listing in the database, as much of it as matching needs. */
-export interface Stored extends Pick<ListingContent, 'kind' | 'locations' | 'countries'> {
-  id: string;
-  orgId: string;
-  status: ListingStatus;
-  closedBy: ClosedBy | null;
-  editedAt: string | null;
+export interface Stored extends Pick<ListingRow, (typeof COLUMNS)[number]> {
   identity: Identity;
   /** Of the posting as last imported. Null for a listing that its owner wrote. */
   digest: string | null;
+  /** No file has marked it inactive, and no source has dropped it. */
+  isActive: boolean;
+  /** The source that is being imported offered it last time. */
+  isOffered: boolean;
+  hasOtherSource: boolean;
 }
 
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 1000;
+const ORGANISATIONS_AT_ONCE = 500;
 /** For more postings than this, it is quicker to read every listing than to ask each about them all. */
 export const FEW_POSTINGS = 50;
 
-/** The longest word that any ASCII title with this key must hold. The key's first word is its kind, and "and" may be "&". */
-const tellingWordOf = ({ title }: Identity): string =>
-  title
-    .split(' ')
-    .slice(1)
+/** The longest word that any ASCII title with this key must hold. "And" may be written "&". */
+const tellingWordOf = (identity: Identity): string =>
+  titleWordsOf(identity)
     .filter((word) => word !== 'and')
     .sort((a, b) => b.length - a.length)[0] ?? '';
 
-/** Passes at least the listings that can match: every rule needs the same title, reference, or wording with a link. */
+/** Passes at least the listings that can match: every rule needs the same title, wording, reference or link. */
 const mayMatch = (wanted: Identity[]): Condition => {
   if (wanted.length > FEW_POSTINGS) return sql`true`;
-  const linked = wanted.filter(({ text, links }) => text && links.length > 0);
+  const shared = (['title', 'text', 'reference', 'link'] as const).map(
+    (field) => sql`identity->>${sql.lit(field)} = any(${wanted.flatMap((each) => each[field] || [])})`,
+  );
   return sql`case when identity is null
-    then (apply_url is not null and ${linked.length > 0}) or octet_length(title) > char_length(title)
+    then (apply_url is not null and ${wanted.some(({ link }) => link)}) or octet_length(title) > char_length(title)
       or translate(lower(title collate "C"), '''.', '') like any(${wanted.map((each) => `%${tellingWordOf(each)}%`)})
-    else identity->>'title' = any(${wanted.map(({ title }) => title)})
-      or identity->>'text' = any(${linked.map(({ text }) => text)})
-      or identity->'references' ?| ${wanted.flatMap(({ references }) => references)} end`;
+    else ${sql.join(shared, sql` or `)} end`;
 };
 
-const storedAfter = (ctx: Context, orgIds: string[], isWanted: Condition, seq: number) =>
-  ctx.db
+/** As one string, because 100,000 rows would stall the driver. */
+const idsOf = async (ctx: Context, rows: RawBuilder<unknown>): Promise<string[]> => {
+  const found = await sql<{
+    ids: string | null;
+  }>`select string_agg(id::text, ',') as ids from (${rows}) as found`.execute(ctx.db);
+  return found.rows[0]?.ids?.split(',') ?? [];
+};
+
+const readPage = ({ ctx, source }: Run, ids: string[]) => {
+  const offeredBy = (which: RawBuilder<unknown>): Condition =>
+    source
+      ? probe(
+          sql`from source_listings where opportunity_id = opportunities.id and source_id ${which} ${source.id}`,
+        )
+      : sql`false`;
+  return ctx.db
     .selectFrom('opportunities')
     .leftJoin('importedListings', 'opportunityId', 'id')
-    .select([
-      'id',
-      'seq',
-      'orgId',
-      'kind',
-      'title',
-      'applyUrl',
-      'locations',
-      'countries',
-      'status',
-      'closedBy',
-      'editedAt',
-      'identity',
-      'digest',
-    ])
-    .where((eb) => eb('orgId', '=', eb.fn.any(eb.val(orgIds))))
-    .where('isSample', '=', false)
-    .where(isWanted)
-    .where('seq', '>', seq)
+    .select([...COLUMNS, 'kind', 'applyUrl', 'identity', 'digest'])
+    .select(sql<boolean>`is_active is not false`.as('isActive'))
+    .select([offeredBy(sql`=`).as('isOffered'), offeredBy(sql`<>`).as('hasOtherSource')])
+    .where(isAnyOf('id', ids))
     .orderBy('seq')
-    .limit(PAGE_SIZE)
     .execute();
+};
 
 const identitiesOf = async (ctx: Context, ids: string[]): Promise<Map<string, Identity>> => {
   if (ids.length === 0) return new Map();
   const rows = await ctx.db.selectFrom('opportunities').selectAll().where('id', 'in', ids).execute();
-  return new Map(rows.map((row) => [row.id, identityOf(row, '', '')]));
+  return new Map(rows.map((row) => [row.id, identityOf(statedContent(row))]));
 };
 
-/** A listing that its owner wrote has no stored identity. Only one that shares a title or a link can match. */
-export const loadStored = async (ctx: Context, orgIds: string[], wanted: Identity[]): Promise<Stored[]> => {
-  const titles = new Set(wanted.map(({ title }) => title));
-  const links = new Set<string | null>(wanted.flatMap((identity) => identity.links));
+/** The listings of these organisations that the postings may be, and all that the source offered. */
+export const loadStored = async (run: Run, orgIds: string[], wanted: Identity[]): Promise<Stored[]> => {
+  const { ctx, paced, source } = run;
+  const ids = new Set(
+    source &&
+      (await idsOf(
+        ctx,
+        sql`select opportunity_id as id from source_listings where source_id = ${source.id}`,
+      )),
+  );
+  await paced(orgIds, ORGANISATIONS_AT_ONCE, async (batch) => {
+    const rows = sql`select id from opportunities left join imported_listings on opportunity_id = id
+      where ${isAnyOf('orgId', batch)} and not is_sample and ${mayMatch(wanted)}`;
+    for (const id of await idsOf(ctx, rows)) ids.add(id);
+  });
+
+  const titlesAndLinks = new Set(wanted.flatMap(({ title, link }) => [title, link || title]));
   const stored: Stored[] = [];
-  for (let after: number | undefined = 0; after !== undefined;) {
-    const page = await storedAfter(ctx, orgIds, mayMatch(wanted), after);
+  await paced([...ids], PAGE_SIZE, async (batch) => {
+    const page = await readPage(run, batch);
+    // A listing that its owner wrote has no stored identity, and must share a title or a link to be compared.
     const written = await identitiesOf(
       ctx,
       page
         .filter((row) => !row.identity)
-        .filter((row) => titles.has(titleOf(row)) || links.has(linkOf(row.applyUrl)))
+        .filter((row) => titlesAndLinks.has(titleOf(row)) || titlesAndLinks.has(linkKey(row.applyUrl)))
         .map(({ id }) => id),
     );
-    for (const row of page) {
+    for (const { kind, applyUrl, ...row } of page) {
       const identity = row.identity ?? written.get(row.id);
       if (identity) stored.push({ ...row, identity });
     }
-    after = page[PAGE_SIZE - 1]?.seq;
-  }
+  });
   return stored;
+};
+
+export const readStoredText = async (ctx: Context, { id }: Stored): Promise<string> => {
+  const row = await ctx.db
+    .selectFrom('opportunities')
+    .select(['description', 'requirements'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row ? `${row.description} ${row.requirements}` : '';
 };

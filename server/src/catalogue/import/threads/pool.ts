@@ -1,15 +1,4 @@
-import { Readable } from 'node:stream';
-
 import { threadTasks } from '../../../platform/workers/threads';
 import type * as tasks from './import.tasks';
 
-export { SLOTS as THREADS } from '../../../platform/workers/heavy-work';
-
 export const inThread = threadTasks<typeof tasks>('import');
-
-/** Works on several items at once and gives the results in order, never far ahead of whoever takes them. */
-export const inOrder = <Item, Result>(
-  items: Iterable<Item>,
-  concurrency: number,
-  work: (item: Item) => Promise<Result>,
-): AsyncIterable<Result> => Readable.from(items).map(work, { concurrency });
