@@ -85,14 +85,14 @@ async function* importEach(
   options: CommandOptions,
   spool: Spool,
 ): AsyncGenerator<FileResult> {
-  const { source } = options;
+  const { source, ...others } = options;
   // Every file is read first, so that one that cannot be stops the command before anything is stored.
   const readings: FileReading[] = [];
   if (!source)
     for (const path of paths) readings.push(await readPath(ctx, path, options, spool).catch(naming(path)));
 
   for (const path of paths) {
-    const run = { ...options, progress: progressOnStderr(nameOf(path)), patienceMs: Infinity };
+    const run = { ...others, progress: progressOnStderr(nameOf(path)), patienceMs: Infinity };
     const read = (remembered: SourceOptions): Promise<FileReading> =>
       readPath(ctx, path, { ...remembered, source }, spool);
     const result = source

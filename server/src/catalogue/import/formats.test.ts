@@ -1,7 +1,6 @@
-import { strToU8, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 
-import { read } from './testing/files';
+import { csv, read, workbook } from './testing/files';
 
 const HTML = '<p>Plan &amp; build</p><ul><li>SQL</li></ul>';
 const ESCAPED = HTML.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
@@ -9,27 +8,6 @@ const [TITLE, URL] = ['Data Intern', 'https://example.org/1'];
 const HEADER = ['title', 'organisation', 'description', 'location', 'url'];
 const ROW = [TITLE, 'Acme', HTML, 'Zürich, Switzerland', URL];
 const json = JSON.stringify;
-
-const workbook = (rows: string[][]) => {
-  const cell = (text: string, column: number, row: number) =>
-    `<c r="${'ABCDE'[column]}${row}" t="inlineStr"><is><t>${text === HTML ? ESCAPED : text}</t></is></c>`;
-  const data = rows.map(
-    (cells, at) =>
-      `<row r="${at + 1}">${cells.map((text, column) => cell(text, column, at + 1)).join('')}</row>`,
-  );
-  const relations = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-  return Buffer.from(
-    zipSync({
-      'xl/workbook.xml': strToU8(
-        `<workbook xmlns:r="${relations}"><sheets><sheet name="Jobs" sheetId="1" r:id="a"/></sheets></workbook>`,
-      ),
-      'xl/_rels/workbook.xml.rels': strToU8(
-        `<Relationships><Relationship Id="a" Type="${relations}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
-      ),
-      'xl/worksheets/sheet1.xml': strToU8(`<worksheet><sheetData>${data.join('')}</sheetData></worksheet>`),
-    }),
-  );
-};
 
 const delimited = (separator: string) =>
   [HEADER, ROW].map((cells) => cells.map((cell) => `"${cell}"`).join(separator)).join('\r\n');
@@ -139,6 +117,84 @@ describe('nested fields', () => {
   });
 });
 
+describe('a long file is read in pieces, without losing anything between them', () => {
+  const rows = Array.from({ length: 1200 }, (_, at) => ({
+    title: `Cook ${at}`,
+    company: 'Acme',
+    description: `Rühren "${'é'.repeat(at % 300)}".\r\nServe.`,
+  }));
+  const element = (row: object) =>
+    `<job>${Object.entries(row)
+      .map(([name, value]) => `<${name}>${value}</${name}>`)
+      .join('')}</job>\n`;
+
+  test.each([
+    ['CSV', csv(rows)],
+    ['JSON', json({ towns: rows.map(() => 'York'), jobs: rows, meta: { total: rows.length } })],
+    ['JSON Lines', rows.map((row) => json(row)).join('\n')],
+    ['XML', `<source><publisher>Acme</publisher>${rows.map(element).join('')}</source>`],
+  ])('%s', async (_format, content) => {
+    const { items } = await read(content, { limits: { bytes: 2 ** 20, rows: rows.length } });
+    expect(items.map(({ title, description }) => [title, description])).toEqual(
+      rows.map(({ title, description }) => [title, description.replace('\r', '')]),
+    );
+  });
+});
+
+describe("a workbook's cells are read as they are shown", () => {
+  const options = { defaults: { organisation: 'Acme' } };
+  const formatted = (column: string, code: string, value: number) =>
+    workbook(
+      [
+        ['title', 'location', column],
+        ['Cook', 'London, UK', { xml: `s="0"><v>${value}</v>` }],
+      ],
+      {
+        parts: {
+          'xl/styles.xml': `<numFmts><numFmt numFmtId="164" formatCode='${code}'/></numFmts><cellXfs><xf numFmtId="164"/></cellXfs>`,
+        },
+      },
+    );
+
+  test.each([
+    ['"$"#,##0', 60_000, 'USD', 'year'],
+    ['#,##0.00\\ [$€-407];[Red]\\-#,##0.00', 15.5, 'EUR', 'hour'],
+    ['[$CHF]\\ #,##0" a month"', 4000, 'CHF', 'month'],
+    ['_-* #,##0_-', 30_000, 'GBP', 'year'],
+  ])('pay formatted as %s', async (code, min, currency, period) => {
+    expect((await read(formatted('pay', code, min), options)).items[0]?.pay).toMatchObject({
+      min,
+      currency,
+      period,
+    });
+  });
+
+  test('a date with a time', async () => {
+    const { items } = await read(formatted('deadline', 'dd/mm/yyyy h:mm', 46_466.708), options);
+    expect(items[0]?.deadline).toBe('2027-03-20');
+  });
+
+  test('hyperlinks keep their address, and a merged cell speaks for each of its rows', async () => {
+    const formula = { xml: 't="str"><f>HYPERLINK("https://a.example/3","Apply")</f><v>Apply</v>' };
+    const file = workbook(
+      [['title', 'link', 'location'], ['Cook', 'Apply here', 'Paris'], ['Baker'], ['Clerk', formula]],
+      {
+        afterCells: '<mergeCell ref="C2:C3"/><hyperlink ref="B2" r:id="1"/><hyperlink ref="A3" r:id="2"/>',
+        parts: {
+          'xl/worksheets/_rels/sheet1.xml.rels': [1, 2]
+            .map((id) => `<Relationship Id="${id}" Target="https://a.example/${id}"/>`)
+            .join(''),
+        },
+      },
+    );
+    expect((await read(file, options)).items).toMatchObject([
+      { applyUrl: 'https://a.example/1', countries: ['FR'] },
+      { applyUrl: 'https://a.example/2', countries: ['FR'] },
+      { applyUrl: 'https://a.example/3', countries: [] },
+    ]);
+  });
+});
+
 describe('bad input', () => {
   test('a map matches unknown columns and overrides known ones', async () => {
     const { items } = await read('Gig,Name,Firm\nBaker,Sam,Acme', {
@@ -157,13 +213,18 @@ describe('bad input', () => {
     ['no rows', 'title,company\n'],
     ['No column holds the title', 'Gig,company\nBaker,Acme'],
     ['Row 2 has a quote', 'title,company\n"Baker,Acme\nCook,Acme'],
-    ['not UTF-8', Buffer.from('title,company\nBäcker,Acme', 'latin1')],
+    ['set its encoding, such as Western European', Buffer.from('title,company\nBäcker,Acme', 'latin1')],
     ['JSON cannot be read', '{"jobs": [{"title": "Baker"'],
     ['cut short', '<source><job><title>Baker</title></job>'],
     ['no readable schema.org JobPosting', '<html><body>Hello</body></html>'],
     ['not a readable .xlsx', Buffer.from('PK\x03\x04 and no more')],
-    ['too large once unpacked', Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(5_000_000) }))],
-    ['too many cells', Buffer.from(zipSync({ 'xl/sheet.xml': strToU8('<c r="XFD1048576"/>') }))],
+    [
+      'too large once unpacked',
+      workbook(Array(90).fill(Array(6).fill({ xml: 't="s"><v>0</v>' })), {
+        parts: { 'xl/sharedStrings.xml': `<si><t>${'x'.repeat(100_000)}</t></si>` },
+      }),
+    ],
+    ['at most 500 columns', workbook([], { afterCells: '<row><c r="XFD1048576"><v>1</v></c></row>' })],
     ['nested more than', `${'['.repeat(100)}${']'.repeat(100)}`],
     ['at most 100 rows', `title\n${'Baker\n'.repeat(101)}`],
     ['at most 1 MB', 'x'.repeat(2 ** 20 + 1)],

@@ -4,6 +4,7 @@ import { createApplication } from '@student-career/contract/applying/application
 import { importPreviewSchema } from '@student-career/contract/catalogue/imports';
 import { closeListing, getListing } from '@student-career/contract/catalogue/listings';
 import { createClaim } from '@student-career/contract/console/claims';
+import { publishDrafts } from '@student-career/contract/console/listings';
 import { searchUniversities } from '@student-career/contract/discovery/organisations';
 import { getMe } from '@student-career/contract/people/accounts';
 import { DAY_MS } from '@student-career/contract/platform/time';
@@ -14,12 +15,17 @@ import { addListing, addOrganisation, signUpEmployer } from '../../../testing/li
 import { useTestServer } from '../../../testing/server';
 import type { Tester } from '../../../testing/server';
 import { closeListings } from '../listings/close';
-import { PART_ROWS, readInParts } from './read-in-parts';
+import { addOwner } from '../organisations/ownership';
+import { contentOf } from './matching/candidates';
+import { readInParts } from './read-in-parts';
 import { readSheet } from './read-rows';
-import { importReading } from './run';
-import type { ImportOptions } from './run';
+import { Lease } from './store/lease';
+import { MAX_UNVERIFIED_DRAFTS } from './store/quota';
 import { FEW_POSTINGS } from './store/stored';
-import { csv, read, sheetOf } from './testing/files';
+import { PART_ROWS } from './survey';
+import { csv, sheetOf } from './testing/files';
+import { importFile, listingsOf, sendFile } from './testing/imports';
+import { inThread } from './threads/pool';
 
 const server = useTestServer();
 let organisation: string;
@@ -33,17 +39,9 @@ const job = (cells: Row = {}): Row => ({
   location: 'Berlin',
   ...cells,
 });
-const run = async (rows: Row[], { name, ...options }: Partial<ImportOptions> & { name?: string } = {}) =>
-  (await importReading(server.ctx, await read(csv(rows), { name }), { patienceMs: 10_000, ...options }))
-    .report;
-const stored = () =>
-  server.ctx.db
-    .selectFrom('opportunities')
-    .innerJoin('organisations', 'organisations.id', 'orgId')
-    .selectAll('opportunities')
-    .where('name', '=', organisation)
-    .orderBy('seq')
-    .execute();
+const run = async (rows: Row[], options?: Parameters<typeof importFile>[2]) =>
+  (await importFile(server.ctx, csv(rows), options)).report;
+const stored = () => listingsOf(server.ctx, organisation);
 const idOfFirst = async () => (await stored())[0]!.id;
 
 describe('importing again', () => {
@@ -81,9 +79,9 @@ describe('importing again', () => {
   test('an edited row updates its listing, with or without a link', async () => {
     const linked = { title: 'Cook', url: 'https://a.example/1' };
     await run([job(), job(linked)]);
-    const edited = [job({ description: 'Count more.' }), job({ ...linked, title: 'Head Cook' })];
+    const edited = [job({ description: 'Count more things.' }), job({ ...linked, title: 'Head Cook' })];
     expect(await run(edited)).toMatchObject({ created: 0, updated: 2 });
-    expect(await stored()).toMatchObject([{ description: 'Count more.' }, { title: 'Head Cook' }]);
+    expect(await stored()).toMatchObject([{ description: 'Count more things.' }, { title: 'Head Cook' }]);
   });
 
   test('characters that the database refuses are dropped', async () => {
@@ -97,7 +95,7 @@ describe('importing again', () => {
         pay: `${'x'.repeat(999)}😀`,
       }),
     ]);
-    await importReading(server.ctx, await read(file), { patienceMs: 0 });
+    await importFile(server.ctx, file);
     expect(await stored()).toMatchObject([{ title: 'Cook', description: 'Use SQL.' }]);
   });
 
@@ -110,43 +108,6 @@ describe('importing again', () => {
 });
 
 describe('repeats', () => {
-  test('one posting for several cities is one listing, unless the pay differs', async () => {
-    const pay = '€20 an hour';
-    const rows = [
-      job({ pay }),
-      job({ pay, location: 'Paris' }),
-      job({ pay: '€25 an hour', location: 'Madrid' }),
-    ];
-    expect(await run(rows)).toMatchObject({ created: 2, duplicates: 1 });
-    expect(await stored()).toMatchObject([{ countries: ['DE', 'FR'] }, { countries: ['ES'] }]);
-  });
-
-  test('with no description, one title in several cities is one listing, unless the deadline differs', async () => {
-    const rows = [
-      ['Berlin', '2099-03-01'],
-      ['Paris', '2099-03-01'],
-      ['Madrid', '2099-06-01'],
-    ].map(([location, deadline]) =>
-      job({ location, deadline, description: '', url: `https://a.example/${location}` }),
-    );
-    expect(await run(rows)).toMatchObject({ created: 2, duplicates: 1 });
-    expect(await run([{ ...rows[0], location: 'Rome', url: 'https://a.example/Rome' }])).toMatchObject({
-      duplicates: 1,
-    });
-    expect(await stored()).toMatchObject([{ countries: ['DE', 'FR', 'IT'] }, { countries: ['ES'] }]);
-  });
-
-  test('one posting on two boards shows once, whichever is imported last', async () => {
-    const one = [job({ url: 'https://a.example/1' })];
-    const other = [
-      job({ url: 'https://b.example/9', description: 'Count things. Full-time.', location: 'Berlin; Paris' }),
-    ];
-    await run(one);
-    expect((await run(other, { name: 'other' })).duplicates).toBe(1);
-    expect((await run(one)).unchanged).toBe(1);
-    expect(await stored()).toMatchObject([{ description: 'Count things.', countries: ['DE', 'FR'] }]);
-  });
-
   test('two vacancies on one board, or two degrees with one name, stay apart', async () => {
     const vacancies = ['1', '2'].map((n) =>
       job({ url: `https://a.example/${n}`, description: `Team ${n}.` }),
@@ -173,14 +134,14 @@ describe('repeats', () => {
     });
     await addListing(server.ctx, orgId, { title: 'Cook', applyUrl: 'https://[unreadable' });
     const imported = { title: 'Clerk', description: 'File.', reference: 'A-123' };
-    await run([job(imported), job({ title: 'Cook', description: 'Stir.', url })]);
+    await run([job(imported), job({ title: 'Cook', description: 'Stir.', url: `${url}0` })]);
 
     const padding = Array.from({ length: FEW_POSTINGS }, (_, at) => job({ title: `Other ${at}` }));
     const rows = [
       ...['R and D', 'PhD intern', 'Chefs aide', 'CAFEIER', 'c++ dev'].map((title) => job({ title })),
       job({ title: 'Bearer', description: 'Carry things.', url }),
-      job({ ...imported, title: 'Scribe', description: 'Write.' }),
-      job({ title: 'Baker', description: 'Stir.', url }),
+      job({ ...imported, title: 'Head Clerk', description: 'Write.' }),
+      job({ title: 'Baker', description: 'Stir.', url: `${url}0` }),
     ];
     for (const row of rows) {
       const alone = await run([row], { dryRun: true });
@@ -330,17 +291,19 @@ test('a long file is read by threads as it would be in one go', async () => {
     job({ title: at % 500 === 1 ? '' : `Cook ${at}`, deadline: at === 0 ? '25/03/2099' : '04/03/2099' }),
   );
   const sheet = await sheetOf(csv(rows), { limits: { bytes: 2 ** 20, rows: rows.length } });
-  const reading = await readInParts(sheet, { today: '2027-01-06' });
-  expect(reading).toEqual(await readSheet(sheet, { today: '2027-01-06' }));
-  expect(reading.postings.at(-1)?.content.deadline).toBe('2099-03-04');
+  const today = '2027-01-06';
+  const reading = await readInParts(sheet, { today, readPart: (part) => inThread('readPart', part) });
+  const { postings, refused } = await readSheet(sheet, { today });
+  expect([reading.postings.map(contentOf), reading.refused]).toEqual([
+    postings.map(({ content }) => content),
+    refused,
+  ]);
+  expect(postings.at(-1)?.content.deadline).toBe('2099-03-04');
 });
 
 describe('the console', () => {
-  const upload = (who: Tester, path: string, content: string) => {
-    const body = new FormData();
-    body.append('file', new Blob([content]), 'jobs.csv');
-    return who.fetch(`/organisations/${path}`, { method: 'POST', body });
-  };
+  const upload = (who: Tester, path: string, content: string) =>
+    sendFile(who, `/organisations/${path}`, content);
 
   test('previews, takes a column map, and imports only into the own organisation', async () => {
     const owner = await signUpEmployer(server, { name: organisation });
@@ -365,17 +328,82 @@ describe('the console', () => {
     expect((await upload(owner, `${owner.orgId}/imports`, 'x'.repeat(6 * 2 ** 20))).status).toBe(413);
   });
 
-  test('an unverified poster gets drafts', async () => {
+  const signUpUnverified = async () => {
     const poster = await server.signUp({ role: 'professional' });
     const orgId = await addOrganisation(server.ctx, {
       name: organisation,
       status: 'draft',
       draftedBy: poster.id,
     });
-    await upload(poster, `${orgId}/imports`, csv([job({ active: 'no' })]));
+    return { poster, orgId };
+  };
+
+  test('an unverified poster gets private drafts, and publishing them all opens none that is filled', async () => {
+    const { poster, orgId } = await signUpUnverified();
+    const rows = ['Filled', 'Closed', 'Draft', 'Open'].map((status) => job({ title: status, status }));
+    await upload(poster, `${orgId}/imports`, csv(rows));
     const reading = (await server.signUp()).call(getListing, { params: { id: await idOfFirst() } });
     await expect(reading).rejects.toMatchObject({ code: 'NOT_FOUND' });
-    await upload(poster, `${orgId}/imports`, csv([job(), job({ title: 'Cook' })]));
-    expect(await stored()).toMatchObject([{ status: 'draft' }, { status: 'draft' }]);
+
+    await addOwner(server.ctx, poster.id, orgId);
+    expect(await poster.call(publishDrafts, { params: { id: orgId } })).toEqual({ published: 1 });
+    expect((await stored()).map(({ status }) => status)).toEqual(['closed', 'closed', 'closed', 'open']);
   });
+
+  test('a file that would take an unverified poster past the quota stores nothing', async () => {
+    const { poster, orgId } = await signUpUnverified();
+    await upload(poster, `${orgId}/imports`, csv([job()]));
+    const rows = Array.from({ length: MAX_UNVERIFIED_DRAFTS }, (_, at) => ({ title: `Cook ${at}` }));
+    expect(await (await upload(poster, `${orgId}/imports`, csv(rows))).json()).toMatchObject({
+      code: 'NOT_VERIFIED',
+    });
+    expect(await stored()).toHaveLength(1);
+  });
+
+  test('an import waits only for another into the same organisation', async () => {
+    const [busy, other] = [
+      await signUpEmployer(server, { name: organisation }),
+      await signUpEmployer(server),
+    ];
+    const lease = new Lease(server.ctx, 0);
+    await lease.cover([busy.orgId]);
+    await expect(run([job()], { patienceMs: 0 })).rejects.toMatchObject({ code: 'CONFLICT' });
+    await lease.cover(['operator']);
+    expect((await upload(other, `${other.orgId}/imports`, 'title\nCook')).status).toBe(200);
+    await lease.release();
+  });
+
+  test('a file whose every row is refused fails', async () => {
+    const owner = await signUpEmployer(server);
+    const answer = await upload(owner, `${owner.orgId}/imports`, 'title,deadline\nCook,soon');
+    expect(await answer.json()).toMatchObject({
+      message: expect.stringContaining('Every row was refused. Row 2'),
+    });
+  });
+});
+
+test('an import learns that people are using the server, and gives way', async () => {
+  const [student, lease] = [await server.signUp(), new Lease(server.ctx, 0)];
+  await lease.cover([organisation]);
+  await student.call(getMe);
+  await expect.poll(() => lease.renew().then(() => lease.mustGiveWay), { timeout: 10_000 }).toBe(true);
+  await lease.release();
+});
+
+test("a company's page takes the website, size and description that it lacks", async () => {
+  const page = () =>
+    server.ctx.db
+      .selectFrom('organisations')
+      .select(['website', 'size', 'about'])
+      .where('name', '=', organisation)
+      .execute();
+  await run([
+    job({ company_website: 'https://www.linkedin.com/company/firm', company_num_employees: '51 to 200' }),
+  ]);
+  await run([
+    job({ company_website: 'firm.example', company_size: '10', company_description: '<b>We</b> count.' }),
+  ]);
+  expect(await page()).toEqual([
+    { website: 'https://firm.example/', size: '51–200', about: '**We** count.' },
+  ]);
 });

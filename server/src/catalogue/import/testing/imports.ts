@@ -1,0 +1,34 @@
+import type { Client } from '../../../../testing/client';
+import type { Context } from '../../../platform/context';
+import { readInParts } from '../read-in-parts';
+import { importReading } from '../run';
+import type { ImportOptions } from '../run';
+import { sheetOf } from './files';
+
+export const readFile = async (...file: Parameters<typeof sheetOf>) =>
+  readInParts(await sheetOf(...file), { today: '2027-01-06' });
+
+export const importFile = async (
+  ctx: Context,
+  content: string,
+  { name, ...options }: Partial<ImportOptions> & { name?: string } = {},
+) =>
+  importReading(ctx, await readFile(content, { name, limits: { bytes: 2 ** 20, rows: 1000 } }), {
+    patienceMs: 10_000,
+    ...options,
+  });
+
+export const sendFile = (sender: Client, path: string, content: string) => {
+  const body = new FormData();
+  body.append('file', new Blob([content]), 'jobs');
+  return sender.fetch(path, { method: 'POST', body });
+};
+
+export const listingsOf = ({ db }: Context, organisation: string) =>
+  db
+    .selectFrom('opportunities')
+    .innerJoin('organisations', 'organisations.id', 'orgId')
+    .selectAll('opportunities')
+    .where('name', '=', organisation)
+    .orderBy('seq')
+    .execute();
