@@ -1,3 +1,4 @@
+import { ENCODING_LABELS } from '@student-career/contract/catalogue/imports';
 import type { ImportPreview, ImportReport } from '@student-career/contract/catalogue/imports';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
@@ -24,21 +25,7 @@ import { plural } from '@/utils/wording/words';
 const SETTINGS = [
   { name: 'kind', label: 'Kind', options: optionsFrom(KIND_LABELS) },
   { name: 'dateOrder', label: 'Date order', options: optionsFrom({ dmy: 'Day first', mdy: 'Month first' }) },
-  {
-    name: 'encoding',
-    label: 'Encoding',
-    options: optionsFrom({
-      'windows-1252': 'Western European',
-      'windows-1250': 'Central European',
-      'windows-1251': 'Cyrillic',
-      'windows-1254': 'Turkish',
-      'windows-1256': 'Arabic',
-      gb18030: 'Simplified Chinese',
-      big5: 'Traditional Chinese',
-      shift_jis: 'Japanese',
-      'euc-kr': 'Korean',
-    }),
-  },
+  { name: 'encoding', label: 'Encoding', options: optionsFrom(ENCODING_LABELS) },
 ] as const;
 
 const commitLabel = ({ created, updated, asDrafts }: ImportPreview): string =>

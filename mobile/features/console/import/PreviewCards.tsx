@@ -30,14 +30,20 @@ const drawItem = (item: ListingContent, index: number): ReactElement => (
   />
 );
 
-const adviceOn = ({ columns }: ImportPreview): string | false => {
+const NAMED_COLUMNS = 3;
+
+const adviceOn = ({ columns, unusedColumns, guessedColumns }: ImportPreview): string => {
   if (!columns.some(({ field }) => field === 'title'))
     return 'Match the column that holds the title to go on.';
-  const unknown = columns.filter(({ field }) => field === null).length;
-  return (
-    unknown > 0 &&
-    `${plural(unknown, 'column')} will be left out unless you match ${unknown === 1 ? 'it' : 'them'}.`
-  );
+  const others = unusedColumns.length - NAMED_COLUMNS;
+  const unused =
+    unusedColumns.slice(0, NAMED_COLUMNS).join(', ') + (others > 0 ? ` and ${plural(others, 'other')}` : '');
+  return [
+    ...guessedColumns.map(
+      ({ name, field }) => `"${name}" is read as ${IMPORT_FIELD_LABELS[field]}, going by what it holds.`,
+    ),
+    ...(unused ? [`Left out unless you match them below: ${unused}.`] : []),
+  ].join(' ');
 };
 
 interface PreviewCardsProps {

@@ -1,11 +1,12 @@
-import type { ImportReport } from '@student-career/contract/catalogue/imports';
+import type { ImportChange, ImportReport } from '@student-career/contract/catalogue/imports';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import Card from '@/common/content/Card';
-import Tag from '@/common/content/Tag';
-import RemarksCard from '@/features/console/import/RemarksCard';
-import { plural } from '@/utils/wording/words';
+import CountTags from '@/features/console/import/CountTags';
+import Remarks from '@/features/console/import/Remarks';
+
+const changeText = ({ title, action, aspects }: ImportChange): string =>
+  `"${title}" is ${action}${aspects.length > 0 ? `: ${aspects.join(', ')}` : ''}.`;
 
 interface ReportCardsProps {
   title: string;
@@ -13,20 +14,25 @@ interface ReportCardsProps {
 }
 
 const ReportCards = ({ title, report }: ReportCardsProps): ReactElement => {
-  const { created, updated, unchanged, duplicates, refused, warnings } = report;
+  const lists = Object.entries({
+    'Refused rows': report.refused,
+    'Changes to your listings': report.changes.map((change) => ({
+      row: change.row,
+      reason: changeText(change),
+    })),
+    Duplicates: report.duplicateRows,
+    'Rows to check': report.warnings,
+  }).filter(([, remarks]) => remarks.length > 0);
   return (
     <>
       <Card title={title}>
-        <View className="mt-1 flex-row flex-wrap gap-1.5">
-          <Tag label={plural(created, 'new', 'new')} tone={created > 0 ? 'good' : 'neutral'} />
-          {updated > 0 && <Tag label={plural(updated, 'updated', 'updated')} tone="info" />}
-          {unchanged > 0 && <Tag label={plural(unchanged, 'unchanged', 'unchanged')} />}
-          {duplicates > 0 && <Tag label={plural(duplicates, 'duplicate')} />}
-          {refused.length > 0 && <Tag label={plural(refused.length, 'refused', 'refused')} tone="danger" />}
-        </View>
+        <CountTags counts={report} refused={report.refused.length} />
       </Card>
-      <RemarksCard title="Refused rows" remarks={refused} />
-      <RemarksCard title="Rows with something left out" remarks={warnings} />
+      {lists.map(([heading, remarks]) => (
+        <Card key={heading} title={heading} className="gap-1.5">
+          <Remarks remarks={remarks} />
+        </Card>
+      ))}
     </>
   );
 };
