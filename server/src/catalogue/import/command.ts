@@ -73,6 +73,7 @@ const readPath = async (
   return readInParts(sheet, {
     spool,
     today: todayOf(ctx),
+    isFresh: isSource,
     dateOrder: options.dateOrder,
     progress: progressOnStderr(nameOf(path)),
     readPart: (part) => inThread('readPart', part),

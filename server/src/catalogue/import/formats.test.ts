@@ -117,6 +117,95 @@ describe('nested fields', () => {
   });
 });
 
+describe('unfamiliar files', () => {
+  const options = { defaults: { organisation: 'Acme' } };
+  const PROSE =
+    'You will plan the menu with our head chef, order from local farms, and cook for up to eighty guests each evening.';
+  const posting = async (document: object, more = {}) => {
+    const { items } = await read(json(document), { ...options, ...more });
+    expect(items).toHaveLength(1);
+    return items[0];
+  };
+
+  test('columns with new names are known by what they hold, and the rest are reported', async () => {
+    const file = csv([
+      {
+        title: 'Cook',
+        desk: 'A1',
+        blurb: PROSE,
+        internal_notes: `${PROSE} Ask Sam.`,
+        go: URL,
+        spot: 'Leeds, UK',
+        terms_offered: '£13 an hour',
+        live_until_close: '2099-01-31',
+      },
+    ]);
+    expect(await read(file, options)).toMatchObject({
+      items: [
+        { description: PROSE, applyUrl: URL, countries: ['GB'], pay: { min: 13 }, deadline: '2099-01-31' },
+      ],
+      unusedColumns: ['internal_notes', 'desk'],
+    });
+  });
+
+  test('one posting with titled sections is one listing', async () => {
+    const sections = {
+      jobDescription: { title: 'Job Description', text: '<p>Cook.</p>' },
+      qualifications: { title: 'Qualifications', text: '<p>Taste.</p>' },
+    };
+    expect(await posting({ id: '744', name: 'Cook', jobAd: { sections } })).toMatchObject({
+      title: 'Cook',
+      description: 'Cook.',
+      requirements: 'Taste.',
+    });
+  });
+
+  test('USAJOBS keeps its places, pay, duties and closing date', async () => {
+    const MatchedObjectDescriptor = {
+      PositionTitle: 'Nurse',
+      PositionLocation: [{ LocationName: 'Bremerton, Washington' }],
+      PositionRemuneration: [{ MinimumRange: '44316', MaximumRange: '71366', Description: 'Per Year' }],
+      ApplicationCloseDate: '2099-08-03T23:59:59.9970',
+      UserArea: { Details: { JobSummary: 'Care.', MajorDuties: ['Triage', 'Chart'] } },
+    };
+    expect(
+      await posting({ SearchResult: { SearchResultItems: [{ MatchedObjectDescriptor }] } }),
+    ).toMatchObject({
+      countries: ['US'],
+      pay: { min: 44_316, max: 71_366, currency: 'USD', period: 'year' },
+      deadline: '2099-08-03',
+      description: 'Care.\n\n### Major duties\n\n- Triage\n- Chart',
+    });
+  });
+
+  test("Greenhouse's pay is in cents, and schema.org's experience in months", async () => {
+    const pay_input_ranges = [
+      { min_cents: 2550, max_cents: 3000, currency_type: 'USD', title: 'Hourly Range' },
+    ];
+    expect((await posting({ title: 'Cook', pay_input_ranges }))?.pay).toEqual({
+      min: 25.5,
+      max: 30,
+      currency: 'USD',
+      period: 'hour',
+    });
+    expect(
+      (await posting({ ...JOB_POSTING, experienceRequirements: { monthsOfExperience: 18 } }))?.minYears,
+    ).toBe(1.5);
+  });
+
+  test("Workday's partial link starts from the site, and its age is a date only in a fresh file", async () => {
+    const list = {
+      jobPostings: [{ title: 'Cook', externalPath: '/job/Cook_R1', postedOn: 'Posted 2 Days Ago' }],
+    };
+    const defaults = { organisation: 'Acme', baseUrl: 'https://example.org/Careers' };
+    expect(await posting(list, { defaults })).toMatchObject({
+      applyUrl: 'https://example.org/Careers/job/Cook_R1',
+      postedAt: null,
+    });
+    expect((await posting(list, { isFresh: true }))?.postedAt).toContain('2027-01-04');
+  });
+});
+
 describe('a long file is read in pieces, without losing anything between them', () => {
   const rows = Array.from({ length: 1200 }, (_, at) => ({
     title: `Cook ${at}`,

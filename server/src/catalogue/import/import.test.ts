@@ -189,7 +189,8 @@ describe('owners', () => {
 
   test('what an owner or moderator closed stays closed, and an edit stays', async () => {
     const owner = await server.signUp();
-    const rows = (description: string) => ['A', 'B', 'C'].map((title) => job({ title, description }));
+    const rows = (description: string) =>
+      ['A', 'B', 'C'].map((title) => job({ title, description, id: `R-${title}` }));
     await run(rows('Old.'), { owner: owner.email });
     const [a = '', b = '', c = ''] = (await stored()).map(({ id }) => id);
     await owner.call(closeListing, { params: { id: a } });

@@ -135,7 +135,7 @@ const totalOf = (results: FileResult[]): object => {
   };
 };
 
-function* dryRunItems(results: FileResult[]): Generator<object> {
+export function* dryRunItems(results: ImportResult[]): Generator<object> {
   for (const { items, reading } of results) {
     for (const item of items) yield asStored(item);
     for (const { row, ...university } of reading.universities) yield university;

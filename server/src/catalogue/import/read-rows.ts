@@ -21,6 +21,7 @@ import type { UniversityRecord } from './universities/record';
 
 export interface ReadOptions {
   today: string;
+  isFresh?: boolean;
   dateOrder?: DateOrder;
 }
 
@@ -52,7 +53,10 @@ export const emptyReading = <Item>(): SheetReading<Item> => ({
   traces: [],
 });
 
-export const settleFile = async (sheet: Sheet, { today, dateOrder }: ReadOptions): Promise<FileSettings> => {
+export const settleFile = async (
+  sheet: Sheet,
+  { today, isFresh, dateOrder }: ReadOptions,
+): Promise<FileSettings> => {
   requireNames(sheet);
   const { layout, sample, rowCount, tellingDates } = sheet;
   return settingsOf(
@@ -60,6 +64,7 @@ export const settleFile = async (sheet: Sheet, { today, dateOrder }: ReadOptions
     await loadGazetteer(),
     {
       today,
+      isFresh,
       rowCount,
       kind: layout.kind === 'university' ? undefined : layout.kind,
       dateOrder: dateOrder ?? provenDateOrder(tellingDates),

@@ -76,6 +76,9 @@ export const importReading = async (
   const { refused, warnings, unusedColumns, guessedColumns } = reading;
   const report = { ...emptyReport(), refused, warnings, unusedColumns, guessedColumns };
   const { only, accountId, dryRun, patienceMs } = options;
+  const problem = allRefused(report, reading);
+  if (problem) return { reading, report, items: [], problem };
+
   const lease = dryRun ? undefined : new Lease(ctx, patienceMs);
   try {
     // An unverified account's pages share one quota, so its imports take turns as well.

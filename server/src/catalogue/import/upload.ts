@@ -85,7 +85,8 @@ export const importFeed = async (ctx: Context, upload: Upload): Promise<ImportRe
         ...upload,
         ...upload.query,
         patienceMs: PATIENCE_MS,
-        read: (options) => read(ctx, upload, { ...options, limits: FEED_LIMITS, mayBeEmpty: true }),
+        read: (options) =>
+          read(ctx, upload, { ...options, limits: FEED_LIMITS, mayBeEmpty: true, isFresh: true }),
       },
     ),
   );

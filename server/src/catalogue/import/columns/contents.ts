@@ -24,6 +24,7 @@ const isDate = (cell: string): boolean => readFigures(cell, 'dmy')?.day !== unde
 const LIKENESSES: Likeness[] = [
   {
     field: 'description',
+    rivals: ['section', 'requirements'],
     fits: (cell) =>
       cell.length >= 100 && (cell.split(' ').length > 12 || cell.includes('。')) && !/^[[{]/.test(cell),
   },

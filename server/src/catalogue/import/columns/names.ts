@@ -7,15 +7,15 @@ import type { ImportField } from '@student-career/contract/catalogue/imports';
  */
 export const FIELD_NAMES: Record<Exclude<ImportField, 'ignore'>, string> = {
   title:
-    'title businesstitle position role vacancy job opening opportunity course program programme scholarship text name titel titre poste stelle',
+    'title businesstitle position role vacancy job openingname opportunity course program programme scholarship text name titel titre poste stelle',
   organisation:
     'organisation organization company employer hiringorganization hiringcompany subcompany org university institution academy school college sponsor provider agency funder author firma unternehmen entreprise',
   kind: 'kind listingkind opportunitytype',
   description:
     'descriptionhtml description content contentencoded fulldescription body descriptionplain details about summary overview beschreibung',
   section:
-    'section responsibilities duties majorduties jobadsectionscompanydescriptiontext listscontent descriptionsjobdescription benefits inclusion additionalinformation otherinformation howtoapply additional',
-  sectionTitle: 'sectiontitle liststext',
+    'section responsibilities duties majorduties jobadsectionscompanydescriptiontext listscontent descriptionsjobdescription benefits inclusion additionalinformation otherinformation howtoapply requireddocuments additional',
+  sectionTitle: 'sectiontitle liststext jobdescriptionsjobdescriptionname',
   requirements:
     'requirements entryrequirements admissionrequirements qualifications qualificationsummary matchedobjectdescriptoruserareadetailseducation minimumqualifications basicqualifications minimumqualrequirements preferredqualifications preferredskills criteria eligibility eligibilitycriteria',
   location:
@@ -71,7 +71,7 @@ export const FIELD_NAMES: Record<Exclude<ImportField, 'ignore'>, string> = {
   website:
     'organisationwebsite organizationwebsite companywebsite employerwebsite companyurldirect hiringorganizationsameas hiringorganizationurl homepage domain domains',
   orgAbout:
-    'organisationdescription organizationdescription companydescription employerdescription aboutcompany aboutthecompany companyprofile hiringorganizationdescription',
+    'organisationdescription organizationdescription companydescription employerdescription aboutcompany aboutthecompany companyprofile agencymarketingstatement hiringorganizationdescription',
   orgSize:
     'organisationsize organizationsize companysize employersize companynumemployees numberofemployees employees hiringorganizationnumberofemployees',
   baseUrl: 'baseurl',

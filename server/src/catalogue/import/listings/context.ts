@@ -22,6 +22,8 @@ export interface FileSettings {
   usualCountry: string | undefined;
   dateOrder: DateOrder | undefined;
   today: string;
+  /** It was made today, so "3 days ago" is a date. */
+  isFresh?: boolean;
   /** Its references are no greater than its number of rows, so they may only count them. */
   isNumbered: boolean;
   levelsByCode: Map<string, NonNullable<ListingContent['degreeLevel']>>;
@@ -59,7 +61,10 @@ const usualCountryOf = (rows: MappedRow[], gazetteer: Gazetteer): string | undef
 export const settingsOf = (
   rows: MappedRow[],
   gazetteer: Gazetteer,
-  { rowCount, ...given }: Pick<FileSettings, 'kind' | 'today' | 'dateOrder'> & { rowCount: number },
+  {
+    rowCount,
+    ...given
+  }: Pick<FileSettings, 'kind' | 'today' | 'isFresh' | 'dateOrder'> & { rowCount: number },
 ): FileSettings => {
   const references = rows.flatMap((row) => row.text('reference') || []);
   return {

@@ -2,6 +2,7 @@ import { BLANK_LISTING, isWork } from '@student-career/contract/catalogue/listin
 import type { ListingContent, ListingKind } from '@student-career/contract/catalogue/listings';
 import { SUBJECT_LABELS, SUBJECTS } from '@student-career/contract/catalogue/subjects';
 
+import { addToDay } from '../../../platform/local-time';
 import { consistent } from '../../listings/rules';
 import type { Deadline } from '../../values/deadline';
 import type { MappedRow } from '../columns/row';
@@ -55,8 +56,12 @@ const deadlineOf = (row: MappedRow, kind: ListingKind, file: FileContext): Deadl
   return value;
 };
 
+const DAYS_AGO = /^(?:posted )?(?:today|(yesterday)|(\d\d?) days? ago)$/i;
+
 const postedAtOf = (row: MappedRow, file: FileContext): string | null => {
-  const text = row.text('posted');
+  const stated = row.text('posted');
+  const [isRelative, yesterday, days = yesterday ? 1 : 0] = DAYS_AGO.exec(stated) ?? [];
+  const text = isRelative && file.isFresh ? addToDay(file.today, -Number(days), 'day') : stated;
   const date = text ? file.date(text) : undefined;
   if (date?.problem) row.warnings.push(`The date posted ${date.problem}, so it is left out.`);
   return date?.day ? date.instant : null;

@@ -32,9 +32,9 @@ export const descriptionOf = (row: MappedRow): string => {
   const parentOf = ({ column }: Cell): string => column.slice(0, column.lastIndexOf('.') + 1);
   const sections = row.cells('section').map((cell) => {
     const isTitled = titles && parentOf(titles) === parentOf(cell);
-    const parts = cell.values.map((body, at) =>
-      section(isTitled ? oneLine(titles.values[at] ?? '') : headingOf(cell), body),
-    );
+    const parts = isTitled
+      ? cell.values.map((body, at) => section(oneLine(titles.values[at] ?? ''), body))
+      : [section(headingOf(cell), cell.values.join('\n'))];
     return { text: joined(parts), closes: !isTitled && !headingOf(cell) };
   });
   return joined([

@@ -15,7 +15,7 @@ export const siteOf = ({ link }: Identity): string => link.split(/[/?]/, 1)[0] ?
 
 /** Neither a row's number, nor a word such as "TBC". */
 export const hasOwnReference = ({ reference, isNumbered }: Identity): boolean =>
-  !isNumbered && /\d|^\S+[-_]\S+$/.test(reference);
+  !isNumbered && /\d|^(?!(tb[acd]|none|new|various|pending)$)\S+$/i.test(reference);
 
 /** A careers page may be the link of every posting. One's own has a number in it, or a word of its title. */
 export const hasOwnLink = (identity: Identity): boolean => {

@@ -56,6 +56,32 @@ const outcomeOf = ({ digest, identity }: Candidate, stored: Stored): 'updated' |
   return isSame || losesText || isProtected(stored) ? 'unchanged' : 'updated';
 };
 
+/** For each waiting candidate, the listings that share a key of the rule with it and agree. */
+const findOptions = async (
+  rule: Rule,
+  all: { candidates: Candidate[]; listings: Stored[] },
+  waiting: Candidate[],
+  free: Stored[],
+): Promise<Map<Candidate, Stored[]>> => {
+  const wanted = rule.needsUniqueKey && new Set((await indexed(rule, waiting)).keys());
+  const rivals = wanted && (await indexed(rule, all.candidates, wanted));
+  const index = await indexed(rule, wanted ? all.listings : free, wanted);
+  const listingsAt = (key: string): Stored[] => {
+    const found = index.get(key) ?? [];
+    const isTelling = rivals
+      ? found.length === 1 && rivals.get(key)?.length === 1
+      : found.length <= MAX_COMPARED;
+    return isTelling ? found : [];
+  };
+  const options = new Map<Candidate, Stored[]>();
+  await inTurns(waiting, (candidate) => {
+    for (const listing of unique(keysOf(rule, candidate).flatMap(listingsAt))) {
+      if (rule.agrees(listing.identity, candidate.identity)) addTo(options, candidate, listing);
+    }
+  });
+  return options;
+};
+
 /** Pairs candidates with stored listings one rule at a time, so that a surer match is never taken by a looser one. */
 export const planChanges = async (
   candidates: Candidate[],
@@ -64,42 +90,29 @@ export const planChanges = async (
 ): Promise<Change[]> => {
   const changes = new Map<Candidate, Change>();
   const free = new Set(listings);
-  const pair = (candidate: Candidate, stored: Stored, rule: Rule): void => {
-    const outcome = speaksFor(candidate, stored, rule, isSource)
-      ? outcomeOf(candidate, stored)
-      : 'duplicates';
-    changes.set(candidate, { candidate, stored, outcome });
-    free.delete(stored);
+  const isReworded = async (stored: Stored, candidate: Candidate): Promise<boolean> => {
+    if (!conflict(stored.identity.text, candidate.identity.text)) return false;
+    const { description, requirements } = contentOf(candidate);
+    return !isLightEdit(await readText(stored), `${description} ${requirements}`);
   };
 
   for (const rule of RULES) {
     const waiting = candidates.filter((candidate) => !changes.has(candidate));
     if (free.size === 0 || waiting.length === 0) break;
-    const wanted = rule.needsUniqueKey && new Set((await indexed(rule, waiting)).keys());
-    const rivals = wanted && (await indexed(rule, candidates, wanted));
-    const index = await indexed(rule, wanted ? listings : [...free], wanted);
-    const listingsAt = (key: string): Stored[] => {
-      const found = index.get(key) ?? [];
-      return (rivals ? found.length === 1 && rivals.get(key)?.length === 1 : found.length <= MAX_COMPARED)
-        ? found
-        : [];
-    };
-
-    const edited: [Candidate, Stored][] = [];
-    await inTurns(waiting, (candidate) => {
-      const [stored, another] = unique(keysOf(rule, candidate).flatMap(listingsAt)).filter(
-        (each) => free.has(each) && rule.agrees(each.identity, candidate.identity),
-      );
-      if (!stored || (another && !rule.takesAny)) return;
-      if (rule.needsLightEdit && conflict(stored.identity.text, candidate.identity.text))
-        edited.push([candidate, stored]);
-      else pair(candidate, stored, rule);
-    });
-    for (const [candidate, stored] of edited) {
-      const { description, requirements } = contentOf(candidate);
-      if (free.has(stored) && isLightEdit(await readText(stored), `${description} ${requirements}`)) {
-        pair(candidate, stored, rule);
+    for (const [candidate, options] of await findOptions(rule, { candidates, listings }, waiting, [
+      ...free,
+    ])) {
+      const fitting: Stored[] = [];
+      for (const option of options.filter((each) => free.has(each))) {
+        if (!(rule.needsLightEdit && (await isReworded(option, candidate)))) fitting.push(option);
       }
+      const [stored, another] = fitting;
+      if (!stored || (another && !rule.takesAny)) continue;
+      const outcome = speaksFor(candidate, stored, rule, isSource)
+        ? outcomeOf(candidate, stored)
+        : 'duplicates';
+      changes.set(candidate, { candidate, stored, outcome });
+      free.delete(stored);
     }
   }
   return candidates.map((candidate) => changes.get(candidate) ?? { candidate, outcome: 'created' });

@@ -49,7 +49,7 @@ const isRecognisable = (last: Identity, next: Identity): boolean =>
   shareTitleWord(last, next) || isTypoApart(last, next) || (last.text !== '' && last.text === next.text);
 
 const SAME_REFERENCE: Rule = {
-  keys: ({ reference }) => (reference ? [reference] : []),
+  keys: (each) => (each.reference && (each.isNumbered ?? hasOwnReference(each)) ? [each.reference] : []),
   agrees: (last, next) => {
     if (last.link === next.link && hasOwnLink(next)) return true;
     const isSibling = inOtherPlaces(last, next) || areVariants(last, next);
