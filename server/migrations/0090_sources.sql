@@ -28,7 +28,7 @@ create table feed_keys (
   user_id uuid not null references users on delete cascade,
   key_hash text not null unique,
   created_at timestamptz not null,
-  foreign key (org_id, user_id) references organisation_owners on delete cascade
+  foreign key (org_id, user_id) references organisation_owners on update cascade on delete cascade
 );
 create index on feed_keys (user_id);
 

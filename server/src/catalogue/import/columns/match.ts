@@ -28,7 +28,7 @@ const WRAPPERS =
 const LEADING_WORD = /^(job|position|posting|vacancy|course|program|programme|scholarship|base)$/;
 const TRAILING_WORD = /^(name|value|text|raw|label|descriptor)$/;
 /** Units and years qualify a name, as in "Tuition per year (EUR)" and "2026 Rank". */
-const QUALIFIER = /^(\d+|range|per|in|annual|yearly|monthly|hourly|year|month|hour|semester|optional)$/;
+const QUALIFIER = /^(\d+|range|gross|per|in|annual|yearly|monthly|hourly|year|month|hour|semester|optional)$/;
 
 /** The words of a column's name, however they are joined. */
 export const wordsOf = (name: string): string[] =>

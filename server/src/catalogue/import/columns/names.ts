@@ -12,27 +12,27 @@ export const FIELD_NAMES: Record<Exclude<ImportField, 'ignore'>, string> = {
     'organisation organization company employer hiringorganization hiringcompany subcompany org university institution academy school college sponsor provider agency funder author firma unternehmen entreprise',
   kind: 'kind listingkind opportunitytype',
   description:
-    'descriptionhtml description content contentencoded fulldescription body descriptionplain details about summary overview beschreibung',
+    'descriptionhtml description content contenthtml contentencoded roledescription fulldescription body descriptionplain details about summary overview beschreibung',
   section:
     'section responsibilities duties majorduties jobadsectionscompanydescriptiontext listscontent descriptionsjobdescription benefits inclusion additionalinformation otherinformation howtoapply requireddocuments additional',
   sectionTitle: 'sectiontitle liststext jobdescriptionsjobdescriptionname',
   requirements:
-    'requirements entryrequirements admissionrequirements qualifications qualificationsummary matchedobjectdescriptoruserareadetailseducation minimumqualifications basicqualifications minimumqualrequirements preferredqualifications preferredskills criteria eligibility eligibilitycriteria',
+    'requirements entryrequirements admissionrequirements qualifications qualificationsummary matchedobjectdescriptoruserareadetailseducation minimumqualifications basicqualifications minimumqualrequirements preferredqualifications preferredskills mainrequirements nicetohave criteria eligibility eligibilitycriteria',
   location:
-    'alllocations locations location locationlocation worklocation place where office campus ort standort lieu',
+    'alllocations locations location locationlocation worklocation place where office campus geo ort standort lieu',
   otherLocations:
-    'otherlocations secondarylocationslocation additionallocations additionalofficesoffice applicantlocationrequirements candidaterequiredlocation',
+    'otherlocations secondarylocationslocation additionallocations additionalofficesoffice applicantlocationrequirements candidaterequiredlocation locationrestrictions',
   city: 'city locationcity locationscity locationslocationcity atslocationcity addresslocality locationaddresslocality town stadt ville',
   region:
-    'state province stateprovince locationstate atslocationstate locationregion addressregion locationaddressregion region',
+    'state statecode province stateprovince locationstate atslocationstate locationregion addressregion locationaddressregion region',
   country:
-    'countrycode alphatwocode country countryterritory locationcountry locationscountry locationslocationcountry atslocationcountry addresscountry locationaddresscountry land pays offices',
+    'countrycode alphatwocode country countryterritory locationcountry locationscountry locationscountrycode locationslocationcountry atslocationcountry addresscountry locationaddresscountry land pays offices',
   workMode:
     'workmode workplacetype workplace locationtype remotetype remotestatus workarrangement workfromhometype',
   remote: 'remote isremote locationremote telecommuting remoteindicator',
   hybrid: 'hybrid ishybrid locationhybrid',
   employmentType:
-    'employmenttype typeofemployment employmentstatus timetype commitment type types contracttype worktype employment schedule',
+    'employmenttype employmenttypecode typeofemployment employmentstatus timetype commitment type types contracttype worktype employment schedule',
   level:
     'level degreelevel studylevel degree degreetype qualification modality seniority senioritylevel experiencelevel entrylevel',
   minYears:
@@ -41,9 +41,9 @@ export const FIELD_NAMES: Record<Exclude<ImportField, 'ignore'>, string> = {
   subject: 'subject field fieldofstudy discipline',
   pay: 'pay salary compensation wage payrate rate stipend remuneration salaryvalue gehalt salaire',
   payMin:
-    'paymin minpay salarymin minsalary minimumsalary salaryfrom payfrom minamount mincompensation compensationmin salaryminvalue compensationminvalue remunerationminimum payinputrangesmincents',
+    'paymin minpay salarymin minsalary minimumsalary salaryfrom salarylow payfrom minamount mincompensation compensationmin salaryminvalue compensationminvalue remunerationminimum payinputrangesmincents',
   payMax:
-    'paymax maxpay salarymax maxsalary maximumsalary salaryto payto maxamount maxcompensation compensationmax salarymaxvalue compensationmaxvalue remunerationmaximum payinputrangesmaxcents',
+    'paymax maxpay salarymax maxsalary maximumsalary salaryto salaryhigh payto maxamount maxcompensation compensationmax salarymaxvalue compensationmaxvalue remunerationmaximum payinputrangesmaxcents',
   payShown: 'payshown showpay showsalary displaysalary shoulddisplaycompensationonjobpostings',
   payType: 'paytype compensationcompensationtype',
   currency:
@@ -53,10 +53,10 @@ export const FIELD_NAMES: Record<Exclude<ImportField, 'ignore'>, string> = {
   tuition: 'tuition tuitionfees tuitionfee fees fee cost costs datecosts',
   award: 'award awardamount amount value funding',
   deadline:
-    'deadline applicationdeadline submissiondeadline closingdate closes closedate applicationclosedate applyby validthrough expires expiresat expirydate expirationdate postuntil duedate dateregistrationdeadline bewerbungsfrist',
+    'deadline applicationdeadline submissiondeadline closingdate closes closedate closeat deadlineat applicationclosedate applyby validthrough expires expiresat expirydate expirationdate postuntil duedate dateregistrationdeadline bewerbungsfrist',
   timeZone: 'timezone',
   posted:
-    'jobpostinginfostartdate posted dateposted posteddate postedat postedon postingdate firstpublished published publishedat publicationdate publicationstartdate matchedobjectdescriptorpositionstartdate pubdate releaseddate createdat created date updatedat updated',
+    'jobpostinginfostartdate posted dateposted posteddate postedat postedon postingdate firstpublished published publishedat publishedon datepublished publicationdate publicationstartdate matchedobjectdescriptorpositionstartdate pubdate releaseddate createdat created date updatedat updated',
   starts: 'starts startson startdate start intakes intake beginning datestart terms term',
   duration: 'duration length durationmonths durationyears',
   languages: 'languages teachinglanguage languageofinstruction language',
@@ -67,7 +67,7 @@ export const FIELD_NAMES: Record<Exclude<ImportField, 'ignore'>, string> = {
   minGpa: 'mingpa minimumgpa gpa',
   nationalities:
     'nationalities nationality eligiblenationalities eligiblecountries supportedcountry supportedcountries citizenship countries',
-  url: 'urldirect applyurl applicationurl applylink applyuri url uri absoluteurl hostedurl externalurl link redirecturl externalpath website webpages',
+  url: 'urldirect applyurl applicationurl applylink applicationlink applyuri url uri absoluteurl hostedurl careersurl externalurl link redirecturl externalpath website webpages',
   website:
     'organisationwebsite organizationwebsite companywebsite employerwebsite companyurldirect hiringorganizationsameas hiringorganizationurl homepage domain domains',
   orgAbout:

@@ -29,11 +29,11 @@ async function* withinSize({ bytes }: SourceFile, limits: Limits): AsyncGenerato
   }
 }
 
-async function* rowsOf(file: SourceFile, reading: Reading & Options): AsyncGenerator<SourceRow> {
+const rowsOf = async (file: SourceFile, reading: Reading & Options): Promise<AsyncIterable<SourceRow>> => {
   const [firstChunks, chunks] = await peek(withinSize(file, reading.limits), isLongEnough);
   const firstBytes = Buffer.concat(firstChunks);
   if (firstBytes.toString('latin1', 0, 4) === 'PK\x03\x04') {
-    return yield* readWorkbook(await buffer(chunks), reading);
+    return readWorkbook(await buffer(chunks), reading);
   }
   if (firstBytes.toString('hex', 0, 4) === 'd0cf11e0') {
     throw new FileProblem('This is an old .xls workbook, or has a password. Save it as plain .xlsx or CSV.');
@@ -44,21 +44,21 @@ async function* rowsOf(file: SourceFile, reading: Reading & Options): AsyncGener
   if (start.slice(0, 16).includes('\0')) {
     throw new FileProblem('This is not a CSV, xlsx, JSON, XML or HTML file.');
   }
-  if (/^\{.*\}\s*\n\{/.test(start) || /\.(jsonl|ndjson)$/i.test(file.name)) return yield* readJsonLines(text);
-  if (/^(\{|\[\s*[[{"\]])/.test(start) || /\.json$/i.test(file.name)) return yield* readJson(text, reading);
-  if (!start.startsWith('<')) return yield* readDelimited(text, start, reading);
+  if (/^\{.*\}\s*\n\{/.test(start) || /\.(jsonl|ndjson)$/i.test(file.name)) return readJsonLines(text);
+  if (/^(\{|\[\s*[[{"\]])/.test(start) || /\.json$/i.test(file.name)) return readJson(text, reading);
+  if (!start.startsWith('<')) return readDelimited(text, start, reading);
   const isPage =
     /^(<\?xml[^>]*>\s*)?(<!--[^]*?-->\s*)?<(!doctype html|html|script)\b/i.test(start.slice(0, 2000)) ||
     /\.html?$/i.test(file.name);
-  yield* isPage ? readSavedPage(await wholeText(text)) : readXml(text, reading);
-}
+  return isPage ? readSavedPage(await wholeText(text)) : readXml(text, reading);
+};
 
 /** Streams the records of a file in any supported format. The content tells the format. */
 export const readTable = (file: SourceFile, options: Options): SourceTable => {
   const notes = {};
   const counted = async function* (): AsyncGenerator<SourceRow> {
     let count = 0;
-    for await (const row of rowsOf(file, { ...options, notes })) {
+    for await (const row of await rowsOf(file, { ...options, notes })) {
       checkRowCount(++count, options.limits);
       yield row;
     }

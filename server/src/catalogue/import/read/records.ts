@@ -26,7 +26,10 @@ export const jobPostingsIn = (value: unknown, depth = 0): Fields[] => {
   checkDepth(depth);
   if (typeof value !== 'object' || value === null) return [];
   if (isFields(value) && [value['@type']].flat().includes('JobPosting')) return [value];
-  return Object.values(value).flatMap((inner) => jobPostingsIn(inner, depth + 1));
+  const postings = Object.values(value).flatMap((inner) => jobPostingsIn(inner, depth + 1));
+  // A feed's item or a page may hold the address of the one posting inside it.
+  const url = isFields(value) && postings.length === 1 && value.url;
+  return url ? [{ url, ...postings[0] }] : postings;
 };
 
 /** {column: {row: value}} or {column: [values]}, as data frames are saved. */
