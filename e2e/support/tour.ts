@@ -130,6 +130,7 @@ const SCREENS: Record<string, Stop> = {
   '/console/applicants': { as: 'educator', at: '/console/applicants?listing={program}', shows: /Amara Obi/ },
   '/console/applicants/[id]': { as: 'educator', at: '/console/applicants/{application}', shows: /in autumn/ },
   '/console/claim': { as: 'educator', shows: /Attach a file/ },
+  '/console/feed': { as: 'educator', shows: /Make a key/ },
   '/console/import': { as: 'educator', shows: /CSV/ },
   '/console/listings': { as: 'educator', shows: /MSc Data Science/ },
   '/console/listings/[id]': { as: 'educator', at: '/console/listings/{program}', shows: /MSc Data Science/ },

@@ -2,7 +2,7 @@ import { object } from 'yup';
 import type { InferType } from 'yup';
 
 import { endpoint } from '../platform/endpoint';
-import { choice, flag, integer, listOf, repeated, text } from '../platform/fields';
+import { choice, flag, id, integer, listOf, repeated, text } from '../platform/fields';
 import { LISTING_KINDS, listingContentSchema } from './listings';
 
 /** Everything that a file's column can be matched to, with its label in the console. */
@@ -21,6 +21,7 @@ export const IMPORT_FIELD_LABELS = {
   country: 'Country',
   workMode: 'Work mode',
   remote: 'Remote (yes or no)',
+  hybrid: 'Hybrid (yes or no)',
   employmentType: 'Employment type',
   level: 'Seniority or degree level',
   minYears: 'Years of experience',
@@ -50,6 +51,8 @@ export const IMPORT_FIELD_LABELS = {
   url: 'Link',
   baseUrl: 'Site that partial links start from',
   website: "Organisation's website",
+  orgAbout: 'About the organisation',
+  orgSize: 'Number of employees',
   reference: 'Reference number',
   active: 'Open (yes or no)',
   ranking: 'Ranking',
@@ -57,6 +60,18 @@ export const IMPORT_FIELD_LABELS = {
   rent: 'Rent a month',
   insurance: 'Insurance a year',
   ignore: 'Leave out',
+} as const;
+
+export const ENCODING_LABELS = {
+  'windows-1252': 'Western European',
+  'windows-1250': 'Central European',
+  'windows-1251': 'Cyrillic',
+  'windows-1254': 'Turkish',
+  'windows-1256': 'Arabic',
+  gb18030: 'Simplified Chinese',
+  big5: 'Traditional Chinese',
+  shift_jis: 'Japanese',
+  'euc-kr': 'Korean',
 } as const;
 
 export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
@@ -73,15 +88,35 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 /** `row` is the row as a spreadsheet numbers it, or the record's position in JSON and XML, from 1. */
 const remarkSchema = object({ row: integer, reason: text });
 
+/** What happens to a listing that is already stored. */
+const changeSchema = object({
+  id,
+  /** As it was before. */
+  title: text,
+  action: choice(['updated', 'closed', 'reopened']),
+  /** Null for one that has vanished from its source. */
+  row: integer.nullable(),
+  /** Which of these an update changes. It may change only something smaller. */
+  aspects: listOf(choice(['title', 'place', 'description', 'pay', 'deadline', 'link'])),
+});
+
 /** Every row is counted once: as created, updated, unchanged, a duplicate or refused. */
 export const importReportSchema = object({
   created: integer,
   updated: integer,
   unchanged: integer,
   duplicates: integer,
+  /** Listings that close, because their row is marked inactive or has vanished from its source. */
+  closed: integer,
   refused: listOf(remarkSchema),
   /** Rows that went in without something that could not be read. */
   warnings: listOf(remarkSchema),
+  duplicateRows: listOf(remarkSchema),
+  changes: listOf(changeSchema),
+  /** Columns of unknown name that were matched by what they hold. */
+  guessedColumns: listOf(object({ name: text, field: choice(IMPORT_FIELDS) })),
+  /** Columns that hold something and were left out, the fullest first. */
+  unusedColumns: listOf(text),
 });
 
 /** `field` is null for a column whose name is unknown; it is left out unless `map` matches it. */
@@ -94,7 +129,7 @@ export const importPreviewSchema = importReportSchema.shape({
   asDrafts: flag,
 });
 
-const uploadQuery = object({
+export const uploadQuery = object({
   /** For rows that do not state their own. */
   kind: choice(LISTING_KINDS).optional(),
   /** Each as "Their column=field". */
@@ -105,6 +140,7 @@ const uploadQuery = object({
 });
 
 export type ImportRemark = InferType<typeof remarkSchema>;
+export type ImportChange = InferType<typeof changeSchema>;
 export type ImportReport = InferType<typeof importReportSchema>;
 export type ImportColumn = InferType<typeof columnSchema>;
 export type ImportPreview = InferType<typeof importPreviewSchema>;

@@ -135,6 +135,8 @@ export const listingSchema = listingSummarySchema.concat(bodySchema).shape({
   readFields: listOf(text),
   /** Who gave its fields: the organisation, or the site that it was imported from. Null for an unnamed file. */
   source: text.nullable(),
+  /** When a feed last offered it. Null where none ever has. */
+  confirmedAt: instant.nullable(),
   /** How its text sorts into sections. Empty where it is best read as posted. */
   outline: listOf(passageSchema),
   /** Its pay, award or the caller's fee, in the currency of the caller's country. */

@@ -38,6 +38,8 @@ export const organisationSchema = organisationSummarySchema
   .shape({
     coverUrl: text.nullable(),
     website: text.nullable(),
+    /** How many people it employs, such as "51–200". */
+    size: text.nullable(),
     /** Markdown, as `requirements` is. */
     about: text,
     requirements: text,

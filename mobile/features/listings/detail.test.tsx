@@ -34,6 +34,7 @@ const LISTING: Listing = {
   outline: [],
   converted: null,
   orgWebsite: null,
+  confirmedAt: null,
   sponsorLicence: null,
   note: '',
   orgId: '00000000-0000-4000-8000-0000000000b1',

@@ -5,6 +5,7 @@ import { optionsFrom } from '@/common/controls/options';
 import UnderlineTabs from '@/common/controls/UnderlineTabs';
 import Screen from '@/common/frame/Screen';
 import TitleBar from '@/common/frame/TitleBar';
+import SourceList from '@/features/console/import/SourceList';
 import ClaimList from '@/features/moderation/ClaimList';
 import HiddenList from '@/features/moderation/HiddenList';
 import LogList from '@/features/moderation/LogList';
@@ -19,6 +20,7 @@ const TABS = optionsFrom({
   hidden: 'Hidden',
   suspended: 'Suspended',
   log: 'Record',
+  sources: 'Sources',
 });
 
 const ModerationScreen = (): ReactElement => {
@@ -34,6 +36,7 @@ const ModerationScreen = (): ReactElement => {
       {tab === 'hidden' && <HiddenList />}
       {tab === 'suspended' && <SuspendedList />}
       {tab === 'log' && <LogList />}
+      {tab === 'sources' && <SourceList />}
       {request && <ReasonSheet request={request} onClose={() => askReason(undefined)} />}
     </Screen>
   );

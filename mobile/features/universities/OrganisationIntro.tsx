@@ -15,6 +15,7 @@ import { answersText } from '@/features/listings/wording';
 import OwnerCard from '@/features/universities/OwnerCard';
 import { addressText, UNIVERSITY_FACTS } from '@/features/universities/wording';
 import { useLargeText } from '@/utils/device/largeText';
+import { dotted } from '@/utils/wording/words';
 
 const OWNERS_SHOWN = 3;
 
@@ -33,7 +34,7 @@ interface OrganisationIntroProps {
 const OrganisationIntro = ({ organisation }: OrganisationIntroProps): ReactElement => {
   const largeText = useLargeText();
   const { name, logoUrl, coverUrl, website, answers, ownerIds, isSample } = organisation;
-  const address = addressText(organisation);
+  const address = dotted(addressText(organisation), organisation.size && `${organisation.size} employees`);
 
   return (
     <View className="gap-4 px-5">

@@ -8,6 +8,7 @@ import {
   renewListings,
 } from '@student-career/contract/catalogue/listings';
 import { comparePay } from '@student-career/contract/catalogue/pay';
+import * as sources from '@student-career/contract/catalogue/sources';
 import * as applicants from '@student-career/contract/console/applicants';
 import * as claims from '@student-career/contract/console/claims';
 import * as editor from '@student-career/contract/console/listings';
@@ -90,6 +91,11 @@ export const consoleRules = ({ ids, page }: World) => {
     ]),
     rule(previewImport, ['owner'], { ...on(ids.company), file }),
     rule(commitImport, ['owner'], { ...on(ids.company), file }),
+    rule(sources.getFeed, ['owner'], on(ids.company)),
+    rule(sources.createFeedKey, ['owner'], on(ids.company)),
+    rule(sources.revokeFeedKey, ['owner'], on(ids.company)),
+    rule(sources.pushFeed, [], { file, otherwise: [401] }),
+    rule(sources.listSources, ['moderator']),
     rule(editor.getManagedListing, ['owner'], on(ids.draft)),
     rule(editor.updateListing, ['owner'], on(ids.job, form)),
     rule(editor.changeListing, ['owner'], on(ids.job, { title: 'Clerk' })),

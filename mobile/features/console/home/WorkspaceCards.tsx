@@ -75,6 +75,7 @@ const WorkspaceCards = ({ workspace }: WorkspaceCardsProps): ReactElement => {
           verified &&
           link('Find prospective students', 'school-outline', '/console/prospects')}
         {link('Import listings', 'cloud-upload-outline', '/console/import')}
+        {verified && link('Automatic feed', 'sync-outline', '/console/feed')}
       </Card>
       <Sheet tall open={switching} title="Switch organisation" onClose={() => setSwitching(false)}>
         <OrganisationPicker currentId={id} onDone={() => setSwitching(false)} />

@@ -84,6 +84,9 @@ export const headlineTags = (listing: ShownListing): SourcedTag[] => {
     }),
     minYears !== null && fieldTag(listing, yearsTag(minYears), 'minYears', 'years'),
     postedTag(listing),
+    listing.confirmedAt
+      ? { label: `Last confirmed ${relativeDay(listing.confirmedAt)}`, tone: 'neutral' }
+      : null,
     isSample && { label: 'Sample', tone: 'neutral' },
   ];
   return tags.filter((tag) => !!tag);

@@ -1,18 +1,17 @@
 import { expect, test } from 'vitest';
 
 import { useTestServer } from '../../../testing/server';
-import { jsonOf } from '../import/output';
-import { importReading } from '../import/run';
-import { csv, read, sheetOf } from '../import/testing/files';
+import { dryRunItems } from '../import/output';
+import { csv } from '../import/testing/files';
+import { importFile } from '../import/testing/imports';
 import cases from './cases.json';
 
 const server = useTestServer();
 
 /** The first listing that `import --dry-run --json` prints for a file. */
 const dryRun = async (file: string) => {
-  const result = await importReading(server.ctx, await read(file), { dryRun: true, patienceMs: 0 });
-  const { items } = jsonOf([{ ...result, sheet: await sheetOf(file) }], true) as { items: object[] };
-  return items[0] as Record<string, unknown>;
+  const [item] = dryRunItems([await importFile(server.ctx, file, { dryRun: true })]);
+  return item as Record<string, unknown>;
 };
 
 const rowOf = (cells: object) => csv([{ title: 'Analyst', organisation: 'Acme', ...cells }]);

@@ -9,6 +9,7 @@ import type { Context } from '../../platform/context';
 import { builtOnce } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
+import { LAST_CONFIRMED } from '../import/sources/offers';
 import { inCurrencyOf } from '../money/convert';
 import { ratesOf } from '../money/rates';
 import { editableOrganisations } from '../organisations/ownership';
@@ -38,6 +39,7 @@ export const requireVisible = (ctx: Context, viewer: Account, id: string): Promi
 const findListing = builtOnce((ctx, viewerId: string, role: Account['role'], id: string) =>
   selectSummaries(ctx, viewerId)
     .select([...BODY_FIELDS.map((field) => `opportunities.${field}` as const), 'facts'])
+    .select(LAST_CONFIRMED.as('confirmedAt'))
     .select(['stated', 'opportunities.editedAt', 'organisations.website as orgWebsite'])
     .select(SPONSOR_LICENCE.as('sponsorLicence'))
     .select(

@@ -12,6 +12,8 @@ interface OrganisationsTable {
   country: string | null;
   city: string | null;
   website: string | null;
+  /** How many people it employs, such as "51–200". */
+  size: string | null;
   logoUrl: string | null;
   coverUrl: string | null;
   about: Generated<string>;

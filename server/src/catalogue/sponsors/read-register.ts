@@ -1,6 +1,7 @@
 import { FileProblem } from '../import/problems';
 import { readTable } from '../import/read/file';
 import type { SourceFile } from '../import/read/file';
+import type { SourceRow } from '../import/read/table';
 import { nameKey, oneLine } from '../import/text';
 
 export const REGISTER_LIMITS = { bytes: 50 * 1024 * 1024, rows: 500_000 };
@@ -27,11 +28,15 @@ export const readRegister = async (file: SourceFile, encoding?: string): Promise
   const find = (headings: string[], pattern: RegExp): string | undefined =>
     headings.find((heading) => pattern.test(nameKey(heading)));
   const patterns = Object.values(COLUMNS);
-  const { columns, rows } = await readTable(file, {
+  const table = readTable(file, {
     encoding,
     limits: REGISTER_LIMITS,
     score: (headings) => patterns.filter((pattern) => find(headings, pattern)).length,
   });
+  const rows: SourceRow[] = [];
+  for await (const row of table.rows) rows.push(row);
+  if (!rows[0]) throw new FileProblem('The file has no rows to import.');
+  const columns = [...rows[0].cells.keys()];
   const found = patterns.map((pattern) => find(columns, pattern));
   if (!found[0]) throw new FileProblem('No column names the employers. Call it "Organisation Name".');
 

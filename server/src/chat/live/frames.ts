@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { explainError } from '../../platform/http/errors';
 import { createRateLimit } from '../../platform/rate-limit';
+import { trafficOf } from '../../platform/traffic';
 import { recordProgress } from '../conversations/receipts';
 import type { Progress } from '../conversations/receipts';
 import { announce } from '../events';
@@ -71,6 +72,7 @@ export const createFrameHandler = (
     const input = readJson(text);
     try {
       countFrame(connection.userId);
+      trafficOf(ctx).actions++;
       const answer = await act(connection.userId, parseFrame(input));
       if (answer) connection.send(encode(answer));
     } catch (err) {

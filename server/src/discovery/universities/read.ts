@@ -31,7 +31,7 @@ export const selectOrganisations = (ctx: Context, viewerId: string): SummaryQuer
 
 export const readOrganisation = (ctx: Context, viewerId: string, id: string): Promise<Organisation> =>
   selectOrganisations(ctx, viewerId)
-    .select(['coverUrl', 'website', 'about', 'requirements', 'status', 'answers'])
+    .select(['coverUrl', 'website', 'size', 'about', 'requirements', 'status', 'answers'])
     .select(
       sql<string[]>`array(select user_id from organisation_owners where org_id = organisations.id)`.as(
         'ownerIds',

@@ -6,6 +6,7 @@ import { Readable } from 'node:stream';
 
 import { answerApplications, createApplication } from '@student-career/contract/applying/applications';
 import { verifyReceipt } from '@student-career/contract/applying/plan';
+import { createFeedKey } from '@student-career/contract/catalogue/sources';
 import { createConversation, getBadge, getConversation } from '@student-career/contract/chat/conversations';
 import { reactToMessage, sendMessage, voteOnMessage } from '@student-career/contract/chat/messages';
 import { createComment, createPost, likePost, listFeed } from '@student-career/contract/community/posts';
@@ -118,6 +119,11 @@ const claimOrganisations = async () => {
   const orgId = await addOrganisation(server.ctx);
   await addOwner(server.ctx, leaver.id, orgId);
   await addListing(server.ctx, orgId);
+  await leaver.call(createFeedKey, { params: { id: orgId } });
+  await server.ctx.db
+    .insertInto('sources')
+    .values({ name: 'board', options: '{}', ownerId: leaver.id })
+    .execute();
   await leaver.call(createClaim, {
     body: { orgName: 'A draft', evidenceUrl: (await leaver.upload(A_PDF)).url },
   });

@@ -8,6 +8,7 @@ import type { Config } from '../config';
 import type { Context } from '../context';
 import { createRateLimit, secondsLeftInMinute } from '../rate-limit';
 import { Refusal } from '../refusal';
+import { trafficOf } from '../traffic';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -57,6 +58,7 @@ export const guardRequests = (app: FastifyInstance, ctx: Context): void => {
     if (config.mode === 'local') refuseOtherSites(config, request);
     const token = bearerToken(request);
     request.user = token ? await findSessionAccount(ctx, token) : null;
+    if (request.user) trafficOf(ctx).actions++;
 
     try {
       if (request.user) countForAccount(request.user.id);
