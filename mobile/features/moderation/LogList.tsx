@@ -20,6 +20,7 @@ const deedOf = ({ action, subject, personName }: LogEntry): string => {
     dismiss: `Dismissed the reports about ${subject === 'user' ? person : thing}`,
     suspend: `Suspended ${person}`,
     unsuspend: `Unsuspended ${person}`,
+    merge: `Merged ${subject}`,
   };
   return deeds[action];
 };

@@ -7,7 +7,7 @@ import IconButton from '@/common/controls/IconButton';
 import AppText from '@/common/text/AppText';
 import { toggleCompared, useIsCompared } from '@/features/universities/compared';
 import SaveUniversityButton from '@/features/universities/SaveUniversityButton';
-import { addressText, rankingText, tuitionText } from '@/features/universities/wording';
+import { addressText, rankedText, tuitionText } from '@/features/universities/wording';
 import { openOrganisation } from '@/utils/navigation/routes';
 import { plural } from '@/utils/wording/words';
 
@@ -21,10 +21,10 @@ interface UniversityRowProps {
 const UniversityRow = ({ university, onOpen, selected }: UniversityRowProps): ReactElement => {
   const { id, name, logoUrl, programCount, isSample } = university;
   const compared = useIsCompared(id);
-  const ranking = rankingText(university);
+  const ranking = rankedText(university);
   const tuition = tuitionText(university);
   const tags = [
-    ranking !== null && ({ tone: 'info', label: `Ranked ${ranking}` } as const),
+    ranking !== null && ({ tone: 'info', label: ranking } as const),
     programCount > 0 && ({ tone: 'good', label: plural(programCount, 'program') } as const),
     isSample && { label: 'Sample' },
   ];

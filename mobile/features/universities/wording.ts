@@ -1,15 +1,17 @@
 import { formatAmount } from '@student-career/contract/catalogue/money';
+import { rankingText } from '@student-career/contract/catalogue/ranking';
+import type { Rank } from '@student-career/contract/catalogue/ranking';
 import type { OrganisationSummary } from '@student-career/contract/discovery/organisations';
 import { countryName } from '@student-career/contract/platform/countries';
 
 import { numeral } from '@/utils/wording/words';
 
 /** "Munich, Germany". */
-export const addressText = ({ city, country }: OrganisationSummary): string =>
+export const addressText = ({ city, country }: Pick<OrganisationSummary, 'city' | 'country'>): string =>
   [city, country && countryName(country)].filter(Boolean).join(', ');
 
-export const rankingText = ({ ranking }: OrganisationSummary): string | null =>
-  ranking === null ? null : `#${numeral(ranking)}`;
+export const rankedText = (rank: Rank): string | null =>
+  rank.ranking === null ? null : `Ranked ${rankingText(rank)}`;
 
 const yearly = (cost: number | null, currency: string | null): string | null =>
   cost === null || currency === null ? null : `${formatAmount(Math.round(cost), currency)} a year`;

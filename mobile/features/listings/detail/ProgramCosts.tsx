@@ -1,6 +1,5 @@
 import { totalText } from '@student-career/contract/catalogue/costs';
 import type { Listing } from '@student-career/contract/catalogue/listings';
-import { countryName } from '@student-career/contract/platform/countries';
 import type { ReactElement } from 'react';
 
 import { useProgramCosts } from '@/api/listings';
@@ -10,6 +9,7 @@ import Row from '@/common/content/Row';
 import Section from '@/common/content/Section';
 import Skeleton from '@/common/states/Skeleton';
 import AppText from '@/common/text/AppText';
+import { addressText, rankedText } from '@/features/universities/wording';
 import { openOrganisation } from '@/utils/navigation/routes';
 import { messageOf } from '@/utils/network/errors';
 import { dotted } from '@/utils/wording/words';
@@ -20,7 +20,6 @@ interface ProgramCostsProps {
 
 const ProgramCosts = ({ listing: { id, orgId, orgName, orgLogoUrl } }: ProgramCostsProps): ReactElement => {
   const { data, error } = useProgramCosts(id);
-  const { ranking, city, country } = data?.university ?? {};
 
   return (
     <>
@@ -48,7 +47,7 @@ const ProgramCosts = ({ listing: { id, orgId, orgName, orgLogoUrl } }: ProgramCo
           chevron
           leading={<Avatar square name={orgName} url={orgLogoUrl} />}
           title={orgName}
-          detail={dotted(!!ranking && `Ranked ${ranking}`, city, country && countryName(country))}
+          detail={data && dotted(rankedText(data.university), addressText(data.university))}
           onPress={() => openOrganisation(orgId)}
         />
       </Section>

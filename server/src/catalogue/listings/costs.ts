@@ -51,11 +51,11 @@ export const readProgramCosts = async (
     .innerJoin('organisations', 'organisations.id', 'opportunities.orgId')
     .select(['tuition', 'homeTuition', 'internationalTuition', 'countries'])
     .select(['durationMonths', 'studyModes', 'locations'])
-    .select(['tuitionPerYear', 'livingCostPerYear', 'currency', 'ranking', 'city', 'country'])
+    .select(['tuitionPerYear', 'livingCostPerYear', 'currency', 'ranking', 'rankingBand', 'city', 'country'])
     .where((eb) => eb.and({ 'opportunities.id': id, kind: 'program' }))
     .where(isVisibleTo(ctx, viewer))
     .executeTakeFirstOrThrow(notFound('program'));
-  const { ranking, city, country, currency, locations } = program;
+  const { ranking, rankingBand, city, country, currency, locations } = program;
 
   const fee = yearly(program.livingCostPerYear, currency);
   const living = fee
@@ -68,5 +68,5 @@ export const readProgramCosts = async (
     usualTuition: yearly(program.tuitionPerYear, currency),
     living,
   };
-  return { ...estimateCost(inputs, await ratesOf(ctx)), university: { ranking, city, country } };
+  return { ...estimateCost(inputs, await ratesOf(ctx)), university: { ranking, rankingBand, city, country } };
 };

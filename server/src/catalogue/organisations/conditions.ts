@@ -18,6 +18,10 @@ export const LIMITS: Limit[] = ['maxRanking', 'minTuition', 'maxTuition'];
 /** Spelled out, so that the planner can use the partial index. */
 export const IS_LISTED: Condition = sql`type = 'university' and status = 'published'`;
 
+/** The same id or, if its page was merged into another, that one's. */
+export const currentId = (id: string): RawBuilder<string> =>
+  sql`coalesce((select org_id from merged_organisations where id = ${id}), ${id})`;
+
 export const allOf = (conditions: Condition[]): Condition =>
   conditions.length === 0 ? sql`true` : sql`(${sql.join(conditions, sql` and `)})`;
 

@@ -26,6 +26,18 @@ export const editableOrganisations: typeof ownedOrganisations = (ctx, userId) =>
 export const ownsOrganisation = async (ctx: Context, userId: string, orgId: string): Promise<boolean> =>
   (await ownedOrganisations(ctx, userId).where('orgId', '=', orgId).executeTakeFirst()) !== undefined;
 
+/** For listings that gain an owner, and so begin to take applications here. */
+export const adoptListings = async (ctx: Context, orgId: string): Promise<void> => {
+  await turnReadDeadlinesIntoHints(ctx, orgId);
+  await ctx.db
+    .updateTable('opportunities')
+    .set({ expiresAt: undatedExpiry(ctx.now(), 'owned') })
+    .where((eb) => eb.and({ orgId, status: 'open' }))
+    .where('deadline', 'is', null)
+    .where((eb) => eb('expiresAt', 'is', null).or('expiresAt', '>', ctx.now().toISOString()))
+    .execute();
+};
+
 /** Makes the account a verified owner. The page goes public, and its listings take applications here. */
 export const addOwner = async (ctx: Context, userId: string, orgId: string): Promise<void> => {
   const added = await ctx.db
@@ -41,14 +53,7 @@ export const addOwner = async (ctx: Context, userId: string, orgId: string): Pro
     .set({ status: 'published', draftedBy: null })
     .where('id', '=', orgId)
     .execute();
-  await turnReadDeadlinesIntoHints(ctx, orgId);
-  await ctx.db
-    .updateTable('opportunities')
-    .set({ expiresAt: undatedExpiry(ctx.now(), 'owned') })
-    .where((eb) => eb.and({ orgId, status: 'open' }))
-    .where('deadline', 'is', null)
-    .where((eb) => eb('expiresAt', 'is', null).or('expiresAt', '>', ctx.now().toISOString()))
-    .execute();
+  await adoptListings(ctx, orgId);
   await updateAccount(ctx, userId, { verified: true, orgId });
 };
 

@@ -19,6 +19,7 @@ interface OrganisationsTable {
   about: Generated<string>;
   requirements: Generated<string>;
   ranking: number | null;
+  rankingBand: string | null;
   tuitionPerYear: number | null;
   livingCostPerYear: number | null;
   /** Of the two costs. */
@@ -40,6 +41,8 @@ declare module '../../platform/database/tables' {
     organisations: OrganisationsTable;
     /** What imported files call it besides `name`, each from `organisationKey`. */
     organisationNames: { orgId: string; nameKey: string };
+    /** The ids of pages that were merged into `orgId`. */
+    mergedOrganisations: { id: string; orgId: string };
     /** Verified owners only. */
     organisationOwners: { orgId: string; userId: string; createdAt: Timestamp };
   }

@@ -2,6 +2,7 @@ import type { Organisation, OrganisationSummary } from '@student-career/contract
 import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 
+import { currentId } from '../../catalogue/organisations/conditions';
 import type { Context } from '../../platform/context';
 import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
@@ -18,6 +19,7 @@ export const selectOrganisations = (ctx: Context, viewerId: string): SummaryQuer
     'city',
     'logoUrl',
     'ranking',
+    'rankingBand',
     'tuitionPerYear',
     'livingCostPerYear',
     'currency',
@@ -37,6 +39,6 @@ export const readOrganisation = (ctx: Context, viewerId: string, id: string): Pr
         'ownerIds',
       ),
     )
-    .where('id', '=', id)
+    .where('id', '=', currentId(id))
     .where((eb) => eb('status', '=', 'published').or('draftedBy', '=', viewerId))
     .executeTakeFirstOrThrow(notFound('organisation'));

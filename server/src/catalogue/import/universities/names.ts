@@ -27,10 +27,10 @@ export const orgKey = (name: string): string =>
   keyOf(name.replace(/\(([^()]*)\)/g, (all, inner: string) => (ACRONYM.test(inner.trim()) ? '' : all)));
 
 /** Where "Leipzig University" and "University of Leipzig" are one. In America and East Asia they are often two. */
-const EITHER_ORDER = 'AT BE CH DE DK ES FI FR GB IE IT NL NO PL SE'.split(' ');
+const EITHER_ORDER = 'AT AU BE CH DE DK ES FI FR GB IE IT NL NO NZ PL QA SE ZA'.split(' ');
 
 /** A name's parts: "UCL (University College London)", "EPFL – École…", "Birkbeck, University of London". */
-const partsOf = (name: string): string[] => {
+export const partsOf = (name: string): string[] => {
   const [, outside = name, inside = ''] = /^(.+?) ?\((.+)\)$/.exec(name) ?? [];
   const [, head = '', tail = ''] = /^(.+?)(?: [-–]|,) (.+)$/.exec(outside) ?? [];
   const restates =

@@ -1,5 +1,6 @@
 import type { ImportField } from '@student-career/contract/catalogue/imports';
 import { PERIODS_PER_YEAR } from '@student-career/contract/catalogue/money';
+import type { Rank } from '@student-career/contract/catalogue/ranking';
 
 import { periodIn, rangeIn } from '../../values/amounts';
 import { currencyFor } from '../../values/money';
@@ -12,7 +13,7 @@ import { whereOf } from '../listings/where';
 import { quoted, RowProblem } from '../problems';
 
 /** What a file says of a university. Whatever is null or empty is left as it is stored. */
-export interface UniversityRecord {
+export interface UniversityRecord extends Rank {
   row: number;
   name: string;
   country: string;
@@ -20,7 +21,6 @@ export interface UniversityRecord {
   website: string | null;
   about: string;
   requirements: string;
-  ranking: number | null;
   tuitionPerYear: number | null;
   livingCostPerYear: number | null;
   currency: string | null;
@@ -29,14 +29,15 @@ export interface UniversityRecord {
 const MAX_TEXT_LENGTH = 20_000;
 const MAX_AMOUNT = 1e10;
 
-/** A band such as "1001-1200" or "1401+" counts as its first place, and "=12" as 12. */
-const rankingOf = (row: MappedRow): number | null => {
+const RANK = /^[=#]? ?([1-9]\d{0,5})(?:$|=|\.0$|(\+)| ?(?:[-–—]|to) ?(\d{0,6}))/;
+
+/** A band such as "1001-1200" or "1401+" is sorted and filtered by its first place. "=12" is 12. */
+const rankOf = (row: MappedRow): Rank => {
   const text = row.text('ranking');
-  const rank = Number(
-    /^[=#]? ?([1-9]\d{0,5})(?=$|[=+]| ?[-–]|\.0$)/.exec(text.replace(/(?<=\d),(?=\d{3})/g, ''))?.[1],
-  );
-  if (text && !rank) row.warnings.push(`The ranking ${quoted(text)} is not a number, so it is left out.`);
-  return rank || null;
+  const [, first, andLater, last] = RANK.exec(text.replace(/(?<=\d),(?=\d{3})/g, '')) ?? [];
+  if (text && !first) row.warnings.push(`The ranking ${quoted(text)} is not a number, so it is left out.`);
+  const end = Number(last) > Number(first) ? `-${last}` : andLater;
+  return { ranking: first ? Number(first) : null, rankingBand: end ? `${first}${end}` : null };
 };
 
 const yearly = (
@@ -89,7 +90,7 @@ export const universityOf = (row: MappedRow, file: FileContext): UniversityRecor
     website: linkOf(row) ?? websiteOf(row),
     about,
     requirements,
-    ranking: rankingOf(row),
+    ...rankOf(row),
     tuitionPerYear: tuition?.amount ?? null,
     livingCostPerYear:
       livingCosts.length > 0 ? livingCosts.reduce((sum, cost) => sum + (cost?.amount ?? 0), 0) : null,
@@ -114,6 +115,7 @@ export const summarised = (records: [UniversityRecord, ...UniversityRecord[]]): 
     about: first('about'),
     requirements: first('requirements'),
     ranking: first('ranking'),
+    rankingBand: records.find(({ ranking }) => ranking)?.rankingBand ?? null,
     currency: first('currency'),
     tuitionPerYear: median(priced.map(({ tuitionPerYear }) => tuitionPerYear)),
     livingCostPerYear: median(priced.map(({ livingCostPerYear }) => livingCostPerYear)),

@@ -17,7 +17,7 @@ const IN_ENGLISH = Object.entries({
   university: 'universi\\w+|uniwersytet|univerzita',
   institute: 'institut[ou]?|istituto|enstitusu',
   polytechnic: '(?:institute |university )?pol[iy]tech?ni\\w+(?: institute| university)?',
-  technical: 'technische|tech?nic[ao]|teknik|technology|tecnologic[ao]|technological',
+  technical: 'technische|tech?nic[ao]|teknik|technology|technologie|tecnologic[ao]|technological',
   national: 'na[cz]ional\\w?|nationale',
   state: 'estadual|estatal',
   free: 'freie|vrije|libre|libera',
@@ -27,7 +27,7 @@ const IN_ENGLISH = Object.entries({
   medical: 'medizinische',
   european: 'europa|europea|europeenne',
   international: 'interna[cz]ional\\w?|internationale',
-  '': 'the|of|at|in|and|for|de[lrs]?|d[aio]s?|du|della|degli studi|l[ae]s?|los|zu|fur|und|et|y|von|gesamthochschule',
+  '': 'the|of|at|in|and|for|de[lrs]?|d[aio]s?|du|della|degli studi|l[ae]s?|los|zu|fur|und|et|y|von|am main|gesamthochschule',
 }).map(([english, local]) => [new RegExp(`\\b(?:${local})\\b`, 'g'), english] as const);
 
 /** Words that name neither a person nor a town. */
@@ -45,7 +45,9 @@ const wordsOf = (name: string): string[] =>
   )
     .split(' ')
     .filter(Boolean)
-    .map(usualSpelling);
+    .map(usualSpelling)
+    // German makes an adjective of a town: Karlsruhe, Karlsruher.
+    .map((word) => (GENERIC.has(word) ? word : word.replace(/er$/, 'e')));
 
 const gist = (words: string[], country: string): string => `${country} ${unique(words).sort().join(' ')}`;
 
