@@ -9,6 +9,7 @@ const LEGAL = anyOf(
   /reasonable (?:accommodation|adjustment)|accommodations? (?:is|are|will be|during|throughout|for (?:applicants|candidates|people|persons))|(?:require|request|need)s? (?:an? |any )?accommodation/,
   /privacy (?:notice|policy|statement)|personal (?:data|information)|e-verify|fair chance|arrest (?:and|or) conviction|unsolicited|recruitment (?:fraud|scam)|phishing/,
   /(?:committed|dedicated|commitment) to (?:\w+ ){0,5}(?:divers|inclusi|equity)|applications from (?:all|everyone|women|indigenous|people)|underrepresented|(?:traditional|ancestral|unceded) (?:territor|lands)/,
+  /^by (?:applying|submitting|clicking)|^#LI-|we (?:believe|know) (?:that )?divers|(?:value|celebrate|embrace)s? diversity|drug.free workplace/,
   /artificial intelligence (?:\S+ ){0,6}(?:screen|hiring|recruit)|unabhängig von (?:geschlecht|alter|herkunft)|chancengleichheit|schwerbehindert/,
 );
 /** Who may take the job must never be folded away with the small print around it. */
@@ -16,6 +17,9 @@ const ELIGIBILITY = anyOf(
   /\bvisas?\b.{0,60}sponsor|sponsor\w*\b.{0,60}\b(?:visas?|h-?1b|immigration)|(?:without|require|offer|provide|for) (?:\w+ ){0,2}sponsorship/,
   /(?:authori[sz]ed|authori[sz]ation|eligible|entitled|right) to work in|\bitar\b|security clearance|must be an? (?:\S+ ){1,2}citizen/,
 );
+/** "Knowledge of affirmative action plans" is no legal notice. */
+const OPENS_A_REQUIREMENT =
+  /^(?:\w+ )?(?:understanding of|knowledge of|experience (?:in|with)|ability to|familiarity with)/i;
 const PAY = anyOf(
   /^\S+ offers:|^(?:\w+ ){0,2}(?:pay|salary|wage|compensation|remuneration|rate of pay|gehalt|vergütung|salaire|rémunération)(?: \w+)?:/,
   /\b(?:salary|pay|compensation|wage|hourly|OTE) (?:range|rate|band|for this|package)|base (?:pay|salary)|total (?:compensation|rewards)|benefits (?:include|package)|^compensation\b/,
@@ -26,7 +30,7 @@ const APPLYING = anyOf(
 );
 /** "Job type: Full-time". */
 const LABELLED =
-  /^(?:[\w/-]+ ){0,2}(?:type|types|locations?|city|site|schedule|shifts?|hours(?: \w+ \w+)?|date|deadline|duration|length|department|id|number|title|union|status|category|url|headquarters|arrangement|reports to|fte)(?: \w+)? ?: ?\S/i;
+  /^(?:[\w/-]+ ){0,2}(?:type|types|locations?|city|site|schedule|shifts?|hours(?: \w+ \w+)?|date|deadline|duration|length|department|id|number|title|union|status|category|url|headquarters|arrangement|reports to|fte|function|company|address)(?: \w+)? ?: ?\S/i;
 const ABOUT_THE_ROLE = anyOf(
   /\b(?:looking for|seeking|seeks|hiring|recruiting|searching for|you(?:'ll|'re| will| are)|(?:this|the) (?:role|position|job|intern)|opportunity (?:to|for)|opening)\b/,
   /\b(?:suchen|sucht|recherch\w+|buscamos)\b/,
@@ -54,7 +58,7 @@ const ITEM_CUES: [SectionName, RegExp][] = [
     'required',
     anyOf(
       /\b(?:experience (?:in|with|of|as|working|using)|years?'? (?:of |in )?(?:\w+ )?experience|degree|diploma|ability to|able to|knowledge of|proficien|familiar|skills\b|understanding of|must\b|erfahrung|kenntnisse)/,
-      /^(?:an? |you(?:'re| are| have) )?(?:strong|excellent|proven|solid|current|pursuing|enrolled|bachelor|master|passion|comfortable|demonstr|minimum|valid|willing|\d+\S* years)/,
+      /^(?:an? |you(?:'re| are| have) )?(?:strong|excellent|proven|solid|current|pursuing|enrolled|bachelor|master|passion|comfortable|demonstr|minimum|valid|licensed|highly|willing|\d+\S* years)/,
     ),
   ],
   [
@@ -70,8 +74,8 @@ const ITEM_CUES: [SectionName, RegExp][] = [
 /** The section that a paragraph belongs to whatever heading it stands under. */
 export const sectionOfParagraph = (text: string): SectionName | undefined => {
   if (PAY.test(text.slice(0, 160))) return 'benefits';
-  if (ELIGIBILITY.test(text) && !/e-verify/i.test(text)) return 'required';
-  if (LEGAL.test(text)) return 'legal';
+  if (ELIGIBILITY.test(text) && !/e-verify|^.{0,60}equal opportunity/i.test(text)) return 'required';
+  if (LEGAL.test(text) && !OPENS_A_REQUIREMENT.test(text)) return 'legal';
   return APPLYING.test(text) || LABELLED.test(text) ? 'details' : undefined;
 };
 
@@ -124,9 +128,54 @@ export const sectionOfList = (items: string[]): SectionName | undefined =>
       items.length > 1 && items.filter((item) => cue.test(item)).length > LIST_MAJORITY * items.length,
   )?.[0];
 
+/** Headings that matter to sorting, and not to reading facts. */
+const OTHER_HEADINGS: [SectionName, RegExp][] = [
+  ['overview', /^(?:summary|overview|description|introduction):?$/i],
+  [
+    'details',
+    /\byou (?:\w+ )?(?:not be|struggle|shouldn't|should not|won't)\b|not for you|^(?:logistics|where|the details|additional notes):?$/i,
+  ],
+  ['about', /^(?:\w+ )?core values|^our (?:customers|investors|founders)/i],
+  [
+    'duties',
+    anyOf(
+      /^(?:job |role )?scope:?$|^(?:in )?(?:your )?first[ -](?:\S+ )?(?:days|weeks?|months?|year)\b|success (?:metrics|okrs|measures)|(?:metrics|measures) (?:for|of) success/,
+      /objectives? of the|^areas of (?:\w+ )?focus|^(?:how|where) you(?:'ll| will| can) (?:contribute|make an impact)|^upcoming projects/,
+    ),
+  ],
+  [
+    'required',
+    /\ba fit if\b|^you (?:could|might|may|would) be an? .* if\b|^(?:ideal|your) background|^cultur(?:e|al) fit|makes you successful|^you must:?$/i,
+  ],
+  [
+    'benefits',
+    /^\w+ (?:and|&) (?:pay|salary):?$|^reasons to (?:join|work)|^(?:growth opportunities|career (?:growth|development)|relocation assistance):?$/i,
+  ],
+  [
+    'details',
+    /^(?:(?:additional|engagement|contract|other) details:?$|we look forward|ready to (?:apply|join)|sound (?:good|like you))/i,
+  ],
+];
+
 export const sectionOfHeading = (text: string): SectionName | undefined => {
+  const own = OTHER_HEADINGS.find(([, pattern]) => pattern.test(text));
+  if (own) return own[0];
   const kind = sectionOf(text.replace(/\bwill you\b/i, 'you will'));
   return kind === 'applying' ? 'details' : kind;
+};
+
+const RUN_IN_HEADING =
+  /^(?:(?:\w+ ){0,2}(?:responsibilities|duties|qualifications|requirements|benefits)|what you'll (?:do|need|bring|get)|(?:what )?we offer)(?=:| \()/i;
+const BURIED_HEADING =
+  /[a-z.)](?:Key |Job |Minimum )?(?:Responsibilities|Duties|Qualifications|Requirements|Benefits)|(?:Responsibilities|Duties|Qualifications|Requirements)[A-Z]/;
+
+/** A text that has lost its line breaks cannot be cut between its sections. */
+export const hasBuriedHeading = (markdown: string): boolean => BURIED_HEADING.test(markdown);
+
+/** For a paragraph that opens with its heading: "Responsibilities: Assist the team". */
+export const sectionOfRunIn = (text: string): SectionName | undefined => {
+  const heading = RUN_IN_HEADING.exec(text)?.[0];
+  return heading && !/^travel/i.test(heading) ? sectionOfHeading(heading) : undefined;
 };
 
 /** For a line such as "Job summary: …" or "Employer: Acme". */

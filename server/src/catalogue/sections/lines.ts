@@ -17,6 +17,8 @@ const ITEM = /^ *(?:[-+*] |[•·▪●➢◦–] ?|\\[-*] |\d{1,2}\\?[.)] )/;
 const MARKUP = /^#+ |\]\([^\s()]{1,300}\)|[*[\\]/g;
 /** A table's row, or the rest of a sentence that was wrapped. Neither may be parted from the line above. */
 const CONTINUATION = /^ *(?:\||\**[a-z(,.;:])/;
+const IN_CAPITALS = /^\p{Lu}[\p{Lu} '&/,-]{6,60}\??$/u;
+const NAMES_EMPLOYER = /^(?:About|Why(?: [Jj]oin| [Ww]ork \w+)?)(?: \p{Lu}[\p{L}&,'-]*){1,4}[.?]?$/u;
 
 export const linesOf = (markdown: string): Line[] =>
   [...markdown.matchAll(LINE)].flatMap(({ 0: whole, index: start }, at): Line[] => {
@@ -24,6 +26,10 @@ export const linesOf = (markdown: string): Line[] =>
     if (at > 0 && (CONTINUATION.test(line) || !/[\p{L}\d]/u.test(line))) return [];
     const isItem = ITEM.test(line);
     const text = line.replace(ITEM, '').replace(MARKUP, '').replaceAll('’', "'").trim();
-    const kind = isItem ? 'item' : isHeading(line, text) ? 'heading' : 'prose';
+    const kind = isItem
+      ? 'item'
+      : isHeading(line, text) || IN_CAPITALS.test(text) || NAMES_EMPLOYER.test(text)
+        ? 'heading'
+        : 'prose';
     return [{ start, text, kind, depth: /^#+(?= )/.exec(line)?.[0].length ?? 7 }];
   });

@@ -136,3 +136,23 @@ test('no word is changed, lost or repeated, in the text or as drawn', () => {
     }),
   );
 });
+
+test('a heading in capitals or in front of its paragraph starts a section, and any heading ends the wishes', () => {
+  const [wishes, runIn] = ['NICE TO HAVE\n\n- QGIS', 'Benefits: A van, boots and a pension.'];
+  const other = 'THE DEPOT\n\n- Beside the harbour';
+  expect(sorted(NEEDS, wishes, other, runIn)).toEqual({
+    required: NEEDS,
+    preferred: wishes,
+    details: other,
+    benefits: runIn,
+  });
+});
+
+test('requirements under a heading about the company are not folded away', () => {
+  const values = '## What we value\n\n- Experience with drones\n- A degree in geography';
+  expect(sorted(DUTIES, values).required).toBe(values);
+});
+
+test('a text that has lost its line breaks stays as it is', () => {
+  expect(sorted(`${DUTIES}QualificationsA degree`, '## Benefits\n\n- A van')).toEqual({});
+});

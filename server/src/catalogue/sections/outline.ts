@@ -3,6 +3,7 @@ import type { Listing } from '@student-career/contract/catalogue/listings';
 import type { Passage, SectionName } from '@student-career/contract/catalogue/sections';
 
 import {
+  hasBuriedHeading,
   isWish,
   introducesTheRole,
   sectionOfLabel,
@@ -12,6 +13,7 @@ import {
   sectionOfHeading,
   sectionOfList,
   sectionOfParagraph,
+  sectionOfRunIn,
 } from './cues';
 import type { Names } from './cues';
 import { linesOf } from './lines';
@@ -47,15 +49,25 @@ const itemsAfter = (lines: Line[], at: number): string[] => {
   return next.slice(0, end < 0 ? undefined : end).map(({ text }) => text);
 };
 
-const isSentence = ({ text }: Line): boolean => /[^.]\.$/.test(text);
+const isSentence = ({ text }: Line): boolean => /[^.](?<!Inc|Ltd)\.$/.test(text);
 
 /** A heading with no markup: a few words with no full stop, or the sentence that leads into a list. */
 const isBareHeading = ({ kind, text }: Line, next: Line | undefined): boolean =>
   (kind === 'prose' || (kind === 'item' && text.endsWith(':'))) &&
   !/\d|[^.]\.(?!\.)|: ./.test(text) &&
   text.split(' ').length <= MAX_BARE_HEADING_WORDS &&
+  !/^(?:strong|excellent|good|proven) /i.test(text) &&
   next !== undefined &&
   (next.kind === 'item' || next.text.length > 2 * text.length);
+
+/** "What we value" may head the requirements, which must not be folded away. */
+const underKnownHeading = (lines: Line[], at: number): SectionName | undefined => {
+  const line = lines[at] as Line;
+  const named = isSentence(line) ? undefined : sectionOfHeading(line.text);
+  if (named !== 'about') return named;
+  const listed = sectionOfList(itemsAfter(lines, at));
+  return listed === 'required' || listed === 'benefits' ? listed : named;
+};
 
 const underUnknownHeading = (lines: Line[], at: number, position: Position, names: Names): SectionName => {
   const [line, next] = [lines[at] as Line, lines[at + 1]];
@@ -67,12 +79,13 @@ const underUnknownHeading = (lines: Line[], at: number, position: Position, name
   if (isSubheading && CORE.has(headed)) return headed === 'duties' && listed === 'required' ? listed : headed;
   if (
     /^why\b/i.test(line.text) &&
-    (/join/i.test(line.text) || line.text.toLowerCase().includes(names.company))
+    (/join|this role/i.test(line.text) || line.text.toLowerCase().includes(names.company))
   )
-    return 'benefits';
+    return at === 0 || /exists/i.test(line.text) ? 'about' : 'benefits';
   if (next?.kind === 'item') {
-    if (goesWith(listed, headed)) return headed;
-    return listed ?? (headed === 'legal' ? 'details' : headed);
+    // Wishes seldom have subheadings, so a heading after them starts something else.
+    if (headed === 'preferred' || FOLDED.has(headed)) return listed ?? 'details';
+    return goesWith(listed, headed) ? headed : (listed ?? headed);
   }
   const following = next?.kind === 'prose' ? next.text : '';
   const own = sectionOfParagraph(following);
@@ -125,9 +138,9 @@ const classify = (
   let position: Position = { headed: opening, depth: 0, current: opening, body: 'nothing' };
   return lines.map((line, at) => {
     const isTitle = line.kind === 'heading' || isBareHeading(line, lines[at + 1]);
-    const known = isTitle && !isSentence(line) ? sectionOfHeading(line.text) : undefined;
+    const known = isTitle ? underKnownHeading(lines, at) : line.kind === 'prose' && sectionOfRunIn(line.text);
     if (known) {
-      named.add(known);
+      if (known !== 'overview') named.add(known);
       position = { headed: known, depth: line.depth, current: known, body: 'nothing' };
     } else if (line.kind === 'heading' || (isTitle && line.kind === 'prose' && position.body === 'list')) {
       const section = underUnknownHeading(lines, at, position, names);
@@ -157,7 +170,7 @@ type Source = Pick<Listing, 'kind' | 'title' | 'orgName' | 'description' | 'requ
  * It is empty where headings name too few sections for sorting to help.
  */
 export const outlineOf = (listing: Source): Passage[] => {
-  if (!isWork(listing.kind)) return [];
+  if (!isWork(listing.kind) || hasBuriedHeading(listing.description)) return [];
   const names = {
     company: listing.orgName.toLowerCase().replace(/^the /, '').split(/[ ,]/)[0] ?? '',
     title: listing.title.toLowerCase().split(/,| [-–(|]/)[0] ?? '',
