@@ -45,3 +45,18 @@ begin
     end loop;
   end loop;
 end $$;
+
+-- A merge changes applications' received_by, so a listing's old and new rows can name two organisations.
+create or replace function recount_applicants() returns trigger language plpgsql as $$
+begin
+  insert into applicant_counts as counts
+  select opportunity_id, (array_agg(received_by order by sign desc))[1],
+    sum(sign * is_live(status)), sum(sign * is_unreviewed(status, refunded))
+  from (select 1 as sign, * from added union all select -1, * from removed) as changes
+  group by 1
+  having sum(sign * is_live(status)) <> 0 or sum(sign * is_unreviewed(status, refunded)) <> 0
+  order by 1
+  on conflict (opportunity_id) do update
+  set applicants = counts.applicants + excluded.applicants, unreviewed = counts.unreviewed + excluded.unreviewed;
+  return null;
+end $$;

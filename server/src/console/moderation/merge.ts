@@ -1,24 +1,29 @@
-import { withLease } from '../../catalogue/import/store/lease';
 import { mergeUniversity } from '../../catalogue/organisations/merge';
 import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/refusal';
 import { record } from './log';
 
-/** It takes an import's turn, since one that is under way may still be adding to the duplicate. */
-export const mergePages = (
-  root: Context,
+export const mergePages = async (
+  ctx: Context,
   moderatorId: string,
   duplicateId: string,
   orgId: string,
-): Promise<void> =>
-  withLease(root, 0, (step) =>
-    step(async (ctx) => {
-      const isDone = await ctx.db
-        .selectFrom('mergedOrganisations')
-        .select('id')
-        .where((eb) => eb.and({ id: duplicateId, orgId }))
-        .executeTakeFirst();
-      if (isDone) return;
-      const { duplicate, kept } = await mergeUniversity(ctx, duplicateId, orgId);
-      await record(ctx, { moderatorId, action: 'merge', subject: `${duplicate} into ${kept}` });
-    }),
-  );
+): Promise<void> => {
+  const isDone = await ctx.db
+    .selectFrom('mergedOrganisations')
+    .select('id')
+    .where((eb) => eb.and({ id: duplicateId, orgId }))
+    .executeTakeFirst();
+  if (isDone) return;
+
+  // It may still be adding listings to the duplicate.
+  const runningImport = await ctx.db
+    .selectFrom('importLease')
+    .select('holder')
+    .where('heldUntil', '>', ctx.now().toISOString())
+    .executeTakeFirst();
+  if (runningImport) throw new Refusal('CONFLICT', 'An import is running. Try again in a minute.');
+
+  const { duplicate, kept } = await mergeUniversity(ctx, duplicateId, orgId);
+  await record(ctx, { moderatorId, action: 'merge', subject: `${duplicate} into ${kept}` });
+};
