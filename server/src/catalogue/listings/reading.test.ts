@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { getProgramCosts } from '@student-career/contract/catalogue/costs';
 import { BLANK_LISTING, getListing } from '@student-career/contract/catalogue/listings';
 import { comparePay } from '@student-career/contract/catalogue/pay';
@@ -117,7 +115,7 @@ test("Detail gives the pay in the student's currency, its source, and a note tha
 test('pay is set against similar listings only where enough other employers give theirs', async () => {
   const post = (orgId: string, amount: number, more = {}) =>
     addListing(server.ctx, orgId, {
-      ...{ title: `Clerk ${randomUUID()}`, countries: ['NZ'], subject: 'law', level: 'entry', ...more },
+      ...{ title: 'Analyst', countries: ['NZ'], subject: 'law', level: 'entry', ...more },
       pay: { min: amount, max: amount, currency: 'NZD', period: 'hour' },
     } as const);
   const id = await post(await addOrganisation(server.ctx), 40);

@@ -65,6 +65,7 @@ const addName = async (
 /** The copies of an organisation's id that no foreign key declares. */
 const moveCopies = async (ctx: Context, fromId: string, orgId: string): Promise<void> => {
   await sql`update applicant_counts set org_id = ${orgId} where org_id = ${fromId}`.execute(ctx.db);
+  await sql`update applicants set org_id = ${orgId} where org_id = ${fromId}`.execute(ctx.db);
   await sql`update applications set received_by = ${orgId} where received_by = ${fromId}`.execute(ctx.db);
   await sql`update saved_searches set criteria = criteria || ${JSON.stringify({ orgId })}::jsonb
     where criteria ->> 'orgId' = ${fromId}`.execute(ctx.db);

@@ -153,7 +153,7 @@ const OTHER_HEADINGS: [SectionName, RegExp][] = [
   ],
   [
     'details',
-    /^(?:(?:additional|engagement|contract|other) details:?$|we look forward|ready to (?:apply|join)|sound (?:good|like you))/i,
+    /^(?:(?:additional|engagement|contract|other) details:?$|we look forward|ready to (?:apply|join))/i,
   ],
 ];
 

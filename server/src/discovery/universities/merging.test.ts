@@ -139,7 +139,7 @@ test("a moderator's merge keeps applicants, owners, bookmarks, links and names, 
   expect((await student.call(listSavedUniversities)).items).toMatchObject([{ id }]);
   expect((await student.call(getListing, { params: { id: imported } })).appliesHere).toBe(true);
   expect((await owner.call(getWorkspace, { params: { id } })).unreviewed).toBe(1);
-  expect((await owner.call(listApplicants, { params: { id } })).items).toHaveLength(1);
+  expect((await owner.call(listApplicants)).items).toHaveLength(1);
   expect((await moderator.call(listModerationLog)).items).toMatchObject([
     { subject: 'Old Dock School into Harbour University' },
   ]);
