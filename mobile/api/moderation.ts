@@ -7,6 +7,7 @@ import {
   listSuspensions,
   listTakedowns,
   listWaitingClaims,
+  mergeOrganisation,
   rejectClaim,
   restoreTakedown,
 } from '@student-career/contract/console/moderation';
@@ -36,6 +37,9 @@ export const decide = (id: string, verdict: Verdict, reason?: string): Promise<v
 
 export const restore = (id: string): Promise<void> =>
   request(restoreTakedown, { params: { id } }).finally(invalidateAll);
+
+export const mergePage = (id: string, intoId: string): Promise<void> =>
+  request(mergeOrganisation, { params: { id }, body: { intoId } }).finally(invalidateAll);
 
 export const unsuspend = (userId: string): Promise<void> =>
   request(liftSuspension, { params: { userId } }).finally(invalidateAll);

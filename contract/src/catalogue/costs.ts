@@ -2,9 +2,10 @@ import { object } from 'yup';
 import type { InferType } from 'yup';
 
 import { endpoint } from '../platform/endpoint';
-import { integer, listOf, text } from '../platform/fields';
+import { listOf, text } from '../platform/fields';
 import { feeSchema, formatMoney } from './money';
 import type { Fee } from './money';
+import { rankSchema } from './ranking';
 
 export const costEstimateSchema = object({
   /** Tuition and living for the whole program. Null unless every part of it is known. */
@@ -29,6 +30,6 @@ export const getProgramCosts = endpoint({
   summary:
     "A program's estimated tuition and living for the caller, with the university whose living costs it uses",
   response: costEstimateSchema.shape({
-    university: object({ ranking: integer.nullable(), city: text.nullable(), country: text.nullable() }),
+    university: rankSchema.shape({ city: text.nullable(), country: text.nullable() }),
   }),
 });

@@ -10,7 +10,14 @@ import { MAX_REASON_LENGTH, REPORT_TARGETS } from './reports';
 
 /** `suspend` also hides what was reported. `dismiss` brings back what reports alone had hidden. */
 export const VERDICTS = ['hide', 'dismiss', 'suspend'] as const;
-export const MODERATION_ACTIONS = ['approve', 'reject', ...VERDICTS, 'restore', 'unsuspend'] as const;
+export const MODERATION_ACTIONS = [
+  'approve',
+  'reject',
+  ...VERDICTS,
+  'restore',
+  'unsuspend',
+  'merge',
+] as const;
 
 export type Verdict = (typeof VERDICTS)[number];
 export type ModerationAction = (typeof MODERATION_ACTIONS)[number];
@@ -145,6 +152,13 @@ export const liftSuspension = endpoint({
   ...DECIDE,
   path: '/moderation/suspensions/:userId/lift',
   summary: 'Let an account sign in again. It must claim its organisations anew',
+});
+
+export const mergeOrganisation = endpoint({
+  ...DECIDE,
+  path: '/moderation/organisations/:id/merge',
+  summary: "Merge a duplicate page into a university's, which gets its listings and owners",
+  body: object({ intoId: id }),
 });
 
 export const listModerationLog = endpoint({

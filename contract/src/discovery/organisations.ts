@@ -2,6 +2,7 @@ import { object } from 'yup';
 import type { InferType } from 'yup';
 
 import { listingSummarySchema } from '../catalogue/listings';
+import { rankSchema } from '../catalogue/ranking';
 import { endpoint } from '../platform/endpoint';
 import { amount, choice, flag, id, integer, listOf, text } from '../platform/fields';
 import { pageOf, pageQuery } from '../platform/paging';
@@ -15,14 +16,13 @@ export const UNIVERSITY_SORTS = ['best', 'name', 'tuition'] as const;
 
 export const UNIVERSITY_FILTERS = ['country', 'maxRanking', 'minTuition', 'maxTuition'] as const;
 
-export const organisationSummarySchema = object({
+export const organisationSummarySchema = rankSchema.shape({
   id,
   type: choice(['university', 'company']),
   name: text,
   country: text.nullable(),
   city: text.nullable(),
   logoUrl: text.nullable(),
-  ranking: integer.nullable(),
   tuitionPerYear: amount.nullable(),
   livingCostPerYear: amount.nullable(),
   /** Of the two costs. */

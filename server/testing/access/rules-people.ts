@@ -111,6 +111,7 @@ export const moderationRules = ({ ids, cast }: World) => {
     rule(moderation.approveClaim, ['moderator'], on(ids.claim, { orgId: ids.draftPage })),
     rule(moderation.rejectClaim, ['moderator'], on(ids.claim, { reason: 'No evidence' })),
     rule(moderation.decideReport, ['moderator'], on(ids.report, { verdict: 'hide', reason: 'Spam' })),
+    rule(moderation.mergeOrganisation, ['moderator'], on(cast.blocked.orgId, { intoId: ids.university })),
     rule(moderation.restoreTakedown, ['moderator'], on(ids.takedown)),
     rule(moderation.liftSuspension, ['moderator'], { params: { userId: cast.suspended.id } }),
   ];

@@ -19,6 +19,7 @@ const FACTS = [
   'about',
   'requirements',
   'ranking',
+  'rankingBand',
   'tuitionPerYear',
   'livingCostPerYear',
   'currency',
@@ -38,6 +39,7 @@ const merged = (record: UniversityRecord, stored: Facts | undefined): Facts => {
     about: record.about || (stored?.about ?? ''),
     requirements: record.requirements || (stored?.requirements ?? ''),
     ranking: record.ranking ?? stored?.ranking ?? null,
+    rankingBand: (record.ranking ? record : stored)?.rankingBand ?? null,
     tuitionPerYear: record.tuitionPerYear ?? costs?.tuitionPerYear ?? null,
     livingCostPerYear: record.livingCostPerYear ?? costs?.livingCostPerYear ?? null,
     currency: record.currency ?? costs?.currency ?? null,
@@ -114,6 +116,7 @@ export const importUniversities = async (run: Run, records: UniversityRecord[]):
       type: 'university',
       name: record.name,
       country: record.country,
+      website: record.website,
     });
     const reason = ownershipProblem(organisation, owner);
     if (reason) report.refused.push({ row: record.row, reason });

@@ -7,6 +7,7 @@ import {
   listSuspensions,
   listTakedowns,
   listWaitingClaims,
+  mergeOrganisation,
   rejectClaim,
   restoreTakedown,
 } from '@student-career/contract/console/moderation';
@@ -14,6 +15,7 @@ import {
 import type { Feature } from '../../platform/feature';
 import { readCases, readTakedowns } from './cases';
 import { forgetInLog, readLog } from './log';
+import { mergePages } from './merge';
 import { seedQueue } from './samples';
 import { readSuspensions, unsuspend } from './suspensions';
 import { decide, restoreHidden } from './verdicts';
@@ -30,6 +32,11 @@ export const moderation: Feature = {
     api.handle(restoreTakedown, ({ ctx, user, params }) => restoreHidden(ctx, user.id, params.id));
     api.handle(listSuspensions, ({ ctx, query }) => readSuspensions(ctx, query));
     api.handle(liftSuspension, ({ ctx, user, params }) => unsuspend(ctx, user.id, params.userId));
+    api.handle(
+      mergeOrganisation,
+      ({ ctx, user, params, body }) => mergePages(ctx, user.id, params.id, body.intoId),
+      { transaction: false },
+    );
     api.handle(listModerationLog, ({ ctx, query }) => readLog(ctx, query));
   },
   forgetAccount: forgetInLog,

@@ -61,7 +61,7 @@ const decide = (id: string, verdict: queue.Verdict) =>
 test('every route of the queue is for moderators only', async () => {
   const owner = await signUpEmployer(server);
   const routes = [queue].flatMap(Object.values).filter((value) => value.path);
-  expect(routes).toHaveLength(10);
+  expect(routes).toHaveLength(11);
   for (const route of routes) {
     await refused(owner.call(route, { params: { id: owner.id, userId: owner.id } }), 'FORBIDDEN');
   }

@@ -106,6 +106,7 @@ export const savePage = async (
       ...page,
       about: safeMarkdown(page.about),
       requirements: safeMarkdown(page.requirements),
+      rankingBand: page.ranking === stored.ranking ? stored.rankingBand : null,
       editedAt: ctx.now(),
     })
     .where('id', '=', orgId)

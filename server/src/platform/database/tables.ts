@@ -16,7 +16,7 @@ export function toJson(value: object | null): string | null {
 
 /** Each feature adds its own tables to this, in its `tables.ts`. Names are camelCase here and snake_case in SQL. */
 export interface Tables {
-  installation: { mode: Mode };
+  installation: { mode: Mode; universitiesMerged: ColumnType<boolean, never> };
   idempotencyKeys: {
     userId: string;
     key: string;

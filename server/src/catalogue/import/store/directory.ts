@@ -6,6 +6,16 @@ import type { Context } from '../../../platform/context';
 import { inTurns } from '../report';
 import { addTo, unique } from '../text';
 import { hasAcronym, orgKey, otherKeys } from '../universities/names';
+import {
+  addsNoSubject,
+  domainKeys,
+  domainOf,
+  namesOverlap,
+  openingKeys,
+  shortenedKeys,
+  shortKeys,
+  wordsKey,
+} from '../universities/short-names';
 import { gistOf, shortGistsOf } from '../universities/translation';
 
 export interface KnownOrganisation {
@@ -13,6 +23,7 @@ export interface KnownOrganisation {
   type: 'university' | 'company';
   name: string;
   country: string | null;
+  website?: string | null;
   ownerEmails: (string | null)[];
   /** Not in the database yet. */
   isNew?: boolean;
@@ -25,7 +36,13 @@ const called = (organisation: KnownOrganisation, { name }: Wanted): KnownOrganis
 
 const LONGEST_ACRONYM = 12;
 
-type Wanted = Pick<KnownOrganisation, 'type' | 'name' | 'country'>;
+type Wanted = Pick<KnownOrganisation, 'type' | 'name' | 'country' | 'website'>;
+
+const within = (country: string | null, found: KnownOrganisation[] = []): KnownOrganisation[] =>
+  found.filter((each) => each.country === country);
+
+const onlyOne = (found: KnownOrganisation[]): KnownOrganisation | undefined =>
+  new Set(found).size === 1 ? found[0] : undefined;
 
 /** The organisations that imports may add to: neither samples nor private drafts. */
 export class Directory {
@@ -33,11 +50,16 @@ export class Directory {
   private readonly byAlias = new Map<string, KnownOrganisation[]>();
   private readonly byGist = new Map<string, KnownOrganisation[]>();
   private readonly byShortGist = new Map<string, KnownOrganisation[]>();
+  private readonly byShortKey = new Map<string, KnownOrganisation[]>();
+  private readonly byShortenedKey = new Map<string, KnownOrganisation[]>();
+  private readonly byOpening = new Map<string, KnownOrganisation[]>();
+  private readonly byDomain = new Map<string, KnownOrganisation[]>();
+  private readonly byDomainLabel = new Map<string, KnownOrganisation[]>();
 
   static async load(ctx: Context): Promise<Directory> {
     const rows = await ctx.db
       .selectFrom('organisations')
-      .select(['id', 'type', 'name', 'country'])
+      .select(['id', 'type', 'name', 'country', 'website'])
       .select([
         sql<(string | null)[]>`array(
           select email from organisation_owners o join users on users.id = o.user_id where o.org_id = organisations.id
@@ -85,37 +107,73 @@ export class Directory {
    * Universities share acronyms, and labels such as "(Technical University)". So two aliases match each other
    * only where one is what an acronym stands for.
    */
-  private inCountry({ name, country }: Wanted): KnownOrganisation | undefined {
+  inCountry(wanted: Wanted): KnownOrganisation | undefined {
+    const { name, country } = wanted;
     const [key, aliases] = [orgKey(name), otherKeys(name, country)];
-    const local = (found: KnownOrganisation[] = []): KnownOrganisation[] =>
-      found.filter((each) => each.country === country);
+    const local = (found?: KnownOrganisation[]): KnownOrganisation[] => within(country, found);
     const spelledOut = hasAcronym(name) ? aliases.filter(({ length }) => length > LONGEST_ACRONYM) : [];
     const names = [key, ...spelledOut];
-    const aliased = unique(names.flatMap((each) => local(this.byAlias.get(each))));
     return (
       local(this.byKey.get(key))[0] ??
-      (aliased.length === 1 ? aliased[0] : undefined) ??
+      onlyOne(names.flatMap((each) => local(this.byAlias.get(each)))) ??
       aliases.flatMap((alias) => local(this.byKey.get(alias)))[0] ??
-      this.translated(gistOf(name, country))
+      this.onDomain(wanted) ??
+      this.translated(gistOf(name, country)) ??
+      this.abbreviated(wanted) ??
+      this.cutShort(wanted)
     );
+  }
+
+  /** Lists sometimes give a university its neighbour's address. So within one list, the names must agree too. */
+  private onDomain({ name, country, website }: Wanted): KnownOrganisation | undefined {
+    const found = onlyOne(within(country, this.byDomain.get(domainOf(website) ?? '')));
+    const isInThisList = found?.isNew || found?.namesInFile;
+    return found && (!isInThisList || namesOverlap(found.name, name)) ? found : undefined;
+  }
+
+  /** "IIT Bombay" and its full name, in either order, and "UCLA" for the university at ucla.edu. */
+  private abbreviated({ name, country, website }: Wanted): KnownOrganisation | undefined {
+    const [short, domain] = [shortKeys(name), domainOf(website)];
+    const found = [
+      ...short.map((key) => this.byShortenedKey.get(key)),
+      ...[...short, ...shortenedKeys(name)].map((key) => this.byShortKey.get(key)),
+      this.byDomainLabel.get(name.toLowerCase()),
+    ].flatMap((each) => within(country, each));
+    return onlyOne(found.filter((each) => !domain || (domainOf(each.website) ?? domain) === domain));
+  }
+
+  /** The opening words of just one stored name, such as "Imperial College". */
+  private cutShort({ name, country, website }: Wanted): KnownOrganisation | undefined {
+    const found = onlyOne(within(country, this.byOpening.get(wordsKey(name))));
+    return found && !website && addsNoSubject(name, found.name) ? found : undefined;
   }
 
   /** A list that has both a full name and its short form means two universities, so only stored ones have one. */
   private translated(gist: string | undefined): KnownOrganisation | undefined {
     if (!gist) return undefined;
     const found = this.byGist.get(gist) ?? this.byShortGist.get(gist)?.filter(({ isNew }) => !isNew) ?? [];
-    return found.length === 1 ? found[0] : undefined;
+    return onlyOne(found);
   }
 
   private create(wanted: Wanted): KnownOrganisation {
-    return this.add({ ...wanted, id: randomUUID(), ownerEmails: [], isNew: true }, []);
+    return this.add({ ...wanted, id: randomUUID(), ownerEmails: [], isNew: true });
   }
 
-  private add(organisation: KnownOrganisation, stored: string[]): KnownOrganisation {
+  add(organisation: KnownOrganisation, stored: string[] = []): KnownOrganisation {
     const aliases = otherKeys(organisation.name, organisation.country);
     addTo(this.byKey, orgKey(organisation.name), organisation);
     for (const alias of new Set([...aliases, ...stored])) addTo(this.byAlias, alias, organisation);
-    const gist = organisation.type === 'university' && gistOf(organisation.name, organisation.country);
+    if (organisation.type !== 'university') return organisation;
+
+    for (const key of shortKeys(organisation.name)) addTo(this.byShortKey, key, organisation);
+    for (const key of shortenedKeys(organisation.name)) addTo(this.byShortenedKey, key, organisation);
+    for (const key of openingKeys(organisation.name)) addTo(this.byOpening, key, organisation);
+    const domain = domainOf(organisation.website);
+    if (domain) {
+      addTo(this.byDomain, domain, organisation);
+      for (const key of domainKeys(organisation.name, domain)) addTo(this.byDomainLabel, key, organisation);
+    }
+    const gist = gistOf(organisation.name, organisation.country);
     if (!gist) return organisation;
     addTo(this.byGist, gist, organisation);
     for (const short of unique(shortGistsOf(organisation.name, organisation.country)))

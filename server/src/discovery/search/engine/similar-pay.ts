@@ -30,7 +30,7 @@ export const compareWithSimilar = (
   };
 
   const criteria = { kind, subject: [subject], level: [level], country: countries, paid: true };
-  const byEmployer = new Map<string, number[]>();
+  const byEmployer = new Map<string, Pick<ListingSummary, 'pay'>[]>();
   for (const slot of latestFirst(fullMatches(index, criteria, index.openAt(now), now)).subarray(
     0,
     MAX_READ,
@@ -41,11 +41,11 @@ export const compareWithSimilar = (
       other?.pay?.currency === pay.currency &&
       !other.isSample === !listing.isSample &&
       [listing, other].every((each) => each.employmentType !== 'parttime' || each.pay?.period === 'hour');
-    if (isAlike && other.orgId !== listing.orgId) append(byEmployer, other.orgId, middleOf(other));
+    if (isAlike && other.orgId !== listing.orgId) append(byEmployer, other.orgId, other);
   }
 
   const amounts = [...byEmployer.values()]
-    .flatMap((own) => own.slice(0, MAX_PER_EMPLOYER))
+    .flatMap((own) => own.slice(0, MAX_PER_EMPLOYER).map(middleOf))
     .sort((a, b) => a - b);
   const own = middleOf(listing);
   if (amounts.length < MIN_LISTINGS || byEmployer.size < MIN_EMPLOYERS || Number.isNaN(own)) return null;
