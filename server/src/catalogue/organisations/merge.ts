@@ -11,9 +11,17 @@ import type { OrganisationRow } from './tables';
 
 /** Each set of columns comes whole from one page or the other: the two costs, for one, share a currency. */
 const COLUMN_SETS = [
-  ...['logo_url', 'cover_url', 'about', 'requirements', 'country', 'city', 'website', 'edited_at'].map(
-    (name) => [name],
-  ),
+  ...[
+    'logo_url',
+    'cover_url',
+    'about',
+    'requirements',
+    'country',
+    'city',
+    'website',
+    'size',
+    'edited_at',
+  ].map((name) => [name]),
   ['ranking', 'ranking_band'],
   ['tuition_per_year', 'living_cost_per_year', 'currency'],
 ];

@@ -18,7 +18,7 @@ export const mergePages = async (
 
   // It may still be adding listings to the duplicate.
   const runningImport = await ctx.db
-    .selectFrom('importLease')
+    .selectFrom('importLeases')
     .select('holder')
     .where('heldUntil', '>', ctx.now().toISOString())
     .executeTakeFirst();

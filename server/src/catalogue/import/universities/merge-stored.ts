@@ -4,8 +4,10 @@ import type { Context } from '../../../platform/context';
 import { probe } from '../../../platform/database/conditions';
 import { mergeUniversity } from '../../organisations/merge';
 import { inTurns } from '../report';
+import { OPERATOR_SCOPE } from '../run';
 import { Directory } from '../store/directory';
-import { withLease } from '../store/lease';
+import { Lease } from '../store/lease';
+import { stepUnder } from '../store/pace';
 
 /** Pairs of ids: a duplicate, and the page that today's rules would have joined it to. */
 const findDuplicates = async (ctx: Context): Promise<[string, string][]> => {
@@ -41,8 +43,11 @@ const isSafeToMerge = async (ctx: Context, ids: string[]): Promise<boolean> => {
 };
 
 /** Merges the universities that earlier rules stored twice. */
-export const mergeStoredUniversities = (ctx: Context): Promise<void> =>
-  withLease(ctx, 0, async (step) => {
+export const mergeStoredUniversities = async (ctx: Context): Promise<void> => {
+  const lease = new Lease(ctx, 0);
+  const step = stepUnder(ctx, lease);
+  await lease.cover([OPERATOR_SCOPE]);
+  try {
     for (const pair of await findDuplicates(ctx)) {
       await step(async (inside) => {
         if (await isSafeToMerge(inside, pair))
@@ -50,4 +55,7 @@ export const mergeStoredUniversities = (ctx: Context): Promise<void> =>
       });
     }
     await ctx.db.updateTable('installation').set({ universitiesMerged: true }).execute();
-  });
+  } finally {
+    await lease.release();
+  }
+};
