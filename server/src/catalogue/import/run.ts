@@ -29,7 +29,7 @@ export interface ImportResult {
 }
 
 /** The operator's imports take turns, since any of them may create an organisation. */
-const OPERATOR_SCOPE = 'operator';
+export const OPERATOR_SCOPE = 'operator';
 const LARGE_IMPORT = 1000;
 
 const skip: Step = () => Promise.resolve();
