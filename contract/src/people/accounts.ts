@@ -26,6 +26,7 @@ export const CHOOSABLE_ROLES = ['student', 'professional', 'educator'] as const;
 export const ROLES = [...CHOOSABLE_ROLES, 'moderator'] as const;
 export const EDUCATION_LEVELS = ['school', 'undergrad', 'postgrad', 'doctorate', 'graduated'] as const;
 export const MAX_SKILLS = 50;
+export const MAX_SKILL_LENGTH = 40;
 
 export type Role = (typeof ROLES)[number];
 export type EducationLevel = (typeof EDUCATION_LEVELS)[number];
@@ -94,7 +95,10 @@ export const profileSchema = object({
   educationLevel: choice(EDUCATION_LEVELS).required('Choose your education level'),
   /** Subject keys, or free text. */
   interests: listOf(typed('An interest', 60).required()).max(20),
-  skills: listOf(typed('A skill', 40).required()).max(MAX_SKILLS, `List at most ${MAX_SKILLS} skills`),
+  skills: listOf(typed('A skill', MAX_SKILL_LENGTH).required()).max(
+    MAX_SKILLS,
+    `List at most ${MAX_SKILLS} skills`,
+  ),
   graduationYear: integer.label('Graduation year').min(1950).max(2100).nullable(),
   gpa: amount.label('GPA').min(0).max(MAX_GPA, `Give your GPA on a ${MAX_GPA}-point scale`).nullable(),
   /** A grade on another scale. Giving this clears `gpa`, and the reverse. */

@@ -16,7 +16,13 @@ export const findsStrangers = (typed: string): boolean =>
 export const contactSchema = personSchema.shape({ orgId: id.nullable(), orgName: text.nullable() });
 
 /** A row in a list of people. `following` says whether you follow them. */
-export const listedPersonSchema = contactSchema.shape({ following: flag });
+export const listedPersonSchema = contactSchema.shape({
+  following: flag,
+  // These are empty unless the person has chosen to show them.
+  headline: text,
+  university: text,
+  fieldOfStudy: text,
+});
 
 export const personProfileSchema = listedPersonSchema.shape({
   country: text.nullable(),
@@ -38,7 +44,7 @@ const peoplePage = { query: pageQuery, response: pageOf(listedPersonSchema) };
 export const searchPeople = endpoint({
   method: 'GET',
   path: '/people',
-  summary: `People whom you may message, by the start of any word of their name. Those you follow come first. Two letters or more also find up to ${MAX_STRANGERS_FOUND} others`,
+  summary: `People whom you may message, by the start of any word of their name, their organisation, or the university, field and headline that they show. Those you follow come first, and then matches by name. Two letters or more also find up to ${MAX_STRANGERS_FOUND} others`,
   query: pageQuery.shape({ q: typed('The search', 100).default('') }),
   response: pageOf(listedPersonSchema),
 });

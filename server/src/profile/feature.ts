@@ -1,8 +1,10 @@
 import { updateMe } from '@student-career/contract/people/accounts';
+import { readCv } from '@student-career/contract/people/cv';
 
 import { toUser } from '../people/accounts/present';
 import type { AccountChanges } from '../people/accounts/store';
 import type { Feature } from '../platform/feature';
+import { readUploadedCv } from './cv/upload';
 import { locateCity, updateProfile } from './edit';
 
 export const profile: Feature = {
@@ -14,5 +16,8 @@ export const profile: Feature = {
         prepare: ({ user, body }) => locateCity(user, body),
       },
     );
+    api.handle(readCv, ({ ctx, user, body }) => readUploadedCv(ctx, user.id, body.cvUrl), {
+      transaction: false,
+    });
   },
 };

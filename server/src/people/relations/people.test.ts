@@ -10,6 +10,7 @@ import {
   unblockPerson,
   unfollowPerson,
 } from '@student-career/contract/people/relations';
+import { DAY_MS } from '@student-career/contract/platform/time';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -21,6 +22,7 @@ import { hasWordsStarting, scanForWords } from '../../platform/database/conditio
 import { updateAccount } from '../accounts/store';
 import { deleteAccount } from '../privacy/delete-account';
 import { MAX_FOLLOWS_A_DAY } from './relations';
+import { countStrangersFound, MAX_STRANGERS_A_DAY } from './search-quota';
 
 const server = useTestServer();
 
@@ -61,6 +63,48 @@ test('a search cannot list every account: one letter finds no stranger, and more
   }
   expect(found).toEqual(['Zed Quay', ...strangers.slice(0, -1)]);
   expect([await search(viewer, 'qu 150'), await search(viewer, '王')]).toEqual([['Quinn 150'], ['王伟']]);
+});
+
+test('many searches cannot list every account either, while those already found can be found again', async () => {
+  const [viewer] = await Promise.all(
+    ['Viewer', 'Xenia Seen', 'Xavier Unseen'].map((name) => server.signUp({ name })),
+  );
+  const earlier = Array.from({ length: MAX_STRANGERS_A_DAY - 1 }, (_, at) => ({ id: String(at) }));
+  countStrangersFound(server.ctx, viewer!.id, earlier);
+  expect(await search(viewer!, 'xe')).toEqual(['Xenia Seen']);
+  await expect(search(viewer!, 'xa')).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+  expect(await search(viewer!, 'xenia')).toEqual(['Xenia Seen']);
+  server.advance(DAY_MS);
+  expect(await search(viewer!, 'xa')).toEqual(['Xavier Unseen']);
+});
+
+test('a university, field and headline are found and shown only while their owner shows them, after names', async () => {
+  const studies = { university: 'University of Leeds', fieldOfStudy: 'Géologie', headline: 'Keen climber' };
+  const [viewer, ada] = [
+    await server.signUp(),
+    await server.signUp({ name: 'Ada', city: 'Otley', ...studies }),
+  ];
+  await server.signUp({ name: 'Zara Leeds' });
+  expect(await search(viewer, 'leeds')).toEqual(['Zara Leeds']);
+  expect(await viewer.call(getPerson, about(ada))).toMatchObject({
+    university: '',
+    fieldOfStudy: '',
+    headline: '',
+  });
+
+  await updateAccount(server.ctx, ada.id, { showStudies: true });
+  expect(await search(viewer, 'leeds')).toEqual(['Zara Leeds', 'Ada']);
+  for (const q of ['geolog leeds', 'ada climber']) expect(await search(viewer, q)).toEqual(['Ada']);
+  expect(await search(viewer, 'otley')).toEqual([]);
+  expect(await viewer.call(getPerson, about(ada))).toMatchObject(studies);
+});
+
+test('an organisation finds its verified people, and nobody who only claims it', async () => {
+  const owner = await signUpEmployer(server, { name: 'Quillworks' });
+  const { orgId } = await updateAccount(server.ctx, owner.id, { name: 'Ines Real' });
+  await server.signUp({ name: 'Ines Pretender', role: 'professional', orgId });
+  const viewer = await server.signUp();
+  for (const q of ['quillw', 'ines quillworks']) expect(await search(viewer, q)).toEqual(['Ines Real']);
 });
 
 test('reading through rows finds the words that the index would', async () => {

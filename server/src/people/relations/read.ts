@@ -12,17 +12,25 @@ import { follows, hasBlocked, isReachableBy, USER } from './conditions';
 import { selectContacts, toContact } from './contacts';
 import type { ContactRow } from './contacts';
 
-type ListedRow = ContactRow & { following: boolean };
+type ListedRow = ContactRow &
+  Pick<ListedPerson, 'following' | 'headline' | 'university' | 'fieldOfStudy'> &
+  Pick<Account, 'showStudies'>;
 
 export const selectListed = (
   ctx: Context,
   viewerId: string,
 ): SelectQueryBuilder<Tables, 'users', ListedRow> =>
-  selectContacts(ctx).select(follows(viewerId, USER).as('following')).where('users.suspendedAt', 'is', null);
+  selectContacts(ctx)
+    .select(follows(viewerId, USER).as('following'))
+    .select(['users.headline', 'users.university', 'users.fieldOfStudy', 'users.showStudies'])
+    .where('users.suspendedAt', 'is', null);
 
 export const toListed = (ctx: Context, row: ListedRow): ListedPerson => ({
   ...toContact(ctx, row),
   following: row.following,
+  headline: row.showStudies ? row.headline : '',
+  university: row.showStudies ? row.university : '',
+  fieldOfStudy: row.showStudies ? row.fieldOfStudy : '',
 });
 
 const LISTS = {
@@ -32,7 +40,15 @@ const LISTS = {
 } as const;
 
 /** Somebody whom the viewer blocked back is listed by name, which is enough to unblock them. */
-const WITHHELD = { avatarUrl: null, orgId: null, orgName: null, verified: false, premiumUntil: null, xp: 0 };
+const WITHHELD = {
+  avatarUrl: null,
+  orgId: null,
+  orgName: null,
+  verified: false,
+  premiumUntil: null,
+  xp: 0,
+  showStudies: false,
+};
 
 export const listRelated = async (
   ctx: Context,
