@@ -2,6 +2,7 @@ import sharp from 'sharp';
 
 import { listClaims } from '../contract/src/console/claims';
 import { getMe } from '../contract/src/people/accounts';
+import { CV_LINES, pdfOf } from '../server/testing/documents';
 import { freshEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
 
@@ -22,7 +23,7 @@ test('a new student signs up by the mail’s link and arrives at the screen that
   await page.goto(lastPrinted(server.output, /(http:\S+sign-in\?token=\S+)/g));
   await button('Sign in').click();
   await button(/Student/).click();
-  await button('Finish').click();
+  await button('Continue').click();
   await expect(page.getByText('Enter your name')).toBeVisible();
 
   await page.getByLabel('Name').fill('Mei Lin');
@@ -32,6 +33,20 @@ test('a new student signs up by the mail’s link and arrives at the screen that
   await page.getByRole('radio', { name: 'Undergraduate' }).click();
   await page.getByRole('checkbox', { name: 'Data and AI' }).click();
   await page.getByLabel('GPA').fill('3.6');
+  await page.getByRole('radio', { name: 'Out of 5' }).click();
+  await button('Continue').click();
+
+  const chooser = page.waitForEvent('filechooser');
+  await button('Choose your CV').click();
+  const buffer = Buffer.from(await pdfOf(CV_LINES).bytes());
+  await (await chooser).setFiles({ name: 'cv.pdf', mimeType: 'application/pdf', buffer });
+  await page.getByRole('checkbox', { name: 'Beekeeping' }).click();
+  await button('Use these').click();
+  await page.getByRole('checkbox', { name: 'Internships' }).click();
+  await page.getByLabel('Town or city').fill('Leeds');
+  await button('Finish').click();
+  await expect(page.getByText('“Leeds” was not found in Japan.')).toBeVisible();
+  await page.getByLabel('Town or city').fill('Kyoto');
   await button('Finish').click();
 
   await expect(page.getByRole('heading', { name: 'Notifications' })).toBeVisible();
@@ -40,7 +55,11 @@ test('a new student signs up by the mail’s link and arrives at the screen that
     name: 'Mei Lin',
     country: 'JP',
     interests: ['data'],
-    gpa: 3.6,
+    grade: { scale: 'five', value: 3.6 },
+    city: 'Kyoto',
+    skills: ['Python', 'SQL'],
+    fieldOfStudy: 'Data Science',
+    lookingFor: { kinds: ['internship'] },
     timeZone: 'Europe/Berlin',
     coins: 15,
   });

@@ -2,6 +2,8 @@ import { createClaim, listClaims } from '@student-career/contract/console/claims
 import type { Claim, ClaimForm } from '@student-career/contract/console/claims';
 import { getMe, getPreferences, updateMe, updatePreferences } from '@student-career/contract/people/accounts';
 import type { Preferences, Profile, User } from '@student-career/contract/people/accounts';
+import { readCv } from '@student-career/contract/people/cv';
+import type { CvReading } from '@student-career/contract/people/cv';
 import type { BodyOf } from '@student-career/contract/platform/endpoint';
 import { useEffect } from 'react';
 
@@ -37,6 +39,8 @@ export const saveProfile = async (body: BodyOf<typeof updateMe>): Promise<void> 
   // Matches, rankings and every row with the user's name depend on the profile.
   invalidateAll();
 };
+
+export const suggestFromCv = (cvUrl: string): Promise<CvReading> => request(readCv, { body: { cvUrl } });
 
 /** Daily limits and reminders go by the account's zone. After a failure, the next return to the app tries again. */
 const followDeviceZone = (): void => {

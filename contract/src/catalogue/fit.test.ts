@@ -89,6 +89,7 @@ test.each<[Partial<Listing>, Partial<FitProfile>, string]>([
   [asks('preferredSkill', 'Python'), {}, 'yes: Would like Python, which you have'],
   [{ subject: 'data' }, {}, 'yes: Matches your interest in data and AI'],
   [{ subject: 'law' }, { interests: ['Law and Policy'] }, 'yes: Matches your interest in law and policy'],
+  [asks('language', 'German'), { skills: ['german'] }, 'yes: Asks for German, which you have'],
   [asks('skill', 'SQL'), {}, 'check: Asks for SQL, which your profile lacks'],
   [asks('skill', 'PostgreSQL'), { skills: ['postgres'] }, 'yes: Asks for PostgreSQL, which you have'],
 ])('%j for %j is "%s"', (listing, profile, line) => {

@@ -13,6 +13,9 @@ export const UK_CLASSES = [
   { mark: 40, label: 'Third' },
 ] as const;
 
+export const ukClassOf = (percent: number): string | undefined =>
+  UK_CLASSES.find(({ mark }) => percent >= mark)?.label;
+
 interface Scale {
   max: number;
   /** Grades with the GPA that each roughly equals, lowest first. Every university has a table of its own. */
@@ -60,6 +63,6 @@ export const approximateGpa = ({ scale, value }: Grade): number => {
 export const gradeLabel = ({ gpa, grade }: Graded): string | null => {
   if (!grade) return gpa === null ? null : `${gpa} of ${MAX_GPA}`;
   const { scale, value } = grade;
-  if (scale === 'uk') return `${UK_CLASSES.find(({ mark }) => value >= mark)?.label ?? `${value}%`} (UK)`;
+  if (scale === 'uk') return `${ukClassOf(value) ?? `${value}%`} (UK)`;
   return scale === 'percent' ? `${value}%` : `${value} of ${GRADE_SCALES[scale].max}`;
 };

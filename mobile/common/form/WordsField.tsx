@@ -19,7 +19,9 @@ const WordsField = <Values extends FieldValues>(props: WordsFieldProps<Values>):
   const { field, fieldState } = useController({ control, name });
   const words = (field.value as string[] | undefined) ?? [];
   // The word being typed is already the value's last, so saving never loses it.
-  const [typing, setTyping] = useState('');
+  const [typed, setTyping] = useState('');
+  // The list can also be set from outside, as by a CV's suggestions.
+  const typing = typed.trim() === words.at(-1) ? typed : '';
   const settled = typing.trim() ? words.slice(0, -1) : words;
 
   const update = (kept: string[], text: string): void => {

@@ -32,9 +32,11 @@ const setupSchema = profileFormSchema.shape({
 
 interface SetupStepsProps {
   user: User;
+  /** Called before saving, with whether the optional step follows. */
+  onSaving: (hasNextStep: boolean) => void;
 }
 
-const SetupSteps = ({ user }: SetupStepsProps): ReactElement => {
+const SetupSteps = ({ user, onSaving }: SetupStepsProps): ReactElement => {
   const form = useSchemaForm(setupSchema, {
     ...profileOf(user),
     claiming: false,
@@ -47,6 +49,7 @@ const SetupSteps = ({ user }: SetupStepsProps): ReactElement => {
   // The operator may have made the account a moderator or an owner already, which a change of role would undo.
   const roleIsGiven = user.role === 'moderator' || user.verified;
   const [choosingRole, setChoosingRole] = useState(!roleIsGiven);
+  const hasNextStep = !roleIsGiven && !claiming;
 
   const chooseRole = (chosen: Profile['role']): void => {
     form.setValue('role', chosen);
@@ -57,6 +60,7 @@ const SetupSteps = ({ user }: SetupStepsProps): ReactElement => {
 
   const save = (values: InferType<typeof setupSchema>): Promise<void> => {
     const { claiming, orgName, orgId, evidenceUrl, role, ...profile } = values;
+    onSaving(hasNextStep);
     return completeProfile(
       { ...profile, timeZone: deviceTimeZone(), role: roleIsGiven ? undefined : role },
       claiming ? { orgName, orgId, evidenceUrl } : undefined,
@@ -70,7 +74,7 @@ const SetupSteps = ({ user }: SetupStepsProps): ReactElement => {
     <FormScreen
       header={<TitleBar title="Your profile" onBack={onBack} />}
       form={form}
-      submitLabel="Finish"
+      submitLabel={hasNextStep ? 'Continue' : 'Finish'}
       onSubmit={save}
     >
       <ProfileFields control={control as unknown as Control<ProfileValues>} />

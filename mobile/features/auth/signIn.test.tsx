@@ -82,7 +82,7 @@ test('an educator’s claim that fails keeps the form, and is repeated under the
 
   // A wrong grade, typed under a role that has that field, must not hold up the form.
   await press(/Student/);
-  await type('GPA (optional)', '85');
+  await type('GPA or grade (optional)', '85');
   await press('Back');
   await press(/Educator/);
   await press('Finish');

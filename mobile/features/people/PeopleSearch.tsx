@@ -22,8 +22,14 @@ const PeopleSearch = ({ header, renderPerson }: PeopleSearchProps): ReactElement
   const people = usePeopleSearch(query);
   const isCutShort = people.items.filter(({ following }) => !following).length >= MAX_STRANGERS_FOUND;
   const empty = findsStrangers(query)
-    ? { title: 'Nobody by that name', message: 'Check the spelling, or try only a first name.' }
-    : { title: 'Find people', message: 'Type two letters or more of a name. Those you follow come first.' };
+    ? {
+        title: 'Nobody found',
+        message: 'Check the spelling, or try fewer words. Only some people show their university and field.',
+      }
+    : {
+        title: 'Find people',
+        message: 'Type a name, university, organisation or field. Those you follow come first.',
+      };
 
   return (
     <>
@@ -37,7 +43,7 @@ const PeopleSearch = ({ header, renderPerson }: PeopleSearchProps): ReactElement
       {header}
       {isCutShort && (
         <AppText variant="detail" color="muted" className="px-5 py-2">
-          There may be more. Type more of the name to find them.
+          There may be more. Add a name, university or field to find them.
         </AppText>
       )}
       <PagedList

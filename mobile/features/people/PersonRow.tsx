@@ -1,4 +1,4 @@
-import type { Contact } from '@student-career/contract/people/relations';
+import type { Contact, ListedPerson } from '@student-career/contract/people/relations';
 import type { ComponentProps, ReactElement } from 'react';
 
 import Avatar from '@/common/content/Avatar';
@@ -8,7 +8,7 @@ import { ROLE_LABELS } from '@/constants/labels';
 import { dotted } from '@/utils/wording/words';
 
 interface PersonRowProps extends Omit<ComponentProps<typeof Row>, 'title' | 'detail' | 'leading'> {
-  person: Contact & { following?: boolean };
+  person: Contact & Partial<ListedPerson>;
 }
 
 const PersonRow = ({ person, ...row }: PersonRowProps): ReactElement => (
@@ -21,6 +21,8 @@ const PersonRow = ({ person, ...row }: PersonRowProps): ReactElement => (
     }
     detail={dotted(
       person.orgName ?? ROLE_LABELS[person.role],
+      person.fieldOfStudy,
+      person.university !== person.orgName && person.university,
       person.following && 'Following',
       person.isSample && 'Sample',
     )}

@@ -18,6 +18,11 @@ const drawOrganisation = ({ orgId, orgName }: PersonProfile): ReactElement | nul
     <Row bare chevron icon="business-outline" title={orgName} onPress={() => openOrganisation(orgId)} />
   ) : null;
 
+const drawStudies = ({ university, fieldOfStudy }: PersonProfile): ReactElement | null => {
+  const [title, detail] = [university, fieldOfStudy].filter(Boolean);
+  return title ? <Row bare icon="school-outline" title={title} detail={detail} /> : null;
+};
+
 interface ProfileHeaderProps {
   person: PersonProfile;
 }
@@ -36,7 +41,9 @@ const ProfileHeader = ({ person }: ProfileHeaderProps): ReactElement => (
         </AppText>
       </View>
     </View>
+    {person.headline ? <AppText>{person.headline}</AppText> : null}
     {drawOrganisation(person)}
+    {drawStudies(person)}
     <View className="flex-row flex-wrap gap-1.5">
       <Tag tone="good" label={`Level ${person.level}`} />
       {person.followsYou && <Tag tone="info" label="Follows you" />}

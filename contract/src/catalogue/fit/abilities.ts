@@ -86,9 +86,11 @@ export const preferredSkills: Rule = (listing, profile) => {
   return held ? yes(`Would like ${held}, which you have`, sharedFact(had), `You have ${held}`) : undefined;
 };
 
-export const languages: Rule = (listing) => {
+export const languages: Rule = (listing, profile) => {
   const asked = factsOn(listing, 'language');
-  return asked.length > 0
-    ? check(`Asks for ${inWords(valuesOf(asked))}`, sharedFact(asked), 'Only you can judge this one')
-    : undefined;
+  if (asked.length === 0) return undefined;
+  const names = inWords(valuesOf(asked));
+  return asked.every(({ value }) => hasSkill(profile, value))
+    ? yes(`Asks for ${names}, which you have`, sharedFact(asked), `You have ${names}`)
+    : check(`Asks for ${names}`, sharedFact(asked), 'Only you can judge this one');
 };

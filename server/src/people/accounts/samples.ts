@@ -1,6 +1,7 @@
 import type { Role } from '@student-career/contract/people/accounts';
 
 import type { Context } from '../../platform/context';
+import { toJson } from '../../platform/database/tables';
 import { createAccount } from './create';
 import type { NewAccount } from './create';
 import type { Account } from './tables';
@@ -14,12 +15,30 @@ const student = (name: string, country: string, interests: string[]): NewAccount
   emailApplicationUpdates: false,
 });
 
+const studying = (fieldOfStudy: string, headline: string): NewAccount => ({
+  university: 'Lakeside University',
+  fieldOfStudy,
+  headline,
+  showStudies: true,
+});
+
 /** Invented people. The first four, one for each role, are offered on the Welcome screen. */
 const SAMPLE_PEOPLE = {
   student: {
     ...student('Amara Obi', 'DE', ['data', 'software']),
     skills: ['Python', 'Excel'],
     gpa: 3.6,
+    ...studying('Data Science', 'Second-year student looking for a data internship'),
+    fieldSubject: 'data',
+    nationalities: ['DE'],
+    city: 'Berlin',
+    cityCoordinates: toJson({ latitude: 52.52, longitude: 13.41 }),
+    lookingFor: toJson({
+      kinds: ['internship', 'scholarship'],
+      roles: ['Data analyst'],
+      places: ['europe'],
+      terms: [],
+    }),
     emailApplicationUpdates: true,
     timeZone: 'Europe/Berlin',
   },
@@ -27,8 +46,14 @@ const SAMPLE_PEOPLE = {
   educator: { name: 'Helen Marsh', role: 'educator', country: 'CA', educationLevel: 'doctorate' },
   moderator: { name: 'Noor Haddad', role: 'moderator', country: 'NL', educationLevel: 'graduated' },
   recruiter: { name: 'Lena Fischer', role: 'professional', country: 'CH', educationLevel: 'graduated' },
-  mei: student('Mei Tanaka', 'JP', ['data']),
-  ravi: student('Ravi Menon', 'IN', ['software']),
+  mei: {
+    ...student('Mei Tanaka', 'JP', ['data']),
+    ...studying('Statistics', 'Always up for interview practice'),
+  },
+  ravi: {
+    ...student('Ravi Menon', 'IN', ['software']),
+    ...studying('Computer Science', 'Building small Android apps'),
+  },
   sade: student('Sade Okafor', 'NG', ['finance', 'business']),
   tomas: student('Tomás Medina', 'MX', ['design']),
   zofia: student('Zofia Nowak', 'PL', ['engineering']),

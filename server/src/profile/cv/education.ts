@@ -29,7 +29,7 @@ const MAJOR = /\b(?:major(?:ing)?|field of study)(?: in\b|:)\s*(.+)/i;
 
 const institutionIn = (line: string): string | undefined =>
   line
-    .split(/[,|•\t()–—:]|\s-\s|\s(?:at|from)\s(?=.*universi)/i)
+    .split(/[,|•\t()–—:]|\s-\s|\d{4}|\s(?:at|from)\s(?=.*universi)/i)
     .map((part) => leadingName(part.replace(/^[\d\s./-]+/, '')) ?? '')
     .find((name) => (UNIVERSITY.test(name) || SCHOOL.test(name)) && !degreeIn(name));
 
@@ -71,9 +71,13 @@ const endOf = ({ dates }: Entry): number => (dates ? (dates.endYear ?? Number.MA
 
 const fieldOf = ({ degree, lines }: Entry): string | undefined => {
   const isField = (name?: string): name is string => !!name && !institutionIn(name) && !degreeIn(name);
-  const stated = [...lines.map((line) => leadingName(MAJOR.exec(line)?.[1] ?? '')), degree?.field].find(
-    isField,
-  );
+  const degreeAlone = lines.findIndex((line) => line === degree?.name);
+  const below = degreeAlone < 0 ? undefined : /^[\p{L}&/ -]+$/u.exec(lines[degreeAlone + 1] ?? '')?.[0];
+  const stated = [
+    ...lines.map((line) => leadingName(MAJOR.exec(line)?.[1] ?? '')),
+    degree?.field,
+    below,
+  ].find(isField);
   const parts = lines.flatMap((line) => line.replace(degree?.name ?? '\t', '\t').split(/[,|\t–—]/));
   const likely = parts
     .map((part) => leadingName(part))
@@ -116,12 +120,12 @@ export const readEducation = (lines: Line[], thisYear: number): Omit<CvReading, 
   );
   const { degree, institution } = highest;
   const dates = trustedDates(highest, entries);
-  const isSchool = degree?.rank === 'school';
+  const isSchool = rankOf(highest) === 0;
   return {
     degree: degree?.name ?? null,
     educationLevel: degree && dates ? levelOf(degree, dates, thisYear) : null,
     fieldOfStudy: isSchool ? null : ifAllowed('fieldOfStudy', fieldOf(highest)),
-    university: rankOf(highest) > 0 ? ifAllowed('university', institution) : null,
+    university: isSchool ? null : ifAllowed('university', institution),
     graduationYear: dates?.endYear ?? null,
   };
 };

@@ -58,6 +58,7 @@ test.each([
     'Linguistics',
     null,
   ],
+  ['Business, 2021 Alder College / High School Diploma 2019 Hill High', null, null, 'Business', 2021],
   ['Hill High School / High School Diploma, 2027', 'High School Diploma', 'school', null, 2027],
 ])('the studies in "%s" are %s', (text, degree, educationLevel, fieldOfStudy, graduationYear) => {
   const cv = `Scrum Master, 2022 / E D U C A T I O N / ${text} / Work Experience / Tutor, Cedar University, 2030`;

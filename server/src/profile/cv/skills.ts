@@ -8,12 +8,9 @@ import type { Line } from './sections';
 const MAX_WORDS = 4;
 const ADDRESSES = /\S+@\S+|\S*(?:https?:|www\.|\.com\b)\S*/g;
 const SPEAKS = /\b(?:fluent|native|mother tongue|bilingual|conversational|speaks?)\b/i;
-const SEPARATORS = /[,;|•\t()]|\.(?:\s|$)|\s[–—/-]\s/;
-const LEVEL = String.raw`advanced|basics?|beginner|intermediate|expert|excellent|strong|good|solid|working|proficien\w+|fluent|native|familiar\w*|skilled|experienced?|knowledge(?:able)?|understanding`;
-const BEFORE_NAME = new RegExp(
-  String.raw`^(?:(?:${LEVEL}|and|or|in|of|with|at|including|e\.g|etc)(?: |$))+`,
-  'i',
-);
+const SEPARATORS = /[,;|•\t()]|\.(?:\s|$)|\s[–—/-](?:\s|$)| (?:including|such as) | and (?=\p{Lu})/u;
+const LEVEL = String.raw`advanced|basics?|beginner|intermediate|expert|excellent|strong|good|solid|working|proficien\w+|fluent|native|bilingual|familiar\w*|skilled|experienced?|knowledge(?:able)?|understanding`;
+const BEFORE_NAME = new RegExp(String.raw`^(?:(?:${LEVEL}|and|or|in|of|with|at|e\.g|etc)(?: |$))+`, 'i');
 const AFTER_NAME = /(?:^|(?<!al) )(?:skills?|abilit(?:y|ies)|proficiency|expertise|knowledge|speaker)$/i;
 /** The rest of a sentence, a rating or a page number. */
 const NOT_A_NAME =
