@@ -120,15 +120,15 @@ test('Edit profile asks before discarding, and reads a decimal comma', async () 
   const save = answer(updateMe, aUser());
   await renderApp('/more');
   await press('Edit profile');
-  await type('GPA (optional)', '3,5');
-  await type('Skills (optional)', 'SQL, Figma');
+  await type('GPA or grade (optional)', '3,5');
+  await type('Skills', 'SQL, Figma');
   await press('Back');
   await answerConfirm('Keep editing');
 
   await press('Save');
   await screen.findByText('Profile saved');
   expect(save.mock.lastCall[0].body).toMatchObject({ gpa: 3.5, skills: ['SQL', 'Figma'] });
-  await waitFor(() => expect(screen.queryByLabelText('GPA (optional)')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('GPA or grade (optional)')).toBeNull());
 });
 
 test('refused photo access hides the attach option and links to the settings', async () => {
