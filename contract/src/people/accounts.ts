@@ -100,7 +100,11 @@ export const profileSchema = object({
     `List at most ${MAX_SKILLS} skills`,
   ),
   graduationYear: integer.label('Graduation year').min(1950).max(2100).nullable(),
-  gpa: amount.label('GPA').min(0).max(MAX_GPA, `Give your GPA on a ${MAX_GPA}-point scale`).nullable(),
+  gpa: amount
+    .label('GPA')
+    .min(0)
+    .max(MAX_GPA, `Give a GPA out of ${MAX_GPA}, or choose another scale`)
+    .nullable(),
   /** A grade on another scale. Giving this clears `gpa`, and the reverse. */
   grade: gradeSchema.nullable().defined(),
   needFlag: flag,

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import Section from '@/common/content/Section';
 import AppText from '@/common/text/AppText';
 
 interface FormSectionProps {
@@ -12,15 +11,18 @@ interface FormSectionProps {
 
 /** A titled group of fields in a long form. */
 const FormSection = ({ title, detail, children }: FormSectionProps): ReactElement => (
-  <View className="pt-3">
-    <Section title={title}>
+  <View className="gap-5 border-t border-line pt-5">
+    <View className="gap-0.5">
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
       {detail ? (
-        <AppText variant="detail" color="muted" className="-mt-2 mb-4">
+        <AppText variant="detail" color="muted">
           {detail}
         </AppText>
       ) : null}
-      <View className="gap-5">{children}</View>
-    </Section>
+    </View>
+    {children}
   </View>
 );
 

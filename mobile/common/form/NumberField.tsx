@@ -19,7 +19,7 @@ const NumberField = <Values extends FieldValues>(props: FieldProps<Values> & Num
         ref={field.ref}
         label={label}
         invalid={fieldState.invalid}
-        value={(field.value as number | null | undefined) ?? null}
+        value={field.value ?? null}
         onBlur={field.onBlur}
         onChange={field.onChange}
       />

@@ -12,7 +12,11 @@ const leave = (): void => {
 };
 
 const EditProfileScreen = (): ReactElement => (
-  <ProfileEditor header={<TitleBar title="Edit profile" backTo="/more" />} submitLabel="Save" onSaved={leave}>
+  <ProfileEditor
+    header={() => <TitleBar title="Edit profile" backTo="/more" />}
+    submitLabel="Save"
+    onSaved={leave}
+  >
     {(form) => <AllProfileFields form={form} />}
   </ProfileEditor>
 );

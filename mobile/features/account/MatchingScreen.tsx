@@ -13,7 +13,11 @@ const leave = (): void => {
 };
 
 const MatchingScreen = (): ReactElement => (
-  <MatchingForm header={<TitleBar title={MATCHING_TITLE} backTo="/" />} submitLabel="Save" onSaved={leave} />
+  <MatchingForm
+    header={() => <TitleBar title={MATCHING_TITLE} backTo="/" />}
+    submitLabel="Save"
+    onSaved={leave}
+  />
 );
 
 export default MatchingScreen;

@@ -27,7 +27,7 @@ const confirmRoleChange = (): Promise<boolean> =>
   });
 
 export interface ProfileEditorProps {
-  header: ReactNode;
+  header: (form: UseFormReturn<ProfileValues>) => ReactNode;
   submitLabel: string;
   onSaved: () => void;
   children: (form: UseFormReturn<ProfileValues>) => ReactNode;
@@ -62,7 +62,7 @@ const ProfileEditor = ({ header, submitLabel, onSaved, children }: ProfileEditor
 
   return (
     <FormScreen
-      header={header}
+      header={header(form)}
       form={form}
       submitLabel={submitLabel}
       onSubmit={submit}

@@ -1,5 +1,4 @@
 import { countriesOpenTo } from '@student-career/contract/catalogue/fit/work-rights';
-import { countryName } from '@student-career/contract/platform/countries';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
@@ -15,10 +14,7 @@ const RightsFields = ({ control }: ProfileControl): ReactElement => {
   const open = countriesOpenTo({ nationalities, workRights });
 
   return (
-    <FormSection
-      title="Where you can work and study"
-      detail="This decides which listings are open to you. Only you see it."
-    >
+    <FormSection title="Where you can work and study" detail="Shows what is open to you. Only you see it.">
       <CountryField
         multiple
         control={control}
@@ -37,15 +33,15 @@ const RightsFields = ({ control }: ProfileControl): ReactElement => {
       {open.length > 0 && !open.includes(country) && (
         <Notice
           tone="info"
-          action={{ label: 'I need none', onPress: () => setWorkRights([...workRights, country]) }}
+          action={{ label: 'No, I don’t', onPress: () => setWorkRights([...workRights, country]) }}
         >
-          {`${countryName(country)}: listings will assume that you need a sponsor to work there.`}
+          Do you need a sponsor to work where you live? Your matches assume so.
         </Notice>
       )}
       <TextField
         control={control}
         name="city"
-        label="Town or city"
+        label="Town or city where you live"
         autoCapitalize="words"
         hint="For distances. Add the state if several share the name."
       />

@@ -2,10 +2,10 @@ import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import Button from '@/common/controls/Button';
 import LargeTitleBar from '@/common/frame/LargeTitleBar';
 import MatchingForm, { MATCHING_TITLE } from '@/features/account/MatchingForm';
 import SetupSteps from '@/features/account/SetupSteps';
+import SkipButton from '@/features/account/SkipButton';
 import EnterApp from '@/features/shell/EnterApp';
 import { useSession } from '@/stores/session';
 
@@ -17,10 +17,11 @@ const SetupScreen = (): ReactElement => {
   if (!isMatching) return <EnterApp />;
 
   const finish = (): void => setMatching(false);
-  const skip = <Button small variant="plain" label="Skip" onPress={finish} />;
   return (
     <MatchingForm
-      header={<LargeTitleBar title={MATCHING_TITLE} actions={skip} />}
+      header={({ control }) => (
+        <LargeTitleBar title={MATCHING_TITLE} actions={<SkipButton control={control} onSkip={finish} />} />
+      )}
       submitLabel="Finish"
       onSaved={finish}
     />

@@ -1,7 +1,7 @@
 import { isWork } from '@student-career/contract/catalogue/listings';
-import { WORLD_REGIONS } from '@student-career/contract/catalogue/regions';
 import { ROLE_NAMES, roleNamed, rolesInSubjects } from '@student-career/contract/catalogue/roles';
 import { termLabel, termsFrom } from '@student-career/contract/catalogue/terms';
+import { placeName } from '@student-career/contract/people/looking-for';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -16,10 +16,18 @@ import type { ProfileControl } from '@/features/account/profileForm';
 import { KIND_LABELS } from '@/features/listings/labels';
 
 const KINDS = optionsFrom(KIND_LABELS);
-const PLACES: Option[] = [
-  ...Object.entries(WORLD_REGIONS).map(([value, { label, names }]) => ({ value, label, aliases: names })),
-  ...COUNTRY_OPTIONS,
-];
+/** The others, such as EMEA, are employers' names. */
+const REGIONS = [
+  'europe',
+  'eu',
+  'north-america',
+  'latin-america',
+  'africa',
+  'middle-east',
+  'asia',
+  'oceania',
+] as const;
+const PLACES = [...REGIONS.map((value) => ({ value, label: placeName(value) })), ...COUNTRY_OPTIONS];
 const TERMS = termsFrom(new Date().getFullYear(), 3).map((value) => ({ value, label: termLabel(value) }));
 
 const roleOption = (name: string): Option => {
