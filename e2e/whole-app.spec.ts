@@ -102,13 +102,14 @@ test('the keyboard alone signs up, finds a listing, applies and writes to its ow
   await press(button(/^Country/));
   await type(dialog.getByRole('searchbox'), 'japan');
   await press(page.getByRole('radio', { name: 'Japan' }), 'Space');
-  await expect(button('Country: Japan')).toBeFocused();
+  await expect(button('Country where you live: Japan')).toBeFocused();
   await press(page.getByRole('radio', { name: 'Secondary school' }), 'ArrowRight');
   await keyboard.press('Space');
   await expect(page.getByRole('radio', { name: 'Undergraduate' })).toBeChecked();
   await press(page.getByRole('checkbox', { name: 'Data and AI' }), 'Space');
   await expect(page.getByRole('checkbox', { name: 'Data and AI' })).toBeChecked();
-  await press(button('Finish'));
+  await press(button('Continue'));
+  await press(button('Skip'));
 
   await expect(page.getByRole('heading', { name: 'Hi, Kaito' })).toBeVisible();
   await keyboard.press('Shift+Tab');

@@ -116,6 +116,7 @@ const SCREENS: Record<string, Stop> = {
   '/posts/[id]': { at: '/posts/{post}', shows: /Do weekends look different/ },
   '/posts/new': { shows: /New post/ },
   '/profile/edit': { shows: /Python/ },
+  '/profile/matching': { shows: /Start from your CV/ },
   '/saved': { shows: /MSc Data Science/ },
   '/saved-searches': { shows: /Data roles/ },
   '/scholarships': { shows: /Scholarship$/ },

@@ -55,6 +55,7 @@ export const buildServer = () =>
           cli: 'server/src/operations/cli/main.ts',
           'database-worker': 'server/src/platform/database/embedded/worker.ts',
           'task-worker': 'server/src/platform/workers/worker.ts',
+          'task-process': 'server/src/platform/workers/task-process.ts',
           ...taskEntries(),
         },
         'server/dist',

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { useMe } from '@/api/account';
 import Card from '@/common/content/Card';
+import MatchingPrompt from '@/features/account/MatchingPrompt';
 import WorkCard from '@/features/console/WorkCard';
 import DueSoonCard from '@/features/goals/DueSoonCard';
 import MatchesCard from '@/features/home/MatchesCard';
@@ -25,6 +26,7 @@ const HomeCards = ({ home }: HomeCardsProps): ReactElement => {
   return (
     <>
       {!seeksWork && <WorkCard />}
+      <MatchingPrompt />
       <Standing home={home} />
       <Shortcuts />
       <ComingUpCard />

@@ -9,6 +9,7 @@ import { getHome } from '@student-career/contract/discovery/home';
 import * as goals from '@student-career/contract/goals/goals';
 import * as accounts from '@student-career/contract/people/accounts';
 import * as auth from '@student-career/contract/people/auth';
+import { readCv } from '@student-career/contract/people/cv';
 import * as privacy from '@student-career/contract/people/privacy';
 import * as media from '@student-career/contract/platform/media';
 import {
@@ -51,6 +52,7 @@ const mediaRules = ({ ids }: World) => {
       rule(media.readMedia, allowed, on(basename(url))),
       rule(media.createMediaLink, allowed, on(basename(url))),
     ]),
+    rule(readCv, ['student'], { body: { cvUrl: ids.cv }, otherwise: [400] }),
     // An avatar is public, so naming somebody else's image would publish it.
     rule(accounts.updateMe, ['student'], { body: { avatarUrl: ids.chatImage }, otherwise: [400] }),
   ];

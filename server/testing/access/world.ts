@@ -15,7 +15,7 @@ import { createTracked } from '@student-career/contract/tracker/tracked';
 
 import { say, startChat, uploadImage } from '../../src/chat/testing/device';
 import { updateAccount } from '../../src/people/accounts/store';
-import { A_PDF } from '../listings';
+import { CV_LINES, pdfOf } from '../documents';
 import type { Tester, TestServer } from '../server';
 import { assembleCast } from './cast';
 
@@ -23,7 +23,7 @@ export const SLOT = '2027-02-01T10:00:00.000Z';
 
 type Cast = Awaited<ReturnType<typeof assembleCast>>;
 
-const uploadPdf = async (owner: Tester) => (await owner.upload(A_PDF)).url;
+const uploadPdf = async (owner: Tester) => (await owner.upload(await pdfOf(CV_LINES).bytes())).url;
 
 const addListings = async ({ student, friend, owner, educator, claimant }: Cast) => {
   const [job, cv, withdrawnCv, evidence] = [

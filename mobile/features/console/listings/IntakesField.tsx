@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Chip from '@/common/controls/Chip';
 import { toggled } from '@/common/controls/options';
 import FieldFrame from '@/common/form/FieldFrame';
-import type { SectionProps } from '@/features/console/listings/FormSection';
+import type { SectionProps } from '@/features/console/listings/sectionProps';
 import { monthName } from '@/utils/wording/dates';
 
 const LABEL = 'Starts in';

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import ChoiceField from '@/common/form/ChoiceField';
+import FormSection from '@/common/form/FormSection';
 import NumberField from '@/common/form/NumberField';
 import TextField from '@/common/form/TextField';
 import AppText from '@/common/text/AppText';
 import { CURRENCY_INPUT } from '@/features/console/inputs';
-import FormSection from '@/features/console/listings/FormSection';
-import type { SectionProps } from '@/features/console/listings/FormSection';
+import type { SectionProps } from '@/features/console/listings/sectionProps';
 
 const PAY = { name: 'pay', title: 'Pay', periods: PAY_PERIODS } as const;
 const MONEY = {

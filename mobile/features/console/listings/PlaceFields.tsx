@@ -8,10 +8,10 @@ import IconButton from '@/common/controls/IconButton';
 import { optionsFrom } from '@/common/controls/options';
 import ChoiceField from '@/common/form/ChoiceField';
 import CountryField from '@/common/form/CountryField';
+import FormSection from '@/common/form/FormSection';
 import SwitchField from '@/common/form/SwitchField';
 import TextField from '@/common/form/TextField';
-import FormSection from '@/features/console/listings/FormSection';
-import type { SectionProps } from '@/features/console/listings/FormSection';
+import type { SectionProps } from '@/features/console/listings/sectionProps';
 import { WORK_MODE_LABELS } from '@/features/listings/labels';
 
 const PlaceFields = ({ control, kind }: SectionProps): ReactElement => {

@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 import { optionsFrom } from '@/common/controls/options';
 import ChoiceField from '@/common/form/ChoiceField';
 import CountryField from '@/common/form/CountryField';
+import FormSection from '@/common/form/FormSection';
 import NumberField from '@/common/form/NumberField';
 import WordsField from '@/common/form/WordsField';
-import FormSection from '@/features/console/listings/FormSection';
-import type { SectionProps } from '@/features/console/listings/FormSection';
+import type { SectionProps } from '@/features/console/listings/sectionProps';
 import IntakesField from '@/features/console/listings/IntakesField';
 import {
   BASIS_LABELS,

@@ -21,17 +21,24 @@ const pool = new Piscina<TaskCall, TaskOutcome>({
   resourceLimits: { maxYoungGenerationSizeMb: 96, maxOldGenerationSizeMb: MEMORY_BUDGET_MB },
 });
 
+export const valueOf = (outcome: TaskOutcome): unknown => {
+  if (outcome.refusal) throw new Refusal(outcome.refusal.code, outcome.refusal.message);
+  return outcome.value;
+};
+
+export const taskModuleUrl = (file: string): string =>
+  pathToFileURL(shippedFile(`dist/${file}.tasks.js`)).href;
+
 /** A thread that passes its limit of time or memory is ended, and the next task gets a new one. */
 export const runInThread = async (call: TaskCall, timeLimitMs?: number): Promise<unknown> => {
   const signal = timeLimitMs ? AbortSignal.timeout(timeLimitMs) : null;
   const outcome = await pool.run(call, { signal }).catch((error: NodeJS.ErrnoException) => {
     throw signal?.aborted || error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooCostly() : error;
   });
-  if (outcome.refusal) throw new Refusal(outcome.refusal.code, outcome.refusal.message);
-  return outcome.value;
+  return valueOf(outcome);
 };
 
-type TaskFile = Record<string, (input: never) => unknown>;
+export type TaskFile = Record<string, (input: never) => unknown>;
 
 export type TaskRunner<Tasks extends TaskFile> = <Name extends keyof Tasks & string>(
   name: Name,
@@ -44,7 +51,7 @@ export type TaskRunner<Tasks extends TaskFile> = <Name extends keyof Tasks & str
  * A task takes one value that can be cloned, has no database, and may throw a `Refusal`.
  */
 export const threadTasks = <Tasks extends TaskFile>(file: string): TaskRunner<Tasks> => {
-  const moduleUrl = pathToFileURL(shippedFile(`dist/${file}.tasks.js`)).href;
+  const moduleUrl = taskModuleUrl(file);
   const run = (name: string, input: unknown, cost: Cost = {}): Promise<unknown> =>
     heavyWork.run(cost, () =>
       runInThread({ moduleUrl, name, input }, cost.accountId ? TIME_LIMIT_MS : undefined),
