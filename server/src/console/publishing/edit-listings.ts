@@ -1,77 +1,19 @@
-import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
-import { listingFormSchema } from '@student-career/contract/console/listings';
-import type { ListingForm } from '@student-career/contract/console/listings';
-import type { Changes } from '@student-career/contract/platform/changes';
 import { sql } from 'kysely';
 
 import { listingExpiry, undatedExpiry } from '../../catalogue/listings/expiry';
-import { contentColumns } from '../../catalogue/listings/row';
-import { deadlineProblem, editProblem } from '../../catalogue/listings/rules';
+import { deadlineProblem } from '../../catalogue/listings/rules';
 import { ownedOrganisations } from '../../catalogue/organisations/ownership';
-import type { Account } from '../../people/accounts/tables';
-import { applyChanges } from '../../platform/changes';
 import type { Context } from '../../platform/context';
 import { probe } from '../../platform/database/conditions';
 import { Refusal } from '../../platform/refusal';
-import { contentOfForm, formOf } from './listing-form';
 import { hasApplications, IS_HIDDEN, lockOwnListing } from './read-listings';
 import type { OwnListing } from './read-listings';
 import { requireEditable } from './workspace';
-
-const ownedNow = (ctx: Context) => ({ owned: true, typed: true, now: ctx.now() });
-
-const refuseWith = (problem: string | undefined): void => {
-  if (problem) throw new Refusal('CONFLICT', problem);
-};
 
 const refuseHidden = ({ hidden }: OwnListing): void => {
   if (hidden) {
     throw new Refusal('FORBIDDEN', 'A moderator has hidden this listing, and only they can restore it.');
   }
-};
-
-/** Returns its id. */
-export const addDraft = async (
-  ctx: Context,
-  poster: Account,
-  orgId: string,
-  form: ListingForm,
-): Promise<string> => {
-  await requireEditable(ctx, poster.id, orgId);
-  const content = contentOfForm(form, { ...BLANK_LISTING, timeZone: poster.timeZone });
-  const now = ctx.now();
-  const { id } = await ctx.db
-    .insertInto('opportunities')
-    .values({
-      ...contentColumns(content, ownedNow(ctx)),
-      orgId,
-      status: 'draft',
-      editedAt: now,
-      createdAt: now,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
-};
-
-export const editListing = async (
-  ctx: Context,
-  poster: Account,
-  id: string,
-  changes: Changes<ListingForm>,
-): Promise<void> => {
-  const stored = await lockOwnListing(ctx, poster.id, id);
-  const form = applyChanges(listingFormSchema, formOf(stored), changes);
-  // A colleague in another zone who mends a typo must not move the deadline.
-  const movesDeadline = form.deadline !== stored.deadline;
-  const timeZone = movesDeadline ? poster.timeZone : stored.timeZone;
-  const content = contentOfForm(form, { ...stored, timeZone });
-  refuseWith(editProblem({ ...stored, hasApplications: await hasApplications(ctx, id) }, content, ctx.now()));
-  await ctx.db
-    .updateTable('opportunities')
-    .set({ ...contentColumns(content, ownedNow(ctx)), editedAt: ctx.now() })
-    .where('id', '=', id)
-    .execute();
 };
 
 const requireVerified = async (ctx: Context, userId: string, orgId: string): Promise<void> => {
@@ -89,8 +31,9 @@ export const publish = async (ctx: Context, userId: string, id: string): Promise
   const stored = await lockOwnListing(ctx, userId, id);
   await requireVerified(ctx, userId, stored.orgId);
   refuseHidden(stored);
-  refuseWith(deadlineProblem(stored, ctx.now()));
-  const expiresAt = listingExpiry(stored, ownedNow(ctx));
+  const problem = deadlineProblem(stored, ctx.now());
+  if (problem) throw new Refusal('CONFLICT', problem);
+  const expiresAt = listingExpiry(stored, { owned: true, now: ctx.now() });
   await ctx.db
     .updateTable('opportunities')
     .set({ status: 'open', closedBy: null, expiresAt, postedAt: stored.postedAt ?? ctx.now() })

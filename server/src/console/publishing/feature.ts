@@ -22,8 +22,10 @@ import { updateAccount } from '../../people/accounts/store';
 import type { Feature } from '../../platform/feature';
 import type { Api } from '../../platform/http/api';
 import { CONSOLE_EXPORT } from '../export';
-import { addDraft, editListing, publish, publishAll, removeDraft, unpublish } from './edit-listings';
+import { publish, publishAll, removeDraft, unpublish } from './edit-listings';
+import type { ReadForm } from './editor.tasks';
 import { readManagedListing, readManagedListings } from './read-listings';
+import { addDraft, editListing, readNewListing } from './save-listing';
 import { readManagedOrganisations, readWorkspace, requireEditable, savePage } from './workspace';
 
 const organisationRoutes = (api: Api): void => {
@@ -48,13 +50,16 @@ const listingRoutes = (api: Api): void => {
     readManagedListings(ctx, user.id, params.id, query),
   );
   api.handle(getManagedListing, ({ ctx, user, params }) => readManagedListing(ctx, user.id, params.id));
-  api.handle(createListing, async ({ ctx, user, params, body }) =>
-    readManagedListing(ctx, user.id, await addDraft(ctx, user, params.id, body)),
+  api.handle<typeof createListing, ReadForm>(
+    createListing,
+    ({ ctx, user, params, prepared }) => addDraft(ctx, user.id, params.id, prepared),
+    {
+      prepare: ({ ctx, user, params, body }) => readNewListing(ctx, user, params.id, body),
+    },
   );
   for (const endpoint of [updateListing, changeListing]) {
-    api.handle(endpoint, async ({ ctx, user, params: { id }, body }) => {
-      await editListing(ctx, user, id, body);
-      return readManagedListing(ctx, user.id, id);
+    api.handle(endpoint, ({ ctx, user, params, body }) => editListing(ctx, user, params.id, body), {
+      transaction: false,
     });
   }
   api.handle(publishListing, async ({ ctx, user, params: { id } }) => {

@@ -15,8 +15,12 @@ import type { Context } from '../../platform/context';
 import { probe, scanForWords } from '../../platform/database/conditions';
 import { pageBySeq } from '../../platform/paging';
 import { notFound } from '../../platform/refusal';
-import { deadlineHint, experienceWarning, formOf } from './listing-form';
+import { threadTasks } from '../../platform/workers/threads';
+import type * as editorTasks from './editor.tasks';
+import type { EditorView } from './editor.tasks';
 import { requireEditable } from './workspace';
+
+export const inEditorThread = threadTasks<typeof editorTasks>('editor');
 
 /** Hiding closes a listing but leaves a draft as it is, and going back to draft must be no way to dodge it. */
 export const IS_HIDDEN = sql<boolean>`(closed_by is not distinct from 'moderator'
@@ -62,6 +66,9 @@ const selectOwn = (ctx: Context, userId: string, id: string) =>
     .where('id', '=', id)
     .where('orgId', 'in', editableOrganisations(ctx, userId));
 
+export const findOwnListing = (ctx: Context, userId: string, id: string): Promise<OwnListing> =>
+  selectOwn(ctx, userId, id).executeTakeFirstOrThrow(notFound('listing'));
+
 /** Holds the listing, so that no application arrives and no moderator hides it between a check and a change. */
 export const lockOwnListing = (ctx: Context, userId: string, id: string): Promise<OwnListing> =>
   selectOwn(ctx, userId, id).forNoKeyUpdate().executeTakeFirstOrThrow(notFound('listing'));
@@ -71,20 +78,24 @@ export const hasApplications = async (ctx: Context, listingId: string): Promise<
   return (await applications.limit(1).executeTakeFirst()) !== undefined;
 };
 
+export const withRow = async (
+  ctx: Context,
+  userId: string,
+  id: string,
+  view: EditorView,
+): Promise<ManagedListing> => ({
+  ...(await selectRows(ctx, userId)
+    .where('opportunities.id', '=', id)
+    .executeTakeFirstOrThrow(notFound('listing'))),
+  ...view,
+  hasApplications: await hasApplications(ctx, id),
+});
+
 export const readManagedListing = async (
   ctx: Context,
   userId: string,
   id: string,
 ): Promise<ManagedListing> => {
-  const stored = await selectOwn(ctx, userId, id).executeTakeFirstOrThrow(notFound('listing'));
-  const row = await selectRows(ctx, userId)
-    .where('opportunities.id', '=', id)
-    .executeTakeFirstOrThrow(notFound('listing'));
-  return {
-    ...row,
-    form: formOf(stored),
-    hasApplications: await hasApplications(ctx, id),
-    warning: experienceWarning(stored),
-    deadlineHint: deadlineHint(stored),
-  };
+  const stored = await findOwnListing(ctx, userId, id);
+  return withRow(ctx, userId, id, await inEditorThread('viewListing', stored, { accountId: userId }));
 };
