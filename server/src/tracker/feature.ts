@@ -29,9 +29,13 @@ export const tracker: Feature = {
       return readEntry(ctx, user.id, params.id);
     });
     api.handle(deleteTracked, ({ ctx, user, params }) => removeEntry(ctx, user.id, params.id));
-    api.handle(exportTracked, async ({ ctx, user }) => ({
-      csv: entriesAsCsv(await readAllEntries(ctx, user.id), user.timeZone),
-    }));
+    api.handle(
+      exportTracked,
+      async ({ ctx, user }) => ({
+        csv: entriesAsCsv(await readAllEntries(ctx, user.id), user.timeZone),
+      }),
+      { isExport: true },
+    );
     api.handle(getComingUp, async ({ ctx, user }) => ({
       items: await readComingUp(ctx, user),
       reminders: await upcomingReminders(ctx, user.id),

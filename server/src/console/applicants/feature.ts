@@ -45,9 +45,13 @@ export const applicants: Feature = {
         messageEach(ctx, user.id, body, sha256(String(request.headers['idempotency-key'] || randomUUID()))),
       { transaction: false },
     );
-    api.handle(exportApplicants, async ({ ctx, user, query }) => ({
-      csv: applicantsAsCsv(await readAllApplicants(ctx, user.id, query)),
-    }));
+    api.handle(
+      exportApplicants,
+      async ({ ctx, user, query }) => ({
+        csv: applicantsAsCsv(await readAllApplicants(ctx, user.id, query)),
+      }),
+      { isExport: true },
+    );
     api.handle(listProspects, ({ ctx, user, query }) => readProspects(ctx, user, query));
   },
   jobs: [

@@ -34,6 +34,7 @@ export const privacy: Feature = {
     api.handle(
       exportMe,
       ({ ctx, user, reply }) => sendDownload(ctx, reply, user.id, AS_JSON, exportJson) as never,
+      { isExport: true },
     );
     api.handle(
       createExportLink,
@@ -41,7 +42,7 @@ export const privacy: Feature = {
         url: await createArchiveLink(ctx, user.id, bearerToken(request) ?? ''),
       }),
       // An answer that is kept for retries would hold the pass unhashed.
-      { transaction: false },
+      { transaction: false, isExport: true },
     );
     api.handle(readExportArchive, async ({ ctx, query, reply }) => {
       await sendDownload(ctx, reply, await holderOfPass(ctx, query.pass), AS_ZIP, exportArchive);

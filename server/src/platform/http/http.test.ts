@@ -3,10 +3,13 @@ import { get } from 'node:http';
 
 import { getMe } from '@student-career/contract/people/accounts';
 import { requestEmailLink } from '@student-career/contract/people/auth';
+import { exportMe } from '@student-career/contract/people/privacy';
 import { MINUTE_MS } from '@student-career/contract/platform/time';
+import { exportTracked } from '@student-career/contract/tracker/tracked';
 import { describe, expect, test } from 'vitest';
 
 import { useTestServer } from '../../../testing/server';
+import { createKeyedQueue } from './keyed-queue';
 
 const server = useTestServer();
 
@@ -15,6 +18,20 @@ const patchMe = async (body: string) => {
   const response = await (await server.signUp()).fetch('/me', { method: 'PATCH', headers, body });
   return { status: response.status, ...((await response.json()) as object) };
 };
+
+test('work under one key waits for the last, even if that fails, and holds up no other key', async () => {
+  const inOrder = createKeyedQueue();
+  const started: string[] = [];
+  let fail;
+  const first = inOrder('a', () => new Promise((_resolve, reject) => (fail = reject)));
+  const second = inOrder('a', () => started.push('a'));
+  await inOrder('b', () => started.push('b'));
+  expect(started).toEqual(['b']);
+  fail(new Error('Refused'));
+  await expect(first).rejects.toThrow('Refused');
+  await second;
+  expect(started).toEqual(['b', 'a']);
+});
 
 describe('every route', () => {
   test.each([
@@ -59,6 +76,7 @@ describe('every route', () => {
       }
     }
     expect(open.filter((path) => !path.startsWith('/auth/')).sort()).toEqual([
+      '/feed',
       '/health',
       '/me/export/archive',
       '/media/{id}',
@@ -112,6 +130,17 @@ describe('modes', () => {
       ['RATE_LIMITED'],
     );
     expect((await other.call(getMe)).id).toBe(other.id);
+  });
+
+  test('exports share a lower limit, which leaves other requests alone', async () => {
+    await server.restart({ REQUESTS_PER_MINUTE: '600' });
+    const student = await server.signUp();
+    for (let count = 0; count < 4; count++) await student.call(exportTracked);
+    await student.call(exportMe);
+    await expect(student.call(exportTracked)).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+    expect((await student.call(getMe)).id).toBe(student.id);
+    server.advance(MINUTE_MS);
+    expect(await student.call(exportTracked)).toHaveProperty('csv');
   });
 
   test('one network address cannot have sign-in mail sent to any number of people', async () => {
