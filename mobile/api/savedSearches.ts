@@ -14,8 +14,12 @@ import { request } from '@/utils/network/http';
 export const useSavedSearches = (): ListOf<typeof listSavedSearches> =>
   useList(listSavedSearches, {}, { offline: true });
 
-export const addSavedSearch = async ({ name, criteria }: BodyOf<typeof saveSearch>): Promise<void> => {
-  await request(saveSearch, { body: { name, criteria } });
+export const addSavedSearch = async ({
+  name,
+  criteria,
+  seenUpTo,
+}: BodyOf<typeof saveSearch>): Promise<void> => {
+  await request(saveSearch, { body: { name, criteria, seenUpTo } });
   invalidate(listSavedSearches);
 };
 
@@ -24,7 +28,7 @@ export const removeSavedSearch = async (id: string): Promise<void> => {
   invalidate(listSavedSearches);
 };
 
-export const resetNewCount = async (id: string): Promise<void> => {
-  await request(markSearchSeen, { params: { id } });
+export const resetNewCount = async (id: string, upTo: number): Promise<void> => {
+  await request(markSearchSeen, { params: { id }, query: { upTo } });
   invalidate(listSavedSearches);
 };

@@ -22,11 +22,21 @@ import { request } from '@/utils/network/http';
 
 export type ListingResults = ListOf<typeof searchListings>;
 
-export const useListingSearch = (query: Partial<QueryOf<typeof searchListings>> | null): ListingResults =>
+export type ListingQuery = Partial<QueryOf<typeof searchListings>>;
+
+export const useListingSearch = (query: ListingQuery | null): ListingResults =>
   useList(searchListings, query && { query }, { offline: true, keepPrevious: true });
 
+/** The results of a search that are folded into one listing's row. */
+export const useLookalikes = (lookalikesOf: string, query: ListingQuery): ListingResults =>
+  useList(searchListings, { query: { ...query, fold: false, lookalikesOf, limit: 10 } });
+
+/** The full name of the town that was typed. The server refuses one that it does not know. */
+export const findTown = async (near: string): Promise<string> =>
+  (await request(searchListings, { query: { near, limit: 1 } })).town ?? near;
+
 /** Drops the offline copy of a search. */
-export const forgetSearch = (query: { kind?: ListingKind }): void =>
+export const forgetSearch = (query: Pick<ListingQuery, 'kind'>): void =>
   dropRead(readKey(query.kind ? searchListings : searchUniversities, { query }));
 
 export const useSuggestions = (query: { q: string; kind: ListingKind } | null): Suggestion[] => {

@@ -12,10 +12,13 @@ const draftSchema = object({
   /** How the list and the alerts refer to it, such as "data analyst · Internships · Germany". */
   name: typed('Name', 300).required('Name this search'),
   criteria: criteriaSchema.required(),
+  /** Listings published after this are new. Left out, it is now. Give a deleted search's own to restore it. */
+  seenUpTo: integer.min(0).optional(),
 });
 
 export const savedSearchSchema = draftSchema.shape({
   id,
+  seenUpTo: integer,
   /** Full matches that were published since the search was last opened. */
   newCount: integer,
   createdAt: instant,
@@ -42,6 +45,8 @@ export const markSearchSeen = endpoint({
   method: 'POST',
   path: '/saved-searches/:id/seen',
   summary: 'Reset the count of new matches',
+  /** The `latestArrival` of the results that were shown, so that anything later stays new. */
+  query: object({ upTo: integer.min(0).optional() }),
 });
 
 export const deleteSavedSearch = endpoint({

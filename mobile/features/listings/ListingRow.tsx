@@ -1,5 +1,4 @@
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
-import type { SearchHit } from '@student-career/contract/discovery/search';
 import { memo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,11 +12,12 @@ import BookmarkButton from '@/features/listings/BookmarkButton';
 import Highlighted from '@/features/listings/Highlighted';
 import { openListing } from '@/features/listings/openListing';
 import { dateNote, isNew, rowTags } from '@/features/listings/tags';
+import type { RowListing } from '@/features/listings/tags';
 import { placeSeenFrom, termsText } from '@/features/listings/wording';
 import { dotted } from '@/utils/wording/words';
 
 interface ListingRowProps {
-  listing: ListingSummary & Partial<Pick<SearchHit, 'highlights'>>;
+  listing: RowListing;
   /** Replaces pushing Detail, as in a SplitView. */
   onOpen?: (listing: ListingSummary) => void;
   /** Adds a "More" button under the bookmark, and a long press. */
@@ -27,6 +27,8 @@ interface ListingRowProps {
   bleed?: boolean;
   /** More lines under the tags, such as a note. No buttons. */
   children?: ReactNode;
+  /** Below the pressable part, so it may hold a button. */
+  footer?: ReactNode;
 }
 
 const ListingRow = ({ listing, onOpen, onMenu, ...rest }: ListingRowProps): ReactElement => {

@@ -1,4 +1,5 @@
 import type { ListingLevel, ListingSummary, VisaTerms } from '@student-career/contract/catalogue/listings';
+import type { SearchHit } from '@student-career/contract/discovery/search';
 import dayjs from 'dayjs';
 
 import type { Tone } from '@/constants/colors';
@@ -9,6 +10,9 @@ import { daysUntil, relativeDay, shortDate } from '@/utils/wording/dates';
 const CLOSING_SOON_DAYS = 14;
 const NEW_FOR_DAYS = 3;
 const RECENT_DAYS = 60;
+
+/** A search result has more to show than other lists' rows do. */
+export type RowListing = ListingSummary & Partial<Pick<SearchHit, 'highlights' | 'reason' | 'isNew'>>;
 
 export interface ToneTag {
   label: string;
@@ -27,11 +31,13 @@ export const yearsTag = (years: number): ToneTag => {
   return { label: `Asks for ${asked}`, tone: years < 2 ? 'warn' : 'danger' };
 };
 
-export const closingTag = ({ status, deadline, deadlineRecurs, applied }: ListingSummary): ToneTag | null => {
+export const closingTag = (listing: ListingSummary): ToneTag | null => {
+  const { status, deadline, deadlineRecurs, applied, probablyClosed } = listing;
   // An applicant's coins come back on closing, which can be 30 days after the deadline.
   if (status === 'closed' && applied && deadline && daysUntil(deadline) < 0)
     return { label: 'Deadline passed', tone: 'neutral' };
   if (status !== 'open') return { label: status === 'draft' ? 'Draft' : 'Closed', tone: 'neutral' };
+  if (probablyClosed) return { label: 'Probably closed', tone: 'neutral' };
   if (!deadline) return null;
   const days = daysUntil(deadline);
   const tone = days <= CLOSING_SOON_DAYS ? 'warn' : 'neutral';
@@ -41,8 +47,8 @@ export const closingTag = ({ status, deadline, deadlineRecurs, applied }: Listin
   return { label: `Closes ${tone === 'warn' ? relativeDay(deadline) : shortDate(deadline)}`, tone };
 };
 
-export const hasDistantDeadline = ({ status, deadline }: ListingSummary): boolean =>
-  status === 'open' && deadline !== null && daysUntil(deadline) > CLOSING_SOON_DAYS;
+export const hasDistantDeadline = ({ status, deadline, probablyClosed }: ListingSummary): boolean =>
+  status === 'open' && !probablyClosed && deadline !== null && daysUntil(deadline) > CLOSING_SOON_DAYS;
 
 /** For a row's small print: a deadline too distant for a tag or, with none, how old a job is. */
 export const dateNote = (listing: ListingSummary): string | undefined => {
@@ -65,11 +71,16 @@ const levelTag = ({ kind, level }: ListingSummary): ToneTag | null =>
   (kind === 'job' && level && LEVEL_TAGS[level]) || null;
 
 /** What decides whether a listing is worth opening, most pressing first. */
-export const rowTags = (listing: ListingSummary): ToneTag[] => {
+export const rowTags = (listing: RowListing): ToneTag[] => {
+  const { reason, visa } = listing;
+  // "Needs citizenship" says for this person what "Citizens only" says for all.
+  const repeatsVisa = visa !== 'sponsors' && /citizen|sponsor/.test(reason?.text ?? '');
   const tags: (ToneTag | false | null)[] = [
+    !!listing.isNew && { label: 'New', tone: 'info' },
     listing.applied && { label: 'Applied', tone: 'info' },
     !hasDistantDeadline(listing) && closingTag(listing),
-    listing.visa && VISA_TAGS[listing.visa],
+    !!reason && { label: reason.text, tone: reason.tone },
+    !repeatsVisa && visa && VISA_TAGS[visa],
     listing.minYears === null ? levelTag(listing) : yearsTag(listing.minYears),
     listing.answers && { label: answerRateText(listing.answers.rate), tone: 'neutral' },
     listing.isSample && { label: 'Sample', tone: 'neutral' },
@@ -78,5 +89,5 @@ export const rowTags = (listing: ListingSummary): ToneTag[] => {
 };
 
 /** Posted in the last few days and not yet opened. An import with no posting date is never called new. */
-export const isNew = ({ postedAt, seen, status }: ListingSummary): boolean =>
-  !seen && status === 'open' && postedAt !== null && daysUntil(postedAt) >= -NEW_FOR_DAYS;
+export const isNew = ({ postedAt, seen, status, probablyClosed }: ListingSummary): boolean =>
+  !seen && !probablyClosed && status === 'open' && postedAt !== null && daysUntil(postedAt) >= -NEW_FOR_DAYS;

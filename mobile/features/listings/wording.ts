@@ -36,11 +36,15 @@ const SHORT_NAMES: Record<string, string> = { US: 'US', GB: 'UK' };
 
 export const shortCountryName = (code: string): string => SHORT_NAMES[code] ?? countryName(code);
 
-/** As `placeText`, but a single town abroad gets its country: "Saint Petersburg, US". */
+/** As `placeText`, but places at home come first, and a single town abroad gets its country: "Saint Petersburg, US". */
 export const placeSeenFrom = (home: string | null, listing: ListingSummary): string => {
   const [place, ...others] = listing.locations;
+  const isAbroad = ({ country }: Place): number => Number(country !== home);
   if (!place?.city || !place.country || place.country === home || others.length > 0)
-    return placeText(listing);
+    return placeText({
+      ...listing,
+      locations: [...listing.locations].sort((a, b) => isAbroad(a) - isAbroad(b)),
+    });
   const country = shortCountryName(place.country);
   const city = [...new Set([place.city, country])].join(', ');
   return placeText({ ...listing, locations: [{ ...place, city }] });

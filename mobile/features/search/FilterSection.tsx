@@ -21,21 +21,29 @@ interface FilterSectionProps {
   counts: Counts;
   /** Beside the title. */
   action?: ReactNode;
+  /** Above the chips. */
+  children?: ReactNode;
 }
 
-/** One heading of the filter sheet. Each chip says how many results it would leave. */
-const FilterSection = ({ group, control, counts, action }: FilterSectionProps): ReactElement | null => {
+/** One heading of the filter sheet. Each chip says how many results it would leave, or add. */
+const FilterSection = ({
+  group,
+  control,
+  counts,
+  action,
+  children,
+}: FilterSectionProps): ReactElement | null => {
   const [expanded, setExpanded] = useState(false);
   const [wanted, setWanted] = useState('');
 
   const options = group.filters.flatMap((filter) =>
-    (counts[filter] ?? []).map(({ value, count }) => {
+    (counts[filter] ?? []).map(({ value, count, adds }) => {
       const choice: Choice = [filter, value];
       const selected = isChosen(control.search.chosen, choice);
-      return { choice, count, selected, label: control.labelOf(choice) };
+      return { choice, count, adds: selected ? undefined : adds, selected, label: control.labelOf(choice) };
     }),
   );
-  if (options.length === 0) return null;
+  if (options.length === 0 && !children) return null;
 
   const folds = group.filters.every((filter) => FILTERS[filter].many) && options.length > SHOWN_AT_FIRST + 1;
   const limit = folds && !expanded ? SHOWN_AT_FIRST : SHOWN_AT_MOST;
@@ -55,6 +63,7 @@ const FilterSection = ({ group, control, counts, action }: FilterSectionProps): 
           {group.hint}
         </AppText>
       ) : null}
+      {children}
       {expanded && (
         <SearchField
           label={`Find a ${group.title.toLowerCase()}`}
@@ -64,11 +73,11 @@ const FilterSection = ({ group, control, counts, action }: FilterSectionProps): 
         />
       )}
       <View className="flex-row flex-wrap gap-x-2">
-        {shown.map(({ choice, count, selected, label }) => (
+        {shown.map(({ choice, count, adds, selected, label }) => (
           <Chip
             key={choice.join()}
-            label={`${label} · ${numeral(count)}`}
-            accessibilityLabel={`${label}, ${plural(count, 'result')}`}
+            label={`${label} · ${adds === undefined ? numeral(count) : `+${numeral(adds)}`}`}
+            accessibilityLabel={`${label}, ${adds === undefined ? '' : 'adds '}${plural(adds ?? count, 'result')}`}
             selected={selected}
             onPress={() => control.toggle(choice)}
           />

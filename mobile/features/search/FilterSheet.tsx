@@ -1,3 +1,4 @@
+import type { ValueCount } from '@student-career/contract/discovery/search';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,20 +14,33 @@ import { choicesOf, FILTERS, keepFilters } from '@/features/search/filters';
 import type { Counts } from '@/features/search/filters';
 import FilterSection from '@/features/search/FilterSection';
 import MenuButton from '@/features/search/MenuButton';
+import { resultCount } from '@/features/search/resultCount';
 import { activeFilters } from '@/features/search/search';
 import { TABS } from '@/features/search/tabs';
+import TownField from '@/features/search/TownField';
 import type { SearchControl } from '@/features/search/useSearch';
 import { currencyOf } from '@/utils/wording/currency';
-import { plural } from '@/utils/wording/words';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'];
+
+type AllCounts = Counts & { kind?: ValueCount[] };
 
 interface FilterSheetProps {
   open: boolean;
   onClose: () => void;
   control: SearchControl;
-  results: ReadState<{ total: number | null; counts: Counts | null }>;
+  results: ReadState<{ total: number | null; nearTotal?: number; counts: AllCounts | null }>;
 }
+
+const countAllWork = ({ kind = [] }: AllCounts): ValueCount[] => [
+  {
+    value: 'true',
+    count: kind.reduce(
+      (sum, { value, count }) => sum + (value === 'job' || value === 'internship' ? count : 0),
+      0,
+    ),
+  },
+];
 
 /** Every choice applies at once, so the counts and the list behind are always current. */
 const FilterSheet = ({ open, onClose, control, results }: FilterSheetProps): ReactElement => {
@@ -56,7 +70,7 @@ const FilterSheet = ({ open, onClose, control, results }: FilterSheetProps): Rea
       />
       <Button
         className="flex-1"
-        label={total ? `Show ${plural(total, 'result')}` : 'Done'}
+        label={total ? `Show ${resultCount(total, results.data?.nearTotal)}` : 'Done'}
         onPress={onClose}
       />
     </View>
@@ -71,9 +85,11 @@ const FilterSheet = ({ open, onClose, control, results }: FilterSheetProps): Rea
               key={group.title}
               group={group}
               control={control}
-              counts={counts ?? {}}
+              counts={{ ...counts, allWork: countAllWork(counts ?? {}) }}
               action={group.filters.some((filter) => FILTERS[filter].money) && currencyMenu}
-            />
+            >
+              {group.filters.includes('withinKm') && <TownField key={search.near} control={control} />}
+            </FilterSection>
           ))
         }
       </ReadView>

@@ -1,52 +1,76 @@
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
-import type { SearchHit, SearchResult } from '@student-career/contract/discovery/search';
+import type { SearchHit } from '@student-career/contract/discovery/search';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ListingResults } from '@/api/search';
+import type { ListingQuery, ListingResults } from '@/api/search';
 import ListHeading from '@/common/content/ListHeading';
 import Notice from '@/common/content/Notice';
+import { toggled } from '@/common/controls/options';
 import PagedList from '@/common/states/PagedList';
 import ListingRow from '@/features/listings/ListingRow';
-import ImpliedOffer from '@/features/search/ImpliedOffer';
+import Lookalikes from '@/features/search/Lookalikes';
+import LookalikesToggle from '@/features/search/LookalikesToggle';
 import NoMatches from '@/features/search/NoMatches';
+import OtherTabNotice from '@/features/search/OtherTabNotice';
 import Recommendations from '@/features/search/Recommendations';
+import RelatedRoles from '@/features/search/RelatedRoles';
+import { resultCount } from '@/features/search/resultCount';
 import ResultLine from '@/features/search/ResultLine';
 import SaveSearchButton from '@/features/search/SaveSearchButton';
 import { isBlank, searchKey } from '@/features/search/search';
 import { useHiding } from '@/features/search/useHiding';
 import type { HiddenNote } from '@/features/search/useHiding';
 import type { SearchControl } from '@/features/search/useSearch';
-import { plural } from '@/utils/wording/words';
 
 const ROW_HEIGHT = 118;
-
-const countText = ({ total, nearTotal }: SearchResult): string =>
-  total > 0 && total === nearTotal
-    ? plural(total, 'near match', 'near matches')
-    : plural(total - nearTotal, 'result');
+/** Related roles follow this many rows, so that the first screen holds results. */
+const ROWS_BEFORE_RELATED = 5;
 
 interface ListingListProps {
   control: SearchControl;
+  query: ListingQuery;
   results: ListingResults;
   selectedId?: string;
   onOpen: (listing: ListingSummary) => void;
 }
 
-const ListingList = ({ control, results, selectedId, onOpen }: ListingListProps): ReactElement => {
+const ListingList = ({ control, query, results, selectedId, onOpen }: ListingListProps): ReactElement => {
   const { search } = control;
   const { data, items } = results;
   const listKey = searchKey(search) + search.sort;
   const { rows, showRowMenu } = useHiding(items, listKey);
   const firstNearId = items.find((hit) => hit.near)?.id;
+  const beforeRelatedId = items.slice(0, ROWS_BEFORE_RELATED).at(-1)?.id;
+  const [unfolded, setUnfolded] = useState<string[]>([]);
 
   const recommends = search.tab === 'scholarship' && search.sort === 'best' && isBlank(search);
   const header = recommends ? (
     <Recommendations selectedId={selectedId} onOpen={onOpen} />
   ) : (
-    data?.implied && <ImpliedOffer control={control} implied={data.implied} />
+    data && items.length > 0 && !results.outdated && <OtherTabNotice control={control} result={data} />
   );
 
+  const isUnfolded = ({ id, lookalikes }: SearchHit): boolean =>
+    lookalikes > 0 && unfolded.includes(listKey + id);
+  const drawHit = (hit: SearchHit): ReactElement => (
+    <ListingRow
+      listing={hit}
+      selected={hit.id === selectedId}
+      onOpen={onOpen}
+      onMenu={showRowMenu}
+      footer={
+        hit.lookalikes > 0 && (
+          <LookalikesToggle
+            hit={hit}
+            expanded={isUnfolded(hit)}
+            onPress={() => setUnfolded(toggled(unfolded, listKey + hit.id))}
+          />
+        )
+      }
+    />
+  );
   const drawRow = (row: SearchHit | HiddenNote): ReactElement =>
     'undo' in row ? (
       <View role="alert" className="px-5 py-3">
@@ -55,9 +79,11 @@ const ListingList = ({ control, results, selectedId, onOpen }: ListingListProps)
     ) : (
       <>
         {row.id === firstNearId && (
-          <ListHeading title="Near matches" detail="These lack some of your words." />
+          <ListHeading title="Near matches" detail="These lack some of what you typed." />
         )}
-        <ListingRow listing={row} selected={row.id === selectedId} onOpen={onOpen} onMenu={showRowMenu} />
+        {drawHit(row)}
+        {isUnfolded(row) && <Lookalikes leaderId={row.id} query={query} drawRow={drawHit} />}
+        {row.id === beforeRelatedId && <RelatedRoles control={control} result={data} />}
       </>
     );
 
@@ -66,7 +92,7 @@ const ListingList = ({ control, results, selectedId, onOpen }: ListingListProps)
       <ResultLine
         control={control}
         outdated={results.outdated}
-        count={data && countText(data)}
+        count={data && resultCount(data.total, data.nearTotal)}
         query={data?.correctedQuery ?? search.q}
         action={<SaveSearchButton control={control} />}
       />

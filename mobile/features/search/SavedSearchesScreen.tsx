@@ -2,7 +2,7 @@ import type { SavedSearch } from '@student-career/contract/discovery/saved-searc
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { addSavedSearch, removeSavedSearch, resetNewCount, useSavedSearches } from '@/api/savedSearches';
+import { addSavedSearch, removeSavedSearch, useSavedSearches } from '@/api/savedSearches';
 import Row from '@/common/content/Row';
 import Tag from '@/common/content/Tag';
 import IconButton from '@/common/controls/IconButton';
@@ -12,13 +12,16 @@ import EmptyState from '@/common/states/EmptyState';
 import PagedList from '@/common/states/PagedList';
 import { openSearch } from '@/features/search/openSearch';
 import { withCriteria } from '@/features/search/search';
+import { useConnection } from '@/stores/connection';
 import { attempt } from '@/utils/input/useAction';
 import { showToast } from '@/utils/overlays/toast';
 
-const open = ({ id, criteria, newCount }: SavedSearch): void => {
-  if (newCount > 0) attempt(() => resetNewCount(id));
-  openSearch({ ...withCriteria(criteria), sort: newCount > 0 ? 'newest' : 'best' });
-};
+/** Offline, only the copy from the last visit can be shown, so the count stays. */
+const open = ({ id, criteria, newCount, seenUpTo }: SavedSearch): void =>
+  openSearch({
+    ...withCriteria(criteria),
+    ...(newCount > 0 && useConnection.getState().online && { savedId: id, newSince: String(seenUpTo) }),
+  });
 
 const remove = async (saved: SavedSearch): Promise<void> => {
   await removeSavedSearch(saved.id);

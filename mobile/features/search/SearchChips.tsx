@@ -1,3 +1,4 @@
+import type { Understood } from '@student-career/contract/discovery/search';
 import type { ReactElement } from 'react';
 
 import Chip from '@/common/controls/Chip';
@@ -6,6 +7,7 @@ import FilterChips from '@/features/search/FilterChips';
 import { choicesOf } from '@/features/search/filters';
 import type { Counts } from '@/features/search/filters';
 import { activeFilters } from '@/features/search/search';
+import TypedChips from '@/features/search/TypedChips';
 import type { SearchControl } from '@/features/search/useSearch';
 import { useSuggestionChips } from '@/features/search/useSuggestionChips';
 import { dotted } from '@/utils/wording/words';
@@ -13,13 +15,23 @@ import { dotted } from '@/utils/wording/words';
 interface SearchChipsProps {
   control: SearchControl;
   counts: Counts | undefined;
+  understood: Understood[];
+  outdated: boolean;
   typing: boolean;
   onPicked: () => void;
   onFilters: () => void;
 }
 
-/** The way to the filter sheet, then suggestions while the user types, and filters otherwise. */
-const SearchChips = ({ control, counts, typing, onPicked, onFilters }: SearchChipsProps): ReactElement => {
+/** The way to the filter sheet and the filters read from the query, then suggestions while the user types, and filters otherwise. */
+const SearchChips = ({
+  control,
+  counts,
+  understood,
+  outdated,
+  typing,
+  onPicked,
+  onFilters,
+}: SearchChipsProps): ReactElement => {
   const { search } = control;
   const suggestions = useSuggestionChips(control, typing, onPicked);
   const filterCount = choicesOf(activeFilters(search)).length;
@@ -31,7 +43,12 @@ const SearchChips = ({ control, counts, typing, onPicked, onFilters }: SearchChi
         label={dotted('Filters', filterCount > 0 && String(filterCount))}
         onPress={onFilters}
       />
-      {suggestions.length > 0 ? suggestions : <FilterChips control={control} counts={counts} />}
+      <TypedChips control={control} understood={understood} outdated={outdated} />
+      {suggestions.length > 0 ? (
+        suggestions
+      ) : (
+        <FilterChips control={control} counts={counts} understood={understood} />
+      )}
     </ChipStrip>
   );
 };

@@ -39,7 +39,7 @@ const SearchPane = ({ control }: SearchPaneProps): ReactElement => {
   const [filtering, setFiltering] = useState(false);
 
   const forUniversities = search.tab === 'university';
-  const { listings, universities } = useResults(control);
+  const { listingQuery, listings, universities } = useResults(control);
   const results = forUniversities ? universities : listings;
 
   const stopTyping = (): void => {
@@ -73,6 +73,8 @@ const SearchPane = ({ control }: SearchPaneProps): ReactElement => {
       <SearchChips
         control={control}
         counts={results.data?.counts ?? undefined}
+        understood={(!forUniversities && listings.data?.understood) || []}
+        outdated={results.outdated}
         typing={typing}
         onPicked={stopTyping}
         onFilters={() => {
@@ -84,7 +86,7 @@ const SearchPane = ({ control }: SearchPaneProps): ReactElement => {
         {forUniversities ? (
           <UniversityList {...list} results={universities} />
         ) : (
-          <ListingList {...list} results={listings} />
+          <ListingList {...list} query={listingQuery} results={listings} />
         )}
       </View>
       <FilterSheet open={filtering} onClose={() => setFiltering(false)} control={control} results={results} />

@@ -1,8 +1,10 @@
+import { STUDY_LEVEL_LABELS } from '@student-career/contract/catalogue/facts';
 import type { ListingKind } from '@student-career/contract/catalogue/listings';
 import { formatAmount } from '@student-career/contract/catalogue/money';
 import { SUBJECT_LABELS } from '@student-career/contract/catalogue/subjects';
 import { termLabel } from '@student-career/contract/catalogue/terms';
 import type { FilterName, ValueCount } from '@student-career/contract/discovery/search';
+import { placeName } from '@student-career/contract/people/looking-for';
 import { countryName } from '@student-career/contract/platform/countries';
 
 import {
@@ -14,12 +16,13 @@ import {
   STUDY_MODE_LABELS,
   WORK_MODE_LABELS,
 } from '@/features/listings/labels';
-import { durationText } from '@/features/listings/wording';
+import { durationText, shortCountryName } from '@/features/listings/wording';
 import { monthName } from '@/utils/wording/dates';
 import { numeral, plural } from '@/utils/wording/words';
 
 export type SearchTab = ListingKind | 'university';
-export type Filter = Exclude<FilterName, 'kind'> | 'maxRanking';
+/** `allWork` shows jobs and internships together. */
+export type Filter = Exclude<FilterName, 'kind'> | 'maxRanking' | 'allWork';
 
 /** The chosen values of each filter, spelled as in an address. */
 export type Chosen = Partial<Record<Filter, string[]>>;
@@ -32,7 +35,7 @@ interface FilterKind {
   /** Its values are amounts in the search's currency. */
   money?: true;
   /** Reads alone, as on a chip above the results. */
-  label: (value: string, currency: string) => string;
+  label: (value: string, search: { currency: string; near?: string }) => string;
 }
 
 const named =
@@ -46,6 +49,12 @@ const span = (days: string): string =>
 export const FILTERS: Record<Filter, FilterKind> = {
   orgId: { label: () => 'One organisation' },
   country: { many: true, label: countryName },
+  studyCountry: { many: true, label: (code) => `Study in ${shortCountryName(code)}` },
+  region: { many: true, label: placeName },
+  withinKm: { label: (km, { near }) => `Within ${km} km${near ? ` of ${near.split(',')[0]}` : ''}` },
+  canApply: { label: () => 'I can apply' },
+  allWork: { label: () => 'Jobs and internships' },
+  studyLevel: { many: true, label: named(STUDY_LEVEL_LABELS) },
   city: { many: true, label: String },
   workMode: { many: true, label: named(WORK_MODE_LABELS) },
   employmentType: { many: true, label: named(EMPLOYMENT_TYPE_LABELS) },
@@ -58,7 +67,13 @@ export const FILTERS: Record<Filter, FilterKind> = {
     label: (month) => `Starts in ${monthName(Number(month))}`,
   },
   studyMode: { many: true, label: named(STUDY_MODE_LABELS) },
-  visa: { label: named({ sponsors: 'Sponsors visas', possible: 'Visa not ruled out' }) },
+  visa: {
+    label: named({
+      sponsors: 'Sponsors visas',
+      licensed: 'Can sponsor visas',
+      possible: 'Visa not ruled out',
+    }),
+  },
   paid: { label: () => 'Paid' },
   entryLevel: { label: () => 'Entry level' },
   level: { many: true, label: named(LEVEL_LABELS) },
@@ -71,11 +86,12 @@ export const FILTERS: Record<Filter, FilterKind> = {
   postedWithinDays: { label: (days) => `Past ${span(days)}` },
   closesWithinDays: { label: (days) => `Closes within ${plural(Number(days), 'day')}` },
   maxRanking: { label: (rank) => `Top ${numeral(Number(rank))}` },
-  minPay: { money: true, label: (pay, currency) => `${formatAmount(Number(pay), currency)}+ a year` },
-  minTuition: { money: true, label: (fee, currency) => `From ${formatAmount(Number(fee), currency)}` },
+  minPay: { money: true, label: (pay, { currency }) => `${formatAmount(Number(pay), currency)}+ a year` },
+  minTuition: { money: true, label: (fee, { currency }) => `From ${formatAmount(Number(fee), currency)}` },
   maxTuition: {
     money: true,
-    label: (fee, currency) => (fee === '0' ? 'No tuition' : `Up to ${formatAmount(Number(fee), currency)}`),
+    label: (fee, { currency }) =>
+      fee === '0' ? 'No tuition' : `Up to ${formatAmount(Number(fee), currency)}`,
   },
 };
 

@@ -109,6 +109,60 @@ describe('Search', () => {
     expect(field).toHaveDisplayValue('data analist');
   });
 
+  test('typed words open their tab and become chips, which one tap takes back', async () => {
+    const remote = { start: 0, end: 6, criteria: { workMode: ['remote'] } };
+    answer(searchListings, ({ query }) =>
+      found([aHit('Designer')], { understood: query.q?.startsWith('remote') ? [remote] : [] }),
+    );
+    await renderApp('/search');
+    const field = screen.getByLabelText('Search jobs');
+    fireEvent.changeText(field, 'intern');
+    await screen.findByLabelText('Search internships');
+    fireEvent.changeText(field, 'international');
+    await screen.findByLabelText('Search jobs');
+
+    fireEvent.changeText(field, 'remote design intern');
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Remote', checked: true }));
+    await waitFor(() =>
+      expect(screen.getByLabelText('Search internships')).toHaveDisplayValue('design intern'),
+    );
+    fireEvent.press(screen.getByRole('tab', { name: 'Jobs' }));
+    expect(await screen.findByLabelText('Search jobs')).toHaveDisplayValue('design intern');
+  });
+
+  test('the sheet counts what the list counts, and words a further country as an addition', async () => {
+    const country = [
+      { value: 'US', count: 7 },
+      { value: 'CA', count: 3, adds: 2 },
+    ];
+    const kind = [
+      { value: 'internship', count: 40 },
+      { value: 'job', count: 7 },
+    ];
+    answer(
+      searchListings,
+      found([aHit('Nurse')], { total: 1280, nearTotal: 1273, counts: { country, kind } }),
+    );
+    await renderApp('/search?q=nurse&country=US');
+    expect(await screen.findByText('40 matches in Internships')).toBeOnTheScreen();
+    await press('Filters · 1');
+    expect(await screen.findByText('Canada · +2')).toBeOnTheScreen();
+    expect(screen.getByText('Show 7 results')).toBeOnTheScreen();
+  });
+
+  test('unfolds look-alikes beneath their row', async () => {
+    answer(searchListings, ({ query }) =>
+      found([
+        query.lookalikesOf === ORG_ID
+          ? aHit('Barista', { probablyClosed: true })
+          : aHit('Barista', { id: ORG_ID, lookalikes: 1 }),
+      ]),
+    );
+    await renderApp('/search');
+    await press('and 1 more titled Barista');
+    expect(await screen.findByText('Probably closed')).toBeOnTheScreen();
+  });
+
   test('shows a listing once although it comes twice', async () => {
     answer(searchListings, found([aHit('Data Analyst'), aHit('Data Clerk'), aHit('Data Analyst')]));
     await renderApp('/search');
@@ -150,17 +204,24 @@ describe('Search', () => {
   });
 
   test('opens a saved search with its new matches first', async () => {
-    const search = answer(searchListings, found([aHit('Data Intern')]));
+    const search = answer(
+      searchListings,
+      found([aHit('Data Intern', { isNew: true })], { latestArrival: 9 }),
+    );
     const criteria = { kind: 'internship', q: 'data', paid: true };
-    answer(listSavedSearches, pageWith({ id: 'one', name: 'data · Internships', criteria, newCount: 2 }));
+    answer(
+      listSavedSearches,
+      pageWith({ id: ORG_ID, name: 'data · Internships', criteria, seenUpTo: 7, newCount: 2 }),
+    );
     const seen = answer(markSearchSeen);
     await renderApp('/search?country=FR');
     await press('Saved');
     await press(/Saved searches/);
     fireEvent.press(await screen.findByText('2 new'));
 
-    await waitFor(() => expect(search.mock.lastCall[0].query).toMatchObject({ ...criteria, sort: 'newest' }));
+    await waitFor(() => expect(search.mock.lastCall[0].query).toMatchObject({ ...criteria, newSince: 7 }));
     expect(search.mock.lastCall[0].query.country).toBeUndefined();
-    expect(seen).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('New')).toBeOnTheScreen();
+    await waitFor(() => expect(seen.mock.lastCall[0].query).toEqual({ upTo: 9 }));
   });
 });

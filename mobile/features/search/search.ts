@@ -1,7 +1,8 @@
 import { universityCriteriaSchema } from '@student-career/contract/discovery/organisations';
 import type { UniversityCriteria } from '@student-career/contract/discovery/organisations';
-import { criteriaSchema, MAX_QUERY_LENGTH } from '@student-career/contract/discovery/search';
+import { criteriaSchema, DEFAULT_KM, MAX_QUERY_LENGTH } from '@student-career/contract/discovery/search';
 import type { SearchCriteria } from '@student-career/contract/discovery/search';
+import { flag, integer } from '@student-career/contract/platform/fields';
 
 import { toggled } from '@/common/controls/options';
 import { choicesOf, FILTERS, hasMoneyLimit, isChosen, keepFilters } from '@/features/search/filters';
@@ -18,6 +19,11 @@ export interface Search {
   chosen: Chosen;
   /** Set once the user has picked one, or a limit that is in one. */
   currency?: string;
+  /** The town from which distance is measured, if not the user's own. */
+  near?: string;
+  /** The saved search that this was opened from while it had new matches, and its `seenUpTo`. */
+  savedId?: string;
+  newSince?: string;
   /** The result that a wide window shows beside the list. */
   open?: string;
 }
@@ -25,12 +31,14 @@ export interface Search {
 export type Address = Record<string, string | string[] | undefined>;
 
 const FILTER_KEYS = Object.keys(FILTERS) as Filter[];
-const fieldsSchema = criteriaSchema.concat(universityCriteriaSchema);
+const fieldsSchema = criteriaSchema
+  .concat(universityCriteriaSchema)
+  .shape({ allWork: flag.optional(), newSince: integer.min(0).optional() });
 
 const asField = (filter: Filter, values: unknown[]): unknown => (FILTERS[filter].many ? values : values[0]);
 
 /** A link can say anything, so whatever the server would refuse is left out. */
-const readField = (name: Filter | 'currency', value: unknown): string[] => {
+const readField = (name: Filter | 'currency' | 'near' | 'newSince', value: unknown): string[] => {
   try {
     const read: unknown = fieldsSchema.validateSyncAt(name, { [name]: value });
     return [...new Set([read || read === 0 ? read : []].flat().map(String))];
@@ -39,13 +47,15 @@ const readField = (name: Filter | 'currency', value: unknown): string[] => {
   }
 };
 
-const readChosen = (source: Partial<Record<Filter, unknown>>): Chosen =>
-  Object.fromEntries(
+const readChosen = (given: Partial<Record<Filter | 'near', unknown>>): Chosen => {
+  const source = { ...given, withinKm: given.withinKm ?? (given.near ? DEFAULT_KM : undefined) };
+  return Object.fromEntries(
     FILTER_KEYS.filter((filter) => source[filter] !== undefined).map((filter) => [
       filter,
       readField(filter, asField(filter, [source[filter]].flat())),
     ]),
   );
+};
 
 export const fromAddress = (address: Address = {}): Search => {
   const first = (name: string): string | undefined => [address[name]].flat()[0];
@@ -56,18 +66,34 @@ export const fromAddress = (address: Address = {}): Search => {
     sort: TABS[tab].sorts.find((sort) => sort === first('sort')) ?? 'best',
     chosen: readChosen(address),
     currency: readField('currency', first('currency'))[0],
+    near: readField('near', first('near'))[0],
+    savedId: readField('orgId', first('savedId'))[0],
+    newSince: readField('newSince', first('newSince'))[0],
     open: readField('orgId', first('open'))[0],
   };
 };
 
 /** Names every parameter, because the navigator merges them into the old ones. */
-export const toAddress = ({ tab, q, sort, chosen, currency, open }: Search): Address => ({
+export const toAddress = ({
+  tab,
+  q,
+  sort,
+  chosen,
+  currency,
+  near,
+  savedId,
+  newSince,
+  open,
+}: Search): Address => ({
   tab,
   q: q || undefined,
   ...Object.fromEntries(
     FILTER_KEYS.map((filter) => [filter, chosen[filter]?.length ? chosen[filter] : undefined]),
   ),
   currency,
+  near: chosen.withinKm?.length ? near : undefined,
+  savedId,
+  newSince,
   sort: sort === 'best' ? undefined : sort,
   open,
 });
@@ -81,24 +107,29 @@ export const isBlank = (search: Search): boolean =>
 /** The same search gives the same criteria, in whatever order its filters were chosen. */
 export const toCriteria = (search: Search): SearchCriteria & UniversityCriteria => {
   const active = activeFilters(search);
-  const filters = FILTER_KEYS.filter((filter) => active[filter]).map((filter) => [
+  const filters = FILTER_KEYS.filter((filter) => active[filter] && filter !== 'allWork').map((filter) => [
     filter,
     asField(filter, [...(active[filter] ?? [])].sort()),
   ]);
   return fieldsSchema.cast({
     ...Object.fromEntries(filters),
-    ...(search.tab !== 'university' && { kind: search.tab }),
+    ...(search.tab !== 'university' && { kind: active.allWork ? ['internship', 'job'] : search.tab }),
+    ...(active.withinKm && search.near && { near: search.near }),
     ...(search.q && { q: search.q }),
     ...(hasMoneyLimit(active) && { currency: search.currency ?? 'USD' }),
   });
 };
 
-/** Spreads criteria over a search: a suggestion, an offer, or a saved search over a blank one. */
+const isAllWork = ({ kind }: SearchCriteria): boolean =>
+  Array.isArray(kind) && kind.includes('job') && kind.includes('internship');
+
+/** Spreads criteria over a search: a suggestion, or a saved search over a blank one. */
 export const withCriteria = (criteria: SearchCriteria, search = fromAddress()): Search => ({
   ...search,
-  tab: criteria.kind ?? search.tab,
+  tab: Array.isArray(criteria.kind) ? (criteria.kind.at(-1) ?? search.tab) : (criteria.kind ?? search.tab),
   q: criteria.q ?? search.q,
-  chosen: { ...search.chosen, ...readChosen(criteria) },
+  chosen: { ...search.chosen, ...readChosen({ ...criteria, allWork: isAllWork(criteria) || undefined }) },
+  near: criteria.near ?? search.near,
   currency: criteria.currency ?? search.currency,
 });
 
@@ -113,11 +144,6 @@ export const withToggled = (search: Search, choice: Choice, currency: string): S
     currency: money ? currency : search.currency,
   };
 };
-
-export const choiceLabels = (search: Search): string[] =>
-  choicesOf(activeFilters(search)).map(([filter, value]) =>
-    FILTERS[filter].label(value, search.currency ?? 'USD'),
-  );
 
 /** Equal for searches with the same results. */
 export const searchKey = (search: Search): string => JSON.stringify(toCriteria(search));

@@ -31,6 +31,13 @@ export const SORT_LABELS: Record<Sort, string> = {
 };
 
 const COUNTRY: FilterGroup = { title: 'Country', filters: ['country'] };
+const REGION: FilterGroup = { title: 'Region', filters: ['region'] };
+const DISTANCE: FilterGroup = { title: 'Distance', filters: ['withinKm'] };
+const OPEN_TO_YOU: FilterGroup = {
+  title: 'Open to you',
+  filters: ['canApply'],
+  hint: 'Leaves out what is probably closed, or has a condition that your profile does not meet.',
+};
 const CITY: FilterGroup = { title: 'City', filters: ['city'] };
 const FIELD: FilterGroup = { title: 'Field', filters: ['subject'] };
 const LEVEL: FilterGroup = { title: 'Degree level', filters: ['degreeLevel'] };
@@ -39,6 +46,12 @@ const TUITION: FilterGroup = { title: 'Tuition a year', filters: ['maxTuition', 
 
 const WORK_SORTS: Sort[] = ['best', 'newest', 'deadline', 'pay'];
 const WORK_GROUPS: FilterGroup[] = [
+  {
+    ...OPEN_TO_YOU,
+    hint: 'Leaves out what is too senior, probably closed, or has a condition that your profile does not meet.',
+  },
+  { title: 'Show together', filters: ['allWork'] },
+  DISTANCE,
   COUNTRY,
   {
     title: 'Experience',
@@ -47,11 +60,16 @@ const WORK_GROUPS: FilterGroup[] = [
   },
   { title: 'Level', filters: ['level'] },
   { title: 'Term', filters: ['term'] },
-  { title: 'Visa', filters: ['visa'], hint: '“Not ruled out” also keeps listings that do not say.' },
+  {
+    title: 'Visa',
+    filters: ['visa'],
+    hint: '“Can sponsor” adds employers on a government’s list of sponsors. “Not ruled out” adds listings that do not say.',
+  },
   { title: 'Pay', filters: ['paid', 'minPay'], hint: 'Leaves out listings that state no pay.' },
   { title: 'Work mode', filters: ['workMode'] },
   { title: 'Employment type', filters: ['employmentType'] },
   FIELD,
+  REGION,
   CITY,
   { title: 'Date posted', filters: ['postedWithinDays'] },
   CLOSING,
@@ -63,9 +81,11 @@ export const TABS: Record<SearchTab, Tab> = {
     sorts: WORK_SORTS,
     groups: WORK_GROUPS,
     shortcuts: [
+      ['canApply', 'true'],
+      ['withinKm', '50'],
       ['entryLevel', 'true'],
       ['workMode', 'remote'],
-      ['visa', 'possible'],
+      ['visa', 'licensed'],
       ['postedWithinDays', '7'],
       ['employmentType', 'parttime'],
     ],
@@ -75,9 +95,11 @@ export const TABS: Record<SearchTab, Tab> = {
     sorts: WORK_SORTS,
     groups: WORK_GROUPS,
     shortcuts: [
+      ['canApply', 'true'],
+      ['withinKm', '50'],
       ['paid', 'true'],
       ['workMode', 'remote'],
-      ['visa', 'sponsors'],
+      ['visa', 'licensed'],
       ['postedWithinDays', '7'],
       ['closesWithinDays', '14'],
     ],
@@ -98,6 +120,7 @@ export const TABS: Record<SearchTab, Tab> = {
     groups: [
       LEVEL,
       { title: 'Qualification', filters: ['qualification'] },
+      REGION,
       COUNTRY,
       { title: 'Duration', filters: ['maxMonths'] },
       TUITION,
@@ -105,6 +128,7 @@ export const TABS: Record<SearchTab, Tab> = {
       { title: 'Study mode', filters: ['studyMode'] },
       { title: 'Language', filters: ['language'] },
       { title: 'Intake', filters: ['intake'] },
+      DISTANCE,
       CITY,
       CLOSING,
     ],
@@ -120,13 +144,22 @@ export const TABS: Record<SearchTab, Tab> = {
     label: KIND_LABELS.scholarship,
     sorts: ['best', 'newest', 'deadline'],
     groups: [
+      OPEN_TO_YOU,
       { title: 'Basis', filters: ['basis'] },
+      { title: 'Level of study', filters: ['studyLevel'] },
+      { ...REGION, title: 'Region of study' },
+      { title: 'Country of study', filters: ['studyCountry'] },
+      {
+        title: 'Nationality',
+        filters: ['country'],
+        hint: 'Whose students may apply. Scholarships with no limit are kept.',
+      },
+      { ...FIELD, hint: 'Leaves out scholarships that name no field.' },
       LEVEL,
-      { ...COUNTRY, hint: 'Whose students may apply. Scholarships open to everyone are kept.' },
-      FIELD,
       CLOSING,
     ],
     shortcuts: [
+      ['canApply', 'true'],
       ['basis', 'merit'],
       ['basis', 'need'],
       ['degreeLevel', 'undergrad'],

@@ -1,31 +1,33 @@
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
-
+import type { Account } from '../../people/accounts/tables';
 import { inTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import { notify } from '../../platform/notifications/notify';
 import type { Notice } from '../../platform/notifications/notify';
 import type { ListingIndex } from '../search/engine/listing-index';
-import { visibleTo } from '../search/engine/search';
+import { visibleTo } from '../search/engine/matches';
 import { unionOf } from '../search/engine/slots';
 import type { Slots } from '../search/engine/slots';
 import { hiddenByUser } from '../search/hidden';
 import { viewFor } from '../search/live-index';
-import { matchesSince, readSavedSearches } from './new-matches';
+import { readSavedSearches, unseenMatches } from './new-matches';
 import type { SavedSearchRow } from './tables';
 
 const USERS_PER_BATCH = 100;
 
-const noticeFor = (
+const noticeFor = async (
   index: ListingIndex,
+  owner: Account,
   searches: SavedSearchRow[],
   visible: Slots,
   now: number,
-): Omit<Notice, 'userId'> | null => {
-  const found = searches
-    .map(({ name, criteria, seenUpTo, alertedUpTo }) => ({
-      name,
-      matches: matchesSince(index, criteria, Math.max(seenUpTo, alertedUpTo), visible, now),
-    }))
+): Promise<Omit<Notice, 'userId'> | null> => {
+  const untold = searches.map((search) => ({
+    ...search,
+    seenUpTo: Math.max(search.seenUpTo, search.alertedUpTo),
+  }));
+  // The server's own work joins the slow lane under no account, so that it is never refused.
+  const found = (await unseenMatches(index, { ...owner, id: undefined }, untold, visible, now))
+    .map((matches, at) => ({ name: searches[at]?.name, matches }))
     .filter(({ matches }) => !matches.isEmpty());
   if (found.length === 0) return null;
 
@@ -57,23 +59,25 @@ export const alertNewMatches = async (root: Context): Promise<void> => {
     if (due.length === 0) return;
 
     const userIds = due.map(({ userId }) => userId);
-    const [searches, hidden] = await Promise.all([
+    const [owners, searches, hidden] = await Promise.all([
+      root.db.selectFrom('users').selectAll().where('id', 'in', userIds).execute(),
       readSavedSearches(root, userIds),
       hiddenByUser(root, userIds),
     ]);
     const notices: Notice[] = [];
-    for (const userId of userIds) {
+    after = userIds.at(-1) ?? after;
+    for (const owner of owners) {
+      const userId = owner.id;
       const now = root.now().getTime();
       const visible = visibleTo(index, hidden.get(userId) ?? [], now).intersection(alreadyHere());
-      const notice = noticeFor(
+      const notice = await noticeFor(
         index,
+        owner,
         searches.filter((search) => search.userId === userId),
         visible,
         now,
       );
       if (notice) notices.push({ ...notice, userId, onceKey: `saved-searches ${upTo}` });
-      after = userId;
-      await yieldToOthers();
     }
 
     await inTransaction(root, async (ctx) => {

@@ -15,13 +15,13 @@ const OUTSIDE_TRANSACTION = { transaction: false };
 export const savedSearches: Feature = {
   routes: (api) => {
     api.handle(listSavedSearches, async ({ ctx, user }) => ({
-      items: await listWithCounts(ctx, user.id),
+      items: await listWithCounts(ctx, user),
       nextCursor: null,
     }));
-    api.handle(saveSearch, ({ ctx, user, body }) => save(ctx, user.id, body), OUTSIDE_TRANSACTION);
+    api.handle(saveSearch, ({ ctx, user, body }) => save(ctx, user, body), OUTSIDE_TRANSACTION);
     api.handle(
       markSearchSeen,
-      ({ ctx, user, params }) => markSeen(ctx, user.id, params.id),
+      ({ ctx, user, params, query }) => markSeen(ctx, user.id, params.id, query.upTo),
       OUTSIDE_TRANSACTION,
     );
     api.handle(deleteSavedSearch, async ({ ctx, user, params: { id } }) => {

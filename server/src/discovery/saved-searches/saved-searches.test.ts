@@ -4,7 +4,7 @@ import {
   markSearchSeen,
   saveSearch,
 } from '@student-career/contract/discovery/saved-searches';
-import { hideFromSearch } from '@student-career/contract/discovery/search';
+import { hideFromSearch, searchListings } from '@student-career/contract/discovery/search';
 import { listNotifications } from '@student-career/contract/platform/notifications';
 import { expect, test } from 'vitest';
 
@@ -15,8 +15,17 @@ import { newForYou } from './new-matches';
 
 const server = useTestServer();
 
+/** Their listings are dated now, as publishing dates them. */
+const aPoster = async () => {
+  const employer = await signUpEmployer(server);
+  const { post } = employer;
+  return Object.assign(employer, {
+    post: (content) => post({ postedAt: server.ctx.now().toISOString(), ...content }),
+  });
+};
+
 test('saved searches count new matches until seen, and alert once for all of them', async () => {
-  const [student, employer] = [await server.signUp(), await signUpEmployer(server)];
+  const [student, employer] = [await server.signUp(), await aPoster()];
   const old = await employer.post({ title: 'Luthier' });
   const { id } = await student.call(saveSearch, { body: { name: 'Luthier', criteria: { q: 'luthier' } } });
   await student.call(saveSearch, {
@@ -34,6 +43,8 @@ test('saved searches count new matches until seen, and alert once for all of the
     .where('id', '=', old)
     .execute();
   await employer.post({ title: 'Tuner' });
+  await employer.post({ title: 'Undated Luthier', postedAt: null });
+  await employer.post({ title: 'Luthier Intern, Summer 2018' });
   expect([await counts(), await alerts()]).toEqual([[0, 0], []]);
 
   await employer.post({ title: 'Apprentice Luthier' });
@@ -54,6 +65,23 @@ test('saved searches count new matches until seen, and alert once for all of the
   expect(await counts()).toEqual([1, 0]);
   await student.call(deleteSavedSearch, { params: { id } });
   expect(await counts()).toEqual([1]);
+});
+
+test('new matches come first and are marked, and only those shown count as seen', async () => {
+  const [student, employer] = [await server.signUp(), await aPoster()];
+  await employer.post({ title: 'Bookbinder' });
+  const saved = await student.call(saveSearch, { body: { name: 'Books', criteria: { q: 'bookbinder' } } });
+  await employer.post({ title: 'Printer', description: 'Helps the bookbinder' });
+
+  await student.call(deleteSavedSearch, { params: { id: saved.id } });
+  const { id, newCount, seenUpTo } = await student.call(saveSearch, { body: saved });
+  expect(newCount).toBe(1);
+
+  const shown = await student.call(searchListings, { query: { q: 'bookbinder', newSince: seenUpTo } });
+  expect(shown.items).toMatchObject([{ title: 'Printer', isNew: true }, { isNew: false }]);
+  await employer.post({ title: 'Late Bookbinder' });
+  await student.call(markSearchSeen, { params: { id }, query: { upTo: shown.latestArrival } });
+  expect((await student.call(listSavedSearches)).items).toMatchObject([{ newCount: 1 }]);
 });
 
 test('the same criteria are kept once, and an account keeps twenty', async () => {

@@ -1,24 +1,31 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { MAX_SAVED_SEARCHES } from '@student-career/contract/discovery/saved-searches';
-import type { SavedSearch } from '@student-career/contract/discovery/saved-searches';
+import type { SavedSearch, saveSearch } from '@student-career/contract/discovery/saved-searches';
 import type { SearchCriteria } from '@student-career/contract/discovery/search';
+import type { BodyOf } from '@student-career/contract/platform/endpoint';
 
 import { lockAccount } from '../../people/accounts/store';
+import type { Account } from '../../people/accounts/tables';
 import { inTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import { toJson } from '../../platform/database/tables';
 import { notFound, Refusal } from '../../platform/refusal';
-import { visibleTo } from '../search/engine/search';
+import { visibleTo } from '../search/engine/matches';
 import { checkCriteria } from '../search/find';
 import { viewFor } from '../search/live-index';
-import { matchesSince, readSavedSearches } from './new-matches';
+import type { View } from '../search/live-index';
+import { readSavedSearches, unseenMatches } from './new-matches';
 import type { SavedSearchRow } from './tables';
 
-const present = ({ id, name, criteria, createdAt }: SavedSearchRow, newCount: number): SavedSearch => ({
+const present = (
+  { id, name, criteria, seenUpTo, createdAt }: SavedSearchRow,
+  newCount: number,
+): SavedSearch => ({
   id,
   name,
   criteria,
+  seenUpTo,
   createdAt,
   newCount,
 });
@@ -31,28 +38,33 @@ const tidy = (criteria: SearchCriteria): SearchCriteria =>
       .map(([name, value]) => [name, Array.isArray(value) ? value.toSorted() : value]),
   );
 
-export const listWithCounts = async (ctx: Context, userId: string): Promise<SavedSearch[]> => {
-  const rows = await readSavedSearches(ctx, [userId]);
-  const { index, hidden } = await viewFor(ctx, userId);
+const withCounts = async (
+  ctx: Context,
+  owner: Account,
+  rows: SavedSearchRow[],
+  { index, hidden }: View,
+): Promise<SavedSearch[]> => {
   const now = ctx.now().getTime();
-  const visible = visibleTo(index, hidden, now);
-  return rows.map((row) =>
-    present(row, matchesSince(index, row.criteria, row.seenUpTo, visible, now).size()),
-  );
+  const unseen = await unseenMatches(index, owner, rows, visibleTo(index, hidden, now), now);
+  return rows.map((row, at) => present(row, unseen[at]?.size() ?? 0));
 };
+
+export const listWithCounts = async (ctx: Context, owner: Account): Promise<SavedSearch[]> =>
+  withCounts(ctx, owner, await readSavedSearches(ctx, [owner.id]), await viewFor(ctx, owner.id));
 
 export const save = async (
   root: Context,
-  userId: string,
-  draft: Pick<SavedSearch, 'name' | 'criteria'>,
+  owner: Account,
+  draft: BodyOf<typeof saveSearch>,
 ): Promise<SavedSearch> => {
-  const { index } = await viewFor(root, null);
+  const userId = owner.id;
+  const { index, hidden } = await viewFor(root, userId);
   const criteria = tidy(draft.criteria);
-  checkCriteria(index, criteria);
-  const seen = { name: draft.name, seenUpTo: index.latestArrival };
+  checkCriteria(index, criteria, owner);
+  const seen = { name: draft.name, seenUpTo: Math.min(draft.seenUpTo ?? Infinity, index.latestArrival) };
 
   const row = await inTransaction(root, async (ctx) => {
-    // Saves by one account take turns, so that neither the limit nor a repeat slips through.
+    // Saves by one account run one at a time, so that neither the limit nor a repeat slips through.
     await lockAccount(ctx, userId);
     const existing = await readSavedSearches(ctx, [userId]);
     const same = existing.find((other) => isDeepStrictEqual(other.criteria, criteria));
@@ -79,14 +91,15 @@ export const save = async (
       .returningAll()
       .executeTakeFirstOrThrow();
   });
-  return present(row, 0);
+  const [saved] = await withCounts(root, owner, [row], { index, hidden });
+  return saved as SavedSearch;
 };
 
-export const markSeen = async (ctx: Context, userId: string, id: string): Promise<void> => {
+export const markSeen = async (ctx: Context, userId: string, id: string, upTo = Infinity): Promise<void> => {
   const { index } = await viewFor(ctx, null);
   await ctx.db
     .updateTable('savedSearches')
-    .set((eb) => ({ seenUpTo: eb.fn('greatest', ['seenUpTo', eb.val(index.latestArrival)]) }))
+    .set((eb) => ({ seenUpTo: eb.fn('greatest', ['seenUpTo', eb.val(Math.min(upTo, index.latestArrival))]) }))
     .where((eb) => eb.and({ id, userId }))
     .returning('id')
     .executeTakeFirstOrThrow(notFound('saved search'));

@@ -10,7 +10,7 @@ import {
 
 import { readDetail } from '../../catalogue/listings/detail';
 import type { Feature } from '../../platform/feature';
-import { fullMatches, visibleTo } from './engine/search';
+import { fullMatches, visibleTo } from './engine/matches';
 import { similarTo } from './engine/similar';
 import { compareWithSimilar } from './engine/similar-pay';
 import { suggest } from './engine/suggest';
@@ -34,7 +34,8 @@ export const search: Feature = {
     api.handle(listSimilar, async ({ ctx, user, params }) => {
       const model = await readDetail(ctx, user, params.id);
       const { index, hidden } = await viewFor(ctx, user.id);
-      const similar = similarTo(index, model, visibleTo(index, hidden, ctx.now().getTime()));
+      const now = ctx.now().getTime();
+      const similar = similarTo(index, model, visibleTo(index, hidden, now).difference(index.stale.at(now)));
       return { items: await readRows(ctx, user.id, similar) };
     });
 

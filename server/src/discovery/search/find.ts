@@ -11,15 +11,16 @@ import type { Context } from '../../platform/context';
 import { decodeCursor, encodeCursor } from '../../platform/paging';
 import { Refusal } from '../../platform/refusal';
 import { sha256 } from '../../platform/secrets';
-import { correctedQuery, highlighter } from './engine/explain';
-import { impliedCriteria } from './engine/implied';
+import { originOf } from './engine/distance';
+import { correctedQuery, highlighter, impliedCriteria } from './engine/explain';
 import type { ListingIndex } from './engine/listing-index';
-import { withPhrase } from './engine/operators';
+import type { Profile } from './engine/ranking/factor';
+import { reasonsFor } from './engine/ranking/reason';
 import { search } from './engine/search';
 import { viewFor } from './live-index';
 import { readRows } from './rows';
+import { findPhrases } from './slow-lane';
 import { parseQuery } from './text/query';
-import type { Query } from './text/query';
 
 const cursorSchema = object({
   /** Ties it to its query and sort, which give its numbers their meaning. */
@@ -32,29 +33,24 @@ const cursorSchema = object({
   after: object({ tier: integer, rank: amount, postedAt: amount, tiebreak: amount }).defined(),
 }).defined();
 
-/** Refuses criteria that no search could be run with, and returns their query. */
-export const checkCriteria = (
-  { rates }: ListingIndex,
-  { q = '', currency = 'USD' }: SearchCriteria,
-): Query => {
+/** Refuses criteria that no search could be run with. */
+export const checkCriteria = ({ rates }: ListingIndex, criteria: SearchCriteria, profile: Profile): void => {
+  const { q = '', currency = 'USD', near, withinKm } = criteria;
   requireRate(rates, currency);
-  return parseQuery(q);
-};
-
-/** A new phrase of common words takes a pass over much of the text, so other requests may run after each. */
-const findPhrases = async (index: ListingIndex, { phrases, excluded }: Query): Promise<void> => {
-  for (const words of [...phrases, ...excluded.map((each) => each.words)].filter(
-    ({ length }) => length > 1,
-  )) {
-    withPhrase(index, words);
-    await yieldToEventLoop();
-  }
+  parseQuery(q);
+  if (!(near || withinKm) || originOf(near, profile)) return;
+  throw new Refusal(
+    'UNKNOWN_TOWN',
+    near
+      ? `“${near}” was not found. Check the spelling, or give the nearest larger town.`
+      : 'Name a town to measure from, or add yours to your profile.',
+  );
 };
 
 export const findListings = async (
   ctx: Context,
   viewer: Account,
-  { cursor, limit, sort, ...criteria }: QueryOf<typeof searchListings>,
+  { cursor, limit, sort, fold, lookalikesOf, newSince, ...criteria }: QueryOf<typeof searchListings>,
 ): Promise<SearchResult> => {
   const { index, hidden } = await viewFor(ctx, viewer.id);
   const asked = sha256(`${sort} ${criteria.q ?? ''}`).slice(0, 8);
@@ -62,26 +58,51 @@ export const findListings = async (
   if (bookmark && bookmark.asked !== asked)
     throw new Refusal('INVALID_INPUT', 'That cursor belongs to another search.');
 
-  const query = checkCriteria(index, criteria);
-  await findPhrases(index, query);
+  checkCriteria(index, criteria, viewer);
+  await findPhrases(index, criteria, viewer.id);
   // Asking for an organisation by id overrules having hidden it.
   const searcher = { profile: viewer, hidden: hidden.filter((id) => id !== criteria.orgId) };
-  const found = search(index, { criteria, query, sort, limit, bookmark, searcher, now: ctx.now().getTime() });
-  const { hits, near, next, total, nearTotal, count, dropFilter } = found;
+  const now = ctx.now().getTime();
+  const found = search(index, {
+    criteria,
+    sort,
+    limit,
+    bookmark,
+    searcher,
+    now,
+    fold,
+    lookalikesOf,
+    newSince,
+  });
+  const { hits, next, total, nearTotal, countsNear, dropFilter, seeker } = found;
+  const { latestArrival } = index;
 
-  // The facets are counted while the database reads the rows.
-  const [rows, counts] = await Promise.all([readRows(ctx, viewer.id, hits), yieldToEventLoop().then(count)]);
-  const highlight = highlighter(found);
+  // This is done while the database reads the rows.
+  const explain = () => {
+    const highlight = highlighter(found);
+    const notes = hits.map(({ listing, ...flags }) => {
+      const [reason = null] = reasonsFor(listing, seeker);
+      return [listing.id, { ...flags, reason, highlights: highlight(listing.title) }] as const;
+    });
+    return { ...found.count(), notes: new Map(notes) };
+  };
+  const listings = hits.map(({ listing }) => listing);
+  const [rows, { notes, ...counted }] = await Promise.all([
+    readRows(ctx, viewer.id, listings),
+    yieldToEventLoop().then(explain),
+  ]);
   return {
-    items: rows.map((row) =>
-      Object.assign(row, { highlights: highlight(row.title), near: near.has(row.id) }),
-    ),
+    ...counted,
+    items: rows.map((row) => Object.assign(row, notes.get(row.id))),
     nextCursor: next && encodeCursor({ asked, ...next }),
     total,
     nearTotal,
-    counts,
+    countsNear,
     dropFilter,
+    latestArrival,
     correctedQuery: correctedQuery(criteria.q ?? '', found),
-    implied: impliedCriteria(index, criteria),
+    understood: found.phrases.map(({ start, end, criteria }) => ({ start, end, criteria })),
+    implied: impliedCriteria(criteria, found),
+    town: originOf(criteria.near, viewer)?.name ?? null,
   };
 };

@@ -14,9 +14,9 @@ import { readSnapshot, writeSnapshot } from './snapshot';
 
 const POLL_MS = 1000;
 /** Before the server listens, indexing pauses only to receive the database's answers. */
-const STARTING = { batchSize: 100, giveWay: (): Promise<void> => yieldToEventLoop() };
+const STARTING = { batchSize: 100, pause: (): Promise<void> => yieldToEventLoop() };
 /** Afterwards it works in small batches and pauses between them, so that requests and messages stay quick. */
-const SERVING = { batchSize: 25, giveWay: (): Promise<void> => sleep(2) };
+const SERVING = { batchSize: 25, pause: (): Promise<void> => sleep(2) };
 /** A search waits this long for changes to be indexed. During a large import it then answers with what there is. */
 const LONGEST_WAIT_MS = 1000;
 /** Fewer changes than this are quicker to redo than a snapshot or a rebuild is to make. */

@@ -3,30 +3,32 @@ import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 
 import { namedAs } from '../../catalogue/listings/select-list';
+import { STALE_FROM } from '../../catalogue/listings/staleness';
+import { HAS_SPONSOR_LICENCE } from '../../catalogue/sponsors/licence';
 import type { Context } from '../../platform/context';
 import { inBatches } from '../../platform/database/batches';
-import { toEntry } from './engine/entry';
+import { INDEXED_TOPICS, toEntry } from './engine/entry';
 import type { SourceListing, Traits } from './engine/entry';
 import type { ListingIndex } from './engine/listing-index';
 
-/** Chat shares the event loop, so indexing gives way this often. */
-const TURN_MS = 1;
+/** Chat shares the event loop, so indexing pauses this often. */
+const SLICE_MS = 1;
 
 export interface Pace {
   signal: AbortSignal;
   /** Listings to read at once. */
   batchSize: number;
-  /** Awaited after each turn. */
-  giveWay: () => Promise<unknown>;
+  /** Awaited after each slice of work. */
+  pause: () => Promise<unknown>;
 }
 
-const inTurns = async (items: string[], { giveWay }: Pace, work: (item: string) => void): Promise<void> => {
-  let turnStart = performance.now();
+const inSlices = async (items: string[], { pause }: Pace, work: (item: string) => void): Promise<void> => {
+  let sliceStart = performance.now();
   for (const item of items) {
     work(item);
-    if (performance.now() - turnStart < TURN_MS) continue;
-    await giveWay();
-    turnStart = performance.now();
+    if (performance.now() - sliceStart < SLICE_MS) continue;
+    await pause();
+    sliceStart = performance.now();
   }
 };
 
@@ -74,10 +76,17 @@ const TRAIT_COLUMNS: Record<keyof Traits, RawBuilder<unknown>> = {
   orgName: sql`organisations.name`,
   isSample: sql`opportunities.is_sample`,
   createdAt: inMilliseconds(sql`opportunities.created_at`),
-  postedAt: inMilliseconds(sql`coalesce(posted_at, opportunities.created_at)`),
-  isDated: sql`posted_at is not null`,
+  postedAt: inMilliseconds(sql`posted_at`),
   expiresAt: inMilliseconds(sql`expires_at`),
+  staleFrom: inMilliseconds(STALE_FROM),
+  hasSponsorLicence: sql`${HAS_SPONSOR_LICENCE}`,
+  textLength: sql`octet_length(opportunities.description) + octet_length(opportunities.requirements)`,
+  facts: sql`(select coalesce(json_object_agg(topic, "values"), '{}') from (
+    select topic, json_agg(value) as "values" from jsonb_to_recordset(facts) as fact (topic text, value text)
+    where topic = any(${INDEXED_TOPICS}) group by topic) as topics)`,
 };
+
+export const TRAIT_NAMES = Object.keys(TRAIT_COLUMNS);
 
 /** Parsed from JSON, the traits take far less memory than a row's object does. */
 const traitsAsJson = sql<Traits>`(select to_json(traits) from (select ${namedAs(TRAIT_COLUMNS)}) as traits)`;
@@ -103,14 +112,14 @@ export const catchUp = async (ctx: Context, replica: Replica, pace: Pace): Promi
   const { position, lines } = await readLog(ctx, replica.position);
   const gone = new Set(replica.position === null ? index.slotsById.keys() : []);
   const stale: string[] = [];
-  await inTurns(lines, pace, (line) => {
+  await inSlices(lines, pace, (line) => {
     const [id = '', version] = line.split(' ');
     gone.delete(id);
     if (index.traitsOf(id)?.version !== version) stale.push(id);
   });
 
   const apply = (ids: string[], open: Map<string, SourceListing>): Promise<void> =>
-    inTurns(ids, pace, (id) => {
+    inSlices(ids, pace, (id) => {
       const listing = open.get(id);
       if (listing) index.put(toEntry(index.vocabulary, listing));
       else index.remove(id);

@@ -43,10 +43,11 @@ const readRest = builtOnce((ctx, viewerId: string, ids: string[], orgIds: string
 
 type Rest = Awaited<ReturnType<typeof readRest>>[number]['rest'];
 
-const toSummary = (listing: Traits, rest: Rest): ListingSummary => ({
+const toSummary = (listing: Traits, rest: Rest, now: number): ListingSummary => ({
   ...pickFields(listing, HEADLINE_FIELDS),
   id: listing.id,
-  postedAt: listing.isDated ? new Date(listing.postedAt).toISOString() : null,
+  postedAt: listing.postedAt === null ? null : new Date(listing.postedAt).toISOString(),
+  probablyClosed: (listing.staleFrom ?? Infinity) <= now,
   status: 'open',
   isSample: listing.isSample,
   createdAt: new Date(listing.createdAt).toISOString(),
@@ -70,5 +71,7 @@ export const readRows = async (
   const ids = listings.map(({ id }) => id);
   const orgIds = listings.map(({ orgId }) => orgId);
   const [{ rest }] = (await readRest(ctx, viewerId, ids, orgIds)) as [{ rest: Rest }];
-  return listings.filter(({ id }) => rest.open.includes(id)).map((listing) => toSummary(listing, rest));
+  return listings
+    .filter(({ id }) => rest.open.includes(id))
+    .map((listing) => toSummary(listing, rest, ctx.now().getTime()));
 };

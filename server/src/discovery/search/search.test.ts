@@ -11,6 +11,7 @@ import {
   suggestSearches,
   unhideFromSearch,
 } from '@student-career/contract/discovery/search';
+import { updateMe } from '@student-career/contract/people/accounts';
 import { DAY_MS } from '@student-career/contract/platform/time';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
@@ -22,7 +23,7 @@ import { inTransaction } from '../../platform/context';
 import { snapshotPath, viewFor } from './live-index';
 import { readRows } from './rows';
 import { readSnapshot, writeSnapshot } from './snapshot';
-import { ask } from './testing/indexes';
+import { ask, at } from './testing/indexes';
 
 const server = useTestServer();
 
@@ -46,7 +47,7 @@ describe('search', () => {
       total: 1,
       items: [{ orgName: 'Wisła Labs', highlights: [{ start: 7, end: 18 }], near: false, ...place }],
       correctedQuery: 'remote hydrologist in lodz',
-      implied: { q: 'hydrolgist', workMode: ['remote'], city: ['Łódź'] },
+      implied: { q: 'hydrolgist', workMode: ['remote'], near: 'Lodz, Poland' },
       counts: {
         kind: [
           { value: 'internship', count: 1 },
@@ -91,7 +92,9 @@ describe('search', () => {
 
     const stored = await readSummaries(server.ctx, student.id, ids);
     const { items } = await student.call(searchListings, { query: { q: 'lapidary' } });
-    expect(new Map(items.map(({ highlights, near, ...row }) => [row.id, row]))).toEqual(stored);
+    expect(
+      new Map(items.map(({ highlights, near, reason, lookalikes, isNew, ...row }) => [row.id, row])),
+    ).toEqual(stored);
     expect(ids.map((id) => stored.get(id))).toMatchObject([
       { seen: true, saved: false, applied: false, answers, appliesHere: true },
       { seen: false, saved: true, applied: false },
@@ -168,6 +171,24 @@ describe('search', () => {
     },
   );
 
+  test('takes several kinds and a town, and ranks by the caller’s profile', async () => {
+    const [student, employer] = await meet();
+    await student.call(updateMe, { body: { country: 'GB', city: 'Leeds', nationalities: ['IN'] } });
+    const description = 'We cannot sponsor visas.';
+    await employer.post({ title: 'Dyer', description, ...at('Leeds', 'GB') });
+    await employer.post({ title: 'Dyer in Training', kind: 'internship', ...at('Bradford', 'GB') });
+    await employer.post({ title: 'Dyer Far Away', ...at('Truro', 'GB') });
+    await employer.post({ title: 'Dyer Studies', kind: 'program', ...at('Leeds', 'GB') });
+
+    const query = { q: 'dyer', kind: ['job', 'internship'], near: 'Leeds, UK', withinKm: 30 };
+    expect(await student.call(searchListings, { query })).toMatchObject({
+      town: 'Leeds, United Kingdom',
+      items: [{ reason: { text: '13 km from Leeds' } }, { reason: { text: 'No sponsorship' } }],
+    });
+    await expect(titles(student, { near: 'Narnia' })).rejects.toMatchObject({ code: 'UNKNOWN_TOWN' });
+    await expect(titles(employer, { withinKm: 5 })).rejects.toMatchObject({ code: 'UNKNOWN_TOWN' });
+  });
+
   test('blank parameters filter nothing', async () => {
     const [student, employer] = await meet();
     await employer.post();
@@ -189,6 +210,7 @@ describe('search', () => {
     { q: '-a '.repeat(9) },
     { cursor: 'bnVsbA' },
     { currency: 'XXX' },
+    { kind: ['job', 'gig'] },
     { minPay: 'lots' },
     { minPay: 'Infinity' },
   ])('refuses %j', async (query) => {

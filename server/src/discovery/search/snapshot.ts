@@ -4,19 +4,19 @@ import type { FileHandle } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { deserialize, serialize } from 'node:v8';
 
-import { HEADLINE_FIELDS } from '@student-career/contract/catalogue/listing-fields';
-
 import type { Rates } from '../../catalogue/money/rates';
 import { inBatches } from '../../platform/database/batches';
 import { TOKEN } from '../../platform/text/words';
+import { INDEXED_TOPICS } from './engine/entry';
 import type { Traits } from './engine/entry';
 import { ListingIndex } from './engine/listing-index';
 import type { Postings } from './engine/postings';
 import { Vocabulary } from './engine/vocabulary';
+import { TRAIT_NAMES } from './replica';
 import { PAIRS } from './text/synonyms';
 
 /** A file in another format is ignored. Raise the number when words are read or weighed differently. */
-const FORMAT = [3, TOKEN.source, ...HEADLINE_FIELDS, ...PAIRS].join();
+const FORMAT = [3, TOKEN.source, ...TRAIT_NAMES, ...INDEXED_TOPICS, ...PAIRS].join();
 /** Other work waits while a frame is encoded. */
 const ENTRIES_PER_FRAME = 100;
 const POSTINGS_PER_FRAME = 250_000;

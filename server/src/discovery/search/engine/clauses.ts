@@ -1,5 +1,5 @@
 import type { Query } from '../text/query';
-import { FIRST_JOB_WORDS, synonymsOf } from '../text/synonyms';
+import { synonymsOf } from '../text/synonyms';
 import { equivalentsOf } from './reading';
 import type { Reading } from './reading';
 import { withRole } from './roles';
@@ -22,6 +22,8 @@ export interface Clause {
   alternatives: Map<Word, Alternative>;
   /** It adds to the score, and a full match need not meet it. */
   optional?: boolean;
+  /** It names an occupation, so a job that only mentions it is no full match. */
+  namesRole?: boolean;
 }
 
 const looseClause = (vocabulary: Vocabulary, query: Query, readings: Reading[], reading: Reading): Clause => {
@@ -36,9 +38,6 @@ const looseClause = (vocabulary: Vocabulary, query: Query, readings: Reading[], 
 
   allow([vocabulary.find(text), vocabulary.find(query.words[at] ?? text)], CLOSENESS.same);
   allow(equivalentsOf(vocabulary, text), CLOSENESS.equivalent);
-  if (FIRST_JOB_WORDS.includes(text)) {
-    for (const name of FIRST_JOB_WORDS) allow(equivalentsOf(vocabulary, name), CLOSENESS.equivalent, true);
-  }
   // "ML" answers both halves of "machine learning".
   for (const pair of [`${readings[at - 1]?.text} ${text}`, `${text} ${readings[at + 1]?.text}`]) {
     if (synonymsOf(pair).length > 0) allow(equivalentsOf(vocabulary, pair), CLOSENESS.equivalent);
@@ -69,7 +68,7 @@ export const clausesOf = (vocabulary: Vocabulary, query: Query, readings: Readin
 
 /** For near matches: the clause, widened to title words that look like it, such as compounds that hold it. */
 export const widen = (vocabulary: Vocabulary, clause: Clause, text: string): Clause => {
-  if (clause.optional || OPPOSITES.includes(text)) return clause;
+  if (clause.optional || OPPOSITES.includes(text) || /\d/.test(text)) return clause;
   const { rarity, alternatives } = clause;
   const wider = new Map(alternatives);
   for (const [word, likeness] of vocabulary.lookalikes(text)) {

@@ -35,7 +35,8 @@ const passingOthers = (matches: Slots, chosen: Chosen, except?: FilterName): Slo
     [...chosen].filter(([name]) => name !== except).map(([, slots]) => slots),
   );
 
-const COUNTED = FILTER_NAMES.filter((name) => name !== 'orgId');
+const PERSONAL = FILTER_NAMES.filter((name) => FILTERS[name].personal);
+const COUNTED = FILTER_NAMES.filter((name) => name !== 'orgId' && !PERSONAL.includes(name));
 
 /** Nothing for a filter whose values are fixed. */
 const countGroups = (
@@ -44,12 +45,15 @@ const countGroups = (
   within: Slots,
   list: Int32Array,
 ): ValueCount[] => {
-  if (name !== 'country' && name !== 'city' && name !== 'language') return [];
+  if (name !== 'country' && name !== 'studyCountry' && name !== 'city' && name !== 'language') return [];
   const everywhere = name === 'country' ? within.intersection_size(borderless(index)) : 0;
   const most = name === 'city' ? MOST_CITIES : MOST_VALUES;
   return index.groups[name]
     .count(list, most)
-    .map(([{ id, label }, count]) => ({ value: name === 'country' ? id : label, count: count + everywhere }))
+    .map(([{ id, label }, count]) => ({
+      value: name === 'city' || name === 'language' ? label : id,
+      count: count + everywhere,
+    }))
     .sort(commonestFirst)
     .slice(0, most);
 };
@@ -71,21 +75,40 @@ const countUnchosen = (scope: Scope, within: Slots, chosen: Chosen): ValueCount[
 };
 
 /** A filter in use, among the listings that pass the others. Its chosen values are counted even if not offered. */
-const countChosen = (scope: Scope, name: FilterName, within: Slots, chosen: string[]): ValueCount[] => {
+const countChosen = (
+  scope: Scope,
+  name: FilterName,
+  within: Slots,
+  criteria: SearchCriteria,
+): ValueCount[] => {
   const { select, offers } = FILTERS[name];
-  const count = (value: string): ValueCount => ({
+  const chosen = chosenValues(criteria, name);
+  const count = (value: string, slots: Slots): ValueCount => ({
     value,
-    count: within.intersection_size(select(scope, value)),
+    count: slots.intersection_size(select(scope, value)),
   });
-  const offered =
-    offers?.(scope).map(({ value }) => count(value)) ??
-    countGroups(scope.index, name, within, latestFirst(within));
+  const countOffered = (slots: Slots): ValueCount[] =>
+    offers?.(scope).map(({ value }) => count(value, slots)) ??
+    countGroups(scope.index, name, slots, latestFirst(slots));
+
+  // A listing can be in two countries, so what a further one adds is counted among those that are still left out.
+  const leftOut =
+    Array.isArray(criteria[name]) &&
+    chosen.reduce((left, value) => left.difference(select(scope, value)), within.clone());
+  const additions = leftOut && new Map(countOffered(leftOut).map(({ value, count }) => [value, count]));
+  const addedBy = (value: string): Pick<ValueCount, 'adds'> =>
+    leftOut && additions
+      ? { adds: additions.get(value) ?? (name === 'city' ? count(value, leftOut).count : 0) }
+      : {};
+
   // A city or a language may be chosen in another spelling than the one offered.
   const identify = name === 'city' || name === 'language' ? keyOf : String;
   const chosenIds = chosen.map((value) => identify(value));
   return [
-    ...offered.filter(({ value, count }) => count > 0 && !chosenIds.includes(identify(value))),
-    ...chosen.map(count),
+    ...countOffered(within)
+      .filter(({ value, count }) => count > 0 && !chosenIds.includes(identify(value)))
+      .map((offer) => ({ ...offer, ...addedBy(offer.value) })),
+    ...chosen.map((value) => count(value, within)),
   ];
 };
 
@@ -98,7 +121,7 @@ const countAfresh = (
   const unchosen = countUnchosen(scope, passingOthers(matches, chosen), chosen);
   const counts = COUNTED.map((name, at) => {
     const values = chosen.has(name)
-      ? countChosen(scope, name, passingOthers(matches, chosen, name), chosenValues(criteria, name))
+      ? countChosen(scope, name, passingOthers(matches, chosen, name), criteria)
       : unchosen[at]?.filter(({ count }) => count > 0);
     return [name, values?.sort(FILTERS[name].stepped ? rising : commonestFirst)];
   });
@@ -108,20 +131,37 @@ const countAfresh = (
 const cachedCounts = cachePerIndex<FilterCounts>(500);
 
 /**
- * How many of the matches each filter value would leave, with the other filters as they are. The searches
- * that cost most to count are the ones that everybody makes, so answers are cached by their set of
+ * The searches that cost most to count are the ones that everybody makes, so answers are cached by their set of
  * matches. A slot never changes, so only the hour can outdate one.
  */
-export const countFilters: typeof countAfresh = (scope, criteria, matches, chosen) => {
+const countShared: typeof countAfresh = (scope, criteria, matches, chosen) => {
   const hour = Math.floor(scope.now / HOUR_MS);
   const key = JSON.stringify([
     hash('sha1', matches.words),
     { ...criteria, q: undefined },
+    PERSONAL.map((name) => chosen.get(name)).map((slots) => slots && hash('sha1', slots.words)),
     hour,
     scope.homeCountries,
   ]);
   return cachedCounts(scope.index, key, () => countAfresh(scope, criteria, matches, chosen));
 };
+
+const countPersonal = (scope: Scope, name: FilterName, within: Slots, chosen: string[]): ValueCount[] =>
+  [...new Set([...(FILTERS[name].personal?.(scope) ?? []), ...chosen])]
+    .map((value) => ({ value, count: within.intersection_size(FILTERS[name].select(scope, value)) }))
+    .filter(({ value, count }) => count > 0 || chosen.includes(value))
+    .sort(rising);
+
+/** How many of the matches each filter value would leave, with the other filters as they are. */
+export const countFilters: typeof countAfresh = (scope, criteria, matches, chosen) => ({
+  ...countShared(scope, criteria, matches, chosen),
+  ...Object.fromEntries(
+    PERSONAL.map((name) => [
+      name,
+      countPersonal(scope, name, passingOthers(matches, chosen, name), chosenValues(criteria, name)),
+    ]),
+  ),
+});
 
 /** Leaving the tab is offered only when no other filter is in the way. */
 export const filterToDrop = (matches: Slots, chosen: Chosen): SearchResult['dropFilter'] =>

@@ -1,7 +1,9 @@
-import type { SearchHit } from '@student-career/contract/discovery/search';
+import { kindNamedIn } from '@student-career/contract/discovery/kind-words';
+import type { FilterName, SearchCriteria, SearchHit } from '@student-career/contract/discovery/search';
 
 import { isUnspaced, TOKEN, wordsOfToken } from '../../../platform/text/words';
 import { PAIRS } from '../text/synonyms';
+import { chosenValues } from './filters';
 import type { Found } from './search';
 
 type Range = SearchHit['highlights'][number];
@@ -19,8 +21,8 @@ const locateWords = (text: string): (Range & { word: string })[] => {
 };
 
 /** Makes the function that finds the matched parts of a title. */
-export const highlighter = ({ clauses }: Found): ((title: string) => Range[]) => {
-  const matched = new Set<string>();
+export const highlighter = ({ clauses, phrases }: Found): ((title: string) => Range[]) => {
+  const matched = new Set(phrases.flatMap(({ literal }) => literal));
   for (const { alternatives } of clauses) for (const { text } of alternatives.keys()) matched.add(text);
   const pairs = PAIRS.filter((pair) => matched.has(pair)).map((pair) => pair.split(' '));
 
@@ -41,6 +43,23 @@ export const highlighter = ({ clauses }: Found): ((title: string) => Range[]) =>
       isUnspaced(part) && parts.some((other) => other !== part && other.includes(part));
     return ranges.filter((_range, at) => !isStray(parts[at]));
   };
+};
+
+/** The filters that the query's phrases stand for and the words that are left, or null when they add nothing. */
+export const impliedCriteria = (
+  criteria: SearchCriteria,
+  { phrases, rest }: Found,
+): SearchCriteria | null => {
+  const implied: Record<string, unknown> = {};
+  for (const [name, value] of phrases.flatMap((phrase) => Object.entries(phrase.criteria))) {
+    implied[name] = Array.isArray(value) ? [...new Set([implied[name] ?? [], value].flat())] : value;
+  }
+  const kind = kindNamedIn(criteria.q ?? '');
+  if (kind) implied.kind = kind;
+  const addsSomething = (Object.keys(implied) as FilterName[]).some((name) =>
+    chosenValues(implied, name).some((value) => !chosenValues(criteria, name).includes(value)),
+  );
+  return addsSomething ? { ...implied, q: rest } : null;
 };
 
 /** The query as typed, with its typos mended. Null when there were none. */

@@ -8,37 +8,64 @@ import {
   STUDY_MODES,
   WORK_MODES,
 } from '@student-career/contract/catalogue/listings';
+import { WORLD_REGIONS } from '@student-career/contract/catalogue/regions';
+import type { WorldRegionId } from '@student-career/contract/catalogue/regions';
 import { SUBJECTS } from '@student-career/contract/catalogue/subjects';
 import { termsFrom } from '@student-career/contract/catalogue/terms';
-import { FILTER_NAMES, VISA_CHOICES } from '@student-career/contract/discovery/search';
+import {
+  DEFAULT_KM,
+  FILTER_NAMES,
+  STUDY_LEVELS,
+  VISA_CHOICES,
+} from '@student-career/contract/discovery/search';
 import type { FilterName, SearchCriteria } from '@student-career/contract/discovery/search';
 import { DAY_MS, HOUR_MS } from '@student-career/contract/platform/time';
-import { usualNames } from '../../../catalogue/places/spellings';
 
 import { fromDollars, toDollars } from '../../../catalogue/money/rates';
 import { yearlyPay } from '../../../catalogue/money/yearly';
+import { usualNames } from '../../../catalogue/places/spellings';
+import { originOf } from './distance';
+import { countriesWhere, subjectsOf } from './entry';
 import type { Traits } from './entry';
-import { yearlyFee } from './fees';
+import { homeCountriesOf, yearlyFee } from './fees';
 import type { HomeCountries } from './fees';
 import { keyOf } from './groups';
 import { isBorderless } from './listing-index';
 import type { Condition, ListingIndex } from './listing-index';
-import { unionOf } from './slots';
+import type { Seeker } from './ranking/factor';
+import { BLANK_PROFILE } from './ranking/factors';
+import { withinReach } from './ranking/fit';
+import { noSlots, unionOf } from './slots';
 import type { Slots } from './slots';
 
-export interface Scope {
+/** What gives a filter's values their meaning: the searcher, the moment, the town and the currency. */
+export interface Scope extends Seeker {
   index: ListingIndex;
-  /** The moment from which "posted within" and "closes within" are measured. */
-  now: number;
   currency: string;
-  homeCountries?: HomeCountries;
+  homeCountries: HomeCountries;
 }
+
+export const scopeOf = (
+  index: ListingIndex,
+  { currency = 'USD', near }: SearchCriteria,
+  now: number,
+  profile = BLANK_PROFILE,
+): Scope => ({
+  index,
+  now,
+  profile,
+  currency,
+  origin: originOf(near, profile),
+  homeCountries: homeCountriesOf(index, profile),
+});
 
 interface Filter {
   /** The listings that pass with this one value. */
   select: (scope: Scope, value: string) => Slots;
   /** The values to count. Left out where they come from the listings themselves. */
   offers?: (scope: Scope) => Offer[];
+  /** The values to count, for a filter whose answer differs from one person to the next. */
+  personal?: (scope: Scope) => string[];
   /** Its values are limits, which keep their order. */
   stepped?: true;
 }
@@ -96,10 +123,52 @@ const moneyLimit = (name: FilterName, dollarSteps: number[], passes: Parameters<
 export const borderless = (index: ListingIndex): Slots =>
   index.where({ key: 'borderless', isMet: isBorderless });
 
+const OFFERED_REGIONS: WorldRegionId[] = [
+  'europe',
+  'eu',
+  'north-america',
+  'latin-america',
+  'asia',
+  'middle-east',
+  'africa',
+  'oceania',
+];
+
+const visaChoicesMet = ({ visa, hasSponsorLicence }: Traits): readonly string[] => {
+  if (visa) return visa === 'sponsors' ? VISA_CHOICES : [];
+  return hasSponsorLicence ? ['licensed', 'possible'] : ['possible'];
+};
+
+const LEVELS_OF_DEGREE = { undergrad: ['bachelor'], postgrad: ['master', 'doctorate'] };
+
 export const FILTERS: Record<FilterName, Filter> = {
   kind: oneOf('kind', LISTING_KINDS, ({ kind }) => kind),
   orgId: { select: ({ index }, id) => index.groups.orgId.select(id) },
   country: { select: ({ index }, code) => index.groups.country.select(code).union(borderless(index)) },
+  studyCountry: { select: ({ index }, code) => index.groups.studyCountry.select(code) },
+  region: offering(
+    () => OFFERED_REGIONS,
+    (_scope, value) => ({
+      value,
+      key: `region ${value}`,
+      isMet: (traits) =>
+        traits.remoteAnywhere ||
+        traits.locations.some(({ region }) => region === WORLD_REGIONS[value as WorldRegionId].label) ||
+        countriesWhere(traits).some((code) => WORLD_REGIONS[value as WorldRegionId].countries.includes(code)),
+    }),
+  ),
+  withinKm: {
+    stepped: true,
+    select: ({ index, origin }, km) => (origin ? index.towns.within(Number(km), origin) : noSlots()),
+    personal: ({ origin }) => (origin ? ['10', '25', '50', '100'] : []),
+  },
+  canApply: { select: (scope) => withinReach(scope.index, scope), personal: () => ['true'] },
+  studyLevel: oneOf(
+    'studyLevel',
+    STUDY_LEVELS,
+    ({ kind, facts, degreeLevel }) =>
+      kind === 'scholarship' && (facts.studyLevel ?? (degreeLevel && LEVELS_OF_DEGREE[degreeLevel])),
+  ),
   city: {
     select: ({ index }, name) =>
       usualNames(name)
@@ -111,12 +180,10 @@ export const FILTERS: Record<FilterName, Filter> = {
   employmentType: oneOf('employmentType', EMPLOYMENT_TYPES, ({ employmentType }) => employmentType),
   degreeLevel: oneOf('degreeLevel', DEGREE_LEVELS, ({ degreeLevel }) => degreeLevel),
   basis: oneOf('basis', SCHOLARSHIP_BASES, ({ basis }) => basis),
-  subject: oneOf('subject', SUBJECTS, ({ subject }) => subject),
+  subject: oneOf('subject', SUBJECTS, subjectsOf),
   intake: oneOf('intake', [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12], ({ intakes }) => intakes),
   studyMode: oneOf('studyMode', STUDY_MODES, ({ studyModes }) => studyModes),
-  visa: oneOf('visa', VISA_CHOICES, ({ visa }) =>
-    visa === 'sponsors' ? VISA_CHOICES : (visa ?? 'possible'),
-  ),
+  visa: oneOf('visa', VISA_CHOICES, visaChoicesMet),
   paid: oneOf('paid', ['true'], ({ pay }) => (pay?.max ?? pay?.min ?? 0) > 0),
   entryLevel: oneOf('entryLevel', ['true'], ({ entryLevel }) => entryLevel),
   level: oneOf('level', LISTING_LEVELS, ({ level }) => level),
@@ -140,13 +207,14 @@ export const FILTERS: Record<FilterName, Filter> = {
   postedWithinDays: limit(
     'postedWithinDays',
     () => [1, 7, 30],
-    ({ postedAt }, since) => postedAt >= since,
+    ({ postedAt }, since) => postedAt !== null && postedAt >= since,
     (days, { now }) => now - (now % HOUR_MS) - days * DAY_MS,
   ),
   closesWithinDays: limit(
     'closesWithinDays',
     () => [7, 14, 30],
-    ({ deadline }, lastDay) => deadline !== null && Date.parse(deadline) <= lastDay,
+    ({ deadline, staleFrom }, lastDay, { now }) =>
+      deadline !== null && Date.parse(deadline) <= lastDay && (staleFrom ?? Infinity) > now,
     (days, { now }) => now - (now % DAY_MS) + days * DAY_MS,
   ),
   minPay: moneyLimit(
@@ -157,19 +225,17 @@ export const FILTERS: Record<FilterName, Filter> = {
   minTuition: moneyLimit(
     'minTuition',
     [5_000, 10_000, 20_000, 30_000],
-    (traits, dollars, { index, homeCountries = null }) =>
-      yearlyFee(index, homeCountries, traits).high >= dollars,
+    (traits, dollars, { index, homeCountries }) => yearlyFee(index, homeCountries, traits).high >= dollars,
   ),
   maxTuition: moneyLimit(
     'maxTuition',
     [0, 5_000, 10_000, 20_000, 30_000, 50_000],
-    (traits, dollars, { index, homeCountries = null }) =>
-      yearlyFee(index, homeCountries, traits).low <= dollars,
+    (traits, dollars, { index, homeCountries }) => yearlyFee(index, homeCountries, traits).low <= dollars,
   ),
 };
 
 export const chosenValues = (criteria: SearchCriteria, name: FilterName): string[] =>
-  [criteria[name] ?? []]
+  [criteria[name] ?? (name === 'withinKm' && criteria.near ? DEFAULT_KM : [])]
     .flat()
     .filter((value) => value !== false)
     .map(String);

@@ -31,7 +31,8 @@ const listing = fc
     minYears: maybe([1, 4]),
     deadline: maybe(['2027-01-20', '2027-03-01']),
     pay: maybe([30_000, 90_000].map((min) => ({ min, max: null, currency: 'USD', period: 'year' }))),
-    postedAt: fc.constantFrom(NOW, NOW - 3 * DAY_MS, NOW - 40 * DAY_MS),
+    postedAt: fc.constantFrom(NOW, NOW - 3 * DAY_MS, NOW - 40 * DAY_MS, null),
+    staleFrom: maybe([NOW - DAY_MS, NOW + DAY_MS]),
     expiresAt: maybe([NOW - 1, NOW + 1, NOW + DAY_MS]),
   })
   .map(sourceOf);
@@ -89,7 +90,7 @@ const scan = (listings, { loose, phrase, minus, filters: f }, now) =>
       (!f.maxYears || l.minYears !== 4) &&
       (!f.minPay || l.pay?.min === 90_000) &&
       (!f.postedWithinDays || l.postedAt > NOW - 7 * DAY_MS) &&
-      (!f.closesWithinDays || l.deadline === '2027-01-20')
+      (!f.closesWithinDays || (l.deadline === '2027-01-20' && l.staleFrom !== NOW - DAY_MS))
     );
   });
 
@@ -105,7 +106,7 @@ const apply = (index, stored, list) => {
   }
 };
 
-const idsOf = (items) => items.map(({ id }) => id);
+const idsOf = (items) => items.map((item) => (item.listing ?? item).id);
 
 test('the full matches are those of a plain scan, as listings change and time passes', () => {
   const round = fc.tuple(changes, fc.constantFrom(NOW - 2, NOW, NOW + 1));
@@ -116,7 +117,7 @@ test('the full matches are those of a plain scan, as listings change and time pa
         apply(index, stored, list);
         const found = ask(index, criteriaOf(asked), { now });
         const expected = idsOf(scan([...stored.values()], asked, now));
-        expect(idsOf(found.hits.filter(({ id }) => !found.near.has(id))).sort()).toEqual(expected.sort());
+        expect(idsOf(found.hits.filter(({ near }) => !near)).sort()).toEqual(expected.sort());
         expect([found.total, found.nearTotal]).toEqual([
           found.hits.length,
           found.hits.length - expected.length,
@@ -127,16 +128,22 @@ test('the full matches are those of a plain scan, as listings change and time pa
   );
 });
 
-test('a count is the number of results that choosing its value gives', () => {
+test('a count is the number of results that choosing its value gives, or adds', () => {
   fc.assert(
     fc.property(changes, question, (list, asked) => {
       const [index, stored] = [indexOf(), new Map()];
       apply(index, stored, list);
       fc.pre(scan([...stored.values()], { ...asked, filters: {} }, NOW).length > 0);
-      for (const [name, counts] of Object.entries(ask(index, criteriaOf(asked)).count())) {
-        for (const { value, count } of counts) {
-          const { total, nearTotal } = ask(index, { ...criteriaOf(asked), [name]: value });
-          expect(total - nearTotal, `${name}=${value}`).toBe(count);
+      for (const [name, counts] of Object.entries(ask(index, criteriaOf(asked)).count().counts)) {
+        for (const { value, count, adds } of counts) {
+          const resultsWith = (chosen) => {
+            const { total, nearTotal } = ask(index, { ...criteriaOf(asked), [name]: chosen });
+            return total - nearTotal;
+          };
+          const before = asked.filters[name];
+          expect(resultsWith(value), `${name}=${value}`).toBe(count);
+          if (Array.isArray(before) && !before.includes(value))
+            expect(resultsWith([...before, value]) - resultsWith(before)).toBe(adds);
         }
       }
     }),
@@ -175,6 +182,30 @@ test('paging keeps the first order, on any sort and any process, while listings 
       },
     ),
     RUNS,
+  );
+});
+
+test('folded pages and their look-alikes hold every result once', () => {
+  fc.assert(
+    fc.property(changes, question, fc.constantFrom(...SEARCH_SORTS), (list, asked, sort) => {
+      const index = indexOf();
+      apply(index, new Map(), list);
+      const criteria = criteriaOf(asked);
+      const [seen, looks] = [[], []];
+      for (let bookmark; bookmark !== null;) {
+        const page = ask(index, criteria, { sort, fold: true, limit: 3, bookmark });
+        for (const { listing, lookalikes } of page.hits) {
+          const others = ask(index, criteria, { sort, lookalikesOf: listing.id }).hits;
+          expect(others).toHaveLength(lookalikes);
+          seen.push(listing.id, ...idsOf(others));
+          looks.push(listing.kind + listing.title);
+        }
+        bookmark = page.next;
+      }
+      expect(seen.sort()).toEqual(idsOf(ask(index, criteria).hits).sort());
+      expect(new Set(looks).size).toBe(looks.length);
+    }),
+    { numRuns: 50 },
   );
 });
 

@@ -5,11 +5,19 @@ import { LRUCache } from 'lru-cache';
 import type { Rates } from '../../../catalogue/money/rates';
 import { yearlyPay, yearlyTuition } from '../../../catalogue/money/yearly';
 import { usualName } from '../../../catalogue/places/spellings';
+import { pointsOf, Towns } from './distance';
+import { countriesFor, countriesWhere } from './entry';
 import type { Entry, Traits } from './entry';
 import { Groups } from './groups';
+import { Lookalikes } from './lookalikes';
 import { Postings } from './postings';
+import { FactorTable } from './ranking/factor';
+import { FACTORS } from './ranking/factors';
+import type { FactorName } from './ranking/factors';
+import { completenessOf } from './ranking/fit';
 import { noSlots } from './slots';
 import type { Slots } from './slots';
+import { Timeline } from './timeline';
 import { Vocabulary } from './vocabulary';
 import type { Word } from './vocabulary';
 import { weighWords } from './weigh';
@@ -24,7 +32,7 @@ export interface Condition {
 
 /** Anyone may apply, wherever they live. */
 export const isBorderless = (listing: Traits): boolean =>
-  listing.remoteAnywhere || (listing.kind === 'scholarship' && listing.countries.length === 0);
+  listing.remoteAnywhere || (listing.kind === 'scholarship' && countriesFor(listing).length === 0);
 
 /**
  * The open listings, in memory. Each takes the next slot and never changes there: an edit empties the old
@@ -42,16 +50,26 @@ export class ListingIndex {
     country: new Groups(),
     city: new Groups(),
     language: new Groups(),
+    studyCountry: new Groups(),
+    role: new Groups(),
   };
+  readonly towns = new Towns();
+  readonly lookalikes = new Lookalikes();
+  readonly factors = Object.fromEntries(
+    Object.entries(FACTORS).map(([name, factor]) => [name, new FactorTable(factor)]),
+  ) as Record<FactorName, FactorTable>;
+  /** The listings that are probably closed. */
+  readonly stale = new Timeline();
   /** By slot, for sorting. A greater number comes first, and NaN stands for "Not stated". */
   readonly ranks = {
+    /** Zero where the listing is undated. */
     newest: [] as number[],
     deadline: [] as number[],
     pay: [] as number[],
     tuition: [] as number[],
     tiebreak: [] as number[],
     arrival: [] as number[],
-    expiry: [] as number[],
+    completeness: [] as number[],
   };
   /** Where some program has charged home and international students differently. */
   readonly twoFeeCountries = new Set<string>();
@@ -62,8 +80,7 @@ export class ListingIndex {
     ...CACHE_LIMITS,
     sizeCalculation: ({ slots }) => slots.words.byteLength,
   });
-  /** No listing expires from `from` up to `until`, and `expired` did so before. */
-  private lull = { from: 0, until: 0, expired: noSlots() };
+  private readonly expired = new Timeline();
 
   constructor(
     readonly rates: Rates,
@@ -107,7 +124,7 @@ export class ListingIndex {
     this.filled.add(slot);
     this.group(slot, traits);
 
-    this.ranks.newest.push(traits.postedAt);
+    this.ranks.newest.push(traits.postedAt ?? 0);
     this.ranks.deadline.push(-Date.parse(traits.deadline ?? ''));
     this.ranks.pay.push(yearlyPay(this.rates, traits).high);
     this.ranks.tuition.push(-yearlyTuition(this.rates, traits).low);
@@ -115,14 +132,16 @@ export class ListingIndex {
     // Slots differ between processes, and a cursor must work on any of them.
     this.ranks.tiebreak.push(parseInt(traits.id.slice(-12), 16));
     this.ranks.arrival.push(traits.arrival);
-    this.ranks.expiry.push(traits.expiresAt ?? NaN);
+    this.ranks.completeness.push(completenessOf(traits));
     this.latestArrival = Math.max(this.latestArrival, traits.arrival);
-    this.noteExpiry(slot);
+    this.expired.push(traits.expiresAt);
+    this.stale.push(traits.staleFrom);
+    for (const table of Object.values(this.factors)) table.add(slot, traits);
   }
 
   skipSlot(): void {
     this.entries.push(undefined);
-    for (const column of Object.values(this.ranks)) column.push(NaN);
+    for (const column of [...Object.values(this.ranks), this.expired, this.stale]) column.push(NaN);
   }
 
   remove(id: string): void {
@@ -139,47 +158,46 @@ export class ListingIndex {
 
   /**
    * The slots that meet a condition, emptied ones included. The answer is cached, so only newer slots are
-   * checked the next time, and of those only the `candidates`. Callers must not change it.
+   * checked the next time, and of those only the `candidates`. With `upTo` it stops early. Callers must not change it.
    */
-  where({ key, isMet }: Condition, candidates = (): Slots => this.filled): Slots {
+  where({ key, isMet }: Condition, candidates = (): Slots => this.filled, upTo = Infinity): Slots {
     const known = this.conditions.get(key) ?? { slots: noSlots(this.entries.length), checked: 0 };
     if (known.checked === 0) this.conditions.set(key, known);
-    const among = known.checked < this.entries.length ? candidates() : undefined;
-    for (; known.checked < this.entries.length; known.checked++) {
+    const end = Math.min(upTo, this.entries.length);
+    const among = known.checked < end ? candidates() : undefined;
+    for (; known.checked < end; known.checked++) {
       const entry = among?.has(known.checked) && this.entries[known.checked];
       if (entry && isMet(entry.traits, known.checked)) known.slots.add(known.checked);
     }
     return known.slots;
   }
 
+  /** How many slots `where` has checked for this condition. */
+  checkedFor({ key }: Pick<Condition, 'key'>): number {
+    return this.conditions.get(key)?.checked ?? 0;
+  }
+
   /** A new set of the listings that have not expired. */
   openAt(now: number): Slots {
-    if (now < this.lull.from || now >= this.lull.until) {
-      this.lull = { from: now, until: Infinity, expired: noSlots() };
-      for (let slot = 0; slot < this.entries.length; slot++) this.noteExpiry(slot);
-    }
-    const open = this.filled.new_difference(this.lull.expired);
+    const open = this.filled.new_difference(this.expired.at(now));
     open.trim();
     return open;
   }
 
-  private noteExpiry(slot: number): void {
-    const { lull } = this;
-    const expiry = this.ranks.expiry[slot] ?? NaN;
-    if (expiry <= lull.from) lull.expired.add(slot);
-    else if (expiry < lull.until) lull.until = expiry;
-  }
-
   private group(slot: number, traits: Traits): void {
-    const { title, orgId, country, city, language } = this.groups;
+    const { title, orgId, country, city, language, studyCountry, role } = this.groups;
     title.add(slot, [traits.title]);
     orgId.add(slot, [traits.orgId], () => traits.orgName);
     orgId.rename(traits.orgId, traits.orgName);
-    country.add(slot, isBorderless(traits) ? [] : traits.countries, countryName);
+    country.add(slot, isBorderless(traits) ? [] : countriesFor(traits), countryName);
     city.add(
       slot,
       traits.locations.flatMap((place) => (place.city ? usualName(place.city, place.country) : [])),
     );
     language.add(slot, traits.languages);
+    studyCountry.add(slot, traits.kind === 'scholarship' ? countriesWhere(traits) : [], countryName);
+    role.add(slot, traits.role ? [traits.role] : [], String);
+    this.towns.add(slot, pointsOf(traits));
+    this.lookalikes.add(slot, traits);
   }
 }

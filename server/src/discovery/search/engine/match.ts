@@ -8,15 +8,19 @@ import type { Slots } from './slots';
 /** A near match earns at least this share of the highest score that the query could give. */
 const LEAST_NEAR_SHARE = 0.1;
 
+/** Above what a description can give a word, and below what a title, a role or a label does. */
+const PROMINENT = 55;
+
 /** The listings that have any of a clause's words. Callers must not change it. */
 interface Holders {
   slots: Slots;
+  /** Those that have one outside their description. */
+  prominent: Slots;
   /** By slot, the best impact among those words, each scaled by its closeness. */
   strengths: Uint8Array;
 }
 
-export interface Met {
-  slots: Slots;
+export interface Met extends Omit<Holders, 'strengths'> {
   /** The answer holds until the next call for any clause. */
   strengths: () => Uint8Array;
   weight: number;
@@ -24,7 +28,7 @@ export interface Met {
 }
 
 const raise = (
-  { slots: { words }, strengths }: Holders,
+  { slots: { words }, prominent: { words: prominent }, strengths }: Holders,
   closeness: number,
   pool: Uint32Array,
   from: number,
@@ -37,6 +41,7 @@ const raise = (
     const strength = ((entry & MAX_IMPACT) * scale + MAX_IMPACT) >>> IMPACT_BITS;
     if (strength > (strengths[slot] ?? 0)) strengths[slot] = strength;
     words[slot >>> 5] = (words[slot >>> 5] ?? 0) | (1 << slot);
+    if (strength > PROMINENT) prominent[slot >>> 5] = (prominent[slot >>> 5] ?? 0) | (1 << slot);
   }
 };
 
@@ -57,6 +62,7 @@ const ROOM_TO_GROW = 1.1;
 
 const noHolders = (capacity: number): Holders => ({
   slots: noSlots(capacity),
+  prominent: noSlots(capacity),
   strengths: new Uint8Array(capacity),
 });
 
@@ -68,10 +74,15 @@ const commonHolders = (index: ListingIndex, clause: Clause): Holders => {
   const key = [...clause.alternatives]
     .map(([{ id }, { closeness, titlesOnly }]) => `${id} ${closeness} ${titlesOnly}`)
     .join();
-  const holders = cachedHolders(index, key, ({ slots, strengths } = { ...noHolders(0), readUpTo: 0 }) => {
-    slots.words.fill(0);
-    return { slots, strengths: strengths.fill(0), readUpTo: 0 };
-  });
+  const holders = cachedHolders(
+    index,
+    key,
+    ({ slots, prominent, strengths } = { ...noHolders(0), readUpTo: 0 }) => {
+      slots.words.fill(0);
+      prominent.words.fill(0);
+      return { slots, prominent, strengths: strengths.fill(0), readUpTo: 0 };
+    },
+  );
   const taken = index.entries.length;
   if (holders.strengths.length < taken) {
     Object.assign(holders, noHolders(Math.ceil(taken * ROOM_TO_GROW)), { readUpTo: 0 });
@@ -96,21 +107,25 @@ export const meet = (index: ListingIndex, clause: Clause): Met => {
   const { optional } = clause;
   const weight = Math.round(clause.rarity * 10);
   if (index.listingsWith([...clause.alternatives.keys()]) > index.size * COMMON_SHARE) {
-    const { slots, strengths } = commonHolders(index, clause);
-    return { slots, strengths: () => strengths, weight, optional };
+    const { slots, prominent, strengths } = commonHolders(index, clause);
+    return { slots, prominent, strengths: () => strengths, weight, optional };
   }
   const capacity = index.entries.length;
-  const slots = noSlots(capacity);
+  const [slots, prominent] = [noSlots(capacity), noSlots(capacity)];
   const strengths = (): Uint8Array =>
-    read(index, clause, 0, { slots, strengths: spareFor(capacity).strengths.fill(0, 0, capacity) }).strengths;
+    read(index, clause, 0, { slots, prominent, strengths: spareFor(capacity).strengths.fill(0, 0, capacity) })
+      .strengths;
   strengths();
-  return { slots, strengths, weight, optional };
+  return { slots, prominent, strengths, weight, optional };
 };
 
 const required = (meeting: Met[]): Met[] => meeting.filter(({ optional }) => !optional);
 
 /** A full match is in all of these. */
 export const slotsOf = (meeting: Met[]): Slots[] => required(meeting).map(({ slots }) => slots);
+
+/** A listing that is about the words, and does not just mention them, is in all of these. */
+export const prominentIn = (meeting: Met[]): Slots[] => required(meeting).map(({ prominent }) => prominent);
 
 /** By slot, for those of `within` only. Whole numbers, so the same on any process. They hold until the next call. */
 export const scoresOf = (meeting: Met[], within: Slots): Uint32Array => {

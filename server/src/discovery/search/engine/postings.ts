@@ -1,4 +1,6 @@
 import { withRoom } from './lists';
+import { noSlots } from './slots';
+import type { Slots } from './slots';
 
 export const IMPACT_BITS = 8;
 export const MAX_IMPACT = (1 << IMPACT_BITS) - 1;
@@ -62,6 +64,17 @@ export class Postings {
       end = pool[start + 1] ?? 0;
       start = pool[start] ?? 0;
     }
+  }
+
+  /** A new set, emptied slots included. */
+  slotsWithAny(words: number[], capacity: number): Slots {
+    const slots = noSlots(capacity);
+    for (const word of words) {
+      this.forEachBlock(word, 0, (pool, from, to) => {
+        for (let at = from; at < to; at++) slots.add((pool[at] ?? 0) >>> IMPACT_BITS);
+      });
+    }
+    return slots;
   }
 
   private beginBlock(row: number): void {

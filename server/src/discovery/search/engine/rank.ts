@@ -67,13 +67,3 @@ export const takeRanked = (
   }
   return taken;
 };
-
-/** Tiers in which an earlier preference outweighs all the later ones. Most pages need only the first. */
-export function* splitByPreference(
-  slots: Slots,
-  [preferred, ...later]: Slots[],
-): Generator<Slots, void, void> {
-  if (!preferred) return yield slots;
-  yield* splitByPreference(slots.new_intersection(preferred), later);
-  yield* splitByPreference(slots.new_difference(preferred), later);
-}

@@ -1,32 +1,39 @@
-import type { FeePayer } from '@student-career/contract/catalogue/tuition';
-import type { SearchCriteria, SearchResult, SearchSort } from '@student-career/contract/discovery/search';
-import type { User } from '@student-career/contract/people/accounts';
+import type {
+  SearchCriteria,
+  SearchHit,
+  SearchResult,
+  SearchSort,
+} from '@student-career/contract/discovery/search';
 
-import { parseQuery } from '../text/query';
-import type { Query } from '../text/query';
-import { clausesOf, widen } from './clauses';
-import type { Clause } from './clauses';
+import { widen } from './clauses';
 import { countFilters, filterToDrop } from './counts';
+import { originOf } from './distance';
 import type { Traits } from './entry';
-import { homeCountriesOf, tuitionRanks } from './fees';
-import { selectChosen } from './filters';
+import { tuitionRanks } from './fees';
+import { FILTERS, scopeOf, selectChosen } from './filters';
 import type { Scope } from './filters';
 import type { ListingIndex } from './listing-index';
-import { meet, nearMatches, scoresOf, slotsOf } from './match';
-import { applyOperators } from './operators';
-import { splitByPreference, takeRanked } from './rank';
+import { meet, nearMatches, prominentIn } from './match';
+import { findMatches, newAmong, visibleTo } from './matches';
+import type { Matches } from './matches';
 import type { Position } from './rank';
-import { readQuery } from './reading';
+import type { Profile, Seeker } from './ranking/factor';
+import { takeBest, takeSorted } from './ranking/order';
+import type { Tier } from './ranking/order';
 import type { Reading } from './reading';
-import { intersectionOf, unionOf } from './slots';
+import { relatedRoles } from './related-roles';
+import { intersectionOf, slotsFrom, unionOf } from './slots';
 import type { Slots } from './slots';
-import { preferencesOf } from './suits';
 
 /** With fewer full matches than this, near matches follow them. */
 const ENOUGH_FULL_MATCHES = 10;
+const SAID_IN_TITLE = 1.2;
+/** For each thing that the query's phrases ask and a near match lacks. */
+const LACKS_PHRASE = 0.25;
+const SENIOR_WORDS = /^(?:lead|head|principal|director|chief|vp|president|experienced)$/;
 
 export interface Searcher {
-  profile: Pick<User, 'country' | 'educationLevel' | 'interests'>;
+  profile: Profile;
   /** Ids of listings and of organisations. */
   hidden: string[];
 }
@@ -41,119 +48,147 @@ export interface Bookmark {
 
 export interface SearchRequest {
   criteria: SearchCriteria;
-  /** The criteria's `q`, parsed. */
-  query: Query;
   sort: SearchSort;
   limit: number;
   searcher: Searcher;
   now: number;
   bookmark?: Bookmark;
+  fold?: boolean;
+  lookalikesOf?: string;
+  newSince?: number;
 }
 
-export interface Found extends Pick<SearchResult, 'total' | 'nearTotal' | 'dropFilter'> {
-  /** Put off, so that it can be done while the rows are being read. */
-  count: () => SearchResult['counts'];
-  hits: Traits[];
-  /** The ids of those that are near matches. */
-  near: Set<string>;
+export interface Hit extends Pick<SearchHit, 'near' | 'isNew' | 'lookalikes'> {
+  listing: Traits;
+}
+
+export interface Found
+  extends
+    Pick<SearchResult, 'total' | 'nearTotal' | 'countsNear' | 'dropFilter'>,
+    Pick<Matches, 'phrases' | 'rest' | 'query' | 'readings' | 'clauses'> {
+  hits: Hit[];
   next: Bookmark | null;
-  query: Query;
-  readings: Reading[];
-  clauses: Clause[];
+  seeker: Seeker;
+  /** Put off, so that it can be done while the rows are being read. */
+  count: () => Pick<SearchResult, 'counts' | 'relatedRoles'>;
 }
 
-export const visibleTo = (index: ListingIndex, hidden: string[], now: number): Slots => {
-  const visible = index.openAt(now);
-  for (const id of hidden) {
-    const own = index.slotsById.get(id);
-    if (own !== undefined) visible.remove(own);
-    else if (index.groups.orgId.all.has(id)) visible.difference(index.groups.orgId.select(id));
-  }
-  return visible;
+const seekerFor = (
+  { profile, now, origin }: Scope,
+  criteria: SearchCriteria,
+  { phrases, readings }: Matches,
+): Seeker => {
+  const typed = phrases.map((phrase) => phrase.criteria);
+  const town = typed.find(({ near }) => near)?.near;
+  return {
+    profile,
+    now,
+    origin: town ? originOf(town, profile) : origin,
+    hasWords: readings.length > 0,
+    choseLevel:
+      [criteria, ...typed].some(
+        ({ level = [] }) => level.includes('senior') || level.includes('experienced'),
+      ) || readings.some(({ text }) => SENIOR_WORDS.test(text)),
+  };
 };
 
-const scopeOf = (
-  index: ListingIndex,
-  { currency = 'USD' }: SearchCriteria,
-  now: number,
-  payer?: FeePayer,
-): Scope => ({
-  index,
-  now,
-  currency,
-  homeCountries: homeCountriesOf(index, payer),
-});
+/** Listings that lack something that the phrases ask, then those that lack some of the words. */
+const nearTiers = (scope: Scope, matches: Matches): Tier[] => {
+  const { phrases, query, readings, meeting, allowed, asked, full, mentions } = matches;
+  const others = allowed.new_difference(full);
+  if (phrases.some(({ criteria }) => criteria.visa))
+    others.intersection(FILTERS.visa.select(scope, 'possible'));
+  const lackingPhrase = intersectionOf(others, readings.length > 0 ? prominentIn(meeting) : [unionOf(asked)]);
+  const adjustments = asked.map((slots): [Slots, number] => [
+    lackingPhrase.new_difference(slots),
+    LACKS_PHRASE,
+  ]);
+  const first = { slots: lackingPhrase, meeting, adjustments };
+  if (query.words.length === 0) return [first];
+
+  const wider = matches.clauses.map((clause) => meet(scope.index, clause));
+  return [
+    first,
+    {
+      slots: nearMatches(wider, intersectionOf(others, asked)).union(mentions),
+      meeting: wider,
+      isLoose: true,
+    },
+  ];
+};
+
+/** Each tier's listings that are in `first`, then each tier's others. */
+const splitBy = (tiers: Tier[], first: Slots): Tier[] => [
+  ...tiers.map((tier) => ({ ...tier, slots: tier.slots.new_intersection(first) })),
+  ...tiers.map((tier) => ({ ...tier, slots: tier.slots.new_difference(first) })),
+];
 
 const ranksBy = (sort: Exclude<SearchSort, 'best'>, { index, homeCountries }: Scope): number[] =>
   sort === 'tuition' && homeCountries ? tuitionRanks(index, homeCountries) : index.ranks[sort];
 
-/** The listings among `visible` that have every word and pass every filter. */
-export const fullMatches = (
-  index: ListingIndex,
-  criteria: SearchCriteria,
-  visible: Slots,
-  now: number,
-  payer?: FeePayer,
-): Slots => {
-  const query = parseQuery(criteria.q ?? '');
-  const clauses = clausesOf(index.vocabulary, query, readQuery(index, query));
-  const meeting = slotsOf(clauses.map((clause) => meet(index, clause)));
-  const passing = selectChosen(scopeOf(index, criteria, now, payer), criteria).values();
-  return applyOperators(index, query, intersectionOf(visible, [...meeting, ...passing]));
-};
-
 export const search = (index: ListingIndex, request: SearchRequest): Found => {
-  const { criteria, query, sort, limit, searcher, now, bookmark } = request;
+  const { criteria, sort, limit, searcher, now, bookmark, fold, lookalikesOf, newSince } = request;
   const startedAt = bookmark?.startedAt ?? now;
   const scope = scopeOf(index, criteria, startedAt, searcher.profile);
   const chosen = selectChosen(scope, criteria);
-  const filtered = (slots: Slots): Slots => intersectionOf(slots, [...chosen.values()]);
+  const matches = findMatches(scope, criteria, visibleTo(index, searcher.hidden, now), bookmark?.readings);
+  const { readings, meeting, allowed, asked } = matches;
+  const passing = intersectionOf(allowed, [...chosen.values()]);
+  const current = passing.new_difference(index.stale.at(startedAt));
 
-  const readings = bookmark?.readings ?? readQuery(index, query);
-  const allowed = applyOperators(index, query, visibleTo(index, searcher.hidden, now));
-  let clauses = clausesOf(index.vocabulary, query, readings);
-  let meeting = clauses.map((clause) => meet(index, clause));
-  let counted = intersectionOf(allowed, slotsOf(meeting));
+  const full = matches.full.new_intersection(passing);
+  const withNear = bookmark?.withNear ?? full.size() < ENOUGH_FULL_MATCHES;
+  const clauses = withNear
+    ? matches.clauses.map((clause, at) => widen(index.vocabulary, clause, readings[at]?.text ?? ''))
+    : matches.clauses;
+  const near = withNear ? nearTiers(scope, { ...matches, clauses }) : [];
+  const allNear = unionOf(near.map(({ slots }) => slots));
+  const results = allNear.new_intersection(passing).union(full);
+  const fresh = newSince === undefined ? undefined : newAmong(index, full, newSince, startedAt);
 
-  const full = filtered(counted);
-  const fullTotal = full.size();
-  const withNear = bookmark?.withNear ?? (query.words.length > 0 && fullTotal < ENOUGH_FULL_MATCHES);
-  const tiers = [full];
-  if (withNear) {
-    clauses = clauses.map((clause, at) => widen(index.vocabulary, clause, readings[at]?.text ?? ''));
-    meeting = clauses.map((clause) => meet(index, clause));
-    const near = nearMatches(meeting, allowed).difference(counted);
-    tiers.push(filtered(near));
-    if (counted.isEmpty()) counted = near;
-  }
-  const nearTotal = tiers[1]?.size() ?? 0;
-  const total = fullTotal + nearTotal;
+  // A later split outweighs an earlier one.
+  const prominent = sort === 'best' && intersectionOf(full, prominentIn(meeting));
+  const exact: Tier = { slots: full, meeting, adjustments: [[matches.saidInTitle, SAID_IN_TITLE]] };
+  if (lookalikesOf)
+    results.intersection(slotsFrom(index.lookalikes.of(index.slotsById.get(lookalikesOf) ?? -1)));
+  const tiers = [
+    ...[prominent, current, fresh].filter((first) => !!first).reduce(splitBy, [exact]),
+    ...splitBy(near, current),
+  ];
+  for (const { slots } of tiers) slots.intersection(results);
 
-  const browsing = sort === 'best' && clauses.length === 0;
-  const ranked = takeRanked(
-    index,
-    browsing ? splitByPreference(full, preferencesOf(index, searcher.profile)) : tiers,
+  const seeker = seekerFor(scope, criteria, matches);
+  const paging = { count: limit + 1, after: bookmark?.after, fold };
+  const ranked =
     sort === 'best'
-      ? browsing
-        ? index.ranks.newest
-        : scoresOf(meeting, unionOf(tiers))
-      : ranksBy(sort, scope),
-    limit + 1,
-    bookmark?.after,
-  );
+      ? takeBest(index, seeker, tiers, paging)
+      : takeSorted(index, ranksBy(sort, scope), tiers, paging);
   const page = ranked.slice(0, limit);
   const last = ranked.length > limit && page.at(-1);
 
+  const total = results.size();
+  const counted = matches.full.isEmpty() ? allNear : matches.full;
   return {
-    hits: index.listingsAt(page),
-    near: new Set(index.listingsAt(page.filter(({ slot }) => !full.has(slot))).map(({ id }) => id)),
+    ...matches,
+    clauses,
+    seeker,
+    hits: page.map(({ slot }) => ({
+      listing: index.entries[slot]?.traits as Traits,
+      near: !full.has(slot),
+      isNew: fresh?.has(slot) ?? false,
+      lookalikes: fold ? index.lookalikes.of(slot).filter((other) => results.has(other)).length : 0,
+    })),
     next: last ? { startedAt, readings, withNear, after: last } : null,
     total,
-    nearTotal,
-    count: () => (bookmark ? null : countFilters(scope, criteria, counted, chosen)),
+    nearTotal: results.difference_size(full),
+    countsNear: counted === allNear,
     dropFilter: total === 0 ? filterToDrop(counted, chosen) : null,
-    query,
-    readings,
-    clauses,
+    count: () =>
+      bookmark
+        ? { counts: null, relatedRoles: [] }
+        : {
+            counts: countFilters(scope, criteria, counted, chosen),
+            relatedRoles: relatedRoles(index, readings, intersectionOf(current, asked)),
+          },
   };
 };

@@ -6,7 +6,7 @@ import { fromDollars } from '../../../catalogue/money/rates';
 import { yearlyPay } from '../../../catalogue/money/yearly';
 import type { ListingIndex } from './listing-index';
 import { append } from './lists';
-import { fullMatches } from './search';
+import { fullMatches } from './matches';
 import { latestFirst } from './slots';
 
 const MIN_LISTINGS = 8;

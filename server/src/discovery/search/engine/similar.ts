@@ -5,7 +5,7 @@ import { withoutFillers } from '../text/query';
 import type { Query } from '../text/query';
 import { clausesOf } from './clauses';
 import type { Traits } from './entry';
-import { FILTERS } from './filters';
+import { FILTERS, scopeOf } from './filters';
 import type { ListingIndex } from './listing-index';
 import { meet, nearMatches, scoresOf } from './match';
 import { takeRanked } from './rank';
@@ -22,7 +22,7 @@ type Model = Pick<ListingSummary, 'id' | 'kind' | 'title' | 'role' | 'subject' |
 
 /** Listings of the same kind whose role or words are near the model's, then others in its field. */
 export const similarTo = (index: ListingIndex, model: Model, visible: Slots): Traits[] => {
-  const scope = { index, now: 0, currency: 'USD' };
+  const scope = scopeOf(index, {}, 0);
   const candidates = visible.new_intersection(FILTERS.kind.select(scope, model.kind));
   const ownSlot = index.slotsById.get(model.id);
   if (ownSlot !== undefined) candidates.remove(ownSlot);

@@ -6,6 +6,8 @@ export type Slots = TypedFastBitSet;
 export const noSlots = (capacity = 0): Slots =>
   TypedFastBitSet.fromWords(new Uint32Array((capacity >>> 5) + 1));
 
+export const slotsFrom = (list: number[]): Slots => new TypedFastBitSet(list);
+
 /** A new set. It is made at its full size, since one that grows takes twice that. */
 export const unionOf = (sets: Slots[]): Slots => {
   const room = new Uint32Array(Math.max(1, ...sets.map(({ words }) => words.length)));

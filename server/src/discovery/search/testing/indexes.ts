@@ -7,9 +7,10 @@ import { SHIPPED_RATES } from '../../../catalogue/money/rates';
 import { toEntry } from '../engine/entry';
 import type { SourceListing, Traits } from '../engine/entry';
 import { ListingIndex } from '../engine/listing-index';
+import type { Profile } from '../engine/ranking/factor';
+import { BLANK_PROFILE } from '../engine/ranking/factors';
 import { search } from '../engine/search';
 import type { Found, SearchRequest } from '../engine/search';
-import { parseQuery } from '../text/query';
 
 type Listing = Traits & Omit<SourceListing, 'traits'>;
 
@@ -24,9 +25,12 @@ export const sourceOf = (fields: Partial<Listing>): Listing => ({
   isSample: false,
   createdAt: NOW,
   postedAt: NOW,
-  isDated: true,
   arrival: 0,
   expiresAt: null,
+  staleFrom: null,
+  hasSponsorLicence: false,
+  textLength: 0,
+  facts: {},
   ...fields,
 });
 
@@ -48,10 +52,29 @@ export const ask = (
 ): Found =>
   search(index, {
     criteria,
-    query: parseQuery(criteria.q ?? ''),
     sort: 'best',
     limit: 100,
     now: NOW,
-    searcher: { profile: { country: null, educationLevel: null, interests: [] }, hidden: [] },
+    searcher: { profile: BLANK_PROFILE, hidden: [] },
     ...rest,
   });
+
+/** The part of a request that says who is searching. */
+export const by = (profile: Partial<Profile>): Pick<SearchRequest, 'searcher'> => ({
+  searcher: { profile: { ...BLANK_PROFILE, ...profile }, hidden: [] },
+});
+
+export const at = (city: string, country: string): Partial<Listing> => ({
+  locations: [{ city, country }],
+  countries: [country],
+});
+
+/** Titles in order. A near match is marked with a tilde. */
+export const titles = (
+  index: ListingIndex,
+  criteria: SearchCriteria | string,
+  rest?: Partial<SearchRequest>,
+): string[] =>
+  ask(index, typeof criteria === 'string' ? { q: criteria } : criteria, rest).hits.map(
+    ({ listing, near }) => (near ? '~' : '') + listing.title,
+  );

@@ -29,7 +29,9 @@ const askedWords = (token: string): string[] => {
 const phraseOf = (text: string): string[] =>
   tokensOf(text).flatMap((token, at, all) => (at < all.length - 1 ? wordsOfToken(token) : askedWords(token)));
 
-export const withoutFillers = (words: string[]): string[] => words.filter((word) => !FILLERS.has(word));
+export const isFiller = (word: string): boolean => FILLERS.has(word);
+
+export const withoutFillers = (words: string[]): string[] => words.filter((word) => !isFiller(word));
 
 export const parseQuery = (text: string): Query => {
   const loose: string[] = [];

@@ -52,6 +52,3 @@ export const PAIRS = GROUPS.flat().filter((name) => name.includes(' '));
 const groupsByFamily = new Map(GROUPS.flatMap((group) => group.map((name) => [familyOf(name), group])));
 
 export const synonymsOf = (name: string): string[] => groupsByFamily.get(familyOf(name)) ?? [];
-
-/** In a title these mean the same. A description uses them of colleagues and degrees. */
-export const FIRST_JOB_WORDS = ['junior', 'graduate', 'entry level'];
