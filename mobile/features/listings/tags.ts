@@ -75,12 +75,13 @@ export const rowTags = (listing: RowListing): ToneTag[] => {
   const { reason, visa } = listing;
   // "Needs citizenship" says for this person what "Citizens only" says for all.
   const repeatsVisa = visa !== 'sponsors' && /citizen|sponsor/.test(reason?.text ?? '');
+  const isNoObstacle = reason !== undefined && visa !== 'sponsors' && reason?.tone !== 'danger';
   const tags: (ToneTag | false | null)[] = [
     !!listing.isNew && { label: 'New', tone: 'info' },
     listing.applied && { label: 'Applied', tone: 'info' },
     !hasDistantDeadline(listing) && closingTag(listing),
     !!reason && { label: reason.text, tone: reason.tone },
-    !repeatsVisa && visa && VISA_TAGS[visa],
+    !repeatsVisa && visa && (isNoObstacle ? { ...VISA_TAGS[visa], tone: 'neutral' } : VISA_TAGS[visa]),
     listing.minYears === null ? levelTag(listing) : yearsTag(listing.minYears),
     listing.answers && { label: answerRateText(listing.answers.rate), tone: 'neutral' },
     listing.isSample && { label: 'Sample', tone: 'neutral' },

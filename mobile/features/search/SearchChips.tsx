@@ -37,7 +37,7 @@ const SearchChips = ({
   const filterCount = choicesOf(activeFilters(search)).length;
 
   return (
-    <ChipStrip key={search.tab + String(suggestions.length > 0)}>
+    <ChipStrip key={[search.tab, understood.length, suggestions.length > 0].join()}>
       <Chip
         icon="options-outline"
         label={dotted('Filters', filterCount > 0 && String(filterCount))}

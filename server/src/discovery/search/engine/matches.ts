@@ -21,6 +21,7 @@ import type { Phrase, Understanding } from './understand';
 
 const PLACE_FILTERS = ['country', 'studyCountry', 'region', 'withinKm'];
 const IS_WORK: Condition = { key: 'work', isMet: ({ kind }) => isWork(kind) };
+const HAS_NO_TERM: Condition = { key: 'no term', isMet: ({ terms }) => terms.length === 0 };
 
 export interface Matches extends Understanding {
   readings: Reading[];
@@ -48,14 +49,15 @@ export const visibleTo = (index: ListingIndex, hidden: string[], now: number): S
   return visible;
 };
 
-const withInTitle = (index: ListingIndex, { literal }: Phrase): Slots => {
+const withInTitle = (index: ListingIndex, { literal, criteria }: Phrase): Slots => {
   const [first = noSlots(), ...others] = literal.map((text) =>
     index.titles.slotsWithAny(
       equivalentsOf(index.vocabulary, text).map(({ id }) => id),
       index.entries.length,
     ),
   );
-  return intersectionOf(first, others);
+  // "Summer 2018" has the word, and is another summer.
+  return intersectionOf(first, criteria.term ? [...others, index.where(HAS_NO_TERM)] : others);
 };
 
 /** The listings of employers whose name has the phrase and, so that a town alone is not enough, another of the typed words. */

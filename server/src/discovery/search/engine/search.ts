@@ -14,6 +14,7 @@ import { FILTERS, scopeOf, selectChosen } from './filters';
 import type { Scope } from './filters';
 import type { ListingIndex } from './listing-index';
 import { meet, nearMatches, prominentIn } from './match';
+import type { Met } from './match';
 import { findMatches, newAmong, visibleTo } from './matches';
 import type { Matches } from './matches';
 import type { Position } from './rank';
@@ -98,23 +99,18 @@ const nearTiers = (scope: Scope, matches: Matches): Tier[] => {
   const others = allowed.new_difference(full);
   if (phrases.some(({ criteria }) => criteria.visa))
     others.intersection(FILTERS.visa.select(scope, 'possible'));
+  const tierOf = (slots: Slots, words: Met[]): Tier => ({
+    slots,
+    meeting: words,
+    isLoose: words !== meeting,
+    adjustments: asked.map((having) => [slots.new_difference(having), LACKS_PHRASE]),
+  });
   const lackingPhrase = intersectionOf(others, readings.length > 0 ? prominentIn(meeting) : [unionOf(asked)]);
-  const adjustments = asked.map((slots): [Slots, number] => [
-    lackingPhrase.new_difference(slots),
-    LACKS_PHRASE,
-  ]);
-  const first = { slots: lackingPhrase, meeting, adjustments };
-  if (query.words.length === 0) return [first];
+  if (query.words.length === 0) return [tierOf(lackingPhrase, meeting)];
 
   const wider = matches.clauses.map((clause) => meet(scope.index, clause));
-  return [
-    first,
-    {
-      slots: nearMatches(wider, intersectionOf(others, asked)).union(mentions),
-      meeting: wider,
-      isLoose: true,
-    },
-  ];
+  const lackingWord = nearMatches(wider, others.difference(lackingPhrase)).union(mentions);
+  return [tierOf(lackingPhrase, meeting), tierOf(lackingWord, wider)];
 };
 
 /** Each tier's listings that are in `first`, then each tier's others. */
