@@ -37,7 +37,7 @@ export const useList = <E extends Endpoint>(
   const key = input && readKey(endpoint, input);
   const { params, query }: LooseInput = input ?? {};
 
-  const { data, error, size, setSize, mutate } = useSWRInfinite<Answer, ApiError>(
+  const { data, error, isLoading, size, setSize, mutate } = useSWRInfinite<Answer, ApiError>(
     (_index, previous: Answer | null): PageKey | null =>
       key && previous?.nextCursor !== null ? [key, previous?.nextCursor ?? null] : null,
     ([list, cursor]: PageKey) => {
@@ -82,7 +82,8 @@ export const useList = <E extends Endpoint>(
     error,
     savedAt: saved.savedAt,
     hasMore,
-    outdated: !held && live !== undefined,
+    // Reading `isLoading` brings a render also when the new answer equals the last input's.
+    outdated: (isLoading || !held) && live !== undefined,
     loadMore: () => {
       if (hasMore && held && size <= pages.length) void setSize(pages.length + 1);
     },

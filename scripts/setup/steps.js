@@ -1,5 +1,5 @@
 // Runs before anything is installed, so packages are imported only inside the steps that follow the install.
-import { readdirSync, rmSync } from 'node:fs';
+import { copyFileSync, readdirSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import { compressFolder } from './compress.js';
@@ -44,13 +44,32 @@ const taskEntries = () =>
       .map((path) => [basename(path, '.ts'), join(ROOT, 'server/src', path)]),
   );
 
+const TOWNS = '.cache/towns';
+
+const packTowns = () =>
+  refresh({
+    label: 'Sorting the list of towns',
+    inputs: [
+      'server/src/catalogue/places',
+      'server/src/catalogue/import/text.ts',
+      'contract/src/platform/fold.ts',
+      'package-lock.json',
+    ],
+    output: TOWNS,
+    make: async () => {
+      await bundleForNode({ pack: 'server/src/catalogue/places/pack-towns.ts' }, TOWNS);
+      await run('node', [`${TOWNS}/pack.js`], TO_STDERR);
+    },
+  });
+
 export const buildServer = () =>
   refresh({
     label: 'Building the server',
     inputs: ['contract', 'server/src'],
     output: 'server/dist',
-    make: () =>
-      bundleForNode(
+    make: async () => {
+      await packTowns();
+      await bundleForNode(
         {
           cli: 'server/src/operations/cli/main.ts',
           'database-worker': 'server/src/platform/database/embedded/worker.ts',
@@ -59,7 +78,9 @@ export const buildServer = () =>
           ...taskEntries(),
         },
         'server/dist',
-      ),
+      );
+      copyFileSync(join(ROOT, TOWNS, 'towns.tsv'), join(ROOT, 'server/dist/towns.tsv'));
+    },
   });
 
 export const buildWebApp = () =>

@@ -10,6 +10,7 @@ export const FACT_TOPICS = [
   'start', // "2028-06-03", or "2028-06" where the text names no day
   'duration', // Months: "3"
   'term', // "summer-2028"
+  'timeframe', // The last day of the term or year that it is for: "2028-08-31"
   'workMode', // One of WORK_MODES
   'employmentType', // One of EMPLOYMENT_TYPES
   'level', // "student", "entry", "experienced" or "senior"

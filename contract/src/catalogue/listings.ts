@@ -122,6 +122,8 @@ export const listingSummarySchema = headlineSchema.shape({
   answers: object({ rate: amount, usualDays: amount.nullable() }).nullable(),
   /** Closed once the deadline has passed, whatever is stored. */
   status: choice(LISTING_STATUSES),
+  /** Open, but its term or year has passed, or it is over a year old with no sign of life. */
+  probablyClosed: flag.optional(),
   isSample: flag,
   createdAt: instant,
   saved: flag,

@@ -23,6 +23,8 @@ interface ResultRowProps {
   bleed?: boolean;
   /** More lines under the tags. No buttons. */
   children?: ReactNode;
+  /** Below the pressable part, so it may hold a button. */
+  footer?: ReactNode;
 }
 
 /** The row of a listing or a university: a logo, a title, two lines of facts, and tags. */
@@ -57,6 +59,7 @@ const ResultRow = (props: ResultRowProps): ReactElement => {
           {props.children}
         </View>
       </Touchable>
+      {props.footer}
       <View className="absolute right-2 top-0.5">{actions}</View>
       <View className="absolute bottom-0 left-5 right-5 h-px bg-line" />
     </View>

@@ -10,6 +10,7 @@ import { readScholarship } from './scholarships/read';
 import { sentencesOf } from './sentences';
 import { readSkills } from './skills/read';
 import { classifySubject } from './subject';
+import { readTimeframe } from './timeframe';
 import { readWork } from './work/read';
 import { readYears } from './work/years';
 
@@ -37,5 +38,6 @@ export const readListing = (content: ListingContent): Reading => {
     readEntryRequirements(new Prose(requirements), found);
     if (content.kind === 'scholarship') readScholarship(prose, found);
   }
+  found.add(readTimeframe(prose, { ...content, ...found.reading }));
   return found.reading;
 };

@@ -8,8 +8,8 @@ const indexWith = (...titles: string[]) =>
   indexOf(...titles.map((title) => ({ title, role: roleOfTitle(title) })));
 
 const results = (q: string, ...titles: string[]) => {
-  const { hits, near } = ask(indexWith(...titles), { q });
-  return hits.map(({ id, title }) => (near.has(id) ? `near: ${title}` : title));
+  const { hits } = ask(indexWith(...titles), { q });
+  return hits.map(({ listing: { title }, near }) => (near ? `near: ${title}` : title));
 };
 
 test('a role is found under its other titles, and its neighbours follow as near matches', () => {

@@ -52,7 +52,7 @@ export const withRole = (vocabulary: Vocabulary, words: string[], clauses: Claus
   return [
     ...clauses.map((clause) =>
       implied.includes(clause)
-        ? { ...clause, alternatives: new Map([...clause.alternatives, ...inPlace]) }
+        ? { ...clause, namesRole: true, alternatives: new Map([...clause.alternatives, ...inPlace]) }
         : clause,
     ),
     roleClause(vocabulary, asked.roles[0] ?? '', rarity * ROLE_WEIGHT),
