@@ -1,4 +1,4 @@
-import { getListing } from '@student-career/contract/catalogue/listings';
+import { getListing, isWork } from '@student-career/contract/catalogue/listings';
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
 import {
   listReminders,
@@ -9,19 +9,31 @@ import {
 import type { DeadlineReminder, SavedGroup, Tracking } from '@student-career/contract/discovery/saved';
 import { getComingUp } from '@student-career/contract/tracker/coming-up';
 import { listTracked } from '@student-career/contract/tracker/tracked';
+import { useMemo } from 'react';
 
 import { invalidate } from '@/api/invalidate';
 import { markListing } from '@/api/listings';
-import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
+import { useWholeList } from '@/api/useWholeList';
 import { attempt } from '@/utils/input/useAction';
 import { request } from '@/utils/network/http';
 import { showToast } from '@/utils/overlays/toast';
 import { onAccountChange } from '@/utils/storage/accountStorage';
 
-export const useSavedListings = (group: SavedGroup): ListOf<typeof listSaved> =>
-  useList(listSaved, { query: { group, limit: 100 } }, { offline: true });
+const GROUPS: Record<SavedGroup, (listing: ListingSummary) => boolean> = {
+  all: () => true,
+  jobs: ({ kind }) => isWork(kind),
+  study: ({ kind }) => !isWork(kind),
+  applied: ({ applied }) => applied,
+};
+
+/** Every group is picked out of the one list, so that each opens offline. */
+export const useSavedListings = (group: SavedGroup): ListOf<typeof listSaved> => {
+  const list = useWholeList(listSaved);
+  const items = useMemo(() => list.items.filter(GROUPS[group]), [list.items, group]);
+  return { ...list, items };
+};
 
 export const useReminders = (): DeadlineReminder[] | undefined => useRead(listReminders, {}).data?.items;
 
@@ -73,6 +85,10 @@ const unsave = (id: string): Promise<void> =>
       onPress: () => setSaved({ id }, true),
     });
   });
+
+/** For a listing that was unpublished. It cannot be saved again, so there is no Undo. */
+export const removeUnlisted = (id: string): Promise<unknown> =>
+  inTurn(() => request(unsaveListing, { params: { id } }));
 
 /** Shows at once on every list. A failure puts the bookmark back and shows itself. */
 export const setSaved = ({ id }: Pick<ListingSummary, 'id'>, saved: boolean): void =>

@@ -29,7 +29,7 @@ export type EntryChange = BodyOf<typeof updateTracked>;
 
 /** The first page is what is saved for reading offline, so it is as long as a page can be. */
 const useEntryList = (stage: Stage | undefined, wanted = true): ListOf<typeof listTracked> =>
-  useList(listTracked, wanted ? { query: { stage, limit: MAX_PAGE_SIZE } } : null, { offline: true });
+  useList(listTracked, wanted ? { query: { stage, limit: MAX_PAGE_SIZE } } : null, { offline: 'own' });
 
 /** When the whole list is on the device, a stage is picked out of it with no request. */
 export const useEntries = (stage: Stage | undefined): ListOf<typeof listTracked> => {
@@ -52,7 +52,7 @@ export const useEntry = (id: string): ReadState<Entry & Partial<FullEntry>> => {
 };
 
 export const useComingUp = (): ResponseOf<typeof getComingUp> | undefined =>
-  useRead(getComingUp, {}, { offline: true }).data;
+  useRead(getComingUp, {}, { offline: 'own' }).data;
 
 export const refreshTracker = (): void => invalidate(listTracked, getTracked, getComingUp);
 

@@ -6,7 +6,7 @@ import { invalidate } from '@/api/invalidate';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 
-export const useWallet = (): ListOf<typeof getWallet> => useList(getWallet, {}, { offline: true });
+export const useWallet = (): ListOf<typeof getWallet> => useList(getWallet, {}, { offline: 'own' });
 
 /** After any write that moves coins. */
 export const refreshCoins = (): void => invalidate(getMe, getWallet, getApplyContext);

@@ -16,6 +16,7 @@ import NoteSheet from '@/features/saved/NoteSheet';
 import PickRow from '@/features/saved/PickRow';
 import { hasReminder } from '@/features/saved/reminders';
 import SavedRow from '@/features/saved/SavedRow';
+import UnlistedRow from '@/features/saved/UnlistedRow';
 import { showToast } from '@/utils/overlays/toast';
 
 const EMPTY: Record<SavedGroup, { title: string; message: string }> = {
@@ -50,10 +51,18 @@ const SavedList = ({ group }: SavedListProps): ReactElement => {
     else setPicked(next);
   };
 
+  const drawRow = (listing: SavedListing): ReactElement => {
+    if (listing.unlisted) return <UnlistedRow listing={listing} onEditNote={setNoted} />;
+    if (!picked) return <SavedRow listing={listing} onEditNote={setNoted} />;
+    return (
+      <PickRow listing={listing} picked={picked.includes(listing.id)} onPress={() => pick(listing.id)} />
+    );
+  };
+
   const header = list.items.length > 0 && (
     <View className="px-5">
       {list.items.some(hasReminder) && <AlertsPrompt />}
-      {list.items.length > 1 && (
+      {list.items.filter(({ unlisted }) => !unlisted).length > 1 && (
         <View className="flex-row pt-1">
           <Chip
             icon="git-compare-outline"
@@ -72,17 +81,7 @@ const SavedList = ({ group }: SavedListProps): ReactElement => {
         list={list}
         header={header}
         estimatedItemSize={130}
-        renderItem={(listing) =>
-          picked ? (
-            <PickRow
-              listing={listing}
-              picked={picked.includes(listing.id)}
-              onPress={() => pick(listing.id)}
-            />
-          ) : (
-            <SavedRow listing={listing} onEditNote={setNoted} />
-          )
-        }
+        renderItem={drawRow}
         empty={
           <EmptyState
             icon="bookmark-outline"

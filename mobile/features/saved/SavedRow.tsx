@@ -1,6 +1,5 @@
 import type { SavedListing } from '@student-career/contract/discovery/saved';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { setSaved, trackListing } from '@/api/saved';
 import AppText from '@/common/text/AppText';
@@ -8,6 +7,7 @@ import { calendarAction } from '@/features/listings/detail/calendarAction';
 import ListingRow from '@/features/listings/ListingRow';
 import { appliedAction } from '@/features/saved/appliedAction';
 import { canRemind } from '@/features/saved/reminders';
+import SavedNote from '@/features/saved/SavedNote';
 import { attempt } from '@/utils/input/useAction';
 import { useMenu } from '@/utils/overlays/useMenu';
 import { relativeDay } from '@/utils/wording/dates';
@@ -48,13 +48,7 @@ const SavedRow = ({ listing, onEditNote }: SavedRowProps): ReactElement => {
           {tracking}
         </AppText>
       ) : null}
-      {note ? (
-        <View className="mt-1.5 border-l-2 border-accent pl-2.5">
-          <AppText variant="detail" numberOfLines={4}>
-            {note}
-          </AppText>
-        </View>
-      ) : null}
+      <SavedNote note={note} />
     </ListingRow>
   );
 };

@@ -1,7 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useListing } from '@/api/listings';
+import Notice from '@/common/content/Notice';
 import Screen from '@/common/frame/Screen';
 import TitleBar from '@/common/frame/TitleBar';
 import EmptyState from '@/common/states/EmptyState';
@@ -9,12 +11,15 @@ import ErrorState from '@/common/states/ErrorState';
 import Skeleton from '@/common/states/Skeleton';
 import StaleNote from '@/common/states/StaleNote';
 import SideBySideTable from '@/features/saved/SideBySideTable';
+import { hasCode } from '@/utils/network/errors';
 
 const SideBySideScreen = (): ReactElement => {
   const ids = [...new Set(String(useLocalSearchParams().ids ?? '').split(','))];
-  const reads = [useListing(ids[0]), useListing(ids[1]), useListing(ids[2])].filter(
+  const picked = [useListing(ids[0]), useListing(ids[1]), useListing(ids[2])].filter(
     (_read, index) => ids[index],
   );
+  const reads = picked.filter((read) => !hasCode(read.error, 'NOT_FOUND'));
+  const gone = picked.length - reads.length;
   const missing = reads.find((read) => !read.data);
   const stale = reads.find((read) => read.error);
   const refresh = (): Promise<unknown> => Promise.all(reads.map((read) => read.refresh()));
@@ -24,7 +29,7 @@ const SideBySideScreen = (): ReactElement => {
       return (
         <EmptyState
           icon="git-compare-outline"
-          title="Nothing picked"
+          title={gone > 0 ? 'No longer listed' : 'Nothing picked'}
           message="Pick two or three listings in Saved."
           action={{ label: 'Go to Saved', onPress: () => router.dismissTo('/saved') }}
         />
@@ -35,6 +40,11 @@ const SideBySideScreen = (): ReactElement => {
     return (
       <>
         {stale && <StaleNote read={{ ...stale, refresh }} className="px-5" />}
+        {gone > 0 && (
+          <View className="px-5 pb-2">
+            <Notice tone="info">{`${gone === 1 ? 'One of these is' : 'Two of these are'} no longer listed.`}</Notice>
+          </View>
+        )}
         <SideBySideTable listings={reads.flatMap((read) => read.data ?? [])} />
       </>
     );

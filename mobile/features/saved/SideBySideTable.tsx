@@ -3,7 +3,6 @@ import { howYouFit } from '@student-career/contract/catalogue/fit';
 import type { Listing } from '@student-career/contract/catalogue/listings';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useMe } from '@/api/account';
 import { useProgramCosts } from '@/api/listings';
@@ -15,7 +14,7 @@ import { FIT_MARKS } from '@/features/listings/detail/FitLines';
 import type { KeyFact } from '@/features/listings/detail/keyFact';
 import { KEY_FACTS } from '@/features/listings/detail/keyFacts';
 import { openListing } from '@/features/listings/openListing';
-import { answersText } from '@/features/listings/wording';
+import { answersText, placeText } from '@/features/listings/wording';
 import { dotted } from '@/utils/wording/words';
 
 const NOT_ITS_KIND = '–';
@@ -27,6 +26,15 @@ const EstimatedCost = ({ id }: Pick<Listing, 'id'>): ReactNode => {
   const { data, error } = useProgramCosts(id);
   if (data?.total) return totalText(data.total);
   return data || error ? 'Not known' : '…';
+};
+
+/** What tells a column from the others: its organisation or, where they share one, its place or its number. */
+const subtitleAmong = (listings: Listing[], listing: Listing): string => {
+  const siblings = listings.filter((other) => other !== listing && other.orgName === listing.orgName);
+  if (siblings.length === 0) return listing.orgName;
+  const place = placeText(listing);
+  const isOwnPlace = !!place && siblings.every((other) => placeText(other) !== place);
+  return dotted(isOwnPlace ? place : `No. ${listings.indexOf(listing) + 1}`, listing.orgName);
 };
 
 interface SideBySideTableProps {
@@ -54,6 +62,7 @@ const SideBySideTable = ({ listings }: SideBySideTableProps): ReactElement => {
     ));
 
   const rows = [
+    row('Title', ({ title }) => title),
     row('Organisation', ({ orgName }) => orgName),
     ...[...labels]
       .filter((label) =>
@@ -73,21 +82,18 @@ const SideBySideTable = ({ listings }: SideBySideTableProps): ReactElement => {
     row('How you fit', fit, true),
   ];
 
-  const columns = listings.map(({ id, title, status, orgName, orgLogoUrl }) => ({
-    id,
-    title: dotted(title, status === 'closed' && 'Closed'),
-    orgName,
-    logoUrl: orgLogoUrl,
-    onOpen: () => openListing(id),
+  const columns = listings.map((listing) => ({
+    id: listing.id,
+    title: dotted(listing.status === 'closed' && 'Closed', listing.title),
+    subtitle: subtitleAmong(listings, listing),
+    orgName: listing.orgName,
+    logoUrl: listing.orgLogoUrl,
+    onOpen: () => openListing(listing.id),
     onRemove: () =>
-      router.setParams({ ids: listings.flatMap((other) => (other.id === id ? [] : other.id)).join() }),
+      router.setParams({ ids: listings.flatMap((other) => (other === listing ? [] : other.id)).join() }),
   }));
 
-  return (
-    <ScrollView contentContainerClassName="px-5 pb-6">
-      <ComparisonTable columns={columns} rows={rows.filter((shown) => !!shown)} />
-    </ScrollView>
-  );
+  return <ComparisonTable columns={columns} rows={rows.filter((shown) => !!shown)} />;
 };
 
 export default SideBySideTable;

@@ -8,7 +8,7 @@ import type { MenuItem } from '@/utils/overlays/useMenu';
 
 export const setAppliedElsewhere = async (id: string, applied: boolean): Promise<void> => {
   await trackListing(id, { appliedAt: applied ? new Date().toISOString() : null });
-  showToast(applied ? 'Marked as applied, and kept in Saved' : 'Marked as not applied');
+  showToast(applied ? 'Marked as applied, and added to My applications' : 'Marked as not applied');
 };
 
 /** Null where applications are made here, unless it was marked before its organisation joined. */

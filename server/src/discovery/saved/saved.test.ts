@@ -1,5 +1,6 @@
 import { createApplication } from '@student-career/contract/applying/applications';
 import { BLANK_LISTING, closeListing, getListing } from '@student-career/contract/catalogue/listings';
+import { deleteDraft, publishListing, unpublishListing } from '@student-career/contract/console/listings';
 import {
   listReminders,
   listSaved,
@@ -126,6 +127,33 @@ describe('saved listings', () => {
     await expect(save(await employer.post({ status: 'draft' }))).rejects.toMatchObject({ code: 'NOT_FOUND' });
     await closeListings(server.ctx, [await postAndSave({})], 'moderator');
     expect(await savedIds()).toEqual([]);
+  });
+
+  test('an unpublished listing keeps its note and its public name, also once its draft is deleted', async () => {
+    const id = await postAndSave({ title: 'Clerk', deadline: '2027-01-09' }, { note: 'Ask Ravi' });
+    const [params, other] = [{ id }, await postAndSave({})];
+    const last = async () => (await student.call(listSaved)).items.at(-1);
+
+    await employer.call(unpublishListing, { params });
+    await server.ctx.db.updateTable('opportunities').set({ title: 'Private' }).where('id', '=', id).execute();
+    expect(await last()).toMatchObject({
+      id,
+      title: 'Clerk',
+      orgName: 'Northwind',
+      note: 'Ask Ravi',
+      unlisted: true,
+      deadline: null,
+    });
+    await employer.call(publishListing, { params });
+    expect((await student.call(listSaved)).items[0]).toMatchObject({ id, title: 'Private', unlisted: false });
+
+    await employer.call(unpublishListing, { params });
+    await employer.call(deleteDraft, { params });
+    await save(id, { note: 'Try next year' });
+    expect(await last()).toMatchObject({ id, note: 'Try next year', unlisted: true });
+    expect(await savedIds('jobs')).toEqual([other, id]);
+    await student.call(unsaveListing, { params });
+    expect(await savedIds()).toEqual([other]);
   });
 
   test('a full Saved refuses one more, and still takes notes', async () => {

@@ -13,8 +13,17 @@ export const save = async (
   id: string,
   change: Partial<Tracking>,
 ): Promise<void> => {
-  await requireVisible(ctx, user, id);
   const key = { userId: user.id, opportunityId: id };
+  if (change.appliedAt === undefined) {
+    // Its note can still be changed after the listing is unpublished.
+    const { numUpdatedRows } = await ctx.db
+      .updateTable('savedListings')
+      .set({ ...key, ...change })
+      .where((eb) => eb.and(key))
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows > 0) return;
+  }
+  await requireVisible(ctx, user, id);
   await ctx.db
     .insertInto('savedListings')
     .values({ ...key, ...change, savedAt: ctx.now() })
