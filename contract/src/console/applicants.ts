@@ -1,11 +1,12 @@
 import { object } from 'yup';
 import type { InferType } from 'yup';
-import { screeningAnswerSchema } from '../applying/screening';
-import { MAX_MESSAGE_LENGTH } from '../chat/messages';
 
 import { APPLICATION_STATUSES } from '../applying/applications';
+import { screeningAnswerSchema } from '../applying/screening';
 import { SUBJECTS } from '../catalogue/subjects';
+import { MAX_MESSAGE_LENGTH } from '../chat/messages';
 import { EDUCATION_LEVELS, personSchema } from '../people/accounts';
+import { gradeSchema } from '../people/grades';
 import { endpoint } from '../platform/endpoint';
 import {
   amount,
@@ -56,7 +57,12 @@ export const applicantSchema = reviewSchema.shape({
   answers: listOf(screeningAnswerSchema),
   cvUrl: text.nullable(),
   email: text.nullable(),
+  university: text,
+  fieldOfStudy: text,
+  headline: text,
   gpa: amount.nullable(),
+  /** In place of the GPA, where they gave it on another scale. */
+  grade: gradeSchema.nullable().defined(),
   /** Null unless the scholarship is need-based, and was when they applied. */
   needFlag: flag.nullable(),
 });

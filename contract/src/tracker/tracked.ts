@@ -21,6 +21,8 @@ export const STAGES = [
   'withdrawn',
 ] as const;
 export type Stage = (typeof STAGES)[number];
+/** Nothing is coming up for an entry at one of these. */
+export const ENDED_STAGES: readonly Stage[] = ['rejected', 'withdrawn'];
 
 /** `reviewed` is the organisation's status, which changes no stage. */
 const EVENTS = [...STAGES, 'reviewed', 'followedUp'] as const;

@@ -18,7 +18,7 @@ export const applicationsLeft = ({ left, limit }: Allowance): string =>
 
 export const whatIsShared = (listing: ListingSummary): string => {
   const details = sharedBy(listing).includes('need')
-    ? 'email, GPA and whether you have financial need'
-    : 'email and GPA';
+    ? 'university, field, email, grades and whether you have financial need'
+    : 'university, field, email and grades';
   return `${listing.orgName} will see your profile and what you enter here, with your ${details}.`;
 };

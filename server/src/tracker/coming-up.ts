@@ -1,6 +1,7 @@
 import type { ListingKind } from '@student-career/contract/catalogue/listings';
 import { STAGE_MODULES } from '@student-career/contract/tracker/coming-up';
 import type { ModuleId, Upcoming } from '@student-career/contract/tracker/coming-up';
+import { ENDED_STAGES } from '@student-career/contract/tracker/tracked';
 import { sql } from 'kysely';
 
 import { isOpenAt } from '../catalogue/listings/expiry';
@@ -35,6 +36,7 @@ const readInterviews = async (ctx: Context, { id, timeZone }: Account): Promise<
     .innerJoin('bookedMeetings as meetings', 'meetings.applicationId', 'tracked.id')
     .select('startsAt')
     .where(sql<boolean>`starts_at + make_interval(mins => minutes) > ${ctx.now()}`)
+    .where('stage', 'not in', ENDED_STAGES)
     .orderBy('startsAt')
     .limit(MOST_OF_A_KIND)
     .execute();
@@ -52,7 +54,7 @@ const readSteps = async (ctx: Context, userId: string, today: string): Promise<U
   const rows = await selectEntries(ctx, userId)
     .select(['nextStep', 'nextStepOn as day', 'stage', 'remind'])
     .where('nextStepOn', '>=', addToDay(today, -OVERDUE_DAYS))
-    .where('stage', 'not in', ['rejected', 'withdrawn'])
+    .where('stage', 'not in', ENDED_STAGES)
     .orderBy('nextStepOn')
     .limit(MOST_OF_A_KIND)
     .execute();

@@ -1,6 +1,7 @@
 import type { ResponseOf } from '@student-career/contract/platform/endpoint';
 import { HOUR_MS } from '@student-career/contract/platform/time';
 import type { getComingUp } from '@student-career/contract/tracker/coming-up';
+import { ENDED_STAGES } from '@student-career/contract/tracker/tracked';
 import type { InferResult } from 'kysely';
 
 import { inTransaction } from '../platform/context';
@@ -23,7 +24,7 @@ const selectSteps = (ctx: Context) =>
     .innerJoin('users', 'users.id', 'tracked.userId')
     .select(['tracked.id', 'userId', 'title', 'organisation', 'nextStep', 'nextStepOn', 'timeZone'])
     .where('remind', '=', true)
-    .where('stage', 'not in', ['rejected', 'withdrawn'])
+    .where('stage', 'not in', ENDED_STAGES)
     .where('nextStepOn', '>=', utcDay(ctx, -1))
     .$narrowType<{ nextStepOn: string }>();
 

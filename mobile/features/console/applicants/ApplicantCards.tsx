@@ -1,6 +1,7 @@
 import AnswerList from '@/features/applications/AnswerList';
 import NoteCard from '@/features/console/applicants/NoteCard';
 import type { Applicant, Candidate } from '@student-career/contract/console/applicants';
+import { gradeLabel } from '@student-career/contract/people/grades';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,10 +15,15 @@ import ApplicantRow from '@/features/console/applicants/ApplicantRow';
 import { backgroundOf, interestsOf } from '@/features/console/wording';
 import { openPerson } from '@/utils/navigation/routes';
 
-const factsOf = ({ email, gpa, needFlag }: Applicant, person: Candidate): [string, string | null][] => [
+const factsOf = (
+  { email, gpa, grade, needFlag, headline, fieldOfStudy }: Applicant,
+  person: Candidate,
+): [string, string | null][] => [
+  ['Headline', headline],
+  ['Field of study', fieldOfStudy],
   ['Background', backgroundOf(person)],
   ['Email', email],
-  ['GPA', gpa === null ? null : `${gpa} of 4`],
+  [grade ? 'Grade' : 'GPA', gradeLabel({ gpa, grade })],
   ['Financial need', needFlag === null ? null : needFlag ? 'Yes' : 'No'],
   ['Interests', interestsOf(person)],
   ['Skills', person.skills.join(', ')],

@@ -42,6 +42,7 @@ const ApplicantRow = ({ applicant, bare, oneListing, checked, onPress }: Applica
       leading={<Avatar name={name} url={person?.avatarUrl} />}
       title={name}
       detail={dotted(
+        applicant.university,
         !!person?.graduationYear && `Class of ${person.graduationYear}`,
         !oneListing && listingTitle,
         `Applied ${relativeDay(createdAt)}`,

@@ -1,5 +1,6 @@
 import { DELETED_USER } from '@student-career/contract/chat/rules';
 import type { Applicant } from '@student-career/contract/console/applicants';
+import { gradeLabel } from '@student-career/contract/people/grades';
 
 import { Refusal } from '../../platform/refusal';
 import { toCsv } from '../../platform/text/csv';
@@ -24,6 +25,9 @@ const COLUMNS: Record<string, CsvColumn<Applicant>[1]> = {
   Skills: ({ person }) => person?.skills.join(', '),
   'CV attached': ({ cvUrl }) => yesOrNo(cvUrl !== null),
   'Cover note': ({ coverNote }) => coverNote,
+  University: ({ university }) => university,
+  'Field of study': ({ fieldOfStudy }) => fieldOfStudy,
+  Grade: gradeLabel,
   'Matching skills': ({ matchedSkills }) => matchedSkills.join(', '),
   Shortlisted: ({ shortlisted }) => yesOrNo(shortlisted),
   'Your note': ({ note }) => note,

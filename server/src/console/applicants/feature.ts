@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   exportApplicants,
   getApplicant,
@@ -9,12 +11,9 @@ import {
   listProspects,
   listUndecided,
 } from '@student-career/contract/console/applicants';
-import { randomUUID } from 'node:crypto';
-import { sha256 } from '../../platform/secrets';
-import { messageEach } from './message';
-import { forgetReviewsOf, review } from './review';
 
 import type { Feature } from '../../platform/feature';
+import { sha256 } from '../../platform/secrets';
 import {
   readAllApplicants,
   readApplicant,
@@ -25,7 +24,9 @@ import {
 } from './applicants';
 import { readProspects } from './candidates';
 import { applicantsAsCsv } from './csv';
+import { messageEach } from './message';
 import { announceApplicants, mailNewApplicants } from './news';
+import { forgetReviewsOf, review } from './review';
 
 export const applicants: Feature = {
   routes: (api) => {

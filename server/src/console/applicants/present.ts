@@ -22,7 +22,8 @@ export const presentApplicants = async (ctx: Context, found: { id: string }[]): 
     .execute();
   const accounts = await ctx.db
     .selectFrom('users')
-    .select([...CANDIDATE_COLUMNS, 'email', 'gpa', 'needFlag'])
+    .select([...CANDIDATE_COLUMNS, 'email', 'gpa', 'grade', 'needFlag'])
+    .select(['university', 'fieldOfStudy', 'headline'])
     .where(
       isAnyOf(
         'id',
@@ -49,7 +50,11 @@ export const presentApplicants = async (ctx: Context, found: { id: string }[]): 
         answers: sender ? answers : [],
         cvUrl: sender ? cvUrl : null,
         email: sharing('email')?.email ?? null,
+        university: sender?.university ?? '',
+        fieldOfStudy: sender?.fieldOfStudy ?? '',
+        headline: sender?.headline ?? '',
         gpa: sharing('gpa')?.gpa ?? null,
+        grade: sharing('gpa')?.grade ?? null,
         needFlag: sharing('need')?.needFlag ?? null,
       };
     },

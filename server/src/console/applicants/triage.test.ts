@@ -30,7 +30,7 @@ const PROFILES = [
   { name: 'Zofia Łoś', skills: ['postgres', 'Python'], graduationYear: 2028 },
   { name: 'Émile Roy', skills: ['Python', 'Cooking'], graduationYear: 2027 },
   { name: 'Amara Obi', skills: [], graduationYear: null },
-  { name: 'Mei Lin', skills: ['Excel'], graduationYear: 2028 },
+  { name: 'Mei Lin', skills: ['Excel'], graduationYear: 2028, university: 'Universität Wien' },
 ];
 
 const server = useTestServer();
@@ -73,6 +73,7 @@ test.each([
   [{ sort: 'graduation' }, 'ÉZMA'],
   [{ q: 'los zo' }, 'Z'],
   [{ q: 'cook' }, 'É'],
+  [{ q: 'wien' }, 'M'],
   [{ skill: 'PostgreSQL' }, 'Z'],
   [{ year: 2028, sort: 'name' }, 'MZ'],
 ])('%o lists %s', async (query, expected) => expect(await initials(query)).toBe(expected));
@@ -90,6 +91,23 @@ test("rows and filters name the listing's skills, under any spelling", async () 
     skills: [],
     years: [],
   });
+});
+
+test('studies and a grade go with an application, and can be neither read nor searched after a withdrawal', async () => {
+  const studies = {
+    university: 'Leeds',
+    fieldOfStudy: 'Geology',
+    grade: { scale: 'ten', value: 8.2 },
+  } as const;
+  const [student, employer] = [await server.signUp(), await signUpEmployer(server)];
+  const { id } = await student.call(createApplication, { body: { opportunityId: await employer.post() } });
+  await student.call(updateMe, { body: studies });
+  const search = async (q?: string) => (await employer.call(listApplicants, { query: { q } })).items;
+  expect(await search('leeds geol')).toMatchObject([studies]);
+
+  await student.call(withdrawApplication, { params: { id } });
+  expect(await search('leeds')).toEqual([]);
+  expect(await search()).toMatchObject([{ university: '', fieldOfStudy: '', grade: null }]);
 });
 
 test.each(APPLICANT_SORTS)('sorted by %s, pages and Next both follow the list', async (sort) => {

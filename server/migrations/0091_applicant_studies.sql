@@ -1,0 +1,19 @@
+-- Owners can also search by university and field, for as long as the application stands.
+create or replace function copy_applicants(ids uuid[]) returns void language sql as $$
+  insert into applicants as stored (id, opportunity_id, org_id, seq, status, boosted, sort_name, sort_year, skills, words)
+  select applications.id, opportunity_id, received_by, applications.seq, status, boosted,
+    coalesce(left(folded(person.name), 40), '~'), coalesce(person.graduation_year, 9999),
+    array(select lower(skill) from unnest(person.skills) as skill),
+    searchable(concat_ws(' ', person.name, array_to_string(person.skills, ' '),
+      case when status <> 'withdrawn' then person.university || ' ' || person.field_of_study end))
+  from applications left join users as person on person.id = user_id
+  where applications.id = any(ids)
+  order by applications.id
+  on conflict (id) do update set (status, boosted, sort_name, sort_year, skills, words) =
+    (excluded.status, excluded.boosted, excluded.sort_name, excluded.sort_year, excluded.skills, excluded.words)
+$$;
+drop function applicant_words;
+
+create or replace trigger copy_applicant_profile
+  after update of name, skills, graduation_year, university, field_of_study on users
+  for each row execute function copy_applicant_profile();
