@@ -15,6 +15,7 @@ import { addEntry, changeEntry, removeEntry } from './edit';
 import { TRACKER_EXPORT } from './export';
 import { readAllEntries, readEntries, readEntry } from './read';
 import { sendStepReminders, upcomingReminders } from './reminders';
+import { seedEntries } from './samples';
 import { followApplications, followInterview, followMark } from './sync';
 
 export const tracker: Feature = {
@@ -45,5 +46,6 @@ export const tracker: Feature = {
   onApplicationsChanged: followApplications,
   onInterviewBooked: followInterview,
   onAppliedElsewhere: followMark,
+  samples: seedEntries,
   exported: TRACKER_EXPORT,
 };
