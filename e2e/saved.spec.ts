@@ -33,8 +33,8 @@ test('Saved keeps an unpublished listing, and opens unseen ones offline under he
   await expect(
     page.getByRole('button', { name: /Kelp Farmer.*No longer listed.*Bring boots/ }),
   ).toBeVisible();
-  await page.getByRole('button', { name: 'Side by side' }).click();
-  for (const index of [0, 1]) await page.getByRole('checkbox').nth(index).click();
+  await page.getByRole('checkbox', { name: 'Side by side' }).click();
+  for (const index of [0, 1]) await page.getByRole('checkbox', { name: 'Kelp' }).nth(index).click();
   await page.getByRole('button', { name: 'Show 2 side by side' }).click();
   await page.getByText('How you fit').scrollIntoViewIfNeeded();
   const heads = page.getByRole('columnheader');

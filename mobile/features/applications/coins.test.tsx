@@ -43,7 +43,7 @@ test('the Apply sheet keeps the note, offers the last CV, and retries an unsent 
   await renderApp('/opportunities/bursary');
 
   await press(/^Apply/);
-  await screen.findByText(/email, GPA and whether you have financial need/);
+  await screen.findByText(/email, grades and whether you have financial need/);
   await type('Cover note', 'I am the first in my family');
   await type('Which course?', 'Law');
   await press('Close');
