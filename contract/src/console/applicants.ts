@@ -54,6 +54,8 @@ export const applicantSchema = reviewSchema.shape({
   matchedSkills: listOf(text),
   listingSkillCount: integer,
   coverNote: text,
+  /** When the latest interview that was booked in chat starts. */
+  interviewAt: instant.nullable(),
   answers: listOf(screeningAnswerSchema),
   cvUrl: text.nullable(),
   email: text.nullable(),

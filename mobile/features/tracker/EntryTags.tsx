@@ -5,8 +5,11 @@ import { View } from 'react-native';
 
 import Tag from '@/common/content/Tag';
 import { STATUS_TAGS } from '@/features/applications/wording';
-import { dayAndTime } from '@/features/tracker/wording';
+import { interviewLabel } from '@/features/tracker/wording';
 import { daysUntil, longDate, relativeDay } from '@/utils/wording/dates';
+
+/** The stage "Accepted" is the student's own yes, so the organisation's says whose it is. */
+const TAGS = { ...STATUS_TAGS, accepted: { ...STATUS_TAGS.accepted, label: 'Accepted by them' } };
 
 interface EntryTagsProps {
   entry: Entry;
@@ -19,7 +22,7 @@ const EntryTags = ({ entry }: EntryTagsProps): ReactElement => {
 
   return (
     <View className="mt-1 flex-row flex-wrap gap-1.5">
-      {status ? <Tag {...STATUS_TAGS[status]} /> : <Tag label="Applied elsewhere" />}
+      {status ? <Tag {...TAGS[status]} /> : <Tag label="Applied elsewhere" />}
       {boosted && <Tag label="Boosted" icon="flash" />}
       {refundDueAt ? (
         <>
@@ -29,9 +32,7 @@ const EntryTags = ({ entry }: EntryTagsProps): ReactElement => {
       ) : null}
       {status === 'submitted' && refunded && <Tag label="Listing closed" />}
       {refunded && <Tag label={`${coinCost} coins refunded`} tone="good" />}
-      {interview && (
-        <Tag label={`Interview: ${dayAndTime(interview.startsAt)}`} tone="info" icon="calendar-outline" />
-      )}
+      {interview && <Tag label={interviewLabel(interview.startsAt)} tone="info" icon="calendar-outline" />}
       {nextStepOn ? (
         <Tag
           label={`${nextStep || 'Next step'} · ${relativeDay(nextStepOn)}`}

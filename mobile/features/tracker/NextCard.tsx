@@ -14,7 +14,7 @@ import SwitchField from '@/common/form/SwitchField';
 import TextField from '@/common/form/TextField';
 import { openConversation } from '@/features/messages/openConversation';
 import EntrySheet from '@/features/tracker/EntrySheet';
-import { dayAndTime, MODULE_LABELS } from '@/features/tracker/wording';
+import { interviewLabel, MODULE_LABELS } from '@/features/tracker/wording';
 import { askToNotify } from '@/utils/device/notifications';
 import { useAction } from '@/utils/input/useAction';
 import { longDate } from '@/utils/wording/dates';
@@ -41,7 +41,7 @@ const NextCard = ({ entry }: NextCardProps): ReactElement => {
           bare
           chevron
           icon="calendar-outline"
-          title={`Interview: ${dayAndTime(startsAt)}`}
+          title={interviewLabel(startsAt)}
           detail={dotted(`${minutes} minutes`, place)}
           onPress={() => openConversation(conversationId)}
         />

@@ -41,3 +41,6 @@ export const nearDay = (date: string): string =>
 
 /** "Mon 4 Jan, 14:00". */
 export const dayAndTime = (moment: string): string => `${nearDay(moment)}, ${clockTime(moment)}`;
+
+export const interviewLabel = (startsAt: string): string =>
+  daysUntil(startsAt) < 0 ? `Interview was on ${shortDate(startsAt)}` : `Interview: ${dayAndTime(startsAt)}`;

@@ -1,7 +1,7 @@
 import type { ListingKind } from '@student-career/contract/catalogue/listings';
 import { STAGE_MODULES } from '@student-career/contract/tracker/coming-up';
 import type { ModuleId, Upcoming } from '@student-career/contract/tracker/coming-up';
-import { ENDED_STAGES } from '@student-career/contract/tracker/tracked';
+import { DAYS_BEFORE_FOLLOW_UP, ENDED_STAGES } from '@student-career/contract/tracker/tracked';
 import { sql } from 'kysely';
 
 import { isOpenAt } from '../catalogue/listings/expiry';
@@ -15,8 +15,8 @@ import { needsFollowUp } from './follow-up';
 const MOST_OF_A_KIND = 20;
 const MOST_FOLLOW_UPS = 3;
 const DEADLINE_DAYS_AHEAD = 14;
-/** An overdue step leaves Home after this long, and stays on its entry. */
-const OVERDUE_DAYS = 7;
+/** An overdue step stays until a follow-up is suggested in its place. */
+const OVERDUE_DAYS = DAYS_BEFORE_FOLLOW_UP;
 
 const DEADLINE_MODULES: Record<ListingKind, ModuleId> = {
   job: 'cover-notes-module',

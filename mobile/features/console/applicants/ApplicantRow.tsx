@@ -10,6 +10,7 @@ import CheckMark from '@/common/content/CheckMark';
 import Row from '@/common/content/Row';
 import Tag from '@/common/content/Tag';
 import { STATUS_TAGS } from '@/features/applications/wording';
+import { interviewLabel } from '@/features/tracker/wording';
 import { relativeDay } from '@/utils/wording/dates';
 import { dotted, plural } from '@/utils/wording/words';
 
@@ -62,6 +63,9 @@ const ApplicantRow = ({ applicant, bare, oneListing, checked, onPress }: Applica
       ) : null}
       <View className="mt-1 flex-row flex-wrap gap-1.5">
         <Tag {...STATUS_TAGS[status]} />
+        {applicant.interviewAt ? (
+          <Tag label={interviewLabel(applicant.interviewAt)} tone="info" icon="calendar-outline" />
+        ) : null}
         {boosted && <Tag label="Boosted" icon="flash" />}
         {cvUrl ? <Tag label="CV" icon="document-text-outline" /> : null}
         {note ? <Tag label="Note" icon="create-outline" /> : null}

@@ -18,6 +18,13 @@ export const presentApplicants = async (ctx: Context, found: { id: string }[]): 
     .select(['applications.id', 'applications.opportunityId as listingId', 'title as listingTitle'])
     .select(['applications.status', 'applications.boosted', 'applications.createdAt', 'shortlisted', 'note'])
     .select(['userId', 'coverNote', 'answers', 'cvUrl', 'shared', 'kind', 'basis'])
+    .select((eb) =>
+      eb
+        .selectFrom('bookedMeetings')
+        .select(({ fn }) => fn.max('startsAt').as('latest'))
+        .whereRef('applicationId', '=', 'applications.id')
+        .as('interviewAt'),
+    )
     .where(isAnyOf('applications.id', ids))
     .execute();
   const accounts = await ctx.db
@@ -35,7 +42,7 @@ export const presentApplicants = async (ctx: Context, found: { id: string }[]): 
   const listingSkills = await readListingSkills(ctx, [...new Set(rows.map((row) => row.listingId))]);
 
   const applicants = rows.map(
-    ({ userId, coverNote, answers, cvUrl, shared, kind, basis, ...row }): Applicant => {
+    ({ userId, coverNote, interviewAt, answers, cvUrl, shared, kind, basis, ...row }): Applicant => {
       const account = accountsById.get(userId ?? '');
       const sender = row.status === 'withdrawn' ? undefined : account;
       const sharing = (detail: Shareable): typeof sender =>
@@ -47,6 +54,7 @@ export const presentApplicants = async (ctx: Context, found: { id: string }[]): 
         matchedSkills: skillsHeld(asked, account?.skills ?? []),
         listingSkillCount: asked.length,
         coverNote: sender ? coverNote : '',
+        interviewAt: sender ? interviewAt : null,
         answers: sender ? answers : [],
         cvUrl: sender ? cvUrl : null,
         email: sharing('email')?.email ?? null,
