@@ -7,4 +7,4 @@ import { useRead } from '@/api/useRead';
 
 /** Almost any write changes Home, so it is fetched each time that it comes into view, and only then. */
 export const useHome = (): ReadState<Home> =>
-  useRead(getHome, useIsFocused() ? {} : null, { offline: true, keepPrevious: true });
+  useRead(getHome, useIsFocused() ? {} : null, { offline: 'own', keepPrevious: true });

@@ -9,6 +9,7 @@ import { listActivities } from '@student-career/contract/applying/learning';
 import { getListing } from '@student-career/contract/catalogue/listings';
 import { createConversation } from '@student-career/contract/chat/conversations';
 import { pickInterviewTime, sendMessage } from '@student-career/contract/chat/messages';
+import { getApplicant } from '@student-career/contract/console/applicants';
 import { saveListing, unsaveListing } from '@student-career/contract/discovery/saved';
 import { listNotifications } from '@student-career/contract/platform/notifications';
 import { DAY_MS, HOUR_MS } from '@student-career/contract/platform/time';
@@ -164,6 +165,7 @@ test('Coming up has interviews, steps and deadlines by date, and a step reminds 
     stage: 'interview',
     interviews: [{ startsAt: slot, place: 'Room 4' }],
   });
+  expect((await employer.call(getApplicant, { params: { id: applicationId } })).interviewAt).toBe(slot);
 
   await add({ nextStep: 'Take the test', nextStepOn: '2027-03-02' });
   await add({ nextStepOn: '2027-03-02', remind: false });
@@ -186,6 +188,9 @@ test('Coming up has interviews, steps and deadlines by date, and a step reminds 
     );
   }
   expect(reminded).toEqual([0, 1, 1]);
+
+  await student.call(withdrawApplication, { params: { id: applicationId } });
+  expect((await comingUp()).map(({ kind }) => kind)).not.toContain('interview');
 });
 
 test('every module that the tracker leads to exists and is free', async () => {
