@@ -48,7 +48,9 @@ test('a student reads how they fit, notes the deadline, applies elsewhere and ke
 
   await button(page, 'Apply directly with Quayside Trust').click();
   await button(page, 'I applied').click();
-  await button(page, 'Applied · See it in Saved').click();
+  await button(page, 'Applied · See its status').click();
+  await expect(button(page, /Ferry Data Intern.*Applied elsewhere/)).toBeVisible();
+  await open('/saved?tab=applied');
   await expect(shown(page, 'Marked as applied today')).toBeVisible();
 
   await button(page, 'More for Ferry Data Intern').click();

@@ -8,8 +8,11 @@ import type { ApiError } from '@/utils/network/errors';
 import type { LooseInput } from '@/utils/network/http';
 
 export interface ReadOptions {
-  /** Keeps the answer on the device, so that it opens offline and after a restart. */
-  offline?: boolean;
+  /**
+   * Keeps the answer on the device, so that it opens offline and after a restart. `own` is for the account's
+   * few lists of its own, which nothing else may push out.
+   */
+  offline?: boolean | 'own';
   /** Shows the last input's answer while the next loads, for searching as the user types. */
   keepPrevious?: boolean;
 }
@@ -35,9 +38,13 @@ export const readKey = (endpoint: Endpoint, { params, query }: LooseInput): stri
   unstable_serialize([endpoint.path, params ?? {}, query ?? {}]);
 
 /** Saves the answer. What the server now refuses to show must not stay readable offline. */
-export const saving = async <Data>(key: string, answer: Promise<Data>): Promise<Data> => {
+export const saving = async <Data>(
+  key: string,
+  answer: Promise<Data>,
+  offline: ReadOptions['offline'],
+): Promise<Data> => {
   try {
-    saveRead(key, await answer);
+    saveRead(key, await answer, offline === 'own' ? offline : undefined);
   } catch (error) {
     if (!isRetryable(error)) dropRead(key);
   }

@@ -14,6 +14,7 @@ import type { ReadState } from '@/api/readState';
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 import { useRead } from '@/api/useRead';
+import { useWholeList } from '@/api/useWholeList';
 import { request } from '@/utils/network/http';
 
 export type UniversityResults = ListOf<typeof searchUniversities>;
@@ -34,7 +35,7 @@ export const useOrganisation = (id: string | undefined): ReadState<Organisation>
   useRead(getOrganisation, id ? { params: { id } } : null, { offline: true });
 
 export const useSavedUniversities = (): ListOf<typeof listSavedUniversities> =>
-  useList(listSavedUniversities, {}, { offline: true });
+  useWholeList(listSavedUniversities);
 
 export const setUniversitySaved = async (id: string, saved: boolean): Promise<void> => {
   await request(saved ? saveUniversity : unsaveUniversity, { params: { id } });

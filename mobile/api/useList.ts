@@ -42,7 +42,7 @@ export const useList = <E extends Endpoint>(
       key && previous?.nextCursor !== null ? [key, previous?.nextCursor ?? null] : null,
     ([list, cursor]: PageKey) => {
       const answer = requestLoosely(endpoint, { params, query: { ...query, cursor } }) as Promise<Answer>;
-      return offline && !cursor ? saving(list, answer) : answer;
+      return offline && !cursor ? saving(list, answer, offline) : answer;
     },
     { ...SWR_OPTIONS, revalidateFirstPage: false, keepPreviousData: keepPrevious },
   );

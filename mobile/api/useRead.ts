@@ -8,12 +8,14 @@ import { useOnReturn } from '@/utils/navigation/useOnReturn';
 import { isRetryable } from '@/utils/network/errors';
 import type { ApiError } from '@/utils/network/errors';
 import { requestLoosely } from '@/utils/network/http';
+import type { LooseInput } from '@/utils/network/http';
 
 /** One GET. Pass `{}` where the endpoint takes nothing, and `null` to wait. */
 export const useRead = <E extends Endpoint>(
   endpoint: E,
   input: InputOf<E> | null,
   { offline = false, keepPrevious = false }: ReadOptions = {},
+  send: (endpoint: Endpoint, input: LooseInput) => Promise<unknown> = requestLoosely,
 ): ReadState<ResponseOf<E>> => {
   type Data = ResponseOf<E>;
   const key = input && readKey(endpoint, input);
@@ -21,8 +23,8 @@ export const useRead = <E extends Endpoint>(
   const { data, error, mutate } = useSWR<Data, ApiError>(
     key,
     (savedAs: string) => {
-      const answer = requestLoosely(endpoint, input ?? {}) as Promise<Data>;
-      return offline ? saving(savedAs, answer) : answer;
+      const answer = send(endpoint, input ?? {}) as Promise<Data>;
+      return offline ? saving(savedAs, answer, offline) : answer;
     },
     { ...SWR_OPTIONS, keepPreviousData: keepPrevious },
   );

@@ -21,7 +21,10 @@ export const trackingSchema = object({
   appliedAt: instant.nullable(),
 });
 
-export const savedListingSchema = listingSummarySchema.concat(trackingSchema);
+export const savedListingSchema = listingSummarySchema.concat(trackingSchema).shape({
+  /** Its owner unpublished it. It does not open, and has only its title, kind and organisation. */
+  unlisted: flag,
+});
 
 export const reminderSchema = object({ title: text, body: text, link: text, at: instant });
 
@@ -33,7 +36,8 @@ export type DeadlineReminder = InferType<typeof reminderSchema>;
 export const listSaved = endpoint({
   method: 'GET',
   path: '/saved',
-  summary: 'Saved listings: the soonest deadline first, then those with none, then those that ran out',
+  summary:
+    'Saved listings: the soonest deadline first, then those with none, then those that ran out or were unpublished',
   query: pageQuery.shape({ group: choice(SAVED_GROUPS).default('all') }),
   response: pageOf(savedListingSchema),
 });

@@ -2,6 +2,7 @@ import { MAX_COMPARED } from '@student-career/contract/discovery/organisations';
 import type { Organisation } from '@student-career/contract/discovery/organisations';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useOrganisation } from '@/api/universities';
 import ComparisonTable from '@/common/content/ComparisonTable';
@@ -45,17 +46,22 @@ const CompareScreen = (): ReactElement => {
     ...row,
     cells: reads.map(({ data }) => (data ? read(data) : '…')),
   }));
+  const addButton = compared.length > 0 && compared.length < MAX_COMPARED && (
+    <Button small variant="tinted" icon="add" label="Add a university" onPress={findMore} />
+  );
 
   return (
-    <Screen scroll className="gap-3" header={<TitleBar title="Compare" backTo="/search?tab=university" />}>
-      {failed && <StaleNote read={failed} />}
+    <Screen header={<TitleBar title="Compare" backTo="/search?tab=university" />} footer={addButton}>
+      {failed && <StaleNote read={failed} className="px-5" />}
       {failed && !failed.data && (
-        <Notice
-          tone="danger"
-          action={{ label: 'Retry', onPress: () => reads.forEach(({ refresh }) => void refresh()) }}
-        >
-          {failed.error?.message}
-        </Notice>
+        <View className="px-5 pb-2">
+          <Notice
+            tone="danger"
+            action={{ label: 'Retry', onPress: () => reads.forEach(({ refresh }) => void refresh()) }}
+          >
+            {failed.error?.message}
+          </Notice>
+        </View>
       )}
       {compared.length === 0 ? (
         <EmptyState
@@ -65,12 +71,7 @@ const CompareScreen = (): ReactElement => {
           action={{ label: 'Find universities', onPress: findMore }}
         />
       ) : (
-        <>
-          <ComparisonTable columns={columns} rows={rows} />
-          {compared.length < MAX_COMPARED && (
-            <Button small variant="tinted" icon="add" label="Add a university" onPress={findMore} />
-          )}
-        </>
+        <ComparisonTable columns={columns} rows={rows} />
       )}
     </Screen>
   );

@@ -28,15 +28,12 @@ const ApplyBar = ({ listing }: ApplyBarProps): ReactElement => {
 
   const mainButton = (): ReactElement => {
     if (applied) {
-      const [label, route] = appliesHere
-        ? ['See its status', '/applications']
-        : ['See it in Saved', '/saved?tab=applied'];
       return (
         <Button
           variant="tinted"
           icon="checkmark"
-          label={`Applied · ${label}`}
-          onPress={() => router.push(route)}
+          label="Applied · See its status"
+          onPress={() => router.push('/applications')}
         />
       );
     }

@@ -1,4 +1,9 @@
-import type { Fact, ListingContent, ListingStatus } from '@student-career/contract/catalogue/listings';
+import type {
+  Fact,
+  ListingContent,
+  ListingStatus,
+  ListingSummary,
+} from '@student-career/contract/catalogue/listings';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 import type { Json, Timestamp } from '../../platform/database/tables';
@@ -48,6 +53,8 @@ declare module '../../platform/database/tables' {
       /** When the user marked it as applied to on the organisation's own site. */
       appliedAt: Timestamp | null;
       savedAt: Timestamp;
+      /** What it was called when it was last unpublished. A trigger writes it. */
+      lastListed: GeneratedAlways<Pick<ListingSummary, 'title' | 'kind' | 'orgId' | 'orgName'> | null>;
     };
     listingViews: { userId: string; opportunityId: string };
   }
