@@ -6,6 +6,7 @@ import { contactSchema } from '../people/relations';
 import { endpoint } from '../platform/endpoint';
 import { choice, flag, id, instant, integer, listOf, text, typed } from '../platform/fields';
 import { pageOf, pageQuery } from '../platform/paging';
+import { directoryEntrySchema } from './groups';
 import { MAX_GROUP_MEMBERS, messageSchema, position } from './messages';
 
 const MAX_GROUP_NAME_LENGTH = 80;
@@ -122,7 +123,14 @@ export const createConversation = endpoint({
   method: 'POST',
   path: '/conversations',
   summary: 'With a name, start a group. Without, open your one direct conversation with a person',
-  body: object({ memberIds, name: groupName.nullable().optional(), pictureUrl }),
+  body: object({
+    /** A group can start with nobody else. */
+    memberIds: listOf(id),
+    name: groupName.nullable().optional(),
+    pictureUrl,
+    /** Lists a new group, as `PUT /groups/:id` does. */
+    listed: directoryEntrySchema.optional().default(undefined),
+  }),
   response: conversationSchema,
 });
 

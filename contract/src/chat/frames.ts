@@ -1,13 +1,21 @@
 import { object } from 'yup';
 import type { InferType } from 'yup';
 
+import { endpoint } from '../platform/endpoint';
 import type { ErrorBody } from '../platform/errors';
-import { choice, id } from '../platform/fields';
+import { choice, id, text } from '../platform/fields';
 import type { Member } from './conversations';
 import { newMessageSchema, position } from './messages';
 import type { Message } from './messages';
 
 export const CHAT_PATH = '/chat';
+
+export const createSocketTicket = endpoint({
+  method: 'POST',
+  path: '/socket-tickets',
+  summary: 'A ticket that opens `/chat?token=` once, within 30 seconds, in place of the session token',
+  response: object({ ticket: text }),
+});
 
 /** A device repeats `typing` this often. Others show it for twice as long. */
 export const TYPING_INTERVAL_MS = 3000;

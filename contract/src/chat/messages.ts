@@ -18,6 +18,7 @@ export const SHARED_KINDS = ['pinned', 'images', 'files', 'links', 'listings'] a
 const LINE_EVENTS = [
   'created',
   'added',
+  'joined',
   'removed',
   'left',
   'renamed',

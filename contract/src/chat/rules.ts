@@ -44,6 +44,7 @@ export const describeLine = (
   return {
     created: `${actor} created the group “${name}”`,
     added: `${actor} added ${whom}`,
+    joined: `${actor} joined`,
     removed: `${actor} removed ${whom}`,
     left: `${actor} left`,
     renamed: `${actor} renamed the group to “${name}”`,

@@ -11,6 +11,7 @@ import ListHeading from '@/common/content/ListHeading';
 import Row from '@/common/content/Row';
 import Tag from '@/common/content/Tag';
 import EditGroupSheet from '@/features/conversation-info/EditGroupSheet';
+import ListedRow from '@/features/groups/ListedRow';
 import PersonRow from '@/features/people/PersonRow';
 import { attempt } from '@/utils/input/useAction';
 import { openPerson } from '@/utils/navigation/routes';
@@ -31,7 +32,10 @@ const Members = ({ conversation }: MembersProps): ReactElement => {
   const showMenu = useMenu();
 
   const remove = async ({ id: userId, name }: Member): Promise<void> => {
-    const question = { title: `Remove ${name}?`, message: 'They will no longer see this group.' };
+    const question = {
+      title: `Remove ${name}?`,
+      message: 'They will no longer see this group, and cannot come back by a link.',
+    };
     if (await confirm({ ...question, confirmLabel: 'Remove', destructive: true }))
       attempt(() => removeMember(id, userId));
   };
@@ -66,6 +70,7 @@ const Members = ({ conversation }: MembersProps): ReactElement => {
               onPress: () => setEditing(true),
             })}
           />
+          <ListedRow groupId={id} isAdmin={isAdmin} />
           <ListHeading title={plural(members.length, 'member')} />
         </>
       )}
@@ -74,6 +79,13 @@ const Members = ({ conversation }: MembersProps): ReactElement => {
           icon="person-add-outline"
           title="Add people"
           onPress={() => router.push(`/conversations/${id}/add`)}
+        />
+      )}
+      {isAdmin && (
+        <Row
+          icon="qr-code-outline"
+          title="Invite by link"
+          onPress={() => router.push(`/conversations/${id}/invite`)}
         />
       )}
       {members

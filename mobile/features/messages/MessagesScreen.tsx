@@ -24,7 +24,7 @@ type Tab = Exclude<InboxFilter, 'archived'>;
 
 const ACTIONS = (
   <>
-    <IconButton icon="star-outline" label="Starred" onPress={() => router.push('/messages/starred')} />
+    <IconButton icon="compass-outline" label="Discover groups" onPress={() => router.push('/groups')} />
     <IconButton icon="archive-outline" label="Archived" onPress={() => router.push('/messages/archived')} />
     <IconButton icon="search" label="Search messages" onPress={() => router.push('/messages/search')} />
     <IconButton icon="create-outline" label="New message" onPress={() => router.push('/messages/new')} />

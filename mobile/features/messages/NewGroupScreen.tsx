@@ -32,7 +32,12 @@ const NewGroupScreen = (): ReactElement => {
     return (
       <Screen
         header={<TitleBar title="New group" backTo="/messages" />}
-        footer={<Button label="Next" disabled={people.length === 0} onPress={() => setNaming(true)} />}
+        footer={
+          <Button
+            label={people.length > 0 ? 'Next' : 'Skip, and invite by link'}
+            onPress={() => setNaming(true)}
+          />
+        }
       >
         <PeoplePicker chosen={people} onChange={setPeople} room={MAX_GROUP_MEMBERS - 1} />
       </Screen>
@@ -48,7 +53,7 @@ const NewGroupScreen = (): ReactElement => {
     >
       <GroupFields control={form.control} />
       <AppText color="muted">
-        {plural(people.length + 1, 'member')}: you, {people.map((person) => person.name).join(', ')}
+        {plural(people.length + 1, 'member')}: {['you', ...people.map((person) => person.name)].join(', ')}
       </AppText>
     </FormScreen>
   );

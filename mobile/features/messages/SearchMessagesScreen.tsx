@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
@@ -32,6 +32,7 @@ const SearchMessagesScreen = (): ReactElement => {
           icon="search"
           title="Find what was said"
           message="Type a name, or a word from a message."
+          action={{ label: 'Starred messages', onPress: () => router.push('/messages/starred') }}
         />
       )}
     </Screen>

@@ -12,6 +12,7 @@ import { useStarredIds } from '@/api/messages';
 import Screen from '@/common/frame/Screen';
 import ErrorState from '@/common/states/ErrorState';
 import Skeleton from '@/common/states/Skeleton';
+import AdminBar from '@/features/groups/AdminBar';
 import Overlays from '@/features/thread/actions/Overlays';
 import { LiveListings, useLiveListings } from '@/features/thread/attachments/liveListings';
 import Composer from '@/features/thread/composer/Composer';
@@ -70,6 +71,7 @@ const LoadedThread = (props: LoadedThreadProps): ReactElement => {
         <StarredIds value={starredIds}>
           <Screen header={<ThreadHeader conversation={conversation} onLeave={onLeave} />}>
             <SharedApplications applications={conversation.applications} />
+            {isGroup && <AdminBar conversation={conversation} />}
             <PinnedBar />
             <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
               {!thread.loaded && (

@@ -1,4 +1,5 @@
 import { getBadge, getConversation, listConversations } from '@student-career/contract/chat/conversations';
+import { createSocketTicket } from '@student-career/contract/chat/frames';
 import {
   editMessage,
   getHistory,
@@ -59,7 +60,8 @@ const HISTORY = [aMessage(1, 'Can we practise?', ME), aMessage(2, 'Thursday work
 let socket;
 class TestSocket {
   sent = [];
-  constructor() {
+  constructor(url) {
+    this.url = url;
     // eslint-disable-next-line @typescript-eslint/no-this-alias
     socket = this;
   }
@@ -111,7 +113,10 @@ const openGroup = async (route = `/conversations/${GROUP}`, settings = {}) => {
   answer(getHistory, { items: HISTORY, hasOlder: false, hasNewer: false, ...standing });
   answer(listMessages, { ...pageWith(), ...standing });
   answer(listShared, pageWith());
+  answer(createSocketTicket, { ticket: 'ticket.once' });
+  socket = undefined;
   await renderApp(route);
+  await waitFor(() => expect(socket?.url).toMatch(/token=ticket.once$/));
   await act(async () => socket.onopen());
 };
 
@@ -130,7 +135,9 @@ test('a reply with a mention waits offline, and goes once on reconnecting', asyn
 
   await act(async () => socket.onclose({ code: 1006 }));
   await press('Send');
+  const dropped = socket;
   await press(/You're offline/);
+  await waitFor(() => expect(socket).not.toBe(dropped));
   await act(async () => socket.onopen());
   const sends = () => socket.sent.filter((frame) => frame.type === 'send');
   await waitFor(() =>

@@ -59,5 +59,13 @@ export const CHAT_EXPORT: ExportSections = {
         where choice -> 'userIds' @> ${toJson([userId])}))`,
     },
   },
+  group_invites: {
+    owner: 'created_by',
+    orderBy: ['seq'],
+    omit: ['code'],
+    add: { conversation_name: conversationName },
+  },
+  group_standings: { owner: 'user_id', orderBy: ['seq'] },
+  listed_groups: { owner: 'listed_by', orderBy: ['seq'], add: { conversation_name: conversationName } },
   starred_messages: { owner: 'user_id', orderBy: ['seq'] },
 };

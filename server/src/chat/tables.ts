@@ -42,6 +42,33 @@ declare module '../platform/database/tables' {
     starredMessages: { seq: GeneratedAlways<number>; userId: string; messageId: string };
     /** Kept by a trigger, from the `url` of each attachment. */
     messageUploads: { messageId: string; url: string };
+    groupInvites: {
+      code: string;
+      seq: GeneratedAlways<number>;
+      conversationId: string;
+      createdBy: string;
+      needsApproval: boolean;
+      expiresAt: Timestamp | null;
+    };
+    groupStandings: {
+      seq: GeneratedAlways<number>;
+      conversationId: string;
+      userId: string;
+      standing: 'asked' | 'declined' | 'removed';
+    };
+    listedGroups: {
+      conversationId: string;
+      seq: GeneratedAlways<number>;
+      description: string;
+      orgId: string;
+      listingId: string | null;
+      /** Who last changed what the public sees, and so answers for it. */
+      listedBy: string | null;
+      /** By a moderator. */
+      hidden: Generated<boolean>;
+    };
+    socketTickets: { ticketHash: string; sessionHash: string; expiresAt: Timestamp };
+    /** A row for each stranger whom the account has written to or added to a group. */
     approaches: { userId: string; createdAt: Timestamp };
     messages: {
       id: string;

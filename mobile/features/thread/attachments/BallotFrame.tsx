@@ -11,7 +11,7 @@ interface BallotFrameProps {
 
 /** The card around a poll or a meeting. */
 const BallotFrame = ({ title, detail, children }: BallotFrameProps): ReactElement => (
-  <View className="my-[5px] w-[320px] max-w-full gap-2 rounded-xl bg-surface p-3">
+  <View className="my-[3px] w-[320px] max-w-full gap-2 rounded-xl bg-surface p-3">
     <View>
       <AppText variant="label" weight="semibold">
         {title}

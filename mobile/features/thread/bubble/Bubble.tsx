@@ -35,6 +35,8 @@ const Bubble = ({ message, pending, mine, onLongPress }: BubbleProps): ReactElem
   const stuck = pending?.state === 'offline' || pending?.state === 'failed';
   const others = attachments.map(({ kind }) => kind).filter((kind) => kind !== 'image');
   const hasPhotos = others.length < attachments.length;
+  const isBare = !text && !replyTo && !forwarded && !hasPhotos;
+  const padding = isBare ? 'px-[5px] py-0.5' : 'px-[13px] py-2';
   const parts = { message, sent: !pending, onLongPress };
 
   return (
@@ -44,7 +46,7 @@ const Bubble = ({ message, pending, mine, onLongPress }: BubbleProps): ReactElem
       tabIndex={-1}
       delayLongPress={LONG_PRESS_MS}
       onLongPress={onLongPress}
-      className={`max-w-[480px] shrink gap-1.5 rounded-[18px] web:cursor-auto web:outline-none px-[13px] py-2 ${mine ? 'bg-button' : 'bg-fill'}`}
+      className={`max-w-[480px] shrink gap-1.5 rounded-[18px] web:cursor-auto web:outline-none ${padding} ${mine ? 'bg-button' : 'bg-fill'}`}
       style={{ opacity: stuck ? 0.6 : 1, width: hasPhotos ? ALBUM_WIDTH : undefined }}
     >
       {forwarded && (

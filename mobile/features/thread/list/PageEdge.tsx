@@ -19,7 +19,8 @@ const PageEdge = ({ thread: { error, loading }, side }: PageEdgeProps): ReactEle
   const retry = (): void => void (side === 'older' ? chatEngine().loadOlder(id) : chatEngine().loadNewer(id));
 
   return (
-    <View className="min-h-11 items-center justify-center">
+    // The button that jumps to the end must not cover Retry.
+    <View className={`min-h-11 items-center justify-center ${error && side === 'newer' ? 'pb-14' : ''}`}>
       {error && !loading ? (
         <Button small variant="plain" label={`${error.message} · Retry`} onPress={retry} />
       ) : (

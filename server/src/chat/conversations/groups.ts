@@ -12,6 +12,7 @@ import { lockMembership } from '../membership';
 import type { Membership } from '../membership';
 import { checkInvitees, addInvitees } from './invite';
 import { named, readGroupMembers, setAdmins, removeFromGroups } from './members';
+import { clearStandings, setStanding } from './standings';
 
 export const requireRoomFor = (memberCount: number): void => {
   if (memberCount > MAX_GROUP_MEMBERS) {
@@ -32,7 +33,11 @@ export const announceAdded = (
     })),
   );
 
-const lockGroup = async (
+export const requireAdmin = ({ isAdmin }: Membership): void => {
+  if (!isAdmin) throw new Refusal('FORBIDDEN', 'Only an admin can do that.');
+};
+
+export const lockGroup = async (
   ctx: Context,
   userId: string,
   id: string,
@@ -40,7 +45,7 @@ const lockGroup = async (
 ): Promise<Membership> => {
   const actor = await lockMembership(ctx, userId, id);
   if (!actor.isGroup) throw new Refusal('INVALID_INPUT', 'That can be done only in a group.');
-  if (as === 'admin' && !actor.isAdmin) throw new Refusal('FORBIDDEN', 'Only an admin can do that.');
+  if (as === 'admin') requireAdmin(actor);
   return actor;
 };
 
@@ -60,7 +65,14 @@ export const changeGroup = async (
   const pictureUrl = changes.pictureUrl === undefined ? stored.pictureUrl : changes.pictureUrl || null;
 
   const lines: NewLine[] = [];
-  if (name !== stored.name) lines.push({ event: 'renamed', name });
+  if (name !== stored.name) {
+    lines.push({ event: 'renamed', name });
+    await ctx.db
+      .updateTable('listedGroups')
+      .set({ listedBy: userId })
+      .where('conversationId', '=', id)
+      .execute();
+  }
   if (pictureUrl !== stored.pictureUrl) {
     if (pictureUrl) await requireOwnMedia(ctx, userId, pictureUrl, ['image']);
     lines.push({ event: 'picture' });
@@ -86,6 +98,7 @@ export const addToGroup = async (
 
   const invitees = await checkInvitees(ctx, inviter, newIds, 'group');
   await addInvitees(ctx, actor, invitees, actor.position + 1);
+  await clearStandings(ctx, id, newIds);
   await announceAdded(ctx, actor, invitees);
   await appendLines(ctx, actor, [{ event: 'added', people: named(invitees) }]);
 };
@@ -115,4 +128,6 @@ export const removeFromGroup = async (
 ): Promise<void> => {
   const { position } = await lockGroup(ctx, userId, id, memberId === userId ? 'member' : 'admin');
   await removeFromGroups(ctx, { actorId: userId, memberId }, new Map([[id, position]]));
+  if (memberId !== userId)
+    await setStanding(ctx, { conversationId: id, userId: memberId, standing: 'removed' });
 };

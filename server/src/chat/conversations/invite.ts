@@ -14,8 +14,8 @@ export interface Invitee {
   knowsInviter: boolean;
 }
 
-/** Counts one more approach to strangers. Among people who know each other there is no limit. */
-const countApproach = async (ctx: Context, userId: string): Promise<void> => {
+/** Counts each stranger who is approached. Among people who know each other there is no limit. */
+const countApproaches = async (ctx: Context, userId: string, strangers: Invitee[]): Promise<void> => {
   const own = ctx.db.selectFrom('approaches').where('userId', '=', userId);
   await ctx.db
     .deleteFrom('approaches')
@@ -23,13 +23,16 @@ const countApproach = async (ctx: Context, userId: string): Promise<void> => {
     .where('createdAt', '<=', shifted(ctx.now(), -DAY_MS))
     .execute();
   const { count } = await own.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow();
-  if (count >= MAX_APPROACHES_PER_DAY) {
+  if (count + strangers.length > MAX_APPROACHES_PER_DAY) {
     throw new Refusal(
       'RATE_LIMITED',
-      `You can start ${MAX_APPROACHES_PER_DAY} conversations a day with people who do not follow you.`,
+      `You can message or add ${MAX_APPROACHES_PER_DAY} people a day who do not follow you.`,
     );
   }
-  await ctx.db.insertInto('approaches').values({ userId, createdAt: ctx.now() }).execute();
+  await ctx.db
+    .insertInto('approaches')
+    .values(strangers.map(() => ({ userId, createdAt: ctx.now() })))
+    .execute();
 };
 
 /** The people whom the inviter may bring into a conversation, or a refusal. The inviter's account must be locked. */
@@ -39,6 +42,7 @@ export const checkInvitees = async (
   ids: string[],
   into: 'direct' | 'group',
 ): Promise<Invitee[]> => {
+  if (ids.length === 0) return [];
   const people = await ctx.db
     .selectFrom('users')
     .select(['id', 'name', 'groupInvites'])
@@ -64,7 +68,8 @@ export const checkInvitees = async (
     const welcome = groupInvites === 'anyone' || (groupInvites === 'following' && followsInviter);
     if (into === 'group' && !welcome) throw new Refusal('FORBIDDEN', refusal);
   }
-  if (!people.every((person) => person.knowsInviter)) await countApproach(ctx, inviter.id);
+  const strangers = people.filter((person) => !person.knowsInviter);
+  if (strangers.length > 0) await countApproaches(ctx, inviter.id, strangers);
   return people;
 };
 
@@ -75,6 +80,7 @@ export const addInvitees = async (
   invitees: Invitee[],
   joinedSeq: number,
 ): Promise<void> => {
+  if (invitees.length === 0) return;
   const row = { conversationId, invitedBy, joinedSeq, readSeq: joinedSeq - 1 };
   await ctx.db
     .insertInto('members')

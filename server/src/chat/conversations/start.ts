@@ -7,6 +7,7 @@ import type { Context } from '../../platform/context';
 import { requireOwnMedia } from '../../platform/media/access';
 import { Refusal } from '../../platform/refusal';
 import { announce, changedFor } from '../events';
+import { list } from '../groups/directory';
 import { appendLines } from '../log';
 import { announceAdded, requireRoomFor } from './groups';
 import { checkInvitees, addInvitees } from './invite';
@@ -78,14 +79,17 @@ const startGroup = async (
 export const startConversation = async (
   ctx: Context,
   userId: string,
-  { memberIds, name, pictureUrl }: BodyOf<typeof createConversation>,
+  { memberIds, name, pictureUrl, listed }: BodyOf<typeof createConversation>,
 ): Promise<string> => {
   const otherIds = [...new Set(memberIds)].filter((id) => id !== userId);
-  const [otherId] = otherIds;
-  if (!otherId) throw new Refusal('INVALID_INPUT', 'Choose somebody other than yourself.');
-  if (!name && otherIds.length > 1) throw new Refusal('INVALID_INPUT', 'Give the group a name.');
-
   const user = await lockAccount(ctx, userId);
-  if (!name) return openDirect(ctx, user, otherId);
-  return startGroup(ctx, user, otherIds, { name, pictureUrl: pictureUrl || null });
+  if (name) {
+    const id = await startGroup(ctx, user, otherIds, { name, pictureUrl: pictureUrl || null });
+    if (listed) await list(ctx, userId, id, listed);
+    return id;
+  }
+  const [otherId] = otherIds;
+  if (otherIds.length > 1 || listed) throw new Refusal('INVALID_INPUT', 'Give the group a name.');
+  if (!otherId) throw new Refusal('INVALID_INPUT', 'Choose somebody other than yourself.');
+  return openDirect(ctx, user, otherId);
 };

@@ -21,6 +21,7 @@ import {
   selectLocked,
 } from '../membership';
 import type { PreparedMessage } from './prepare';
+import { findOverRequestLimit, requestIsFull } from './request-limit';
 
 /** `repeated` means that the message was stored before, under the same `clientId`. */
 export interface Stored {
@@ -48,10 +49,11 @@ const unarchives = (ctx: Context): Condition =>
  * One statement that locks the conversations, checks each sender, and numbers, stores and announces the messages.
  * It returns one result for each message, in order. In two cases it stores nothing and returns no rows:
  * - members joined or left while it waited for the lock, so that its view of them is out of date;
- * - a message reopens its conversation, and the caller has not promised to do that with `callerReopens`.
+ * - a message reopens its conversation or may be part of a request, and the caller does not hold the locks.
+ *   A caller that does (`isLocked`) deals with both.
  */
 const tryStoring = builtOnce(
-  (ctx, messages: string, conversationIds: string[], callerReopens: boolean) => sql<StoreResult>`
+  (ctx, messages: string, conversationIds: string[], isLocked: boolean) => sql<StoreResult>`
     with locked as materialized ${selectLocked(ctx, conversationIds)}, checked as (
       select place, message, sender.*,
         position + count(*) filter (where can_send) over (partition by sender.id order by place) as seq
@@ -61,6 +63,8 @@ const tryStoring = builtOnce(
         select locked.id, conversations.roster_version <> locked.roster_version as is_outdated, ${CAN_SEND} as can_send,
           not members.accepted
             or ${probe(sql`from members other where other.conversation_id = locked.id and ${unarchives(ctx)}`)} as reopens,
+          not conversations.is_group
+            and ${probe(sql`from members other where other.conversation_id = locked.id and not other.accepted`)} as is_unanswered,
           (select jsonb_build_object('authorName', name, 'authorAvatarUrl', avatar_url, 'rosterVersion', locked.roster_version,
             'createdAt', to_char(greatest(locked.active_at, ${ctx.now()}) at time zone 'utc', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
             from users where id = members.user_id) as stamp
@@ -71,7 +75,7 @@ const tryStoring = builtOnce(
     ), results as (
       select * from checked
       where not exists (
-        select from checked where is_outdated or (can_send and reopens and not ${opaque(callerReopens, 'boolean')}))
+        select from checked where is_outdated or (can_send and (reopens or is_unanswered) and not ${opaque(isLocked, 'boolean')}))
     ), entries as (
       select message || stamp || jsonb_build_object('seq', seq) as entry from results where can_send order by place
     ), ${storingEntries(ctx)}
@@ -90,25 +94,48 @@ const reopenConversations = async (ctx: Context, messages: PreparedMessage[]): P
   await announce(ctx, rows.map(changedFor));
 };
 
+/** A message's `seq`, or why it has none. */
+type Outcome = number | Refusal;
+
+const toOutcome = ({ canSend, seq }: StoreResult): Outcome =>
+  canSend ? seq : canSend === false ? cannotSend() : conversationNotFound();
+
+const conversationsOf = (messages: PreparedMessage[]): string[] => [
+  ...new Set(messages.map((message) => message.conversationId)),
+];
+
+const withIds = (messages: PreparedMessage[]): string =>
+  toJson(messages.map((message) => ({ id: randomUUID(), ...message })));
+
+const storeUnderLock = async (
+  ctx: Context,
+  messages: PreparedMessage[],
+): Promise<(Outcome | undefined)[]> => {
+  const conversationIds = conversationsOf(messages);
+  await lockConversations(ctx, conversationIds);
+  const refused = await findOverRequestLimit(ctx, messages);
+  const allowed = messages.filter((message) => !refused.has(message));
+  const results = await tryStoring(ctx, withIds(allowed), conversationIds, true);
+  await reopenConversations(
+    ctx,
+    allowed.filter((_, at) => results[at]?.canSend && results[at].reopens),
+  );
+  const outcomes = results.map(toOutcome);
+  return messages.map((message) => (refused.has(message) ? requestIsFull() : outcomes.shift()));
+};
+
 /** Nearly always one statement does it all. Otherwise it is tried again in a transaction that locks first. */
-const storeDistinct = async (root: Context, messages: PreparedMessage[]): Promise<StoreResult[]> => {
-  const given = toJson(messages.map((message) => ({ id: randomUUID(), ...message })));
-  const conversationIds = [...new Set(messages.map((message) => message.conversationId))];
+const storeDistinct = async (
+  root: Context,
+  messages: PreparedMessage[],
+): Promise<(Outcome | undefined)[]> => {
   try {
-    const results = await tryStoring(root, given, conversationIds, false);
-    if (results.length > 0) return results;
+    const results = await tryStoring(root, withIds(messages), conversationsOf(messages), false);
+    if (results.length > 0) return results.map(toOutcome);
   } catch (error) {
     if (!isDeadlock(error)) throw error;
   }
-  return inTransaction(root, async (ctx) => {
-    await lockConversations(ctx, conversationIds);
-    const results = await tryStoring(ctx, given, conversationIds, true);
-    await reopenConversations(
-      ctx,
-      messages.filter((_, at) => results[at]?.canSend && results[at].reopens),
-    );
-    return results;
-  });
+  return inTransaction(root, (ctx) => storeUnderLock(ctx, messages));
 };
 
 /**
@@ -129,10 +156,9 @@ export const storeMessages = async (
     return { at: distinct.push(message) - 1, repeated: false };
   });
 
-  const results = await storeDistinct(ctx, distinct);
+  const outcomes = await storeDistinct(ctx, distinct);
   return places.map(({ at, repeated }) => {
-    const result = results[at];
-    if (result?.canSend) return { seq: result.seq, repeated };
-    return result?.canSend === false ? cannotSend() : conversationNotFound();
+    const outcome = outcomes[at] ?? conversationNotFound();
+    return typeof outcome === 'number' ? { seq: outcome, repeated } : outcome;
   });
 };

@@ -1,4 +1,5 @@
 import type { ConversationSettings } from '@student-career/contract/chat/conversations';
+import type { DirectoryEntry } from '@student-career/contract/chat/groups';
 import type { NewMessage } from '@student-career/contract/chat/messages';
 
 import { sampleAccount } from '../../people/accounts/samples';
@@ -7,6 +8,8 @@ import { minutesEarlier } from '../../platform/backdate';
 import type { Context } from '../../platform/context';
 import { changeSettings, markRead } from '../conversations/settings';
 import { startConversation } from '../conversations/start';
+import { list } from '../groups/directory';
+import { join } from '../groups/joining';
 import { requireMembership } from '../membership';
 import { react, vote } from '../messages/respond';
 import { prepareMessage } from '../messages/prepare';
@@ -63,6 +66,14 @@ export class SampleConversation {
 
   async star(messageId: string, person: SamplePerson): Promise<void> {
     await star(this.ctx, await sampleId(this.ctx, person), messageId, true);
+  }
+
+  async list(admin: SamplePerson, entry: DirectoryEntry): Promise<void> {
+    await list(this.ctx, await sampleId(this.ctx, admin), this.id, entry);
+  }
+
+  async askToJoin(person: SamplePerson): Promise<void> {
+    await join(this.ctx, await sampleId(this.ctx, person), { conversationId: this.id, needsApproval: true });
   }
 
   async readBy(...people: SamplePerson[]): Promise<void> {

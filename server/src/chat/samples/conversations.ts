@@ -158,9 +158,29 @@ const seedPracticeGroup = async (ctx: Context): Promise<void> => {
   await group.say(4, 'mei', 'Thursday at 5 works for me');
 };
 
+const seedListedGroups = async (ctx: Context): Promise<void> => {
+  const interns = await SampleConversation.open(
+    ctx,
+    6 * DAY,
+    ['ravi', 'mei', 'zofia'],
+    'Analyst intern hopefuls',
+  );
+  await interns.list('ravi', {
+    listingId: await sampleListing(ctx, 'Data Analyst Intern'),
+    description: 'A sample group. We swap SQL exercises and say how far along we are.',
+  });
+  await interns.askToJoin('professional');
+  const intake = await SampleConversation.open(ctx, 8 * DAY, ['sade', 'tomas'], 'Lakeside autumn intake');
+  await intake.list('sade', {
+    listingId: await sampleListing(ctx, 'MSc Data Science'),
+    description: 'A sample group about visas, housing and funding.',
+  });
+};
+
 export const seedConversations = async (ctx: Context): Promise<void> => {
   await befriend(ctx);
   await seedFriends(ctx);
   await seedApplicantThreads(ctx);
   await seedPracticeGroup(ctx);
+  await seedListedGroups(ctx);
 };
