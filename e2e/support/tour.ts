@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { listApplications } from '../../contract/src/applying/applications';
 import { listActivities } from '../../contract/src/applying/learning';
 import { listConversations, updateConversationSettings } from '../../contract/src/chat/conversations';
+import { createInvite, searchGroups } from '../../contract/src/chat/groups';
 import { listFeed } from '../../contract/src/community/posts';
 import { searchUniversities } from '../../contract/src/discovery/organisations';
 import { saveListing } from '../../contract/src/discovery/saved';
@@ -50,6 +51,7 @@ export const prepareTour = async (origin: string) => {
     version: 0,
   };
   const applications = (await api(listApplications)).items;
+  const group = await conversation('Interview practice');
   const posts = (await api(listFeed)).items;
 
   return {
@@ -61,7 +63,9 @@ export const prepareTour = async (origin: string) => {
       internship: internship.id,
       university: program.orgId,
       application: applications.find(({ opportunityId }) => opportunityId === program.id)!.id,
-      group: await conversation('Interview practice'),
+      group,
+      invite: (await api(createInvite, { params: { id: group }, body: {} })).code,
+      listedGroup: (await api(searchGroups, { query: { q: 'hopefuls' } })).items[0].id,
       goal: (await api(listGoals)).items.find(({ category }) => category === 'career')!.id,
       post: posts.find(({ text }) => text.includes('bike rentals'))!.id,
       educator: accounts.educator.user.id,
@@ -93,6 +97,12 @@ const SCREENS: Record<string, Stop> = {
   '/connections': { shows: /Mei Tanaka/ },
   '/conversations/[id]': { at: '/conversations/{group}', shows: /Thursday at 5/ },
   '/conversations/[id]/add': { at: '/conversations/{group}/add', shows: /Add people/ },
+  '/conversations/[id]/invite': { at: '/conversations/{group}/invite', shows: /Anyone with it can join/ },
+  '/conversations/[id]/requests': { at: '/conversations/{group}/requests', shows: /Nobody is waiting/ },
+  '/groups': { shows: /Lakeside autumn intake/ },
+  '/groups/[id]': { at: '/groups/{listedGroup}', shows: /We swap SQL exercises/ },
+  '/groups/new': { at: '/groups/new?listingId={internship}', shows: /Data Analyst Intern/ },
+  '/join/[code]': { as: 'educator', at: '/join/{invite}', shows: /Join group/ },
   '/conversations/[id]/info': { at: '/conversations/{group}/info', shows: /Zofia Nowak/ },
   '/goals': { shows: /Pass Statistics II/ },
   '/goals/[id]': { at: '/goals/{goal}', shows: /Apply to five internships/ },

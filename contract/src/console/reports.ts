@@ -4,7 +4,7 @@ import type { InferType } from 'yup';
 import { endpoint } from '../platform/endpoint';
 import { choice, id, instant, text, typed } from '../platform/fields';
 
-export const REPORT_TARGETS = ['post', 'comment', 'user', 'message', 'listing'] as const;
+export const REPORT_TARGETS = ['post', 'comment', 'user', 'message', 'listing', 'group'] as const;
 export const MAX_REASON_LENGTH = 1000;
 
 export type ReportTargetType = (typeof REPORT_TARGETS)[number];

@@ -10,4 +10,5 @@ export const REPORT_REASONS: Record<ReportTargetType, string[]> = {
   post: CONDUCT,
   comment: CONDUCT,
   message: CONDUCT,
+  group: [...CONDUCT, 'Pretends to be official'],
 };

@@ -12,6 +12,7 @@ import Markdown from '@/common/text/markdown/Markdown';
 import TextLink from '@/common/text/TextLink';
 import { NOT_STATED } from '@/constants/labels';
 import { answersText } from '@/features/listings/wording';
+import GroupsSection from '@/features/groups/GroupsSection';
 import OwnerCard from '@/features/universities/OwnerCard';
 import { addressText, UNIVERSITY_FACTS } from '@/features/universities/wording';
 import { useLargeText } from '@/utils/device/largeText';
@@ -82,6 +83,7 @@ const OrganisationIntro = ({ organisation }: OrganisationIntroProps): ReactEleme
       {ownerIds.slice(0, OWNERS_SHOWN).map((id) => (
         <OwnerCard key={id} id={id} />
       ))}
+      {organisation.status === 'published' && <GroupsSection under={{ orgId: organisation.id }} />}
     </View>
   );
 };

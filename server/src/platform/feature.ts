@@ -33,6 +33,8 @@ export interface Feature {
   onInterviewBooked?: (ctx: Context, applicationId: string) => Promise<void>;
   /** Runs in the transaction that marks a saved listing as applied to elsewhere, or takes the mark back. */
   onAppliedElsewhere?: (ctx: Context, userId: string, listingId: string) => Promise<void>;
+  /** Runs in the transaction that suspends an account. */
+  onSuspended?: (ctx: Context, userId: string) => Promise<void>;
   /** Runs in the transaction that changes an account's role, just before the change. */
   onRoleChange?: (ctx: Context, userId: string) => Promise<void>;
   /**

@@ -22,6 +22,7 @@ import { A_PDF } from '../listings';
 import { allBut, ANYONE, SIGNED_IN } from './cast';
 import { forEveryAccount, on, rule } from './rule';
 import type { Rule } from './rule';
+import { groupRules } from './rules-groups';
 import { applyingRules, browsingRules, consoleRules } from './rules-listings';
 import { chatRules, communityRules, MEMBERS, moderationRules, peopleRules } from './rules-people';
 import type { World } from './world';
@@ -102,6 +103,7 @@ export const RULES: Record<string, (world: World) => Rule[]> = {
   triage: triageRules,
   people: peopleRules,
   chat: chatRules,
+  groups: groupRules,
   community: communityRules,
   moderation: moderationRules,
   goals: goalRules,

@@ -4,6 +4,7 @@ import { createComment, createPost } from '@student-career/contract/community/po
 import { reviewApplicant } from '@student-career/contract/console/applicants';
 import { createClaim } from '@student-career/contract/console/claims';
 import { decideReport } from '@student-career/contract/console/moderation';
+import { askToJoin, createInvite, listGroup } from '@student-career/contract/chat/groups';
 import { createReport } from '@student-career/contract/console/reports';
 import type { ReportTargetType } from '@student-career/contract/console/reports';
 import { getWorkspace } from '@student-career/contract/console/workspace';
@@ -60,7 +61,7 @@ const addListings = async ({ student, friend, owner, educator, claimant }: Cast)
   };
 };
 
-const addTalk = async ({ student, friend, owner }: Cast, applicationId: string) => {
+const addTalk = async ({ student, friend, stranger, owner }: Cast, applicationId: string) => {
   const [group, direct] = [
     await startChat(student, [friend], 'secretgroup'),
     await startChat(owner, [student]),
@@ -74,7 +75,12 @@ const addTalk = async ({ student, friend, owner }: Cast, applicationId: string) 
     params: { id: repost },
     body: { text: 'secretcomment' },
   });
+  const listed = await startChat(student, [friend], 'Open group');
+  await student.call(listGroup, { params: listed, body: { description: '', orgId: owner.orgId } });
+  await stranger.call(askToJoin, { params: listed });
   return {
+    listedGroup: listed.id,
+    invite: (await student.call(createInvite, { params: listed, body: {} })).code,
     group: group.id,
     direct: direct.id,
     chatImage,

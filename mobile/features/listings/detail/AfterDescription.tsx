@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useSimilarListings } from '@/api/listings';
 import Notice from '@/common/content/Notice';
 import Section from '@/common/content/Section';
+import GroupsSection from '@/features/groups/GroupsSection';
 import MoreActions from '@/features/listings/detail/MoreActions';
 import ProgramCosts from '@/features/listings/detail/ProgramCosts';
 import ScholarshipsThere from '@/features/listings/detail/ScholarshipsThere';
@@ -25,6 +26,7 @@ const AfterDescription = ({ listing, onNote }: AfterDescriptionProps): ReactElem
       {isProgram && <ProgramCosts listing={listing} />}
       {isProgram && <ScholarshipsThere orgId={listing.orgId} />}
       {listing.isSample && <Notice>This is a sample. The organisation and its offer are invented.</Notice>}
+      {listing.status !== 'draft' && <GroupsSection under={{ listingId: id }} />}
       <MoreActions listing={listing} onNote={() => onNote(true)} />
       {similar.length > 0 && (
         <Section title="Similar listings">

@@ -23,6 +23,7 @@ export const reportableUser: Reportable = {
     await endSessions(ctx, id);
     await dropReportsBy(ctx, id);
     await retractActivity(ctx, id);
+    for (const feature of ctx.features) await feature.onSuspended?.(ctx, id);
   },
   restore: (ctx, id) => updateAccount(ctx, id, { suspendedAt: null }),
 };

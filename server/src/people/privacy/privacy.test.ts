@@ -1,4 +1,5 @@
 import { reviewApplicant } from '@student-career/contract/console/applicants';
+import { askToJoin, createInvite } from '@student-career/contract/chat/groups';
 import { starMessage } from '@student-career/contract/chat/stars';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -142,6 +143,17 @@ const talk = async () => {
   await friend.call(followPerson, { params: { userId: leaver.id } });
   await leaver.call(blockPerson, { params: { userId: pest.id } });
   await leaver.call(createConversation, { body: { memberIds: [stranger.id] } });
+
+  const club = {
+    name: 'Club',
+    memberIds: [],
+    listed: { description: '', orgId: await addOrganisation(server.ctx) },
+  };
+  await leaver.call(createInvite, {
+    params: await leaver.call(createConversation, { body: club }),
+    body: {},
+  });
+  await leaver.call(askToJoin, { params: await stranger.call(createConversation, { body: club }) });
 
   const start = (name?: string) =>
     friend.call(
