@@ -33,12 +33,12 @@ for (const language of ['en', 'de', 'fr', 'es']) {
 
 const MONTH = `(${[...MONTHS.keys()].sort((a, b) => b.length - a.length).join('|')})(?![a-zé])\\.?`;
 const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|er|\.)?`;
-const YEAR = String.raw`(?: ?,? ?(?:de )?(20\d\d))?`;
+const YEAR = String.raw`(?:(?:-| ?,? ?(?:de )?)(20\d\d))?`;
 const DATE = new RegExp(
   [
     String.raw`\b(20\d\d)-(\d\d)-(\d\d)`,
     String.raw`\b(\d\d?)([/.-])(\d\d?)\5(20\d\d|\d\d\b)`,
-    String.raw`\b(?:${DAY}[ -](?:of |de )?)?${MONTH}(?: ${DAY}(?![\d:]| ?[ap]m))?${YEAR}`,
+    String.raw`\b(?:${DAY}[ -](?:of |de )?)?${MONTH}(?:,? ${DAY}(?![\d:]| ?[ap]m))?${YEAR}`,
   ].join('|'),
   'g',
 );
@@ -86,11 +86,15 @@ const yearOf = (parts: Parts, later: Parts | undefined, postedOn: string | undef
 /** The dates in a few words of lower-case English, German, French or Spanish. */
 export const datesWritten = (words: string, calendar: Calendar): WrittenDate[] => {
   const found = matchesIn(words, DATE).map((match) => ({ match, parts: partsOf(match, calendar) }));
+  let previous: string | undefined;
   return found.flatMap(({ match, parts }, index) => {
     if (!parts) return [];
     const later = found.slice(index + 1, index + 4).find((other) => other.parts?.year)?.parts;
-    const value = valueOf({ ...parts, year: parts.year ?? yearOf(parts, later, calendar.postedOn) });
+    // The end of a span follows its start, however long after the posting that is.
+    const year = parts.year ?? yearOf(parts, later, calendar.postedOn) ?? yearOf(parts, later, previous);
+    const value = valueOf({ ...parts, year });
     const isWhole = /^20\d\d-/.test(value) && isCalendarDay(parts.day ? value : `${value}-01`);
+    if (isWhole) previous = value;
     return isWhole ? [{ value, start: match.index, end: match.index + match[0].length }] : [];
   });
 };

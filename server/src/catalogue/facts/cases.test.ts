@@ -17,10 +17,15 @@ const dryRun = async (file: string) => {
 const rowOf = (cells: object) => csv([{ title: 'Analyst', organisation: 'Acme', ...cells }]);
 
 test.each(cases)('$group: $row', async ({ row, expect: expected }) => {
-  const listing = await dryRun(rowOf(row));
-  // A list names several answers that are right.
-  for (const [field, value] of Object.entries(expected))
-    expect([value].flat()).toContainEqual(listing[field]);
+  const listing = await dryRun(rowOf({ location: 'Chicago, IL', ...row }));
+  const [place] = listing.locations as { city: string | null }[];
+  for (const [field, value] of Object.entries(expected)) {
+    // A list of visa terms names several answers that are right.
+    if (field === 'visa') expect([value].flat()).toContain(listing.visa);
+    else if (field === 'includes') expect(listing.countries).toContain(value);
+    else if (field === 'city') expect(place?.city ?? null).toBe(value);
+    else expect(listing[field]).toEqual(value);
+  }
 });
 
 test.each([

@@ -27,6 +27,15 @@ export const isDenied = (mention: Surroundings, withinWords = 6): boolean => {
   return DENIAL.test(nearby.join(' ')) || DENIED_AFTER.test(after);
 };
 
+/** "Students of law are not eligible", "It may not be used for study in France". */
+export const isRuledOut = (mention: Surroundings): boolean => {
+  const { before, after } = clauseOf(mention);
+  return (
+    /\b(?:(?:are|is) (?:not |in)eligible|(?:cannot|may not) apply|are excluded)/.test(after) ||
+    /\b(?:not|cannot) (?:be used|available|open|intended|awarded)/.test(before)
+  );
+};
+
 const CONDITION =
   /\b(?:may|might|could|if|unless|whether|once|depending|potential(?:ly)?|possib(?:le|ly|ility)|case.by.case|eventually|in the future)\b(?! \d)/;
 

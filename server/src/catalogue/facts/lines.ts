@@ -10,9 +10,9 @@ const LOOKS_RUN_TOGETHER =
   /[a-z]{3}[.:][A-Z][a-z]|[a-z]{5}[A-Z][A-Za-z]{2,12}[ :]|\d\d[A-Z][a-z]{4}|[a-z.] ?[•●·] /;
 const ENDS_A_LINE = [
   /(?:[a-z]{2}|[A-Z]{3}|\d)[.!?:)]/,
-  /\b[a-z]{3,20}|\/[hy]r|\d\d|\b[A-Z]{4,20}/,
+  /\b[a-z]{3,20}|\/[hy]r|\d\d(?![KMB]\b)|\b[A-Z]{4,20}/,
   // A capitalised word may be half of a name, such as "PowerPoint", so only common endings count.
-  /[A-Za-z]{3}(?:[a-z]s|ion|[ae]nce|ent|ing|ity|ed|ary|ote|ime|act|[a-z]er)/,
+  /[A-Za-z]{3}(?:[a-z]s|ion|[ae]nce|ent|ing|ity|ed|ary|ote|ime|act|hip|[a-z]er)/,
 ];
 const BEFORE_LABEL =
   /(?=[A-Z]{4,20}[ :])(?<=[a-z]{4}|[\d)])|(?=(?:Location|Duration|Pay|Salary|Rate|Posting|Closing|Hours|Schedule|Benefits|Job)[ :-])(?<=\w\w)/;

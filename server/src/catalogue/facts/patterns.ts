@@ -28,7 +28,7 @@ export const around = (
 /** Words that make something a wish and not a requirement. */
 export const WISHED_FOR = anyOf(
   /\b(?:preferred|desirable|desired|advantage(?:ous)?|beneficial|helpful|an? (?:\w+ ){0,2}(?:asset|plus))\b/,
-  /\b(?:(?:nice|good|great).to.haves?|a bonus|bonus (?:points|if|skills|qualifications)|not required)\b/,
+  /\b(?:(?:nice|good|great).to.haves?|a bonus|bonus (?:points|if|skills|qualifications)|not required|or (?:a )?willing(?:ness)? to learn)\b/,
   /wünschenswert|von vorteil|\bun (?:plus|atout)\b|apprécié|deseable|se valora/,
 );
 
@@ -37,3 +37,7 @@ export const QUALIFICATION = anyOf(
   /\b(?:degree|diploma|bachelor|master|doctora|ph\.?d|high school|grade 12)/,
   /\b(?:[bm]\.?sc?|[bm]\.?a|mba)\b/,
 );
+
+/** A pattern for words that begin with any of the stems. A stem that ends in `$` is a whole word. */
+export const stems = (list: string): RegExp =>
+  new RegExp(`\\b(?:${list.trim().replaceAll('$', '\\b').replace(/,\s+/g, '|')})`, 'gi');

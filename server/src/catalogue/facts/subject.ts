@@ -2,9 +2,7 @@ import type { ListingContent } from '@student-career/contract/catalogue/listings
 import { roleNamed } from '@student-career/contract/catalogue/roles';
 import type { Subject } from '@student-career/contract/catalogue/subjects';
 
-/** A pattern for words that begin with any of the stems. A stem that ends in `$` is a whole word. */
-const stems = (list: string): RegExp =>
-  new RegExp(`\\b(?:${list.trim().replaceAll('$', '\\b').replace(/,\s+/g, '|')})`, 'gi');
+import { stems } from './patterns';
 
 /**
  * The first rule that fits a title wins, so roles come before the fields that they serve:

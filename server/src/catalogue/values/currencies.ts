@@ -26,6 +26,8 @@ const SIGNS: [RegExp, string[]][] = [
   [/₩|원/, ['KRW']],
   [/zł/i, ['PLN']],
   [/Kč/, ['CZK']],
+  [/\bRM\b/, ['MYR']],
+  [/\bKshs?\b/i, ['KES']],
   [/₦/, ['NGN']],
   [/₱/, ['PHP']],
   [/₺/, ['TRY']],

@@ -7,12 +7,12 @@ import type { Mention, Prose } from '../prose';
 import { countriesMentioned, namesRegion, pointsToCountries } from './countries';
 
 const CUE =
-  /\b(?:citizens?(?:hip)?|nationals?(?= (?:of|and|or|from|residing|who|only)\b)|nationals|nationality|passport holders?|residents?|resid(?:e|ing)|(?:students?|applicants?|candidates?|women|scholars|researchers|people|graduates|professionals|be|come)(?= from )|students)\b/g;
+  /\b(?:citizens?(?:hip)?|nationals?(?= (?:of|and|or|from|residing|who|only)\b|[,.;\n])|nationals|nationality|passport holders?|residents?|resid(?:e|ing)|(?:students?|applicants?|candidates?|women|scholars|researchers|people|graduates|professionals|be|come)(?= from )|students|candidates|applicants|graduates|researchers)\b/g;
 
 /** Words that may stand in a list of countries. Any other ends it. */
 const LIST_WORD = String.raw`(?:\p{Lu}[\p{L}.'’-]*|and|or|of|the|da|&|\(\d+\)|\d+|fifty)`;
 const LIST_AFTER = new RegExp(
-  String.raw`^(?:(?:,| and| or|/| and/or) ?(?:an? )?(?:legal |lawful |permanent )*(?:residents?|citizens?|nationals?))*\*? (?:of|from|in) (?:(?:one|any|either) of |(?:an?y? )?countr\w+ other than )?(?:(?:the following|these)(?: \w+){1,2}:? )?((?:${LIST_WORD}[ ,/;]*)+)`,
+  String.raw`^(?:(?:,| and| or|/| and/or) ?(?:an? )?(?:legal |lawful |permanent )*(?:residents?|citizens?|nationals?))*\*? (?:of|from|in) (?:(?:one|any|either|their home country) of |(?:an?y? )?countr\w+ other than )?(?:(?:the following|these)(?: \w+){1,2}:? )?((?:${LIST_WORD}[ ,/;]*)+)`,
   'u',
 );
 const LIST_BEFORE = new RegExp(
@@ -26,7 +26,7 @@ const MIN_FULL_LIST = 4;
 const NO_LIMIT = anyOf(
   /regardless|without regard|irrespective|\b(?:any|all) (?:nationalit|countr|citizen)|anywhere in the world|(?:all over|around|across) the (?:world|globe)|worldwide/,
   /not (?:restricted|limited|required|need|have to|necessary|mandatory)|need not|able to (?:legally )?reside|\bno (?:\w+ )?(?:citizenship|nationality|restriction)/,
-  /priority|preference|encouraged|\balso (?:eligible|open|apply|welcome)|\(for \w+ nationals|should contact|such as|will be required to/,
+  /(?<!with )(?:priority|preference)|encouraged|\balso (?:eligible|open|apply|welcome)|\(for \w+ nationals|should contact|such as|will be required to/,
 );
 /** Others qualify by another route: "citizens of Canada, or students enrolled there". */
 const OTHER_ROUTE =
@@ -36,7 +36,7 @@ const EXCLUDED_BEFORE =
 const EXCLUDED_AFTER =
   /^[^;]{0,110}\b(?:(?:are|is) (?:not |in)eligible|(?:cannot|may not) apply|not be (?:accepted|considered))|^ (?:\S+ ){1,4}other than/;
 const ELIGIBILITY =
-  /\bmust\b|\bshould\b|eligib|open (?:only )?to|available|\bonly\b|\b(?:for|to) (?:\S+ ){0,6}$|required|\bbe (?:\S+ ){0,4}$|^\W*(?:\S+ ){0,3}$/;
+  /\bmust\b|\bshould\b|eligib|open (?:only )?to|available|\bonly\b|\b(?:for|to) (?:\S+ ){0,6}$|required|\bbe (?:\S+ ){0,4}$|^\W*(?:\S+ ){0,3}$|, an? (?:legal |permanent )?$/;
 
 interface Condition {
   topic: 'nationality' | 'excludedNationality' | 'residence';
@@ -50,6 +50,8 @@ const conditionAt = (mention: Mention): Condition[] => {
   const { before, after } = clauseOf(mention);
   const words = wordsAround(clauseOf(mention));
   if (NO_LIMIT.test(words) || isWished(mention) || isQuestion(mention)) return [];
+  // An aside such as "(Brazilian candidates)" is about some applicants only.
+  if (/\(\S+ $/.test(before) && after.startsWith(')')) return [];
   // Permanent residence alone is usually one item in a list of ways to qualify.
   if (/^(?:is )?an? \S+ permanent $/.test(before)) return [];
   if (
@@ -75,16 +77,24 @@ const conditionAt = (mention: Mention): Condition[] => {
   if (codes.length === 0 && !isRegional) return [];
 
   if (EXCLUDED_BEFORE.test(before) || EXCLUDED_AFTER.test(after)) {
-    const isPlain = !isRegional && !/^resid|^students/.test(word) && !/dual|wishing/.test(words);
+    const isPlain =
+      !isRegional &&
+      !word.startsWith('resid') &&
+      (isByStatus || isFrom) &&
+      word !== 'students' &&
+      !/dual|wish/.test(words);
+    // "Non-EU citizens" limits who may apply, but not to a list of countries.
+    if (isRegional && word.startsWith('citizen') && /non-\S+ $/.test(before))
+      return [{ topic: 'nationality', codes: [], mention }];
     return isPlain ? [{ topic: 'excludedNationality', codes, mention }] : [];
   }
   // "US students" are as often those who study there.
   if (
     OTHER_ROUTE.test(words) ||
-    (word === 'students' && !isFrom && (isRegional || /\bU\.?[SK]|United|American/.test(listBefore)))
+    (!isByStatus && !isFrom && (isRegional || /\bU\.?[SK]|United|American/.test(listBefore)))
   )
     return [];
-  const isResidence = word.startsWith('resid') && !/permanent $/.test(before);
+  const isResidence = word.startsWith('resid') && !isRegional && !/permanent $/.test(before);
   return [{ topic: isResidence ? 'residence' : 'nationality', codes: isRegional ? [] : codes, mention }];
 };
 

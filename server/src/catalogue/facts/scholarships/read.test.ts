@@ -17,6 +17,10 @@ test.each([
   ['Applications from Danish citizens will not be accepted.', ['excludedNationality DK']],
   ['Open to all, regardless of citizenship. Preference is given to citizens of Peru.', []],
   ['You must be a Canadian citizen or an international student.', []],
+  ['For Irish citizens with preference given to islanders.', ['nationality IE']],
+  ['Open to Chilean candidates.', ['nationality CL']],
+  ['Send an identity card (Chilean candidates) or a passport.', []],
+  ['For non-EU citizens.', ['nationality']],
   ['Applicants need not be citizens of France.', []],
 ])('who may apply in %j', (text, conditions) => {
   expect(conditionsIn(text)).toEqual(conditions);
@@ -28,6 +32,10 @@ test.each([
   ['Supports postdoctoral research. You must have a PhD.', ['postdoc']],
   ['For high school seniors who will graduate in June.', ['bachelor']],
   ['For college students.', []],
+  ['A student (undergraduate or postgraduate) enrolled in a degree.', ['bachelor', 'master', 'doctorate']],
+  ['For undergraduate students. PhD students with a stipend are ineligible.', ['bachelor']],
+  ['For all levels of study, including postgraduate research.', []],
+  ['You must be a current high school student.', ['school']],
 ])('the levels funded in %j', (text, levels) => {
   expect(valuesOf('studyLevel', text, SCHOLARSHIP)).toEqual(levels);
 });
@@ -36,6 +44,12 @@ test.each([
   ['For students majoring in nursing or chemistry.', ['field health', 'field science']],
   ['Supports engineering students at a university in Norway.', ['field engineering', 'studyCountry NO']],
   ['For study in any field. Our firm is a leader in the field of law.', []],
+  ['To fund research that focuses on wetland ecology.', ['field environment']],
+  ['For a career in computer science or the social sciences.', ['field software', 'field society']],
+  ['You must hold a degree in physics. Write an essay on careers in medicine.', []],
+  ['Students of law are not eligible.', []],
+  ['The summer school takes place in Porto, Portugal.', ['studyCountry PT']],
+  ['For study in Canada or abroad.', []],
   ['You must be enrolled at an accredited Irish college.', ['studyCountry IE']],
 ])('field and country of study in %j', (text, conditions) => {
   expect(conditionsIn(text)).toEqual(conditions);

@@ -3,12 +3,15 @@ import type { ListingContent } from '@student-career/contract/catalogue/listings
 
 import type { Findings } from '../findings';
 import type { Prose } from '../prose';
+import { readFields } from './fields';
 import { readNationality } from './nationality';
-import { readFields, readStudyCountries } from './study';
+import { readStudyCountries } from './study-country';
 import { readStudyLevels } from './study-level';
 
 const degreeLevelOf = (levels: Fact[]): ListingContent['degreeLevel'] => {
-  const kinds = new Set(levels.map(({ value }) => (value === 'bachelor' ? 'undergrad' : 'postgrad')));
+  const kinds = new Set(
+    levels.map(({ value }) => (['school', 'bachelor'].includes(value) ? 'undergrad' : 'postgrad')),
+  );
   return kinds.size === 1 ? ([...kinds][0] ?? null) : null;
 };
 

@@ -45,6 +45,7 @@ const NEEDS_COMPANY: [string[], RegExp][] = [
   [['Word', 'Outlook'], /microsoft|\bms\b|office|excel|powerpoint/i],
   [['Sketch', 'Maya', 'Rhino'], /figma|adobe|photoshop|3d|cad\b|blender|revit|design/i],
   [['Translation'], /language|english|french|german|spanish|interpret|locali[sz]/i],
+  [['EMR'], /medical|clinic|patient|hospital|health|ehr|epic|chart|emr (?:system|software)/i],
   [['Sage'], /account|quickbooks|xero|software|erp|payroll/i],
 ];
 const COMPANY_OF = new Map(

@@ -4,7 +4,7 @@ import { wordsAround } from '../prose';
 import type { Mention } from '../prose';
 
 export const CITIZENSHIP_CUE =
-  /citizen|u\.?s\.? person|\b(?:uk|british|us|eu) national\b|nationals\b|staatsbürger|staatsangehörig/g;
+  /citizen|u\.?s\.? person|\b(?:uk|british|us|eu) national\b|nationals\b|\busc\b|singaporeans|staatsbürger|staatsangehörig/g;
 
 const DEMANDED = anyOf(
   /\b(?:must|need to|required to|have to|also to|^)\s?be (?:either )?(?:an? )?(?:\(\w\) )?(?:[\w.“"]+ ){1,3}(?:citizen|national\b)/,
@@ -12,8 +12,9 @@ const DEMANDED = anyOf(
   /\bcitizenship(?: status)?(?: (?:or|and) [\w' ]{1,50}?)?(?: is| are|:| -)? \(?(?:required|mandatory|a requirement|a must)|citizenship required\W+yes/,
   /\b(?:requires?|must (?:have|hold|possess)) (?:proof of )?(?:[\w.]+ ){1,2}citizenship/,
   /\b(?:only|limited to|restricted to) (?:\S+ ){0,4}(?:citizens|nationals)\b|\b(?:citizens?|nationals)(?:(?: and | or |\/)[\w ]{1,30})? only\b/,
-  /^(?:is an? |an? )?(?:u\.?s\.?|united states|canadian|british|uk|australian) citizen(?:ship)?\b(?! requirements)/,
+  /(?:^|^required: ?|requirements \()(?:is an? |an? )?(?:u\.?s\.?|united states|canadian|british|uk|australian) citizen(?:ship)?\b(?! requirements)/,
   /\b(?:must|requires?)\b[^.;]{0,90}\b(?:be|and) an? (?:[\w.]+ ){1,2}citizen\b/,
+  /\b(?:usc(?: or | and |, ?|\/)gc|singaporeans)(?: holders)? only|\bonly (?:usc\W|singaporeans)|\bcitizen (?:is )?required/,
   /\bmust be (?:an? )?citizens? of\b|staats(?:bürgerschaft|angehörigkeit) (?:ist )?(?:erforderlich|voraussetzung)/,
 );
 /** Citizenship as one way among others, a preference, or a figure of speech. */

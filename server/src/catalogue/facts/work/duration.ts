@@ -17,19 +17,22 @@ const MONTHS_IN: [RegExp, number][] = [
 ];
 
 const ENGAGEMENT =
-  'internships?|intern|co-?op|placement|contract(?:ing)?|ftc|fixed.term|term|secondment|apprenticeship|fellowship|assignment|commitment|engagement|praktikum|stage|alternance|cdd|contrat|prácticas|contrato';
+  'internships?|intern|co-?op|placement|contract(?:ing)?|ftc|fixed.term|term|secondment|maternity cover|apprenticeship|fellowship|assignment|commitment|engagement|(?:pflicht)?praktikum|traineeprogramm|traineeship|graduate (?:scheme|program(?:me)?)|stage|alternance|cdd|contrat|prácticas|contrato';
 const KIND_AFTER = new RegExp(
-  `^[a-z]*(?:[ -]long)?,? (?:(?!of |in |to |from |the |for |experience|after |with |and |or )[a-z/-]+,? ){0,3}(?:${ENGAGEMENT}|(?<programme>program(?:me)?|position|role|opportunity))\\b(?! experience| manag| negot| admin)`,
+  `^[a-z]*(?:[ -]long)?,? (?:(?!of |in |to |from |the |for |experience|after |with |and |or )[a-z/-]+,? ){0,3}?(?:${ENGAGEMENT}|(?<programme>program(?:me)?|position|role|opportunity))\\b(?! experience| manag| negot| admin)`,
 );
 const KIND_BEFORE = anyOf(
   new RegExp(
-    `(?:^|[^a-z] ?|contract |term |project |internship |program |programme |assignment )(?:duration|length|dauer|durée|duración)(?: of (?:the |our |this )?\\w+| du \\w+)?(?: ?[:–-]| is| (?:will|to) be| of| de| von)? ?(?:approx\\w*\\.? |about |initial |ca\\. )?$`,
+    `(?:^|[^a-z] ?|contract |term |project |internship |program |programme |assignment |praktikums|vertrags)(?:duration|length|dauer|durée|duración)(?: of (?:the |our |this )?\\w+| du \\w+)?(?: ?[:–-]| is| (?:will|to) be| of| de| von| beträgt)? ?(?:up to |mind\\. |mindestens |minimum |approx\\w*\\.? |about |initial |ca\\. )?$`,
   ),
   new RegExp(
-    `\\b(?:${ENGAGEMENT}|befristet)(?: position| role| program(?:me)?)?(?: ?[:,(–-]| (?:will )?(?:lasts?|runs?|be|is)(?: for)?| for| of| de| d'une durée de| von| auf| für)? ?(?:an? )?(?:approximately |about |initial |minimum of |at least )?$`,
+    `\\b(?:${ENGAGEMENT}|temporary|befristet)(?: position| role| program(?:me)?)?(?: ?[:,(–-]| (?:that |which )?(?:will )?(?:lasts?|lasting|runs?|be|is)(?: for)?| for| of| de| d'une durée de| von| auf| für)? ?(?:an? )?(?:approximately |about |initial |(?:minimum|period) of |at least |up to )?$`,
   ),
-  /\b(?:program(?:me)?|position|role) (?:will )?(?:lasts?|runs?)(?: for)? (?:approximately |about )?$|\bavailable to (?:work|intern)(?: full.time)? for (?:at least |a minimum of )?$/,
+  /\b(?:program(?:me)?|position|role) (?:will )?(?:lasts?|runs?|is for)(?: for)? (?:approximately |about )?$|\bavailable to (?:work|intern)(?: full.time)? for (?:at least |a minimum of )?$/,
+  /\b(?:able|available|ability|must) (?:to )?(?:complete|commit (?:to|for)|work full.time for) (?:at least |a minimum (?:of )?)?$|\bfor a consecutive $/,
 );
+/** "12 weeks in length", "10 weeks during the summer". */
+const LENGTH_AFTER = /^s? (?:in (?:length|duration)|(?:during|over|this) (?:the )?summer)/;
 const OTHER_LENGTH = anyOf(
   /probation|probezeit|notice|leave|vacation|training|orientation|onboarding|within|\bafter\b|\bfirst\b|\bevery\b|\bnext\b|\bpast\b|\blast \d|enrolled|pursuing|degree|\bmba\b|completed|previous|prior/,
 );
@@ -47,8 +50,9 @@ const factOf = (found: Mention): Fact | undefined => {
   const kind = KIND_AFTER.exec(found.after);
   // A "two-year program" is more often a degree, and "3 years in a role" is experience.
   const isNamedAfter =
-    kind !== null && !(perUnit === 12 && (kind.groups?.programme ?? /^s/.test(found.after)));
-  const isInTitle = found.sentence.section === 'title';
+    LENGTH_AFTER.test(found.after) ||
+    (kind !== null && !(perUnit === 12 && (kind.groups?.programme ?? /^s/.test(found.after))));
+  const isInTitle = found.sentence.section === 'title' && !(perUnit === 12 && /[+–-] ?\d* $/.test(count[0]));
   if (!isNamedAfter && !isInTitle && !KIND_BEFORE.test(before)) return undefined;
   if (OTHER_LENGTH.test(before.slice(-28) + (kind?.[0] ?? found.after.slice(0, 18)))) return undefined;
 

@@ -47,6 +47,7 @@ const isRequired = (mention: Mention): boolean => {
     /\b(?:or|oder|ou) $|(?:one|any) (?:or more )?of\b|such as|\ban? (?:\w+ ){1,2}language|e\.g/.test(
       before.slice(-90),
     );
+  if (/\bmay be (?:required|needed)/.test(after)) return false;
   return !isAlternative && !isWished(mention) && !isDenied(mention, 3) && !isQuestion(mention);
 };
 

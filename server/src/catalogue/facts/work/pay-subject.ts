@@ -4,8 +4,8 @@ import type { Section } from '../sentences';
 import type { Amount } from './amounts';
 
 const BASE_PAY = anyOf(
-  /salar(?:y|ies|ied)|\bpay(?:s|ing|rate)?\b|\bwages?\b|compensation|\bcomp\b|remuneration|\brates?\b|\bhourly\b|\bbase\b|\bctc\b|\bpaid\b(?! time| \w+ leave| holiday| vacation)/,
-  /(?:hiring|annuali[sz]ed|starting|target) range|range for (?:this|the)|(?:current|expected|estimated) range|^\W*(?:(?:monthly|weekly|internship) )?stipend|(?:interns?|internship|position|role|fellows?) (?:\w+ ){1,4}stipend/,
+  /salar(?:y|ies|ied)|\bpay(?:s|ing|rate)?\b|\bwages?\b|compensation|\bcomp\b|remuneration|\brates?\b|\bhourly\b|\bbase\b|\bctc\b|pro.rata|\bpaid\b(?! time| \w+ leave| holiday| vacation)/,
+  /(?:hiring|annuali[sz]ed|starting|target) range|range for (?:this|the)|(?:current|expected|estimated) range|\bsba\b|^\W*(?:(?:the|monthly|weekly|internship) ){0,2}stipend|(?:interns?|internship|position|role|fellows?) (?:\w+ ){1,4}stipend/,
   /gehalt|vergütung|lohn\b|entgelt|verdienst|salaire|rémunération|gratification|salario|sueldo|retribución|remuneración|wynagrodzenie|stawka/,
 );
 /** Includes commission, so it counts only where no base pay is given. */
@@ -20,7 +20,7 @@ const SUBJECT = new RegExp(`(${EARNINGS.source})|(${BASE_PAY.source})|${SOMETHIN
 
 const CURRENCY_AFTER = String.raw`^\+?(?: ?(?:[€$£]|zł|euros?|[a-z]{3}\b(?<!per|day|par|pro|ote|and|for|arr)))?(?: ?\/? ?(?:gross|net|brutt?o?|netto|bruts?|brutos?)\b)?`;
 const PERIOD_AFTER = new RegExp(
-  String.raw`${CURRENCY_AFTER}[ (,]*(h(?:ou)?r\b|(?:\/ ?|per |an? |each |every |pro |im |par |de l'|por |al )(?:\d |two )?(?:hour|hr|h|day|weeks?|wk|month|mo|year|yr|annum|annual\w*|stunde|std|tag|woche|monat|jahr|heure|jour|semaine|mois|an|hora|mes|año|godz\w*)\b|hourly|daily|(?:bi-?|semi-?)?(?:weekly|monthly)|annual(?:ly)?|yearly|p\.?[ah]\b|pcm|monatlich|jährlich|mensuels?|annuels?|mensuales|anuales)`,
+  String.raw`${CURRENCY_AFTER}[ (,]*(h(?:ou)?r\b|(?:\/ ?|per |an? |each |every |pro |im |die |par |de l'|por |al )(?:\d |two )?(?:hour|hr|h|day|weeks?|wk|month|mo|year|yr|annum|annual\w*|stunde|std|tag|woche|monat|jahr|heure|jour|semaine|mois|an|hora|mes|año|godz\w*)\b|hourly|daily|(?:bi-?|semi-?)?(?:weekly|monthly)|annual(?:ly)?|yearly|p\.?[ah]\b|pcm|mtl|monatlich|jährlich|mensuels?|annuels?|mensuales|anuales)`,
 );
 const PERIOD_BEFORE =
   /hourly|per (?:hour|day|week|month|year|annum)|(?:daily|day) rate|(?:bi-?|semi-?)?(?:weekly|monthly)|annual|yearly|stunden|monats|monatlich|jahres|horaire|mensuel|annuel|mensual|anual/g;
@@ -29,7 +29,10 @@ const NAMED_AFTER =
 
 /** Words that may give the amount's period, the most trustworthy first. With none, its size may tell. */
 export const periodWordsOf = ({ before, after, written }: Amount, label: string): string[] => {
-  const stated = PERIOD_AFTER.exec(after)?.[1]?.replace(/std/, 'stunde').replace('anual', 'annual');
+  const stated = PERIOD_AFTER.exec(after)?.[1]
+    ?.replace('std', 'stunde')
+    .replace('mtl', 'monatlich')
+    .replace('anual', 'annual');
   if (stated ?? /lpa/i.test(written)) return [stated ?? 'a year'];
   const earlier = matchesIn(`${label} ${before}`, PERIOD_BEFORE).at(-1)?.[0];
   return earlier ? [earlier.replace(/^anual/, 'annual').replace('horaire', 'hour'), ''] : [''];
@@ -51,7 +54,9 @@ export const strengthAsPay = (
   const namedAfter = /^\W{0,3}[mb](?:illion|n|m)?\b|^ ?(?:mio|mrd)/.test(after)
     ? 0
     : strengthOfLast(NAMED_AFTER.exec(rest)?.[0] ?? '');
-  const namedBefore = strengthOfLast(before);
+  // In "housing assistance, $35 - $44 per hour", the rate is an item of its own.
+  const isListedRate = /hour|hr/.test(period?.[1] ?? '') && /, \W?$/.test(before) && range.min !== range.max;
+  const namedBefore = isListedRate ? 3 : strengthOfLast(before);
   const isStipend = namedBefore === 3 && /^ stipend/.test(rest);
   if (namedAfter !== undefined && !isStipend) return { strength: namedAfter, usesLabel: false };
 

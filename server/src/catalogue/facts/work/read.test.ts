@@ -16,6 +16,10 @@ describe('pay', () => {
     ['Jahresgehalt zwischen 42.000 € und 48.000 € brutto.', '€42,000–€48,000 a year'],
     ['Rémunération : 1 200 € brut par mois.', '€1,200 a month'],
     ['Salario: 24.000 € brutos anuales.', '€24,000 a year'],
+    ['Join our team.Salary: $52 - $58K per year', '$52,000–$58,000 a year'],
+    ['Interns get housing help, $31 - $36 per hour, and a mentor.', '$31–$36 an hour'],
+    ['Gehalt zwischen 2800-3100€ mtl.', '€2,800–€3,100 a month'],
+    ['Salary: RM 3,500 per month', 'MYR\u00a03,500 a month'],
     ['CTC: 4-5 LPA', '₹400,000–₹500,000 a year'],
     ['This is an unpaid placement.', 'Unpaid'],
   ])('%j is %s', (text, pay) => {
@@ -42,6 +46,9 @@ describe('dates', () => {
     ['Bewerbungsfrist: 15. März 2030', '2030-03-15'],
     ['Date limite de candidature : 2 avril 2030', '2030-04-02'],
     ['Fecha límite: 9 de abril de 2030', '2030-04-09'],
+    ['We accept applications through Sunday, March, 17, 2030.', '2030-03-17'],
+    ['Last date to apply: 14-Mar-2030', '2030-03-14'],
+    ['Application window: February 5 - March 14, 2030', '2030-03-14'],
     ['Closing date: 01/04/2030', '2030-04-01'],
     ['Closing date: 03/04/2030', null],
     ['Application deadline: 5 May 2029', null],
@@ -62,6 +69,12 @@ describe('dates', () => {
     ['A six-month placement starting in September 2030.', ['2030-09'], ['6']],
     ['Praktikum für 6 Monate, Beginn: 01.04.2030', ['2030-04-01'], ['6']],
     ['Stage de 4 mois à partir du 2 mai 2030.', ['2030-05-02'], ['4']],
+    ['The internship starts in May or June 2030.', ['2030-05'], []],
+    ['You will work from May 27 - December 6.', ['2030-05-27'], ['6.5']],
+    ['This is a 2-year term position.', [], ['24']],
+    ['Placements are 12 weeks in length.', [], ['3']],
+    ['Summer internship (June 3 - August 23, 2030)', ['2030-06-03'], ['2.5']],
+    ['Die Praktikumsdauer beträgt 6 Monate.', [], ['6']],
     ['Duration: 10-12 weeks', [], ['2.5']],
     ['For students graduating between December 2030 and June 2031.', [], []],
     ['You get 16 weeks of parental leave after a 3 month probation.', [], []],
@@ -104,6 +117,18 @@ test.each([
   ['You must be a full-time student. Full-time employees get a pension.', null],
 ])('the hours of %j are %s', (text, type) => {
   expect(read(text).employmentType).toBe(type);
+});
+
+test.each([
+  ["We can't sponsor.", 'none'],
+  ['We do not hold a sponsor licence.', 'none'],
+  ['Applicants who need a visa to work here cannot be considered.', 'none'],
+  ['Leider können wir kein Visa-Sponsoring anbieten.', 'none'],
+  ['This post qualifies for sponsorship under the Skilled Worker route.', 'sponsors'],
+  ['USC or GC only.', 'citizens'],
+  ['We do not sponsor football teams.', null],
+])('the visa terms of %j are %s', (text, visa) => {
+  expect(read(text).visa).toBe(visa);
 });
 
 describe('level', () => {

@@ -11,6 +11,9 @@ const ABOUT_IMMIGRATION = anyOf(
   /visa|visum|immigration|h-?1-?b|work(?:ing)? (?:permit|pass|right)|employment pass|skilled worker|green card/,
   /authori[sz]|to work\b|candidate|applicant|\b(?:role|position|job|vacancy|post|internship|opportunity)s?\b/,
   /\b(?:offer|provide|require|need)\w* (?:\w+ )?sponsorship(?! (?:of|for|to|opportunities))|sponsorship(?: is)?(?: not)? (?:available|provided|offered)|\bno sponsorship|(?:work|employment) sponsorship/,
+  // With nothing else named as its object, it means a visa: "We can't sponsor."
+  /(?:\bnot?|n't|cannot|unable)\b(?: \w+){0,3} sponsor(?:ship)?(?: at this time| currently)?\W*$/,
+  /sponsor(?:ship)? licen[cs]e|licen[cs]ed sponsor|^sponsorship(?: ?[:?]| is not| can be| will be)/,
 );
 const SPONSORS_SOMETHING_ELSE = anyOf(
   /^\w* (?:of |for )?(?:your |an? |the )?(?:\w+ )?(?:clearance|licensing|certif|events?\b|exams?\b|conferences?)/,
@@ -32,22 +35,27 @@ const namesHelp = ({ before, word, after }: Mention): boolean => {
 };
 
 const REFUSAL = anyOf(
-  /\bwithout\b(?: [\w,/()'-]+){0,14}? sponsor|\b(?:ineligible for|no|kein\w*) (?:[\w/-]+ ){0,3}sponsor|^no h-?1-?b/,
+  /\bwithout\b(?: [\w,/()'-]+){0,14}? sponsor|\b(?:ineligible for|no|kein\w*) (?:[\w/-]+[ -]){0,3}sponsor|^no h-?1-?b/,
   /(?:\bnot|n't|\bcannot|\bunable|\bno longer)\b(?: (?!guarantee|only|just|mean)[\w,/'-]+){0,8}? sponsor/,
   /\bnot (?:\w+ ){0,3}(?:meet|qualify|eligible|suitable)\b[^.;]{0,70}sponsor/,
   /sponsorship\b(?: [\w,/()-]+){0,14}? (?:(?:is|are|will|can) ?(?:not|n't) (?:be |currently |being )?|not |un)(?:available|offered|provided|possible|supported|considered|eligible|accepted|an option|apply)/,
   /sponsor\w*(?: \w+){0,4} ?[:?–-] ?(?:no|none|not)\b|pas de (?:parrainage|sponsoring) de visa/,
 );
+/** A refusal that never speaks of the employer's help. */
+const TURNS_AWAY =
+  /^no h-?1-?b|\b(?:need|requir)\w* an? (?:\w+ )?(?:visa|work permit)[\w ]{0,40} (?:cannot|can't|will not|won't) be considered/;
 /** The employer is the subject, or the help is said to be there. */
 const OFFER = anyOf(
   new RegExp(
     String.raw`\b(?:we(?:'ll|'re| are)?|will|can|able to|happy to|willing to|open to|wir)(?: (?:do|also|can|will|fully|gladly|even|actively))? (?:sponsor(?:s|ing)?\b|${HELP}|unterstütz)`,
   ),
   /\b(?:offers?|provides?|sponsors|including|includes?) (?:[\w,&-]+ ){0,8}(?:visa|immigration|h-?1-?b|permit)\b/,
-  /(?:sponsorships?|support|assistance|sponsoring)(?: (?:and|&|for) [\w ]{1,30}?)?(?: (?:is|are|will be|can be|ist))?(?: also)? (?:available|offered|provided|possible|supported|möglich)/,
-  /\b(?:is|are) eligible for (?:\w+ ){0,3}(?:sponsorship|visa)\b(?! through)|\b(?:hold|have) an? (?:\w+ )?sponsor(?:ship)? licen[cs]e|licen[cs]ed (?:visa )?sponsor/,
+  /(?:sponsorships?|support|assistance|sponsoring)(?: (?:and|&|for) [\w ]{1,30}?)?(?: (?:is|are|will be|can be|ist))?(?: also)? (?:available|offered|provided|possible|supported|considered|möglich)/,
+  /\b(?:(?:is|are) eligible|qualifies) for (?:\w+ ){0,3}(?:sponsorship|visa)\b(?! through)|\b(?:hold|have) an? (?:\w+ )?sponsor(?:ship)? licen[cs]e|licen[cs]ed (?:visa )?sponsor/,
   /\brequir\w+ (?:\w+ ){0,3}sponsorship (?:\w+ ){0,5}(?:are welcome|will be considered)|sponsor\w*(?: \w+){0,4} ?[:?–-] ?(?:yes|available)\b/,
 );
+const NAMES_A_VISA =
+  /visa|visum|immigration|h-?1-?b|permit|\bpass\b|card|karte|international|candidates|applicants|skilled worker|^sponsorship|sponsorship (?:is )?available/;
 /** Neither a promise nor a refusal. */
 const HEDGED = anyOf(
   /\b(?:may|might) (?:not )?(?:be|sponsor|offer|provide|require|consider|meet)|case.by.case|\bguarantee|whether|with or without/,
@@ -78,7 +86,7 @@ export const sponsorshipAt = (mention: Mention): 'sponsors' | 'none' | undefined
   const words = wordsAround(mention);
   const clause = wordsAround(clauseOf(mention));
   const isAnswered = /\? ?(?:yes|no)\b/.test(words);
-  if (/^no h-?1-?b/.test(words)) return 'none';
+  if (TURNS_AWAY.test(words)) return 'none';
   if (!namesHelp(mention) || HEDGED.test(clause)) return undefined;
   if (
     mention.word !== 'sponsor' &&
@@ -92,11 +100,7 @@ export const sponsorshipAt = (mention: Mention): 'sponsors' | 'none' | undefined
   const isDuty = mention.sentence.section === 'duties' && !/\bwe\b|sponsorship/.test(clause);
   if (LIMITED.test(clause) || isDuty || (mention.word !== 'sponsor' && FOR_OTHERS.test(clause)))
     return undefined;
-  const namesVisa =
-    /visa|visum|immigration|h-?1-?b|permit|\bpass\b|card|karte|international|candidates|applicants|^sponsorship|sponsorship (?:is )?available/.test(
-      clause,
-    );
-  return namesVisa && !isDenied(mention) && (OFFER.test(clause) || isListedAsBenefit(mention))
+  return NAMES_A_VISA.test(clause) && !isDenied(mention) && (OFFER.test(clause) || isListedAsBenefit(mention))
     ? 'sponsors'
     : undefined;
 };

@@ -7,23 +7,22 @@ import { factAt, withAnswer } from '../prose';
 import type { Mention, Prose } from '../prose';
 
 const STARTING =
-  /\bstart|begin|commenc|eintritt|\bab (?=\S+ ?\S*\d)|début|à partir d|prise de poste|dès |inicio|incorporación|a partir de/;
+  /\bstart|begin|commenc|first day|joining date|effective date|kicks? off|à pourvoir|eintritt|\bab (?=\S+ ?\S*\d)|début|à partir d|prise de poste|dès |inicio|incorporación|a partir de/;
 /** Introduces both ends: "Program dates: 9 June to 15 August". */
-const RUNNING = /\bdates\b|duration|period|\bruns?\b|\bfrom\b|between|zeitraum/;
+const RUNNING = /\bdates\b|duration|period|\bruns?\b|\bfrom\b|between|\bterm\b|internship(?= \()|zeitraum/;
 const CUE = new RegExp(`${STARTING.source}|${RUNNING.source}`, 'g');
 
 const THE_WORK =
-  /intern|program|placement|co-?op|\bterm\b|contract|appointment|period of work|position|\brole\b|\bjob\b|employment|assignment|availab|commit|\bwork\b|cohort|praktik|stelle|stage|poste|alternance|prácticas|puesto/;
+  /you(?:'ll| will) start|intern|apprentic|trainee|program|placement|co-?op|\bterm\b|contract|appointment|period of work|position|\brole\b|\bjob\b|employment|assignment|availab|commit|\bwork\b|cohort|praktik|stelle|stage|poste|alternance|prácticas|puesto/;
 const NAMES_ITSELF =
-  /^(?:start(?:ing)?(?: date|termin|datum| ?:)|beginn|commencing|eintritt|début|prise de poste|inicio|incorporación|duration|zeitraum|dates ?:)/;
+  /^(?:start(?:ing)?(?: date|termin|datum| ?:)|beginn|commencing|first day (?:is|will)|joining date|eintritt|début|prise de poste|inicio|incorporación|duration|zeitraum|dates ?:)/;
 const OTHER_DATE = anyOf(
   /graduat(?:ing|ion|e (?:in|by|betw))|applications?\b|apply|posting|interview|review|founded|launch|since|dated|born|vacation|accru|closing|deadline|bewerbung|candidature/,
 );
 const LEADS_TO_DATE =
-  /^[a-zé']*(?:[ :,(–-]+(?:and|&|end|dates?|of|on|in|is|are|will|be|from|the|around|about|approx\w*\.?|either|early|mid|late|as|soon|week|w\/c|no later than|by|\w+day|group \d|cohort \d|work|internship|zum|am|ab|dem|le|en|du|de|el|du contrat)(?![a-z]))*[ :,(–-]*$/;
+  /^[a-zé']*(?:[ :,(–-]+(?:and|&|end|dates?|of|on|in|is|are|will|be|from|the|around|about|approx\w*\.?|either|at|between|early|mid|late|as|soon|week|w\/c|no later than|by|\w+day|group \d|cohort \d|work|internship|zum|am|ab|dem|dès|le|en|du|de|el|du contrat)(?![a-z]))*[ :,(–-]*$/;
 const JOINS_ENDS =
   /^,? ?(?:[-–—]+|to|through|thru|until|till|and(?: ending| ends?)?(?: in| on| approximately)?|bis(?: zum)?|au|al|hasta) ?(?:\w+day,? |early |mid.|late )?$/;
-const ALTERNATIVE = /^ ?(?:\/|,? ?or\b)/;
 
 /** Postings are often a little late, and older dates tell the employer's history. */
 const EARLIEST_DAYS = -60;
@@ -52,7 +51,7 @@ const factsAt = (found: Mention, calendar: Calendar): Fact[] => {
   // "Begin between 9 and 16 June" is a choice of starts, and "between May and September" only a window.
   const isChoice =
     /between $/.test(after.slice(0, first.start)) || (word === 'between' && first.value.length < 10);
-  if ((!isStart && (!isSpan || isChoice)) || ALTERNATIVE.test(after.slice(first.end))) return [];
+  if (!isStart && (!isSpan || isChoice)) return [];
 
   const months = isSpan && !isChoice ? monthsBetween(first, second) : undefined;
   return [
@@ -61,7 +60,7 @@ const factsAt = (found: Mention, calendar: Calendar): Fact[] => {
   ];
 };
 
-/** When the work begins and, where its last day is given too, how long it lasts. */
+/** When the work begins at the earliest and, where its last day is given too, how long it lasts. */
 export const readStart = (prose: Prose, calendar: Calendar): Fact[] => {
   const readings = prose
     .mentions(CUE)

@@ -22,7 +22,7 @@ const ABOUT_THE_WORK =
   /intern|co-?op|placement|\bterm\b|program|\bstart|\bbegin|position|\brole\b|availab|\bwork/;
 /** "Graduating in spring 2029" and "back at school in fall 2028" are other terms. */
 const ABOUT_STUDY =
-  /graduat(?:ing|ion|e (?:in|by|betw|no))|return|enrol|class of|degree|launch|founded|batch|\byc\b|combinator|appl(?:y|ications)|followi|after|prior to|before/;
+  /graduat(?:ing|ion|e (?:in|by|betw|no))|return|continu|exten[ds]|enrol|class of|degree|launch|founded|batch|\byc\b|combinator|appl(?:y|ications)|followi|after|prior to|before/;
 
 const termOf = ({ word, before, after }: Mention, otherwise?: string): string | undefined => {
   const year = YEAR_AFTER.exec(after)?.[1] ?? YEAR_BEFORE.exec(before)?.[1] ?? otherwise;
