@@ -23,9 +23,9 @@ const MAX_DAYS_AHEAD = 270;
 
 const MONTHS = new Map<string, number>([['sept', 9]]);
 for (const language of ['en', 'de', 'fr', 'es']) {
-  const { format } = new Intl.DateTimeFormat(language, { month: 'long', timeZone: 'UTC' });
+  const names = new Intl.DateTimeFormat(language, { month: 'long', timeZone: 'UTC' });
   for (let month = 1; month <= 12; month++) {
-    const name = format(Date.UTC(2000, month - 1)).toLowerCase();
+    const name = names.format(Date.UTC(2000, month - 1)).toLowerCase();
     MONTHS.set(name, month);
     if (language === 'en') MONTHS.set(name.slice(0, 3), month);
   }

@@ -14,14 +14,16 @@ export interface Amount {
 const REACH = 110;
 const UNIT = String.raw`(?: ?(?:[A-Z]{3}|[€$£]|zł|euros?))?(?: ?(?:\/ ?|per |an? )[a-z]{1,5}\.?| annually| hourly)?`;
 const SIGN = String.raw`(?:[A-Z]{1,3} ?)?[$€£₹¥]? ?`;
+const TO_MAXIMUM = String.raw`(?:[,;–-] ?|(?:and|to) an? )?max(?:imum)?(?: salary| pay| rate| of)?:?`;
 const JOINS_RANGE = new RegExp(
-  `^\\.?${UNIT} ?(?:[-–—~]{1,2}|(?:up )?to|and|bis|und|à|et|a|y) ?${SIGN}$`,
+  `^\\.?${UNIT} ?(?:[-–—~]{1,2}|(?:up )?to|through|and|bis|und|à|et|a|y|${TO_MAXIMUM}) ?${SIGN}$`,
   'i',
 );
 /** A scale lists each of its steps: "$21.08, $21.69, $22.33". */
 const JOINS_STEPS = /^ ?[,/] ?[$€£] ?$/;
 /** After this, figures need no sign: "Salary: 65-74k". */
-const PAY_LABEL = /\b(?:salary|pay|compensation|gehalt|salaire|salario)(?: range| rate)? ?: ?$/i;
+const PAY_LABEL = /\b(?:salary|pay|rate|compensation|gehalt|salaire|salario)(?: range)?(?: ?:| is)? ?$/i;
+const BY_THE_HOUR = /^ ?(?:\/ ?h|(?:per|an) hour|hourly)/i;
 
 /** Hourly rates are sometimes given to a tenth of a cent, and thousands with a stray space. */
 const tidied = (text: string): string =>
@@ -45,8 +47,11 @@ export const amountsIn = (sentence: string): Amount[] => {
     while (continues(last, figures[index + 1], last === first)) last = figures[++index] as Figure;
 
     const before = text.slice(Math.max(0, first.start - REACH), first.start);
-    const isLabelled = (last !== first || first.scale > 1) && PAY_LABEL.test(before);
-    if (!first.sign && !last.sign && !isLabelled) continue;
+    const isLabelled =
+      (last !== first || first.scale > 1 || BY_THE_HOUR.test(last.after)) &&
+      PAY_LABEL.test(before) &&
+      !/^ ?%/.test(last.after);
+    if ((!first.sign && !last.sign && !isLabelled) || first.value === 0) continue;
     const after = text.slice(last.end, last.end + REACH);
     const figuresOnly = [...new Set([first, last])]
       .map(({ start, end }) => text.slice(start, end))

@@ -5,7 +5,7 @@ import type { Amount } from './amounts';
 
 const BASE_PAY = anyOf(
   /salar(?:y|ies|ied)|\bpay(?:s|ing|rate)?\b|\bwages?\b|compensation|\bcomp\b|remuneration|\brates?\b|\bhourly\b|\bbase\b|\bctc\b|pro.rata|\bpaid\b(?! time| \w+ leave| holiday| vacation)/,
-  /(?:hiring|annuali[sz]ed|starting|target) range|range for (?:this|the)|(?:current|expected|estimated) range|\bsba\b|^\W*(?:(?:the|monthly|weekly|internship) ){0,2}stipend|(?:interns?|internship|position|role|fellows?) (?:\w+ ){1,4}stipend/,
+  /(?:hiring|annuali[sz]ed|starting|target) range|range for (?:this|the)|budget for (?:this|the) (?:role|position)|(?:current|expected|estimated) range|\bsba\b|^\W*(?:(?:the|monthly|weekly|internship) ){0,2}stipend|(?:interns?|internship|position|role|fellows?) (?:\w+ ){1,4}stipend/,
   /gehalt|vergütung|lohn\b|entgelt|verdienst|salaire|rémunération|gratification|salario|sueldo|retribución|remuneración|wynagrodzenie|stawka/,
 );
 /** Includes commission, so it counts only where no base pay is given. */
@@ -16,6 +16,8 @@ const SOMETHING_ELSE = anyOf(
   /raised?\b|fund(?:ing|ed|rais)|revenue|\barr\b|valu(?:e|ation)|\bsales\b(?! [a-z])|\bdeals?\b|quota|assets|invest(?:ed|ment|ors)|portfolio|projects?\b(?! manag| coord| eng)|\bcost|\bprice|\bfees?\b|\bspend|worth|\bsav(?:e|ing)|volume|less than|loan|prize/,
   /zuschuss|gutschein|prämie|umsatz|\bprime\b|ticket|chiffre d'affaires/,
 );
+/** "Salary plus commission: …" is still about the salary. */
+const ON_TOP_OF_PAY = /(?:plus|and|[+&]) (?:bonus|commission|equity)\w*\)?(?=:| is )/;
 const SUBJECT = new RegExp(`(${EARNINGS.source})|(${BASE_PAY.source})|${SOMETHING_ELSE.source}`, 'g');
 
 const CURRENCY_AFTER = String.raw`^\+?(?: ?(?:[€$£]|zł|euros?|[a-z]{3}\b(?<!per|day|par|pro|ote|and|for|arr)))?(?: ?\/? ?(?:gross|net|brutt?o?|netto|bruts?|brutos?)\b)?`;
@@ -44,11 +46,31 @@ const strengthOfLast = (words: string): number | undefined => {
   return last && (last[1] ? 1 : last[2] ? 3 : 0);
 };
 
+/** From the bottom of a band of pay to its top. Budgets and deals span far more. */
+const MAX_SPREAD = 5;
+const USUAL_SALARY = { from: 20_000, to: 400_000 };
+const OFFERED = /\b(?:offer(?:s|ing)?|start(?:s|ing)? at|[–|-] up to) \W{0,4}$/;
+
+/** For an amount that no word names. */
+const strengthByShape = ({ range: { min, max }, before, after }: Amount, opensLine: boolean): number => {
+  const period = PERIOD_AFTER.exec(after);
+  const rest = after.slice(period?.[0].length);
+  if (/hour|hr|\bh\b|stunde|heure|day/.test(period?.[1] ?? '')) return 2;
+  const [low, high] = [min ?? max ?? 0, max ?? min ?? 0];
+  if (high > low * MAX_SPREAD || (high > 2 * USUAL_SALARY.to && !period)) return 0;
+
+  const isSetApart = opensLine || period !== null || /^ ?\+ /.test(rest) || /[:|–-] ?\W{0,4}$/.test(before);
+  if (low < high ? isSetApart : opensLine && /^\W*(?:$|\+|gross)/.test(rest)) return 2;
+  const isSalarySized = low >= USUAL_SALARY.from && high <= USUAL_SALARY.to;
+  return isSalarySized && (low < high || OFFERED.test(before)) ? 1 : 0;
+};
+
 export const strengthAsPay = (
-  { range, before, after }: Amount,
+  amount: Amount,
   label: string,
   section: Section,
 ): { strength: number; usesLabel: boolean } => {
+  const { range, before, after } = amount;
   const period = PERIOD_AFTER.exec(after);
   const rest = after.slice(period?.[0].length);
   const namedAfter = /^\W{0,3}[mb](?:illion|n|m)?\b|^ ?(?:mio|mrd)/.test(after)
@@ -56,7 +78,7 @@ export const strengthAsPay = (
     : strengthOfLast(NAMED_AFTER.exec(rest)?.[0] ?? '');
   // In "housing assistance, $35 - $44 per hour", the rate is an item of its own.
   const isListedRate = /hour|hr/.test(period?.[1] ?? '') && /, \W?$/.test(before) && range.min !== range.max;
-  const namedBefore = isListedRate ? 3 : strengthOfLast(before);
+  const namedBefore = isListedRate ? 3 : strengthOfLast(before.replace(ON_TOP_OF_PAY, ''));
   const isStipend = namedBefore === 3 && /^ stipend/.test(rest);
   if (namedAfter !== undefined && !isStipend) return { strength: namedAfter, usesLabel: false };
 
@@ -73,11 +95,5 @@ export const strengthAsPay = (
   const opensLine = before.replace(/\W|usd|cad|up to|from/g, '').length < 3;
   if (labelled && (opensLine || isRange || period)) return { strength: labelled, usesLabel: true };
 
-  const isRate = /hour|hr|\bh\b|stunde|heure|day/.test(period?.[1] ?? '');
-  const standsAlone = (opensLine || section === 'title') && (isRange || /^\W*(?:$|\+)/.test(rest));
-  const isShapedLikePay =
-    isRate ||
-    standsAlone ||
-    (isRange && (period !== null || /^ ?\+ /.test(rest) || /[:|–-] ?\W{0,4}$/.test(before)));
-  return { strength: isShapedLikePay ? 2 : 0, usesLabel: false };
+  return { strength: strengthByShape(amount, opensLine || section === 'title'), usesLabel: false };
 };

@@ -14,7 +14,7 @@ import type { Amount } from './amounts';
 import { periodWordsOf, strengthAsPay } from './pay-subject';
 
 const CUE =
-  /[$€£₹¥₦₱]|\d ?k? ?(?:eur|usd|cad|gbp|aud|chf|pln|sek|nok|dkk|czk|inr|mxn|sgd|aed|zł|lpa|lakh)|(?:eur|usd|cad|gbp|aud|nzd|chf|pln|sek|nok|dkk|inr|pkr|mxn|sgd|aed|zar|\brs\.?) ?\d|(?:salary|pay|compensation|range|rate|gehalt|salaire|salario) ?: ?(?:[a-z]{2,3}\.? ?)?\d/g;
+  /[$€£₹¥₦₱]|\d ?k? ?(?:eur|usd|cad|gbp|aud|chf|pln|sek|nok|dkk|czk|inr|mxn|sgd|aed|zł|lpa|lakh)|(?:eur|usd|cad|gbp|aud|nzd|chf|pln|sek|nok|dkk|inr|pkr|mxn|sgd|aed|zar|\brs\.?) ?\d|(?:salary|pay|compensation|range|rate|gehalt|salaire|salario)(?: ?: ?(?:[a-z]{2,3}\.? ?)?| is | )\d/g;
 const UNPAID = /\bunpaid\b|unbezahlt|non rémunéré|no remunerad/g;
 
 /** In dollars a year. Smaller sums in a text are perks. */

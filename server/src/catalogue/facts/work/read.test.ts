@@ -20,6 +20,10 @@ describe('pay', () => {
     ['Interns get housing help, $31 - $36 per hour, and a mentor.', '$31–$36 an hour'],
     ['Gehalt zwischen 2800-3100€ mtl.', '€2,800–€3,100 a month'],
     ['Salary: RM 3,500 per month', 'MYR\u00a03,500 a month'],
+    ['Good team.Salary up to £48kHybrid working', 'Up to £48,000 a year'],
+    ['The pay is a minimum of $60,000 and a maximum of $80,000.', '$60,000–$80,000 a year'],
+    ['Base salary plus commission: $50,000 - $70,000', '$50,000–$70,000 a year'],
+    ['This position offers $55,000 annually.', '$55,000 a year'],
     ['CTC: 4-5 LPA', '₹400,000–₹500,000 a year'],
     ['This is an unpaid placement.', 'Unpaid'],
   ])('%j is %s', (text, pay) => {
@@ -27,6 +31,7 @@ describe('pay', () => {
   });
 
   test.each([
+    'Budgetary responsibility\n\n- 0 - $100,000\n- $500,001 - $1,500,000',
     'A signing bonus of $20,000.',
     'You will close deals of $50,000 to $90,000.',
     'We pay $16,000 towards tuition.',
@@ -101,6 +106,8 @@ test.each([
   ['2 jours de télétravail par semaine.', 'hybrid'],
   ['Die Stelle ist 100% remote.', 'remote'],
   ['Puesto 100% remoto.', 'remote'],
+  ['We are hiring a remote bookkeeper.', 'remote'],
+  ['Location: Leeds or remote', 'remote'],
   ['We do not offer remote work.', null],
   ['Experience working in a remote-first team.', null],
   ['This role may be remote after a year.', null],

@@ -18,18 +18,19 @@ const CUE = new RegExp([REMOTE, HYBRID, ONSITE].map(({ source }) => source).join
 /** How surely a statement is about this job. */
 const [OF_THE_EMPLOYER, OF_THE_JOB, IN_TITLE] = [1, 2, 3];
 
-const JOB = '(?:role|position|job|opportunity|internship|contract|post|vacancy|stelle|poste|puesto)';
+const JOB = '(?:role|position|job|opportunity|internship|contract|post|vacancy|gig|stelle|poste|puesto)';
 const FILLER = String.raw`(?:(?:100 ?%|fully|full|entirely|completely|primarily|mostly|an?|full.time|part.time|paid|based|flexible|permanent|en|est|es|ist|un)[ ,]+){0,3}`;
 const JOB_AFTER = new RegExp(
   String.raw`^\)?(?: \(\w+\))?,?(?: (?:\w+-\w+|unpaid|paid|contract|work|summer|flexible|remote),?){0,2} ${JOB}\b(?! sites?)|^ nature of (?:this|the)`,
 );
 const JOB_BEFORE = anyOf(
   new RegExp(
-    String.raw`\b(?:${JOB}|work|program(?:me)?|posting)(?: is| will be| has been| will| is being)(?: (?:conducted|performed|held|done|designated as|located|take place))? ${FILLER}\(?$`,
+    String.raw`\b(?:${JOB}|work|program(?:me)?|posting)(?: is| will be| has been| will| is being| can be| works)(?: (?:conducted|performed|held|done|designated as|located|take place))? ${FILLER}\(?$`,
   ),
   new RegExp(
-    String.raw`\b(?:this is|${JOB}(?= en| ist| es| 100)) ${FILLER}$|\byou(?:'ll| will)(?: be)? work(?:ing)? ${FILLER}$`,
+    String.raw`\b(?:this is|${JOB}(?= en| ist| es| 100)) ${FILLER}$|\b(?:you|interns?|candidate)(?:'ll| will)(?: be)? work(?:ing)? ${FILLER}$`,
   ),
+  /\b(?:hiring|seeking|looking for|as) an? (?:fully )?$|\b(?:full|part).time, $/,
   /\b(?:role|position|job) (?:requires|follows|operates|offers) (?:\w+ ){0,3}$|#?\bli-$/,
 );
 const LABEL_BEFORE =
@@ -77,7 +78,9 @@ const strengthOf = (mention: Mention, mode: Mode): number => {
     word !== 'remotely' &&
     sentence.text.length < 110;
   // "Work from home" among the perks does not say how often.
-  if (/home|télé|tele|mobil/.test(word) && !WHOLLY_BEFORE.test(before)) return 0;
+  if (/home|télé|tele|mobil/.test(word) && !WHOLLY_BEFORE.test(before))
+    return standsAlone && word.startsWith('work') && sentence.section !== 'benefits' ? OF_THE_EMPLOYER : 0;
+  if (/^\W*work $/.test(before) && /^\W*$|^ from (?:home|anywhere)/.test(after)) return OF_THE_EMPLOYER;
   if (standsAlone) return OF_THE_JOB - 0.5;
   if (mode !== 'hybrid' && WHOLLY_BEFORE.test(before)) return OF_THE_EMPLOYER + 0.25;
   const isPolicy =
@@ -89,9 +92,18 @@ const strengthOf = (mention: Mention, mode: Mode): number => {
     : 0;
 };
 
+/** The employer works remotely, or this job lets whoever takes it do so. */
+const ALLOWS_REMOTE = anyOf(
+  /\bwe(?:'re| are) (?:mostly )?an? (?:fully |mostly )?remote (?:team|company)/,
+  /^location: .{2,40} or remote\W*$|^location: remote or /,
+  /\bthis (?:role|position|job) (?:offers the \w+ to work|can be [\w -]{0,25} or|is open to) remote(?:ly)?(?:[.,]| candidates|$)/,
+);
+
 const statementAt = (mention: Mention): { mode: Mode; strength: number; mention: Mention }[] => {
   const { before, word, after } = clauseOf(mention);
   const named: Mode = HYBRID.test(word) ? 'hybrid' : REMOTE.test(word) ? 'remote' : 'onsite';
+  if (named === 'remote' && ALLOWS_REMOTE.test(before + word + after))
+    return [{ mode: named, strength: OF_THE_EMPLOYER, mention }];
   if (OTHER_SENSE_AFTER.test(after) || isQuestion(mention) || isDenied(mention, 5)) return [];
   const byDays = modeByDays(mention, named);
   if (byDays) return [{ mode: byDays, strength: OF_THE_JOB, mention }];
