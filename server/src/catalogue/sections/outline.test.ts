@@ -156,3 +156,8 @@ test('requirements under a heading about the company are not folded away', () =>
 test('a text that has lost its line breaks stays as it is', () => {
   expect(sorted(`${DUTIES}QualificationsA degree`, '## Benefits\n\n- A van')).toEqual({});
 });
+
+test('a text of more than 600 lines stays as it is', () => {
+  expect(sorted(DUTIES, NEEDS, '- Maps\n'.repeat(500))).toHaveProperty('duties');
+  expect(sorted(DUTIES, NEEDS, '- Maps\n'.repeat(600))).toEqual({});
+});

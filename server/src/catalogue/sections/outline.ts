@@ -22,6 +22,8 @@ import type { Line } from './lines';
 const CORE = new Set<SectionName>(['duties', 'required', 'preferred', 'benefits']);
 /** What is folded away must not take the next paragraphs with it. */
 const FOLDED = new Set<SectionName>(['about', 'legal']);
+/** Sorting runs on each read. It must stay quick for any text. */
+const MAX_LINES = 600;
 const ITEMS_TO_SAMPLE = 12;
 const MAX_LEAD_IN_LENGTH = 80;
 const MIN_CLEAR_LIST = 4;
@@ -170,7 +172,9 @@ type Source = Pick<Listing, 'kind' | 'title' | 'orgName' | 'description' | 'requ
  * It is empty where headings name too few sections for sorting to help.
  */
 export const outlineOf = (listing: Source): Passage[] => {
-  if (!isWork(listing.kind) || hasBuriedHeading(listing.description)) return [];
+  const text = `${listing.description}\n${listing.requirements}`;
+  if (!isWork(listing.kind) || text.split(/[\n\r\u2028\u2029]+/).length > MAX_LINES || hasBuriedHeading(text))
+    return [];
   const names = {
     company: listing.orgName.toLowerCase().replace(/^the /, '').split(/[ ,]/)[0] ?? '',
     title: listing.title.toLowerCase().split(/,| [-–(|]/)[0] ?? '',

@@ -4,6 +4,7 @@ import { figuresIn, periodIn } from '../values/amounts';
 import type { Figure } from '../values/amounts';
 import { currencyIn } from '../values/currencies';
 import { feePeriod } from '../values/money';
+import { ANY_AWARD } from './awards';
 import { audienceAfter, audienceBefore, onlyAudience } from './fee-labels';
 import type { Audience } from './fee-labels';
 
@@ -20,13 +21,18 @@ export interface FeeFigure {
 const OTHER_CHARGE_BEFORE =
   /deposit|module|credit|scholarship|discount|bursar|loan|application fee|living|additional|individual|each (?:course|unit)|split|instal|registration|enrol|placement|in industry|diploma|certificate|pg ?(?:dip|cert)|top.up|services|bench|excluding|\ban? \S?$/i;
 const OTHER_CHARGE_AFTER =
-  /^(?: or \S+)?[^.:]{0,12}(?:per|\/|each) ?(?:\w+ ){0,2}(?:credit|module|unit|ects|instal)\w*\b(?!:)|^ ?(?:(?:\w+ )?deposit|discount|scholarship)\b(?![\w ]{0,15}:)/i;
+  /^(?: or \S+)?[^.:]{0,12}(?:per|\/|each) ?(?:\w+ ){0,2}(?:credit|module|unit|ects|instal)\w*\b(?!:)|^ ?(?:(?:\w+ )?deposit|discount|scholarship|(?:\w+ )?top.up)\b(?![\w ]{0,15}:)/i;
 /** The end of the previous figure's words: "£64 per credit Part-time: £30". */
 const PREVIOUS_UNIT =
   /^ ?(?:per|\/) ?(?:\w+ ){0,2}(?:credit|module|unit|year|annum|semester|month)s?\b(?!:)|^ ?\([^)]*\)/i;
 const JOINED = /^ ?(?:[-–/]|to|or)? ?\S{0,3} ?$/;
 const PART_TIME = /(?:part[- ]?time|distance learning)(?!.*full[- ]?time)/i;
-const WHOLE = /\b(?:award|(?:whole|full|entire) (?:course|programm?e?)) (?:fee|cost)(?!s for the academic)/i;
+const WHOLE =
+  /\b(?:award|(?:whole|full|entire) (?:course|programm?e?)) (?:fee|cost)(?!s for the academic)|totall?ing/i;
+const WHOLE_AFTER =
+  /^ ?(?:per programm?e?\b|(?:for the )?(?:full|whole|entire) (?:course|program|degree|M))/i;
+/** "Fees for the academic year 2027/28. MSc: £9,000" prices the award for those who start then. */
+const PRICES_AN_AWARD = new RegExp(`(?:${ANY_AWARD.source}): ?\\S{0,3}$`, 'i');
 const NOT_A_PERIOD =
   /\d+[- ]year|year \d|(?:first|second|each|every) year|year in industry|monthly payment/gi;
 const ONE_YEARS_FEE = /^\D{0,5}\(?(?:year \d|(?:first|second) year)/i;
@@ -39,8 +45,10 @@ const ownWordsAfter = (words: string, isLast: boolean): string =>
 
 const periodOf = (before: string, after: string): Fee['period'] => {
   const [leading = '', following = ''] = [before, after].map((words) => words.replace(NOT_A_PERIOD, ''));
-  if (WHOLE.test(before)) return 'total';
-  const isYearly = ONE_YEARS_FEE.test(after) || FOR_ACADEMIC_YEAR.test(before + after.slice(0, 35));
+  if (WHOLE.test(before) || WHOLE_AFTER.test(after)) return 'total';
+  const isYearly =
+    ONE_YEARS_FEE.test(after) ||
+    (FOR_ACADEMIC_YEAR.test(before + after.slice(0, 35)) && !PRICES_AN_AWARD.test(before));
   return feePeriod(
     periodIn(following.replace(/^ ?\(\w+[- ]time\)/, '').slice(0, 16)) ??
       periodIn(leading) ??

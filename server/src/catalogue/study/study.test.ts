@@ -26,6 +26,9 @@ describe('fees', () => {
     ['UK full-time: £9,100 Per taught credit: £60', '£9,100 | none'],
     ['£9,100 for UK and international students alike', '£9,100'],
     ['The total fee is £9,000. Over two years the split is £6,000/£4,500 a year.', '£9,000 in total'],
+    ['Six instalments of £1,500 per 30 credits, totalling £9,000', '£9,000 in total'],
+    ['£9,000 full MA £4,000 MA top-up', '£9,000 in total'],
+    ['Fees for the academic year 2027/28 MA: £9,000 PGDip: £6,000', '£9,000'],
     ['£900 or £1,500 per 20 credit module', 'none'],
     ['A loan of £11,000 is available, rising to £12,000', 'none'],
   ])('%s', (text, expected) => expect(feesIn(text)).toBe(expected));
