@@ -131,6 +131,8 @@ export const listingSummarySchema = headlineSchema.shape({
   seen: flag,
 });
 
+export const convertedSchema = feeSchema.omit(['period']).shape({ rateDate: day }).nullable();
+
 export const listingSchema = listingSummarySchema.concat(bodySchema).shape({
   facts: listOf(factSchema),
   /** The fields whose values were read from the text. The others come from `source`. */
@@ -142,7 +144,7 @@ export const listingSchema = listingSummarySchema.concat(bodySchema).shape({
   /** How its text sorts into sections. Empty where it is best read as posted. */
   outline: listOf(passageSchema),
   /** Its pay, award or the caller's fee, in the currency of the caller's country. */
-  converted: feeSchema.omit(['period']).shape({ rateDate: day }).nullable(),
+  converted: convertedSchema,
   orgWebsite: text.nullable(),
   /** The employer's entry in a government's register of visa sponsors. Null too where the posting refuses. */
   sponsorLicence: object({ country: text, name: text, registerDate: day }).nullable(),

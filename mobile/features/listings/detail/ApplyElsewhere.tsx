@@ -9,6 +9,8 @@ import { setAppliedElsewhere } from '@/features/saved/appliedAction';
 import { openLink } from '@/utils/device/links';
 import { useAction } from '@/utils/input/useAction';
 
+const MAX_NAME_IN_BUTTON = 16;
+
 interface ApplyElsewhereProps {
   listing: ShownListing;
 }
@@ -29,7 +31,7 @@ const ApplyElsewhere = ({
   if (!asking) {
     return applyUrl === null ? (
       <Button
-        label={`Apply directly with ${orgName}`}
+        label={`Apply directly with ${orgName.length > MAX_NAME_IN_BUTTON ? 'them' : orgName}`}
         icon={link ? 'open-outline' : undefined}
         onPress={start}
       />

@@ -14,6 +14,11 @@ import { useLargeText } from '@/utils/device/largeText';
 const HALF_WIDTH_CHARACTERS = 60;
 /** A longer note waits in the sheet. */
 const NOTE_IN_CELL_CHARACTERS = 50;
+const LINE_CHARACTERS = 21;
+
+/** A value of two lines breaks before "Hybrid" or "a year", and not in the middle. */
+const wrapped = (value: string): string =>
+  value.length > LINE_CHARACTERS ? value.replace(/ · (?=[^·]+$)|(?<=\d) (?=(?:an?|in) \w+$)/, '\n') : value;
 
 interface FactCellProps {
   listing: ShownListing;
@@ -39,7 +44,7 @@ const FactCell = ({ listing, fact: { label, fields, topics = [] }, cell }: FactC
     });
 
   return (
-    <View role="listitem" className={isWide ? 'w-full' : 'w-1/2'}>
+    <View role="listitem" className={isWide ? 'w-full' : 'w-1/2 grow'}>
       <Touchable
         feedback="tint"
         disabled={!listing.facts}
@@ -52,7 +57,7 @@ const FactCell = ({ listing, fact: { label, fields, topics = [] }, cell }: FactC
           </AppText>
           {quotes.length > 0 && <Icon name="information-circle-outline" size={13} color="muted" />}
         </View>
-        <AppText variant="label">{value}</AppText>
+        <AppText variant="label">{value && wrapped(value)}</AppText>
         {aside ? (
           <AppText variant="detail" color="muted">
             {aside}

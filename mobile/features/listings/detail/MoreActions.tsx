@@ -15,7 +15,8 @@ interface MoreActionsProps {
 }
 
 const MoreActions = ({ listing, onNote }: MoreActionsProps): ReactElement => {
-  const { id, applyUrl } = listing;
+  const { id, applyUrl, orgWebsite } = listing;
+  const link = applyUrl ?? orgWebsite;
   const [reporting, setReporting] = useState(false);
   const calendar = calendarAction(listing);
   const applied = appliedAction(listing);
@@ -27,14 +28,14 @@ const MoreActions = ({ listing, onNote }: MoreActionsProps): ReactElement => {
       )}
       {calendar && <Row bare icon="calendar-outline" title={calendar.label} onPress={calendar.onPress} />}
       {applied && <Row bare icon="checkmark-done-outline" title={applied.label} onPress={applied.onPress} />}
-      {applyUrl ? (
+      {link ? (
         <Row
           bare
           role="link"
           icon="open-outline"
-          title="See the original posting"
-          detail={applyUrl.split('/')[2]}
-          onPress={() => openLink(applyUrl)}
+          title={applyUrl ? 'See the original posting' : 'Visit their website'}
+          detail={link.split('/')[2]}
+          onPress={() => openLink(link)}
         />
       ) : null}
       <Row bare icon="flag-outline" title="Report this listing" onPress={() => setReporting(true)} />

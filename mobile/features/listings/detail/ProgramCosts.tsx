@@ -1,4 +1,4 @@
-import { totalText } from '@student-career/contract/catalogue/costs';
+import { moneyInSentence, totalText } from '@student-career/contract/catalogue/costs';
 import type { Listing } from '@student-career/contract/catalogue/listings';
 import type { ReactElement } from 'react';
 
@@ -29,6 +29,11 @@ const ProgramCosts = ({ listing: { id, orgId, orgName, orgLogoUrl } }: ProgramCo
             <AppText selectable variant="control">
               {data.total ? totalText(data.total) : 'Too little is known for a total'}
             </AppText>
+            {data.converted && (
+              <AppText variant="small">
+                ≈ {moneyInSentence({ ...data.converted, period: null })} in your currency
+              </AppText>
+            )}
             {data.steps.map((step) => (
               <AppText key={step} selectable variant="detail" color="muted">
                 {step}

@@ -114,6 +114,11 @@ const PROGRAM_TERMS: KeyFact[] = [
         : { value: listing.languages.join(', ') },
   },
   {
+    label: 'Field',
+    fields: ['subject'],
+    read: ({ subject }) => ({ value: subject && SUBJECT_LABELS[subject] }),
+  },
+  {
     label: 'Study',
     fields: ['studyModes'],
     read: ({ studyModes }) => ({ value: studyModes.map((mode) => STUDY_MODE_LABELS[mode]).join(', ') }),
@@ -128,7 +133,9 @@ const SCHOLARSHIP_TERMS: KeyFact[] = [
     topics: ['nationality'],
     read: (listing) => {
       const inText = codesOn(listing, 'nationality');
-      return countryList(inText.length > 0 ? inText : listing.countries);
+      const codes = inText.length > 0 ? inText : listing.countries;
+      const isLimited = factsOn(listing, 'nationality').length > 0;
+      return codes.length === 0 && isLimited ? { value: 'Some countries only' } : countryList(codes);
     },
   },
   {

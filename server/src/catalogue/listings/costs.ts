@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import type { Account } from '../../people/accounts/tables';
 import type { Context } from '../../platform/context';
 import { notFound } from '../../platform/refusal';
+import { inCurrencyOf } from '../money/convert';
 import { ratesOf } from '../money/rates';
 import { isVisibleTo } from './detail';
 import { estimateCost } from './estimate';
@@ -68,5 +69,11 @@ export const readProgramCosts = async (
     usualTuition: yearly(program.tuitionPerYear, currency),
     living,
   };
-  return { ...estimateCost(inputs, await ratesOf(ctx)), university: { ranking, rankingBand, city, country } };
+  const rates = await ratesOf(ctx);
+  const estimate = estimateCost(inputs, rates);
+  return {
+    ...estimate,
+    converted: inCurrencyOf(rates, viewer.country, estimate.total),
+    university: { ranking, rankingBand, city, country },
+  };
 };

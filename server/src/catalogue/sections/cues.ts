@@ -3,11 +3,12 @@ import type { SectionName } from '@student-career/contract/catalogue/sections';
 
 import { sectionOf } from '../facts/headings';
 import { anyOf } from '../facts/patterns';
+import { OTHER_HEADINGS } from './headings';
 
 const LEGAL = anyOf(
   /equal (?:employment )?opportunit|affirmative action|employment equity|without regard to|regardless of (?:\w+ ){0,2}(?:race|age|gender)|sexual orientation/,
   /reasonable (?:accommodation|adjustment)|accommodations? (?:is|are|will be|during|throughout|for (?:applicants|candidates|people|persons))|(?:require|request|need)s? (?:an? |any )?accommodation/,
-  /privacy (?:notice|policy|statement)|personal (?:data|information)|e-verify|fair chance|arrest (?:and|or) conviction|unsolicited|recruitment (?:fraud|scam)|phishing/,
+  /privacy (?:notice|policy|statement)|personal (?:data|information)|e-verify|fair chance|arrest (?:and|or) conviction|unsolicited|recruitment (?:fraud|scam)|phishing|terms and conditions of employment/,
   /(?:committed|dedicated|commitment) to (?:\w+ ){0,5}(?:divers|inclusi|equity)|applications from (?:all|everyone|women|indigenous|people)|underrepresented|(?:traditional|ancestral|unceded) (?:territor|lands)/,
   /^by (?:applying|submitting|clicking)|^#LI-|we (?:believe|know) (?:that )?divers|(?:value|celebrate|embrace)s? diversity|drug.free workplace/,
   /artificial intelligence (?:\S+ ){0,6}(?:screen|hiring|recruit)|unabhängig von (?:geschlecht|alter|herkunft)|chancengleichheit|schwerbehindert/,
@@ -58,7 +59,8 @@ const ITEM_CUES: [SectionName, RegExp][] = [
     'required',
     anyOf(
       /\b(?:experience (?:in|with|of|as|working|using)|years?'? (?:of |in )?(?:\w+ )?experience|degree|diploma|ability to|able to|knowledge of|proficien|familiar|skills\b|understanding of|must\b|erfahrung|kenntnisse)/,
-      /^(?:an? |you(?:'re| are| have) )?(?:strong|excellent|proven|solid|current|pursuing|enrolled|bachelor|master|passion|comfortable|demonstr|minimum|valid|licensed|highly|willing|\d+\S* years)/,
+      /^you(?:'re|'ve| are| have| enjoy| love| thrive| can| know| care| understand) (?!responsible|expected)/,
+      /^(?:an? )?(?:strong|excellent|proven|solid|current|pursuing|enrolled|bachelor|master|passion|comfortable|demonstr|minimum|valid|licensed|highly|willing|\d+\S* years)/,
     ),
   ],
   [
@@ -74,7 +76,7 @@ const ITEM_CUES: [SectionName, RegExp][] = [
 /** The section that a paragraph belongs to whatever heading it stands under. */
 export const sectionOfParagraph = (text: string): SectionName | undefined => {
   if (PAY.test(text.slice(0, 160))) return 'benefits';
-  if (ELIGIBILITY.test(text) && !/e-verify|^.{0,60}equal opportunity/i.test(text)) return 'required';
+  if (ELIGIBILITY.test(text) && !/e-verify|criminal|^.{0,60}equal opportunity/i.test(text)) return 'required';
   if (LEGAL.test(text) && !OPENS_A_REQUIREMENT.test(text)) return 'legal';
   return APPLYING.test(text) || LABELLED.test(text) ? 'details' : undefined;
 };
@@ -127,35 +129,6 @@ export const sectionOfList = (items: string[]): SectionName | undefined =>
     ([, cue]) =>
       items.length > 1 && items.filter((item) => cue.test(item)).length > LIST_MAJORITY * items.length,
   )?.[0];
-
-/** Headings that matter to sorting, and not to reading facts. */
-const OTHER_HEADINGS: [SectionName, RegExp][] = [
-  ['overview', /^(?:summary|overview|description|introduction):?$/i],
-  [
-    'details',
-    /\byou (?:\w+ )?(?:not be|struggle|shouldn't|should not|won't)\b|not for you|^(?:logistics|where|the details|additional notes):?$/i,
-  ],
-  ['about', /^(?:\w+ )?core values|^our (?:customers|investors|founders)/i],
-  [
-    'duties',
-    anyOf(
-      /^(?:job |role )?scope:?$|^(?:in )?(?:your )?first[ -](?:\S+ )?(?:days|weeks?|months?|year)\b|success (?:metrics|okrs|measures)|(?:metrics|measures) (?:for|of) success/,
-      /objectives? of the|^areas of (?:\w+ )?focus|^(?:how|where) you(?:'ll| will| can) (?:contribute|make an impact)|^upcoming projects/,
-    ),
-  ],
-  [
-    'required',
-    /\ba fit if\b|^you (?:could|might|may|would) be an? .* if\b|^(?:ideal|your) background|^cultur(?:e|al) fit|makes you successful|^you must:?$/i,
-  ],
-  [
-    'benefits',
-    /^\w+ (?:and|&) (?:pay|salary):?$|^reasons to (?:join|work)|^(?:growth opportunities|career (?:growth|development)|relocation assistance):?$/i,
-  ],
-  [
-    'details',
-    /^(?:(?:additional|engagement|contract|other) details:?$|we look forward|ready to (?:apply|join))/i,
-  ],
-];
 
 export const sectionOfHeading = (text: string): SectionName | undefined => {
   const own = OTHER_HEADINGS.find(([, pattern]) => pattern.test(text));

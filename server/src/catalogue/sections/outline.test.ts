@@ -161,3 +161,9 @@ test('a text of more than 600 lines stays as it is', () => {
   expect(sorted(DUTIES, NEEDS, '- Maps\n'.repeat(500))).toHaveProperty('duties');
   expect(sorted(DUTIES, NEEDS, '- Maps\n'.repeat(600))).toEqual({});
 });
+
+test('the paragraphs about a role open the text where a list of duties follows them', () => {
+  const opening = '## About the role\n\nIt is outdoor work.';
+  expect(sorted(opening, DUTIES, NEEDS)).toMatchObject({ overview: opening, duties: DUTIES });
+  expect(sorted(opening, NEEDS).duties).toBe(opening);
+});

@@ -62,13 +62,28 @@ const isBareHeading = ({ kind, text }: Line, next: Line | undefined): boolean =>
   next !== undefined &&
   (next.kind === 'item' || next.text.length > 2 * text.length);
 
+/** "About the role" is an overview where the duties follow under a heading of their own. */
+const introducesDuties = (lines: Line[], at: number): boolean => {
+  const following = lines.slice(at + 1, at + 1 + ITEMS_TO_SAMPLE);
+  const end = following.findIndex(({ kind }) => kind !== 'prose');
+  const next = following[end];
+  return (
+    end > 0 &&
+    next?.kind === 'heading' &&
+    sectionOfHeading(next.text) === 'duties' &&
+    following[end + 1]?.kind === 'item'
+  );
+};
+
 /** "What we value" may head the requirements, which must not be folded away. */
 const underKnownHeading = (lines: Line[], at: number): SectionName | undefined => {
   const line = lines[at] as Line;
   const named = isSentence(line) ? undefined : sectionOfHeading(line.text);
-  if (named !== 'about') return named;
+  if (named === 'duties' && introducesDuties(lines, at)) return 'overview';
+  if (named !== 'about' && named !== 'overview') return named;
   const listed = sectionOfList(itemsAfter(lines, at));
-  return listed === 'required' || listed === 'benefits' ? listed : named;
+  // A company's values are worded like duties: "Build trust".
+  return named === 'about' && listed === 'duties' ? named : (listed ?? named);
 };
 
 const underUnknownHeading = (lines: Line[], at: number, position: Position, names: Names): SectionName => {

@@ -16,7 +16,7 @@ const NUMBER_WORDS = [
 ];
 const COUNT = `\\d{1,3}(?:[.,]\\d{1,2})?|\\b(?:${NUMBER_WORDS.join('|')})`;
 const LENGTH = new RegExp(
-  `(${COUNT})( and a half)?(?: ?(?:-|–|to|or) ?(?:${COUNT}))?[ -]?(?:academic |calendar )?(year|yr|semester|month|week)`,
+  `(${COUNT})( and a half)?(?: ?(?:-|–|to|or) ?(${COUNT}))?[ -]?(?:academic |calendar )?(year|yr|semester|month|week)`,
   'gi',
 );
 const MONTHS_IN: Record<string, number> = { year: 12, yr: 12, semester: 6, month: 1, week: 12 / 52 };
@@ -45,7 +45,11 @@ export const monthsIn = (cell: string, column: string, title = ''): number | nul
   const text = partAbout(/^[\d.,]+$/.test(cell) ? `${cell} ${unit}` : cell.slice(0, 500), awardRankIn(title));
   const lengths = [...text.matchAll(LENGTH)];
   const length = lengths.length === 2 && PART_TIME_FIRST.test(text) ? lengths[1] : lengths[0];
-  const [, count = '', half, per = ''] = length ?? [];
+  const [, shortest = '', half, longest, per = ''] = length ?? [];
+  // "3-12 months" for "MSc/PGDip/PGCert" runs from the certificate to the degree.
+  const spansAwards =
+    (title.match(ANY_AWARD)?.length ?? 0) > 1 && /month/i.test(per) && Number(shortest) < 12;
+  const count = (spansAwards && longest) || shortest;
   const number =
     (NUMBER_WORDS.indexOf(count.toLowerCase()) + 1 || Number(count.replace(',', '.'))) + (half ? 0.5 : 0);
   const months = Math.round(number * (MONTHS_IN[per.toLowerCase()] ?? 0) * 10) / 10;

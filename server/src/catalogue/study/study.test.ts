@@ -64,6 +64,7 @@ test.each([
   ['MSc 3 years, PG Dip 2 years', 'Geology PGDip', 24],
   ['1 year full-time, PGDip: 9 months', 'Geology MSc', 12],
   ['Part-time: 3 years; full-time: 1 year', '', 12],
+  ['4-12 months full-time', 'Geology MSc/PGDip/PGCert', 12],
   ['Two and a half years', '', 30],
 ])('the length of "%s" for %s', (cell, title, months) => expect(monthsIn(cell, '', title)).toBe(months));
 

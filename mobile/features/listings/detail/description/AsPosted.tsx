@@ -16,7 +16,7 @@ interface AsPostedProps {
 }
 
 const AsPosted = ({ listing }: AsPostedProps): ReactElement => {
-  const { kind, description, requirements, modules, applyUrl } = listing;
+  const { kind, description, requirements, modules, applyUrl, orgWebsite } = listing;
   const annotate = useRequirementMarks(listing);
   const tests = testTags(listing);
 
@@ -26,9 +26,8 @@ const AsPosted = ({ listing }: AsPostedProps): ReactElement => {
         <Markdown source={description} annotate={annotate} />
       ) : (
         <AppText color="muted">
-          {applyUrl
-            ? 'No description came with this listing. The original posting may have one.'
-            : 'No description was given.'}
+          No description came with this listing.
+          {applyUrl ? ' The original posting may have one.' : orgWebsite && ' Their website may have one.'}
         </AppText>
       )}
       {modules.length > 0 && (
