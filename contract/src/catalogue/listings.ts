@@ -17,6 +17,8 @@ import {
   typed,
   webAddress,
 } from '../platform/fields';
+import { facetFields } from './facets';
+import type { FacetValue } from './facets';
 import { factSchema } from './facts';
 import { feeSchema, paySchema } from './money';
 import { passageSchema } from './sections';
@@ -26,21 +28,18 @@ import { termSchema } from './terms';
 export const LISTING_KINDS = ['job', 'internship', 'program', 'scholarship'] as const;
 export const isWork = (kind: ListingKind): boolean => kind === 'job' || kind === 'internship';
 export const LISTING_STATUSES = ['draft', 'open', 'closed'] as const;
-export const EMPLOYMENT_TYPES = ['fulltime', 'parttime'] as const;
 export const DEGREE_LEVELS = ['undergrad', 'postgrad'] as const;
-export const SCHOLARSHIP_BASES = ['merit', 'need', 'other'] as const;
 export const WORK_MODES = ['onsite', 'hybrid', 'remote'] as const;
 export const STUDY_MODES = ['fulltime', 'parttime', 'campus', 'online'] as const;
 export const VISA_TERMS = ['sponsors', 'none', 'citizens'] as const;
 export const LISTING_LEVELS = ['student', 'entry', 'experienced', 'senior'] as const;
 export const isEntryLevel = (level: ListingLevel): boolean => level === 'student' || level === 'entry';
-export const QUALIFICATIONS = ['bachelor', 'master', 'doctorate', 'certificate'] as const;
 const MAX_DESCRIPTION_LENGTH = 50_000;
 
 export type ListingKind = (typeof LISTING_KINDS)[number];
 export type ListingStatus = (typeof LISTING_STATUSES)[number];
 export type ListingLevel = (typeof LISTING_LEVELS)[number];
-export type Qualification = (typeof QUALIFICATIONS)[number];
+export type Qualification = FacetValue<'qualification'>;
 export type VisaTerms = (typeof VISA_TERMS)[number];
 
 /** A place that could not be settled keeps its text in `city` and has no country. */
@@ -54,11 +53,10 @@ export const placeSchema = object({
 export const headlineSchema = object({
   kind: choice(LISTING_KINDS),
   title: typed('Title', 300).required('Enter a title'),
-  employmentType: choice(EMPLOYMENT_TYPES).nullable(),
+  ...facetFields,
   /** True for the levels `student` and `entry`. A poster who gives no level may set it. */
   entryLevel: flag,
   degreeLevel: choice(DEGREE_LEVELS).nullable(),
-  basis: choice(SCHOLARSHIP_BASES).nullable(),
   minGpa: amount.label('Minimum GPA').min(0).max(4).nullable(),
   /** For a scholarship, whose nationals may apply (empty: anyone). Otherwise, the countries of `locations`. */
   countries: listOf(countryCode).max(250),
@@ -86,7 +84,6 @@ export const headlineSchema = object({
   terms: listOf(termSchema).max(12).default([]),
   /** The occupation that the title names. */
   role: typed('Role', 100).nullable().default(null),
-  qualification: choice(QUALIFICATIONS).nullable().default(null),
   /** Where a program charges them differently. `tuition` then spans both. */
   homeTuition: feeSchema.nullable().default(null),
   internationalTuition: feeSchema.nullable().default(null),

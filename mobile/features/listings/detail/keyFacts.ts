@@ -1,3 +1,4 @@
+import { facet, facetsOf } from '@student-career/contract/catalogue/facets';
 import { STUDY_LEVEL_LABELS } from '@student-career/contract/catalogue/facts';
 import type { Fact } from '@student-career/contract/catalogue/facts';
 import { gradeText } from '@student-career/contract/catalogue/fit/education';
@@ -10,14 +11,7 @@ import { DEADLINE, INTAKES, LENGTH, START } from '@/features/listings/detail/dat
 import type { Cell, KeyFact } from '@/features/listings/detail/keyFact';
 import { AWARD, PAY, TUITION } from '@/features/listings/detail/moneyFacts';
 import type { ShownListing } from '@/features/listings/detail/shown';
-import {
-  BASIS_LABELS,
-  DEGREE_LEVEL_LABELS,
-  EMPLOYMENT_TYPE_LABELS,
-  LEVEL_LABELS,
-  QUALIFICATION_LABELS,
-  STUDY_MODE_LABELS,
-} from '@/features/listings/labels';
+import { DEGREE_LEVEL_LABELS, LEVEL_LABELS, STUDY_MODE_LABELS } from '@/features/listings/labels';
 import { VISA_TAGS } from '@/features/listings/tags';
 import { placeText, shortCountryName } from '@/features/listings/wording';
 
@@ -60,13 +54,15 @@ const PLACE: KeyFact = {
   },
 };
 
+const facetFacts = (kind: ListingKind): KeyFact[] =>
+  facetsOf(kind).map((name) => ({
+    label: facet(name).title,
+    fields: [name],
+    topics: [name],
+    read: (listing) => ({ value: facet(name).labels[listing[name] ?? ''] }),
+  }));
+
 const WORK_TERMS: KeyFact[] = [
-  {
-    label: 'Hours',
-    fields: ['employmentType'],
-    topics: ['employmentType'],
-    read: ({ employmentType }) => ({ value: employmentType && EMPLOYMENT_TYPE_LABELS[employmentType] }),
-  },
   {
     label: 'Languages',
     fields: [],
@@ -90,14 +86,12 @@ const LEVEL: KeyFact = {
 };
 
 const PROGRAM_TERMS: KeyFact[] = [
+  ...facetFacts('program'),
   {
-    label: 'Leads to',
-    fields: ['qualification', 'degreeLevel'],
-    topics: ['qualification'],
+    label: 'Level',
+    fields: ['degreeLevel'],
     read: ({ qualification, degreeLevel }) => ({
-      value: qualification
-        ? QUALIFICATION_LABELS[qualification]
-        : degreeLevel && DEGREE_LEVEL_LABELS[degreeLevel],
+      value: qualification ? null : degreeLevel && DEGREE_LEVEL_LABELS[degreeLevel],
     }),
   },
   {
@@ -167,7 +161,7 @@ const SCHOLARSHIP_TERMS: KeyFact[] = [
     topics: ['field'],
     read: (listing) => ({ value: labelled(listing, 'field', SUBJECT_LABELS) }),
   },
-  { label: 'Basis', fields: ['basis'], read: ({ basis }) => ({ value: basis && BASIS_LABELS[basis] }) },
+  ...facetFacts('scholarship'),
   {
     label: 'Minimum GPA',
     fields: ['minGpa'],
@@ -185,9 +179,10 @@ export const KEY_FACTS: Record<ListingKind, KeyFact[]> = {
     DEADLINE,
     { ...START, missing: undefined },
     { ...LENGTH, missing: undefined },
+    ...facetFacts('job'),
     ...WORK_TERMS,
   ],
-  internship: [PLACE, PAY, START, LENGTH, DEADLINE, ...WORK_TERMS],
+  internship: [PLACE, PAY, START, LENGTH, DEADLINE, ...facetFacts('internship'), ...WORK_TERMS],
   program: [PLACE, TUITION, LENGTH, INTAKES, DEADLINE, ...PROGRAM_TERMS],
   scholarship: [AWARD, DEADLINE, ...SCHOLARSHIP_TERMS],
 };
