@@ -3,6 +3,7 @@ import type { InferType } from 'yup';
 
 import { endpoint } from '../platform/endpoint';
 import { listOf, text } from '../platform/fields';
+import { convertedSchema } from './listings';
 import { feeSchema, formatMoney } from './money';
 import type { Fee } from './money';
 import { rankSchema } from './ranking';
@@ -30,6 +31,8 @@ export const getProgramCosts = endpoint({
   summary:
     "A program's estimated tuition and living for the caller, with the university whose living costs it uses",
   response: costEstimateSchema.shape({
+    /** The total in the currency of the caller's country. */
+    converted: convertedSchema,
     university: rankSchema.shape({ city: text.nullable(), country: text.nullable() }),
   }),
 });

@@ -2,9 +2,11 @@ import { object } from 'yup';
 import type { InferType } from 'yup';
 
 import { choice, text } from '../platform/fields';
+import { FACET_NAMES } from './facets';
 
 /** What can be read out of a listing's text. The comments give the form of each value. */
 export const FACT_TOPICS = [
+  ...FACET_NAMES, // A key of its labels
   'pay', // In words: "$28–$34 an hour"
   'deadline', // "2028-03-14"
   'start', // "2028-06-03", or "2028-06" where the text names no day
@@ -12,7 +14,6 @@ export const FACT_TOPICS = [
   'term', // "summer-2028"
   'timeframe', // The last day of the term or year that it is for: "2028-08-31"
   'workMode', // One of WORK_MODES
-  'employmentType', // One of EMPLOYMENT_TYPES
   'level', // "student", "entry", "experienced" or "senior"
   'language', // A language that is required, by its English name
   'benefit', // A key of BENEFIT_LABELS
@@ -30,7 +31,6 @@ export const FACT_TOPICS = [
   'studyLevel', // A key of STUDY_LEVEL_LABELS
   'field', // One of SUBJECTS
   'studyCountry', // "SE"
-  'qualification', // One of QUALIFICATIONS
   'tuition', // No value: the listing's fields hold the fees
   'teachingLanguage', // By its English name
   'usualLanguage', // "English", with no sentence: the program names none, and its country mainly speaks it

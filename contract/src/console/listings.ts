@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import type { InferType, Schema, StringSchema } from 'yup';
 
+import { byFacet } from '../catalogue/facets';
 import { factSchema } from '../catalogue/facts';
 import {
   BLANK_LISTING,
@@ -22,7 +23,7 @@ const WORK: ListingKind[] = ['job', 'internship'];
 /** The fields that only some kinds have. */
 const KINDS_WITH: Partial<Record<keyof ListingContent, ListingKind[]>> = {
   pay: WORK,
-  employmentType: WORK,
+  ...byFacet(({ kinds }) => kinds),
   entryLevel: WORK,
   workMode: [...WORK, 'program'],
   remoteAnywhere: [...WORK, 'program'],
@@ -31,7 +32,6 @@ const KINDS_WITH: Partial<Record<keyof ListingContent, ListingKind[]>> = {
   level: WORK,
   terms: WORK,
   role: WORK,
-  qualification: ['program'],
   tuition: ['program'],
   homeTuition: ['program'],
   internationalTuition: ['program'],
@@ -40,7 +40,6 @@ const KINDS_WITH: Partial<Record<keyof ListingContent, ListingKind[]>> = {
   intakes: ['program'],
   studyModes: ['program'],
   award: ['scholarship'],
-  basis: ['scholarship'],
   countries: ['scholarship'],
   deadlineRecurs: ['program', 'scholarship'],
 };

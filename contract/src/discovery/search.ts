@@ -1,16 +1,14 @@
 import { mixed, object } from 'yup';
 import type { InferType } from 'yup';
 
+import { facetFilters } from '../catalogue/facets';
 import { STUDY_LEVEL_LABELS } from '../catalogue/facts';
 import type { StudyLevel } from '../catalogue/facts';
 import {
   DEGREE_LEVELS,
-  EMPLOYMENT_TYPES,
   LISTING_KINDS,
   LISTING_LEVELS,
   listingSummarySchema,
-  QUALIFICATIONS,
-  SCHOLARSHIP_BASES,
   STUDY_MODES,
   WORK_MODES,
 } from '../catalogue/listings';
@@ -79,9 +77,8 @@ const filtersSchema = object({
   studyLevel: repeated(choice(STUDY_LEVELS)),
   city: repeated(typed('City', 200)),
   workMode: repeated(choice(WORK_MODES)),
-  employmentType: repeated(choice(EMPLOYMENT_TYPES)),
+  ...facetFilters,
   degreeLevel: repeated(choice(DEGREE_LEVELS)),
-  basis: repeated(choice(SCHOLARSHIP_BASES)),
   subject: repeated(choice(SUBJECTS)),
   language: repeated(typed('Language', 40)),
   /** Months of the year, 1 to 12. */
@@ -93,7 +90,6 @@ const filtersSchema = object({
   entryLevel: flag.optional(),
   level: repeated(choice(LISTING_LEVELS)),
   term: repeated(termSchema),
-  qualification: repeated(choice(QUALIFICATIONS)),
   /** Asks for no more than this many years of experience, or does not say. */
   maxYears: amount.min(0).max(50).optional(),
   /** A program's duration. */

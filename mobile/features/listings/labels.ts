@@ -1,10 +1,8 @@
+import { FACETS } from '@student-career/contract/catalogue/facets';
 import type {
   DEGREE_LEVELS,
-  EMPLOYMENT_TYPES,
   ListingKind,
   ListingLevel,
-  Qualification,
-  SCHOLARSHIP_BASES,
   STUDY_MODES,
   WORK_MODES,
 } from '@student-career/contract/catalogue/listings';
@@ -25,10 +23,7 @@ export const WORK_MODE_LABELS: Labels<typeof WORK_MODES> = {
   remote: 'Remote',
 };
 
-export const EMPLOYMENT_TYPE_LABELS: Labels<typeof EMPLOYMENT_TYPES> = {
-  fulltime: 'Full-time',
-  parttime: 'Part-time',
-};
+export const EMPLOYMENT_TYPE_LABELS = FACETS.employmentType.labels;
 
 export const DEGREE_LEVEL_LABELS: Labels<typeof DEGREE_LEVELS> = {
   undergrad: 'Undergraduate',
@@ -42,18 +37,9 @@ export const LEVEL_LABELS: Record<ListingLevel, string> = {
   senior: 'Senior',
 };
 
-export const QUALIFICATION_LABELS: Record<Qualification, string> = {
-  bachelor: "Bachelor's",
-  master: "Master's",
-  doctorate: 'Doctorate',
-  certificate: 'Certificate or diploma',
-};
+export const QUALIFICATION_LABELS = FACETS.qualification.labels;
 
-export const BASIS_LABELS: Labels<typeof SCHOLARSHIP_BASES> = {
-  merit: 'Merit-based',
-  need: 'Need-based',
-  other: 'Other criteria',
-};
+export const BASIS_LABELS = FACETS.basis.labels;
 
 export const STUDY_MODE_LABELS: Labels<typeof STUDY_MODES> = {
   ...EMPLOYMENT_TYPE_LABELS,

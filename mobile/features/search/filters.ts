@@ -1,3 +1,4 @@
+import { byFacet } from '@student-career/contract/catalogue/facets';
 import { STUDY_LEVEL_LABELS } from '@student-career/contract/catalogue/facts';
 import type { ListingKind } from '@student-career/contract/catalogue/listings';
 import { formatAmount } from '@student-career/contract/catalogue/money';
@@ -8,11 +9,8 @@ import { placeName } from '@student-career/contract/people/looking-for';
 import { countryName } from '@student-career/contract/platform/countries';
 
 import {
-  BASIS_LABELS,
   DEGREE_LEVEL_LABELS,
-  EMPLOYMENT_TYPE_LABELS,
   LEVEL_LABELS,
-  QUALIFICATION_LABELS,
   STUDY_MODE_LABELS,
   WORK_MODE_LABELS,
 } from '@/features/listings/labels';
@@ -57,9 +55,8 @@ export const FILTERS: Record<Filter, FilterKind> = {
   studyLevel: { many: true, label: named(STUDY_LEVEL_LABELS) },
   city: { many: true, label: String },
   workMode: { many: true, label: named(WORK_MODE_LABELS) },
-  employmentType: { many: true, label: named(EMPLOYMENT_TYPE_LABELS) },
+  ...byFacet<FilterKind>(({ labels }) => ({ many: true, label: named(labels) })),
   degreeLevel: { many: true, label: named(DEGREE_LEVEL_LABELS) },
-  basis: { many: true, label: named(BASIS_LABELS) },
   subject: { many: true, label: named(SUBJECT_LABELS) },
   language: { many: true, label: (language) => `In ${language}` },
   intake: {
@@ -78,7 +75,6 @@ export const FILTERS: Record<Filter, FilterKind> = {
   entryLevel: { label: () => 'Entry level' },
   level: { many: true, label: named(LEVEL_LABELS) },
   term: { many: true, label: termLabel },
-  qualification: { many: true, label: named(QUALIFICATION_LABELS) },
   maxYears: {
     label: (years) => (years === '0' ? 'No years asked' : `Asks 0–${years} years`),
   },

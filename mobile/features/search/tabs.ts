@@ -1,3 +1,5 @@
+import { facet, facetsOf } from '@student-career/contract/catalogue/facets';
+import type { ListingKind } from '@student-career/contract/catalogue/listings';
 import type { UniversitySort } from '@student-career/contract/discovery/organisations';
 import type { SearchSort } from '@student-career/contract/discovery/search';
 
@@ -29,6 +31,9 @@ export const SORT_LABELS: Record<Sort, string> = {
   tuition: 'Lowest tuition',
   name: 'Name',
 };
+
+const facetGroups = (...kinds: ListingKind[]): FilterGroup[] =>
+  [...new Set(kinds.flatMap(facetsOf))].map((name) => ({ title: facet(name).title, filters: [name] }));
 
 const COUNTRY: FilterGroup = { title: 'Country', filters: ['country'] };
 const REGION: FilterGroup = { title: 'Region', filters: ['region'] };
@@ -67,7 +72,7 @@ const WORK_GROUPS: FilterGroup[] = [
   },
   { title: 'Pay', filters: ['paid', 'minPay'], hint: 'Leaves out listings that state no pay.' },
   { title: 'Work mode', filters: ['workMode'] },
-  { title: 'Employment type', filters: ['employmentType'] },
+  ...facetGroups('job', 'internship'),
   FIELD,
   REGION,
   CITY,
@@ -119,7 +124,7 @@ export const TABS: Record<SearchTab, Tab> = {
     sorts: ['best', 'newest', 'deadline', 'tuition'],
     groups: [
       LEVEL,
-      { title: 'Qualification', filters: ['qualification'] },
+      ...facetGroups('program'),
       REGION,
       COUNTRY,
       { title: 'Duration', filters: ['maxMonths'] },
@@ -145,7 +150,7 @@ export const TABS: Record<SearchTab, Tab> = {
     sorts: ['best', 'newest', 'deadline'],
     groups: [
       OPEN_TO_YOU,
-      { title: 'Basis', filters: ['basis'] },
+      ...facetGroups('scholarship'),
       { title: 'Level of study', filters: ['studyLevel'] },
       { ...REGION, title: 'Region of study' },
       { title: 'Country of study', filters: ['studyCountry'] },

@@ -1,10 +1,8 @@
+import { byFacet } from '@student-career/contract/catalogue/facets';
 import {
   DEGREE_LEVELS,
-  EMPLOYMENT_TYPES,
   LISTING_KINDS,
   LISTING_LEVELS,
-  QUALIFICATIONS,
-  SCHOLARSHIP_BASES,
   STUDY_MODES,
   WORK_MODES,
 } from '@student-career/contract/catalogue/listings';
@@ -177,9 +175,8 @@ export const FILTERS: Record<FilterName, Filter> = {
   },
   language: { select: ({ index }, name) => index.groups.language.select(keyOf(name)) },
   workMode: oneOf('workMode', WORK_MODES, ({ workMode }) => workMode),
-  employmentType: oneOf('employmentType', EMPLOYMENT_TYPES, ({ employmentType }) => employmentType),
+  ...byFacet(({ labels }, name) => oneOf(name, Object.keys(labels), (traits) => traits[name])),
   degreeLevel: oneOf('degreeLevel', DEGREE_LEVELS, ({ degreeLevel }) => degreeLevel),
-  basis: oneOf('basis', SCHOLARSHIP_BASES, ({ basis }) => basis),
   subject: oneOf('subject', SUBJECTS, subjectsOf),
   intake: oneOf('intake', [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12], ({ intakes }) => intakes),
   studyMode: oneOf('studyMode', STUDY_MODES, ({ studyModes }) => studyModes),
@@ -192,7 +189,6 @@ export const FILTERS: Record<FilterName, Filter> = {
     ({ now }) => termsFrom(new Date(now).getUTCFullYear(), 3),
     ({ terms }) => terms,
   ),
-  qualification: oneOf('qualification', QUALIFICATIONS, ({ qualification }) => qualification),
   maxYears: limit(
     'maxYears',
     () => [0, 1, 2, 3, 5],
