@@ -1,7 +1,7 @@
 import type { ListingContent } from '@student-career/contract/catalogue/listings';
 
 import { countryOf } from '../../places/countries';
-import { countriesOf, joinPlaces } from '../../places/lists';
+import { countriesOf, distinctPlaces, joinPlaces, MAX_PLACES } from '../../places/lists';
 import type { Whereabouts } from '../../places/parse';
 import { isYes } from '../../values/flags';
 import type { MappedRow } from '../columns/row';
@@ -51,7 +51,11 @@ export const whereOf = (row: MappedRow, file: FileContext): Where => {
   if (!isSettled) found.push(...fromParts(row, file));
   found.push(...read(row.list('otherLocations')));
 
-  const locations = joinPlaces(found.flatMap(({ places }) => places));
+  const named = found.flatMap(({ places }) => places);
+  const locations = joinPlaces(named);
+  if (locations.length === MAX_PLACES && distinctPlaces(named).length > MAX_PLACES) {
+    row.warnings.push(`A listing can have ${MAX_PLACES} places, so the rest of this row's are left out.`);
+  }
   const workMode = workModeOf(row, found);
   // A bare "Remote" on a board that serves one country does not mean the whole world.
   const isUnbounded =
