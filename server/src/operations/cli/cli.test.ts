@@ -48,6 +48,21 @@ test('bad input to a command gets one clear line', async () => {
   });
 });
 
+test('a source is read from standard input, and a run that stores nothing fails and is shown', async () => {
+  const push = (file: string, ...options: string[]) => {
+    const running = command('import', '-', '--source', 'board', ...options);
+    running.child.stdin?.end(file);
+    return running;
+  };
+  const { stdout } = await push('title\nCook\n', '--org', 'Acme', '--json');
+  expect(JSON.parse(stdout)).toMatchObject({ created: 1, closed: 0 });
+  await expect(push('title,deadline\nCook,soon\n')).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('Every row was refused. Row 2: The deadline'),
+  });
+  expect((await command('sources')).stdout).toContain('board [FAILED]');
+});
+
 test.skipIf(POSTGRES_URL)('a second server is kept out of the data folder', async () => {
   await expect(command('start')).rejects.toMatchObject({
     stderr: expect.stringContaining('Another process is using'),
