@@ -55,7 +55,7 @@ const openPath = async (path: string): Promise<SourceFile> => {
 const readPath = async (
   ctx: Context,
   path: string,
-  options: CommandOptions,
+  options: CommandOptions & { fingerprints?: Set<string> },
   spool: Spool,
 ): Promise<FileReading> => {
   const defaults = { ...parseDefaults(options.set ?? []), ...(options.org && { organisation: options.org }) };
@@ -74,6 +74,7 @@ const readPath = async (
     spool,
     today: todayOf(ctx),
     isFresh: isSource,
+    fingerprints: options.fingerprints,
     dateOrder: options.dateOrder,
     progress: progressOnStderr(nameOf(path)),
     readPart: (part) => inThread('readPart', part),
@@ -94,8 +95,11 @@ async function* importEach(
 
   for (const path of paths) {
     const run = { ...others, progress: progressOnStderr(nameOf(path)), patienceMs: Infinity };
-    const read = (remembered: SourceOptions): Promise<FileReading> =>
-      readPath(ctx, path, { ...remembered, source }, spool);
+    const read = async (remembered: SourceOptions, sourceId: string): Promise<FileReading> => {
+      // A dry run may print every listing, so it reads them all.
+      const fingerprints = options.dryRun ? undefined : await loadFingerprints(ctx, sourceId);
+      return readPath(ctx, path, { ...remembered, source, fingerprints }, spool);
+    };
     const result = source
       ? importSource(ctx, { name: source }, { ...run, read })
       : importReading(ctx, readings.shift() as FileReading, run);

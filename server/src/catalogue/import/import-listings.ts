@@ -4,14 +4,14 @@ import type { Context } from '../../platform/context';
 import type { Refusal } from '../../platform/refusal';
 import type { Employer } from './listings/employer';
 import { byName, toOnly } from './matching/assign';
-import { Candidates } from './matching/candidates';
+import { Candidates, recalled } from './matching/candidates';
 import type { Candidate } from './matching/candidates';
 import { planChanges } from './matching/plan';
 import type { Change } from './matching/plan';
 import type { FileReading } from './read-in-parts';
 import { inTurns } from './report';
 import type { Progress } from './report';
-import { saveOffers } from './sources/offers';
+import { saveFingerprints, saveOffers } from './sources/offers';
 import { doubtAbout, droppedBy } from './sources/snapshot';
 import type { Snapshot } from './sources/snapshot';
 import { entryOf, saveContent } from './store/content';
@@ -24,7 +24,7 @@ import type { Paced, Step } from './store/pace';
 import { checkDraftQuota } from './store/quota';
 import type { Entry } from './store/rows';
 import { needsNewClock, restartClocks, restore, withdraw } from './store/status';
-import { loadStored, readStoredText } from './store/stored';
+import { loadOffered, loadOthers, readStoredText } from './store/stored';
 import type { Stored } from './store/stored';
 import { isRestored, isWithdrawn, noteLookAlikes, tally } from './tally';
 
@@ -70,8 +70,12 @@ const isOwnedIn =
 /** Settles each posting's organisation, and folds the file's repeats. */
 const collect = async (
   { ctx, report, owner, only, progress }: Run,
-  { postings, employers: employersByName }: FileReading,
+  { postings: read, known, employers: employersByName }: FileReading,
+  offered: Stored[],
 ): Promise<Pick<Plan, 'organisations' | 'employers'> & { candidates: Candidate[] }> => {
+  const byFingerprint = new Map(offered.map((listing) => [listing.fingerprint, listing]));
+  const postings = [...read, ...known.map((row) => recalled(row, byFingerprint.get(row.fingerprint)))];
+  postings.sort((a, b) => a.row - b.row);
   const assign = only ? toOnly(only) : await byName(ctx, postings, owner);
   const organisations: Plan['organisations'] = new Map();
   const employers: Plan['employers'] = new Map();
@@ -112,15 +116,21 @@ const allowedOf = async (
 /** Compares a file with what is stored, and fills in the report. It writes nothing. */
 export const planListings = async (run: Run, reading: FileReading): Promise<Plan> => {
   const { ctx, report, source, only, accountId } = run;
-  const { organisations, employers, candidates } = await collect(run, reading);
+  const offered = source ? await loadOffered(run, source.id) : [];
+  const { organisations, employers, candidates } = await collect(run, reading, offered);
   const known = [...organisations.values()].filter(({ isNew }) => !isNew);
   await run.lease?.cover(known.filter(({ ownerEmails }) => ownerEmails.length > 0).map(({ id }) => id));
 
-  const listings = await loadStored(
-    run,
-    known.map(({ id }) => id),
-    candidates.map(({ identity }) => identity),
-  );
+  const wanted = candidates.map(({ identity }) => identity);
+  const listings = [
+    ...offered,
+    ...(await loadOthers(
+      run,
+      known.map(({ id }) => id),
+      wanted,
+      offered,
+    )),
+  ];
   const planned = await planChanges(candidates, listings, {
     readText: (listing) => readStoredText(ctx, listing),
     isSource: source !== undefined,
@@ -167,6 +177,7 @@ export const saveListings = async (run: Run, plan: Plan): Promise<void> => {
     [...employers].map(([id, employer]) => ({ ...employer, id })),
   );
   await saveContent(run, changes, isOwned);
+  await saveFingerprints(run, changes);
   await apply(restore, storedOf(isRestored));
   await apply(withdraw, [...storedOf(isWithdrawn), ...vanished]);
 

@@ -294,7 +294,7 @@ test('a long file is read by threads as it would be in one go', async () => {
   const sheet = await sheetOf(csv(rows), { limits: { bytes: 2 ** 20, rows: rows.length } });
   const today = '2027-01-06';
   const reading = await readInParts(sheet, { today, readPart: (part) => inThread('readPart', part) });
-  const { postings, refused } = await readSheet(sheet, { today });
+  const { postings, refused } = readSheet(sheet, { today });
   expect([reading.postings.map(contentOf), reading.refused]).toEqual([
     postings.map(({ content }) => content),
     refused,

@@ -1,6 +1,6 @@
 import type { DateOrder, ImportRemark } from '@student-career/contract/catalogue/imports';
 
-import { loadGazetteer } from '../places/gazetteer';
+import { GAZETTEER } from '../places/gazetteer';
 import { provenDateOrder } from '../values/dates';
 import type { MappedRow } from './columns/row';
 import { contextOf, settingsOf } from './listings/context';
@@ -14,6 +14,7 @@ import { RowProblem } from './problems';
 import type { SourceRow } from './read/table';
 import { mappedRows, requireNames } from './sheet';
 import type { Layout, Sheet } from './sheet';
+import type { KnownRow } from './sources/fingerprints';
 import { unspool } from './spool';
 import type { Spooled } from './spool';
 import { universityOf } from './universities/record';
@@ -28,6 +29,8 @@ export interface ReadOptions {
 /** What a sheet's rows became. A sheet holds either postings or universities. */
 export interface SheetReading<Item = Posting> {
   postings: Item[];
+  /** Rows that their source has sent before, and that were not read. */
+  known: KnownRow[];
   /** By the organisation's name. */
   employers: Map<string, Employer>;
   universities: UniversityRecord[];
@@ -46,6 +49,7 @@ export interface Part {
 
 export const emptyReading = <Item>(): SheetReading<Item> => ({
   postings: [],
+  known: [],
   employers: new Map(),
   universities: [],
   refused: [],
@@ -53,15 +57,12 @@ export const emptyReading = <Item>(): SheetReading<Item> => ({
   traces: [],
 });
 
-export const settleFile = async (
-  sheet: Sheet,
-  { today, isFresh, dateOrder }: ReadOptions,
-): Promise<FileSettings> => {
+export const settleFile = (sheet: Sheet, { today, isFresh, dateOrder }: ReadOptions): FileSettings => {
   requireNames(sheet);
   const { layout, sample, rowCount, tellingDates } = sheet;
   return settingsOf(
     mappedRows(layout, sample).filter(({ source }) => !source.fault),
-    await loadGazetteer(),
+    GAZETTEER,
     {
       today,
       isFresh,
@@ -73,8 +74,8 @@ export const settleFile = async (
 };
 
 /** A bad row is noted and the rest go on. */
-export const readRows = async ({ rows, layout, settings }: Part): Promise<SheetReading> => {
-  const file = contextOf(settings, await loadGazetteer());
+export const readRows = ({ rows, layout, settings }: Part): SheetReading => {
+  const file = contextOf(settings, GAZETTEER);
   const reading = emptyReading<Posting>();
   const addPosting = (row: MappedRow): void => {
     const posting = postingOf(row, file);
@@ -100,9 +101,9 @@ export const readRows = async ({ rows, layout, settings }: Part): Promise<SheetR
 };
 
 /** Reads a whole sheet in this thread. */
-export const readSheet = async (sheet: Sheet, options: ReadOptions): Promise<SheetReading> =>
+export const readSheet = (sheet: Sheet, options: ReadOptions): SheetReading =>
   readRows({
     rows: { value: sheet.parts.flatMap(unspool) },
     layout: sheet.layout,
-    settings: await settleFile(sheet, options),
+    settings: settleFile(sheet, options),
   });

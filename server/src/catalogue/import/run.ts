@@ -40,7 +40,7 @@ const skip: Step = () => Promise.resolve();
  */
 const refreshStatistics = async (ctx: Context): Promise<void> => {
   const sample = sql.raw(ctx.config.databaseUrl ? 'default' : '10');
-  for (const table of ['organisations', 'opportunities', 'imported_listings']) {
+  for (const table of ['organisations', 'opportunities', 'imported_listings', 'source_listings']) {
     await sql`set local default_statistics_target = ${sample}; analyze ${sql.table(table)}`.execute(ctx.db);
   }
 };

@@ -114,7 +114,7 @@ export const openSheet = async (file: SourceFile, options: SheetOptions): Promis
 
   const named = survey.rowCount > 0 ? matchColumns([...survey.columns.keys()], overrides) : [];
   const kind = options.kind ?? kindOfFile(file.name, named);
-  const guessed = kind === 'university' ? [] : await matchByContents(survey, named);
+  const guessed = kind === 'university' ? [] : matchByContents(survey, named);
   const matches = [...named, ...guessed];
   const sharedTitle = options.defaults?.organisation ? undefined : sharedTitleOf(survey, matches);
   if (sharedTitle) matches.push({ name: EMPLOYER_COLUMN, field: 'organisation', rank: 0 });

@@ -20,9 +20,9 @@ export interface Survey {
   parts: Spooled<SourceRow[]>[];
 }
 
-/** A part is what one thread reads at a time. A smaller one is read in about the time that a thread takes to start. */
+/** A part is what one thread reads at a time. */
 export const PART_ROWS = 2000;
-const PART_CHARACTERS = 4_000_000;
+const PART_CHARACTERS = 1_000_000;
 const SAMPLE_ROWS = 2000;
 const SAMPLE_CHARACTERS = 1000;
 const LONGEST_DATE = 30;

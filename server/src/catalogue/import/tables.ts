@@ -24,7 +24,13 @@ export type SourceRecord = Selectable<SourcesTable>;
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    importedListings: { opportunityId: string; identity: Json<Identity>; digest: string; isActive: boolean };
+    importedListings: {
+      opportunityId: string;
+      identity: Json<Identity>;
+      digest: string;
+      isActive: boolean;
+      fingerprint: string | null;
+    };
     organisationAliases: { orgId: string; key: string };
     importLeases: { holder: string; scopes: string[]; heldUntil: Timestamp; givesWayUntil: Timestamp | null };
     sources: SourcesTable;

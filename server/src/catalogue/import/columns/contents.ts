@@ -1,7 +1,6 @@
 import type { ImportField } from '@student-career/contract/catalogue/imports';
 
-import { loadGazetteer } from '../../places/gazetteer';
-import type { Gazetteer } from '../../places/gazetteer';
+import { GAZETTEER } from '../../places/gazetteer';
 import { parsePlaces } from '../../places/parse';
 import { periodIn, rangeIn } from '../../values/amounts';
 import { readFigures } from '../../values/dates';
@@ -16,7 +15,7 @@ interface Likeness {
   /** Fields that leave no need for it. */
   rivals?: ImportField[];
   /** Whether a cell looks the part. Where looks cannot settle it, a word of the column's name must. */
-  fits: (cell: string, name: string, gazetteer: Gazetteer) => boolean;
+  fits: (cell: string, name: string) => boolean;
 }
 
 const isDate = (cell: string): boolean => readFigures(cell, 'dmy')?.day !== undefined;
@@ -32,10 +31,10 @@ const LIKENESSES: Likeness[] = [
   {
     field: 'location',
     rivals: ['city'],
-    fits: (cell, name, gazetteer) => {
+    fits: (cell, name) => {
       if (cell.length > 100 || !(cell.includes(',') || /locat|city|town|place|based/.test(name)))
         return false;
-      const { places, remote } = parsePlaces(cell, { gazetteer });
+      const { places, remote } = parsePlaces(cell, { gazetteer: GAZETTEER });
       return remote || (places.length > 0 && places.every(({ country }) => country));
     },
   },
@@ -60,10 +59,7 @@ const FITTING_SHARE = 0.8;
 const FULLER_TEXT = 3;
 
 /** Matches columns of unknown name to the fields that the file would otherwise lack, by what they hold. */
-export const matchByContents = async (
-  { columns, sample }: Survey,
-  known: ColumnMatch[],
-): Promise<ColumnMatch[]> => {
+export const matchByContents = ({ columns, sample }: Survey, known: ColumnMatch[]): ColumnMatch[] => {
   const sizeOf = ({ name }: { name: string }): number => columns.get(name)?.characters ?? 0;
   const unknown = [...columns.keys()]
     .filter((name) => !known.some((match) => match.name === name) && !name.includes('@'))
@@ -75,7 +71,6 @@ export const matchByContents = async (
       (row) => row.hyperlinks?.get(name) ?? (blanked(row.cells.get(name)?.[0] ?? '').trim() || []),
     );
 
-  const gazetteer = await loadGazetteer();
   const found: ColumnMatch[] = [];
   for (const { field, rivals = [], fits } of LIKENESSES) {
     const present = known.filter((match) => [field, ...rivals].includes(match.field) && sizeOf(match) > 0);
@@ -87,7 +82,7 @@ export const matchByContents = async (
     const column = unknown.filter(isWanted).find(({ name, words }) => {
       const cells = cellsOf(name);
       const tried = cells.slice(0, CELLS_TRIED);
-      const fitting = tried.filter((cell) => fits(cell, words, gazetteer));
+      const fitting = tried.filter((cell) => fits(cell, words));
       return cells.length >= sample.length / 2 && fitting.length >= FITTING_SHARE * tried.length;
     });
     if (column) found.push({ name: column.name, field, rank: -1 });

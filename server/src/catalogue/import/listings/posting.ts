@@ -25,6 +25,8 @@ export interface Posting {
   active: boolean;
   identity: Identity;
   digest: string;
+  /** Of a source's row, if the same cells will always be read the same way. */
+  fingerprint?: string;
 }
 
 const MAX_ORG_NAME_LENGTH = 200;

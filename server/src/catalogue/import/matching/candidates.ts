@@ -3,8 +3,10 @@ import type { ListingContent } from '@student-career/contract/catalogue/listings
 import { consistent } from '../../listings/rules';
 import { joinPlaces, MAX_PLACES } from '../../places/lists';
 import type { Posting } from '../listings/posting';
-import { unspool } from '../spool';
+import type { KnownRow } from '../sources/fingerprints';
+import { IN_MEMORY, unspool } from '../spool';
 import type { Spool, Spooled } from '../spool';
+import type { Stored } from '../store/stored';
 import { addTo, unique } from '../text';
 import { conflict, haveOtherTerms, isMarked } from './evidence';
 import { hashOf } from './identity';
@@ -24,6 +26,25 @@ export const setAside = ({ content, ...posting }: Posting, spool: Spool): Spoole
   kind: content.kind,
   country: (content.locations.length === 1 && content.locations[0]?.country) || null,
 });
+
+/** A row that was not read stands for what was stored of it. Its content is read only if something asks for it. */
+export const recalled = ({ read, ...known }: KnownRow, stored: Stored | undefined): SpooledPosting => {
+  if (!stored?.digest) return setAside(read(), IN_MEMORY);
+  const { identity, digest, kind, country } = stored;
+  return {
+    ...known,
+    identity,
+    digest,
+    kind,
+    country,
+    active: true,
+    content: {
+      get value() {
+        return read().content;
+      },
+    },
+  };
+};
 
 /** A distinct posting of a file, with its organisation settled. */
 export interface Candidate extends SpooledPosting {
@@ -61,12 +82,13 @@ const combined = (kept: Candidate, repeat: Candidate): Candidate => {
   const [lead, other] = rankOf(repeat) > rankOf(kept) ? [repeat, kept] : [kept, repeat];
   const places = unique([...lead.identity.places, ...other.identity.places]);
   if (lead.active !== other.active || places.length === lead.identity.places.length) {
-    return { elsewhere: undefined, ...lead, row: kept.row };
+    return { elsewhere: undefined, fingerprint: undefined, ...lead, row: kept.row };
   }
   return {
     ...lead,
     row: kept.row,
     identity: { ...lead.identity, places },
+    fingerprint: undefined,
     digest: hashOf([lead.digest, places]),
     elsewhere: [...(lead.elsewhere ?? []), other.content, ...(other.elsewhere ?? [])],
   };

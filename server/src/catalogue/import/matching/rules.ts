@@ -113,7 +113,7 @@ const SHOWN_ELSEWHERE: Rule = {
   isCopy: true,
 };
 
-/** Surest first. `loadStored` must read every listing that these can match. */
+/** Surest first. `loadOthers` must read every listing that these can match. */
 export const RULES = [
   UNCHANGED,
   SAME_MARKS_AND_PLACE,

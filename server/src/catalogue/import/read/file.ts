@@ -44,7 +44,7 @@ const rowsOf = async (file: SourceFile, reading: Reading & Options): Promise<Asy
   if (start.slice(0, 16).includes('\0')) {
     throw new FileProblem('This is not a CSV, xlsx, JSON, XML or HTML file.');
   }
-  if (/^\{.*\}\s*\n\{/.test(start) || /\.(jsonl|ndjson)$/i.test(file.name)) return readJsonLines(text);
+  if (/^\{.*\}\s*[\r\n]\{/.test(start) || /\.(jsonl|ndjson)$/i.test(file.name)) return readJsonLines(text);
   if (/^(\{|\[\s*[[{"\]])/.test(start) || /\.json$/i.test(file.name)) return readJson(text, reading);
   if (!start.startsWith('<')) return readDelimited(text, start, reading);
   const isPage =

@@ -3,9 +3,11 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
 import { inBatches } from '../../../platform/database/batches';
+import { toJson } from '../../../platform/database/tables';
 import { shifted } from '../../../platform/local-time';
 import { undatedExpiry } from '../../listings/expiry';
 import type { Run } from '../import-listings';
+import type { Change } from '../matching/plan';
 import { IS_OWNED } from '../store/status';
 import type { Stored } from '../store/stored';
 
@@ -63,6 +65,22 @@ export const saveOffers = async (
       await sql`insert into source_listings select ${sourceId}, id from opportunities where id = any(${ids})
         on conflict do nothing`.execute(inside.db);
     }),
+  );
+};
+
+/** For rows that were read and proved unchanged, as all are after an upgrade. Other rows' go in with their content. */
+export const saveFingerprints = ({ paced, step }: Run, changes: Change[]): Promise<void> => {
+  const rows = changes.flatMap(({ outcome, stored, candidate: { digest, fingerprint, identity } }) => {
+    const isSame =
+      outcome === 'unchanged' && digest === stored.digest && identity.reference === stored.identity.reference;
+    return isSame && fingerprint && fingerprint !== stored.fingerprint ? { id: stored.id, fingerprint } : [];
+  });
+  return paced(rows, BATCH_SIZE, (batch) =>
+    step(({ db }) =>
+      sql`update imported_listings set fingerprint = given.fingerprint
+        from json_to_recordset(${toJson(batch)}) as given(id uuid, fingerprint text)
+        where opportunity_id = given.id`.execute(db),
+    ),
   );
 };
 

@@ -23,7 +23,7 @@ export type SourceKey = { name: string } | { orgId: string };
 
 export interface SourceImport extends Omit<ImportOptions, 'source'>, SourceOptions {
   confirm?: boolean;
-  read: (options: SourceOptions) => Promise<FileReading>;
+  read: (options: SourceOptions, sourceId: string) => Promise<FileReading>;
 }
 
 const QUIET_AFTER_MS = { least: 2 * DAY_MS, most: 15 * DAY_MS };
@@ -79,7 +79,7 @@ export const importSource = async (
   const owner = given.owner ?? (await rememberedOwner(ctx, stored));
   const source = { id, endsWithNewline, isConfirmed: given.confirm ?? false };
   const run = async (): Promise<ImportResult> =>
-    importReading(ctx, await given.read(options), { ...given, owner, source });
+    importReading(ctx, await given.read(options, id), { ...given, owner, source });
   if (given.dryRun) return run();
 
   const update = ctx.db.updateTable('sources').where('id', '=', id);

@@ -15,6 +15,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { Client } from '../../../../testing/client';
 import { signUpEmployer } from '../../../../testing/listings';
 import { useTestServer } from '../../../../testing/server';
+import { loadFingerprints } from '../store/stored';
 import { csv } from '../testing/files';
 import { importFile, listingsOf, readFile, sendFile } from '../testing/imports';
 import { settleQuietSources } from './offers';
@@ -46,7 +47,8 @@ const push = (
     {
       ...options,
       patienceMs: 0,
-      read: (remembered) => readFile(content, { ...remembered, mayBeEmpty: true }),
+      read: async (remembered, id) =>
+        readFile(content, { ...remembered, mayBeEmpty: true }, await loadFingerprints(server.ctx, id)),
     },
   );
 const stored = () => listingsOf(server.ctx, organisation);
@@ -113,6 +115,17 @@ describe('a doubtful file changes nothing until it is confirmed', () => {
     await push(file(), { confirm: true });
     expect(await open()).toBe(left);
   });
+});
+
+test('only the rows that changed are read again, and the result is the same', async () => {
+  const inTown = (location: string) => ({ ...job('C'), location });
+  await push(feed('AB', inTown('Berlin')));
+  const { reading, report } = await push(
+    feed('A', { ...job('B'), deadline: '2099-01-31' }, inTown('Berlin'), inTown('Paris')),
+  );
+  expect(reading.known.map(({ row }) => row)).toEqual([2, 4]);
+  expect(report).toMatchObject({ unchanged: 1, updated: 2, duplicates: 1 });
+  expect(await stored()).toMatchObject([{}, { deadline: '2099-01-31' }, { countries: ['DE', 'FR'] }]);
 });
 
 test('a listing stays open for as long as any source offers it', async () => {

@@ -28,7 +28,8 @@ const writeRows = builtOnce(
     with noted as (
       insert into imported_listings
       select * from json_populate_recordset(null::imported_listings, ${imported})
-      on conflict (opportunity_id) do update set identity = excluded.identity, digest = excluded.digest
+      on conflict (opportunity_id) do update
+      set identity = excluded.identity, digest = excluded.digest, fingerprint = excluded.fingerprint
       returning opportunity_id, is_active
     ), offered as (
       insert into source_listings

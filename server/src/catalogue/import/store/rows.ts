@@ -50,9 +50,9 @@ const encoded = (row: object): string => JSON.stringify(row).replace(ESCAPE_OR_H
 /** Slow, since it reads the facts out of each text, so it runs in a thread. */
 export const rowsOf = (entries: Entry[]): Rows[] =>
   entries.map((entry) => {
-    const { identity, digest, active } = entry.candidate;
+    const { identity, digest, fingerprint, active } = entry.candidate;
     return {
       listing: encoded(listingRow(entry)),
-      imported: encoded({ opportunity_id: entry.id, identity, digest, is_active: active }),
+      imported: encoded({ opportunity_id: entry.id, identity, digest, fingerprint, is_active: active }),
     };
   });

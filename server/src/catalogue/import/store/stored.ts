@@ -13,6 +13,7 @@ import type { Identity } from '../matching/identity';
 const COLUMNS = [
   'id',
   'orgId',
+  'kind',
   'title',
   'status',
   'closedBy',
@@ -27,6 +28,9 @@ export interface Stored extends Pick<ListingRow, (typeof COLUMNS)[number]> {
   identity: Identity;
   /** Of the posting as last imported. Null for a listing that its owner wrote. */
   digest: string | null;
+  fingerprint: string | null;
+  /** Of its place, if it has only one. */
+  country: string | null;
   /** No file has marked it inactive, and no source has dropped it. */
   isActive: boolean;
   /** The source that is being imported offered it last time. */
@@ -75,11 +79,15 @@ const readPage = ({ ctx, source }: Run, ids: string[]) => {
   return ctx.db
     .selectFrom('opportunities')
     .leftJoin('importedListings', 'opportunityId', 'id')
-    .select([...COLUMNS, 'kind', 'applyUrl', 'identity', 'digest'])
+    .select([...COLUMNS, 'applyUrl', 'identity', 'digest', 'fingerprint'])
+    .select(
+      sql<string | null>`case when jsonb_array_length(locations) = 1 then locations->0->>'country' end`.as(
+        'country',
+      ),
+    )
     .select(sql<boolean>`is_active is not false`.as('isActive'))
     .select([offeredBy(sql`=`).as('isOffered'), offeredBy(sql`<>`).as('hasOtherSource')])
     .where(isAnyOf('id', ids))
-    .orderBy('seq')
     .execute();
 };
 
@@ -89,25 +97,11 @@ const identitiesOf = async (ctx: Context, ids: string[]): Promise<Map<string, Id
   return new Map(rows.map((row) => [row.id, identityOf(statedContent(row))]));
 };
 
-/** The listings of these organisations that the postings may be, and all that the source offered. */
-export const loadStored = async (run: Run, orgIds: string[], wanted: Identity[]): Promise<Stored[]> => {
-  const { ctx, paced, source } = run;
-  const ids = new Set(
-    source &&
-      (await idsOf(
-        ctx,
-        sql`select opportunity_id as id from source_listings where source_id = ${source.id}`,
-      )),
-  );
-  await paced(orgIds, ORGANISATIONS_AT_ONCE, async (batch) => {
-    const rows = sql`select id from opportunities left join imported_listings on opportunity_id = id
-      where ${isAnyOf('orgId', batch)} and not is_sample and ${mayMatch(wanted)}`;
-    for (const id of await idsOf(ctx, rows)) ids.add(id);
-  });
-
+const loadListings = async (run: Run, ids: string[], wanted: Identity[]): Promise<Stored[]> => {
+  const { ctx, paced } = run;
   const titlesAndLinks = new Set(wanted.flatMap(({ title, link }) => [title, link || title]));
   const stored: Stored[] = [];
-  await paced([...ids], PAGE_SIZE, async (batch) => {
+  await paced(ids, PAGE_SIZE, async (batch) => {
     const page = await readPage(run, batch);
     // A listing that its owner wrote has no stored identity, and must share a title or a link to be compared.
     const written = await identitiesOf(
@@ -117,13 +111,45 @@ export const loadStored = async (run: Run, orgIds: string[], wanted: Identity[])
         .filter((row) => titlesAndLinks.has(titleOf(row)) || titlesAndLinks.has(linkKey(row.applyUrl)))
         .map(({ id }) => id),
     );
-    for (const { kind, applyUrl, ...row } of page) {
+    for (const { applyUrl, ...row } of page) {
       const identity = row.identity ?? written.get(row.id);
       if (identity) stored.push({ ...row, identity });
     }
   });
   return stored;
 };
+
+/** All that the source offered last time. */
+export const loadOffered = async (run: Run, sourceId: string): Promise<Stored[]> => {
+  const offered = sql`select opportunity_id as id from source_listings where source_id = ${sourceId}`;
+  return loadListings(run, await idsOf(run.ctx, offered), []);
+};
+
+/** The further listings of these organisations that the postings may be. */
+export const loadOthers = async (
+  run: Run,
+  orgIds: string[],
+  wanted: Identity[],
+  loaded: Stored[],
+): Promise<Stored[]> => {
+  const skipped = new Set(loaded.map(({ id }) => id));
+  const ids: string[] = [];
+  await run.paced(orgIds, ORGANISATIONS_AT_ONCE, async (batch) => {
+    const rows = sql`select id from opportunities left join imported_listings on opportunity_id = id
+      where ${isAnyOf('orgId', batch)} and not is_sample and ${mayMatch(wanted)}`;
+    for (const id of await idsOf(run.ctx, rows)) if (!skipped.has(id)) ids.push(id);
+  });
+  return ids.length > 0 ? loadListings(run, ids, wanted) : [];
+};
+
+export const loadFingerprints = async (ctx: Context, sourceId: string): Promise<Set<string>> =>
+  new Set(
+    await idsOf(
+      ctx,
+      sql`select fingerprint as id from source_listings join imported_listings using (opportunity_id)
+        where source_id = ${sourceId}`,
+    ),
+  );
 
 export const readStoredText = async (ctx: Context, { id }: Stored): Promise<string> => {
   const row = await ctx.db

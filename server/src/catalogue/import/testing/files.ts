@@ -44,7 +44,7 @@ export const sheetOf = (content: string | Buffer, { name = 'file', ...options }:
 /** Runs a file through every stage before the database. */
 export const read = async (content: string | Buffer, options: Options = {}) => {
   const sheet = await sheetOf(content, options);
-  const reading = await readSheet(sheet, { today: '2027-01-06', ...options });
+  const reading = readSheet(sheet, { today: '2027-01-06', ...options });
   return {
     ...reading,
     ...sheet,

@@ -5,8 +5,11 @@ import { importReading } from '../run';
 import type { ImportOptions } from '../run';
 import { sheetOf } from './files';
 
-export const readFile = async (...file: Parameters<typeof sheetOf>) =>
-  readInParts(await sheetOf(...file), { today: '2027-01-06' });
+export const readFile = async (
+  content: string,
+  options: Parameters<typeof sheetOf>[1],
+  fingerprints?: Set<string>,
+) => readInParts(await sheetOf(content, options), { today: '2027-01-06', fingerprints });
 
 export const importFile = async (
   ctx: Context,
