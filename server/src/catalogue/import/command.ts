@@ -19,6 +19,7 @@ import type { SourceOptions } from './sources/options';
 import { importSource } from './sources/runs';
 import { withSpool } from './spool';
 import type { Spool } from './spool';
+import { loadFingerprints } from './store/stored';
 import { inThread } from './threads/pool';
 
 export interface CommandOptions extends SourceOptions {
