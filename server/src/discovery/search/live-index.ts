@@ -17,7 +17,7 @@ const POLL_MS = 1000;
 const STARTING = { batchSize: 100, pause: (): Promise<void> => yieldToEventLoop() };
 /** Afterwards it works in small batches and pauses between them, so that requests and messages stay quick. */
 const SERVING = { batchSize: 25, pause: (): Promise<void> => sleep(2) };
-/** A search waits this long for changes to be indexed. During a large import it then answers with what there is. */
+/** A search waits this long for changes to be indexed, counted from when the index fell behind. */
 const LONGEST_WAIT_MS = 1000;
 /** Fewer changes than this are quicker to redo than a snapshot or a rebuild is to make. */
 const MANY_CHANGES = 1000;
@@ -33,6 +33,7 @@ export interface View {
 const readViewState = builtOnce((ctx, position: string | null, userId: string | null) =>
   ctx.db.selectNoFrom([
     sql<boolean>`exists (select from search_changes where ${loggedSince(position)})`.as('isBehind'),
+    sql<boolean>`exists (select from import_leases where held_until > ${ctx.now()})`.as('isImporting'),
     sql<
       string[]
     >`array(select coalesce(opportunity_id, org_id) from hidden_from_search where user_id = ${userId})`.as(
@@ -48,6 +49,7 @@ export class LiveIndex {
   private running: Promise<unknown> = Promise.resolve();
   private queued: Promise<number> | undefined;
   private unsaved = 0;
+  private refreshingSince: number | undefined;
 
   private constructor(
     private readonly ctx: Context,
@@ -76,12 +78,16 @@ export class LiveIndex {
    * One query asks both. Never call it inside a transaction.
    */
   async viewFor(userId: string | null): Promise<View> {
-    const [{ isBehind = true, hidden = [] } = {}] = await readViewState(
+    const [{ isBehind = true, isImporting = false, hidden = [] } = {}] = await readViewState(
       this.ctx,
       this.replica.position,
       userId,
     );
-    if (isBehind) await Promise.race([this.refresh(), sleep(LONGEST_WAIT_MS, null, { ref: false })]);
+    // An import keeps the index behind for as long as it runs, so then nobody waits and upkeep follows it.
+    const patience = LONGEST_WAIT_MS - (performance.now() - (this.refreshingSince ?? performance.now()));
+    if (isBehind && !isImporting && patience > 0) {
+      await Promise.race([this.refresh(), sleep(patience, null, { ref: false })]);
+    }
     return { index: this.replica.index, hidden };
   }
 
@@ -89,7 +95,10 @@ export class LiveIndex {
   private refresh(): Promise<number> {
     this.queued ??= this.enqueue(async () => {
       this.queued = undefined;
-      const changed = await catchUp(this.ctx, this.replica, this.pace);
+      this.refreshingSince = performance.now();
+      const changed = await catchUp(this.ctx, this.replica, this.pace).finally(
+        () => (this.refreshingSince = undefined),
+      );
       this.unsaved += changed;
       return changed;
     });

@@ -17,8 +17,8 @@ const pool = new Piscina<TaskCall, TaskOutcome>({
   // They can fill every core, and requests and chat on the same machine come first.
   // Outside Linux, this would lower the whole process.
   niceIncrement: process.platform === 'linux' ? 10 : 0,
-  // Reading makes many short-lived strings. Twice the usual room for them saves a tenth of its time.
-  resourceLimits: { maxYoungGenerationSizeMb: 96, maxOldGenerationSizeMb: MEMORY_BUDGET_MB },
+  // Every thread fills its room for short-lived objects, so more of it costs more memory than it saves time.
+  resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: MEMORY_BUDGET_MB },
 });
 
 export const valueOf = (outcome: TaskOutcome): unknown => {
