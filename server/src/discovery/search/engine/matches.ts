@@ -31,8 +31,8 @@ export interface Matches extends Understanding {
   allowed: Slots;
   /** For each thing that the phrases ask, such as a place or a term, the listings that have it. */
   asked: Slots[];
-  /** Listings whose title has one of the phrases. */
-  saidInTitle: Slots;
+  /** For each phrase, the listings whose title has it. */
+  inTitles: Slots[];
   /** Those that have every word and all that is asked, before any filter. */
   full: Slots;
   /** Jobs that would be among them, but only mention the occupation that the words name. */
@@ -120,7 +120,7 @@ export const findMatches = (
     meeting,
     allowed,
     asked,
-    saidInTitle: unionOf(inTitles),
+    inTitles,
     full,
   };
 };

@@ -113,11 +113,13 @@ const nearTiers = (scope: Scope, matches: Matches): Tier[] => {
   return [tierOf(lackingPhrase, meeting), tierOf(lackingWord, wider)];
 };
 
-/** Each tier's listings that are in `first`, then each tier's others. */
-const splitBy = (tiers: Tier[], first: Slots): Tier[] => [
-  ...tiers.map((tier) => ({ ...tier, slots: tier.slots.new_intersection(first) })),
-  ...tiers.map((tier) => ({ ...tier, slots: tier.slots.new_difference(first) })),
-];
+/** Splits tiers so that an earlier preference outweighs all the later ones. Most pages need only the first part. */
+function* splitBy(tiers: Tier[], [preferred, ...later]: Slots[], within: Slots): Generator<Tier> {
+  if (preferred) {
+    yield* splitBy(tiers, later, within.new_intersection(preferred));
+    yield* splitBy(tiers, later, within.new_difference(preferred));
+  } else for (const tier of tiers) yield { ...tier, slots: tier.slots.new_intersection(within) };
+}
 
 const ranksBy = (sort: Exclude<SearchSort, 'best'>, { index, homeCountries }: Scope): number[] =>
   sort === 'tuition' && homeCountries ? tuitionRanks(index, homeCountries) : index.ranks[sort];
@@ -142,16 +144,22 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
   const results = allNear.new_intersection(passing).union(full);
   const fresh = newSince === undefined ? undefined : newAmong(index, full, newSince, startedAt);
 
-  // A later split outweighs an earlier one.
-  const prominent = sort === 'best' && intersectionOf(full, prominentIn(meeting));
-  const exact: Tier = { slots: full, meeting, adjustments: [[matches.saidInTitle, SAID_IN_TITLE]] };
   if (lookalikesOf)
     results.intersection(slotsFrom(index.lookalikes.of(index.slotsById.get(lookalikesOf) ?? -1)));
-  const tiers = [
-    ...[prominent, current, fresh].filter((first) => !!first).reduce(splitBy, [exact]),
-    ...splitBy(near, current),
-  ];
-  for (const { slots } of tiers) slots.intersection(results);
+  const prominent = sort === 'best' && intersectionOf(full, prominentIn(meeting));
+  const exact: Tier = {
+    slots: full,
+    meeting,
+    adjustments: matches.inTitles.map((slots) => [slots, SAID_IN_TITLE]),
+  };
+  const tiers = (function* (): Generator<Tier> {
+    yield* splitBy(
+      [exact],
+      [fresh, current, prominent].filter((slots) => !!slots),
+      results,
+    );
+    yield* splitBy(near, [current], results);
+  })();
 
   const seeker = seekerFor(scope, criteria, matches);
   const paging = { count: limit + 1, after: bookmark?.after, fold };

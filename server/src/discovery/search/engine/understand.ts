@@ -7,12 +7,12 @@ import type { SearchCriteria, Understood } from '@student-career/contract/discov
 
 import { countryNamed } from '../../../catalogue/places/countries';
 import { GAZETTEER } from '../../../catalogue/places/gazetteer';
+import { findTown } from '../../../catalogue/places/locate';
 import { statesNamed } from '../../../catalogue/places/settle';
 import { wordsOf } from '../../../platform/text/words';
 import { PHRASES, WORDS_FOR_WORK } from '../text/phrases';
 import { isFiller, parseQuery, QUERY_PART, withoutFillers } from '../text/query';
 import type { Query } from '../text/query';
-import { townNamed } from './distance';
 import { keyOf } from './groups';
 import type { ListingIndex } from './listing-index';
 import type { Profile } from './ranking/factor';
@@ -60,7 +60,7 @@ const termIn = (words: string, { kind, now }: Setting): SearchCriteria | undefin
 
 /** Reading, Mobile and Sale are towns too, so the listings' own use of a name decides what it is. */
 const isTown = (name: string, lead: string | undefined, { index, profile }: Setting): boolean => {
-  const town = townNamed(name, profile.country);
+  const town = findTown(name, profile.country);
   if (!town) return false;
   const listed = index.groups.city.all.get(keyOf(town.name.split(',')[0] ?? ''))?.size ?? 0;
   if (listed === 0 && statesNamed(name, GAZETTEER).length > 0) return false;
@@ -81,7 +81,7 @@ const townIn = (text: string, lead: string | undefined, setting: Setting): strin
     const [name, area] = [words.slice(0, length).join(' '), words.slice(length).join(' ')];
     const isArea =
       area === '' || countryNamed(area) || (!isFiller(area) && statesNamed(area, GAZETTEER).length > 0);
-    const town = isArea && townNamed(`${name}, ${area}`, setting.profile.country);
+    const town = isArea && findTown(`${name}, ${area}`, setting.profile.country);
     if (town && isTown(name, lead, setting)) return town.name;
   }
   return undefined;

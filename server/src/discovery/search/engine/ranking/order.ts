@@ -66,7 +66,7 @@ const higherIn =
 export const takeBest = (
   index: ListingIndex,
   seeker: Seeker,
-  tiers: Tier[],
+  tiers: Iterable<Tier>,
   { count, after, fold }: Paging,
 ): Ranked[] => {
   const { fits, ranks } = weightsFor(index);
@@ -84,10 +84,10 @@ export const takeBest = (
 export const takeSorted = (
   index: ListingIndex,
   ranks: number[],
-  tiers: Tier[],
+  tiers: Iterable<Tier>,
   { count, after, fold }: Paging,
 ): Ranked[] => {
-  const slots = tiers.map((tier) => tier.slots);
+  const slots = [...tiers].map((tier) => tier.slots);
   return takeRanked(
     index,
     fold ? slots.map(index.lookalikes.folder(higherIn(index, ranks))) : slots,
