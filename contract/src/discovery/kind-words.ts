@@ -23,6 +23,8 @@ export const NAMES_OF_WORK = [
   ...['senior care', 'senior living', 'sponsorship manager', 'sponsorship sales', 'sports sponsorship'],
   ...[
     'job coach',
+    'graduate school',
+    'fall protection',
     'degree apprenticeship',
     'degree apprenticeships',
     'degree apprentice',

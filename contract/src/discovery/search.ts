@@ -141,8 +141,10 @@ const understoodSchema = object({ start: integer, end: integer, criteria: criter
 export const searchHitSchema = listingSummarySchema.shape({
   /** The matched parts of the title, as arguments for `slice`, in order and apart. */
   highlights: listOf(object({ start: integer, end: integer })),
-  /** Lacks some of what `q` asks. Near matches follow all full ones. */
+  /** Lacks some of what `q` asks. Near matches follow all current full ones. */
   near: flag,
+  /** For a near match, the positions in `understood` of what it lacks. */
+  lacks: listOf(integer),
   /** What matters most for the caller: "Needs citizenship", "4 of your 5 skills", "12 km away". */
   reason: reasonSchema.nullable(),
   /** With `fold`: how many other results this row stands for. */

@@ -56,12 +56,15 @@ export const durationText = (months: number): string => {
   return Number.isInteger(months) ? plural(months, 'month') : plural(Math.round((months * 52) / 12), 'week');
 };
 
-/** "9 January", or "Usually 31 December" where the source gave no year. */
+/** "9 January", or "Usually 31 December" where the source gave no year. An old round has no next date. */
 export const deadlineText = ({
   deadline,
   deadlineRecurs,
-}: Pick<ListingSummary, 'deadline' | 'deadlineRecurs'>): string | null =>
-  deadline && (deadlineRecurs ? `Usually ${dayjs(deadline).format('D MMMM')}` : longDate(deadline));
+  probablyClosed,
+}: Pick<ListingSummary, 'deadline' | 'deadlineRecurs' | 'probablyClosed'>): string | null => {
+  if (!deadline || !deadlineRecurs) return deadline && longDate(deadline);
+  return `${probablyClosed ? 'Was' : 'Usually'} ${dayjs(deadline).format('D MMMM')}`;
+};
 
 export const feeText = (fee: Fee): string => (fee.max === 0 ? 'No tuition' : formatMoney(fee));
 

@@ -9,6 +9,7 @@ import ListHeading from '@/common/content/ListHeading';
 import Notice from '@/common/content/Notice';
 import { toggled } from '@/common/controls/options';
 import PagedList from '@/common/states/PagedList';
+import AppText from '@/common/text/AppText';
 import ListingRow from '@/features/listings/ListingRow';
 import Lookalikes from '@/features/search/Lookalikes';
 import LookalikesToggle from '@/features/search/LookalikesToggle';
@@ -20,9 +21,11 @@ import { resultCount } from '@/features/search/resultCount';
 import ResultLine from '@/features/search/ResultLine';
 import SaveSearchButton from '@/features/search/SaveSearchButton';
 import { isBlank, searchKey } from '@/features/search/search';
+import { typedLabel } from '@/features/search/typedLabel';
 import { useHiding } from '@/features/search/useHiding';
 import type { HiddenNote } from '@/features/search/useHiding';
 import type { SearchControl } from '@/features/search/useSearch';
+import { dotted } from '@/utils/wording/words';
 
 const ROW_HEIGHT = 118;
 /** Related roles follow this many rows, so that the first screen holds results. */
@@ -42,6 +45,8 @@ const ListingList = ({ control, query, results, selectedId, onOpen }: ListingLis
   const listKey = searchKey(search) + search.sort;
   const { rows, showRowMenu } = useHiding(items, listKey);
   const firstNearId = items.find((hit) => hit.near)?.id;
+  // Without a heading of their own, these would read as near matches.
+  const staleAfterNearId = items.find((hit, at) => !hit.near && items[at - 1]?.near)?.id;
   const beforeRelatedId = items.slice(0, ROWS_BEFORE_RELATED).at(-1)?.id;
   const [unfolded, setUnfolded] = useState<string[]>([]);
 
@@ -54,6 +59,8 @@ const ListingList = ({ control, query, results, selectedId, onOpen }: ListingLis
 
   const isUnfolded = ({ id, lookalikes }: SearchHit): boolean =>
     lookalikes > 0 && unfolded.includes(listKey + id);
+  const missingFrom = ({ lacks }: SearchHit): string =>
+    dotted(...(data?.understood ?? []).filter((_phrase, at) => lacks.includes(at)).map(typedLabel));
   const drawHit = (hit: SearchHit): ReactElement => (
     <ListingRow
       listing={hit}
@@ -69,7 +76,13 @@ const ListingList = ({ control, query, results, selectedId, onOpen }: ListingLis
           />
         )
       }
-    />
+    >
+      {missingFrom(hit) !== '' && (
+        <AppText variant="detail" color="warn" className="mt-1">
+          Missing: {missingFrom(hit)}
+        </AppText>
+      )}
+    </ListingRow>
   );
   const drawRow = (row: SearchHit | HiddenNote): ReactElement =>
     'undo' in row ? (
@@ -81,6 +94,7 @@ const ListingList = ({ control, query, results, selectedId, onOpen }: ListingLis
         {row.id === firstNearId && (
           <ListHeading title="Near matches" detail="These lack some of what you typed." />
         )}
+        {row.id === staleAfterNearId && <ListHeading title="Probably closed" />}
         {drawHit(row)}
         {isUnfolded(row) && <Lookalikes leaderId={row.id} query={query} drawRow={drawHit} />}
         {row.id === beforeRelatedId && <RelatedRoles control={control} result={data} />}

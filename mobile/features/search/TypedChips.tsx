@@ -2,8 +2,7 @@ import type { Understood } from '@student-career/contract/discovery/search';
 import type { ReactElement } from 'react';
 
 import Chip from '@/common/controls/Chip';
-import { choicesOf, FILTERS } from '@/features/search/filters';
-import { withCriteria } from '@/features/search/search';
+import { typedLabel } from '@/features/search/typedLabel';
 import type { SearchControl } from '@/features/search/useSearch';
 import { showToast } from '@/utils/overlays/toast';
 
@@ -13,15 +12,6 @@ interface TypedChipsProps {
   /** They are still those of the last query, so their places in the text may be wrong. */
   outdated: boolean;
 }
-
-/** Empty for a word such as "intern", which the tab already shows. */
-const labelOf = ({ criteria }: Understood): string => {
-  const labels = choicesOf(withCriteria(criteria).chosen).map(([filter, value]) =>
-    FILTERS[filter].label(value, { currency: 'USD', near: criteria.near }),
-  );
-  // A season with no year stands for two terms.
-  return criteria.term && labels.length > 1 ? (labels[0]?.split(' ')[0] ?? '') : labels.join(' or ');
-};
 
 /** The filters that were read from the query. One tap takes a filter's words out of it. */
 const TypedChips = ({ control: { search, change }, understood, outdated }: TypedChipsProps): ReactElement => {
@@ -39,11 +29,11 @@ const TypedChips = ({ control: { search, change }, understood, outdated }: Typed
 
   return (
     <>
-      {understood.filter(labelOf).map((phrase) => (
+      {understood.filter(typedLabel).map((phrase) => (
         <Chip
           key={phrase.start}
           selected
-          label={labelOf(phrase)}
+          label={typedLabel(phrase)}
           trailingIcon="close"
           onPress={() => outdated || remove(phrase)}
         />

@@ -112,7 +112,9 @@ describe('Search', () => {
   test('typed words open their tab and become chips, which one tap takes back', async () => {
     const remote = { start: 0, end: 6, criteria: { workMode: ['remote'] } };
     answer(searchListings, ({ query }) =>
-      found([aHit('Designer')], { understood: query.q?.startsWith('remote') ? [remote] : [] }),
+      found([aHit('Designer', { lacks: [0] })], {
+        understood: query.q?.startsWith('remote') ? [remote] : [],
+      }),
     );
     await renderApp('/search');
     const field = screen.getByLabelText('Search jobs');
@@ -122,6 +124,7 @@ describe('Search', () => {
     await screen.findByLabelText('Search jobs');
 
     fireEvent.changeText(field, 'remote design intern');
+    await screen.findByText('Missing: Remote');
     fireEvent.press(await screen.findByRole('checkbox', { name: 'Remote', checked: true }));
     await waitFor(() =>
       expect(screen.getByLabelText('Search internships')).toHaveDisplayValue('design intern'),

@@ -33,15 +33,25 @@ const endOfYear = (mention: Mention): Fact =>
 const latest = (facts: Fact[]): Fact | undefined =>
   facts.toSorted((a, b) => b.value.localeCompare(a.value))[0];
 
-type Dated = Pick<ListingContent, 'kind' | 'terms' | 'countries'> & { facts: Fact[] };
+type Dated = Pick<ListingContent, 'kind' | 'title' | 'terms' | 'countries' | 'postedAt'> & { facts: Fact[] };
 
-const endsOfTerms = ({ terms, countries, facts }: Dated): Fact[] =>
-  terms.map((term) => {
-    const [season = '', year] = term.split('-');
-    const day = countries.some((code) => SOUTHERN.includes(code)) ? '12-31' : SEASON_ENDS[season];
-    const sentence = facts.find(({ value }) => value === term)?.sentence ?? '';
-    return { topic: 'timeframe', value: `${year}-${day}`, sentence };
-  });
+const lastDayOf = (term: string, { countries }: Dated): string => {
+  const [season = '', year] = term.split('-');
+  return `${year}-${countries.some((code) => SOUTHERN.includes(code)) ? '12-31' : SEASON_ENDS[season]}`;
+};
+
+/** A "Summer Student" with no year is for the summer after its posting, unless that came too late to hire for it. */
+const likelyTerms = ({ kind, title, terms, postedAt }: Dated): string[] => {
+  if (terms.length > 0 || !postedAt || !isWork(kind) || !/\bsummer\b/i.test(title)) return terms;
+  return [`summer-${Number(postedAt.slice(0, 4)) + Number(postedAt.slice(5) >= '07')}`];
+};
+
+const endsOfTerms = (listing: Dated): Fact[] =>
+  likelyTerms(listing).map((term) => ({
+    topic: 'timeframe',
+    value: lastDayOf(term, listing),
+    sentence: listing.facts.find(({ value }) => value === term)?.sentence ?? '',
+  }));
 
 /** The last day of the term or year that a listing is for. */
 export const readTimeframe = (prose: Prose, listing: Dated): Fact | undefined => {

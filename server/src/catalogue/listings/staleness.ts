@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 
 import { probe } from '../../platform/database/conditions';
 
@@ -16,3 +17,6 @@ export const STALE_FROM = sql<
     and not ${probe(sql`from organisation_owners where org_id = opportunities.org_id`)}
   then greatest(posted_at + interval '1 year', confirmed_at + interval '14 days') end
 ) end`;
+
+export const isProbablyClosed = (now: Date): RawBuilder<boolean> =>
+  sql`coalesce(${STALE_FROM} <= ${now}, false)`;

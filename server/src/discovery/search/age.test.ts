@@ -32,6 +32,8 @@ test.each([
   [false, { kind: 'internship', terms: ['summer-2026', 'summer-2027'] }],
   [false, { title: 'Graduate Programme 2026/27' }],
   [false, { title: 'SQL Server 2019 Administrator' }],
+  [true, { title: 'Summer Student', postedAt: '2026-04-13T00:00:00.000Z' }],
+  [false, { title: 'Summer Student', postedAt: '2026-10-13T00:00:00.000Z' }],
   [true, { postedAt: LONG_AGO }],
   [false, { postedAt: LONG_AGO, deadline: '2027-03-01' }],
   [false, { postedAt: null }],

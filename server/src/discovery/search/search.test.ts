@@ -93,7 +93,7 @@ describe('search', () => {
     const stored = await readSummaries(server.ctx, student.id, ids);
     const { items } = await student.call(searchListings, { query: { q: 'lapidary' } });
     expect(
-      new Map(items.map(({ highlights, near, reason, lookalikes, isNew, ...row }) => [row.id, row])),
+      new Map(items.map(({ highlights, near, lacks, reason, lookalikes, isNew, ...row }) => [row.id, row])),
     ).toEqual(stored);
     expect(ids.map((id) => stored.get(id))).toMatchObject([
       { seen: true, saved: false, applied: false, answers, appliesHere: true },

@@ -6,7 +6,6 @@ import type { Clause } from './clauses';
 import { scopeOf, selectChosen } from './filters';
 import type { Scope } from './filters';
 import type { Condition, ListingIndex } from './listing-index';
-import { append } from './lists';
 import { meet, prominentIn, slotsOf } from './match';
 import type { Met } from './match';
 import { applyOperators } from './operators';
@@ -31,6 +30,8 @@ export interface Matches extends Understanding {
   allowed: Slots;
   /** For each thing that the phrases ask, such as a place or a term, the listings that have it. */
   asked: Slots[];
+  /** For each phrase, the one of `asked` that it is part of. */
+  askedBy: (Slots | undefined)[];
   /** For each phrase, the listings whose title has it. */
   inTitles: Slots[];
   /** Those that have every word and all that is asked, before any filter. */
@@ -90,24 +91,23 @@ export const findMatches = (
   const meeting = clauses.map((clause) => meet(index, clause));
   const allowed = applyOperators(index, query, visible);
 
-  // Phrases about one thing are alternatives: "london or paris".
-  const byTopic = new Map<string, Slots[]>();
   const inTitles = phrases.map((phrase) => withInTitle(index, phrase));
-  for (const [at, phrase] of phrases.entries()) {
-    for (const [name, slots] of selectChosen(
+  // Phrases about one thing are alternatives, as in "london or paris", so they share a set.
+  const byTopic = new Map<string, Slots>();
+  const askedBy = phrases.map((phrase, at) => {
+    const [[name, passing] = []] = selectChosen(
       scopeOf(index, phrase.criteria, now, profile),
       phrase.criteria,
-    )) {
-      const literally = [inTitles[at] as Slots, ...ofEmployersNamed(index, phrase, query.words)];
-      const isNationality = name === 'country' && understanding.kind === 'scholarship';
-      append(
-        byTopic,
-        PLACE_FILTERS.includes(name) && !isNationality ? 'place' : name,
-        unionOf([slots, ...literally]),
-      );
-    }
-  }
-  const asked = [...byTopic.values()].map(unionOf);
+    );
+    if (!name || !passing) return undefined;
+    const isNationality = name === 'country' && understanding.kind === 'scholarship';
+    const topic = PLACE_FILTERS.includes(name) && !isNationality ? 'place' : name;
+    const shared = byTopic.get(topic) ?? passing;
+    byTopic.set(topic, shared);
+    const literally = [inTitles[at] as Slots, ...ofEmployersNamed(index, phrase, query.words)];
+    return shared.union(unionOf([passing, ...literally]));
+  });
+  const asked = [...byTopic.values()];
   const full = intersectionOf(allowed, [...slotsOf(meeting), ...asked]);
   const ofRole = intersectionOf(full, prominentIn(meeting.filter((_met, at) => clauses[at]?.namesRole)));
   const mentions = full.new_difference(ofRole).intersection(index.where(IS_WORK));
@@ -120,6 +120,7 @@ export const findMatches = (
     meeting,
     allowed,
     asked,
+    askedBy,
     inTitles,
     full,
   };

@@ -26,7 +26,7 @@ import { relatedRoles } from './related-roles';
 import { intersectionOf, slotsFrom, unionOf } from './slots';
 import type { Slots } from './slots';
 
-/** With fewer full matches than this, near matches follow them. */
+/** With fewer current full matches than this, near matches follow them. */
 const ENOUGH_FULL_MATCHES = 10;
 const SAID_IN_TITLE = 1.2;
 /** For each thing that the query's phrases ask and a near match lacks. */
@@ -59,7 +59,7 @@ export interface SearchRequest {
   newSince?: number;
 }
 
-export interface Hit extends Pick<SearchHit, 'near' | 'isNew' | 'lookalikes'> {
+export interface Hit extends Pick<SearchHit, 'near' | 'lacks' | 'isNew' | 'lookalikes'> {
   listing: Traits;
 }
 
@@ -135,7 +135,7 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
   const current = passing.new_difference(index.stale.at(startedAt));
 
   const full = matches.full.new_intersection(passing);
-  const withNear = bookmark?.withNear ?? full.size() < ENOUGH_FULL_MATCHES;
+  const withNear = bookmark?.withNear ?? full.intersection_size(current) < ENOUGH_FULL_MATCHES;
   const clauses = withNear
     ? matches.clauses.map((clause, at) => widen(index.vocabulary, clause, readings[at]?.text ?? ''))
     : matches.clauses;
@@ -152,13 +152,14 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
     meeting,
     adjustments: matches.inTitles.map((slots) => [slots, SAID_IN_TITLE]),
   };
+  const preferences = [fresh, prominent].filter((slots) => !!slots);
   const tiers = (function* (): Generator<Tier> {
-    yield* splitBy(
-      [exact],
-      [fresh, current, prominent].filter((slots) => !!slots),
-      results,
-    );
-    yield* splitBy(near, [current], results);
+    // A current job that lacks a typed filter is worth more than a probably closed one that has it.
+    for (const part of [results.new_intersection(current), results.new_difference(current)]) {
+      yield* splitBy([exact], preferences, part);
+      yield* splitBy(near.slice(0, 1), [], part);
+    }
+    yield* splitBy(near.slice(1), [current], results);
   })();
 
   const seeker = seekerFor(scope, criteria, matches);
@@ -179,6 +180,7 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
     hits: page.map(({ slot }) => ({
       listing: index.entries[slot]?.traits as Traits,
       near: !full.has(slot),
+      lacks: matches.askedBy.flatMap((slots, at) => (slots && !slots.has(slot) ? at : [])),
       isNew: fresh?.has(slot) ?? false,
       lookalikes: fold ? index.lookalikes.of(slot).filter((other) => results.has(other)).length : 0,
     })),

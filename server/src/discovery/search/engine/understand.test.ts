@@ -11,7 +11,7 @@ const IN_TORONTO = by({
 
 const index = indexOf(
   { title: 'Tutor', ...at('Reading', 'GB') },
-  { title: 'Clerk', ...at('Toronto', 'CA') },
+  { title: 'Clerk', orgId: 'ut', orgName: 'University of Toronto', ...at('Toronto', 'CA') },
   ...Array(9).fill({ title: 'Mobile Developer', description: 'Reading Spring code for sales and law' }),
 );
 
@@ -53,6 +53,7 @@ test.each([
   'mobile developer',
   'java spring',
   'career in law',
+  'university of toronto',
   'paid media "remote" -intern',
 ])('%s is only words', (q) => expect(ask(index, { q }, IN_TORONTO).phrases).toEqual([]));
 
@@ -69,6 +70,13 @@ test('listings that have all that is asked come first, and those that lack part 
     '~Marketing Elsewhere',
     '~Marketing Chief',
   ]);
+  const { hits } = ask(listings, { q: 'marketing summer 2028 toronto or lima' });
+  expect(hits.map(({ lacks }) => lacks).sort()).toEqual([[], [0], [1, 2]]);
+});
+
+test('a current listing that lacks a typed filter comes before a probably closed one that has it', () => {
+  const listings = indexOf({ title: 'Old Welder', workMode: 'remote', staleFrom: 0 }, 'Welder');
+  expect(titles(listings, 'remote welder')).toEqual(['~Welder', 'Old Welder']);
 });
 
 test('asking for sponsorship never finds a refusal of it', () => {
@@ -84,7 +92,7 @@ test('a phrase is also met by a title or an employer’s name that has it', () =
     { title: 'Associate', orgId: 'bcg', orgName: 'Boston Consulting Group', ...at('Paris', 'FR') },
     { title: 'Cook (Part-Time)', ...at('Boston', 'US') },
   );
-  expect(titles(listings, 'boston consulting group')).toEqual(['Associate']);
+  expect(titles(listings, 'boston consulting')).toEqual(['Associate']);
   expect(titles(listings, 'part time')).toEqual(['Cook (Part-Time)']);
 });
 

@@ -131,12 +131,18 @@ const partsOf = (q: string): Part[] =>
 
 const wordsIn = (parts: Part[]): string => parts.map(({ words }) => words).join(' ');
 
-/** The longest phrase that begins the parts, and how many of them it takes. */
+const isEmployer = (words: string, { index }: Setting): boolean =>
+  index.groups.orgId
+    .candidatesFor(` ${words}`)
+    .some(({ key }) => key.length === words.length + 1 && key.endsWith(words));
+
+/** The longest phrase that begins the parts, and how many of them it takes. "University of Toronto" is none. */
 const firstPhrase = (parts: Part[], setting: Setting): [Phrase | undefined, number] => {
   if (parts.length > 1 && NAMES_OF_WORK.includes(wordsIn(parts.slice(0, 2)))) return [undefined, 2];
   for (let length = Math.min(parts.length, LONGEST_PHRASE); length > 0; length--) {
     const run = parts.slice(0, length);
     const meaning = run.every(({ words }) => words) && meaningOf(wordsIn(run), setting);
+    if (!meaning && length > 1 && isEmployer(wordsIn(run), setting)) return [undefined, length];
     if (!meaning) continue;
     const taken = length + Number(WORDS_FOR_WORK.test(parts[length]?.words ?? ''));
     const [{ start }, last] = [parts[0], parts[taken - 1]] as [Part, Part];

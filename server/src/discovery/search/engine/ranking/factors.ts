@@ -25,13 +25,13 @@ export const BLANK_PROFILE: Profile = {
 };
 
 /** A listing with a lower weight for work rights, requirements or level fails "I can apply". */
-export const WITHIN_REACH = 0.26;
+export const WITHIN_REACH = 0.15;
 
 const OUTLOOK: Record<Eligibility['outlook'], number> = {
   open: 1,
-  unknown: 0.35,
-  unlikely: 0.2,
-  barred: 0.12,
+  unknown: 0.25,
+  unlikely: 0.1,
+  barred: 0.06,
 };
 
 const workRights = factor({
@@ -53,7 +53,7 @@ const workRights = factor({
     const { outlook } = eligibilityOf({ ...BLANK_LISTING, ...listing }, { ...BLANK_PROFILE, ...person });
     if (outlook !== 'unknown') return OUTLOOK[outlook];
     const bySilence = listing.countries.includes(person.country) ? 0.6 : OUTLOOK.unknown;
-    return bySilence + (listing.hasSponsorLicence ? 0.25 : 0);
+    return bySilence + (listing.hasSponsorLicence ? 0.3 : 0);
   },
 });
 
@@ -83,8 +83,8 @@ const requirements = factor({
 });
 
 const byYearsAsked = (years: number): number =>
-  years <= 1 ? 1 : years <= 2 ? 0.5 : years <= 4 ? 0.22 : 0.14;
-const BY_LEVEL = { student: 1, entry: 1, unstated: 0.6, experienced: 0.35, senior: 0.14 };
+  years <= 1 ? 1 : years <= 2 ? 0.5 : years <= 4 ? 0.11 : 0.07;
+const BY_LEVEL = { student: 1, entry: 1, unstated: 0.6, experienced: 0.25, senior: 0.07 };
 
 const likelyLevel = ({ kind, title, level, entryLevel }: Traits): keyof typeof BY_LEVEL =>
   level ??
@@ -113,6 +113,8 @@ const level = factor({
     if (kind === 'program')
       return educationLevel ? ((qualification && NEXT_DEGREES[educationLevel][qualification]) ?? 0.5) : 1;
     if (level === 'student' && educationLevel === 'graduated') return 0.6;
+    // The years asked say more than "experienced" does.
+    if (level === 'experienced' && minYears) return Math.min(BY_LEVEL.unstated, byYearsAsked(minYears));
     return Math.min(BY_LEVEL[level], byYearsAsked(minYears ?? 0));
   },
 });
