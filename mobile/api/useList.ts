@@ -64,7 +64,9 @@ export const useList = <E extends Endpoint>(
   });
 
   // Only the first page, however far the list was scrolled. New rows move its cursor, and then the rest follow.
-  useOnReturn(() => void mutate((pages) => pages, { revalidate: (_page, key) => !(key as PageKey)[1] }));
+  useOnReturn(
+    () => void mutate((pages) => pages, { revalidate: (page, key) => !page || !(key as PageKey)[1] }),
+  );
 
   const refused = error && !isRetryable(error);
   // After a failure, `data` may still be the previous input's answer.

@@ -64,7 +64,7 @@ const Table = ({ columns, rows }: ComparisonTableProps): ReactElement => {
                   </AppText>
                 ) : null}
               </Touchable>
-              <View className="absolute left-9 top-0">
+              <View className="absolute -right-2 top-0">
                 <IconButton
                   icon="close"
                   label={`Remove ${dotted(title, subtitle)}`}

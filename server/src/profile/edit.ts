@@ -3,6 +3,7 @@ import { countryName } from '@student-career/contract/platform/countries';
 import type { BodyOf } from '@student-career/contract/platform/endpoint';
 
 import { subjectNamed } from '../catalogue/facts/subject';
+import { coordinatesOf } from '../catalogue/places/locate';
 import { toUser } from '../people/accounts/present';
 import { changeRole } from '../people/accounts/role';
 import { lockAccount, updateAccount } from '../people/accounts/store';
@@ -13,15 +14,11 @@ import type { Context } from '../platform/context';
 import { toJson } from '../platform/database/tables';
 import { publishOwnMedia } from '../platform/media/access';
 import { Refusal } from '../platform/refusal';
-import { threadTasks } from '../platform/workers/threads';
-import type * as tasks from './town.tasks';
 
 type Edit = BodyOf<typeof updateMe>;
 
-const inThread = threadTasks<typeof tasks>('town');
-
 /** The columns that say where they live after an edit. */
-export const locateCity = async (account: Account, edit: Edit): Promise<AccountChanges> => {
+const locateCity = (account: Account, edit: Edit): AccountChanges => {
   const country = edit.country ?? account.country;
   if (edit.city === undefined && country === account.country) return {};
   const city = edit.city === undefined ? account.city : edit.city;
@@ -29,7 +26,9 @@ export const locateCity = async (account: Account, edit: Edit): Promise<AccountC
   if (!city) return nowhere;
   if (!country) throw new Refusal('INVALID_INPUT', 'Choose your country before your town.');
 
-  const coordinates = await inThread('locateTown', { typed: city, country }, { accountId: account.id });
+  // Its state may follow a comma: "Portland, Maine".
+  const [town = '', region] = city.split(',').map((part) => part.trim());
+  const coordinates = coordinatesOf({ city: town, region, country });
   // The country is written with its town, so that two edits at once cannot part them.
   if (coordinates) return { country, city, cityCoordinates: toJson(coordinates) };
   // Only the country was sent, so they have moved and left the town behind.
@@ -50,7 +49,6 @@ export const updateProfile = async (
   ctx: Context,
   account: Account,
   { previous, ...edit }: Edit,
-  cityColumns: AccountChanges,
 ): Promise<Account> => {
   if (previous) refuseConflicts(toUser(ctx, await lockAccount(ctx, account.id)), { ...edit, previous });
   const { role, gpa, grade, lookingFor, ...plain } = edit;
@@ -59,7 +57,7 @@ export const updateProfile = async (
   if (edit.avatarUrl) await publishOwnMedia(ctx, account.id, edit.avatarUrl, ['image']);
   return updateAccount(ctx, account.id, {
     ...plain,
-    ...cityColumns,
+    ...locateCity(account, edit),
     ...gradeColumns({ gpa, grade }),
     lookingFor: lookingFor && toJson(lookingFor),
     fieldSubject: edit.fieldOfStudy === undefined ? undefined : (subjectNamed(edit.fieldOfStudy) ?? null),

@@ -72,10 +72,25 @@ const postedTag = ({ postedAt, deadline, status }: ShownListing): SourcedTag | n
   };
 };
 
+const statusTag = (listing: ShownListing): SourcedTag | null => {
+  const tag = hasDistantDeadline(listing) ? null : closingTag(listing);
+  if (!tag || !listing.probablyClosed || listing.status !== 'open' || !listing.facts) return tag;
+  const passed = factsOn(listing, 'timeframe').filter(({ value }) => daysUntil(value) <= 0);
+  const why =
+    passed.length > 0
+      ? 'The term or year that it is for has passed.'
+      : 'It is over a year old, and nobody has confirmed it lately.';
+  const quotes = passed.flatMap(({ sentence }) => sentence || []);
+  return {
+    ...tag,
+    evidence: { title: tag.label, quotes, remarks: [why, 'Check with them before you apply.'] },
+  };
+};
+
 export const headlineTags = (listing: ShownListing): SourcedTag[] => {
   const { visa, minYears, isSample } = listing;
   const tags: (SourcedTag | false | null)[] = [
-    !hasDistantDeadline(listing) && closingTag(listing),
+    statusTag(listing),
     visa && fieldTag(listing, VISA_TAGS[visa], 'visa', 'visa'),
     licenceTag(listing),
     ...tagsOn(listing, 'restriction', (value) => {

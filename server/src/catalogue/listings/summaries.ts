@@ -10,7 +10,7 @@ import { builtOnce } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import { markedBy, MARKS } from './marks';
 import { namedAs } from './select-list';
-import { STALE_FROM } from './staleness';
+import { isProbablyClosed } from './staleness';
 
 type SummaryQuery = SelectQueryBuilder<Tables, 'opportunities' | 'organisations', ListingSummary>;
 
@@ -30,7 +30,7 @@ export const selectSummaries = (ctx: Context, viewerId: string): SummaryQuery =>
       'organisations.answers',
       sql<ListingStatus>`case when opportunities.status = 'open' and expires_at <= ${ctx.now()}
         then 'closed' else opportunities.status end`.as('status'),
-      sql<boolean>`coalesce(${STALE_FROM} <= ${ctx.now()}, false)`.as('probablyClosed'),
+      isProbablyClosed(ctx.now()).as('probablyClosed'),
       probe(sql`from organisation_owners where org_id = opportunities.org_id`).as('appliesHere'),
       ...MARKS.map((mark) =>
         probe(sql`from ${markedBy(viewerId, mark)} where opportunity_id = opportunities.id`).as(mark),

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { InferResult } from 'kysely';
 
 import { isOpenAt } from '../../catalogue/listings/expiry';
+import { isProbablyClosed } from '../../catalogue/listings/staleness';
 import { inTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
 import { addToDay, endOfDay, shifted } from '../../platform/local-time';
@@ -27,6 +28,7 @@ const selectWaiting = (ctx: Context) =>
     .select(['saved.userId', 'savedAt', 'users.timeZone'])
     .select(sql<string>`(select name from organisations where id = opportunities.org_id)`.as('orgName'))
     .where(isOpenAt(ctx.now()))
+    .where(sql<boolean>`not ${isProbablyClosed(ctx.now())}`)
     .where('remind', '=', true)
     .where('appliedAt', 'is', null)
     .where('deadline', 'is not', null)
