@@ -11,7 +11,7 @@ test('a form waits for its photo, and saves nothing while that has stalled, fail
 }) => {
   const { page, open, api } = await signUp();
   const held: Route[] = [];
-  await page.route('**/media', (route) => void held.push(route));
+  await page.route(/\/media\?/, (route) => void held.push(route));
   await page.clock.install();
   await open('/profile/edit');
   await page.getByLabel('Name').fill('Amara O.');

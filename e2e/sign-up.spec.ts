@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { listClaims } from '../contract/src/console/claims';
-import { getMe } from '../contract/src/people/accounts';
+import { BLANK_DETAILS, getMe } from '../contract/src/people/accounts';
 import { CV_LINES, pdfOf } from '../server/testing/documents';
 import { freshEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
@@ -73,6 +73,22 @@ test('a new student signs up by the mail’s link and arrives at the screen that
 
   await button('Sign out').click();
   await expect(button('Continue with email')).toBeVisible();
+});
+
+test('a profile that an earlier version stored opens Home, which offers the new details until they are given', async ({
+  account,
+  browse,
+}) => {
+  const person = await account();
+  for (const field of Object.keys(BLANK_DETAILS)) Reflect.deleteProperty(person.user, field);
+  const { page, open } = await browse(person);
+  await open('/');
+  await page.getByRole('button', { name: 'Add details' }).click();
+  await page.getByRole('checkbox', { name: 'Scholarships' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText('Profile saved')).toBeVisible();
+  await expect(page.getByText('Add details')).toHaveCount(0);
+  expect((await person.api(getMe)).lookingFor.kinds).toEqual(['scholarship']);
 });
 
 test('an educator signs in by code, after a reload, and claims a university with evidence', async ({
