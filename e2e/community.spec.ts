@@ -17,7 +17,9 @@ const attach = async (page: Page, label: string, names: string[]) => {
   await (await chooser).setFiles(names.map((name) => join(__dirname, 'files', name)));
 };
 
-test('a post with photos survives being offline, and one with a clip plays', async ({ signUp }) => {
+test('a post with photos survives a restart and being offline, and one with a clip plays', async ({
+  signUp,
+}) => {
   const { page, open, api } = await signUp();
   await open('/community');
   await button(page, 'New post').click();
@@ -28,6 +30,8 @@ test('a post with photos survives being offline, and one with a clip plays', asy
   await (await chooser).setFiles(Array(5).fill(join(__dirname, 'files', 'wide.png')));
   await expect(page.getByText('1 photo was left out.')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Remove photo/ })).toHaveCount(4);
+  await page.reload();
+  await expect(page.getByRole('img', { name: 'Photo 4' })).toHaveJSProperty('naturalWidth', 1600);
 
   await page.context().setOffline(true);
   await button(page, 'Post').click();

@@ -10,6 +10,9 @@ import { answerConfirm, aUser, renderApp } from '@/testing/renderApp';
 import { sendFile } from '@/utils/network/sendFile';
 
 jest.mock('@/utils/network/sendFile', () => ({ sendFile: jest.fn() }));
+jest.mock('@/utils/files/fileStore', () => ({
+  fileStore: { put: async () => {}, locate: async () => 'file:///kept.mp4', removeStarting: async () => {} },
+}));
 
 const aPost = (overrides: Partial<Post> = {}): Post => ({
   id: 'post-1',

@@ -1,13 +1,22 @@
 import { MAX_POST_IMAGES } from '@student-career/contract/community/posts';
 import type { NewPost } from '@student-career/contract/community/posts';
 import { MAX_VIDEO_SECONDS } from '@student-career/contract/platform/media';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { uploadFile } from '@/api/media';
+import {
+  addDraftFile,
+  addPoster,
+  clearDraftFiles,
+  removeDraftFile,
+  removeMissingFiles,
+  useDraftFiles,
+} from '@/features/community/composer/draftFiles';
 import { frameAt } from '@/features/community/composer/videoFrame';
 import { shrinkImage } from '@/utils/files/pickFiles';
 import type { PickedFile } from '@/utils/files/pickFiles';
 import { usePhotoLibrary } from '@/utils/files/usePhotoLibrary';
+import { messageOf } from '@/utils/network/errors';
 
 /** Far enough in to pass a fade from black. */
 const POSTER_SECOND = 1;
@@ -35,30 +44,45 @@ export interface Attachments {
   forgetUploads: () => void;
 }
 
+const posterOf = async ({ uri, durationSec = 0 }: PickedFile): Promise<PickedFile> =>
+  shrinkImage(await frameAt(uri, Math.min(POSTER_SECOND, durationSec / 2)));
+
 export const useAttachments = (): Attachments => {
   const library = usePhotoLibrary();
-  const [files, setFiles] = useState<PickedFile[]>([]);
-  const [posters, setPosters] = useState(new Map<PickedFile, PickedFile>());
+  const { files, poster } = useDraftFiles();
+  const [preparing, setPreparing] = useState(false);
   const [problem, setProblem] = useState<string>();
   const [progress, setProgress] = useState(0);
   const uploaded = useRef(new Map<PickedFile, string>());
-  const poster = files[0] && posters.get(files[0]);
   const room = files[0]?.kind === 'video' ? 0 : MAX_POST_IMAGES - files.length;
 
-  const takePoster = async (video: PickedFile): Promise<void> => {
-    const frame = await shrinkImage(
-      await frameAt(video.uri, Math.min(POSTER_SECOND, (video.durationSec ?? 0) / 2)),
+  useEffect(() => {
+    void removeMissingFiles().then(
+      (any) => any && setProblem('Your files are no longer on this device. Add them again.'),
     );
-    setPosters((earlier) => new Map(earlier).set(video, frame));
-  };
+    return clearDraftFiles;
+  }, []);
 
-  const add = (picked: PickedFile[]): void => {
-    const tooLong = picked.some(({ durationSec = 0 }) => Math.round(durationSec) > MAX_VIDEO_SECONDS);
-    setProblem(tooLong ? `A video can last ${MAX_VIDEO_SECONDS / 60} minutes at most.` : undefined);
-    if (tooLong) return;
-    setFiles((earlier) => [...earlier, ...picked].slice(0, MAX_POST_IMAGES));
-    // A video that this device cannot decode is still posted, without a picture.
-    if (picked[0]?.kind === 'video') takePoster(picked[0]).catch(() => undefined);
+  const add = async (pick: () => Promise<PickedFile[]>): Promise<void> => {
+    setPreparing(true);
+    setProblem(undefined);
+    try {
+      for (const file of await pick()) {
+        if (Math.round(file.durationSec ?? 0) > MAX_VIDEO_SECONDS) {
+          throw new Error(`A video can last ${MAX_VIDEO_SECONDS / 60} minutes at most.`);
+        }
+        const kept = await addDraftFile(file);
+        // A video that this device cannot decode is still posted, without a picture.
+        if (file.kind === 'video')
+          posterOf(file)
+            .then((frame) => addPoster(kept, frame))
+            .catch(() => undefined);
+      }
+    } catch (error) {
+      setProblem(messageOf(error));
+    } finally {
+      setPreparing(false);
+    }
   };
 
   const uploadOnce = async (
@@ -83,12 +107,12 @@ export const useAttachments = (): Attachments => {
     files,
     poster,
     accessRefused: library.refused,
-    preparing: library.preparing,
+    preparing,
     problem,
     progress,
-    addImages: room > 0 ? () => library.pickImages(room).then(add) : undefined,
-    addVideo: files.length === 0 ? () => library.pickVideo().then(add) : undefined,
-    remove: (file) => setFiles(files.filter((other) => other !== file)),
+    addImages: room > 0 ? () => add(() => library.pickImages(room)) : undefined,
+    addVideo: files.length === 0 ? () => add(library.pickVideo) : undefined,
+    remove: removeDraftFile,
     upload,
     forgetUploads: () => uploaded.current.clear(),
   };
