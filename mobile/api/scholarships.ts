@@ -3,6 +3,6 @@ import { listScholarshipMatches } from '@student-career/contract/discovery/schol
 import { useList } from '@/api/useList';
 import type { ListOf } from '@/api/useList';
 
-/** With `orgId`, only that organisation's. */
-export const useScholarshipMatches = (orgId?: string): ListOf<typeof listScholarshipMatches> =>
-  useList(listScholarshipMatches, { query: { orgId } }, { offline: true });
+/** Those that fit come first. With `programId`, only those that could fund that program. */
+export const useScholarshipMatches = (programId?: string): ListOf<typeof listScholarshipMatches> =>
+  useList(listScholarshipMatches, { query: { programId, grouped: true } }, { offline: true });

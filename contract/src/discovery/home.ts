@@ -3,9 +3,9 @@ import type { InferType } from 'yup';
 
 import { allowanceSchema } from '../applying/applications';
 import { activitySummarySchema } from '../applying/learning';
-import { listingSummarySchema } from '../catalogue/listings';
 import { endpoint } from '../platform/endpoint';
 import { integer, listOf } from '../platform/fields';
+import { recommendationSchema } from './for-you';
 import { scholarshipMatchSchema } from './scholarships';
 
 export const homeSchema = object({
@@ -14,7 +14,8 @@ export const homeSchema = object({
   xp: integer,
   /** The daily one, then the monthly one. */
   challenges: listOf(activitySummarySchema),
-  matches: listOf(listingSummarySchema),
+  /** The first of /for-you. */
+  matches: listOf(recommendationSchema),
   scholarships: listOf(scholarshipMatchSchema),
 });
 

@@ -1,4 +1,3 @@
-import ComingUpCard from '@/features/tracker/ComingUpCard';
 import type { Home } from '@student-career/contract/discovery/home';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
@@ -8,11 +7,12 @@ import Card from '@/common/content/Card';
 import MatchingPrompt from '@/features/account/MatchingPrompt';
 import WorkCard from '@/features/console/WorkCard';
 import DueSoonCard from '@/features/goals/DueSoonCard';
-import MatchesCard from '@/features/home/MatchesCard';
+import ForYouCard from '@/features/home/ForYouCard';
 import ScholarshipsCard from '@/features/home/ScholarshipsCard';
 import Shortcuts from '@/features/home/Shortcuts';
 import Standing from '@/features/home/Standing';
 import ActivityRow from '@/features/learn/ActivityRow';
+import ComingUpCard from '@/features/tracker/ComingUpCard';
 
 interface HomeCardsProps {
   home: Home;
@@ -27,10 +27,10 @@ const HomeCards = ({ home }: HomeCardsProps): ReactElement => {
     <>
       {!seeksWork && <WorkCard />}
       <MatchingPrompt />
+      <ForYouCard matches={home.matches} />
       <Standing home={home} />
       <Shortcuts />
       <ComingUpCard />
-      <MatchesCard matches={home.matches} />
       <Card title="Today's challenge" className="pb-2">
         {home.challenges.map((challenge) => (
           <ActivityRow key={challenge.id} activity={challenge} hidePeriod={challenge.period === 'daily'} />

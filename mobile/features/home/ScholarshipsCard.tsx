@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import Card from '@/common/content/Card';
 import Row from '@/common/content/Row';
+import Button from '@/common/controls/Button';
 import { openListing } from '@/features/listings/openListing';
 import { closingTag } from '@/features/listings/tags';
 import { moneyText } from '@/features/listings/wording';
@@ -30,13 +31,16 @@ const ScholarshipsCard = ({ scholarships }: ScholarshipsCardProps): ReactElement
         onPress={() => openListing(listing)}
       />
     ))}
+    {scholarships.length > 0 && (
+      <Button small variant="plain" label="See all matches" onPress={() => router.push('/scholarships')} />
+    )}
     {scholarships.length === 0 && (
       <Row
         bare
         chevron
         icon="ribbon-outline"
-        title="None yet. Check your profile"
-        detail="Matches go by your country, GPA and financial need."
+        title="None fits yet. Check your profile"
+        detail="Add your nationality, field and where you want to study."
         onPress={() => router.push('/profile/edit')}
       />
     )}

@@ -158,7 +158,7 @@ test('Home gives the daily count, coins, challenges, new matches and scholarship
   const job = await employer.post();
   const merit = await employer.post({ kind: 'scholarship', basis: 'merit' });
   await employer.post({ kind: 'scholarship', basis: 'need' });
-  await student.call(createApplication, { body: { opportunityId: job } });
+  await student.call(createApplication, { body: { opportunityId: await employer.post() } });
   await playChallenge(student);
   expect(await student.call(getHome)).toMatchObject({
     allowance: { left: 9, limit: 10 },

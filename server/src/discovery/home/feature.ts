@@ -1,12 +1,21 @@
 import { getHome } from '@student-career/contract/discovery/home';
+import type {
+  listScholarshipMatches,
+  ScholarshipMatch,
+} from '@student-career/contract/discovery/scholarships';
+import type { ResponseOf } from '@student-career/contract/platform/endpoint';
 
 import { readAllowance } from '../../applying/applications/allowance';
 import { readChallenges } from '../../applying/learning/progress';
 import type { Feature } from '../../platform/feature';
-import { newForYou } from '../saved-searches/new-matches';
+import { recommend } from '../for-you/recommend';
 import { matchScholarships } from '../scholarships/matches';
 
-const ROWS_PER_CARD = 2;
+const [RECOMMENDATIONS, SCHOLARSHIPS] = [3, 2];
+
+/** Those that fit. Where none does, other matches stand in, unless something speaks against them. */
+const worthShowing = ({ items, fitting }: ResponseOf<typeof listScholarshipMatches>): ScholarshipMatch[] =>
+  items.filter(({ fits, caution, probablyClosed }) => (fitting > 0 ? fits : !caution && !probablyClosed));
 
 export const home: Feature = {
   routes: (api) =>
@@ -14,16 +23,16 @@ export const home: Feature = {
       const [allowance, challenges, matches, scholarships] = await Promise.all([
         readAllowance(ctx, user),
         readChallenges(ctx, user),
-        newForYou(ctx, user, ROWS_PER_CARD),
-        matchScholarships(ctx, user, { limit: ROWS_PER_CARD }),
+        recommend(ctx, user, { limit: RECOMMENDATIONS }),
+        matchScholarships(ctx, user, { grouped: true, limit: SCHOLARSHIPS }),
       ]);
       return {
         coins: user.coins,
         xp: user.xp,
         allowance,
         challenges,
-        matches,
-        scholarships: scholarships.items,
+        matches: matches.items,
+        scholarships: worthShowing(scholarships),
       };
     }),
 };

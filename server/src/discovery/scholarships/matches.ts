@@ -1,48 +1,74 @@
-import { scholarshipConditions } from '@student-career/contract/catalogue/fit';
-import type { ScholarshipMatch } from '@student-career/contract/discovery/scholarships';
-import { day, id } from '@student-career/contract/platform/fields';
-import type { Page, PageQuery } from '@student-career/contract/platform/paging';
-import { sql } from 'kysely';
-import { object } from 'yup';
+import { howYouFit } from '@student-career/contract/catalogue/fit';
+import type { listScholarshipMatches } from '@student-career/contract/discovery/scholarships';
+import type { QueryOf, ResponseOf } from '@student-career/contract/platform/endpoint';
+import { number, object } from 'yup';
 
-import { isOpenAt } from '../../catalogue/listings/expiry';
-import { selectSummaries } from '../../catalogue/listings/summaries';
 import type { Account } from '../../people/accounts/tables';
 import type { Context } from '../../platform/context';
 import { decodeCursor, toPage } from '../../platform/paging';
+import { conditionsOf, INDEXED_TOPICS } from '../search/engine/entry';
+import type { Traits } from '../search/engine/entry';
+import { FILTERS, scopeOf } from '../search/engine/filters';
+import { visibleTo } from '../search/engine/matches';
+import type { Profile } from '../search/engine/ranking/factor';
+import { withinReach } from '../search/engine/ranking/fit';
+import { reasonsFor } from '../search/engine/ranking/reason';
+import { takeRanked } from '../search/engine/rank';
+import { noSlots } from '../search/engine/slots';
+import { viewFor } from '../search/live-index';
+import { readRows } from '../search/rows';
+import { fittingScholarships, matchingScholarships, scholarshipsFunding } from './select';
 
-const NO_DEADLINE = '9999-12-31';
-const closingDay = sql`coalesce(deadline, ${sql.lit(NO_DEADLINE)})`;
-const cursorSchema = object({ day, id });
+const figure = number().required();
+const cursorSchema = object({ tier: figure, rank: figure, postedAt: figure, tiebreak: figure });
 
-/** Open scholarships whose `scholarshipConditions` the account meets, the soonest deadline first. */
+/** The ticks of its "How you fit". */
+export const conditionsMet = (listing: Traits, profile: Profile): string[] =>
+  howYouFit({ ...listing, facts: conditionsOf(listing, INDEXED_TOPICS) }, profile)
+    .filter(({ verdict }) => verdict === 'yes')
+    .map(({ text }) => text);
+
 export const matchScholarships = async (
   ctx: Context,
   account: Account,
-  { orgId, cursor, limit }: PageQuery & { orgId?: string },
-): Promise<Page<ScholarshipMatch>> => {
-  const { country, nationalities, gpa, needFlag } = account;
-  const from = decodeCursor(cursor, cursorSchema);
+  { orgId, programId, grouped, cursor, limit }: QueryOf<typeof listScholarshipMatches>,
+): Promise<ResponseOf<typeof listScholarshipMatches>> => {
+  const after = decodeCursor(cursor, cursorSchema);
+  const { index, hidden } = await viewFor(ctx, account.id);
+  const scope = scopeOf(index, {}, ctx.now().getTime(), account);
+  const reach = withinReach(index, scope);
 
-  let query = selectSummaries(ctx, account.id)
-    .where('kind', '=', 'scholarship')
-    .where(isOpenAt(ctx.now()))
-    .where(sql<boolean>`(countries = '{}' or countries && ${[country, ...nationalities]})`);
-  if (gpa !== null) query = query.where((eb) => eb('minGpa', 'is', null).or('minGpa', '<=', gpa));
-  if (!needFlag) query = query.where('basis', 'is distinct from', 'need');
-  if (orgId) query = query.where('opportunities.orgId', '=', orgId);
-  if (from) query = query.where(sql<boolean>`(${closingDay}, opportunities.id) > (${from.day}, ${from.id})`);
+  const matches = matchingScholarships(scope).intersection(visibleTo(index, hidden, scope.now));
+  if (orgId) matches.intersection(FILTERS.orgId.select(scope, orgId));
+  if (programId) {
+    const program = index.traitsOf(programId);
+    matches.intersection(reach).intersection(program ? scholarshipsFunding(scope, program) : noSlots());
+  }
+  const fitting = fittingScholarships(scope, reach).intersection(matches);
+  const stale = matches.new_intersection(index.stale.at(scope.now));
+  const tiers = grouped ? [fitting, matches.new_difference(fitting).difference(stale), stale] : [matches];
 
-  const rows = await query
-    .orderBy(closingDay)
-    .orderBy('opportunities.id')
-    .limit(limit + 1)
-    .execute();
-  const matches = rows.map((row) => ({
-    ...row,
-    reasons: scholarshipConditions(row, account)
-      .filter(({ verdict }) => verdict === 'yes')
-      .map(({ text }) => text),
-  }));
-  return toPage(matches, limit, (match) => ({ day: match.deadline ?? NO_DEADLINE, id: match.id }));
+  const ranked = takeRanked(index, tiers, index.ranks.deadline, limit + 1, after);
+  const { items, nextCursor } = toPage(ranked, limit, ({ slot, ...position }) => position);
+  const listings = index.listingsAt(items);
+  const notes = new Map(
+    listings.map((listing) => [
+      listing.id,
+      {
+        reasons: conditionsMet(listing, account),
+        caution: reasonsFor(listing, scope).find(({ tone }) => tone === 'danger' || tone === 'warn') ?? null,
+        fits: fitting.has(index.slotsById.get(listing.id) ?? 0),
+      },
+    ]),
+  );
+  const rows = await readRows(ctx, account.id, listings);
+  return {
+    items: rows.flatMap((row) => {
+      const note = notes.get(row.id);
+      return note ? { ...row, ...note } : [];
+    }),
+    nextCursor,
+    total: matches.size(),
+    fitting: fitting.size(),
+  };
 };

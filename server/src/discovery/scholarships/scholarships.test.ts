@@ -3,6 +3,7 @@ import { scholarshipConditions } from '@student-career/contract/catalogue/fit';
 import { getListing } from '@student-career/contract/catalogue/listings';
 import type { Listing } from '@student-career/contract/catalogue/listings';
 import { listScholarshipMatches } from '@student-career/contract/discovery/scholarships';
+import { hideFromSearch } from '@student-career/contract/discovery/search';
 import { updateMe } from '@student-career/contract/people/accounts';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -85,7 +86,7 @@ test('the query and the lines of "How you fit" agree on every profile', async ()
         scholarshipConditions(listing, me).every(({ verdict }) => verdict !== 'no'),
       );
       const matches = await matchesAt(student, orgId);
-      expect(matches.map(({ id }) => id)).toEqual(fitting.map(({ id }) => id).sort());
+      expect(matches.map(({ id }) => id).sort()).toEqual(fitting.map(({ id }) => id).sort());
     }),
     { numRuns: 25 },
   );
@@ -129,4 +130,49 @@ test("a program's cost takes living from its university, or else from others nea
     'Living, by the median of other universities (Portugal): €11,000 a year.',
   ]);
   await expect(costAt(porto, 'Porto', 'draft')).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
+test('those that fit come first, a program leads to those that could fund it, and hidden ones are left out', async () => {
+  const orgId = await addOrganisation(server.ctx);
+  const inCountry = (country: string) => ({ locations: [{ city: null, country }] });
+  const offers = {
+    Local: {},
+    Bachelor: { degreeLevel: 'undergrad', ...inCountry('SE') },
+    Canada: { degreeLevel: 'postgrad', ...inCountry('CA') },
+    'Uppsala University': { degreeLevel: 'postgrad', ...inCountry('SE') },
+    Sweden: { degreeLevel: 'postgrad', ...inCountry('SE') },
+    France: { degreeLevel: 'postgrad', ...inCountry('FR') },
+  } as const;
+  for (const [at, [title, offer]] of Object.entries(offers).entries()) {
+    await addListing(server.ctx, orgId, { kind, title, deadline: `2027-03-0${at + 1}`, ...offer });
+  }
+  const student = await server.signUp({ country: 'NG', educationLevel: 'graduated' });
+  await student.call(updateMe, { body: { lookingFor: { places: ['europe'] } } });
+  const titles = async (query: object) =>
+    (await student.call(listScholarshipMatches, { query: { orgId, ...query } })).items.map(
+      ({ title }) => title,
+    );
+
+  expect(await titles({})).toEqual(Object.keys(offers));
+  expect(await student.call(listScholarshipMatches, { query: { orgId, grouped: true } })).toMatchObject({
+    total: 6,
+    fitting: 3,
+    items: [
+      ...['Uppsala University', 'Sweden', 'France'].map((title) => ({ title, fits: true })),
+      { title: 'Local', fits: false, caution: null },
+      { title: 'Bachelor', caution: { text: expect.stringMatching(/^For /) } },
+      { title: 'Canada' },
+    ],
+  });
+
+  const programId = await addListing(server.ctx, await addOrganisation(server.ctx), {
+    kind: 'program',
+    title: 'MSc Data Science',
+    countries: ['SE'],
+    ...inCountry('SE'),
+  });
+  expect(await titles({ programId })).toEqual(['Sweden']);
+
+  await student.call(hideFromSearch, { params: { id: orgId } });
+  expect(await titles({})).toEqual([]);
 });

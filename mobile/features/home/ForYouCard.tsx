@@ -1,10 +1,13 @@
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
+import type { Recommendation } from '@student-career/contract/discovery/for-you';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import Card from '@/common/content/Card';
 import Row from '@/common/content/Row';
 import Tag from '@/common/content/Tag';
+import Button from '@/common/controls/Button';
+import AppText from '@/common/text/AppText';
 import { openListing } from '@/features/listings/openListing';
 import { closingTag, isNew } from '@/features/listings/tags';
 import { placeText } from '@/features/listings/wording';
@@ -15,18 +18,31 @@ const briefPlace = (listing: ListingSummary): string =>
   listing.workMode === 'remote' ? 'Remote' : placeText({ ...listing, workMode: null }, 1);
 
 const drawTag = (listing: ListingSummary): ReactElement | false => {
-  if (listing.applied) return <Tag label="Applied" tone="info" />;
   const closing = closingTag(listing);
   if (closing?.tone === 'warn') return <Tag {...closing} />;
   return isNew(listing) && <Tag label="New" tone="info" />;
 };
 
-interface MatchesCardProps {
-  matches: ListingSummary[];
+/** A copy of Home that an earlier release saved has no reasons. */
+const drawReasons = ({ reasons = [], caution }: Partial<Recommendation>): ReactElement => (
+  <>
+    <AppText variant="detail" color="good">
+      {dotted(...reasons.slice(0, 2))}
+    </AppText>
+    {caution && (
+      <AppText variant="detail" color="warn">
+        {caution.text}
+      </AppText>
+    )}
+  </>
+);
+
+interface ForYouCardProps {
+  matches: Recommendation[];
 }
 
-const MatchesCard = ({ matches }: MatchesCardProps): ReactElement => (
-  <Card title="New for you" className="pb-2">
+const ForYouCard = ({ matches }: ForYouCardProps): ReactElement => (
+  <Card title="For you" className="pb-2">
     {matches.map((listing) => (
       <Row
         key={listing.id}
@@ -35,8 +51,13 @@ const MatchesCard = ({ matches }: MatchesCardProps): ReactElement => (
         detail={dotted(listing.orgName, briefPlace(listing), listing.isSample && 'Sample')}
         trailing={drawTag(listing)}
         onPress={() => openListing(listing)}
-      />
+      >
+        {drawReasons(listing)}
+      </Row>
     ))}
+    {matches.length > 0 && (
+      <Button small variant="plain" label="See all for you" onPress={() => router.push('/for-you')} />
+    )}
     {matches.length === 0 && (
       <Row
         bare
@@ -50,4 +71,4 @@ const MatchesCard = ({ matches }: MatchesCardProps): ReactElement => (
   </Card>
 );
 
-export default MatchesCard;
+export default ForYouCard;
