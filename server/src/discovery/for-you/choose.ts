@@ -14,8 +14,8 @@ import type { Slots } from '../search/engine/slots';
 
 /** Enough that a few large employers do not fill it. */
 const POOL_SIZE = 200;
-/** A listing's rank is multiplied by these for each better one of its organisation, and of its kind. */
-const [SAME_ORGANISATION, SAME_KIND] = [0.4, 0.93];
+/** A listing's rank is multiplied by these for each better one of its organisation, and of its sort. */
+const [SAME_ORGANISATION, SAME_SORT] = [0.55, 0.93];
 
 export interface Choice {
   listing: Traits;
@@ -23,6 +23,9 @@ export interface Choice {
   isUnseen: boolean;
   rank: number;
 }
+
+/** People move to study, so programs in different countries count as different sorts. */
+const sortOf = ({ kind, countries }: Traits): string => (kind === 'program' ? countries.join() : kind);
 
 /** Takes them best first. */
 const varied = (choices: Choice[]): Choice[] => {
@@ -33,7 +36,7 @@ const varied = (choices: Choice[]): Choice[] => {
     return share;
   };
   for (const choice of choices) {
-    choice.rank *= take(choice.listing.orgId, SAME_ORGANISATION) * take(choice.listing.kind, SAME_KIND);
+    choice.rank *= take(choice.listing.orgId, SAME_ORGANISATION) * take(sortOf(choice.listing), SAME_SORT);
   }
   return choices.sort((a, b) => Number(b.isUnseen) - Number(a.isUnseen) || b.rank - a.rank);
 };

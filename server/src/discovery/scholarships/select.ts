@@ -1,7 +1,9 @@
 import { scholarshipConditions } from '@student-career/contract/catalogue/fit';
+import { hasInterest } from '@student-career/contract/catalogue/fit/abilities';
+import { SUBJECTS } from '@student-career/contract/catalogue/subjects';
 import { countriesWanted } from '@student-career/contract/people/looking-for';
 
-import { countriesFor, countriesWhere } from '../search/engine/entry';
+import { countriesFor, countriesWhere, subjectsOf } from '../search/engine/entry';
 import type { Traits } from '../search/engine/entry';
 import { FILTERS } from '../search/engine/filters';
 import type { Scope } from '../search/engine/filters';
@@ -13,6 +15,11 @@ const scholarshipsWhere = (scope: Scope, key: unknown[], isMet: (listing: Traits
   scope.index
     .where({ key: JSON.stringify(key), isMet }, () => FILTERS.kind.select(scope, 'scholarship'))
     .clone();
+
+const coversAny = (listing: Traits, wanted: (string | null)[]): boolean => {
+  const subjects = subjectsOf(listing);
+  return subjects.length === 0 || subjects.some((subject) => wanted.includes(subject));
+};
 
 /** By country, GPA and financial need. */
 export const matchingScholarships = (scope: Scope): Slots => {
@@ -28,16 +35,21 @@ export const matchingScholarships = (scope: Scope): Slots => {
  * never say so, so silence is not enough: it must name a level, and their destination or their nationality.
  */
 export const fittingScholarships = (scope: Scope, reach: Slots): Slots => {
-  const { country, nationalities = [], lookingFor } = scope.profile;
+  const { country, nationalities = [], educationLevel, lookingFor } = scope.profile;
+  const interests: string[] = SUBJECTS.filter((subject) => hasInterest(scope.profile, subject));
   const own = nationalities.length > 0 ? nationalities : [country];
   const wanted = lookingFor ? countriesWanted(lookingFor) : [];
   const isMeant = (listing: Traits): boolean => {
     if (!listing.facts.studyLevel && !listing.degreeLevel) return false;
+    // A first degree seldom leads straight to a doctorate.
+    if (educationLevel === 'graduated' && listing.facts.studyLevel?.includes('master') === false)
+      return false;
+    if (interests.length > 0 && !coversAny(listing, interests)) return false;
     const places = countriesWhere(listing);
     if (places.length > 0 && wanted.length > 0) return places.some((code) => wanted.includes(code));
     return places.includes(country ?? '') || countriesFor(listing).some((code) => own.includes(code));
   };
-  return scholarshipsWhere(scope, ['meant for', country, own, wanted], isMeant)
+  return scholarshipsWhere(scope, ['meant for', country, own, wanted, educationLevel, interests], isMeant)
     .intersection(matchingScholarships(scope))
     .intersection(reach);
 };
@@ -65,10 +77,6 @@ export const scholarshipsFunding = (scope: Scope, program: Traits): Slots => {
   )
     .union(atLevel)
     .intersection(FILTERS.orgId.select(scope, orgId));
-  const inField = scholarshipsWhere(
-    scope,
-    ['funds', subject],
-    ({ facts }) => facts.field?.includes(subject ?? '') ?? true,
-  );
+  const inField = scholarshipsWhere(scope, ['funds', subject], (listing) => coversAny(listing, [subject]));
   return national.union(ofUniversity).intersection(inField);
 };
