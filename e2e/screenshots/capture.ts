@@ -20,7 +20,7 @@ test('five screens, light and dark', async ({ signUp }) => {
     .items;
   const [group] = (await api(listConversations, { query: { q: 'interview' } })).items;
   const screens = [
-    ['/', 'New for you'],
+    ['/', 'For you'],
     ['/search?tab=internship&q=data+analist', 'results for'],
     [`/opportunities/${listing.id}`, 'How you fit'],
     ['/messages', group.title],

@@ -104,6 +104,7 @@ const SCREENS: Record<string, Stop> = {
   '/groups/new': { at: '/groups/new?listingId={internship}', shows: /Data Analyst Intern/ },
   '/join/[code]': { as: 'educator', at: '/join/{invite}', shows: /Join group/ },
   '/conversations/[id]/info': { at: '/conversations/{group}/info', shows: /Zofia Nowak/ },
+  '/for-you': { shows: /Your interest in|you are looking|Like one that/ },
   '/goals': { shows: /Pass Statistics II/ },
   '/goals/[id]': { at: '/goals/{goal}', shows: /Apply to five internships/ },
   '/goals/edit': { shows: /Target date/ },

@@ -5,6 +5,7 @@ import type { Listing, ListingSummary } from '@student-career/contract/catalogue
 import { comparePay } from '@student-career/contract/catalogue/pay';
 import type { PayComparison } from '@student-career/contract/catalogue/pay';
 import { listListingCards } from '@student-career/contract/chat/messages';
+import { listForYou } from '@student-career/contract/discovery/for-you';
 import { listSaved, markSeen } from '@student-career/contract/discovery/saved';
 import { listScholarshipMatches } from '@student-career/contract/discovery/scholarships';
 import { listSimilar, searchListings } from '@student-career/contract/discovery/search';
@@ -19,7 +20,14 @@ import { request } from '@/utils/network/http';
 import { onAccountChange } from '@/utils/storage/accountStorage';
 
 /** Every read whose `items` are listing rows. */
-const ROW_LISTS = [searchListings, listSimilar, listSaved, listScholarshipMatches, listListingCards] as const;
+const ROW_LISTS = [
+  searchListings,
+  listSimilar,
+  listSaved,
+  listForYou,
+  listScholarshipMatches,
+  listListingCards,
+] as const;
 
 type Marks = Partial<Pick<ListingSummary, 'saved' | 'applied' | 'seen'>>;
 

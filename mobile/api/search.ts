@@ -1,6 +1,8 @@
 import type { ListingKind } from '@student-career/contract/catalogue/listings';
+import { listForYou } from '@student-career/contract/discovery/for-you';
 import { searchUniversities } from '@student-career/contract/discovery/organisations';
 import { listSavedSearches } from '@student-career/contract/discovery/saved-searches';
+import { listScholarshipMatches } from '@student-career/contract/discovery/scholarships';
 import {
   hideFromSearch,
   listHidden,
@@ -46,7 +48,8 @@ export const useSuggestions = (query: { q: string; kind: ListingKind } | null): 
 
 export const useHidden = (): ListOf<typeof listHidden> => useList(listHidden, {});
 
-const refreshAfterHiding = (): void => invalidate(searchListings, listSimilar, listHidden, listSavedSearches);
+const refreshAfterHiding = (): void =>
+  invalidate(searchListings, listSimilar, listHidden, listSavedSearches, listForYou, listScholarshipMatches);
 
 /** `id` is a listing's or an organisation's. */
 export const hide = async (id: string): Promise<void> => {

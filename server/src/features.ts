@@ -11,6 +11,7 @@ import { claims } from './console/claims/feature';
 import { moderation } from './console/moderation/feature';
 import { publishing } from './console/publishing/feature';
 import { reports } from './console/reports/feature';
+import { forYou } from './discovery/for-you/feature';
 import { home } from './discovery/home/feature';
 import { saved } from './discovery/saved/feature';
 import { savedSearches } from './discovery/saved-searches/feature';
@@ -53,6 +54,7 @@ export const FEATURES: readonly Feature[] = [
   scholarships,
   learning,
   plan,
+  forYou,
   home,
   publishing,
   applicants,

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useScholarshipMatches } from '@/api/scholarships';
 import ListHeading from '@/common/content/ListHeading';
 import Button from '@/common/controls/Button';
-import MatchRow from '@/features/scholarships/MatchRow';
+import RecommendationRow from '@/features/for-you/RecommendationRow';
 
 const SHOWN_AT_FIRST = 3;
 const SHOWN_NEXT = 10;
@@ -30,9 +30,17 @@ const Recommendations = ({ selectedId, onOpen }: RecommendationsProps): ReactEle
   return (
     <>
       <View role="group" aria-label="Scholarships you match">
-        <ListHeading title="Scholarships you match" detail="By your profile, the soonest deadline first." />
+        <ListHeading
+          title="Scholarships you match"
+          detail="Those that fit you best come first, by deadline."
+        />
         {items.slice(0, shown).map((match) => (
-          <MatchRow key={match.id} match={match} selected={match.id === selectedId} onOpen={onOpen} />
+          <RecommendationRow
+            key={match.id}
+            match={match}
+            selected={match.id === selectedId}
+            onOpen={onOpen}
+          />
         ))}
         {(hasMore || shown < items.length) && (
           <Button small variant="plain" label="Show more matches" onPress={showMore} />

@@ -1,5 +1,4 @@
 import type { ListingSummary } from '@student-career/contract/catalogue/listings';
-import type { SearchHit } from '@student-career/contract/discovery/search';
 import { useMemo, useState } from 'react';
 
 import { hide, unhide } from '@/api/search';
@@ -15,13 +14,13 @@ export interface HiddenNote {
   undo: () => void;
 }
 
-interface Hiding {
-  rows: (SearchHit | HiddenNote)[];
+interface Hiding<Row> {
+  rows: (Row | HiddenNote)[];
   showRowMenu: (listing: ListingSummary) => void;
 }
 
 /** `listKey` names the search, since a note belongs to the list in which it was made. */
-export const useHiding = (hits: SearchHit[], listKey: string): Hiding => {
+export const useHiding = <Row extends ListingSummary>(hits: Row[], listKey: string): Hiding<Row> => {
   const showMenu = useMenu();
   const [last, setLast] = useState<{ note: HiddenNote; targetId: string; index: number; listKey: string }>();
 

@@ -5,6 +5,7 @@ import { trackerRules, triageRules } from './rules-tracker';
 import * as learning from '@student-career/contract/applying/learning';
 import * as plan from '@student-career/contract/applying/plan';
 import { getWallet } from '@student-career/contract/applying/wallet';
+import { listForYou } from '@student-career/contract/discovery/for-you';
 import { getHome } from '@student-career/contract/discovery/home';
 import * as goals from '@student-career/contract/goals/goals';
 import * as accounts from '@student-career/contract/people/accounts';
@@ -78,7 +79,14 @@ const goalRules = ({ ids }: World) => {
 };
 
 const accountRules = ({ quiz: { slug, answers } }: World) => [
-  ...forEveryAccount(accounts.getMe, accounts.getPreferences, getHome, getWallet, learning.listActivities),
+  ...forEveryAccount(
+    accounts.getMe,
+    accounts.getPreferences,
+    getHome,
+    listForYou,
+    getWallet,
+    learning.listActivities,
+  ),
   ...forEveryAccount(listNotifications, readNotifications, plan.getPlan, plan.cancelSubscription),
   ...forEveryAccount(privacy.exportMe, privacy.createExportLink, privacy.getOperator, auth.signOut),
   rule(privacy.readExportArchive, [], { query: { pass: 'guessed' } }),

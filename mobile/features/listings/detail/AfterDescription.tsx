@@ -8,8 +8,8 @@ import Section from '@/common/content/Section';
 import GroupsSection from '@/features/groups/GroupsSection';
 import MoreActions from '@/features/listings/detail/MoreActions';
 import ProgramCosts from '@/features/listings/detail/ProgramCosts';
-import ScholarshipsThere from '@/features/listings/detail/ScholarshipsThere';
 import ListingRow from '@/features/listings/ListingRow';
+import ProgramFunding from '@/features/scholarships/ProgramFunding';
 
 interface AfterDescriptionProps {
   listing: Listing;
@@ -24,7 +24,7 @@ const AfterDescription = ({ listing, onNote }: AfterDescriptionProps): ReactElem
   return (
     <>
       {isProgram && <ProgramCosts listing={listing} />}
-      {isProgram && <ScholarshipsThere orgId={listing.orgId} />}
+      {isProgram && <ProgramFunding programId={id} />}
       {listing.isSample && <Notice>This is a sample. The organisation and its offer are invented.</Notice>}
       {listing.status !== 'draft' && <GroupsSection under={{ listingId: id }} />}
       <MoreActions listing={listing} onNote={() => onNote(true)} />

@@ -1,3 +1,4 @@
+import { listForYou } from '@student-career/contract/discovery/for-you';
 import {
   deleteSavedSearch,
   listSavedSearches,
@@ -10,8 +11,6 @@ import { expect, test } from 'vitest';
 
 import { signUpEmployer } from '../../../testing/listings';
 import { useTestServer } from '../../../testing/server';
-import { readAccount } from '../../people/accounts/store';
-import { newForYou } from './new-matches';
 
 const server = useTestServer();
 
@@ -51,7 +50,7 @@ test('saved searches count new matches until seen, and alert once for all of the
   await employer.post({ title: 'Luthier', workMode: 'remote' });
   await student.call(hideFromSearch, { params: { id: await employer.post({ title: 'Hidden Luthier' }) } });
   expect(await counts()).toEqual([1, 2]);
-  const fresh = await newForYou(server.ctx, await readAccount(server.ctx, student.id), 2);
+  const fresh = (await student.call(listForYou, { query: { limit: 2 } })).items;
   expect(fresh.map(({ title }) => title).sort()).toEqual(['Apprentice Luthier', 'Luthier']);
   expect(await alerts()).toMatchObject([
     { title: '2 new matches for your saved searches', body: 'Remote (1), Luthier (2)' },

@@ -1,4 +1,3 @@
-import type { Traits } from '../entry';
 import type { ListingIndex } from '../listing-index';
 import { scoresOf } from '../match';
 import type { Met } from '../match';
@@ -96,7 +95,3 @@ export const takeSorted = (
     after,
   );
 };
-
-/** The listings among `slots` that suit the seeker best, with no look-alikes. */
-export const bestFor = (index: ListingIndex, seeker: Seeker, slots: Slots, count: number): Traits[] =>
-  index.listingsAt(takeBest(index, seeker, [{ slots }], { count, fold: true }));
