@@ -6,7 +6,7 @@ import type { addToCalendar as onPhone } from './calendar';
 
 export const addToCalendar: typeof onPhone = (event) =>
   saveFile({
-    name: 'day' in event.when ? 'deadline.ics' : 'interview.ics',
+    name: 'day' in event.when ? 'deadline.ics' : 'event.ics',
     mimeType: CALENDAR_MIME_TYPE,
     text: calendarFile(event),
   });

@@ -7,4 +7,6 @@ export const applySystemTheme = (scheme: Scheme): void => {
   for (const [name, value] of Object.entries(cssVariables(scheme))) style.setProperty(name, value);
   style.colorScheme = scheme;
   style.backgroundColor = PALETTES[scheme].surface;
+  // On the home screen, this colours the status bar.
+  document.querySelector('meta[name=theme-color]')?.setAttribute('content', PALETTES[scheme].surface);
 };

@@ -1,0 +1,2 @@
+/** Phones need none. */
+export const installPolyfills = (): void => undefined;

@@ -1,0 +1,3 @@
+import { buildPhoneBundles } from './setup/phone-bundles.js';
+
+await buildPhoneBundles();
