@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import type { Platform } from './device/Device';
 
+// West of UTC, where a day that is read in the wrong zone becomes the day before.
+process.env.TZ = 'America/Chicago';
+
 // Playwright is only the runner here. No browser is started.
 export default defineConfig<{ platform: Platform }>({
   testMatch: '*.phone.ts',

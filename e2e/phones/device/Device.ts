@@ -20,7 +20,7 @@ export class Device {
   readonly keychain = new Map<string, string>();
   /** What the user chooses in the next picker. With nothing here they cancel. */
   readonly toPick: UserFile[] = [];
-  /** Each call to a native module, named as in `ExpoImage.clearDiskCache`. */
+  /** Each call to a native module since the app started, named as in `ExpoImage.clearDiskCache`. */
   readonly calls: { name: string; args: unknown[] }[] = [];
   /** Uncaught errors, logged errors and calls with no stand-in. Any of them fails the test. */
   readonly faults = new Set<string>();

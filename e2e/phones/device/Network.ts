@@ -13,6 +13,8 @@ export class Network {
   /** Requests to an address that matches lose their connection. */
   broken?: RegExp;
   onChange?: (online: boolean) => void;
+  /** How many requests the server has yet to answer. */
+  awaited = 0;
   private online = true;
   private connections = new AbortController();
 
@@ -42,11 +44,16 @@ export class Network {
     if (!this.reaches(url)) throw new Error('The network connection was lost.');
     const signal = AbortSignal.any([request.signal, this.lost]);
     if (this.stalled?.test(url)) await once(signal, 'abort');
-    const response = await fetch(url, { ...request, signal });
-    return {
-      status: response.status,
-      headers: Object.fromEntries(response.headers),
-      body: await response.text(),
-    };
+    this.awaited++;
+    try {
+      const response = await fetch(url, { ...request, signal });
+      return {
+        status: response.status,
+        headers: Object.fromEntries(response.headers),
+        body: await response.text(),
+      };
+    } finally {
+      this.awaited--;
+    }
   }
 }

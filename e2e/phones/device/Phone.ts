@@ -22,6 +22,7 @@ export class Phone extends Device {
   /** Starts the app afresh, by its icon or by a link to a route. */
   async start(route?: string): Promise<void> {
     this.quit();
+    this.calls.length = 0;
     this.running = await launch(this, route ? linkTo(route) : null);
   }
 
@@ -77,12 +78,15 @@ export class Phone extends Device {
     await this.pause(0);
   }
 
-  /** Replaces what a field holds. */
-  async type(label: Wording, text: string): Promise<void> {
+  /** Replaces what a field holds. `submit` then presses the keyboard's return key. */
+  async type(label: Wording, text: string, { submit = false } = {}): Promise<void> {
     const field = await this.find(label, isTextInput);
     this.tree.send(field, 'topFocus');
     this.tree.send(field, 'topChange', { text, eventCount: Number(field.props.mostRecentEventCount) + 1 });
     await this.waitFor(`The text in ${label}`, () => field.text === text);
+    if (!submit) return;
+    this.tree.send(field, 'topSubmitEditing', { text });
+    this.tree.send(field, 'topBlur');
   }
 
   async toggle(label: Wording): Promise<void> {
@@ -125,6 +129,18 @@ export class Phone extends Device {
     } else if (modal) this.tree.send(modal, 'topRequestClose');
     else this.tree.app.emit('hardwareBackPress', { timeStamp: this.tree.app.loop.now() });
     await this.pause(0);
+  }
+
+  /** Waits for a call to a native method, and gives its first argument. */
+  async callTo(name: string): Promise<unknown> {
+    await this.waitFor(`A call to ${name}`, () => this.callsTo(name).length > 0);
+    return this.callsTo(name).at(-1);
+  }
+
+  /** Waits until the server has answered every request. */
+  async settle(): Promise<void> {
+    await this.pause(READING_MS);
+    await this.waitFor('The last answer', () => this.network.awaited === 0);
   }
 
   /** Moves the phone's clock ahead, and lets the app do what has fallen due. */

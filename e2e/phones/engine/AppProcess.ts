@@ -19,7 +19,7 @@ export class AppProcess {
   /** Sends one of React Native's device events. */
   emit(name: string, payload?: unknown): void {
     const emitter = this.realm.global.__rctDeviceEventEmitter as NodeJS.EventEmitter;
-    this.loop.post(() => emitter.emit(name, payload));
+    this.loop.post(() => emitter.emit(name, this.realm.adopt(payload)));
   }
 
   /** Makes a call to any method that `members` lacks a fault. */

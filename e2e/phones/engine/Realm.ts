@@ -1,3 +1,4 @@
+import { isProxy } from 'node:util/types';
 import { createContext, runInContext } from 'node:vm';
 import type { Script } from 'node:vm';
 
@@ -34,6 +35,15 @@ export class Realm {
 
   call(name: string, ...args: unknown[]): unknown {
     return (this.global[name] as Callback | undefined)?.(...args);
+  }
+
+  /** Copies plain data into this realm. */
+  adopt(value: unknown): unknown {
+    if (value instanceof Array) return this.global.Array.from(value, (item) => this.adopt(item));
+    if (!value || Object.getPrototypeOf(value) !== Object.prototype || isProxy(value)) return value;
+    return this.global.Object.fromEntries(
+      Object.entries(value).map(([key, item]) => [key, this.adopt(item)]),
+    );
   }
 
   /** Libraries know a plain object by its prototype, which is each realm's own. */

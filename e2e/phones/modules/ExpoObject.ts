@@ -17,6 +17,9 @@ export class ExpoObject {
     for (const listener of this.listeners[event] ?? []) listener(payload);
   }
 
+  // Expo's older emitter calls these three on Android.
+  removeListeners(): void {}
+
   startObserving(): void {}
 
   stopObserving(): void {}

@@ -24,7 +24,7 @@ const recorded = (app: AppProcess, module: string, members: object): object =>
       const call = (...args: unknown[]): unknown => {
         app.device.calls.push({ name: `${module}.${key}`, args });
         const result: unknown = member(...args);
-        return result instanceof Promise ? app.loop.deliver(result) : result;
+        return result instanceof Promise ? app.loop.deliver(result) : app.realm.adopt(result);
       };
       return [key, call];
     }),

@@ -14,7 +14,7 @@ const retained = (make: Serializable): Serializable => {
 };
 
 const listOf = (refs: object[]): ((realm: Realm) => unknown[]) => {
-  const items = refs.map(serializableOf);
+  const items = Array.from(refs, serializableOf);
   return (realm) => realm.global.Array.from(items, (item) => item(realm));
 };
 

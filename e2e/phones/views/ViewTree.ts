@@ -11,7 +11,7 @@ import type { Props, ShadowNode } from './View';
 export class ViewTree {
   readonly views = new Map<number, View>();
   root?: View;
-  dispatch?: (fiber: unknown, type: string, payload: object) => void;
+  dispatch?: (fiber: unknown, type: string, payload: unknown) => void;
 
   constructor(
     readonly app: AppProcess,
@@ -26,7 +26,8 @@ export class ViewTree {
   /** `type` is as in `topLayout`. */
   send({ node }: View, type: string, payload: object = {}): void {
     this.app.loop.post(() => {
-      if (this.views.has(node.tag)) this.dispatch?.(node.fiber, type, { target: node.tag, ...payload });
+      if (this.views.has(node.tag))
+        this.dispatch?.(node.fiber, type, this.app.realm.adopt({ target: node.tag, ...payload }));
     });
   }
 

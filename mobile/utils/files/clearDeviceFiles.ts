@@ -1,29 +1,34 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
+import { useSession } from '@/stores/session';
 import { dropAllKeptFiles } from '@/utils/files/keptFiles';
 
-/** The rest of the cache holds the app's fonts and icons. */
-const PERSONAL = [
-  /^(DocumentPicker|ImagePicker|ImageManipulator)$/,
-  // Copies that an upload leaves when the app is ended meanwhile.
-  /^(uploads|[\da-f-]{36})$/,
-  // What `saveFile` has shared.
-  /\.(csv|ics|json)$/,
-];
+// Names in the cache, the rest of which holds the app's fonts and icons.
+/** Picked documents, what `saveFile` has shared, and what an upload leaves when the app is ended meanwhile. */
+const USED_FILES = /^(DocumentPicker|uploads|[\da-f-]{36})$|\.(csv|ics|json)$/;
+/** A draft may still need these. */
+const PICKED_MEDIA = /^(ImagePicker|ImageManipulator)$/;
 
-const removePersonalFiles = (): void => {
-  for (const entry of new Directory(Paths.cache).list())
-    if (PERSONAL.some((pattern) => pattern.test(entry.name))) entry.delete();
+const removeFromCache = (names: RegExp): void => {
+  for (const entry of Paths.cache.list()) if (names.test(entry.name)) entry.delete();
 };
 
-/** Removes the pictures that an account has seen, and the files that it has picked, kept or saved. It never fails. */
-export const clearDeviceFiles = async (): Promise<void> => {
-  const steps: (() => unknown)[] = [
-    removePersonalFiles,
-    dropAllKeptFiles,
+const tryEach = async (...steps: (() => unknown)[]): Promise<void> =>
+  void (await Promise.allSettled(steps.map(async (step) => await step())));
+
+const clearUsedFiles = (): Promise<void> =>
+  tryEach(
+    () => removeFromCache(USED_FILES),
     () => Image.clearMemoryCache(),
     () => Image.clearDiskCache(),
-  ];
-  await Promise.allSettled(steps.map(async (step) => await step()));
-};
+  );
+
+/** Removes the pictures that an account has seen, and the files that it has picked, kept or saved. It never fails. */
+export const clearDeviceFiles = (): Promise<void> =>
+  tryEach(clearUsedFiles, () => removeFromCache(PICKED_MEDIA), dropAllKeptFiles);
+
+// When it is the server that ends a session, unsent work waits for the next sign-in, and nothing else does.
+useSession.subscribe(({ session }, { session: before }) => {
+  if (before && !session) void clearUsedFiles();
+});
