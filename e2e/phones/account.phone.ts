@@ -2,10 +2,49 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { listFeed } from '../../contract/src/community/posts';
+import { createGoal, createTask } from '../../contract/src/goals/goals';
 import { getPreferences } from '../../contract/src/people/accounts';
 import { signOut } from '../../contract/src/people/auth';
 import { expect, test } from './fixtures';
 import { aPdf, attach, startApplying } from './steps';
+
+const FONT = 'cache/ExponentAsset-font.ttf';
+
+test('a link leads through sign-in to a goal, whose reminder is scheduled, and Back never leaves the app', async ({
+  server,
+  account,
+  phoneOf,
+  platform,
+}) => {
+  const { api, email } = await account();
+  const { id } = await api(createGoal, { body: { title: 'Finish the thesis', category: 'academic' } });
+  await api(createTask, { params: { id }, body: { description: 'Chapter 2', dueDate: '2099-01-16' } });
+  const phone = phoneOf(null);
+  const goBack = () => (platform === 'android' ? phone.back() : phone.tap('Back'));
+
+  await phone.start(`/goals/${id}`);
+  await phone.type('Email', email);
+  await phone.tap('Continue with email');
+  await phone.see('Code');
+  await goBack();
+  // The address is still there.
+  await phone.tap('Continue with email');
+  await phone.see('Code');
+  await phone.settle();
+  await phone.type(
+    'Code',
+    [...server.output.matchAll(/^\W*(\d{6})$|code\D{0,30}(\d{6})/gim)].at(-1).slice(1).join(''),
+    { submit: true },
+  );
+  await phone.see('Chapter 2');
+  expect(phone.keychain.has('session-token')).toBe(true);
+
+  await phone.callTo('ExpoNotificationScheduler.scheduleNotificationAsync');
+  const channels = phone.callsTo('ExpoNotificationChannelManager.setNotificationChannelAsync');
+  expect(channels.includes('default')).toBe(platform === 'android');
+  await goBack();
+  await phone.see('New goal');
+});
 
 test('Settings saves a switch and hands the export to the browser, and signing out leaves no file', async ({
   account,
@@ -25,12 +64,12 @@ test('Settings saves a switch and hands the export to the browser, and signing o
   const link = await phone.callTo(`${platform === 'ios' ? 'LinkingManager' : 'IntentAndroid'}.openURL`);
   expect((await (await fetch(link)).blob()).type).toBe('application/zip');
 
-  for (const path of ['ImageManipulator/a.jpg', 'applicants.csv', 'ExponentAsset-font.ttf'])
-    phone.disk.write(`cache/${path}`, Buffer.from('…'), { intermediates: true });
+  for (const path of ['documents/kept/a.pdf', 'cache/ImageManipulator/a.jpg', 'cache/applicants.csv', FONT])
+    phone.disk.write(path, Buffer.from('…'), { intermediates: true });
   await phone.tap('Sign out');
   await phone.see('Continue with email');
   await phone.callTo('ExpoImage.clearDiskCache');
-  await expect.poll(() => phone.disk.files()).toEqual(['cache/ExponentAsset-font.ttf']);
+  await expect.poll(() => phone.disk.files()).toEqual([FONT]);
   expect([...phone.keychain]).toEqual([]);
 });
 

@@ -58,7 +58,8 @@ test('a file is uploaded under its own name, whatever that holds', async ({ acco
   await startApplying(phone, amara);
   for (const name of ['CV [final].pdf', 'Ana | CV.pdf', '100% me #2 ^{}.pdf', '履歴書 é.pdf']) {
     await attach(phone, aPdf(name));
-    await phone.see(name);
+    // The server replaces what Windows refuses in a name.
+    await phone.see(name.replace('|', '-'));
     await phone.tap('Remove file');
   }
 });

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { listMessages } from '../../contract/src/chat/messages';
 import { converse, say } from '../support/chat';
 import { expect, test as base } from './fixtures';
-import { download } from './steps';
+import { aPdf, download } from './steps';
 
 const test = base.extend({
   /** Amara's phone, open on her conversation with Mei. */
@@ -37,18 +37,40 @@ const sendPhoto = async (phone) => {
   await phone.tap('Send');
 };
 
-test('text and a photo are sent, and an answer arrives live and gets a reaction', async ({
+const NOTES = aPdf('Notes [week 3].pdf');
+
+const sendNotes = async (phone) => {
+  phone.toPick.push(NOTES);
+  await phone.tap('Add to message');
+  await phone.choose('File');
+  await phone.see('Remove file');
+  await phone.tap('Send');
+};
+
+const sendOneOfEach = async (phone) => {
+  await sendPhoto(phone);
+  await sendNotes(phone);
+  await write(phone, 'See you there');
+};
+
+const ONE_OF_EACH = [
+  { imageUrl: expect.any(String) },
+  { file: { name: NOTES.name } },
+  { text: 'See you there' },
+];
+
+test('a photo, a file and text are sent, and an answer arrives live and gets a reaction', async ({
   server,
   chat: { phone, mei, id, received },
 }) => {
-  await write(phone, 'Yes');
-  await sendPhoto(phone);
-  await expect.poll(received).toMatchObject([{ text: 'Yes' }, { imageUrl: expect.any(String) }]);
-  const [, photo] = await received();
-  expect(await sharp(await download(server, mei, photo.imageUrl)).metadata()).toMatchObject({
+  await sendOneOfEach(phone);
+  await expect.poll(received).toMatchObject(ONE_OF_EACH);
+  const [{ imageUrl }, { file }] = await received();
+  expect(await sharp(await download(server, mei, imageUrl)).metadata()).toMatchObject({
     width: 1600,
     height: 800,
   });
+  expect(await download(server, mei, file.url)).toEqual(NOTES.content);
 
   await say(mei, id, 'Lovely');
   await phone.tap('Lovely', { hold: true });
@@ -56,21 +78,24 @@ test('text and a photo are sent, and an answer arrives live and gets a reaction'
   await expect.poll(async () => (await received()).at(-1).reactions).toMatchObject([{ emoji: '🎉' }]);
 });
 
-test('what is written offline outlasts a restart, and is sent once', async ({
+test('what is sent offline outlasts a purged cache and an update of the app, and goes once, in order', async ({
   chat: { phone, id, received },
 }) => {
   await phone.settle();
   phone.network.setOnline(false);
-  await write(phone, 'In a tunnel');
-  await sendPhoto(phone);
+  await sendOneOfEach(phone);
   await phone.see(/^You're offline · Retry/);
-  await phone.pause(1000);
+  await phone.settle();
 
+  phone.quit();
+  phone.disk.purgeCache();
+  phone.disk.relocate();
   await phone.start(`/conversations/${id}`);
-  await phone.see('In a tunnel');
+  await phone.see('See you there');
   expect(await received()).toEqual([]);
 
   phone.network.setOnline(true);
-  await expect.poll(received).toMatchObject([{ text: 'In a tunnel' }, { imageUrl: expect.any(String) }]);
+  await expect.poll(received).toMatchObject(ONE_OF_EACH);
   await phone.seeNo(/Retry|Sending/);
+  await expect.poll(() => phone.disk.files()).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { expect, test } from './fixtures';
 
 const FAILURE = /^(Retry|Not found|This did not load|The app hit a problem)$/;
 
-test('every route draws what the server holds', async ({ server, phoneOf }) => {
+test('every route draws what the server holds, and names its controls', async ({ server, phoneOf }) => {
   const tour = await prepareTour(server.url);
 
   for (const [role, account] of Object.entries(tour.accounts)) {
@@ -17,6 +17,7 @@ test('every route draws what the server holds', async ({ server, phoneOf }) => {
         await phone.see(shows);
         await phone.seeNo('Loading');
         expect(phone.read().filter((text) => FAILURE.test(text))).toEqual([]);
+        expect(phone.unnamedControls()).toEqual([]);
         if (index > 0) await phone.back();
       });
     }

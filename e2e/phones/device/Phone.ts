@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { launch } from '../engine/launch';
-import { isInReach, matches, nameOf, presented, touchable } from '../views/queries';
+import { isControl, isInReach, matches, nameOf, presented, touchable } from '../views/queries';
 import type { Wording } from '../views/queries';
 import { isModal, isScrollView, isSwitch, isTextInput } from '../views/View';
 import type { View } from '../views/View';
@@ -47,6 +47,15 @@ export class Phone extends Device {
     return this.views()
       .filter((view) => nameOf(view) && isInReach(view))
       .map(nameOf);
+  }
+
+  /** The kinds of the controls to which a screen reader can give no name. */
+  unnamedControls(): string[] {
+    return this.views()
+      .filter(
+        (view) => isControl(view) && !presented(view).some((part) => /[\p{L}\p{N}]/u.test(nameOf(part))),
+      )
+      .map(({ name }) => name);
   }
 
   shows(wording: Wording): boolean {

@@ -1,6 +1,6 @@
 // What somebody who holds the phone can see and reach.
 import { SCREEN } from '../device/Device';
-import { isModal, isScrollView, isText } from './View';
+import { isModal, isScrollView, isSwitch, isText, isTextInput } from './View';
 import type { View } from './View';
 
 /** A whole label or text, or a pattern for part of one. */
@@ -29,6 +29,9 @@ export const touchable = (root: View): View[] =>
 
 const ignoresTouches = ({ props }: View): boolean =>
   props.pointerEvents === 'none' || !!(props.accessibilityState as { disabled?: boolean } | null)?.disabled;
+
+export const isControl = (view: View): boolean =>
+  isSwitch(view) || isTextInput(view) || view.props.role === 'button';
 
 /** What a screen reader calls it. */
 export const nameOf = (view: View): string =>
