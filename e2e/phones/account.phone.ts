@@ -31,11 +31,8 @@ test('a link leads through sign-in to a goal, whose reminder is scheduled, and B
   await phone.tap('Continue with email');
   await phone.see('Code');
   await phone.settle();
-  await phone.type(
-    'Code',
-    [...server.output.matchAll(/^\W*(\d{6})$|code\D{0,30}(\d{6})/gim)].at(-1).slice(1).join(''),
-    { submit: true },
-  );
+  const [, code] = [...server.output.matchAll(/code: (\d+)/g)].at(-1);
+  await phone.type('Code', code, { submit: true });
   await phone.see('Chapter 2');
   expect(phone.keychain.has('session-token')).toBe(true);
 
