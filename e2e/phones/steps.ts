@@ -17,7 +17,10 @@ export const download = async (server: TestServer, { token }: Account, url: stri
 
 /** Starts the app on a sample listing, and opens its Apply sheet. */
 export const startApplying = async (phone: Phone, { api }: Account) => {
-  const [listing] = (await api(searchListings, { query: { q: 'Data Analyst Intern' } })).items;
+  const title = 'Data Analyst Intern';
+  const listing = (await api(searchListings, { query: { q: title } })).items.find(
+    (found) => found.title === title,
+  );
   await phone.start(`/opportunities/${listing.id}`);
   await phone.tap('Apply · 5 coins');
 };
