@@ -4,6 +4,12 @@ const { withNativeWind } = require('nativewind/metro');
 const defaults = getDefaultConfig(__dirname);
 defaults.resolver.assetExts.push('woff2');
 
+// For phones, Metro would take `swr` as an ES module and `swr/infinite` as CommonJS, each with a cache of its own.
+defaults.resolver.resolveRequest = (context, name, platform) =>
+  name.startsWith('swr/')
+    ? { type: 'sourceFile', filePath: require.resolve(name).replace(/\.js$/, '.mjs') }
+    : context.resolveRequest(context, name, platform);
+
 const config = withNativeWind(defaults, {
   input: './global.css',
   inlineRem: 16,

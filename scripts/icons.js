@@ -1,5 +1,4 @@
-// Draws the app's icon, splash mark and favicon into mobile/assets. Run it after changing the drawing.
-import { mkdir } from 'node:fs/promises';
+// Draws the app's icons and splash mark into mobile/. Run it after changing the drawing.
 import { join } from 'node:path';
 
 import sharp from 'sharp';
@@ -7,7 +6,7 @@ import sharp from 'sharp';
 import { ROOT } from './setup/run.js';
 
 const BLUE = '#1B64DA';
-const FOLDER = join(ROOT, 'mobile/assets');
+const FOLDER = join(ROOT, 'mobile');
 
 /** A graduate's cap on a 100 by 100 grid. */
 const CAP = `
@@ -19,14 +18,20 @@ const CAP = `
 const tile = (radius) => `<rect width="100" height="100" rx="${radius}" fill="${BLUE}"/>${CAP}`;
 
 const PICTURES = [
-  { name: 'icon', size: 1024, drawing: tile(0), opaque: true },
+  { name: 'assets/icon', size: 1024, drawing: tile(0), opaque: true },
   // Android may mask away all but the middle two thirds.
-  { name: 'icon-foreground', size: 1024, drawing: `<g transform="translate(15 15) scale(.7)">${CAP}</g>` },
-  { name: 'splash', size: 384, drawing: tile(24) },
-  { name: 'favicon', size: 96, drawing: tile(24) },
+  {
+    name: 'assets/icon-foreground',
+    size: 1024,
+    drawing: `<g transform="translate(15 15) scale(.7)">${CAP}</g>`,
+  },
+  { name: 'assets/splash', size: 384, drawing: tile(24) },
+  { name: 'assets/favicon', size: 96, drawing: tile(24) },
+  // For the web app on a home screen.
+  { name: 'public/icon-192', size: 192, drawing: tile(0), opaque: true },
+  { name: 'public/icon-512', size: 512, drawing: tile(0), opaque: true },
 ];
 
-await mkdir(FOLDER, { recursive: true });
 for (const { name, size, drawing, opaque } of PICTURES) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="${size}" height="${size}">${drawing}</svg>`;
   const picture = sharp(Buffer.from(svg));

@@ -1,19 +1,22 @@
 import { join } from 'node:path';
 
 import { installChromium } from './setup/chromium.js';
+import { buildPhoneBundles } from './setup/phone-bundles.js';
 import { ROOT, run } from './setup/run.js';
 import { buildEverything, buildServer, installPackages } from './setup/steps.js';
 
 const LEVELS = {
   server: () => run('npx', ['vitest', 'run']),
-  screens: async () => {
-    await buildServer();
-    await run('npx', ['jest'], { cwd: join(ROOT, 'mobile') });
-  },
+  screens: () => run('npx', ['jest'], { cwd: join(ROOT, 'mobile') }),
   journeys: async () => {
     await installChromium();
     await buildEverything();
     await run('npx', ['playwright', 'test']);
+  },
+  phones: async () => {
+    await buildServer();
+    await buildPhoneBundles();
+    await run('npx', ['playwright', 'test', '--config', 'e2e/phones']);
   },
 };
 

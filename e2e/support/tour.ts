@@ -1,4 +1,4 @@
-// Every screen of the app, with something on it. Chromium and both jest presets go round the same table.
+// Every screen of the app, with something on it. Chromium and both phone bundles go round the same table.
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -29,7 +29,8 @@ export const prepareTour = async (origin: string) => {
   } satisfies Record<string, Account | null>;
 
   const { api, user } = accounts.student;
-  const listing = async (q: string) => (await api(searchListings, { query: { q } })).items[0];
+  const listing = async (q: string) =>
+    (await api(searchListings, { query: { q } })).items.find(({ title }) => title === q)!;
   const conversation = async (q: string) => (await api(listConversations, { query: { q } })).items[0].id;
   const program = await listing('MSc Data Science');
   const internship = await listing('Data Analyst Intern');

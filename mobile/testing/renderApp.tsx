@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { BLANK_DETAILS, getMe } from '@student-career/contract/people/accounts';
 import type { User } from '@student-career/contract/people/accounts';
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { ActionSheetIOS, Alert, Platform } from 'react-native';
+import { ActionSheetIOS, Alert } from 'react-native';
 
 import ReadCache from '@/api/ReadCache';
 import { returnTo } from '@/features/shell/returnTo';
@@ -48,7 +48,7 @@ export const aUser = (overrides: Partial<User> = {}): User => ({
 /** The real routes, each loaded only when it is opened. Timers are real. */
 const routes = getMockContext(`${__dirname}/../app`);
 
-export const openApp = (route: string) =>
+const openApp = (route: string) =>
   render(
     <ReadCache>
       <ExpoRoot context={routes} location={route} />
@@ -78,14 +78,6 @@ export const answerConfirm = async (label: string) => {
 
 /** Picks an item of the menu that `useMenu` opened. */
 export const chooseFromMenu = async (label: string) => {
-  if (Platform.OS !== 'ios') {
-    const item = await screen.findByText(label);
-    // The menu ignores presses while it slides in.
-    return waitFor(() => {
-      fireEvent.press(item);
-      expect(item).not.toBeOnTheScreen();
-    });
-  }
   await waitFor(() => expect(iosMenu).toHaveBeenCalled());
   const [{ options }, choose] = iosMenu.mock.lastCall;
   iosMenu.mockClear();

@@ -1,4 +1,4 @@
-import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 
@@ -6,6 +6,7 @@ import ReadCache from '@/api/ReadCache';
 import Background from '@/features/shell/Background';
 import { returnTo } from '@/features/shell/returnTo';
 import { useSession } from '@/stores/session';
+import { useRequestedRoute } from '@/utils/navigation/useRequestedRoute';
 
 /** Made once, since the gate draws again at every change of address. */
 const INSIDE = (
@@ -19,7 +20,7 @@ const INSIDE = (
 const SignedInGate = (): ReactElement => {
   const userId = useSession((state) => state.session?.user.id);
   const admitted = useSession((state) => !!state.session?.user.profileComplete);
-  const route = useUnstableGlobalHref() || '/';
+  const route = useRequestedRoute();
 
   // Only a visit that is turned away at the door is resumed, not the screen on which somebody signed out.
   const [resumeAt] = useState(admitted ? '/' : route);

@@ -7,9 +7,11 @@ import { FONT_FILES } from '@/constants/fonts';
 import { useReturnTo } from '@/features/shell/returnTo';
 import { restoreSession } from '@/stores/session';
 import { useThemeChoice } from '@/stores/theme';
+import { installPolyfills } from '@/utils/device/polyfills';
 import { bindControlKeys } from '@/utils/input/controlKeys';
 import { keepAppForOffline } from '@/utils/network/offlineShell';
 
+installPolyfills();
 void preventAutoHideAsync();
 bindControlKeys();
 

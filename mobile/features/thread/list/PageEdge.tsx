@@ -25,7 +25,7 @@ const PageEdge = ({ thread: { error, loading }, side }: PageEdgeProps): ReactEle
         <Button small variant="plain" label={`${error.message} · Retry`} onPress={retry} />
       ) : (
         // Turning out of sight, it would cost a browser work in every frame.
-        loading && <ActivityIndicator aria-label={`Loading ${side} messages`} color={muted} />
+        loading && <ActivityIndicator accessibilityLabel={`Loading ${side} messages`} color={muted} />
       )}
     </View>
   );
