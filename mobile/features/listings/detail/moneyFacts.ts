@@ -46,7 +46,7 @@ export const TUITION: KeyFact = {
     const fee = tuitionFor(listing, viewer);
     const cell = withConversion(listing, fee && feeText(fee));
     const isUnclear = !!fee?.max && !fee.period && (listing.durationMonths ?? 0) > 12;
-    cell.aside = [cell.aside, isUnclear && 'For a period not given'].filter(Boolean).join('\n');
+    cell.aside = [cell.aside, isUnclear && 'No period found'].filter(Boolean).join('\n');
     if (!status) return cell;
     const otherStatus = status === 'home' ? 'international' : 'home';
     const other = listing[`${otherStatus}Tuition`];

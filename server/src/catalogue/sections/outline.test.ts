@@ -167,3 +167,8 @@ test('the paragraphs about a role open the text where a list of duties follows t
   expect(sorted(opening, DUTIES, NEEDS)).toMatchObject({ overview: opening, duties: DUTIES });
   expect(sorted(opening, NEEDS).duties).toBe(opening);
 });
+
+test('a benefit with a label like that of a detail stays a benefit', () => {
+  const benefits = '## Benefits\n\nShift allowance: £40 for each night at sea.';
+  expect(sorted(DUTIES, benefits).benefits).toBe(benefits);
+});

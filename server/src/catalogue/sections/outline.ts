@@ -130,6 +130,7 @@ const announcedBy = (leadIn: string, items: string[], headed: SectionName): Sect
 const ofParagraph = ({ text }: Line, items: string[], position: Position, names: Names): SectionName => {
   const { headed, current, body } = position;
   const own = sectionOfParagraph(text) ?? (CORE.has(headed) ? undefined : sectionOfLabel(text));
+  if (own === 'details' && headed === 'benefits' && mayContinue(headed, text)) return headed;
   if (own && !(own === 'legal' && items.length > 0 && headed !== 'legal')) return own;
   if (headed === 'about' && (current === 'overview' || introducesTheRole(text, names))) return 'overview';
   if (items.length > 0) return announcedBy(text, items, headed) ?? headed;
