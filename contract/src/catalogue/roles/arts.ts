@@ -14,7 +14,8 @@ export const arts: RoleFamilies = {
       near: 'Editor, Presenter',
     },
     Editor: {
-      titles: 'proofreader, copyeditor, subeditor, publisher, Redakteur, Lektor, rédacteur, redactor',
+      titles: `proofreader, copyeditor, subeditor, publisher, Redakteur, Lektor, rédacteur, redactor,
+        copy chief, proof reader`,
       fields: 'editorial, publishing, Redaktion',
     },
     'Technical writer': {
@@ -39,7 +40,8 @@ export const arts: RoleFamilies = {
     },
     Producer: {
       titles: `video/film/TV/television/radio/podcast/creative/executive producer, film/casting director,
-        production assistant/coordinator, Produzent, Regisseur, réalisateur, producteur, productor`,
+        production assistant/coordinator, Produzent, Regisseur, réalisateur, producteur, productor,
+        media/multimedia/line/associate/digital producer`,
       fields: 'film, television, broadcast',
       vague: 'producer, media, TV, entertainment',
     },

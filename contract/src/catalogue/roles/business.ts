@@ -68,7 +68,8 @@ export const business: RoleFamilies = {
     },
     'Chief executive': {
       titles: `CEO, chief executive officer, managing/executive director, managing partner, business owner,
-        entrepreneur, cofounder, Geschäftsführer, directeur/director général, company president`,
+        entrepreneur, cofounder, Geschäftsführer, directeur/director général, company president,
+        president and CEO, chairman, chairperson`,
       vague: 'founder, owner',
     },
     'Management trainee': {

@@ -27,7 +27,8 @@ export const data: RoleFamilies = {
     },
     'Data engineer': {
       titles: `analytics/ETL/Hadoop/Spark/Informatica/data engineer/developer,
-        data warehouse/platform/infrastructure engineer/developer, ingeniero de datos, ingénieur data`,
+        data warehouse/platform/infrastructure engineer/developer, ingeniero de datos, ingénieur data,
+        Teradata/DataStage/SSIS/Snowflake/Databricks/Talend developer/engineer`,
       fields: 'data engineering/warehouse/warehousing, big data, ETL',
       near: 'Data architect, Database developer, Backend developer, Data scientist',
     },

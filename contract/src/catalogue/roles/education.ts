@@ -72,7 +72,7 @@ export const education: RoleFamilies = {
   'Higher education': {
     Professor: {
       titles: `lecturer, adjunct, faculty, dean, college/university instructor/teacher, teaching fellow,
-        Dozent, maître de conférences, catedrático`,
+        Dozent, maître de conférences, catedrático, clinical/nursing instructor, department chair`,
       near: 'Teacher',
     },
     'Academic adviser': {

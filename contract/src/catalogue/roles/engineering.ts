@@ -79,7 +79,7 @@ export const engineering: RoleFamilies = {
     },
     'Controls engineer': {
       titles: `automation/instrumentation/instrument/PLC/SCADA engineer/programmer/technician,
-        control systems engineer, automaticien`,
+        control systems engineer, automaticien, process control engineer, DCS/BMS engineer`,
       fields: 'instrumentation, PLC, Automatisierung, Automatisierungstechnik',
       vague: 'automation',
       near: 'Robotics engineer',
@@ -97,7 +97,8 @@ export const engineering: RoleFamilies = {
   'Civil engineering': {
     'Civil engineer': {
       titles: `site/highway/transportation/traffic/drainage/municipal/roadway/rail engineer,
-        civil designer/technician, civil design/project engineer, Bauingenieur, ingeniero civil`,
+        civil designer/technician, civil design/project engineer, Bauingenieur, ingeniero civil,
+        construction/resident/land/hydraulic engineer`,
       fields: 'civil, civil engineering, Tiefbau, Bauingenieurwesen',
       near: 'Structural engineer, Geotechnical engineer, Construction manager, Environmental engineer',
     },
@@ -120,7 +121,7 @@ export const engineering: RoleFamilies = {
   'Process and manufacturing engineering': {
     'Manufacturing engineer': {
       titles: `production/packaging/welding/plant/NPI engineer, Fertigungsingenieur, Produktionsingenieur,
-        ingénieur production/méthodes`,
+        ingénieur production/méthodes, tool/assembly/molding engineer`,
       fields: 'manufacturing engineering',
       near: 'Industrial engineer, Process engineer, Quality engineer, Production manager',
     },
@@ -178,7 +179,8 @@ export const engineering: RoleFamilies = {
     },
     'Health and safety officer': {
       titles: `safety officer/engineer/manager/specialist/coordinator/advisor,
-        industrial/occupational hygienist`,
+        industrial/occupational hygienist, fire safety/protection engineer,
+        environmental health officer/specialist`,
       fields: 'safety, health and safety, EHS, HSE, QHSE, HSEQ, OHS, Arbeitssicherheit',
       near: 'Environmental scientist',
     },
@@ -241,7 +243,8 @@ export const engineering: RoleFamilies = {
     'Maintenance technician': {
       titles: `maintenance mechanic/worker/assistant/electrician,
         mechanical/facilities/building/equipment technician, industrial mechanic, millwright, handyman,
-        building/stationary engineer, Industriemechaniker, Hausmeister`,
+        building/stationary engineer, Industriemechaniker, Hausmeister,
+        elevator/lift/pool/utility technician, locksmith`,
       fields: 'maintenance, Instandhaltung, mantenimiento',
       near: 'Field service technician, Maintenance manager',
     },
@@ -257,7 +260,9 @@ export const engineering: RoleFamilies = {
     },
     'Vehicle mechanic': {
       titles: `mechanic, automotive/auto/diesel/vehicle/lube/tire/truck/body technician/tech,
-        automotive service technician, Mechaniker, Kfz Mechatroniker, mécanicien, mecánico`,
+        automotive service technician, Mechaniker, Kfz Mechatroniker, mécanicien, mecánico,
+        motorcycle/fleet/brake/transmission mechanic, motorcycle/fleet/brake/collision technician,
+        panel beater`,
       fields: 'auto body, Kfz',
       vague: 'automotive',
       near: 'Aircraft mechanic',
@@ -271,14 +276,16 @@ export const engineering: RoleFamilies = {
     'Production worker': {
       titles: `production/manufacturing/factory/assembly/process/line operator/associate/worker/technician/operative,
         production team member, assembler, Produktionsmitarbeiter, Produktionshelfer,
-        opérateur/agent de production, operario, ouvrier, pracownik produkcji`,
+        opérateur/agent de production, operario, ouvrier, pracownik produkcji, upholsterer, finisher,
+        grinder, sorter, packager`,
       fields: 'assembly, manufacturing, Produktion, Fertigung',
       vague: 'production',
       near: 'Machine operator, Warehouse worker',
     },
     'Machine operator': {
       titles: `press/plant/packaging/extrusion/mill/boiler operator, Maschinenbediener, Maschinenführer,
-        Anlagenführer`,
+        Anlagenführer, printing/molding/laser/saw/furnace/sewing operator, machine setter/attendant,
+        pressman`,
       vague: 'operator, opérateur, operador',
       near: 'Machinist',
     },

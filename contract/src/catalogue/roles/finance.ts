@@ -4,7 +4,7 @@ export const finance: RoleFamilies = {
   Accounting: {
     Accountant: {
       titles: `CPA, accounting analyst/associate, Buchhalter, Bilanzbuchhalter, Finanzbuchhalter, comptable,
-        contador, contable, księgowy, księgowa, accounts officer`,
+        contador, contable, księgowy, księgowa, accounts officer, reconciliation analyst/specialist`,
       fields: `accounting, accountancy, general ledger, financial reporting, Buchhaltung, Rechnungswesen,
         comptabilité, contabilidad`,
       near: 'Bookkeeper, Financial controller, Auditor, Tax adviser, Financial analyst',
@@ -51,7 +51,8 @@ export const finance: RoleFamilies = {
   'Corporate finance': {
     'Financial analyst': {
       titles: `finance/budget/cost/commercial/revenue analyst, finance business partner, Finanzanalyst,
-        analyste financier, analista financiero`,
+        analyste financier, analista financiero, finance officer/associate/executive,
+        budget manager/officer/specialist, financial specialist/modeler`,
       fields: 'finance, FP&A, financial analysis, financial planning and analysis, Finanzen, finanzas',
       vague: 'financial, budget',
       near: 'Finance manager, Investment analyst, Treasury analyst, Pricing analyst',
@@ -68,7 +69,8 @@ export const finance: RoleFamilies = {
   },
   Investment: {
     'Investment analyst': {
-      titles: 'equity/portfolio/fund analyst, equity/investment research analyst/associate, investor',
+      titles: `equity/portfolio/fund analyst, equity/investment research analyst/associate, investor,
+        research analyst equities, acquisitions analyst/associate`,
       fields: 'investment, equity research, private equity, venture capital, investor relations',
       near: 'Investment banker, Portfolio manager',
     },
@@ -135,7 +137,7 @@ export const finance: RoleFamilies = {
       near: 'Underwriter, Financial analyst',
     },
     'Fraud analyst': {
-      titles: 'fraud/AML investigator',
+      titles: 'fraud/AML investigator, chargeback/disputes analyst/specialist',
       fields: 'fraud, AML, KYC, money laundering, financial crime, sanctions',
       near: 'Compliance officer',
     },

@@ -24,7 +24,7 @@ export const health: RoleFamilies = {
     'Nursing assistant': {
       titles: `CNA, STNA, HCA, nurse/nursing aide/assistant/extern, healthcare assistant,
         health care assistant/aide, patient care technician/assistant/tech/associate, orderly, Pflegehelfer,
-        aide soignant, auxiliar de enfermería`,
+        aide soignant, auxiliar de enfermería, medication aide/technician, patient transporter/sitter`,
       near: 'Caregiver, Medical assistant',
     },
     Midwife: { titles: 'nurse midwife, doula, Hebamme, sage femme, matrona', fields: 'midwifery' },
@@ -41,7 +41,9 @@ export const health: RoleFamilies = {
       titles: `doctor, GP, general practitioner, medical officer/director, surgeon, hospitalist, internist,
         pediatrician, paediatrician, cardiologist, neurologist, oncologist, radiologist, dermatologist,
         anesthesiologist, anaesthetist, gynecologist, urologist, gastroenterologist, pathologist, Arzt,
-        Ärztin, Facharzt, Assistenzarzt, Oberarzt, médecin, médico`,
+        Ärztin, Facharzt, Assistenzarzt, Oberarzt, médecin, médico, obstetrician, nephrologist,
+        pulmonologist, endocrinologist, rheumatologist, hematologist, geriatrician, intensivist,
+        medical practitioner/resident`,
       fields: 'medicine, Medizin',
       near: 'Physician assistant, Psychiatrist, Nurse practitioner',
     },
@@ -60,7 +62,8 @@ export const health: RoleFamilies = {
   'Clinical support': {
     'Medical assistant': {
       titles: `CMA, clinical/clinic assistant, medizinische/medizinischer Fachangestellte/Fachangestellter,
-        MFA, Arzthelfer, assistant médical`,
+        MFA, Arzthelfer, assistant médical, medical/clinical/EKG/monitor/telemetry technician,
+        clinical coordinator`,
       vague: 'medical, clinical, healthcare, health care, health, hospital, Gesundheit, santé, salud',
       near: 'Medical receptionist, Phlebotomist',
     },
@@ -157,7 +160,8 @@ export const health: RoleFamilies = {
     'Medical receptionist': {
       titles: `medical/unit secretary/scheduler/clerk/scribe, dental receptionist,
         medical office/administrative assistant, patient coordinator/representative/registrar/navigator,
-        secrétaire médicale`,
+        secrétaire médicale, admitting/registration clerk/representative, surgery scheduler,
+        unit coordinator`,
       fields: 'patient access/service/care, intake',
       vague: 'patient',
       near: 'Medical coder',

@@ -18,12 +18,14 @@ export const operations: RoleFamilies = {
     },
     Recruiter: {
       titles: `sourcer, headhunter, talent partner/scout, Personalberater, Personalvermittler, recruteur,
-        reclutador`,
+        reclutador, talent advisor/specialist/coordinator/consultant,
+        placement/employment consultant/specialist/officer, resourcer`,
       fields: `recruiting, recruitment, talent acquisition, staffing, resourcing, executive search,
         recrutement, selección de personal`,
       vague: 'talent',
     },
     'Compensation analyst': {
+      titles: 'benefits analyst/specialist/administrator/coordinator/manager/consultant',
       fields: 'compensation, total rewards, compensation and benefits, global mobility',
       vague: 'benefits, reward',
     },
@@ -33,9 +35,11 @@ export const operations: RoleFamilies = {
     },
     'Training specialist': {
       titles: `corporate/technical/sales/software/IT trainer,
-        training manager/coordinator/officer/consultant/director, formateur, formador`,
-      fields: `learning/training and development, L&D, talent/organizational development,
-        talent management, Personalentwicklung`,
+        training manager/coordinator/officer/consultant/director, formateur, formador,
+        training assistant/instructor/lead/supervisor/facilitator, learning specialist/consultant/manager,
+        skills/process trainer`,
+      fields: `learning/training and development, L&D, talent/organizational development, talent management,
+        Personalentwicklung`,
       vague: 'trainer, training, facilitator',
       near: 'Instructional designer',
     },
@@ -90,6 +94,7 @@ export const operations: RoleFamilies = {
       near: 'Operations analyst, General manager',
     },
     'Operations analyst': {
+      titles: 'operations coordinator/specialist/associate/officer/executive/administrator',
       fields: 'back/middle office',
       vague: 'operations, ops, operaciones',
       near: 'Business analyst',
@@ -107,13 +112,15 @@ export const operations: RoleFamilies = {
     'Logistics coordinator': {
       titles: `logistician, freight forwarder/broker,
         transport/transportation/fleet/traffic manager/coordinator/supervisor, Speditionskaufmann,
-        logisticien`,
+        logisticien, transport/transportation analyst/specialist/director, fleet administrator, expeditor,
+        expediter`,
       fields: 'logistics, freight, Logistik, Spedition, logistique',
       vague: 'transport, transportation, fleet',
       near: 'Dispatcher, Customs specialist, Warehouse manager',
     },
     Buyer: {
-      titles: 'purchaser, category/commodity/vendor/supplier manager, Einkäufer, acheteur, comprador',
+      titles: `purchaser, category/commodity/vendor/supplier manager, Einkäufer, acheteur, comprador,
+        supply manager/specialist/officer`,
       fields: 'procurement, purchasing, purchase, sourcing, vendor management, Einkauf, achats, compras',
       near: 'Contract manager, Supply planner',
     },
@@ -151,7 +158,8 @@ export const operations: RoleFamilies = {
       near: 'Logistics coordinator',
     },
     'Inventory specialist': {
-      titles: 'inventory/stock controller, storekeeper, store keeper, parts specialist/advisor/manager',
+      titles: `inventory/stock controller, storekeeper, store keeper, parts specialist/advisor/manager,
+        stockroom/storeroom/supply/materials/parts clerk/attendant/technician`,
       fields: 'inventory, stock control, inventario',
     },
     'Warehouse manager': {
@@ -221,7 +229,8 @@ export const operations: RoleFamilies = {
   'Food and drink service': {
     Waiter: {
       titles: `waitress, restaurant/food/banquet/cocktail server, wait/waiting staff, waitstaff, busser,
-        food runner, hostess, Kellner, Servicekraft, serveur, camarero, mesero`,
+        food runner, hostess, Kellner, Servicekraft, serveur, camarero, mesero, maître d'hôtel,
+        dining room attendant`,
       fields: 'restaurant, front of house, dining, Gastronomie',
       vague: 'server, host',
       near: 'Bartender, Food service worker, Barista',
@@ -273,7 +282,7 @@ export const operations: RoleFamilies = {
     Cleaner: {
       titles: `janitor, custodian, housekeeper, maid, room/laundry attendant, porter, caretaker,
         car detailer/washer, Reinigungskraft, Gebäudereiniger, agent d'entretien, femme de chambre,
-        limpiador`,
+        limpiador, houseman, sanitation worker/technician, refuse/garbage collector`,
       fields: `cleaning, housekeeping, janitorial, custodial, laundry, environmental services, Reinigung,
         nettoyage, limpieza`,
       near: 'Kitchen assistant',
@@ -282,7 +291,8 @@ export const operations: RoleFamilies = {
   'Protective services': {
     'Security guard': {
       titles: `security officer/supervisor/agent/manager, patrol/protection officer, door supervisor,
-        bodyguard, Sicherheitsmitarbeiter, agent de sécurité, vigilante`,
+        bodyguard, Sicherheitsmitarbeiter, agent de sécurité, vigilante, watchman, bouncer, doorman,
+        patrolman, security/CCTV/surveillance operator`,
       fields: `loss prevention, asset protection, physical security, executive protection,
         protective services`,
       vague: 'security',

@@ -6,7 +6,8 @@ export const sales: RoleFamilies = {
       titles: `salesperson, salesman,
         sales rep/executive/consultant/agent/specialist/professional/officer/person, territory manager,
         Vertriebsmitarbeiter, Handelsvertreter, attaché/délégué commercial, représentant,
-        representante/ejecutivo de ventas, asesor/agente comercial`,
+        representante/ejecutivo de ventas, asesor/agente comercial, territory representative/executive,
+        selling specialist`,
       fields: 'sales, outside/field sales, Vertrieb, Außendienst, vente',
       near: `Account executive, Sales development representative, Account manager, Sales manager,
         Retail sales associate`,
@@ -38,7 +39,7 @@ export const sales: RoleFamilies = {
       titles: `sales director/lead/leader/supervisor/head, director/head/VP of sales,
         sales and marketing manager/director, commercial director/manager, chief revenue/commercial officer,
         Vertriebsleiter, Verkaufsleiter, directeur/responsable commercial, jefe/gerente de ventas,
-        director comercial`,
+        director comercial, sales team leader/lead/manager`,
       fields: 'sales management',
     },
     'Sales engineer': {
@@ -66,7 +67,8 @@ export const sales: RoleFamilies = {
       titles: `CSR, customer advisor/agent/representative,
         call/contact center/centre agent/representative/operator, service advisor/representative,
         support agent/representative/specialist, Kundenberater, téléconseiller, conseiller/chargé clientèle,
-        conseiller client, teleoperador`,
+        conseiller client, teleoperador, client/member advisor/associate/representative,
+        client care/relations, complaints handler/officer`,
       fields: `customer service/support/care/experience/relations, client service/support,
         call/contact center/centre, Kundenservice, Kundendienst, Kundensupport, service client/clientèle,
         atención al cliente`,
@@ -75,7 +77,8 @@ export const sales: RoleFamilies = {
     },
     'Customer service manager': {
       titles: `customer service/support/care/experience manager/supervisor/director/lead,
-        call/contact center/centre manager/supervisor, service/support manager`,
+        call/contact center/centre manager/supervisor, service/support manager,
+        customer service team leader/lead, call center team leader/lead`,
       near: 'Customer success manager',
     },
     'Customer success manager': {
@@ -105,14 +108,14 @@ export const sales: RoleFamilies = {
     },
     Stocker: {
       titles: `stock associate/assistant/clerk, shelf stacker, grocery/produce/deli clerk/associate,
-        reponedor, employé libre service`,
+        reponedor, employé libre service, stock person/worker, shelf filler`,
       fields: 'replenishment, stocking',
       near: 'Warehouse worker',
     },
     'Store manager': {
       titles: `store/shop/retail/boutique/department/floor/showroom manager/supervisor/leader/director,
         retail sales manager, Filialleiter, Marktleiter, responsable/directeur de magasin, chef de rayon,
-        encargado/gerente de tienda`,
+        encargado/gerente de tienda, retail operations/area/district manager, store operations manager`,
     },
     Merchandiser: {
       titles: 'merchandise planner/manager, allocator',

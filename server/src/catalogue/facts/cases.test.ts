@@ -73,3 +73,10 @@ test('a board’s level and terms are kept', async () => {
     terms: ['summer-2030', 'autumn-2030'],
   });
 });
+
+test('an address that a board split at its commas is one place', async () => {
+  const placesOf = async (...locations: string[]) =>
+    (await dryRun(JSON.stringify([{ title: 'Analyst', company: 'Acme', locations }]))).locations;
+  expect(await placesOf('Aurora', 'IL', 'US')).toMatchObject([{ city: 'Aurora', country: 'US' }]);
+  expect(await placesOf('London', 'Paris', 'US')).toHaveLength(3);
+});

@@ -10,7 +10,7 @@ const DEGREES = [
   {
     value: 'bachelor',
     names:
-      /[Bb]achelor|[Uu]ndergraduate (?:degree|program|student|or)|\bB\.?(?:Sc|Eng|Tech)\b|\bB\.?[SA]\.?(?=\/|,? (?:or|in|degree|with)\b|, M)|(?<=(?:M\.?[SA]|Ph\.?D)\.?(?:,? or |\/))B\.?[SA]\b/,
+      /[Bb]achelor|[Bb]accalaureate degree|[Uu]ndergraduate (?:degree|program|student|or)|\bB\.?(?:Sc|Eng|Tech)\b|\bB\.?[SA]\.?(?=\/|,? (?:or|in|degree|with)\b|, M)|(?<=(?:M\.?[SA]|Ph\.?D)\.?(?:,? or |\/))B\.?[SA]\b/,
   },
   {
     value: 'master',
@@ -20,11 +20,12 @@ const DEGREES = [
   { value: 'doctorate', names: /\bPh\.? ?D|[Dd]octora(?:te|l degree)/ },
 ];
 const ANY_DEGREE = new RegExp(DEGREES.map(({ names }) => names.source).join('|'));
-const DEGREE_CUE = /bachelor|undergraduate|master|doctora|\b(?:ph\.? ?d|[bm]\.?(?:sc?|a|eng|tech|ba)\b)/g;
+const DEGREE_CUE =
+  /bachelor|baccalaureate|undergraduate|master|doctora|\b(?:ph\.? ?d|[bm]\.?(?:sc?|a|eng|tech|ba)\b)/g;
 const ASKING =
   /degree|enrol|pursu|studying|requir|\bmust\b|\bhold|complet|student|studium|abschluss|\b(?:in|or) /i;
 const NOT_ASKING = anyOf(
-  /\b(?:our|we(?:['’]re| are) a|founde\w+|tuition|salary|pay|per hour|supervis\w+|ideally|preferably)\b/,
+  /\b(?:our|we(?:['’]re| are) a|founde\w+|left|dropped out|tuition|salary|pay|per hour|supervis\w+|ideally|preferably)\b/,
   /high school|(?:diploma|associate['’]?s?(?: degree)?|certificate),? or\b|\bor (?:an? )?(?:\w+ )?diploma/,
 );
 
@@ -33,12 +34,11 @@ export const readDegree = (prose: Prose): Fact | undefined => {
   const asking = prose.sentencesWith(DEGREE_CUE).flatMap(({ text, section }) => {
     if (section === 'preferred' || section === 'benefits' || !ANY_DEGREE.test(text)) return [];
     // In "Bachelor's required; master's preferred", the first clause is the requirement.
-    const clause = text
+    return text
       .split(/[;(]|, (?=with|ideally|preferably|[Mm]aster\S* (?:degree )?pref)/)
-      .find((part) => ANY_DEGREE.test(part) && !WISHED_FOR.test(part) && !NOT_ASKING.test(part));
-    return clause && (section === 'required' || section === 'title' || ASKING.test(clause))
-      ? [{ text, clause }]
-      : [];
+      .filter((clause) => ANY_DEGREE.test(clause) && !WISHED_FOR.test(clause) && !NOT_ASKING.test(clause))
+      .filter((clause) => section === 'required' || section === 'title' || ASKING.test(clause))
+      .map((clause) => ({ text, clause }));
   });
   for (const { value, names } of DEGREES) {
     const found = asking.find(({ clause }) => names.test(clause));

@@ -7,7 +7,7 @@ const INLINE_MARKUP = /\\{1,2}([!-/:-@[-`{-~])|\[([^[\]]{1,200})\]\([^\s()]{1,50
 
 /** Text copied out of a web page often loses its line breaks: "Pay: $20 per hourBenefits:Dental". */
 const LOOKS_RUN_TOGETHER =
-  /[a-z]{3}[.:][A-Z][a-z]|[a-z]{5}[A-Z][A-Za-z]{2,12}[ :]|\d[\dkK][A-Z][a-z]{4}|[a-z.] ?[•●·] /;
+  /[A-Z](?:(?<=[a-z]{3}[.:].)[a-z]|(?<=[a-z]{5}.)[A-Za-z]{2,12}[ :]|(?<=\d[\dkK].)[a-z]{4})|[•●·](?<=[a-z.] ?.) /;
 const ENDS_A_LINE = [
   /(?:[a-z]{2}|[A-Z]{3}|\d)[.!?:)]/,
   /\b[a-z]{3,20}|\/[hy]r|\d\d(?![KMB]\b)|\d(?:[kK]|st|nd|rd|th)|\b[A-Z]{4,20}/,

@@ -34,7 +34,7 @@ export const WISHED_FOR = anyOf(
 
 /** The name of a degree or diploma of any level. */
 export const QUALIFICATION = anyOf(
-  /\b(?:degree|diploma|bachelor|master|doctora|ph\.?d|high school|grade 12)/,
+  /\b(?:degree|diploma|bachelor|baccalaureate|post.secondary|master|doctora|ph\.?d|high school|grade 12)/,
   /\b(?:[bm]\.?sc?|[bm]\.?a|mba)\b/,
 );
 

@@ -24,7 +24,7 @@ const LIST_BEFORE = /\b(?:for|to|an?|any|only|supports?|conduct|two|of) ((?:\S+ 
 /** What applicants have done or must write, and what the donor does. */
 const OTHER_SUBJECT = anyOf(
   /\b(?:hold\w*|ha(?:ve|s)(?! been| an? (?:\w+ )?interest)|obtained|completed|earned|background|experience|contributions?)\b[^.;]{0,40}$/,
-  /\b(?:leading|company|provider|speciali[sz]ed|founder|he|she|his|it is|priority|essay|topic|write|article|we (?:believe|know|are an?)|offers (?:\S+ ){0,3}$)/,
+  /\b(?:leading|company|provider|speciali[sz]ed|founder|he|she|his|it is|priority|also offers|essay|topic|write|article|we (?:believe|know|are an?)|offers (?:\S+ ){0,3}$)/,
 );
 const NAME_OF_A_BODY =
   /\b(?:school|college|university|institute|academy|faculty|department|ministry|society|foundation|association) (?:of|for) \S+(?: (?:and|&) \S+)?/g;

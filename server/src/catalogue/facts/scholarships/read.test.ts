@@ -32,6 +32,7 @@ test.each([
   ['Supports postdoctoral research. You must have a PhD.', ['postdoc']],
   ['For high school seniors who will graduate in June.', ['bachelor']],
   ['For college students.', []],
+  ['For any student. PhD students can also apply.', []],
   ['A student (undergraduate or postgraduate) enrolled in a degree.', ['bachelor', 'master', 'doctorate']],
   ['For undergraduate students. PhD students with a stipend are ineligible.', ['bachelor']],
   ['For all levels of study, including postgraduate research.', []],
@@ -57,4 +58,10 @@ test.each([
 
 test('a nationality in the text does not change which countries match', () => {
   expect(read('Only citizens of Chile may apply.', SCHOLARSHIP)).not.toHaveProperty('countries');
+});
+
+test('a bare award takes its currency from the same figure in the text', () => {
+  const awardOf = (text: string) => read(text, { ...SCHOLARSHIP, moneyNote: '1500' }).award;
+  expect(awardOf('The winner gets €1,500.')).toEqual({ min: 1500, max: 1500, currency: 'EUR', period: null });
+  expect(awardOf('Write 1500 words. Entry costs €100.')).toBeNull();
 });

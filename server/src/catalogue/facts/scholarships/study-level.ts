@@ -101,6 +101,8 @@ export const readStudyLevels = (prose: Prose): Fact[] => {
     ({ word, after, sentence }) => !VAGUE.test(word) || (definite.has(sentence) && OPENS_LIST.test(after)),
   );
   if (listed.length === 0) return forPupilsOnly(prose);
+  // "PhD students can also apply" adds to levels that go unnamed.
+  if (listed.every(({ after }) => /^.{0,25}\balso\b/.test(after))) return [];
   const inTitle = listed.filter(({ sentence }) => sentence.section === 'title');
   const chosen = inTitle.some((mention) => !isGeneral(mention)) ? inTitle : listed;
 

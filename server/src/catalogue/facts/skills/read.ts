@@ -11,6 +11,8 @@ const MAX_REQUIRED = 15;
 const MAX_PREFERRED = 10;
 const MAX_MENTIONS = 150;
 const REACH = 170;
+/** The fields of study that a posting accepts can run to several lines. */
+const DEGREE_REACH = 450;
 
 /** Outside a list of requirements, a name may be a customer's, a product's or a task's. */
 const ABILITY =
@@ -40,7 +42,12 @@ const factsIn = (sentence: Sentence): Fact[] => {
   const words = lowered(sentence.text);
   return matches.flatMap(({ value, start, end }) => {
     const [before, after] = [words.slice(Math.max(0, start - REACH), start), words.slice(end, end + REACH)];
-    if (NOT_ASKED.test(before) || FIELD_OF_STUDY.test(before) || DESCRIBES_AFTER.test(after)) return [];
+    if (
+      NOT_ASKED.test(before) ||
+      FIELD_OF_STUDY.test(words.slice(Math.max(0, start - DEGREE_REACH), start)) ||
+      DESCRIBES_AFTER.test(after)
+    )
+      return [];
     const isPreferred = isWished({ before, after, sentence });
     if (!isPreferred && isDenied({ before, after }, 4)) return [];
     return [factFrom(isPreferred ? 'preferredSkill' : 'skill', value, sentence.text, start)];

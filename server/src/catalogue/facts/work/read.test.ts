@@ -223,3 +223,23 @@ test('benefits are what is offered to this applicant', () => {
   expect(valuesOf('benefit', text)).toEqual(['meals', 'equity']);
   expect(valuesOf('benefit', text, { kind: 'internship' })).toEqual(['meals']);
 });
+
+test('of several ways to qualify, the easiest is what a posting asks', () => {
+  expect(
+    read('Post-secondary education in engineering OR minimum of 5 years’ experience.').minYears,
+  ).toBeNull();
+  expect(valuesOf('degree', "A master's degree in law; or a baccalaureate degree in law.")).toEqual([
+    'bachelor',
+  ]);
+});
+
+test('years may follow the experience in brackets', () => {
+  expect(read('Experience in an analytics role (typically 3+ years).').minYears).toBe(3);
+});
+
+test.each([
+  ['degree', 'She left a PhD program in 2022 to build this.'],
+  ['restriction', 'We need to know your eligibility to work here, so please indicate it.'],
+] as const)('no %s is asked in %j', (topic, text) => {
+  expect(valuesOf(topic, text)).toEqual([]);
+});

@@ -29,7 +29,7 @@ const rightsAt = (mention: Mention): Restriction | undefined => {
   if (
     !isAsked ||
     after.length + before.length < 6 ||
-    /verif|\bif\b|welcome|\bable to obtain|do not (?:currently )?(?:have|assess)/.test(
+    /verif|please indicate|\bif\b|welcome|\bable to obtain|do not (?:currently )?(?:have|assess)/.test(
       before + after.slice(0, 30),
     )
   )

@@ -16,6 +16,7 @@ const EXPERIENCE_AFTER =
   /^[^.;:]{0,90}?(?:exp[eé]rienc[ei]|erfahrung|doświadcz|\bexp\b|track record)|^ ?\(required\)/i;
 const EXPERIENCE_BEFORE =
   /(?:exp[eé]rience|erfahrung)(?: required| level| needed)?(?: ?[:(–-]| of| von| de| d['’]au moins)? ?(?:minimum |at least |typically |mindestens )?(?:of )?$/i;
+const EXPERIENCE_THEN_BRACKET = /\bexperience\b[^.;()]{0,90}\((?:typically |at least |minimum (?:of )?)?$/i;
 const EXPERIENCE_FOR = /^(?:experience|(?:you )?have (?:worked|been))\b.{0,100} for (?:at least )?$/i;
 const MINIMUM_BEFORE = /\b(?:minimum(?: of)?|min\.?|at least|mindestens|au moins) $/i;
 /** A demand that leaves "of experience" unsaid: "At least five years.", "We ask for at least five years". */
@@ -70,6 +71,7 @@ const isWorkExperience = ({ years, isThreshold, inMonths, before, after }: Span)
   if (years > MOST_YEARS_ASKED || NOT_WORK_AFTER.test(after) || NOT_WORK_BEFORE.test(before)) return false;
   if (EMPLOYER_BEFORE.test(before) && !CANDIDATE.test(before + after)) return false;
   if (EXPERIENCE_AFTER.test(after) || EXPERIENCE_BEFORE.test(before)) return true;
+  if (!inMonths && EXPERIENCE_THEN_BRACKET.test(before)) return true;
   if (!inMonths && BARE_DEMAND.test(before) && NOTHING_AFTER.test(after)) return true;
   return (
     !inMonths &&
