@@ -30,6 +30,14 @@ const fromParts = (row: MappedRow, file: FileContext): Whereabouts[] => {
   });
 };
 
+/** Some boards split an address at its commas: ["Aurora", "IL", "US"]. */
+const asOneAddress = (cells: string[], file: FileContext): Whereabouts[] | undefined => {
+  const [, region = '', country = ''] = cells;
+  if (cells.length !== 3 || !/^[A-Z]{2}$/.test(region) || !countryOf(country)) return undefined;
+  const address = file.places(cells.join(', '), undefined);
+  return address.places.length === 1 && address.places[0]?.region === region ? [address] : undefined;
+};
+
 const workModeOf = (row: MappedRow, found: Whereabouts[]): ListingContent['workMode'] => {
   const stated = row.all('workMode');
   if (/hybrid/i.test(stated) || isYes(row.text('hybrid'))) return 'hybrid';
@@ -46,7 +54,7 @@ export const whereOf = (row: MappedRow, file: FileContext): Where => {
   const country = stated.length === 1 ? stated[0] : undefined;
   const read = (cells: string[]): Whereabouts[] => cells.map((cell) => file.places(cell, country));
 
-  const found = read(row.list('location'));
+  const found = asOneAddress(row.list('location'), file) ?? read(row.list('location'));
   const isSettled = found.some(({ places, anywhere }) => anywhere || places.some((place) => place.country));
   if (!isSettled) found.push(...fromParts(row, file));
   found.push(...read(row.list('otherLocations')));
