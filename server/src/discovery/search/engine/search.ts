@@ -12,6 +12,7 @@ import type { Traits } from './entry';
 import { tuitionRanks } from './fees';
 import { FILTERS, scopeOf, selectChosen } from './filters';
 import type { Scope } from './filters';
+import { keyOf } from './groups';
 import type { ListingIndex } from './listing-index';
 import { meet, nearMatches, prominentIn } from './match';
 import type { Met } from './match';
@@ -29,6 +30,7 @@ import type { Slots } from './slots';
 /** With fewer current full matches than this, near matches follow them. */
 const ENOUGH_FULL_MATCHES = 10;
 const SAID_IN_TITLE = 1.2;
+const WHOLE_TITLE = 1.3;
 /** For each thing that the query's phrases ask and a near match lacks. */
 const LACKS_PHRASE = 0.25;
 const SENIOR_WORDS = /^(?:lead|head|principal|director|chief|vp|president|experienced)$/;
@@ -152,6 +154,7 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
     meeting,
     adjustments: matches.inTitles.map((slots) => [slots, SAID_IN_TITLE]),
   };
+  exact.adjustments?.push([index.groups.title.select(keyOf(criteria.q ?? '')), WHOLE_TITLE]);
   const preferences = [fresh, prominent].filter((slots) => !!slots);
   const tiers = (function* (): Generator<Tier> {
     // A current job that lacks a typed filter is worth more than a probably closed one that has it.

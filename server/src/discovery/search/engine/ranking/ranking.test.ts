@@ -73,6 +73,14 @@ describe('best match', () => {
     expect(titles(index, 'nurse', PRIYA)).toEqual(['Hospice Nurse', '~Data Analyst']);
   });
 
+  test('puts the very title that was typed above a newer one like it', () => {
+    const index = indexOf(
+      { title: 'Marine Survey Methods', postedAt: NOW - 100 * DAY_MS },
+      'Applied Marine Survey Methods',
+    );
+    expect(titles(index, 'marine survey methods')[0]).toBe('Marine Survey Methods');
+  });
+
   test('gives senior work to whoever asks for it', () => {
     const index = indexOf(
       analyst('Junior', { description: 'You report to a senior lead' }),
