@@ -24,7 +24,6 @@ const EXAMPLES = 3;
 const OPTION_FOR_ADVICE = {
   'set the date order': '--date-order dmy or mdy',
   [`such as ${ENCODING_LABELS['windows-1252']}`]: '--encoding windows-1252',
-  'confirm it': '--confirm',
   'Match a column to it': '--map "Their column=title"',
   'name the site that it starts from': '--set baseUrl=https://…',
   'name one for the whole file': '--org NAME',

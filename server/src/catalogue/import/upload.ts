@@ -5,7 +5,6 @@ import type { pushFeed } from '@student-career/contract/catalogue/sources';
 import type { QueryOf } from '@student-career/contract/platform/endpoint';
 
 import type { Context } from '../../platform/context';
-import { Refusal } from '../../platform/refusal';
 import { interpretInThread } from '../listings/thread';
 import type { Run } from './import-listings';
 import { contentOf } from './matching/candidates';
@@ -46,8 +45,7 @@ const read = (
   );
 
 const reportOf = ({ report, problem }: ImportResult): ImportReport => {
-  if (problem)
-    throw new Refusal(problem.code, problem.message.replace('confirm it', '$& with ?confirm=true'));
+  if (problem) throw problem;
   return report;
 };
 

@@ -77,7 +77,8 @@ export const importSource = async (
   const { id = randomUUID(), endsWithNewline = false, confirmedAt = null } = stored ?? {};
   const options = withRemembered(given, stored?.options);
   const owner = given.owner ?? (await rememberedOwner(ctx, stored));
-  const source = { id, endsWithNewline, isConfirmed: given.confirm ?? false };
+  const confirmOption = 'name' in key ? '--confirm' : '?confirm=true';
+  const source = { id, endsWithNewline, confirmOption, isConfirmed: given.confirm ?? false };
   const run = async (): Promise<ImportResult> =>
     importReading(ctx, await given.read(options, id), { ...given, owner, source });
   if (given.dryRun) return run();

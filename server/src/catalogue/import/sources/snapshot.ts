@@ -12,6 +12,8 @@ export interface Snapshot {
   endsWithNewline: boolean;
   /** The sender vouches for this file. */
   isConfirmed: boolean;
+  /** How its sender does that. */
+  confirmOption: string;
 }
 
 /** The listings that the source offered and no longer does. A refused row has not vanished. */
@@ -61,6 +63,9 @@ const signOfLoss = (
 export const doubtAbout = (source: Snapshot, reading: FileReading, effect: Effect): Refusal | undefined => {
   const sign = !source.isConfirmed && signOfLoss(source, reading, effect);
   return sign
-    ? new Refusal('CONFLICT', `${sign} Nothing was changed. If the file is right, confirm it.`)
+    ? new Refusal(
+        'CONFLICT',
+        `${sign} Nothing was changed. If the file is right, send it once with ${source.confirmOption}.`,
+      )
     : undefined;
 };
