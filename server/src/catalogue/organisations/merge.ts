@@ -106,6 +106,11 @@ export const mergeUniversity = (
     if (duplicate.owned !== kept.owned) await adoptListings(ctx, duplicate.owned ? orgId : duplicateId);
     await fillGaps(ctx, orgId, duplicateId, duplicate.editedAt !== null && kept.editedAt === null);
     await addName(ctx, orgId, duplicate);
+    // A page has one feed key, and a second would keep its maker's ownership from moving.
+    await sql`delete from feed_keys
+      where org_id = ${duplicateId} and exists (select from feed_keys where org_id = ${orgId})`.execute(
+      ctx.db,
+    );
     await sql`select move_to_organisation(${duplicateId}, ${orgId})`.execute(ctx.db);
     await moveCopies(ctx, duplicateId, orgId);
     await ctx.db.deleteFrom('organisations').where('id', '=', duplicateId).execute();

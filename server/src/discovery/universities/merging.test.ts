@@ -1,4 +1,5 @@
 import { createApplication } from '@student-career/contract/applying/applications';
+import { createFeedKey } from '@student-career/contract/catalogue/sources';
 import { getListing } from '@student-career/contract/catalogue/listings';
 import { rankingText } from '@student-career/contract/catalogue/ranking';
 import { listApplicants } from '@student-career/contract/console/applicants';
@@ -16,6 +17,7 @@ import { addListing, addOrganisation, signUpEmployer } from '../../../testing/li
 import { useTestServer } from '../../../testing/server';
 import { importReading } from '../../catalogue/import/run';
 import { csv, read } from '../../catalogue/import/testing/files';
+import { mergeUniversity } from '../../catalogue/organisations/merge';
 
 const server = useTestServer();
 
@@ -93,6 +95,17 @@ test('a band of ranks is shown as a band, until a later ranking gives a place', 
   expect((await inCountry('PE')).map(rankingText)).toEqual(['#12', '1,201–1,400', '1,401+']);
   await list('Peru', ['Elm College', '', '640'], ['Oak College']);
   expect((await inCountry('PE')).map(rankingText)).toEqual(['#12', '#640', '1,401+']);
+});
+
+test('both owners stay when both pages have a feed key', async () => {
+  const [kept, duplicate] = [
+    await signUpEmployer(server, { type: 'university', name: 'Fir College', country: 'GH' }),
+    await signUpEmployer(server, { type: 'university', name: 'Pine School', country: 'GH' }),
+  ];
+  for (const owner of [kept, duplicate]) await owner.call(createFeedKey, { params: { id: owner.orgId } });
+  await mergeUniversity(server.ctx, duplicate.orgId, kept.orgId);
+  for (const owner of [kept, duplicate])
+    expect((await owner.call(getWorkspace, { params: { id: kept.orgId } })).name).toBe('Fir College');
 });
 
 test('after an upgrade stored duplicates merge, unless one has an owner', async () => {
