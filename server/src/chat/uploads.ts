@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../platform/context';
 import type { Condition } from '../platform/database/conditions';
+import { builtOnce } from '../platform/database/prepared';
 import { toJson } from '../platform/database/tables';
 import { MEDIA_COLUMNS } from '../platform/media/access';
 import { discardUploads } from '../platform/media/discard';
@@ -24,14 +25,17 @@ export const sharesUpload = async (ctx: Context, userId: string, url: string): P
   return shared;
 };
 
-/** The account's own upload, or one from a message. An applicant's CV can be read, but is neither. */
-export const findSendable = (ctx: Context, userId: string, url: string): Promise<Media | undefined> =>
+const selectSendable = builtOnce((ctx, userId: string, url: string) =>
   ctx.db
     .selectFrom('media')
     .select(MEDIA_COLUMNS)
     .where('url', '=', url)
-    .where(sql<boolean>`(owner_id = ${userId} or ${wasSentTo(userId, url)})`)
-    .executeTakeFirst();
+    .where(sql<boolean>`(owner_id = ${userId} or ${wasSentTo(userId, url)})`),
+);
+
+/** The account's own upload, or one from a message. An applicant's CV can be read, but is neither. */
+export const findSendable = async (ctx: Context, userId: string, url: string): Promise<Media | undefined> =>
+  (await selectSendable(ctx, userId, url))[0];
 
 /** Deletes uploads that a message or a group no longer shows, unless something else still uses them. */
 export const discardChatUploads = async (ctx: Context, urls: string[]): Promise<void> => {

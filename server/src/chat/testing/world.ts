@@ -1,5 +1,6 @@
 import { newMeeting } from '@student-career/contract/chat/attachments/meeting';
 import { closePoll, newPoll } from '@student-career/contract/chat/attachments/poll';
+import { createInvite, joinByInvite } from '@student-career/contract/chat/groups';
 import { settleMeeting } from '@student-career/contract/chat/meetings';
 import { selectBadge, selectInbox, selectRequestCount } from '@student-career/chat-sync/select';
 import { MAX_WINDOW } from '@student-career/chat-sync/window';
@@ -101,6 +102,10 @@ export const ACTIONS = {
   ),
   add: ({ world, id, other }: Move) =>
     world.people[0]!.call(addMembers, { params: { id }, body: { memberIds: [other.id] } }),
+  joinByLink: async ({ world, id, other }: Move) => {
+    const { code } = await world.people[0]!.call(createInvite, { params: { id }, body: {} });
+    await other.call(joinByInvite, { params: { code } });
+  },
   remove: (move: Move) =>
     move.other !== move.world.people[0] && move.world.people[0]!.call(removeMember, memberParams(move)),
   promote: (move: Move) =>
