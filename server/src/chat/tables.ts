@@ -64,6 +64,8 @@ declare module '../platform/database/tables' {
       listingId: string | null;
       /** Who last changed what the public sees, and so answers for it. */
       listedBy: string | null;
+      /** By an admin. */
+      unlisted: Generated<boolean>;
       /** By a moderator. */
       hidden: Generated<boolean>;
     };

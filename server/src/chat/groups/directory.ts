@@ -27,7 +27,10 @@ const selectCards = (ctx: Context, viewerId: string) =>
   ctx.db
     .selectFrom('conversations')
     .leftJoin('listedGroups as entry', (join) =>
-      join.onRef('entry.conversationId', '=', 'conversations.id').on('entry.hidden', '=', false),
+      join
+        .onRef('entry.conversationId', '=', 'conversations.id')
+        .on('entry.hidden', '=', false)
+        .on('entry.unlisted', '=', false),
     )
     .leftJoin('organisations', 'organisations.id', 'entry.orgId')
     .leftJoin('opportunities', (join) => join.onRef('opportunities.id', '=', 'entry.listingId').on(IS_PUBLIC))
@@ -101,7 +104,13 @@ export const list = async (
   await lockGroup(ctx, userId, conversationId, 'admin');
   await spendQuota(ctx, userId, LISTINGS);
   const { description, listingId = null } = entry;
-  const values = { description, listingId, orgId: await findOrganisation(ctx, entry), listedBy: userId };
+  const values = {
+    description,
+    listingId,
+    orgId: await findOrganisation(ctx, entry),
+    listedBy: userId,
+    unlisted: false,
+  };
   await ctx.db
     .insertInto('listedGroups')
     .values({ conversationId, ...values })
@@ -114,12 +123,12 @@ export const list = async (
     );
 };
 
-/** A hidden entry stays, or listing the group again would undo the moderator's decision. */
+/** The entry stays, so that a moderator can still hide it and listing it again does not undo that. */
 export const unlist = async (ctx: Context, userId: string, conversationId: string): Promise<void> => {
   await lockGroup(ctx, userId, conversationId, 'admin');
   await ctx.db
-    .deleteFrom('listedGroups')
+    .updateTable('listedGroups')
+    .set({ unlisted: true })
     .where('conversationId', '=', conversationId)
-    .where('hidden', '=', false)
     .execute();
 };

@@ -118,10 +118,16 @@ test('a listed group shows its name, description and size, and an owner who asks
   await refused(owner.call(groups.askToJoin, { params }), 'FORBIDDEN');
 
   await owner.call(createReport, { body: { targetType: 'group', targetId: id, reason: 'Spam' } });
+  await amara.call(groups.unlistGroup, { params });
+  expect(await found({ listingId })).toEqual([]);
+  await hide('group', id);
+  await refused(amara.call(groups.listGroup, { params, body: listed }), 'FORBIDDEN');
+
+  await reportableOf(server.ctx, 'group').restore(server.ctx, id);
+  await amara.call(groups.listGroup, { params, body: listed });
+  expect(await found({ listingId })).toHaveLength(1);
   await hide('group', id);
   expect(await found({ listingId })).toEqual([]);
-  await amara.call(groups.unlistGroup, { params });
-  await refused(amara.call(groups.listGroup, { params, body: listed }), 'FORBIDDEN');
 });
 
 test('a link that needs approval admits nobody by itself, and nobody is admitted who took the request back', async () => {

@@ -12,7 +12,7 @@ export const reportableGroup: Reportable = {
       .selectFrom('listedGroups')
       .innerJoin('conversations', 'conversations.id', 'conversationId')
       .select(['listedBy as authorId', 'name as title', 'description as text'])
-      .where((eb) => eb.and({ id, hidden: false }))
+      .where((eb) => eb.and({ id, hidden: false, unlisted: false }))
       .$narrowType<{ title: string }>()
       .executeTakeFirstOrThrow(groupNotFound);
     return { ...entry, mediaUrls: [], link: `/groups/${id}` };

@@ -16,6 +16,7 @@ import { shifted } from '../../platform/local-time';
 import { history, refused } from '../testing/calls';
 import type { Params } from '../testing/calls';
 import { connect, say, signUpCircle, startChat } from '../testing/device';
+import { MAX_BOOKINGS_A_DAY } from './settle';
 
 const server = useTestServer();
 
@@ -91,4 +92,24 @@ test('deleting a booked interview tells the applicant', async () => {
   const { employer, student, proposal } = await proposeInterview();
   await employer.call(deleteMessage, { params: proposal });
   expect(await notices(student)).toEqual([expect.stringMatching(/^The interview on .* is called off/)]);
+});
+
+test('an interview is called off also when whoever proposed it is no longer an owner', async () => {
+  const { employer, student, application, chat } = await proposeInterview();
+  await server.ctx.db.deleteFrom('organisationOwners').where('userId', '=', employer.id).execute();
+  await student.call(withdrawApplication, { params: application });
+  expect((await history(student, chat))[0]!.attachments).toMatchObject([{ picked: null, cancelled: true }]);
+});
+
+test('moving a meeting back and forth stops at the daily quota, and calling it off does not', async () => {
+  const { student, slots, proposal } = await proposeInterview();
+  await server.ctx.db
+    .updateTable('dailyQuotas')
+    .set({ used: MAX_BOOKINGS_A_DAY - 1 })
+    .where('userId', '=', student.id)
+    .execute();
+  await settle(student, proposal, slots[1]);
+  await refused(settle(student, proposal, slots[0]), 'RATE_LIMITED');
+  await settle(student, proposal, null);
+  expect((await student.call(listMeetings)).items).toEqual([]);
 });

@@ -6,6 +6,8 @@ import { isLiveApplication } from '@student-career/contract/chat/rules';
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
+import { spendQuota } from '../../platform/daily-quota';
+import type { DailyQuota } from '../../platform/daily-quota';
 import type { Condition } from '../../platform/database/conditions';
 import { Refusal } from '../../platform/refusal';
 import { readSharedApplications } from '../conversations/applications';
@@ -15,6 +17,15 @@ import { lockForChange, replaceAttachment } from '../messages/change';
 import { notifyOfChange } from './notices';
 import { readMeetings } from './read';
 import type { MeetingMessage } from './read';
+
+export const MAX_BOOKINGS_A_DAY = 50;
+
+/** Each booking sends every member a notice, and for an interview a mail. */
+const BOOKINGS: DailyQuota = {
+  name: 'booked meetings',
+  perDay: MAX_BOOKINGS_A_DAY,
+  why: `You can book or move ${MAX_BOOKINGS_A_DAY} meetings a day.`,
+};
 
 const isOver = (ctx: Context, start: string | null): boolean =>
   start !== null && new Date(start) <= ctx.now();
@@ -58,6 +69,7 @@ export const settle = async (
     if (application && !shared.some((found) => found.id === application.id && isLiveApplication(found))) {
       throw new Refusal('CONFLICT', 'That application has ended.');
     }
+    await spendQuota(ctx, userId, BOOKINGS);
   }
   await change(ctx, { ...message, meeting }, { picked, cancelled: false }, userId);
   if (!picked || !application) return;
@@ -82,19 +94,21 @@ export const cancelMeetings = async (ctx: Context, condition: Condition): Promis
 
 /** Shows both sides the applications' new status, and cancels the interviews of those that have ended. */
 export const followApplications = async (ctx: Context, applicationIds: string[]): Promise<void> => {
-  const { rows } = await sql<Pick<SharedApplication, 'id' | 'status'> & { conversationId: string }>`
+  const { rows } = await sql<Pick<SharedApplication, 'id' | 'status'> & { conversationId: string | null }>`
     select applications.id, status, conversations.id as conversation_id
     from applications
-    join organisation_owners as owner on owner.org_id = received_by
-    join conversations
+    left join organisation_owners as owner on owner.org_id = received_by
+    left join conversations
       on pair = least(applications.user_id, owner.user_id) || ' ' || greatest(applications.user_id, owner.user_id)
     where applications.id = any(${applicationIds})`.execute(ctx.db);
   await announce(
     ctx,
-    rows.map(({ conversationId }) => ({
-      conversationId,
-      frame: { type: 'conversation_changed', conversationId },
-    })),
+    rows
+      .flatMap(({ conversationId }) => conversationId ?? [])
+      .map((conversationId) => ({
+        conversationId,
+        frame: { type: 'conversation_changed', conversationId },
+      })),
   );
   const ended = rows.filter((row) => !isLiveApplication(row));
   if (ended.length === 0) return;
