@@ -68,9 +68,9 @@ export const changeEntry = async (id: string, body: EntryChange): Promise<void> 
   }
 };
 
-export const removeEntry = async ({ id, listingId }: Entry): Promise<void> => {
+export const removeEntry = async ({ id, source, listingId }: Entry): Promise<void> => {
   await request(deleteTracked, { params: { id } }).finally(() => invalidate(listTracked, getComingUp));
-  if (!listingId) return;
+  if (source !== 'marked' || !listingId) return;
   markListing(listingId, { applied: false });
   invalidate(getListing, listSaved, listReminders);
 };

@@ -33,8 +33,11 @@ create table tracked (
 
 insert into tracked (id, user_id, source, opportunity_id, title, organisation, url, posting, stage, timeline, notes,
   cv_url, applied_at, active_at)
-select entry.id, user_id, source, opportunity_id, title, organisations.name, apply_url,
-  concat_ws(E'\n\n', nullif(description, ''), nullif(opportunities.requirements, '')), stage, timeline, notes, cv_url, applied_at,
+select entry.id, user_id, source, opportunity_id,
+  case when is_public or source = 'here' then title else 'A listing that you applied to' end,
+  organisations.name, case when is_public then apply_url end,
+  case when is_public then concat_ws(E'\n\n', nullif(description, ''), nullif(opportunities.requirements, '')) else '' end,
+  stage, timeline, notes, cv_url, applied_at,
   coalesce((timeline -> -1 ->> 'at')::timestamptz, applied_at)
 from (
   select id, user_id, 'here' as source, opportunity_id, '' as notes, cv_url, created_at as applied_at,
@@ -55,6 +58,8 @@ from (
 ) as entry
 join opportunities on opportunities.id = opportunity_id
 join organisations on organisations.id = org_id
+cross join lateral (
+  select opportunities.status <> 'draft' and closed_by is distinct from 'moderator' as is_public) as standing
 order by applied_at;
 
 create index on tracked (user_id, stage_rank, seq) include (stage);

@@ -6,7 +6,7 @@ import { endpoint } from '../platform/endpoint';
 import { choice, day, flag, id, instant, integer, listOf, text, typed, webAddress } from '../platform/fields';
 import { pageOf, pageQuery } from '../platform/paging';
 
-export const MAX_OWN_ENTRIES = 2000;
+export const MAX_ENTRIES = 5000;
 export const MAX_NOTES_LENGTH = 5000;
 export const MAX_POSTING_LENGTH = 20_000;
 export const DAYS_BEFORE_FOLLOW_UP = 14;
@@ -133,7 +133,7 @@ export const updateTracked = endpoint({
 export const deleteTracked = endpoint({
   method: 'DELETE',
   path: '/tracked/:id',
-  summary: 'Remove an entry, other than an application made here',
+  summary: 'Remove an entry. An application made here must have been withdrawn',
 });
 
 export const exportTracked = endpoint({

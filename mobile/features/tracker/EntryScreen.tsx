@@ -34,7 +34,7 @@ const EntryScreen = (): ReactElement => {
   const [editing, setEditing] = useState(false);
   const remove = useAction(askThenRemove);
 
-  const actions = entry && entry.source !== 'here' && (
+  const actions = entry && (!entry.application || entry.application.status === 'withdrawn') && (
     <>
       {entry.source === 'own' && (
         <IconButton

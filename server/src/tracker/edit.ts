@@ -1,6 +1,5 @@
 import type { BodyOf } from '@student-career/contract/platform/endpoint';
 import { HOUR_MS } from '@student-career/contract/platform/time';
-import { MAX_OWN_ENTRIES } from '@student-career/contract/tracker/tracked';
 import type { createTracked, updateTracked } from '@student-career/contract/tracker/tracked';
 
 import { lockAccount } from '../people/accounts/store';
@@ -9,6 +8,7 @@ import type { Context } from '../platform/context';
 import { endOfDay, localDay, shifted } from '../platform/local-time';
 import { requireOwnMedia } from '../platform/media/access';
 import { notFound, Refusal } from '../platform/refusal';
+import { refuseTooMany } from './limit';
 import { eventNow, startingAt, withEvent } from './timeline';
 
 const EARLIEST_DAY = '2000-01-01';
@@ -70,34 +70,30 @@ export const addEntry = async (
   { title, organisation, appliedOn, ...details }: BodyOf<typeof createTracked>,
 ): Promise<string> => {
   await lockAccount(ctx, userId);
-  const own = ctx.db
-    .selectFrom('tracked')
-    .select('id')
-    .where((eb) => eb.and({ userId, source: 'own' }));
-  if (
-    await own
-      .offset(MAX_OWN_ENTRIES - 1)
-      .limit(1)
-      .executeTakeFirst()
-  ) {
-    const limit = MAX_OWN_ENTRIES.toLocaleString('en');
-    throw new Refusal('CONFLICT', `You can add ${limit} applications of your own. Remove some to add more.`);
-  }
   const { id } = await ctx.db
     .insertInto('tracked')
     .values({ userId, source: 'own', title, organisation, ...startingAt(momentOn(ctx, appliedOn, timeZone)) })
     .returning('id')
     .executeTakeFirstOrThrow();
+  await refuseTooMany(ctx, userId);
   await changeEntry(ctx, userId, id, details);
   return id;
 };
 
 export const removeEntry = async (ctx: Context, userId: string, id: string): Promise<void> => {
   const { source, opportunityId } = await lockEntry(ctx, userId, id);
-  if (source === 'here')
-    throw new Refusal('CONFLICT', 'An application that was made here stays in your list.');
+  const live = ctx.db
+    .selectFrom('applications')
+    .select('id')
+    .where('id', '=', id)
+    .where('status', '<>', 'withdrawn');
+  if (await live.executeTakeFirst())
+    throw new Refusal(
+      'CONFLICT',
+      'An application that was made here stays in your list unless you withdraw it.',
+    );
   await ctx.db.deleteFrom('tracked').where('id', '=', id).execute();
-  if (!opportunityId) return;
+  if (source !== 'marked' || !opportunityId) return;
   await ctx.db
     .updateTable('savedListings')
     .set({ appliedAt: null })

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../platform/context';
 import { isAnyOf } from '../platform/database/conditions';
+import { refuseTooMany } from './limit';
 import { eventNow, startingAt, withEvent } from './timeline';
 
 /** What an entry keeps of its listing, which can later change, close or be hidden. */
@@ -67,12 +68,13 @@ export const followApplications = async (ctx: Context, ids: string[]): Promise<v
         })
         .where('id', '=', id)
         .execute();
-    } else if (userId) {
+    } else if (userId && status !== 'withdrawn') {
       const listing = await copyOfListing(ctx, opportunityId);
       await ctx.db
         .insertInto('tracked')
         .values({ id, userId, source: 'here', cvUrl, ...listing, ...startingAt(createdAt) })
         .execute();
+      await refuseTooMany(ctx, userId);
     }
   }
 };
@@ -114,4 +116,5 @@ export const followMark = async (ctx: Context, userId: string, listingId: string
     .values({ userId, source: 'marked', notes: note, ...listing, ...startingAt(appliedAt) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await refuseTooMany(ctx, userId);
 };

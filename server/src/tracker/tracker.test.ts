@@ -20,9 +20,11 @@ import {
   exportTracked,
   getTracked,
   listTracked,
+  MAX_ENTRIES,
   STAGES,
   updateTracked,
 } from '@student-career/contract/tracker/tracked';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 
 import { addListing, addOrganisation, signUpEmployer } from '../../testing/listings';
@@ -206,4 +208,29 @@ test('the export has local days, and no formula', async () => {
     `"'=1+1","Acme","applied","2027-02-10","Elsewhere"`,
   );
   await expect(add({ appliedOn: '2027-03-02' })).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+});
+
+test('a full list refuses an entry of any sort, and removing a withdrawn one makes room', async () => {
+  const params = { id: await apply() };
+  await sql`insert into tracked (user_id, source, title, organisation, stage, timeline, applied_at, active_at)
+    select ${student.id}, 'marked', '', '', 'applied', '[]', now(), now() from generate_series(2, ${sql.lit(MAX_ENTRIES)})`.execute(
+    server.ctx.db,
+  );
+  for (const addOne of [add, apply, async () => mark(await ownerless())]) {
+    await expect(addOne()).rejects.toThrow('holds 5,000 entries');
+  }
+  await student.call(withdrawApplication, { params });
+  await student.call(deleteTracked, { params });
+  expect(await read(await apply())).toMatchObject({ stage: 'applied' });
+});
+
+test('withdrawing gives nothing back of the 500 applications that a day allows', async () => {
+  const id = await apply();
+  await server.ctx.db
+    .updateTable('dailyQuotas')
+    .set({ used: 500 })
+    .where('userId', '=', student.id)
+    .execute();
+  await student.call(withdrawApplication, { params: { id } });
+  await expect(apply()).rejects.toMatchObject({ code: 'RATE_LIMITED' });
 });

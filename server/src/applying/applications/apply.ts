@@ -2,19 +2,28 @@ import { sharedBy } from '@student-career/contract/applying/applications';
 import type { Application, createApplication } from '@student-career/contract/applying/applications';
 import { applicationCost, APPLY_COST, BOOST_COST } from '@student-career/contract/applying/economy';
 import type { BodyOf } from '@student-career/contract/platform/endpoint';
-import type { ListingRow } from '../../catalogue/listings/tables';
-import { toJson } from '../../platform/database/tables';
-import { checkAnswers } from './screening';
 
 import { isOpenAt } from '../../catalogue/listings/expiry';
+import type { ListingRow } from '../../catalogue/listings/tables';
 import { spendCoins } from '../../people/accounts/ledger';
 import { lockAccount } from '../../people/accounts/store';
 import type { Context } from '../../platform/context';
+import { toJson } from '../../platform/database/tables';
 import { requireOwnMedia } from '../../platform/media/access';
+import { spendQuota } from '../../platform/daily-quota';
+import type { DailyQuota } from '../../platform/daily-quota';
 import { notFound, Refusal } from '../../platform/refusal';
 import { requireFreeSlot } from './allowance';
 import { readApplication } from './read';
+import { checkAnswers } from './screening';
 import { announceStatusChange, timelineStep } from './status';
+
+/** Withdrawing gives back the coins and the slot, so nothing else stops a script that applies and withdraws. */
+const SUBMISSIONS: DailyQuota = {
+  name: 'applications',
+  perDay: 500,
+  why: 'You have sent 500 applications in a day.',
+};
 
 /** Holds the listing open to the end of the transaction, so that closing it cannot miss coins paid meanwhile. */
 export const holdOpenListing = async (
@@ -83,6 +92,7 @@ export const apply = async (
   const account = await lockAccount(ctx, userId);
   await refuseSecondApplication(ctx, userId, opportunityId);
   await requireFreeSlot(ctx, account);
+  await spendQuota(ctx, userId, SUBMISSIONS);
 
   const { id } = await ctx.db
     .insertInto('applications')

@@ -17,6 +17,7 @@ import {
 } from '@student-career/contract/console/applicants';
 import { updateMe } from '@student-career/contract/people/accounts';
 import { blockPerson } from '@student-career/contract/people/relations';
+import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 
 import { signUpEmployer } from '../../../testing/listings';
@@ -175,4 +176,22 @@ test.each([
   ['Have you debugged a race condition?', undefined],
 ])('the question "%s" is taken to be about %s', (question, trait) =>
   expect(protectedTraitIn(question)).toBe(trait),
+);
+
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'a profile edit that waits on an answer does not undo it',
+  async () => {
+    const [student, employer] = [await server.signUp(), await signUpEmployer(server)];
+    const { id } = await student.call(createApplication, { body: { opportunityId: await employer.post() } });
+    const { edit } = await server.ctx.db.transaction().execute(async (db) => {
+      await db.updateTable('applications').set({ status: 'accepted' }).where('id', '=', id).execute();
+      const edit = student.call(updateMe, { body: { name: 'Noor' } });
+      const waiting = sql`select pid from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+      await expect.poll(async () => (await waiting.execute(db)).rows).not.toEqual([]);
+      return { edit };
+    });
+    await edit;
+    const query = { status: 'accepted', q: 'noor' } as const;
+    expect((await employer.call(listApplicants, { query })).items).toMatchObject([{ id }]);
+  },
 );

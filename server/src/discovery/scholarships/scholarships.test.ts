@@ -23,7 +23,7 @@ const matchesAt = async (student: Tester, orgId: string, limit = 20) => {
   return pages.flatMap((page) => page.items);
 };
 
-test('acceptance check 8: a need-based scholarship is recommended only with the need flag', async () => {
+test('a need-based scholarship is recommended only with the need flag', async () => {
   const orgId = await addOrganisation(server.ctx);
   const id = await addListing(server.ctx, orgId, { kind, basis: 'need', countries: ['DE'], minGpa: 3 });
   const student = await server.signUp({ gpa: 3 });
