@@ -26,7 +26,7 @@ The web app needs nothing installed. Scan this with the phone's camera, or open 
 
 ${renderUnicodeCompact(webApp, { border: 2 })}
 
-The native app needs Expo Go for SDK ${sdk}. The one in the stores may be for another SDK, and will refuse it.
+The native app needs Expo Go for SDK ${sdk}. The one in the stores may be for another SDK.
   Android  Install it from https://expo.dev/go?sdkVersion=${sdk}&platform=android&device=true
   iPhone   Install it from https://sign.expo.dev with your Apple ID. Sign in to one Expo account in Expo Go
            and with \`npx expo login\`, then run \`npm run phone -- --iphone\`.
