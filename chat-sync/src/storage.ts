@@ -3,7 +3,7 @@ import type { Receipts } from './receipts';
 import { byInboxOrder } from './select';
 import { Timer } from './timer';
 import type { ChatState, PendingMessage, Thread } from './types';
-import { upgradeDrafts, upgradePending } from './upgrade';
+import { upgradeCache, upgradeDrafts, upgradePending } from './upgrade';
 import type { StoredDrafts, StoredPending } from './upgrade';
 import { trimmed } from './window';
 
@@ -13,7 +13,7 @@ const OUTBOX_KEY = 'chat-outbox';
 const DRAFTS_KEY = 'chat-drafts';
 const READS_KEY = 'chat-reads';
 
-/** Raise it when a message or a conversation gains a field. A cache in another format is dropped. */
+/** Raise it when a message or a conversation gains a field, and give that field in `upgradeCache`. */
 const CACHE_FORMAT = 2;
 const CACHED_CONVERSATIONS = 40;
 const CACHED_MESSAGES = 40;
@@ -65,7 +65,7 @@ export class Storage {
       this.read<[string, number][]>(READS_KEY),
     ]);
     for (const [id, seq] of reads) this.receipts.read(id, seq);
-    const cache = stored?.format === CACHE_FORMAT ? stored : undefined;
+    const cache = stored && stored.format !== CACHE_FORMAT ? upgradeCache(stored) : stored;
     const resumed = outbox
       .map(upgradePending)
       .map((held): PendingMessage =>

@@ -5,7 +5,7 @@ import type { ReadState } from '@/api/readState';
 import { dropAllReads } from '@/api/savedReads';
 import { useRead } from '@/api/useRead';
 import { awaitMail } from '@/stores/awaitedMail';
-import { endSession, startSession } from '@/stores/session';
+import { currentSession, endSession, startSession } from '@/stores/session';
 import { clearDeviceFiles } from '@/utils/files/clearDeviceFiles';
 import { request } from '@/utils/network/http';
 
@@ -30,8 +30,9 @@ export const signInWithApple = async (body: BodyOf<typeof auth.signInWithApple>)
 
 /** Works offline too. Drafts and queued edits stay for the account's next sign-in; saved reads and files go. */
 export const signOut = async (): Promise<void> => {
+  const session = currentSession();
   request(auth.signOut).catch(() => undefined);
   dropAllReads();
   await endSession();
-  await clearDeviceFiles();
+  if (session) await clearDeviceFiles(session.user.id);
 };

@@ -39,7 +39,7 @@ const isDeleted = (userId: string): Promise<boolean> =>
 const eraseFromDevice = async (userId: string): Promise<void> => {
   await eraseAccountStorage(userId);
   // Once another account has signed in, the picked files may be in its drafts.
-  if (!currentSession()) await clearDeviceFiles();
+  if (!currentSession()) await clearDeviceFiles(userId);
 };
 
 export const deleteAccount = async (userId: string, confirm: string): Promise<void> => {

@@ -2,7 +2,7 @@ import { Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { useSession } from '@/stores/session';
-import { dropAllKeptFiles } from '@/utils/files/keptFiles';
+import { dropKeptFilesOf } from '@/utils/files/keptFiles';
 
 // Names in the cache, the rest of which holds the app's fonts and icons.
 /** Picked documents, what `saveFile` has shared, and what an upload leaves when the app is ended meanwhile. */
@@ -25,8 +25,12 @@ const clearUsedFiles = (): Promise<void> =>
   );
 
 /** Removes the pictures that an account has seen, and the files that it has picked, kept or saved. It never fails. */
-export const clearDeviceFiles = (): Promise<void> =>
-  tryEach(clearUsedFiles, () => removeFromCache(PICKED_MEDIA), dropAllKeptFiles);
+export const clearDeviceFiles = (userId: string): Promise<void> =>
+  tryEach(
+    clearUsedFiles,
+    () => removeFromCache(PICKED_MEDIA),
+    () => dropKeptFilesOf(userId),
+  );
 
 // When it is the server that ends a session, unsent work waits for the next sign-in, and nothing else does.
 useSession.subscribe(({ session }, { session: before }) => {

@@ -39,9 +39,9 @@ export const dropKeptFile = (uri: string): void => {
   if (key) fileStore.removeStarting(key).catch(() => undefined);
 };
 
-export const dropAllKeptFiles = (): Promise<void> => fileStore.removeStarting('');
+export const dropKeptFilesOf = (userId: string): Promise<void> => fileStore.removeStarting(userId);
 
-onAccountErased(fileStore.removeStarting);
+onAccountErased(dropKeptFilesOf);
 
 /** Where a kept file can be read now, or null if it is gone. Any other address comes back as it is. */
 export const locateFile = (uri: string): Promise<string | null> => {

@@ -9,11 +9,17 @@ import {
   markConversationRead,
   removeMember,
 } from '@student-career/contract/chat/conversations';
-import { deleteMessage, editMessage, listMessages } from '@student-career/contract/chat/messages';
+import {
+  deleteMessage,
+  editMessage,
+  listMessages,
+  sendMessage,
+} from '@student-career/contract/chat/messages';
 import { DAY_MS } from '@student-career/contract/platform/time';
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
+import { uploadImage } from './testing/device';
 import { useTestServer } from '../../testing/server';
 import type { Tester } from '../../testing/server';
 import { inTransaction } from '../platform/context';
@@ -344,4 +350,38 @@ test('the outbox and drafts that release 0.2.0 stored are sent and kept', async 
       { text: 'Look', attachments: [{ kind: 'image' }, { id: listing.id }] },
     ]),
   );
+});
+
+test('the conversations that release 0.2.0 cached open offline', async () => {
+  const [amara, mei] = await signUpCircle(server, 'Amara', 'Mei');
+  const { id } = await startChat(amara, [mei]);
+  const listingId = await (await signUpEmployer(server)).post();
+  const body = { imageUrl: await uploadImage(mei), listingId };
+  const message = await mei.call(sendMessage, { params: { id }, body });
+  const conversation = await amara.call(getConversation, { params: { id } });
+  const cache = {
+    attention: [],
+    conversations: { [id]: conversation },
+    threads: { [id]: { messages: [message] } },
+  };
+  const added = [
+    'attachments',
+    'file',
+    'poll',
+    'mutedUntil',
+    'formerMembers',
+    'blockedIds',
+    'nextMentionSeq',
+  ];
+
+  const phone = new Phone(server, amara);
+  phone.disk.set(
+    'chat-cache',
+    JSON.stringify(cache, (key, value) => (added.includes(key) ? undefined : value)),
+  );
+  phone.setOnline(false);
+  await phone.start();
+  onTestFinished(() => phone.engine.stop());
+  expect(phone.state.conversations[id]).toEqual(conversation);
+  expect(phone.state.threads[id]?.messages).toEqual([message]);
 });

@@ -2,10 +2,10 @@ import { MAX_ALBUM_SIZE } from '@student-career/contract/chat/attachments/image'
 import { isUpload, ofKind } from '@student-career/contract/chat/attachments/kinds';
 import type { Attachment, Upload } from '@student-career/contract/chat/attachments/kinds';
 import { MAX_UPLOAD_BYTES, MAX_VIDEO_SECONDS, MEGABYTE } from '@student-career/contract/platform/media';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { chatEngine } from '@/api/chatEngine';
-import { dropKeptFile, keepFile } from '@/utils/files/keptFiles';
+import { dropKeptFile, keepFile, locateFile } from '@/utils/files/keptFiles';
 import type { PickedFile } from '@/utils/files/pickFiles';
 import { showToast } from '@/utils/overlays/toast';
 
@@ -35,11 +35,25 @@ const objectionTo = (upload: Upload, staged: Attachment[]): string | undefined =
     : undefined;
 };
 
+const stagedIn = (conversationId: string): Attachment[] =>
+  chatEngine().getSnapshot().drafts[conversationId]?.attachments ?? [];
+
+/** Signing out deletes the copies and keeps the draft. */
+const removeMissingFiles = async (conversationId: string): Promise<void> => {
+  for (const upload of stagedIn(conversationId).filter(isUpload)) {
+    if (await locateFile(upload.url)) continue;
+    const attachments = stagedIn(conversationId).filter((held) => held !== upload);
+    chatEngine().setDraft(conversationId, { attachments });
+    showToast('Your files are no longer on this device. Add them again.');
+  }
+};
+
 /** Adds picked files to a conversation's draft, as copies that survive a restart. */
 export const useAttaching = (conversationId: string): Attaching => {
   const [reading, setReading] = useState(0);
   const engine = chatEngine();
-  const staged = (): Attachment[] => engine.getSnapshot().drafts[conversationId]?.attachments ?? [];
+  const staged = (): Attachment[] => stagedIn(conversationId);
+  useEffect(() => void removeMissingFiles(conversationId), [conversationId]);
 
   const stage = async (files: PickedFile[]): Promise<void> => {
     for (const file of files) {
