@@ -1,6 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SWRConfig } from 'swr';
 
+import { upgradeReads } from '@/api/upgradeReads';
+import { onAccountChange } from '@/utils/storage/accountStorage';
+
+onAccountChange(upgradeReads);
+
 const CONFIG = { provider: () => new Map() };
 
 interface ReadCacheProps {

@@ -34,8 +34,11 @@ export const useApplication = (id: string): ReadState<Application> =>
 export const useQuestions = (listingId: string): ReadState<ResponseOf<typeof getQuestions>> =>
   useRead(getQuestions, { params: { id: listingId } });
 
-export const saveQuestions = async (listingId: string, questions: string[]): Promise<void> => {
-  await request(setQuestions, { params: { id: listingId }, body: { questions } });
+export const fetchQuestions = async (listingId: string): Promise<string[]> =>
+  (await request(getQuestions, { params: { id: listingId } })).questions;
+
+export const saveQuestions = async (listingId: string, body: BodyOf<typeof setQuestions>): Promise<void> => {
+  await request(setQuestions, { params: { id: listingId }, body });
   invalidate(getQuestions);
 };
 

@@ -52,7 +52,7 @@ const inTurn = async <Answer>(write: () => Promise<Answer>): Promise<Answer> => 
 };
 
 /** What was kept with the listings unsaved since the app started. Saving one again brings it back. */
-const removedTracking = new Map<string, Tracking>();
+const removedTracking = new Map<string, Partial<Tracking>>();
 onAccountChange(() => removedTracking.clear());
 
 const store = async (id: string, body: Partial<Tracking>): Promise<void> => {
@@ -67,19 +67,13 @@ export const trackListing = (id: string, change: Partial<Tracking>): Promise<voi
     if (change.appliedAt !== undefined) markListing(id, { saved: true, applied: !!change.appliedAt });
   });
 
-const save = (id: string): Promise<void> =>
-  inTurn(async () => {
-    const kept = removedTracking.get(id);
-    await store(id, kept ?? {});
-    if (kept?.appliedAt) markListing(id, { applied: true });
-  });
+const save = (id: string): Promise<void> => inTurn(() => store(id, removedTracking.get(id) ?? {}));
 
 const unsave = (id: string): Promise<void> =>
   inTurn(async () => {
     const { removed } = await request(unsaveListing, { params: { id } });
     if (!removed) return;
-    removedTracking.set(id, removed);
-    if (removed.appliedAt) markListing(id, { applied: false });
+    removedTracking.set(id, { note: removed.note, remind: removed.remind });
     showToast(removed.note ? 'Removed from Saved, with your note' : 'Removed from Saved', {
       label: 'Undo',
       onPress: () => setSaved({ id }, true),

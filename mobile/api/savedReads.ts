@@ -34,6 +34,9 @@ export const loadRead = <Data>(key: string): SavedRead<Data> | undefined => {
 /** Within each priority, the newest is first. */
 const loadIndex = (): IndexEntry[] => JSON.parse(accountStorage.getItem(INDEX_KEY) ?? '[]') as IndexEntry[];
 
+/** Of the copies that an earlier release saved. There are none once anything has been stored. */
+export const earlierKeys = (): string[] => loadIndex().flatMap(([key, , priority]) => (priority ? [] : key));
+
 const indexWithout = (key: string): IndexEntry[] => loadIndex().filter(([name]) => name !== key);
 
 /** Stores the entries that fit, removes the copies of the others, and returns the first. */
@@ -64,9 +67,9 @@ export const dropRead = (key: string): void => {
 };
 
 /** With no priority, a copy keeps the one that it had. */
-export const saveRead = (key: string, data: unknown, given?: Priority): void => {
+export const saveRead = (key: string, data: unknown, given?: Priority, savedAt = Date.now()): void => {
   const priority = given ?? loadIndex().find(([name]) => name === key)?.[2] ?? 'browsed';
-  const text = JSON.stringify({ data, savedAt: Date.now() });
+  const text = JSON.stringify({ data, savedAt });
   if (new TextEncoder().encode(text).length > LIMITS[priority].bytesEach) return dropRead(key);
 
   const kept = storeIndex([[key, text.length, priority], ...indexWithout(key)]);

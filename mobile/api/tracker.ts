@@ -51,6 +51,8 @@ export const useEntry = (id: string): ReadState<Entry & Partial<FullEntry>> => {
   return listed ? { ...read, data: listed, savedAt: list.savedAt } : read;
 };
 
+export const fetchEntry = (id: string): Promise<FullEntry> => request(getTracked, { params: { id } });
+
 export const useComingUp = (): ResponseOf<typeof getComingUp> | undefined =>
   useRead(getComingUp, {}, { offline: 'own' }).data;
 

@@ -26,6 +26,8 @@ create table tracked (
   remind boolean not null default true,
   -- Whether its owner has changed it since it was made.
   edited boolean not null default false,
+  -- Its listing's mark was taken back, and it stays because it was edited.
+  unmarked boolean not null default false,
   applied_at timestamptz not null,
   -- The time of the timeline's last event.
   active_at timestamptz not null

@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import type { InferType } from 'yup';
 
+import { previousValues } from '../platform/changes';
 import { endpoint } from '../platform/endpoint';
 import { listOf, typed } from '../platform/fields';
 
@@ -51,6 +52,6 @@ export const setQuestions = endpoint({
   path: '/opportunities/:id/questions',
   summary:
     'Replace the screening questions of your listing. Earlier answers keep the questions that they were given',
-  body: questionsSchema,
+  body: questionsSchema.shape({ previous: previousValues }),
   response: questionsSchema,
 });

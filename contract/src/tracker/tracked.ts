@@ -2,6 +2,7 @@ import { object } from 'yup';
 import type { InferType } from 'yup';
 
 import { applicationSchema } from '../applying/applications';
+import { previousValues } from '../platform/changes';
 import { endpoint } from '../platform/endpoint';
 import { choice, day, flag, id, instant, integer, listOf, text, typed, webAddress } from '../platform/fields';
 import { pageOf, pageQuery } from '../platform/paging';
@@ -126,6 +127,7 @@ export const updateTracked = endpoint({
   body: ownEntrySchema.concat(progressSchema).partial().shape({
     /** True adds a follow-up to the timeline, which starts the two weeks again. */
     followedUp: flag.optional(),
+    previous: previousValues,
   }),
   response: fullEntrySchema,
 });

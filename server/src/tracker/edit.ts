@@ -4,6 +4,7 @@ import type { createTracked, updateTracked } from '@student-career/contract/trac
 
 import { lockAccount } from '../people/accounts/store';
 import type { Account } from '../people/accounts/tables';
+import { refuseConflicts } from '../platform/changes';
 import type { Context } from '../platform/context';
 import { endOfDay, localDay, shifted } from '../platform/local-time';
 import { requireOwnMedia } from '../platform/media/access';
@@ -16,7 +17,7 @@ const EARLIEST_DAY = '2000-01-01';
 const lockEntry = (ctx: Context, userId: string, id: string) =>
   ctx.db
     .selectFrom('tracked')
-    .select(['source', 'opportunityId', 'stage', 'timeline'])
+    .selectAll()
     .where((eb) => eb.and({ id, userId }))
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound('application'));
@@ -26,9 +27,12 @@ export const changeEntry = async (
   ctx: Context,
   userId: string,
   id: string,
-  { followedUp, cvUrl, ...change }: BodyOf<typeof updateTracked>,
+  body: BodyOf<typeof updateTracked>,
 ): Promise<void> => {
-  const { source, stage, timeline } = await lockEntry(ctx, userId, id);
+  const stored = await lockEntry(ctx, userId, id);
+  refuseConflicts<object>(stored, body);
+  const { source, stage, timeline } = stored;
+  const { followedUp, cvUrl, previous, ...change } = body;
   const { title, organisation, url, posting } = change;
   if (source !== 'own' && [title, organisation, url, posting].some((value) => value !== undefined)) {
     throw new Refusal(

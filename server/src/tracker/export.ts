@@ -4,7 +4,7 @@ export const TRACKER_EXPORT: ExportSections = {
   tracked: {
     owner: 'user_id',
     orderBy: ['seq'],
-    omit: ['stage_rank', 'edited'],
+    omit: ['stage_rank', 'edited', 'unmarked'],
     rowsPerPage: 50,
   },
 };

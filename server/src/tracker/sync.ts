@@ -103,6 +103,11 @@ export const followMark = async (ctx: Context, userId: string, listingId: string
     .select(['appliedAt', 'note'])
     .where((eb) => eb.and(key))
     .executeTakeFirstOrThrow();
+  await ctx.db
+    .updateTable('tracked')
+    .set({ unmarked: !appliedAt })
+    .where((eb) => eb.and({ ...key, source: 'marked' }))
+    .execute();
   if (!appliedAt) {
     await ctx.db
       .deleteFrom('tracked')

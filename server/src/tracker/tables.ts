@@ -33,6 +33,8 @@ declare module '../platform/database/tables' {
       remind: Generated<boolean>;
       /** Whether its owner has changed it since it was made. */
       edited: Generated<boolean>;
+      /** Its listing's mark was taken back, and it stays because it was edited. */
+      unmarked: Generated<boolean>;
       appliedAt: Timestamp;
       /** The time of the timeline's last event. */
       activeAt: Timestamp;

@@ -10,7 +10,7 @@ import { getListing } from '@student-career/contract/catalogue/listings';
 import { createConversation } from '@student-career/contract/chat/conversations';
 import { pickInterviewTime, sendMessage } from '@student-career/contract/chat/messages';
 import { getApplicant } from '@student-career/contract/console/applicants';
-import { saveListing, unsaveListing } from '@student-career/contract/discovery/saved';
+import { listSaved, saveListing, unsaveListing } from '@student-career/contract/discovery/saved';
 import { listNotifications } from '@student-career/contract/platform/notifications';
 import { DAY_MS, HOUR_MS } from '@student-career/contract/platform/time';
 import { getComingUp, MODULES } from '@student-career/contract/tracker/coming-up';
@@ -130,6 +130,7 @@ test('taking a mark back never loses what was written, and removing the entry cl
   const [{ id }] = await entries();
   await change(id, { notes: 'Ask Ravi' });
   await mark(params.id, false);
+  expect((await student.call(getListing, { params })).applied).toBe(false);
   await student.call(unsaveListing, { params });
   await mark(params.id);
   expect(await entries()).toMatchObject([{ id, notes: 'Ask Ravi' }]);
@@ -233,4 +234,24 @@ test('withdrawing gives nothing back of the 500 applications that a day allows',
     .execute();
   await student.call(withdrawApplication, { params: { id } });
   await expect(apply()).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+});
+
+test('a listing stays applied to after it is unsaved, and when it is saved again', async () => {
+  const params = { id: await ownerless() };
+  await mark(params.id);
+  await student.call(unsaveListing, { params });
+  expect(await student.call(getListing, { params })).toMatchObject({ saved: false, applied: true });
+  await student.call(saveListing, { params, body: {} });
+  expect((await student.call(listSaved)).items).toMatchObject([{ appliedAt: server.now.toISOString() }]);
+});
+
+test("notes written from an old copy leave another device's in place", async () => {
+  const id = await add({ notes: 'From the laptop' });
+  await expect(change(id, { notes: 'From the phone', previous: { notes: '' } })).rejects.toMatchObject({
+    code: 'CHANGED_MEANWHILE',
+  });
+  expect(await change(id, { nextStep: 'Call', previous: { nextStep: '' } })).toMatchObject({
+    notes: 'From the laptop',
+    nextStep: 'Call',
+  });
 });

@@ -1,17 +1,17 @@
 import { MAX_QUESTIONS, protectedTraitIn, questionText } from '@student-career/contract/applying/screening';
 import { listOf } from '@student-career/contract/platform/fields';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { object } from 'yup';
 
-import { saveQuestions, useQuestions } from '@/api/applications';
+import { fetchQuestions, saveQuestions, useQuestions } from '@/api/applications';
 import Notice from '@/common/content/Notice';
+import ConflictNotice from '@/common/form/ConflictNotice';
 import FormScreen from '@/common/form/FormScreen';
 import TextField from '@/common/form/TextField';
-import { useSchemaForm } from '@/common/form/useSchemaForm';
+import { useEditForm } from '@/common/form/useEditForm';
 import Screen from '@/common/frame/Screen';
 import TitleBar from '@/common/frame/TitleBar';
 import ReadView from '@/common/states/ReadView';
@@ -32,22 +32,31 @@ interface QuestionsFormProps {
 }
 
 const QuestionsForm = ({ listingId, stored, header }: QuestionsFormProps): ReactElement => {
-  const form = useSchemaForm(formSchema, formOf(stored));
-  // The first copy may be an old one. Until something is typed, the form follows the newest.
-  const { isDirty } = useFormState({ control: form.control });
-  useEffect(() => {
-    if (!isDirty) form.reset(formOf(stored));
-  }, [form, isDirty, stored]);
+  const { form, save, conflict } = useEditForm(formSchema, {
+    saved: formOf(stored),
+    send: ({ questions = [], previous }) =>
+      saveQuestions(listingId, {
+        questions: questions.filter(Boolean),
+        previous: { questions: previous?.questions?.filter(Boolean) },
+      }),
+    reload: () => fetchQuestions(listingId).then(formOf),
+  });
   const typed = useWatch({ control: form.control, name: 'questions' });
 
-  const save = async ({ questions }: { questions: string[] }): Promise<void> => {
-    await saveQuestions(listingId, questions.filter(Boolean));
+  const saveAndLeave = async (values: { questions: string[] }): Promise<void> => {
+    await save(values);
     showToast('Questions saved');
     goBack(`/console/listings/${listingId}`);
   };
 
   return (
-    <FormScreen header={header} form={form} submitLabel="Save questions" onSubmit={save}>
+    <FormScreen
+      header={header}
+      form={form}
+      submitLabel="Save questions"
+      onSubmit={saveAndLeave}
+      notice={<ConflictNotice conflict={conflict} />}
+    >
       <AppText color="muted">Applicants see these when they apply. Answering is optional.</AppText>
       <Notice tone="info">
         Do not ask about nationality, age, ethnicity, religion, sex, family or health. In many countries that

@@ -37,7 +37,7 @@ export const applications: Feature = {
       return { questions: await readQuestions(ctx, params.id) };
     });
     api.handle(setQuestions, async ({ ctx, user, params, body }) => ({
-      questions: await replaceQuestions(ctx, user.id, params.id, body.questions),
+      questions: await replaceQuestions(ctx, user.id, params.id, body),
     }));
     api.handle(getApplyContext, async ({ ctx, user }) => ({
       coins: user.coins,

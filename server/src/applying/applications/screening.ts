@@ -1,6 +1,8 @@
-import type { ScreeningAnswer } from '@student-career/contract/applying/screening';
+import type { ScreeningAnswer, setQuestions } from '@student-career/contract/applying/screening';
+import type { BodyOf } from '@student-career/contract/platform/endpoint';
 
 import { editableOrganisations } from '../../catalogue/organisations/ownership';
+import { refuseConflicts } from '../../platform/changes';
 import type { Context } from '../../platform/context';
 import { notFound, Refusal } from '../../platform/refusal';
 
@@ -17,16 +19,17 @@ export const replaceQuestions = async (
   ctx: Context,
   editorId: string,
   listingId: string,
-  given: string[],
+  { questions: given, previous }: BodyOf<typeof setQuestions>,
 ): Promise<string[]> => {
   await ctx.db
     .selectFrom('opportunities')
     .select('id')
     .where('id', '=', listingId)
     .where('orgId', 'in', editableOrganisations(ctx, editorId))
-    .forKeyShare()
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound('listing'));
   const questions = [...new Set(given)];
+  refuseConflicts({ questions: await readQuestions(ctx, listingId) }, { questions, previous });
   await ctx.db
     .insertInto('screeningQuestions')
     .values({ opportunityId: listingId, questions })

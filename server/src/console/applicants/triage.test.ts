@@ -195,3 +195,11 @@ test.runIf(process.env.TEST_DATABASE_URL)(
     expect((await employer.call(listApplicants, { query })).items).toMatchObject([{ id }]);
   },
 );
+
+test("questions written from an old copy leave a colleague's in place", async () => {
+  const params = { id: await owner.post() };
+  const ask = (question: string) =>
+    owner.call(setQuestions, { params, body: { questions: [question], previous: { questions: [] } } });
+  await ask('Why us?');
+  await expect(ask('Why now?')).rejects.toMatchObject({ code: 'CHANGED_MEANWHILE' });
+});

@@ -70,11 +70,12 @@ test('hiding removes a listing or an organisation, and marks down that role', as
   expect((await offered()).map((each) => each.orgId)).not.toContain(orgId);
 });
 
-test('saving from one page neither repeats nor skips any on the next', async () => {
+test('saving and applying from one page neither repeats nor skips any on the next', async () => {
   const all = (await offered()).map(({ id }) => id);
   const { nextCursor } = await student.call(listForYou, { query: { limit: 4 } });
   server.advance(1000);
   await student.call(saveListing, { params: { id: all[1] }, body: {} });
+  await student.call(createApplication, { body: { opportunityId: all[0] } });
   const { items } = await student.call(listForYou, { query: { cursor: nextCursor! } });
   expect(items.map(({ id }) => id)).toEqual(all.slice(4));
 });

@@ -21,7 +21,7 @@ export interface History {
 
 const selectHistory = builtOnce((ctx, userId: string, until: string) => {
   const saved = sql`from saved_listings where user_id = ${userId} and saved_at <= ${until}`;
-  const applied = sql`from tracked where user_id = ${userId} and opportunity_id is not null`;
+  const applied = sql`from tracked where user_id = ${userId} and opportunity_id is not null and applied_at <= ${until}`;
   const role = sql`(select role from opportunities where id = opportunity_id)`;
   const latest = sql`order by seq desc limit ${sql.lit(LATEST_OF_EACH)}`;
   const history = jsonBuildObject({
@@ -34,7 +34,7 @@ const selectHistory = builtOnce((ctx, userId: string, until: string) => {
   return ctx.db.selectNoFrom(history.as('history'));
 });
 
-/** What was saved after `until` is left out, so that saving from one page does not reorder the next. */
+/** What was saved or applied to after `until` is left out, so that acting on one page does not reorder the next. */
 export const readHistory = async (ctx: Context, userId: string, until: string): Promise<History> =>
   (await selectHistory(ctx, userId, until))[0]?.history as History;
 

@@ -46,7 +46,7 @@ export const recommend = async (
   return {
     items: items.flatMap((choice) => {
       const row = rows.find(({ id }) => id === choice.listing.id);
-      return row ? { ...row, ...explain(choice, scope, history) } : [];
+      return row && !row.applied ? { ...row, ...explain(choice, scope, history) } : [];
     }),
     nextCursor,
   };

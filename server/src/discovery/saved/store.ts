@@ -1,5 +1,6 @@
 import { MAX_SAVED_LISTINGS } from '@student-career/contract/discovery/saved';
 import type { Tracking } from '@student-career/contract/discovery/saved';
+import { sql } from 'kysely';
 
 import { requireVisible } from '../../catalogue/listings/detail';
 import type { Account } from '../../people/accounts/tables';
@@ -24,9 +25,12 @@ export const save = async (
     if (numUpdatedRows > 0) return;
   }
   await requireVisible(ctx, user, id);
+  // A mark outlives unsaving, in the tracker.
+  const appliedAt = sql<string | null>`(select applied_at from tracked
+    where user_id = ${user.id} and opportunity_id = ${id} and source = 'marked' and not unmarked)`;
   await ctx.db
     .insertInto('savedListings')
-    .values({ ...key, ...change, savedAt: ctx.now() })
+    .values({ ...key, appliedAt, ...change, savedAt: ctx.now() })
     .onConflict((conflict) =>
       conflict.columns(['userId', 'opportunityId']).doUpdateSet({ ...key, ...change }),
     )
