@@ -13,7 +13,7 @@ export const markedBy = (viewerId: string, mark: Mark): RawBuilder<unknown> => {
     saved: own('savedListings'),
     seen: own('listingViews'),
     applied: sql`${own('applications')} and status <> 'withdrawn'
-      union all ${own('savedListings')} and applied_at is not null`,
+      union all ${own('tracked')} and source = 'marked' and not unmarked and opportunity_id is not null`,
   };
   return sql`(${rows[mark]}) as marked`;
 };
