@@ -20,6 +20,10 @@ export const useSources = (): ListOf<typeof listSources> => useList(listSources,
 
 export const useFeed = (orgId: string): ReadState<Feed> => useRead(getFeed, { params: { id: orgId } });
 
+/** Asks the server, since a colleague may have made one after the screen was drawn. */
+export const hasKey = async (orgId: string): Promise<boolean> =>
+  (await request(getFeed, { params: { id: orgId } })).keyCreatedAt !== null;
+
 // A lost answer may still have changed the key, so the feed is fetched again either way.
 
 export const makeKey = async (orgId: string): Promise<FeedKey> => {

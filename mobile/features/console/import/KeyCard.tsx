@@ -2,7 +2,7 @@ import { pushFeed } from '@student-career/contract/catalogue/sources';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import { makeKey, revokeKey } from '@/api/sources';
+import { hasKey, makeKey, revokeKey } from '@/api/sources';
 import type { FeedKey } from '@/api/sources';
 import Card from '@/common/content/Card';
 import Notice from '@/common/content/Notice';
@@ -36,7 +36,7 @@ const KeyCard = ({ orgId, createdAt }: KeyCardProps): ReactElement => {
   // A colleague may have replaced or revoked it since.
   const key = made?.createdAt === createdAt ? made.key : undefined;
   const make = useAction(async () => {
-    if (!createdAt || (await confirmEnding('Replace'))) setMade(await makeKey(orgId));
+    if (!(await hasKey(orgId)) || (await confirmEnding('Replace'))) setMade(await makeKey(orgId));
   });
   const revoke = useAction(async () => {
     if (await confirmEnding('Revoke')) await revokeKey(orgId);
