@@ -17,13 +17,15 @@ export const arts: RoleFamilies = {
       titles: `proofreader, copyeditor, subeditor, publisher, Redakteur, Lektor, rédacteur, redactor,
         copy chief, proof reader`,
       fields: 'editorial, publishing, Redaktion',
+      near: 'Copywriter',
     },
     'Technical writer': {
       titles: `technical author/editor/communicator, medical/science/scientific/proposal writer,
         documentation specialist/engineer, information developer, technischer Redakteur,
-        rédacteur technique, developer advocate`,
+        rédacteur technique, developer advocate, developer relations`,
       fields: 'technical writing',
       vague: 'documentation',
+      near: 'Editor',
     },
     Translator: {
       titles: 'interpreter, linguist, Übersetzer, Dolmetscher, traducteur, interprète, traductor',

@@ -20,7 +20,8 @@ export const business: RoleFamilies = {
     },
     'Project coordinator': {
       titles: `project assistant/administrator/officer/analyst/specialist/support/planner/scheduler,
-        PMO analyst, planning engineer, Projektassistent, Projektkoordinator`,
+        PMO analyst, planning engineer, Projektassistent, Projektkoordinator, project associate/executive,
+        Projektassistenz`,
       fields: 'project controls',
       near: 'Program coordinator',
     },
@@ -33,7 +34,11 @@ export const business: RoleFamilies = {
       titles: 'technical/software/digital/technology/infrastructure project manager, delivery manager/lead',
       near: 'Scrum master',
     },
-    'Scrum master': { titles: 'agile coach, release train engineer', fields: 'agile, scrum' },
+    'Scrum master': {
+      titles: 'agile coach, release train engineer',
+      fields: 'agile, scrum',
+      near: 'Project manager',
+    },
   },
   'Consulting and strategy': {
     'Management consultant': {
@@ -46,6 +51,7 @@ export const business: RoleFamilies = {
       titles: "process/requirements/management analyst, analyste d'affaires, analista de negocio",
       fields: 'business analysis/process',
       vague: 'analyst, analista, business',
+      near: 'Project coordinator',
     },
     'Strategy analyst': {
       titles: 'chief of staff, strategic planner, chief strategy officer, bizops',
@@ -71,6 +77,7 @@ export const business: RoleFamilies = {
         entrepreneur, cofounder, Geschäftsführer, directeur/director général, company president,
         president and CEO, chairman, chairperson`,
       vague: 'founder, owner',
+      near: 'Operations manager',
     },
     'Management trainee': {
       titles: `manager trainee, trainee manager, manager in training, graduate trainee,
@@ -96,11 +103,15 @@ export const business: RoleFamilies = {
     },
     'Property manager': {
       titles: `estate/apartment/leasing/resident/housing manager, housing officer, Immobilienverwalter,
-        Hausverwalter`,
+        Hausverwalter, Objektverwalter`,
       fields: 'property management',
       vague: 'property',
       near: 'Facilities manager',
     },
-    Appraiser: { titles: 'valuer, valuation surveyor, Gutachter, tasador', fields: 'appraisal' },
+    Appraiser: {
+      titles: 'valuer, valuation surveyor, Gutachter, tasador',
+      fields: 'appraisal',
+      near: 'Real estate agent',
+    },
   },
 };

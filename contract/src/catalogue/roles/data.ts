@@ -4,8 +4,9 @@ export const data: RoleFamilies = {
   Analytics: {
     'Data analyst': {
       titles: `analytics/reporting/insights/product/MIS analyst, data specialist/consultant, Datenanalyst,
-        analyste de données, analista de datos, web/digital analyst`,
-      fields: 'analytics, data analysis/analytics, Datenanalyse',
+        analyste de données, analista de datos, web/digital analyst,
+        MI/performance/informatics/analytical analyst, analytical consultant, data coordinator/officer`,
+      fields: 'analytics, data analysis/analytics, Datenanalyse, data operations',
       vague: 'data, Daten, insights, reporting',
       near: 'Business intelligence analyst, Data scientist, Business analyst',
     },

@@ -13,7 +13,7 @@ export const education: RoleFamilies = {
       titles: `elementary/grade/KS1/KS2 teacher, primary/elementary school teacher, Grundschullehrer,
         professeur des écoles, instituteur, maestro`,
       fields: 'elementary',
-      near: 'Early years teacher',
+      near: 'Early years teacher, Secondary teacher, Teaching assistant',
     },
     'Secondary teacher': {
       titles: `secondary/high/middle school teacher,

@@ -34,7 +34,7 @@ export const engineering: RoleFamilies = {
         design/thermal/stress/piping/HVAC/CAE/CFD/FEA/tooling/R&D engineer, product development engineer,
         Maschinenbauingenieur, Konstrukteur, Entwicklungsingenieur, ingénieur mécanique, ingeniero mecánico`,
       fields: 'mechanical, mechanical engineering, Maschinenbau, génie mécanique',
-      near: 'Manufacturing engineer, Automotive engineer, Aerospace engineer, Drafter',
+      near: 'Manufacturing engineer, Automotive engineer, Aerospace engineer, Drafter, Project engineer',
     },
     'Aerospace engineer': {
       titles: 'aeronautical/propulsion/avionics/aircraft/flight/spacecraft/GNC engineer, aerodynamicist',
@@ -49,6 +49,7 @@ export const engineering: RoleFamilies = {
       titles: `bioengineer, clinical engineer, medical device engineer, biomedical technician,
         biomedical equipment technician`,
       fields: 'biomedical engineering, bioengineering, Medizintechnik',
+      near: 'Mechanical engineer, Electronics engineer',
     },
     Drafter: {
       titles: `draftsman, draughtsman, draftsperson,
@@ -82,7 +83,7 @@ export const engineering: RoleFamilies = {
         control systems engineer, automaticien, process control engineer, DCS/BMS engineer`,
       fields: 'instrumentation, PLC, Automatisierung, Automatisierungstechnik',
       vague: 'automation',
-      near: 'Robotics engineer',
+      near: 'Robotics engineer, Electronics engineer',
     },
     'Robotics engineer': {
       titles: 'mechatronics/autonomy engineer, roboticist',
@@ -90,8 +91,9 @@ export const engineering: RoleFamilies = {
       near: 'Mechanical engineer, Embedded engineer',
     },
     'Electronics technician': {
-      titles: 'avionics/calibration/electromechanical technician, Elektroniker, Mechatroniker',
-      near: 'Electrician',
+      titles: `avionics/calibration/electromechanical technician, Elektroniker, Mechatroniker,
+        Messtechniker`,
+      near: 'Electrician, Field service technician',
     },
   },
   'Civil engineering': {
@@ -103,9 +105,10 @@ export const engineering: RoleFamilies = {
       near: 'Structural engineer, Geotechnical engineer, Construction manager, Environmental engineer',
     },
     'Structural engineer': {
-      titles: `bridge/structures engineer, structural designer, structural design engineer,
-        Tragwerksplaner, Statiker`,
+      titles: `bridge/structures engineer, structural designer, structural design engineer, Tragwerksplaner,
+        Statiker`,
       fields: 'structural',
+      near: 'Geotechnical engineer',
     },
     'Geotechnical engineer': {
       titles: 'mining/mine/tunnel engineer',
@@ -167,7 +170,7 @@ export const engineering: RoleFamilies = {
     },
     'Quality engineer': {
       titles: `QC engineer, quality control engineer, Qualitätsingenieur, ingénieur qualité,
-        ingeniero de calidad`,
+        ingeniero de calidad, supplier development engineer`,
       fields: 'supplier quality, quality engineering',
       near: 'Quality inspector',
     },
@@ -195,8 +198,12 @@ export const engineering: RoleFamilies = {
     'Cost estimator': {
       titles: 'estimator, quantity surveyor, cost/estimation engineer, Kalkulator, métreur',
       fields: 'estimating, quantity surveying, preconstruction',
+      near: 'Project engineer',
     },
-    'Building inspector': { titles: 'construction/home/code inspector, building surveyor, plans examiner' },
+    'Building inspector': {
+      titles: 'construction/home/code inspector, building surveyor, plans examiner',
+      near: 'Construction manager',
+    },
     'Construction worker': {
       titles: `labourer, laborer, general labour/labor, construction helper, scaffolder, flagger,
         Bauhelfer, Bauarbeiter, manœuvre, peón`,
@@ -205,6 +212,7 @@ export const engineering: RoleFamilies = {
     'Heavy equipment operator': {
       titles: `equipment/crane/excavator/loader/dozer operator, rigger, driller, Baggerfahrer, Kranführer,
         grutier`,
+      near: 'Forklift operator, Truck driver',
     },
   },
   'Building trades': {
@@ -265,7 +273,7 @@ export const engineering: RoleFamilies = {
         panel beater`,
       fields: 'auto body, Kfz',
       vague: 'automotive',
-      near: 'Aircraft mechanic',
+      near: 'Aircraft mechanic, Maintenance technician',
     },
     'Aircraft mechanic': {
       titles: `aircraft/aviation/A&P technician/mechanic,

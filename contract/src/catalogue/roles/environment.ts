@@ -47,7 +47,7 @@ export const environment: RoleFamilies = {
     'Farm worker': {
       titles: `farmer, farmhand, fruit picker, grower, ranch hand, Landwirt, Erntehelfer, agriculteur,
         ouvrier agricole, agricultor`,
-      fields: 'farm, farming, harvest, livestock',
+      fields: 'farm, farming, harvest, livestock, greenhouse',
       near: 'Agronomist, Gardener',
     },
     Agronomist: {

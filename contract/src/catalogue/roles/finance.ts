@@ -7,7 +7,8 @@ export const finance: RoleFamilies = {
         contador, contable, księgowy, księgowa, accounts officer, reconciliation analyst/specialist`,
       fields: `accounting, accountancy, general ledger, financial reporting, Buchhaltung, Rechnungswesen,
         comptabilité, contabilidad`,
-      near: 'Bookkeeper, Financial controller, Auditor, Tax adviser, Financial analyst',
+      near: `Bookkeeper, Financial controller, Auditor, Tax adviser, Financial analyst,
+        Accounts payable specialist, Accounts receivable specialist`,
     },
     Bookkeeper: {
       titles: `accounting/accounts/finance clerk/assistant/technician/administrator, book keeper,
@@ -46,6 +47,7 @@ export const finance: RoleFamilies = {
       titles: `tax accountant/preparer, Steuerberater, Steuerfachangestellte, Steuerfachangestellter,
         Steuerfachwirt, fiscaliste, asesor fiscal`,
       fields: 'tax, taxation, VAT, transfer pricing, Steuer, Steuern',
+      near: 'Auditor',
     },
   },
   'Corporate finance': {
@@ -55,7 +57,7 @@ export const finance: RoleFamilies = {
         budget manager/officer/specialist, financial specialist/modeler`,
       fields: 'finance, FP&A, financial analysis, financial planning and analysis, Finanzen, finanzas',
       vague: 'financial, budget',
-      near: 'Finance manager, Investment analyst, Treasury analyst, Pricing analyst',
+      near: 'Finance manager, Investment analyst, Treasury analyst, Pricing analyst, Financial controller',
     },
     'Finance manager': {
       titles: `CFO, chief financial officer, finance/financial director/manager,
@@ -90,7 +92,7 @@ export const finance: RoleFamilies = {
       fields: `trading, sales and trading, derivatives, fixed income, equities, securities, commodities,
         global markets`,
       vague: 'broker',
-      near: 'Quantitative analyst',
+      near: 'Quantitative analyst, Investment analyst',
     },
     'Quantitative analyst': {
       titles: 'quant, quantitative/quant researcher/developer/trader/strategist',
@@ -118,7 +120,7 @@ export const finance: RoleFamilies = {
       titles: `financial/wealth/investment/retirement advisor/adviser/planner/consultant, wealth manager,
         private banker, paraplanner, financial representative, Finanzberater, Vermögensberater,
         conseiller financier, asesor financiero`,
-      fields: 'wealth, financial planning',
+      fields: 'wealth, financial planning, pensions',
       near: 'Insurance agent',
     },
     'Collections agent': {
@@ -151,6 +153,10 @@ export const finance: RoleFamilies = {
       near: 'Underwriter, Claims adjuster, Sales representative',
     },
     Underwriter: { titles: 'souscripteur', fields: 'underwriting, reinsurance' },
-    'Claims adjuster': { titles: 'adjuster', fields: 'claims, sinistres, siniestros' },
+    'Claims adjuster': {
+      titles: 'adjuster',
+      fields: 'claims, sinistres, siniestros',
+      near: 'Underwriter',
+    },
   },
 };

@@ -27,7 +27,11 @@ export const health: RoleFamilies = {
         aide soignant, auxiliar de enfermería, medication aide/technician, patient transporter/sitter`,
       near: 'Caregiver, Medical assistant',
     },
-    Midwife: { titles: 'nurse midwife, doula, Hebamme, sage femme, matrona', fields: 'midwifery' },
+    Midwife: {
+      titles: 'nurse midwife, doula, Hebamme, sage femme, matrona',
+      fields: 'midwifery',
+      near: 'Registered nurse',
+    },
     Caregiver: {
       titles: `carer, care giver/assistant/worker/aide, support worker, PSW, home health aide,
         personal care attendant, direct support professional, Altenpfleger, Pflegekraft, Betreuungskraft,
@@ -52,6 +56,7 @@ export const health: RoleFamilies = {
       titles: `EMT, emergency medical technician, ambulance driver/technician, Rettungssanitäter,
         Notfallsanitäter, ambulancier`,
       fields: 'ambulance, EMS',
+      near: 'Medical assistant',
     },
     Optometrist: {
       titles: `optician, ophthalmologist, optical/ophthalmic/optometric assistant/technician, Augenoptiker,
@@ -82,11 +87,13 @@ export const health: RoleFamilies = {
       titles: `sonographer, radiologic/radiology/MRI/CT/ultrasound/imaging technologist/technician/tech,
         radiation therapist, MTRA`,
       fields: 'radiology, radiography, x ray, MRI, ultrasound, mammography, nuclear medicine',
+      near: 'Surgical technologist',
     },
     'Surgical technologist': {
       titles: `surgical/anesthesia/dialysis/endoscopy technician/tech/assistant,
         operating department practitioner`,
       fields: 'sterile processing',
+      near: 'Medical assistant',
     },
   },
   Pharmacy: {
@@ -102,7 +109,7 @@ export const health: RoleFamilies = {
       titles: `orthodontist, periodontist, endodontist, dental/oral surgeon, Zahnarzt, Zahnärztin,
         odontólogo`,
       fields: 'dentistry, dental',
-      near: 'Dental hygienist',
+      near: 'Dental hygienist, Dental assistant',
     },
     'Dental hygienist': { titles: 'hygienist, dental therapist, RDH', near: 'Dental assistant' },
     'Dental assistant': {
@@ -156,6 +163,7 @@ export const health: RoleFamilies = {
       titles: `practice/clinic/clinical/hospital/healthcare manager/administrator/director,
         nursing/care home administrator/manager, health services manager`,
       fields: 'health/healthcare administration/management',
+      near: 'Medical receptionist',
     },
     'Medical receptionist': {
       titles: `medical/unit secretary/scheduler/clerk/scribe, dental receptionist,
@@ -182,7 +190,7 @@ export const health: RoleFamilies = {
     'Public health specialist': {
       titles: 'epidemiologist, health educator, community health worker',
       fields: `public/global/population health, epidemiology, health promotion, santé publique,
-        salud pública`,
+        salud pública, international/community health, health policy/economics, harm reduction`,
       near: 'Statistician, Dietitian',
     },
   },

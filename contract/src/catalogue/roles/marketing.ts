@@ -6,7 +6,7 @@ export const marketing: RoleFamilies = {
       titles: 'marketer, marketing coordinator/assistant/associate/executive/officer',
       fields: 'marketing, mercadotecnia, mercadeo',
       near: `Marketing manager, Digital marketer, Social media manager, Communications specialist,
-        Event planner, Content marketer`,
+        Event planner, Content marketer, Brand manager, Market researcher, Product marketing manager`,
     },
     'Marketing manager': {
       titles: `CMO, chief marketing officer, marketing director/lead, director/head/VP of marketing,
@@ -31,7 +31,7 @@ export const marketing: RoleFamilies = {
     'Social media manager': {
       titles: 'community manager, influencer, social media marketing manager/specialist',
       fields: 'social media, influencer marketing, community management, réseaux sociaux, redes sociales',
-      near: 'Content marketer',
+      near: 'Content marketer, Copywriter',
     },
     'Content marketer': {
       titles: `content creator/strategist/manager/producer/specialist/coordinator,
@@ -47,7 +47,7 @@ export const marketing: RoleFamilies = {
     },
     'Product marketing manager': { titles: 'PMM, product marketer', fields: 'product marketing' },
     'Media planner': {
-      titles: 'media buyer/manager/strategist, account planner',
+      titles: 'media buyer/manager/strategist, account planner, Mediaplaner',
       fields: `advertising, ad operations, programmatic, media planning/buying, Werbung, publicité,
         publicidad`,
     },

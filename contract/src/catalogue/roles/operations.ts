@@ -4,11 +4,13 @@ export const operations: RoleFamilies = {
   'Human resources': {
     'HR generalist': {
       titles: `HR assistant/coordinator/administrator/specialist/officer/advisor, Personalreferent,
-        Personalsachbearbeiter`,
-      fields: `HR, human resources/capital, people operations/ops/team, people and culture, personnel,
-        HRIS, Personalwesen, Personalmanagement, RH, ressources humaines, RRHH, recursos humanos`,
+        Personalsachbearbeiter, people consultant/analyst/advisor/coordinator/generalist/specialist`,
+      fields: `HR, human resources/capital, people operations/ops/team, people and culture, personnel, HRIS,
+        Personalwesen, Personalmanagement, RH, ressources humaines, RRHH, recursos humanos,
+        employee lifecycle/services, workforce planning`,
       vague: 'people',
-      near: 'HR manager, Recruiter, Employee relations specialist, Compensation analyst',
+      near: `HR manager, Recruiter, Employee relations specialist, Compensation analyst,
+        Training specialist`,
     },
     'HR manager': {
       titles: `HRBP, CHRO, HR director/lead/head, HR/people business partner, people partner,
@@ -19,7 +21,7 @@ export const operations: RoleFamilies = {
     Recruiter: {
       titles: `sourcer, headhunter, talent partner/scout, Personalberater, Personalvermittler, recruteur,
         reclutador, talent advisor/specialist/coordinator/consultant,
-        placement/employment consultant/specialist/officer, resourcer`,
+        placement/employment consultant/specialist/officer, resourcer, candidate coordinator/specialist`,
       fields: `recruiting, recruitment, talent acquisition, staffing, resourcing, executive search,
         recrutement, selección de personal`,
       vague: 'talent',
@@ -72,6 +74,7 @@ export const operations: RoleFamilies = {
         administrative/administration/admin manager/director/supervisor, workplace coordinator/manager,
         Büroleiter, responsable administratif`,
       fields: 'workplace experience',
+      near: 'Receptionist',
     },
     'Data entry clerk': {
       titles: `typist, transcriptionist, transcriber, data entry operator/specialist, data processor/clerk,
@@ -102,6 +105,7 @@ export const operations: RoleFamilies = {
     'Facilities manager': {
       titles: 'building manager, Objektleiter',
       fields: 'facilities, facility, Gebäudemanagement',
+      near: 'Office manager',
     },
   },
   'Supply chain': {
@@ -116,7 +120,7 @@ export const operations: RoleFamilies = {
         expediter`,
       fields: 'logistics, freight, Logistik, Spedition, logistique',
       vague: 'transport, transportation, fleet',
-      near: 'Dispatcher, Customs specialist, Warehouse manager',
+      near: 'Dispatcher, Customs specialist, Warehouse manager, Supply planner',
     },
     Buyer: {
       titles: `purchaser, category/commodity/vendor/supplier manager, Einkäufer, acheteur, comprador,
@@ -206,7 +210,7 @@ export const operations: RoleFamilies = {
     Cook: {
       titles: 'line/prep/grill cook, commis, pizza maker, Koch, Köchin, cuisinier, cocinero',
       fields: 'culinary, cuisine, cocina',
-      near: 'Chef, Kitchen assistant',
+      near: 'Chef, Kitchen assistant, Baker, Food service worker',
     },
     Chef: {
       titles: 'sous/head/executive chef, chef de cuisine/partie, kitchen manager, Küchenchef',
@@ -240,7 +244,10 @@ export const operations: RoleFamilies = {
       vague: 'bar',
       near: 'Barista',
     },
-    Barista: { fields: 'coffee shop, café', near: 'Food service worker' },
+    Barista: {
+      fields: 'coffee shop, café',
+      near: 'Food service worker, Cashier',
+    },
     'Food service worker': {
       titles: `crew member, restaurant team member, counter/cafeteria/concession attendant, sandwich artist,
         équipier, employé polyvalent`,
@@ -261,7 +268,7 @@ export const operations: RoleFamilies = {
       titles: `concierge, night auditor, hotel receptionist, front desk agent, bellman, reservations agent,
         Hotelfachmann`,
       fields: 'guest service/relations/experience, hotel, hospitality, hôtellerie, hostelería',
-      near: 'Hotel manager',
+      near: 'Hotel manager, Travel agent',
     },
     'Hotel manager': {
       titles: `resort/hospitality/reservations manager, front office/desk manager, hotel general manager,

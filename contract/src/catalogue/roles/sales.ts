@@ -7,10 +7,10 @@ export const sales: RoleFamilies = {
         sales rep/executive/consultant/agent/specialist/professional/officer/person, territory manager,
         Vertriebsmitarbeiter, Handelsvertreter, attaché/délégué commercial, représentant,
         representante/ejecutivo de ventas, asesor/agente comercial, territory representative/executive,
-        selling specialist`,
+        selling specialist, Vertriebspartner`,
       fields: 'sales, outside/field sales, Vertrieb, Außendienst, vente',
       near: `Account executive, Sales development representative, Account manager, Sales manager,
-        Retail sales associate`,
+        Retail sales associate, Business development manager`,
     },
     'Account executive': {
       titles: "AE, sales account executive, ejecutivo de cuentas, ingénieur d'affaires",
@@ -20,7 +20,7 @@ export const sales: RoleFamilies = {
     'Sales development representative': {
       titles: `SDR, BDR, business/account/market/lead development representative,
         inside sales representative/rep/executive/specialist/associate, telemarketer, appointment setter,
-        télévendeur`,
+        télévendeur, customer development representative`,
       fields: 'inside sales, sales development, telesales, telemarketing, lead generation',
     },
     'Account manager': {
@@ -46,7 +46,7 @@ export const sales: RoleFamilies = {
       titles: `solutions/presales/customer/application engineer, solutions/presales consultant,
         pre sales consultant/engineer, forward deployed engineer, Vertriebsingenieur, technico commercial`,
       fields: 'presales, pre sales, technical sales',
-      near: 'Implementation consultant',
+      near: 'Implementation consultant, Sales representative, Technical support engineer',
     },
     'Sales operations analyst': {
       titles: 'sales analyst/coordinator/administrator, Vertriebsassistent, assistant commercial',
@@ -71,7 +71,7 @@ export const sales: RoleFamilies = {
         client care/relations, complaints handler/officer`,
       fields: `customer service/support/care/experience/relations, client service/support,
         call/contact center/centre, Kundenservice, Kundendienst, Kundensupport, service client/clientèle,
-        atención al cliente`,
+        atención al cliente, complaints, escalations`,
       vague: 'support, customer',
       near: 'Customer service manager, Receptionist, Customer success manager',
     },
@@ -116,11 +116,12 @@ export const sales: RoleFamilies = {
       titles: `store/shop/retail/boutique/department/floor/showroom manager/supervisor/leader/director,
         retail sales manager, Filialleiter, Marktleiter, responsable/directeur de magasin, chef de rayon,
         encargado/gerente de tienda, retail operations/area/district manager, store operations manager`,
+      near: 'Merchandiser',
     },
     Merchandiser: {
       titles: 'merchandise planner/manager, allocator',
       fields: 'merchandising, merchandise',
-      near: 'Buyer',
+      near: 'Buyer, Stocker, Retail sales associate',
     },
     'Brand ambassador': {
       titles: 'promoter, demonstrator, campus/student ambassador, promotional model/staff, promotor',

@@ -13,12 +13,14 @@ export const science: RoleFamilies = {
       titles: `research associate/technician/intern/aide/officer/specialist/student,
         student/graduate/undergraduate/doctoral researcher, PhD candidate,
         wissenschaftlicher/wissenschaftliche Mitarbeiter/Hilfskraft, Doktorand, doctorant,
-        assistant de recherche, asistente de investigación, research coordinator`,
+        assistant de recherche, asistente de investigación, research coordinator, survey assistant`,
       near: 'Laboratory technician, Clinical research coordinator, Social researcher, Teaching assistant',
     },
     'Laboratory technician': {
-      titles: 'lab/laboratory technician/tech/assistant/analyst/manager, Laborant, laborantin',
-      fields: 'lab, laboratory, laboratoire, laboratorio',
+      titles: `lab/laboratory technician/tech/assistant/analyst/manager, Laborant, laborantin,
+        lab/laboratory technologist/coordinator/aide/attendant,
+        assay/biochemical/biological/science technician`,
+      fields: 'lab, laboratory, laboratoire, laboratorio, sample preparation',
       near: 'Medical laboratory scientist, Chemist',
     },
   },
@@ -26,7 +28,7 @@ export const science: RoleFamilies = {
     Biologist: {
       titles: 'molecular/cell biologist, geneticist, immunologist, neuroscientist, Biologe, biólogo',
       fields: 'biology, biological, life sciences, genetics, immunology, neuroscience, Biologie',
-      near: 'Microbiologist, Biochemist, Ecologist',
+      near: 'Microbiologist, Biochemist, Ecologist, Laboratory technician, Bioinformatician',
     },
     Microbiologist: {
       titles: 'virologist, Mikrobiologe',
@@ -67,7 +69,7 @@ export const science: RoleFamilies = {
     },
     Mathematician: {
       titles: 'operations research analyst/scientist, Mathematiker, mathématicien, matemático',
-      fields: 'operations research',
+      fields: 'operations research, applied mathematics',
     },
     'Forensic scientist': {
       titles: 'forensic technician, crime scene investigator, criminalist',

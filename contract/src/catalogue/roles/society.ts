@@ -8,8 +8,8 @@ export const society: RoleFamilies = {
       near: 'Case manager, Youth worker',
     },
     'Case manager': {
-      titles: `caseworker, case worker, care coordinator/manager, family/victim advocate,
-        probation officer`,
+      titles: `caseworker, case worker, care coordinator/manager, family/victim advocate, probation officer,
+        eligibility worker/specialist`,
       fields: 'case management',
       near: 'Counsellor',
     },

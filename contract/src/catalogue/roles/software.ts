@@ -8,24 +8,25 @@ export const software: RoleFamilies = {
         computer programmer/scientist, founding/product engineer, member of technical staff,
         Softwareentwickler, Software Entwickler, Anwendungsentwickler, Informatiker,
         ingénieur/développeur logiciel, ingeniero/desarrollador de software,
-        software development consultant, mainframe/COBOL/Delphi/VB developer/programmer`,
+        software development consultant, mainframe/COBOL/Delphi/VB developer/programmer,
+        software consultant/specialist/analyst, integration/systems/platform developer`,
       fields: `software, software engineering/development, computer science, application development,
         Softwareentwicklung, Anwendungsentwicklung, Informatik`,
       vague: `developer, programmer, coder, dev, Entwickler, Programmierer, développeur, programmeur,
         desarrollador, programador, programista`,
       near: `Backend developer, Full-stack developer, Java developer, .NET developer, Software architect,
-        Engineering manager, Embedded engineer`,
+        Engineering manager, Embedded engineer, Frontend developer, Web developer`,
     },
     'Backend developer': {
       titles: `backend/API/Python/Ruby/Golang/Go/Node/Node.js/NodeJS/Django/Scala/Rust/Elixir/Perl developer/engineer/programmer,
         back end developer/engineer, Rails/server developer`,
       fields: 'backend, back end',
-      near: 'Full-stack developer, Java developer',
+      near: 'Full-stack developer, Java developer, Web developer',
     },
     'Java developer': {
       titles: 'Java/J2EE/JEE/Spring developer/engineer/programmer/architect',
       fields: 'Java, J2EE',
-      near: 'Full-stack developer',
+      near: 'Full-stack developer, .NET developer',
     },
     '.NET developer': {
       titles: '.NET/C#/dotnet developer/engineer/programmer',
@@ -62,7 +63,7 @@ export const software: RoleFamilies = {
       titles: `game/games/gameplay/Unity/Unreal/graphics/engine/VR developer/programmer,
         gameplay/graphics/game engineer`,
       fields: 'game development',
-      near: 'Game designer',
+      near: 'Game designer, Software engineer',
     },
     'Blockchain developer': {
       titles: 'blockchain/Solidity/Web3 developer/engineer, smart contract developer/engineer',
@@ -114,7 +115,7 @@ export const software: RoleFamilies = {
   Infrastructure: {
     'DevOps engineer': {
       titles: `DevSecOps/build/release/deployment/Kubernetes/configuration engineer,
-        release/configuration manager`,
+        release/configuration manager, operations engineer`,
       fields: 'DevOps, DevSecOps, dev ops',
       near: 'Site reliability engineer, Cloud engineer, Systems administrator',
     },
@@ -126,7 +127,9 @@ export const software: RoleFamilies = {
     'Cloud engineer': {
       titles: `cloud/AWS/Azure/GCP engineer/architect/administrator/consultant/developer,
         infrastructure architect, cloud solutions/infrastructure architect/engineer`,
+      fields: 'cloud computing',
       vague: 'cloud, AWS, Azure',
+      near: 'Systems administrator',
     },
     'Systems administrator': {
       titles: `sysadmin,
@@ -144,7 +147,7 @@ export const software: RoleFamilies = {
         ingénieur/administrateur réseau, ingeniero/administrador de redes`,
       fields: 'networking, network engineering/operations, NOC, Cisco, Netzwerk',
       vague: 'network',
-      near: 'Telecom engineer, Security engineer',
+      near: 'Telecom engineer, Security engineer, IT support specialist',
     },
     'Telecom engineer': {
       titles: `telecom/telecommunications/RF/wireless/VoIP/voice/radio/RAN/transmission/fiber engineer/technician,
@@ -164,7 +167,8 @@ export const software: RoleFamilies = {
     },
     'Technical support engineer': {
       titles: `technical/tech/application/product/production/software/systems support,
-        support engineer/analyst/technician, customer support engineer, support technique, soporte técnico`,
+        support engineer/analyst/technician, customer support engineer, support technique, soporte técnico,
+        technical specialist, customer success engineer, escalation engineer`,
       near: 'Customer service representative',
     },
     'IT manager': {
@@ -190,7 +194,7 @@ export const software: RoleFamilies = {
     'CRM developer': {
       titles:
         'Salesforce/CRM/ServiceNow/SharePoint/RPA developer/administrator/consultant/architect/engineer',
-      fields: 'Salesforce, ServiceNow, SharePoint',
+      fields: 'Salesforce, ServiceNow, SharePoint, Power Platform',
     },
   },
   Cybersecurity: {

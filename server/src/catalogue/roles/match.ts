@@ -106,5 +106,10 @@ export const rankedMentions = (text: string): Mention[] => {
 /** The occupation that a job's title names. */
 export const roleOfTitle = (title: string): string | null => rankedMentions(title)[0]?.role.name ?? null;
 
+/** The occupations that a course's title prepares for: "Accounting and Finance" has two. */
+export const rolesOfCourse = (title: string): string[] => [
+  ...new Set(mentionsIn(title).flatMap(({ sign, role }) => (sign === 'fields' ? role.name : []))),
+];
+
 /** Whether only a word such as "analyst" gave the title its role. */
 export const isVagueTitle = (title: string): boolean => rankedMentions(title)[0]?.sign === 'vague';

@@ -1,5 +1,6 @@
-import { WORK_ROLES } from '@student-career/contract/catalogue/roles';
+import { rolesInSubjects, WORK_ROLES } from '@student-career/contract/catalogue/roles';
 import { skillNamed } from '@student-career/contract/catalogue/skills';
+import type { Subject } from '@student-career/contract/catalogue/subjects';
 import { fold } from '@student-career/contract/platform/fold';
 
 import { isGeneral, rankedMentions } from './match';
@@ -43,9 +44,40 @@ const impliedWordsOf = (phrase: string, { role, sign }: Sense): string[] => {
   return words.filter((word, at) => !TOOLS.has(word) && isImplied(word, at));
 };
 
-/** The roles that a search asks for, the main one first. A field typed alone, such as "hr", asks for its family. */
-export const rolesInQuery = (query: string): RolesInQuery[] =>
-  rankedMentions(query).flatMap(({ start, end, ...sense }) => {
+/** Names that cover all of a subject's roles. "Sales" and "law" do not, since their subjects are wider. */
+const SUBJECT_NAMES: [Subject, string][] = [
+  ['software', 'tech, technology, IT, information technology, computing, computer science, Informatik'],
+  ['engineering', 'engineering, Ingenieurwesen, ingénierie, ingeniería'],
+  ['design', 'design, diseño'],
+  ['finance', 'finance, financial services, Finanzen, finanzas'],
+  ['marketing', 'marketing'],
+  ['science', 'science, Naturwissenschaften, ciencias'],
+  ['health', 'health, healthcare, health care, medical, Gesundheit, santé, salud'],
+  ['environment', 'environment, Umwelt, environnement, medio ambiente'],
+  ['education', 'education, Bildung, educación'],
+];
+
+const ROLES_BY_SUBJECT_NAME = new Map(
+  SUBJECT_NAMES.flatMap(([subject, names]) =>
+    names.split(', ').map((name) => {
+      const main = rankedMentions(name).find(({ sign }) => sign !== 'vague')?.role.name;
+      return [stemsOf(name), [...new Set([main ?? [], rolesInSubjects([subject])].flat())]];
+    }),
+  ),
+);
+
+/**
+ * The roles that a search asks for, the main one first. A field typed alone asks for its family, as "hr" does,
+ * or for its whole subject, as "finance" does.
+ */
+export const rolesInQuery = (query: string): RolesInQuery[] => {
+  const ofSubject = ROLES_BY_SUBJECT_NAME.get(stemsOf(query));
+  if (ofSubject)
+    return [
+      { roles: ofSubject, start: 0, end: query.length, vague: false, impliedWords: fold(query).split(' ') },
+    ];
+
+  return rankedMentions(query).flatMap(({ start, end, ...sense }) => {
     const { role, sign } = sense;
     const phrase = fold(query.slice(start, end));
     if (TOOLS.has(phrase)) return [];
@@ -53,3 +85,4 @@ export const rolesInQuery = (query: string): RolesInQuery[] =>
     const roles = isWholeField ? role.family : [role.name];
     return { roles, start, end, vague: sign === 'vague', impliedWords: impliedWordsOf(phrase, sense) };
   });
+};

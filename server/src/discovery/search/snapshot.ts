@@ -4,6 +4,7 @@ import type { FileHandle } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { deserialize, serialize } from 'node:v8';
 
+import { READING_VERSION } from '../../catalogue/listings/reading-version';
 import type { Rates } from '../../catalogue/money/rates';
 import { inBatches } from '../../platform/database/batches';
 import { TOKEN } from '../../platform/text/words';
@@ -16,7 +17,7 @@ import { TRAIT_NAMES } from './replica';
 import { PAIRS } from './text/synonyms';
 
 /** A file in another format is ignored. Raise the number when words are read or weighed differently. */
-const FORMAT = [3, TOKEN.source, ...TRAIT_NAMES, ...INDEXED_TOPICS, ...PAIRS].join();
+const FORMAT = [4, READING_VERSION, TOKEN.source, ...TRAIT_NAMES, ...INDEXED_TOPICS, ...PAIRS].join();
 /** Other work waits while a frame is encoded. */
 const ENTRIES_PER_FRAME = 100;
 const POSTINGS_PER_FRAME = 250_000;

@@ -6,6 +6,7 @@ import type {
 } from '@student-career/contract/discovery/search';
 
 import { widen } from './clauses';
+import type { Clause } from './clauses';
 import { countFilters, filterToDrop } from './counts';
 import { originOf } from './distance';
 import type { Traits } from './entry';
@@ -20,14 +21,16 @@ import { findMatches, newAmong, visibleTo } from './matches';
 import type { Matches } from './matches';
 import type { Position } from './rank';
 import type { Profile, Seeker } from './ranking/factor';
+import { promisingFor, withinReach } from './ranking/fit';
 import { takeBest, takeSorted } from './ranking/order';
 import type { Tier } from './ranking/order';
 import type { Reading } from './reading';
 import { relatedRoles } from './related-roles';
+import { relatedClause } from './roles';
 import { intersectionOf, slotsFrom, unionOf } from './slots';
 import type { Slots } from './slots';
 
-/** With fewer current full matches than this, near matches follow them. */
+/** With fewer promising full matches than this, near matches are added. */
 const ENOUGH_FULL_MATCHES = 10;
 const SAID_IN_TITLE = 1.2;
 const WHOLE_TITLE = 1.3;
@@ -88,6 +91,7 @@ const seekerFor = (
     now,
     origin: town ? originOf(town, profile) : origin,
     hasWords: readings.length > 0,
+    typedManager: readings.some(({ text }) => text.includes('manager')),
     choseLevel:
       [criteria, ...typed].some(
         ({ level = [] }) => level.includes('senior') || level.includes('experienced'),
@@ -115,6 +119,24 @@ const nearTiers = (scope: Scope, matches: Matches): Tier[] => {
   return [tierOf(lackingPhrase, meeting), tierOf(lackingWord, wider)];
 };
 
+/** Near matches to offer before unpromising full ones: those that only fail to say "graduate", then related roles. */
+const substituteTiers = (
+  index: ListingIndex,
+  matches: Matches,
+  related: Clause,
+  promising: Slots,
+): Tier[] => {
+  const { phrases, meeting, allowed, asked, askedBy, full } = matches;
+  const entryLevel = askedBy[phrases.findIndex(({ criteria }) => criteria.entryLevel)];
+  const others = intersectionOf(allowed, [
+    promising,
+    ...asked.filter((slots) => slots !== entryLevel),
+  ]).difference(full);
+  const ofRole = intersectionOf(others, prominentIn(meeting));
+  const ofRelated = intersectionOf(others, [meet(index, related).prominent, ...asked]).difference(ofRole);
+  return [ofRole, ofRelated].map((slots) => ({ slots, meeting }));
+};
+
 /** Splits tiers so that an earlier preference outweighs all the later ones. Most pages need only the first part. */
 function* splitBy(tiers: Tier[], [preferred, ...later]: Slots[], within: Slots): Generator<Tier> {
   if (preferred) {
@@ -122,6 +144,8 @@ function* splitBy(tiers: Tier[], [preferred, ...later]: Slots[], within: Slots):
     yield* splitBy(tiers, later, within.new_difference(preferred));
   } else for (const tier of tiers) yield { ...tier, slots: tier.slots.new_intersection(within) };
 }
+
+const slotsIn = (tiers: Tier[]): Slots => unionOf(tiers.map(({ slots }) => slots));
 
 const ranksBy = (sort: Exclude<SearchSort, 'best'>, { index, homeCountries }: Scope): number[] =>
   sort === 'tuition' && homeCountries ? tuitionRanks(index, homeCountries) : index.ranks[sort];
@@ -137,12 +161,20 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
   const current = passing.new_difference(index.stale.at(startedAt));
 
   const full = matches.full.new_intersection(passing);
-  const withNear = bookmark?.withNear ?? full.intersection_size(current) < ENOUGH_FULL_MATCHES;
+  const seeker = seekerFor(scope, criteria, matches);
+  const related = relatedClause(
+    index.vocabulary,
+    readings.map(({ text }) => text),
+  );
+  // Only a search for an occupation has something to offer in place of matches that are out of reach.
+  const promising = related ? promisingFor(index, seeker) : current;
+  const withNear = bookmark?.withNear ?? full.intersection_size(promising) < ENOUGH_FULL_MATCHES;
   const clauses = withNear
     ? matches.clauses.map((clause, at) => widen(index.vocabulary, clause, readings[at]?.text ?? ''))
     : matches.clauses;
   const near = withNear ? nearTiers(scope, { ...matches, clauses }) : [];
-  const allNear = unionOf(near.map(({ slots }) => slots));
+  const substitutes = related && withNear ? substituteTiers(index, matches, related, promising) : [];
+  const allNear = slotsIn([...substitutes, ...near]);
   const results = allNear.new_intersection(passing).union(full);
   const fresh = newSince === undefined ? undefined : newAmong(index, full, newSince, startedAt);
 
@@ -155,17 +187,24 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
     adjustments: matches.inTitles.map((slots) => [slots, SAID_IN_TITLE]),
   };
   exact.adjustments?.push([index.groups.title.select(keyOf(criteria.q ?? '')), WHOLE_TITLE]);
-  const preferences = [fresh, prominent].filter((slots) => !!slots);
+  // A scholarship's title is only its name, so being open to the student counts for more.
+  const eligible =
+    prominent && matches.kind === 'scholarship' && seeker.hasWords && withinReach(index, seeker);
+  const preferences = [fresh, eligible, prominent].filter((slots) => !!slots);
   const tiers = (function* (): Generator<Tier> {
-    // A current job that lacks a typed filter is worth more than a probably closed one that has it.
-    for (const part of [results.new_intersection(current), results.new_difference(current)]) {
-      yield* splitBy([exact], preferences, part);
-      yield* splitBy(near.slice(0, 1), [], part);
+    const left = results.new_intersection(current);
+    if (sort === 'best' && substitutes.length > 0) {
+      const leading = intersectionOf(left, [full, fresh ? promising.new_union(fresh) : promising]);
+      yield* splitBy([exact], preferences, leading);
+      yield* splitBy(substitutes, [], left);
+      left.difference(leading).difference(slotsIn(substitutes));
     }
-    yield* splitBy(near.slice(1), [current], results);
+    for (const part of [left, results.new_difference(current)]) {
+      yield* splitBy([exact], preferences, part);
+      yield* splitBy(near, [], part);
+    }
   })();
 
-  const seeker = seekerFor(scope, criteria, matches);
   const paging = { count: limit + 1, after: bookmark?.after, fold };
   const ranked =
     sort === 'best'

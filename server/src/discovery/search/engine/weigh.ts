@@ -1,6 +1,6 @@
 import type { Entry } from './entry';
 import { MAX_IMPACT } from './postings';
-import { roleImpact, roleWord } from './roles';
+import { indexedRoles, roleWord } from './roles';
 import { SECTION_BREAK, unpackIds } from './sequence';
 import type { Vocabulary } from './vocabulary';
 
@@ -56,6 +56,6 @@ export const weighWords = (
     if (tally & IN_TITLE) visit(id, inTitle, true);
     else visit(id, tally & IN_LABELS ? LABEL_IMPACT : Math.ceil(bodyImpact(tally, ids.length)), false);
   }
-  if (traits.role)
-    visit(vocabulary.intern(roleWord(traits.role)).id, roleImpact(traits.title, inTitle), true);
+  for (const [role, share] of indexedRoles(traits))
+    visit(vocabulary.intern(roleWord(role)).id, Math.ceil(inTitle * share), true);
 };

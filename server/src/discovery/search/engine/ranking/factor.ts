@@ -19,6 +19,8 @@ export interface Seeker {
   hasWords?: boolean;
   /** They asked for a level, so no level is marked down. */
   choseLevel?: boolean;
+  /** "Manager" in a title is then the job's name, and no sign of its level. */
+  typedManager?: boolean;
 }
 
 /** One part of how well a listing suits a person. It may read only what its two pickers give it. */

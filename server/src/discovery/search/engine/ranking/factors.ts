@@ -27,11 +27,14 @@ export const BLANK_PROFILE: Profile = {
 /** A listing with a lower weight for work rights, requirements or level fails "I can apply". */
 export const WITHIN_REACH = 0.15;
 
+/** A lower weight for work rights is work abroad with no sign that its employer sponsors visas. */
+export const HAS_WAY_IN = 0.5;
+
 const OUTLOOK: Record<Eligibility['outlook'], number> = {
   open: 1,
   unknown: 0.25,
-  unlikely: 0.1,
-  barred: 0.06,
+  unlikely: 0.04,
+  barred: 0.02,
 };
 
 const workRights = factor({
@@ -83,12 +86,11 @@ const requirements = factor({
 });
 
 const byYearsAsked = (years: number): number =>
-  years <= 1 ? 1 : years <= 2 ? 0.5 : years <= 4 ? 0.11 : 0.07;
-const BY_LEVEL = { student: 1, entry: 1, unstated: 0.6, experienced: 0.25, senior: 0.07 };
+  years <= 1 ? 1 : years <= 2 ? 0.5 : years <= 4 ? 0.04 : 0.02;
+const BY_LEVEL = { student: 1, entry: 1, unstated: 0.6, manager: 0.25, experienced: 0.16, senior: 0.02 };
 
 const likelyLevel = ({ kind, title, level, entryLevel }: Traits): keyof typeof BY_LEVEL =>
-  level ??
-  (entryLevel || kind === 'internship' ? 'entry' : /manager/i.test(title) ? 'experienced' : 'unstated');
+  level ?? (entryLevel || kind === 'internship' ? 'entry' : /manager/i.test(title) ? 'manager' : 'unstated');
 
 /** What somebody at each stage would study next. */
 const NEXT_DEGREES: Record<EducationLevel, Partial<Record<Qualification, number>>> = {
@@ -104,18 +106,22 @@ const level = factor({
     const { kind, minYears, qualification } = listing;
     return { kind, minYears, qualification, level: likelyLevel(listing) };
   },
-  ofSeeker: ({ profile: { role, educationLevel }, choseLevel }) => ({
+  ofSeeker: ({ profile: { role, educationLevel }, choseLevel, typedManager }) => ({
     educationLevel,
+    typedManager,
     takesAnyLevel: choseLevel || (role ?? 'student') !== 'student',
   }),
-  weigh: ({ kind, level, minYears, qualification }, { educationLevel, takesAnyLevel }) => {
+  weigh: ({ kind, level, minYears, qualification }, { educationLevel, takesAnyLevel, typedManager }) => {
     if (takesAnyLevel || kind === 'scholarship') return 1;
     if (kind === 'program')
       return educationLevel ? ((qualification && NEXT_DEGREES[educationLevel][qualification]) ?? 0.5) : 1;
     if (level === 'student' && educationLevel === 'graduated') return 0.6;
     // The years asked say more than "experienced" does.
     if (level === 'experienced' && minYears) return Math.min(BY_LEVEL.unstated, byYearsAsked(minYears));
-    return Math.min(BY_LEVEL[level], byYearsAsked(minYears ?? 0));
+    return Math.min(
+      BY_LEVEL[level === 'manager' && typedManager ? 'unstated' : level],
+      byYearsAsked(minYears ?? 0),
+    );
   },
 });
 

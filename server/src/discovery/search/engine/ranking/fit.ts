@@ -8,7 +8,7 @@ import type { ListingIndex } from '../listing-index';
 import { latestFirst, noSlots } from '../slots';
 import type { Slots } from '../slots';
 import type { Profile, Seeker } from './factor';
-import { WITHIN_REACH } from './factors';
+import { HAS_WAY_IN, WITHIN_REACH } from './factors';
 import type { FactorName } from './factors';
 
 /** A listing this old has lost half of what age can take. */
@@ -66,14 +66,14 @@ export const weighFit = (index: ListingIndex, seeker: Seeker, slots: Slots): Wei
 const cachedOutOfReach = cachePerIndex<{ slots: Slots; checked: number }>(1000);
 
 /** Only the slots taken since the last call for such a seeker are checked. */
-const outOfReachBy = (index: ListingIndex, seeker: Seeker, name: FactorName): Slots => {
+const outOfReachBy = (index: ListingIndex, seeker: Seeker, name: FactorName, least = WITHIN_REACH): Slots => {
   const table = index.factors[name];
   const { length } = index.entries;
-  const known = cachedOutOfReach(index, name + table.keyFor(seeker), () => ({
+  const known = cachedOutOfReach(index, `${name} ${least} ${table.keyFor(seeker)}`, () => ({
     slots: noSlots(length),
     checked: 0,
   }));
-  table.collectBelow(WITHIN_REACH, seeker, known.checked, known.slots);
+  table.collectBelow(least, seeker, known.checked, known.slots);
   known.checked = length;
   return known.slots;
 };
@@ -84,3 +84,7 @@ export const withinReach = (index: ListingIndex, seeker: Seeker): Slots =>
     (left, name) => left.difference(outOfReachBy(index, seeker, name)),
     index.openAt(seeker.now).difference(index.stale.at(seeker.now)),
   );
+
+/** A new set: those within reach, without work abroad for which nothing points to a visa. */
+export const promisingFor = (index: ListingIndex, seeker: Seeker): Slots =>
+  withinReach(index, seeker).difference(outOfReachBy(index, seeker, 'workRights', HAS_WAY_IN));
