@@ -67,6 +67,11 @@ test.each<[Partial<Listing>, Partial<FitProfile>, string]>([
   [{ countries: ['US'], visa: 'citizens' }, {}, 'no: Abroad, and for citizens only'],
   [{ countries: ['US'], visa: 'sponsors' }, {}, 'yes: Abroad, and sponsors visas'],
   [{ countries: ['US'] }, {}, 'check: Abroad, and no word on sponsoring a visa was found'],
+  [
+    { countries: ['GB'], sponsorLicence: { country: 'GB', name: 'Acme Ltd', registerDate: '2027-01-04' } },
+    {},
+    'check: Abroad. The employer is a licensed sponsor, so ask whether it would sponsor this role',
+  ],
   [{ countries: ['US'], remoteAnywhere: true }, {}, 'yes: Remote from anywhere'],
   [{ countries: ['FR'], visa: 'none' }, { nationalities: ['PT'] }, 'yes: You may work there with no sponsor'],
   [{ countries: ['US'], visa: 'none' }, { workRights: ['US'] }, 'yes: You may work there with no sponsor'],

@@ -141,7 +141,7 @@ const understoodSchema = object({ start: integer, end: integer, criteria: criter
 export const searchHitSchema = listingSummarySchema.shape({
   /** The matched parts of the title, as arguments for `slice`, in order and apart. */
   highlights: listOf(object({ start: integer, end: integer })),
-  /** Lacks some of what `q` asks. Near matches follow all current full ones. */
+  /** Lacks some of what `q` asks. It can precede a full match that is probably closed or hard to get. */
   near: flag,
   /** For a near match, the positions in `understood` of what it lacks. */
   lacks: listOf(integer),

@@ -39,14 +39,25 @@ interface ListingListProps {
   onOpen: (listing: ListingSummary) => void;
 }
 
+/** Full matches that follow near ones need a heading of their own, or they would read as near matches. */
+const headingBefore = ({ near, probablyClosed }: SearchHit, previous?: SearchHit): ReactElement | null => {
+  if (near === (previous?.near ?? false)) return null;
+  if (near) return <ListHeading title="Near matches" detail="These lack some of what you typed." />;
+  if (probablyClosed) return <ListHeading title="Probably closed" />;
+  return (
+    <ListHeading
+      title="Harder to get"
+      detail="These match, but may need a visa or more than your profile shows."
+    />
+  );
+};
+
 const ListingList = ({ control, query, results, selectedId, onOpen }: ListingListProps): ReactElement => {
   const { search } = control;
   const { data, items } = results;
   const listKey = searchKey(search) + search.sort;
   const { rows, showRowMenu } = useHiding(items, listKey);
-  const firstNearId = items.find((hit) => hit.near)?.id;
-  // Without a heading of their own, these would read as near matches.
-  const staleAfterNearId = items.find((hit, at) => !hit.near && items[at - 1]?.near)?.id;
+  const headings = new Map(items.map((hit, at) => [hit.id, headingBefore(hit, items[at - 1])]));
   const beforeRelatedId = items.slice(0, ROWS_BEFORE_RELATED).at(-1)?.id;
   const [unfolded, setUnfolded] = useState<string[]>([]);
 
@@ -91,10 +102,7 @@ const ListingList = ({ control, query, results, selectedId, onOpen }: ListingLis
       </View>
     ) : (
       <>
-        {row.id === firstNearId && (
-          <ListHeading title="Near matches" detail="These lack some of what you typed." />
-        )}
-        {row.id === staleAfterNearId && <ListHeading title="Probably closed" />}
+        {headings.get(row.id)}
         {drawHit(row)}
         {isUnfolded(row) && <Lookalikes leaderId={row.id} query={query} drawRow={drawHit} />}
         {row.id === beforeRelatedId && <RelatedRoles control={control} result={data} />}

@@ -1,6 +1,6 @@
 import type { User } from '../../people/accounts';
 import type { Fact } from '../facts';
-import type { Headline } from '../listings';
+import type { Headline, Listing } from '../listings';
 
 /** `check` is what the profile cannot settle. `no` is a stated condition that the profile does not meet. */
 export type Verdict = 'no' | 'yes' | 'check';
@@ -40,7 +40,7 @@ export type Conditions = Pick<
   | 'level'
   | 'minYears'
   | 'subject'
-> & { facts?: readonly Condition[] };
+> & { facts?: readonly Condition[]; sponsorLicence?: Listing['sponsorLicence'] };
 
 export type Rule = (listing: Conditions, profile: FitProfile) => FitLine | FitLine[] | undefined;
 

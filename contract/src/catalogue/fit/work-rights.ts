@@ -76,6 +76,14 @@ const withoutRight = (status: Status, obstacle: string, condition: string, fact?
   return no(obstacle, `${condition}, and ${why}`, fact, 'You would need a visa');
 };
 
+/** A licence is the employer's, so it is no promise for this job. */
+const withNoWordOnVisas = (situation: string, { sponsorLicence }: Conditions): FitLine =>
+  check(
+    sponsorLicence
+      ? `${situation}. The employer is a licensed sponsor, so ask whether it would sponsor this role`
+      : `${situation}, and no word on sponsoring a visa was found`,
+  );
+
 export const workplace: Rule = (listing, profile) => {
   const { kind, remoteAnywhere, visa } = listing;
   if (!isWork(kind)) return undefined;
@@ -88,12 +96,12 @@ export const workplace: Rule = (listing, profile) => {
   if (visa === 'sponsors' && (status.isAbroad || status.needsSponsor)) {
     return yes(status.isAbroad ? 'Abroad, and sponsors visas' : 'Sponsors visas', fact);
   }
-  if (status.isAbroad) return check('Abroad, and no word on sponsoring a visa was found');
+  if (status.isAbroad) return withNoWordOnVisas('Abroad', listing);
   if (!status.livesThere) return undefined;
   if (!status.needsSponsor) return yes('Based in your country');
   return status.mayWorkAsStudent
     ? check('Where you live, so check that your visa allows this work')
-    : check('You would need a sponsor, and no word on sponsoring a visa was found');
+    : withNoWordOnVisas('You would need a sponsor', listing);
 };
 
 const restrictionLine = (fact: Condition, { visa }: Conditions, status: Status): FitLine | undefined => {

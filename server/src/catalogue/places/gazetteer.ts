@@ -77,5 +77,3 @@ export const GAZETTEER: Gazetteer = {
     townsIn((table ??= readFileSync(shippedFile('dist/towns.tsv'))), townKey(spelledOut(name))),
   regions: (name) => (regions ??= regionsByName()).get(nameKey(name)) ?? [],
 };
-
-export const loadGazetteer = (): Promise<Gazetteer> => Promise.resolve(GAZETTEER);

@@ -15,7 +15,7 @@ const STARTS_UNSPACED = new RegExp(`^${UNSPACED}`, 'v');
 
 /** Porter's rules would merge these with unrelated words: internal with intern, engineer with engine. */
 const UNSTEMMED =
-  /^(?:internal|international|engineer|universit|organi[sz]|experiment|animal|general|personal|marketing|accounting)/;
+  /^(?:internal|international|engineer|universit|organi[sz]|experiment|animal|general|personal|marketing|accounting|accountan|developer|production|communit|officer|operator|physics|hospitality|securities)/;
 
 export const isUnspaced = (token: string): boolean => STARTS_UNSPACED.test(token);
 
