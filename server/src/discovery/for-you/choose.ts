@@ -27,16 +27,14 @@ export interface Choice {
 /** People move to study, so programs in different countries count as different sorts. */
 const sortOf = ({ kind, countries }: Traits): string => (kind === 'program' ? countries.join() : kind);
 
-/** Takes them best first. */
-const varied = (choices: Choice[]): Choice[] => {
+/** Takes them best first, and lowers each for every better one in its group. */
+const spread = (choices: Choice[], groupOf: (listing: Traits) => string, decay: number): Choice[] => {
   const shares = new Map<string, number>();
-  const take = (key: string, decay: number): number => {
-    const share = shares.get(key) ?? 1;
-    shares.set(key, share * decay);
-    return share;
-  };
   for (const choice of choices) {
-    choice.rank *= take(choice.listing.orgId, SAME_ORGANISATION) * take(sortOf(choice.listing), SAME_SORT);
+    const group = groupOf(choice.listing);
+    const share = shares.get(group) ?? 1;
+    shares.set(group, share * decay);
+    choice.rank *= share;
   }
   return choices.sort((a, b) => Number(b.isUnseen) - Number(a.isUnseen) || b.rank - a.rank);
 };
@@ -92,5 +90,6 @@ export const choose = (
       return listing ? { listing, isUnseen: tier === 0, rank } : [];
     },
   );
-  return varied(pool).slice(0, MAX_RECOMMENDATIONS);
+  const acrossOrganisations = spread(pool, ({ orgId }) => orgId, SAME_ORGANISATION);
+  return spread(acrossOrganisations, sortOf, SAME_SORT).slice(0, MAX_RECOMMENDATIONS);
 };
