@@ -52,7 +52,17 @@ const DUTY_VERBS =
   ensur establish evaluat execut facilitat follow gain gather generat guid handl help identif[yi] implement improv integrat interact
   investigat lead liais maintain manag mentor monitor operat optimi[sz] organi[sz] overse own participat partner perform
   plann? prepar present process produc provid report research resolv respond review runn? schedul serv shipp? supervis
-  support test track train translat troubleshoot updat work writ`.split(/\s+/);
+  support test track train translat troubleshoot updat work writ
+  answer apply arrang audit calculat clean coach compil configur consult debugg? direct educat engag escalat explor forecast
+  greet grow inspect install interpret launch negotiat promot prototyp receiv recommend reconcil record recruit repair
+  represent shap teach validat verif[yi]`.split(/\s+/);
+
+const DUTY = new RegExp(
+  `^(?:you(?:'ll| will) |to )?(?:\\w+ly )?(?:${DUTY_VERBS.join('|')})(?:e|es|s|ing|eing)?[ ,]`,
+  'i',
+);
+
+export const opensLikeADuty = (text: string): boolean => DUTY.test(text);
 
 const ITEM_CUES: [SectionName, RegExp][] = [
   [
@@ -63,13 +73,10 @@ const ITEM_CUES: [SectionName, RegExp][] = [
       /^(?:an? )?(?:strong|excellent|proven|solid|current|pursuing|enrolled|bachelor|master|passion|comfortable|demonstr|minimum|valid|licensed|highly|willing|\d+\S* years)/,
     ),
   ],
-  [
-    'duties',
-    new RegExp(`^(?:you(?:'ll| will) )?(?:\\w+ly )?(?:${DUTY_VERBS.join('|')})(?:e|es|s|ing|eing)?[ ,]`, 'i'),
-  ],
+  ['duties', DUTY],
   [
     'benefits',
-    /\b(?:insurance|dental|pension|401\(?k|rrsp|vacation|holidays?|paid (?:time|leave)|annual leave|pto|parental|discounts?|stipend|allowance|gym|free \w+|competitive (?:salary|pay|comp)|urlaub|benefits?|perks?|bonus|career (?:growth|advancement|development)|well-?being)/i,
+    /\b(?:insurance|dental|pension|401\(?k|rrsp|vacation|holidays?|paid (?:time|leave)|annual leave|pto|parental|discounts?|stipend|allowance|gym|free \w+|competitive (?:salary|pay|comp)|urlaub|benefits?|perks?|bonus|career (?:growth|advancement|development)|well-?being|maternity|cycle.to.work|flexible (?:work|hours)|employee assistance|stock options|share (?:save|scheme)|retirement)/i,
   ],
 ];
 
@@ -77,9 +84,31 @@ const ITEM_CUES: [SectionName, RegExp][] = [
 export const sectionOfParagraph = (text: string): SectionName | undefined => {
   if (PAY.test(text.slice(0, 160))) return 'benefits';
   if (ELIGIBILITY.test(text) && !/e-verify|criminal|^.{0,60}equal opportunity/i.test(text)) return 'required';
+  if (/^skills: /i.test(text)) return 'required';
   if (LEGAL.test(text) && !OPENS_A_REQUIREMENT.test(text)) return 'legal';
   return APPLYING.test(text) || LABELLED.test(text) ? 'details' : undefined;
 };
+
+const LABELLED_WISH =
+  /^(?:preferred|desirable|desired|bonus(?: points)?|nice.to.have|assets?) ?(?::| [–-]) ?\S|^bonus points (?:if|for) /i;
+
+const ENDS_AS_WISH =
+  /^(?:(?!\b(?:required|must|will have|essential|but|although)\b|, with |[;:(–—]|\. | - ).){5,160} (?:is|are|would be|will be)(?: considered)? (?:an? (?:\w+ )?(?:asset|plus|bonus|advantage)|(?:highly )?(?:beneficial|desirable|advantageous))(?:,? but not \w+)?[.!]?$/i;
+/** In "Fluent English, French is a plus", only what follows the comma is wished for. */
+const ONE_SUBJECT =
+  /^(?:[^,]*$|(?:\w+ )?(?:experience|knowledge|familiarity|exposure)\b(?!.*\b(?:experience|knowledge)\b).*,[^,]*\b(?:or|etc)\b[^,]*$)/i;
+
+/** A line among requirements that asks nothing: "Nice to have: Go", "Go is a plus". */
+export const isOnlyAWish = (text: string): boolean =>
+  LABELLED_WISH.test(text) || (ENDS_AS_WISH.test(text) && ONE_SUBJECT.test(text));
+
+const RECRUITS =
+  /\b(?:(?:is|are|'re) (?:currently |now )?(?:looking for|seeking|hiring|searching for)|seeks an?|wir suchen)\b/i;
+const STATES_DUTIES = /\b(?:responsib\w+|will|involves?|duties)\b|you'll/i;
+
+/** "We are looking for a clerk" opens many a "Role description", and tells nothing of the work. */
+export const onlyRecruits = (text: string): boolean =>
+  RECRUITS.test(text) && !STATES_DUTIES.test(text) && !DUTY.test(text);
 
 const WISH =
   /\b(?:thrilled|delighted|great|nice|love it|even better) if you\b|\balso (?:have|bring)\b|\bbonus\b/i;
@@ -138,9 +167,9 @@ export const sectionOfHeading = (text: string): SectionName | undefined => {
 };
 
 const RUN_IN_HEADING =
-  /^(?:(?:\w+ ){0,2}(?:responsibilities|duties|qualifications|requirements|benefits)|what you'll (?:do|need|bring|get)|(?:what )?we offer)(?=:| \()/i;
+  /^(?:(?:\w+ ){0,2}(?:responsibilities|duties|qualifications|requirements|benefits)|what you'll (?:do|need|bring|get)|(?:what )?we offer)(?=:| \(|(?<=ies|ons|nts)[a-z]{3})/i;
 const BURIED_HEADING =
-  /[a-z.)](?:Key |Job |Minimum )?(?:Responsibilities|Duties|Qualifications|Requirements|Benefits)|(?:Responsibilities|Duties|Qualifications|Requirements)[A-Z]/;
+  /[a-z.)](?:Key |Job |Minimum )?(?:Responsibilities|Duties|Qualifications|Requirements|Benefits)|(?<!^|\n)(?:Responsibilities|Duties|Qualifications|Requirements)[A-Z]/;
 
 /** A text that has lost its line breaks cannot be cut between its sections. */
 export const hasBuriedHeading = (markdown: string): boolean => BURIED_HEADING.test(markdown);

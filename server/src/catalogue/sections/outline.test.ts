@@ -172,3 +172,39 @@ test('a benefit with a label like that of a detail stays a benefit', () => {
   const benefits = '## Benefits\n\nShift allowance: £40 for each night at sea.';
   expect(sorted(DUTIES, benefits).benefits).toBe(benefits);
 });
+
+test('a group of duties stays with them, whatever its topic', () => {
+  const group = '**Customer Experience**\n\n- Answer calls\n- Resolve complaints';
+  expect(sorted(DUTIES, group, NEEDS)).toEqual({ duties: `${DUTIES}\n\n${group}`, required: NEEDS });
+});
+
+test('a requirement labelled as a wish is nice to have', () => {
+  expect(sorted(DUTIES, `${NEEDS}\n- Bonus: a drone permit\n- Good eyesight`)).toMatchObject({
+    required: `${NEEDS}\n- Good eyesight`,
+    preferred: '- Bonus: a drone permit',
+  });
+});
+
+test('a list without bullets is known by its lines', () => {
+  const list = [
+    '**Out on the coast**',
+    'Inspect markers.',
+    'Record tides.',
+    'Update charts.',
+    'Repair buoys.',
+  ];
+  expect(sorted(NEEDS, ...list)).toEqual({ required: NEEDS, duties: list.join('\n\n') });
+});
+
+test.each([
+  ['Experience with drones would be an asset.', true],
+  ['Fluent English, Welsh is a plus.', false],
+  ['A licence is required and a van is a plus.', false],
+])('whether the requirement %j is only a wish', (line, isWish) => {
+  expect('preferred' in sorted(DUTIES, `${NEEDS}\n- ${line}`)).toBe(isWish);
+});
+
+test('a role description that only recruits is an overview', () => {
+  const opening = '## Role description\n\nWe are seeking a careful person.';
+  expect(sorted(opening, NEEDS)).toEqual({ overview: opening, required: NEEDS });
+});

@@ -4,12 +4,15 @@ import type { Passage, SectionName } from '@student-career/contract/catalogue/se
 
 import {
   hasBuriedHeading,
+  isOnlyAWish,
   isWish,
   introducesTheRole,
   sectionOfLabel,
   isAboutTheCompany,
   isAboutTheRole,
   mayContinue,
+  onlyRecruits,
+  opensLikeADuty,
   sectionOfHeading,
   sectionOfList,
   sectionOfParagraph,
@@ -20,6 +23,7 @@ import { linesOf } from './lines';
 import type { Line } from './lines';
 
 const CORE = new Set<SectionName>(['duties', 'required', 'preferred', 'benefits']);
+const ASKING = new Set<SectionName>(['required', 'preferred']);
 /** What is folded away must not take the next paragraphs with it. */
 const FOLDED = new Set<SectionName>(['about', 'legal']);
 /** Sorting runs on each read. It must stay quick for any text. */
@@ -29,6 +33,7 @@ const MAX_LEAD_IN_LENGTH = 80;
 const MIN_CLEAR_LIST = 4;
 const MIN_ASIDE_LENGTH = 40;
 const MAX_BARE_HEADING_WORDS = 6;
+const MAX_BARE_ITEM_LENGTH = 220;
 
 /** Where the reading has got to. */
 interface Position {
@@ -51,11 +56,25 @@ const itemsAfter = (lines: Line[], at: number): string[] => {
   return next.slice(0, end < 0 ? undefined : end).map(({ text }) => text);
 };
 
+/** Also a list that has lost its bullets, which is a run of short paragraphs. */
+const listAfter = (lines: Line[], at: number): string[] => {
+  if (lines[at + 1]?.kind !== 'prose') return itemsAfter(lines, at);
+  const next = lines.slice(at + 1, at + 1 + ITEMS_TO_SAMPLE);
+  const end = next.findIndex(
+    (line, index) =>
+      line.kind !== 'prose' ||
+      line.text.length > MAX_BARE_ITEM_LENGTH ||
+      isBareHeading(line, next[index + 1]),
+  );
+  const run = next.slice(0, end < 0 ? undefined : end);
+  return run.length < MIN_CLEAR_LIST ? [] : run.map(({ text }) => text);
+};
+
 const isSentence = ({ text }: Line): boolean => /[^.](?<!Inc|Ltd)\.$/.test(text);
 
 /** A heading with no markup: a few words with no full stop, or the sentence that leads into a list. */
 const isBareHeading = ({ kind, text }: Line, next: Line | undefined): boolean =>
-  (kind === 'prose' || (kind === 'item' && text.endsWith(':'))) &&
+  (kind === 'prose' || (kind === 'item' && text.endsWith(':') && !opensLikeADuty(text))) &&
   !/\d|[^.]\.(?!\.)|: ./.test(text) &&
   text.split(' ').length <= MAX_BARE_HEADING_WORDS &&
   !/^(?:strong|excellent|good|proven) /i.test(text) &&
@@ -75,13 +94,27 @@ const introducesDuties = (lines: Line[], at: number): boolean => {
   );
 };
 
+const isIntroduction = (lines: Line[], at: number): boolean =>
+  lines[at]?.kind === 'prose' && onlyRecruits(lines[at].text) && lines[at + 1]?.kind !== 'item';
+
+const NAMES_DUTIES = /responsibilities|duties|you(?:'ll| will) (?:do|be doing)/i;
+const NAMES_A_TOPIC =
+  /(?:customer|user|developer|client|patient|guest|employee) experience|reporting(?! to)|management|analysis|development$/i;
+
+/** Among duties, "Customer experience" and "Reporting" head some more of them. */
+const isGroupOfDuties = (lines: Line[], at: number, named: SectionName): boolean =>
+  named !== 'benefits' &&
+  NAMES_A_TOPIC.test((lines[at] as Line).text) &&
+  sectionOfList(listAfter(lines, at)) === 'duties';
+
 /** "What we value" may head the requirements, which must not be folded away. */
-const underKnownHeading = (lines: Line[], at: number): SectionName | undefined => {
+const underKnownHeading = (lines: Line[], at: number, { headed }: Position): SectionName | undefined => {
   const line = lines[at] as Line;
   const named = isSentence(line) ? undefined : sectionOfHeading(line.text);
-  if (named === 'duties' && introducesDuties(lines, at)) return 'overview';
+  if (named === 'duties' && !NAMES_DUTIES.test(line.text) && introducesDuties(lines, at)) return 'overview';
+  if (named && headed === 'duties' && isGroupOfDuties(lines, at, named)) return headed;
   if (named !== 'about' && named !== 'overview') return named;
-  const listed = sectionOfList(itemsAfter(lines, at));
+  const listed = sectionOfList(listAfter(lines, at));
   // A company's values are worded like duties: "Build trust".
   return named === 'about' && listed === 'duties' ? named : (listed ?? named);
 };
@@ -92,14 +125,14 @@ const underUnknownHeading = (lines: Line[], at: number, position: Position, name
   const isSubheading = body === 'nothing' || isSentence(line) || (line.depth > depth && line.depth < 7);
   const stated = sectionOfParagraph(line.text);
   if (stated) return stated;
-  const listed = sectionOfList(itemsAfter(lines, at));
+  const listed = sectionOfList(listAfter(lines, at));
   if (isSubheading && CORE.has(headed)) return headed === 'duties' && listed === 'required' ? listed : headed;
   if (
     /^why\b/i.test(line.text) &&
     (/join|this role/i.test(line.text) || line.text.toLowerCase().includes(names.company))
   )
     return at === 0 || /exists/i.test(line.text) ? 'about' : 'benefits';
-  if (next?.kind === 'item') {
+  if (listed || next?.kind === 'item') {
     // Wishes seldom have subheadings, so a heading after them starts something else.
     if (headed === 'preferred' || FOLDED.has(headed)) return listed ?? 'details';
     return goesWith(listed, headed) ? headed : (listed ?? headed);
@@ -130,15 +163,25 @@ const announcedBy = (leadIn: string, items: string[], headed: SectionName): Sect
 const ofParagraph = ({ text }: Line, items: string[], position: Position, names: Names): SectionName => {
   const { headed, current, body } = position;
   const own = sectionOfParagraph(text) ?? (CORE.has(headed) ? undefined : sectionOfLabel(text));
+  if (own === 'required' && headed === 'preferred' && /^skills: /i.test(text)) return headed;
   if (own === 'details' && headed === 'benefits' && mayContinue(headed, text)) return headed;
   if (own && !(own === 'legal' && items.length > 0 && headed !== 'legal')) return own;
   if (headed === 'about' && (current === 'overview' || introducesTheRole(text, names))) return 'overview';
   if (items.length > 0) return announcedBy(text, items, headed) ?? headed;
+  if (headed === 'duties' && body !== 'list' && onlyRecruits(text)) return 'overview';
   if (headed === 'overview') {
     const hasBegun = body !== 'nothing' && current === headed;
     return !hasBegun && isAboutTheCompany(text, names) ? 'about' : headed;
   }
   if (current === 'legal' && !isAboutTheRole(text, names)) return current;
+  if (
+    ASKING.has(headed) &&
+    body === 'prose' &&
+    text.length > MAX_LEAD_IN_LENGTH &&
+    !mayContinue(headed, text) &&
+    isAboutTheCompany(text, names)
+  )
+    return 'about';
   if (body !== 'list' || !CORE.has(headed)) return headed;
   // After its list, a section goes on only while the paragraphs keep to its subject.
   if (headed !== 'benefits' && isAboutTheCompany(text, names)) return 'about';
@@ -156,10 +199,19 @@ const classify = (
   let position: Position = { headed: opening, depth: 0, current: opening, body: 'nothing' };
   return lines.map((line, at) => {
     const isTitle = line.kind === 'heading' || isBareHeading(line, lines[at + 1]);
-    const known = isTitle ? underKnownHeading(lines, at) : line.kind === 'prose' && sectionOfRunIn(line.text);
+    const known = isTitle
+      ? underKnownHeading(lines, at, position)
+      : line.kind === 'prose' && sectionOfRunIn(line.text);
     if (known) {
       if (known !== 'overview') named.add(known);
-      position = { headed: known, depth: line.depth, current: known, body: 'nothing' };
+      // A heading stays with the paragraph below it.
+      const opensOverview = known === 'duties' && isTitle && isIntroduction(lines, at + 1);
+      position = {
+        headed: known,
+        depth: line.depth,
+        current: opensOverview ? 'overview' : known,
+        body: 'nothing',
+      };
     } else if (line.kind === 'heading' || (isTitle && line.kind === 'prose' && position.body === 'list')) {
       const section = underUnknownHeading(lines, at, position, names);
       if (CORE.has(section)) named.add(section);
@@ -174,10 +226,15 @@ const classify = (
       position.body = 'list';
       if (position.headed === 'overview' && CORE.has(position.current)) named.add(position.current);
     } else if (!isTitle) {
-      position.current = ofParagraph(line, itemsAfter(lines, at), position, names);
+      position.current = ofParagraph(
+        line,
+        (line.text.endsWith(':') ? listAfter : itemsAfter)(lines, at),
+        position,
+        names,
+      );
       if (position.body === 'nothing') position.body = 'prose';
     }
-    return position.current;
+    return position.current === 'required' && isOnlyAWish(line.text) ? 'preferred' : position.current;
   });
 };
 

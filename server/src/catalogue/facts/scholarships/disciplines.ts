@@ -7,9 +7,14 @@ const DISCIPLINES: [Subject[], string][] = [
   [
     [],
     String.raw`(?:masters?|bachelors?|doctor)(?:'s)? of (?:science|arts|philosophy|engineering(?= in )), liberal arts,
-    health (?:insur|cover), business (?:school|day|owner), (?:time|patient|clinical|self).management`,
+    (?:health|medical) (?:insur|cover|fee|exam|certif), business (?:school|day|owner|hour|univ), management (?:school|institute),
+    (?:time|patient|clinical|self|disease|pest).management, (?:academic|work|family|credit) history, (?:to|help) finance,
+    good health, state.of.the.art, (?:library|information) scien, (?:research|study|circuit) design, art institute`,
   ],
   [['science', 'engineering', 'software', 'data'], 'stem$(?! cell)'],
+  [['science'], 'natural history'],
+  [['arts'], '(?:history|philosophy) of (?:science|medicine|physics|mathematics)'],
+  [['engineering'], '(?:construction|engineering) management, architectural engineering'],
   [
     ['data'],
     'data (?:scien|analy), statistics, machine learning, artificial intelligence, analytics, business intelligence',
@@ -21,20 +26,21 @@ const DISCIPLINES: [Subject[], string][] = [
   ],
   [
     ['operations'],
-    'logistics, supply.chain(?: management)?, human resources?(?: management)?, hospitality, tourism, culinary',
+    'logistics, supply.chain(?: management)?, human resources?(?: management)?, (?:hospitality|tourism)(?: management)?, hotel management, culinary',
   ],
-  [['marketing'], 'marketing, advertising, public relations'],
+  [['marketing'], 'marketing(?: management)?, advertising, public relations'],
   [['finance'], 'finance, financial (?:manag|engin|math), accounting, accountancy, actuarial, banking'],
   [
     ['environment'],
-    `environmental(?: scien)?, sustainab, climate, ecolog, agricultur, agronom, horticult, hydrolog, forestry,
-    marine(?! engin)(?: scien)?, wildlife, water (?:manag|resour), renewable energ, natural resources, oceanograph, dairy`,
+    `environmental(?: scien| manag)?, sustainab, climate, ecolog, agricultur, agronom, horticult, hydrolog, forestry,
+    marine(?! engin)(?: scien)?, wildlife, water (?:manag|resour), renewable energ, natural resources, oceanograph, dairy,
+    fisheries, biodiversity, (?:soil|animal|crop) scien`,
   ],
   [
     ['health'],
     String.raw`health(?:care)?$(?: scien)?, nursing, nurses, clinical, (?:bio)?medic(?:ine|al)(?! engin)(?: scien)?, pharm,
     dent(?:al|istry), midwi, therapy, nutrition, epidemiolog, psychiatr, cardi[oa], oncolog, cancer, disease, diabetes, surgery,
-    veterinar, optometr, physician`,
+    veterinar, optometr, physician, physiotherap, audiolog, radiolog, pa?ediatric, obstetric, gerontolog, kinesiolog`,
   ],
   [
     ['law'],
@@ -44,7 +50,7 @@ const DISCIPLINES: [Subject[], string][] = [
     ['society'],
     `psycholog, sociolog, anthropolog, economics, economic (?:hist|dev|pol|area), econometric, politics, criminolog,
     (?:social|political|behaviou?ral) scien, social work, international (?:relations|development|affairs), geography,
-    (?:gender|development|peace|security) studies, (?:urban|regional) planning`,
+    (?:gender|development|peace|security) studies, (?:urban|regional|town|country) planning, international studies, global affairs`,
   ],
   [
     ['engineering'],
@@ -54,7 +60,8 @@ const DISCIPLINES: [Subject[], string][] = [
   [
     ['arts'],
     `arts?$, history, historical, literature, literary, philosophy, music, film, theat(?:re|er), journalism, linguistics,
-    creative writing, humanities, archa?eolog, theolog, classics, classical stud, dance, photography, opera$`,
+    creative writing, humanities, archa?eolog, theolog, classics, classical stud, dance, photography, opera$,
+    painting, sculpture, drama$, poetry, (?:religious|cultural|media) studies, cultural heritage`,
   ],
   [
     ['education'],
@@ -65,7 +72,7 @@ const DISCIPLINES: [Subject[], string][] = [
   [
     ['science'],
     String.raw`sciences?$, (?:micro)?biolog, bio(?:chem|tech|scien), chemistry, physics, astro(?:nom|phys), math, geolog,
-    geoscien, physiolog, zoolog, botany, genetics, neuroscien`,
+    geoscien, physiolog, zoolog, botany, genetics, neuroscien, geophysic, meteorolog, entomolog, pala?eontolog, cosmolog`,
   ],
 ];
 

@@ -7,7 +7,7 @@ import type { Mention, Prose } from '../prose';
 import { countriesMentioned, namesRegion, pointsToCountries } from './countries';
 
 const CUE =
-  /\b(?:citizens?(?:hip)?|nationals?(?= (?:of|and|or|from|residing|who|only)\b|[,.;\n])|nationals|nationality|passport holders?|residents?|resid(?:e|ing)|(?:students?|applicants?|candidates?|women|scholars|researchers|people|graduates|professionals|be|come)(?= from )|students|candidates|applicants|graduates|researchers)\b/g;
+  /\b(?:citizens?(?:hip)?|nationals?(?= (?:of|and|or|from|residing|who|only)\b|[,.;\n])|nationals|nationality|passport(?: holders?|(?=[.,;\n]| or green|$))|residents?|resid(?:e|ing)|(?:students?|applicants?|candidates?|women|scholars|researchers|people|graduates|professionals|participants|individuals|those|be|comes?|coming|originat\w+)(?= from )|students|candidates|applicants|graduates|researchers|scientists|women)\b/g;
 
 /** Words that may stand in a list of countries. Any other ends it. */
 const LIST_WORD = String.raw`(?:\p{Lu}[\p{L}.'’-]*|and|or|of|the|da|&|\(\d+\)|\d+|fifty)`;
@@ -35,6 +35,8 @@ const EXCLUDED_BEFORE =
   /(?:\bnon[- ]?|(?:\b(?:not|cannot|other than|except|excluding|outside(?: of)?)|n't)(?: [\w.]+){0,4}? )(?:[\w.]+ ){0,2}$/;
 const EXCLUDED_AFTER =
   /^[^;]{0,110}\b(?:(?:are|is) (?:not |in)eligible|(?:cannot|may not) apply|not be (?:accepted|considered))|^ (?:\S+ ){1,4}other than/;
+/** "US and non-US citizens". */
+const BOTH_SIDES = /(?:^| )(\S+) (?:citizens )?(?:and|or) non[- ]\1 $/;
 const ELIGIBILITY =
   /\bmust\b|\bshould\b|eligib|open (?:only )?to|available|\bonly\b|\b(?:for|to) (?:\S+ ){0,6}$|required|\bbe (?:\S+ ){0,4}$|^\W*(?:\S+ ){0,3}$|, an? (?:legal |permanent )?$/;
 
@@ -49,9 +51,11 @@ const conditionAt = (mention: Mention): Condition[] => {
   const { word, sentence, position } = mention;
   const { before, after } = clauseOf(mention);
   const words = wordsAround(clauseOf(mention));
-  if (NO_LIMIT.test(words) || isWished(mention) || isQuestion(mention)) return [];
+  // "Worldwide" lifts no limit in "students worldwide who are not Swedish citizens".
+  const isUnlimited = NO_LIMIT.test(words) && !/\bwho are not (?:\S+ )?$/.test(before);
+  if (isUnlimited || BOTH_SIDES.test(before) || isWished(mention) || isQuestion(mention)) return [];
   // An aside such as "(Brazilian candidates)" is about some applicants only.
-  if (/\(\S+ $/.test(before) && after.startsWith(')')) return [];
+  if (/\((?!non-)\S+ $/.test(before) && after.startsWith(')')) return [];
   // Permanent residence alone is usually one item in a list of ways to qualify.
   if (/^(?:is )?an? \S+ permanent $/.test(before)) return [];
   if (
@@ -82,7 +86,7 @@ const conditionAt = (mention: Mention): Condition[] => {
       !word.startsWith('resid') &&
       (isByStatus || isFrom) &&
       word !== 'students' &&
-      !/dual|wish/.test(words);
+      !/wish|\bdual\b(?<!, dual)/.test(words);
     // "Non-EU citizens" limits who may apply, but not to a list of countries.
     if (isRegional && word.startsWith('citizen') && /non-\S+ $/.test(before))
       return [{ topic: 'nationality', codes: [], mention }];

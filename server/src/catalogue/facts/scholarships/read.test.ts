@@ -21,6 +21,10 @@ test.each([
   ['Open to Chilean candidates.', ['nationality CL']],
   ['Send an identity card (Chilean candidates) or a passport.', []],
   ['For non-EU citizens.', ['nationality']],
+  ['You must hold an EU passport.', ['nationality']],
+  ['Open to students worldwide who are not citizens of Sweden.', ['excludedNationality SE']],
+  ['Open to US and non-US citizens.', []],
+  ['For participants from Nepal.', ['nationality NP']],
   ['Applicants need not be citizens of France.', []],
 ])('who may apply in %j', (text, conditions) => {
   expect(conditionsIn(text)).toEqual(conditions);
@@ -31,6 +35,8 @@ test.each([
   ['For undergraduate and graduate students.', ['bachelor', 'master', 'doctorate']],
   ['Supports postdoctoral research. You must have a PhD.', ['postdoc']],
   ['For high school seniors who will graduate in June.', ['bachelor']],
+  ['For graduate study leading to a PhD.', ['doctorate']],
+  ['You will teach undergraduate students.', []],
   ['For college students.', []],
   ['For any student. PhD students can also apply.', []],
   ['A student (undergraduate or postgraduate) enrolled in a degree.', ['bachelor', 'master', 'doctorate']],
@@ -64,4 +70,38 @@ test('a bare award takes its currency from the same figure in the text', () => {
   const awardOf = (text: string) => read(text, { ...SCHOLARSHIP, moneyNote: '1500' }).award;
   expect(awardOf('The winner gets €1,500.')).toEqual({ min: 1500, max: 1500, currency: 'EUR', period: null });
   expect(awardOf('Write 1500 words. Entry costs €100.')).toBeNull();
+});
+
+test.each([
+  ['For a degree in geology in Chile.', ['CL']],
+  ['For study at Fjord University, Bergen, Norway.', ['NO']],
+  ['For study at the University of Lakeside (Kenya).', ['KE']],
+  ['For study at Peach College, Macon, Georgia.', []],
+  ['You must be admitted at a Danish University.', ['DK']],
+  ['You must be admitted at the American University.', []],
+  ['For students from India studying in the UK.', ['GB']],
+  ['Pays for a term abroad in Peru.', ['PE']],
+  ['The college that you choose must be located in Ireland.', ['IE']],
+  ['Supports research on glaciers in Iceland.', []],
+  ['For students who live in Ghana.', []],
+])('the countries of study in %j', (text, codes) => {
+  expect(valuesOf('studyCountry', text, SCHOLARSHIP)).toEqual(codes);
+});
+
+test.each([
+  ['Pinecone Award', 'Funds research into heart disease.', ['health']],
+  ['Pinecone Award', 'For a parent enrolled in an accredited law school.', ['law']],
+  ['Pinecone Award', 'For a degree in construction management.', ['engineering']],
+  ['Pinecone Award', 'To help students majoring in physics.', ['science']],
+  ['Pinecone Award', 'Engineering students only.', ['engineering']],
+  ['Pinecone Award', 'You must have a declared major in chemistry.', ['science']],
+  ['Pinecone Award', 'For young composers.', ['arts']],
+  ['Pinecone Award', 'For teachers and students.', []],
+  ['Pinecone Award', 'For students in need with a history of service.', []],
+  ['Pinecone Award', 'A scholarship in memory of a professor of history.', []],
+  ['Pinecone Music Scholarship', '', ['arts']],
+  ['Pinecone College of Music Scholarship', '', []],
+  ['Pinecone Law Firm Scholarship for Students', '', []],
+])('the fields of %j with the text %j', (title, text, fields) => {
+  expect(valuesOf('field', text, { ...SCHOLARSHIP, title })).toEqual(fields);
 });

@@ -42,10 +42,15 @@ const FUNDED_BEFORE =
 const GRADUATE_STUDY =
   /^(?:[,/)]| or| and)|^[ -](?:\w+ )?(?:stud|program|school|degree|level|research|work|fellow|scholar|assistant|course|education|award|training)/;
 
+/** Those whom the holder teaches, and other awards. */
+const SOMEBODY_ELSE =
+  /\b(?:(?:teach|mentor|tutor|supervis|lectur)(?:e|ing)?(?: to)?|combined with(?: other| the)?) $/;
+
 const isFunded = (mention: Mention): boolean => {
   const { before, word, after, sentence } = mention;
   if (word === 'graduate' && !GRADUATE_STUDY.test(after)) return false;
   if (sentence.section === 'title') return true;
+  if (SOMEBODY_ELSE.test(before)) return false;
   if (isDenied(mention, 3) || isRuledOut(mention) || isQuestion(mention) || HELD_AFTER.test(after))
     return false;
   const isPeople =
@@ -88,6 +93,8 @@ const forPupilsOnly = (prose: Prose): Fact[] =>
     .slice(0, 1)
     .map((mention) => factAt('studyLevel', 'school', mention));
 
+const SPELT_OUT = /^ \w+ (?:leading to|towards?|that offers) /;
+
 const isGeneral = ({ word }: Mention): boolean => /^(?:post.?)?graduate$/.test(word);
 
 /** The levels of study that are funded. The title speaks over the text, and "master's" over a general "graduate". */
@@ -110,7 +117,10 @@ export const readStudyLevels = (prose: Prose): Fact[] => {
   const isNarrowed =
     exact.length > 0 &&
     !chosen.some(
-      (mention) => isGeneral(mention) && exact.some(({ sentence }) => sentence === mention.sentence),
+      (mention) =>
+        isGeneral(mention) &&
+        !SPELT_OUT.test(mention.after) &&
+        exact.some(({ sentence }) => sentence === mention.sentence),
     );
   const order = Object.keys(STUDY_LEVEL_LABELS);
   return distinct(chosen.filter((mention) => !isNarrowed || !isGeneral(mention)).flatMap(factsOf)).sort(

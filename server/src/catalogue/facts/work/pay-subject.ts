@@ -4,15 +4,15 @@ import type { Section } from '../sentences';
 import type { Amount } from './amounts';
 
 const BASE_PAY = anyOf(
-  /salar(?:y|ies|ied)|\bpay(?:s|ing|rate)?\b|\bwages?\b|compensation|\bcomp\b|remuneration|\brates?\b|\bhourly\b|\bbase\b|\bctc\b|pro.rata|\bpaid\b(?! time| \w+ leave| holiday| vacation)/,
+  /salar(?:y|ies|ied)|\bpay(?:s|ing|rate)?\b|\bwages?\b|compensation|\bcomp\b|remuneration|\brates?\b|\bhourly\b|\bbase\b|\bctc\b|pro.rata|\bdoe\b|^ to start$|\bpaid\b(?! time| \w+ leave| holiday| vacation)/,
   /(?:hiring|annuali[sz]ed|starting|target) range|range for (?:this|the)|budget for (?:this|the) (?:role|position)|(?:current|expected|estimated) range|\bsba\b|^\W*(?:(?:the|monthly|weekly|internship) ){0,2}stipend|(?:interns?|internship|position|role|fellows?) (?:\w+ ){1,4}stipend/,
   /gehalt|vergütung|lohn\b|entgelt|verdienst|salaire|rémunération|gratification|salario|sueldo|retribución|remuneración|wynagrodzenie|stawka/,
 );
 /** Includes commission, so it counts only where no base pay is given. */
 const EARNINGS =
-  /\bote\b|on.target|\bearn(?:ings?)?\b|\bincome\b|total (?:target |cash )?comp\w*|\bpackage\b/;
+  /\bote\b|on.target|\bearn(?:ings?)?\b|\bincome\b|(?:potential|expect|opportunity) to make|\b(?:can|will|could) make\b|^make(?= up to)|\b(?:drivers|reps|technicians) average|total (?:target |cash )?comp\w*|\bpackage\b/;
 const SOMETHING_ELSE = anyOf(
-  /bonus|commission|budget|allowance|reimburs|stipend|credit|\bmatch|contribut|relocat|housing|tuition|mileage|per diem|differential|premium|\btips\b|referr|donat|discount|insurance|equity|\brsus?\b|stock/,
+  /bonus|commission|budget|allowance|reimburs|stipend|credit|\bmatch|contribut|relocat|housing|tuition|mileage|per diem|differential|premium|\btips\b|referr|donat|discount|insurance(?! (?:agent|broker|advis|produc|sales))|equity|\brsus?\b|stock/,
   /raised?\b|fund(?:ing|ed|rais)|revenue|\barr\b|valu(?:e|ation)|\bsales\b(?! [a-z])|\bdeals?\b|quota|assets|invest(?:ed|ment|ors)|portfolio|projects?\b(?! manag| coord| eng)|\bcost|\bprice|\bfees?\b|\bspend|worth|\bsav(?:e|ing)|volume|less than|loan|prize/,
   /zuschuss|gutschein|prämie|umsatz|\bprime\b|ticket|chiffre d'affaires/,
 );
@@ -65,6 +65,22 @@ const strengthByShape = ({ range: { min, max }, before, after }: Amount, opensLi
   return isSalarySized && (low < high || OFFERED.test(before)) ? 1 : 0;
 };
 
+const LEAST_HOURLY = 12;
+const AFTER_A_PERK =
+  /(?:bonus|tuition|insurance|equity|relocation|discount)[a-z ]{0,14}(?:,| and| [|–-]) \W?$/;
+
+/** In "Tuition help and $22 an hour", the amount is too large to be the perk. */
+const standsApartFromPerk = ({ range: { min, max }, before }: Amount, period: string): boolean => {
+  if (min === null || !AFTER_A_PERK.test(before)) return false;
+  if (/hour|hr/.test(period)) return min >= LEAST_HOURLY;
+  return (
+    /year|yr|annu/.test(period) &&
+    min >= 2 * USUAL_SALARY.from &&
+    (max ?? min) <= USUAL_SALARY.to &&
+    !/(?:bonus|equity) [–-] \W?$/.test(before)
+  );
+};
+
 export const strengthAsPay = (
   amount: Amount,
   label: string,
@@ -89,6 +105,8 @@ export const strengthAsPay = (
   // "Salary and bonus vary, with a range of" still gives the pay.
   const isPayRange = isRange && /range (?:of|is) \W{0,4}$/.test(before) && BASE_PAY.test(before);
   if (isPayRange) return { strength: 2, usesLabel: false };
+  if (namedBefore === 0 && standsApartFromPerk(amount, period?.[1] ?? ''))
+    return { strength: 1, usesLabel: false };
   if (namedBefore !== undefined) return { strength: namedBefore, usesLabel: false };
 
   const labelled = /\d/.test(label) ? undefined : strengthOfLast(label);

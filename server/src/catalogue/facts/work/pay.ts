@@ -14,7 +14,7 @@ import type { Amount } from './amounts';
 import { periodWordsOf, strengthAsPay } from './pay-subject';
 
 const CUE =
-  /[$€£₹¥₦₱]|\d ?k? ?(?:eur|usd|cad|gbp|aud|chf|pln|sek|nok|dkk|czk|inr|mxn|sgd|aed|zł|lpa|lakh)|(?:eur|usd|cad|gbp|aud|nzd|chf|pln|sek|nok|dkk|inr|pkr|mxn|sgd|aed|zar|\brs\.?) ?\d|(?:salary|pay|compensation|range|rate|gehalt|salaire|salario)(?: ?: ?(?:[a-z]{2,3}\.? ?)?| is | )\d/g;
+  /[$€£₹¥₦₱]|\d ?k? ?(?:eur|usd|cad|gbp|aud|chf|pln|sek|nok|dkk|czk|inr|mxn|sgd|aed|zł|lpa|lakh)|(?:eur|usd|cad|gbp|aud|nzd|chf|pln|sek|nok|dkk|inr|pkr|mxn|sgd|aed|zar|\brs\.?) ?\d|(?:salary|pay|wage|compensation|range|rate|gehalt|salaire|salario)\b(?=\D{0,36}\d)|\/ ?h(?:ou)?r|(?:per|an) hour|\d(?<=\n\d)\d{1,2}[,.]\d/g;
 const UNPAID = /\bunpaid\b|unbezahlt|non rémunéré|no remunerad/g;
 
 /** In dollars a year. Smaller sums in a text are perks. */
@@ -49,12 +49,15 @@ const candidateOf = (amount: Amount, sentence: Sentence, local: string | undefin
   return [{ pay, strength: strength - Number(isForeign) / 2, sentence, quote, position: amount.position }];
 };
 
+const isBand = (low: Sentence, high: Sentence): boolean =>
+  /\bmin(?:imum)?\b/i.test(low.label ?? '') && /\bmax(?:imum)?\b/i.test(high.label ?? '');
+
 /** Lines that follow one another, such as a rate for each degree or region, are one range. */
 const withNeighbours = (best: Candidate, candidates: Candidate[]): Candidate => {
   let joined = best;
   for (const next of candidates.slice(candidates.indexOf(best) + 1)) {
     const [a, b] = [joined.pay, next.pay];
-    const follows = next.sentence.label === joined.sentence.text;
+    const follows = next.sentence.label === joined.sentence.text || isBand(joined.sentence, next.sentence);
     if (!follows || next.strength < 1.5 || a.currency !== b.currency || a.period !== b.period) continue;
     const ends = [a.min, a.max, b.min, b.max].filter((end) => end !== null);
     const pay = { ...a, min: Math.min(...ends), max: Math.max(...ends) };
@@ -81,7 +84,7 @@ export const readPay = (prose: Prose, local: string | undefined): { pay: Pay | n
   const candidates = prose
     .sentencesWith(CUE)
     .flatMap((sentence) =>
-      amountsIn(sentence.text).flatMap((amount) => candidateOf(amount, sentence, local)),
+      amountsIn(sentence.text, sentence.label).flatMap((amount) => candidateOf(amount, sentence, local)),
     );
   const [best] = candidates.toSorted((a, b) => b.strength - a.strength);
   if (!best) return { pay: null, fact: unpaidIn(prose) };

@@ -243,3 +243,19 @@ test.each([
 ] as const)('no %s is asked in %j', (topic, text) => {
   expect(valuesOf(topic, text)).toEqual([]);
 });
+
+test.each([
+  ['Pay: 18.50', ['$18.50 an hour']],
+  ['Earn 25/hr on weekends.', ['$25 an hour']],
+  ['The salary range for this role is between 85,000 and 95,000.', ['$85,000–$95,000 a year']],
+  ['Annual Salary\n\n55,000 - 60,000', ['$55,000–$60,000 a year']],
+  ['Salary: $80 - 100,000', ['$80,000–$100,000 a year']],
+  ['Min: $50,000 Mid: $60,000 Max: $70,000', ['$50,000–$70,000 a year']],
+  ['Minimum Salary\n\n$50,000\n\nMaximum Salary\n\n$70,000', ['$50,000–$70,000 a year']],
+  ['Tuition help and $22/hour', ['$22 an hour']],
+  ['You will pack 60 per hour.', []],
+  ['Pay\n\n20-30 hours a week', []],
+  ['Tuition help, $5,000 a year', []],
+])('pay without its usual signs in %j', (text, pay) => {
+  expect(valuesOf('pay', text, { countries: ['US'] })).toEqual(pay);
+});
