@@ -33,14 +33,18 @@ const PERIOD_WORDS = {
   total: 'in total',
 } as const;
 
+/** Making a format takes far longer than using one. */
+const AMOUNT_FORMATS: Record<string, Intl.NumberFormat> = {};
+
 export const formatAmount = (value: number, currency: string): string => {
   const digits = Number.isInteger(value) ? 0 : 2;
-  return value.toLocaleString('en', {
+  const format = (AMOUNT_FORMATS[`${currency} ${digits}`] ??= new Intl.NumberFormat('en', {
     style: 'currency',
     currency,
     minimumFractionDigits: digits,
     maximumFractionDigits: digits,
-  });
+  }));
+  return format.format(value);
 };
 
 /** "$25.50 an hour", "€500–€1,700 a month", "From $120,000 a year". */
