@@ -34,4 +34,4 @@ export const changesTo = <Form extends AnyObjectSchema>(form: Form): Schema<Chan
   object({
     ...Object.fromEntries(Object.keys(form.fields).map((field) => [field, mixed().nullable()])),
     previous: previousValues,
-  }) as unknown as Schema<Changes<InferType<Form>>>;
+  });

@@ -50,7 +50,7 @@ export const useEditForm = <Schema extends AnyObjectSchema, Values extends Infer
   const [conflict, setConflict] = useState<{ hidden: Partial<Values>; showsTheirs: boolean }>();
 
   const editedFields = (values: Values): Field<Values>[] => {
-    const tidy = (all: Values): Values => schema.cast(all, { assert: false, stripUnknown: true }) as Values;
+    const tidy = (all: Values): Values => schema.cast(all, { assert: false, stripUnknown: true });
     const [before, after] = [tidy(toForm(base.current)), tidy(values)];
     const edited = (Object.keys(after) as Field<Values>[]).filter(
       (field) => !sameValue(before[field], after[field]),

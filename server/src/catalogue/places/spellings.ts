@@ -50,7 +50,7 @@ const NAMES: Record<string, string> = {
 export const townKey = (name: string): string =>
   nameKey(name).replace(
     /^(?:(saint)|(fort)|mount) /,
-    (_all, saint, fort) => (saint && 'st ') || (fort ? 'ft ' : 'mt '),
+    (_all, saint?: string, fort?: string) => (saint && 'st ') || (fort ? 'ft ' : 'mt '),
   );
 
 const BY_KEY = new Map(
