@@ -1,4 +1,4 @@
-import { rolesInSubjects, WORK_ROLES } from '@student-career/contract/catalogue/roles';
+import { roleNamed, rolesInSubjects, WORK_ROLES } from '@student-career/contract/catalogue/roles';
 import { skillNamed } from '@student-career/contract/catalogue/skills';
 import type { Subject } from '@student-career/contract/catalogue/subjects';
 import { fold } from '@student-career/contract/platform/fold';
@@ -44,26 +44,32 @@ const impliedWordsOf = (phrase: string, { role, sign }: Sense): string[] => {
   return words.filter((word, at) => !TOOLS.has(word) && isImplied(word, at));
 };
 
-/** Names that cover all of a subject's roles. "Sales" and "law" do not, since their subjects are wider. */
-const SUBJECT_NAMES: [Subject, string][] = [
-  ['software', 'tech, technology, IT, information technology, computing, computer science, Informatik'],
-  ['engineering', 'engineering, Ingenieurwesen, ingénierie, ingeniería'],
-  ['design', 'design, diseño'],
-  ['finance', 'finance, financial services, Finanzen, finanzas'],
-  ['marketing', 'marketing'],
-  ['science', 'science, Naturwissenschaften, ciencias'],
-  ['health', 'health, healthcare, health care, medical, Gesundheit, santé, salud'],
-  ['environment', 'environment, Umwelt, environnement, medio ambiente'],
-  ['education', 'education, Bildung, educación'],
+const ofSubject = (subject: Subject, ...main: string[]): string[] => [
+  ...new Set([...main, ...rolesInSubjects([subject])]),
+];
+const familiesOf = (...names: string[]): string[] => names.flatMap((name) => roleNamed(name)?.family ?? []);
+
+/** Names that say little within a title, but typed alone ask for many roles. The main one is first. */
+const BROAD_FIELDS: [names: string, roles: string[]][] = [
+  ['tech, technology, computing, computer science, Informatik', ofSubject('software')],
+  ['IT, information technology', ofSubject('software', 'IT support specialist')],
+  ['developer, programmer, programming', familiesOf('Software engineer')],
+  ['AI', familiesOf('Machine learning engineer')],
+  ['engineering, Ingenieurwesen, ingénierie, ingeniería', ofSubject('engineering')],
+  ['design, diseño', ofSubject('design')],
+  ['consulting, consultancy', familiesOf('Management consultant')],
+  ['finance, financial services, Finanzen, finanzas', ofSubject('finance', 'Financial analyst')],
+  ['marketing', ofSubject('marketing')],
+  ['admin, office work', familiesOf('Administrative assistant')],
+  ['hospitality', familiesOf('Guest services agent', 'Waiter', 'Cook')],
+  ['science, Naturwissenschaften, ciencias', ofSubject('science')],
+  ['health, healthcare, health care, medical, Gesundheit, santé, salud', ofSubject('health')],
+  ['environment, Umwelt, environnement, medio ambiente', ofSubject('environment')],
+  ['education, Bildung, educación', ofSubject('education')],
 ];
 
-const ROLES_BY_SUBJECT_NAME = new Map(
-  SUBJECT_NAMES.flatMap(([subject, names]) =>
-    names.split(', ').map((name) => {
-      const main = rankedMentions(name).find(({ sign }) => sign !== 'vague')?.role.name;
-      return [stemsOf(name), [...new Set([main ?? [], rolesInSubjects([subject])].flat())]];
-    }),
-  ),
+const ROLES_BY_BROAD_FIELD = new Map(
+  BROAD_FIELDS.flatMap(([names, roles]) => names.split(', ').map((name) => [stemsOf(name), roles])),
 );
 
 /**
@@ -71,10 +77,10 @@ const ROLES_BY_SUBJECT_NAME = new Map(
  * or for its whole subject, as "finance" does.
  */
 export const rolesInQuery = (query: string): RolesInQuery[] => {
-  const ofSubject = ROLES_BY_SUBJECT_NAME.get(stemsOf(query));
-  if (ofSubject)
+  const broad = ROLES_BY_BROAD_FIELD.get(stemsOf(query));
+  if (broad)
     return [
-      { roles: ofSubject, start: 0, end: query.length, vague: false, impliedWords: fold(query).split(' ') },
+      { roles: broad, start: 0, end: query.length, vague: false, impliedWords: fold(query).split(' ') },
     ];
 
   return rankedMentions(query).flatMap(({ start, end, ...sense }) => {

@@ -27,6 +27,7 @@ const cursorSchema = object({
   asked: text,
   startedAt: integer,
   withNear: flag,
+  withSubstitutes: flag,
   readings: listOf(
     object({ text: text.max(100), rarity: amount.min(0.1).max(20), partial: flag }).defined(),
   ).max(40),

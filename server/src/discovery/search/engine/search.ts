@@ -30,7 +30,7 @@ import { relatedClause } from './roles';
 import { intersectionOf, slotsFrom, unionOf } from './slots';
 import type { Slots } from './slots';
 
-/** With fewer promising full matches than this, near matches are added. */
+/** With fewer current full matches than this, near matches follow. With fewer promising ones, substitutes do. */
 const ENOUGH_FULL_MATCHES = 10;
 const SAID_IN_TITLE = 1.2;
 const WHOLE_TITLE = 1.3;
@@ -49,6 +49,7 @@ export interface Bookmark {
   startedAt: number;
   readings: Reading[];
   withNear: boolean;
+  withSubstitutes: boolean;
   after: Position;
 }
 
@@ -123,7 +124,7 @@ const nearTiers = (scope: Scope, matches: Matches): Tier[] => {
 const substituteTiers = (
   index: ListingIndex,
   matches: Matches,
-  related: Clause,
+  related: Clause | undefined,
   promising: Slots,
 ): Tier[] => {
   const { phrases, meeting, allowed, asked, askedBy, full } = matches;
@@ -132,9 +133,10 @@ const substituteTiers = (
     promising,
     ...asked.filter((slots) => slots !== entryLevel),
   ]).difference(full);
-  const ofRole = intersectionOf(others, prominentIn(meeting));
-  const ofRelated = intersectionOf(others, [meet(index, related).prominent, ...asked]).difference(ofRole);
-  return [ofRole, ofRelated].map((slots) => ({ slots, meeting }));
+  const withWords = intersectionOf(others, prominentIn(meeting));
+  if (!related) return [{ slots: withWords, meeting }];
+  const ofRelated = intersectionOf(others, [meet(index, related).prominent, ...asked]).difference(withWords);
+  return [withWords, ofRelated].map((slots) => ({ slots, meeting }));
 };
 
 /** Splits tiers so that an earlier preference outweighs all the later ones. Most pages need only the first part. */
@@ -166,14 +168,17 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
     index.vocabulary,
     readings.map(({ text }) => text),
   );
-  // Only a search for an occupation has something to offer in place of matches that are out of reach.
-  const promising = related ? promisingFor(index, seeker) : current;
-  const withNear = bookmark?.withNear ?? full.intersection_size(promising) < ENOUGH_FULL_MATCHES;
+  const hasSubstitutes =
+    !!related || (readings.length > 0 && matches.phrases.some((phrase) => phrase.criteria.entryLevel));
+  const promising = hasSubstitutes ? promisingFor(index, seeker) : current;
+  const withSubstitutes =
+    bookmark?.withSubstitutes ?? (hasSubstitutes && full.intersection_size(promising) < ENOUGH_FULL_MATCHES);
+  const withNear = bookmark?.withNear ?? full.intersection_size(current) < ENOUGH_FULL_MATCHES;
   const clauses = withNear
     ? matches.clauses.map((clause, at) => widen(index.vocabulary, clause, readings[at]?.text ?? ''))
     : matches.clauses;
   const near = withNear ? nearTiers(scope, { ...matches, clauses }) : [];
-  const substitutes = related && withNear ? substituteTiers(index, matches, related, promising) : [];
+  const substitutes = withSubstitutes ? substituteTiers(index, matches, related, promising) : [];
   const allNear = slotsIn([...substitutes, ...near]);
   const results = allNear.new_intersection(passing).union(full);
   const fresh = newSince === undefined ? undefined : newAmong(index, full, newSince, startedAt);
@@ -193,7 +198,7 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
   const preferences = [fresh, eligible, prominent].filter((slots) => !!slots);
   const tiers = (function* (): Generator<Tier> {
     const left = results.new_intersection(current);
-    if (sort === 'best' && substitutes.length > 0) {
+    if (sort === 'best' && hasSubstitutes) {
       const leading = intersectionOf(left, [full, fresh ? promising.new_union(fresh) : promising]);
       yield* splitBy([exact], preferences, leading);
       yield* splitBy(substitutes, [], left);
@@ -226,7 +231,7 @@ export const search = (index: ListingIndex, request: SearchRequest): Found => {
       isNew: fresh?.has(slot) ?? false,
       lookalikes: fold ? index.lookalikes.of(slot).filter((other) => results.has(other)).length : 0,
     })),
-    next: last ? { startedAt, readings, withNear, after: last } : null,
+    next: last ? { startedAt, readings, withNear, withSubstitutes, after: last } : null,
     total,
     nearTotal: results.difference_size(full),
     countsNear: counted === allNear,

@@ -72,8 +72,9 @@ export const takeBest = (
   const folded = fold && index.lookalikes.folder(higherIn(index, fits, ranks));
   const scored = function* (): Generator<Slots> {
     for (const tier of tiers) {
-      if (!tier.slots.isEmpty()) scoreTier(index, seeker, tier);
-      yield folded ? folded(tier.slots) : tier.slots;
+      const isEmpty = tier.slots.isEmpty();
+      if (!isEmpty) scoreTier(index, seeker, tier);
+      yield folded && !isEmpty ? folded(tier.slots) : tier.slots;
     }
   };
   return takeRanked(index, scored(), ranks, count, after);
