@@ -3,6 +3,7 @@ import { mkdir, readdir, readFile, rm, truncate, writeFile } from 'node:fs/promi
 import { join } from 'node:path';
 
 import { closeListing } from '@student-career/contract/catalogue/listings';
+import { saveListing } from '@student-career/contract/discovery/saved';
 import {
   hideFromSearch,
   listHidden,
@@ -78,17 +79,14 @@ describe('search', () => {
       employer.post({ title: 'Lapidary', postedAt: '2026-12-24T08:30:00.123Z', pay: fee }),
       addListing(server.ctx, await addOrganisation(server.ctx), { title: 'Lapidary' }),
     ]);
-    const mine = (at) => ({ userId: student.id, opportunityId: ids[at] });
     const now = server.ctx.now();
     await edit(ids[2], { isSample: true, postedAt: null });
-    await server.ctx.db.insertInto('listingViews').values(mine(0)).execute();
     await server.ctx.db
-      .insertInto('savedListings')
-      .values([
-        { ...mine(1), savedAt: now },
-        { ...mine(2), savedAt: now, appliedAt: now },
-      ])
+      .insertInto('listingViews')
+      .values({ userId: student.id, opportunityId: ids[0] })
       .execute();
+    await student.call(saveListing, { params: { id: ids[1] }, body: {} });
+    await student.call(saveListing, { params: { id: ids[2] }, body: { appliedAt: now.toISOString() } });
 
     const stored = await readSummaries(server.ctx, student.id, ids);
     const { items } = await student.call(searchListings, { query: { q: 'lapidary' } });
