@@ -109,6 +109,13 @@ describe('Search', () => {
     expect(field).toHaveDisplayValue('data analist');
   });
 
+  test('full matches that follow near ones have a heading of their own', async () => {
+    answer(searchListings, () => found([aHit('Statistician', { near: true }), aHit('Lead Data Scientist')]));
+    await renderApp('/search');
+    expect(await screen.findByText('Harder to get')).toBeOnTheScreen();
+    expect(screen.queryByText('Probably closed')).toBeNull();
+  });
+
   test('typed words open their tab and become chips, which one tap takes back', async () => {
     const remote = { start: 0, end: 6, criteria: { workMode: ['remote'] } };
     answer(searchListings, ({ query }) =>
