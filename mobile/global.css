@@ -25,11 +25,12 @@
 
 /*
  * In a browser the navigator takes a covered screen out of the layout. A list there would measure every row as
- * 0 px, lose its place and draw rows without end, so such a screen is only made invisible.
+ * 0 px, lose its place and draw rows without end, so such a screen is only made invisible. It does not use
+ * `content-visibility`, because Chromium can leave the page blank after one of those inside another is lifted.
  */
 [aria-hidden='true'][style*='display: none']:has([data-testid='paged-list']) {
   display: flex !important;
-  content-visibility: hidden;
+  visibility: hidden;
 }
 
 /* A tab that is not shown only lies behind the one that is, where the Tab key would still find its controls. */
