@@ -30,7 +30,8 @@ test('a link brings somebody with no account into the group, or asks the admin f
   await page.getByRole('dialog').getByRole('searchbox').fill('jap');
   await page.getByRole('radio', { name: 'Japan' }).click();
   await page.getByRole('radio', { name: 'Undergraduate' }).click();
-  await button('Finish').click();
+  await button('Continue').click();
+  await button('Skip').click();
   await button('Join group').click();
   await expect(page.getByText('You joined')).toBeVisible();
 

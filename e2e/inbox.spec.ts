@@ -61,7 +61,7 @@ test('the inbox sorts friends from strangers, and pins, mutes, marks and archive
 
 test('searching messages jumps to one that is far back', async ({ signUp, account }) => {
   const [me, mei] = await Promise.all([signUp(), account({ name: 'Mei Lin' })]);
-  await follow(me, mei);
+  await follow(mei, me);
   await write(
     me,
     mei,

@@ -37,7 +37,7 @@ test('a student reads how they fit, notes the deadline, applies elsewhere and ke
   await open(`/opportunities/${idOf['Ferry Data Intern']}`);
   await expect(page.getByRole('list', { name: 'Key facts' })).toContainText(/Pay\$25.50 an hour≈ €\d/);
   await expect(shown(page, 'Not found: start date, length')).toBeVisible();
-  await expect(shown(page, 'Abroad with no visa sponsorship')).toBeVisible();
+  await expect(shown(page, 'No visa sponsorship, and you live in another country')).toBeVisible();
   await button(page, 'No visa sponsorship: show the sentence').click();
   await expect(page.getByRole('dialog')).toContainText('We are unable to sponsor visas for this role.');
   await button(page, 'Close').click();
@@ -115,7 +115,7 @@ test('Saved goes by deadline and side by side, and opens offline after a reload'
   await page.goBack();
   await shown(page, 'Dock Accountant').click();
   await expect(page.getByRole('heading', { name: 'Dock Accountant' })).toBeVisible();
-  await expect(shown(page, 'This will load when the connection is back.')).toBeVisible();
+  await expect(shown(page, 'Keep the books of the docks.')).toBeVisible();
 });
 
 test('a need-based scholarship is recommended only with the need flag', async ({ signUp }) => {
