@@ -43,7 +43,7 @@ test('a link leads through sign-in to a goal, whose reminder is scheduled, and B
   await phone.see('New goal');
 });
 
-test('Settings saves a switch and hands the export to the browser, and signing out leaves no file', async ({
+test('Settings saves a switch and hands the export to the browser, and signing out leaves none of its files', async ({
   account,
   phoneOf,
   platform,
@@ -61,12 +61,13 @@ test('Settings saves a switch and hands the export to the browser, and signing o
   const link = await phone.callTo(`${platform === 'ios' ? 'LinkingManager' : 'IntentAndroid'}.openURL`);
   expect((await (await fetch(link)).blob()).type).toBe('application/zip');
 
-  for (const path of ['documents/kept/a.pdf', 'cache/ImageManipulator/a.jpg', 'cache/applicants.csv', FONT])
+  const [own, ofAnother] = [amara.user.id, 'another'].map((id) => `documents/kept/${id}_a.pdf`);
+  for (const path of [own, ofAnother, 'cache/ImageManipulator/a.jpg', 'cache/applicants.csv', FONT])
     phone.disk.write(path, Buffer.from('…'), { intermediates: true });
   await phone.tap('Sign out');
   await phone.see('Continue with email');
   await phone.callTo('ExpoImage.clearDiskCache');
-  await expect.poll(() => phone.disk.files()).toEqual([FONT]);
+  await expect.poll(() => phone.disk.files()).toEqual([ofAnother, FONT]);
   expect([...phone.keychain]).toEqual([]);
 });
 
