@@ -4,6 +4,7 @@ import type { Context } from '../../platform/context';
 import type { Refusal } from '../../platform/refusal';
 import type { Employer } from './listings/employer';
 import { byName, toOnly } from './matching/assign';
+import { traceOf } from './listings/traces';
 import { Candidates, recalled } from './matching/candidates';
 import type { Candidate } from './matching/candidates';
 import { planChanges } from './matching/plan';
@@ -70,7 +71,7 @@ const isOwnedIn =
 /** Settles each posting's organisation, and folds the file's repeats. */
 const collect = async (
   { ctx, report, owner, only, progress }: Run,
-  { postings: read, known, employers: employersByName }: FileReading,
+  { postings: read, known, employers: employersByName, traces }: FileReading,
   offered: Stored[],
 ): Promise<Pick<Plan, 'organisations' | 'employers'> & { candidates: Candidate[] }> => {
   const byFingerprint = new Map(offered.map((listing) => [listing.fingerprint, listing]));
@@ -83,7 +84,10 @@ const collect = async (
   const add = (posting: (typeof postings)[number]): void => {
     const { row, orgName } = posting;
     const organisation = assign(posting);
-    if (typeof organisation === 'string') return void report.refused.push({ row, reason: organisation });
+    if (typeof organisation === 'string') {
+      traces.push(traceOf(posting.identity));
+      return void report.refused.push({ row, reason: organisation });
+    }
     organisations.set(organisation.id, organisation);
     const employer = employersByName.get(orgName);
     if (employer) employers.set(organisation.id, employer);
@@ -133,7 +137,7 @@ export const planListings = async (run: Run, reading: FileReading): Promise<Plan
   ];
   const planned = await planChanges(candidates, listings, {
     readText: (listing) => readStoredText(ctx, listing),
-    isSource: source !== undefined,
+    mayTakeOver: ({ orgId }) => source !== undefined && !isOwnedIn(run, organisations)(orgId),
   });
   const matched = new Set(planned.map(({ stored }) => stored));
   const withdrawn = new Set(planned.filter(isWithdrawn).map(({ stored }) => stored));
@@ -181,7 +185,12 @@ export const saveListings = async (run: Run, plan: Plan): Promise<void> => {
   await apply(restore, storedOf(isRestored));
   await apply(withdraw, [...storedOf(isWithdrawn), ...vanished]);
 
-  const listed = storedOf(({ candidate, stored }) => candidate.active && stored?.digest !== null);
+  // A board that drops its copy of an owner's listing must not close the original.
+  const copiesOwned = ({ outcome, stored }: Change): boolean =>
+    outcome === 'duplicates' && !stored.isOffered && isOwned(stored.orgId);
+  const listed = storedOf(
+    (change) => change.candidate.active && change.stored?.digest !== null && !copiesOwned(change),
+  );
   if (source) return saveOffers(run, source.id, { listed, dropped });
   await apply(
     restartClocks,

@@ -2,7 +2,8 @@ import { BLANK_LISTING } from '@student-career/contract/catalogue/listings';
 
 import type { MappedRow } from '../columns/row';
 import { hasOwnLink, hasOwnReference } from '../matching/evidence';
-import { identityOf, linkKey } from '../matching/identity';
+import { identityOf, linkKey, titleWordsOf } from '../matching/identity';
+import type { Identity } from '../matching/identity';
 import { nameKey } from '../text';
 import type { FileSettings } from './context';
 import { linkOf, referenceOf } from './posting';
@@ -10,6 +11,14 @@ import { descriptionOf, requirementsOf } from './prose';
 
 const LONGEST_TRACE = 500;
 const MAX_TRACES = 100;
+
+/** The surest thing that a posting is known by. */
+export const traceOf = (identity: Identity): string => {
+  if (hasOwnReference(identity)) return identity.reference;
+  return hasOwnLink(identity)
+    ? identity.link
+    : titleWordsOf(identity).join(' ') || identity.link || identity.text;
+};
 
 /** What a refused row's listing can be found by, so that it is not taken to have vanished. */
 export const tracesOfRow = (row: MappedRow, { isNumbered }: FileSettings): string[] => {
@@ -28,6 +37,5 @@ export const tracesOfRow = (row: MappedRow, { isNumbered }: FileSettings): strin
     referenceOf(row),
     isNumbered,
   );
-  if (hasOwnReference(identity)) return [identity.reference];
-  return hasOwnLink(identity) ? [identity.link] : [nameKey(title) || identity.link || identity.text];
+  return [traceOf(identity)];
 };

@@ -23,6 +23,10 @@ export const hasOwnLink = (identity: Identity): boolean => {
   return /\d/.test(path) || titleWordsOf(identity).some((word) => word.length > 3 && path.includes(word));
 };
 
+/** Any number but a year. */
+export const hasIdInLink = (identity: Identity): boolean =>
+  /(?<!\d)(?!20\d\d(?!\d))\d/.test(identity.link.slice(siteOf(identity).length));
+
 export const isMarked = (identity: Identity): boolean => hasOwnReference(identity) || hasOwnLink(identity);
 
 export const haveOtherReferences = (a: Identity, b: Identity): boolean =>

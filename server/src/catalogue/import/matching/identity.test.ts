@@ -43,6 +43,11 @@ describe('two openings stay two, in one file or in two', () => {
     ['other references', { reference: 'R-101' }, { reference: 'R-102' }],
     ['other links', link(1), link(2)],
     ['one careers page', link('careers'), { ...link('careers'), description: HOUSING }],
+    ...['careers/internships', 'careers/2027'].map((path): [string, Row, Row] => [
+      `one page, ${path}`,
+      { ...link(path), title: 'Marketing Intern' },
+      { ...link(path), title: 'Finance Intern', description: HOUSING },
+    ]),
     ['a reference that says nothing', { reference: 'TBC' }, { reference: 'TBC', description: HOUSING }],
     ['ids that only number the rows', { id: '1' }, { id: '1', location: 'Cardiff, UK' }],
     [

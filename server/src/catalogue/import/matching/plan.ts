@@ -35,17 +35,17 @@ export const isProtected = ({ editedAt, closedBy }: Stored): boolean =>
 
 /**
  * A copy leaves the listing alone, or two files would overwrite each other at every import. It takes over only
- * once the original is gone, or where it comes from a source and the original from none.
+ * once the original is gone, or where it comes from a source and the original has neither a source nor an owner.
  */
 const speaksFor = (
   { active, identity }: Candidate,
   stored: Stored,
   rule: Rule,
-  isSource: boolean,
+  mayTakeOver: boolean,
 ): boolean => {
   if (stored.digest === null) return false;
   if (rule.isCopy)
-    return active && (!stored.isActive || (isSource && !stored.hasOtherSource && identity.link !== ''));
+    return active && (!stored.isActive || (mayTakeOver && !stored.hasOtherSource && identity.link !== ''));
   return true;
 };
 
@@ -86,7 +86,7 @@ const findOptions = async (
 export const planChanges = async (
   candidates: Candidate[],
   listings: Stored[],
-  { readText, isSource }: { readText: ReadText; isSource: boolean },
+  { readText, mayTakeOver }: { readText: ReadText; mayTakeOver: (original: Stored) => boolean },
 ): Promise<Change[]> => {
   const changes = new Map<Candidate, Change>();
   const free = new Set(listings);
@@ -108,7 +108,7 @@ export const planChanges = async (
       }
       const [stored, another] = fitting;
       if (!stored || (another && !rule.takesAny)) continue;
-      const outcome = speaksFor(candidate, stored, rule, isSource)
+      const outcome = speaksFor(candidate, stored, rule, mayTakeOver(stored))
         ? outcomeOf(candidate, stored)
         : 'duplicates';
       changes.set(candidate, { candidate, stored, outcome });

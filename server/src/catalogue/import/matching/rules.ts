@@ -4,6 +4,7 @@ import {
   areVariants,
   conflict,
   differences,
+  hasIdInLink,
   hasOwnLink,
   hasOwnReference,
   haveOtherReferences,
@@ -44,9 +45,12 @@ const SAME_MARKS_AND_PLACE: Rule = {
   needsUniqueKey: true,
 };
 
+const keepsTitleOrText = (last: Identity, next: Identity): boolean =>
+  last.title === next.title || isTypoApart(last, next) || (last.text !== '' && last.text === next.text);
+
 /** A reference or an address can be used again, for a job that has nothing else in common. */
 const isRecognisable = (last: Identity, next: Identity): boolean =>
-  shareTitleWord(last, next) || isTypoApart(last, next) || (last.text !== '' && last.text === next.text);
+  shareTitleWord(last, next) || keepsTitleOrText(last, next);
 
 const SAME_REFERENCE: Rule = {
   keys: (each) => (each.reference && (each.isNumbered ?? hasOwnReference(each)) ? [each.reference] : []),
@@ -61,9 +65,13 @@ const SAME_REFERENCE: Rule = {
   needsUniqueKey: true,
 };
 
+/** A link such as /careers/internships only looks like one job's own, so a shared word of the title is not enough. */
 const SAME_LINK: Rule = {
   keys: ({ link }) => (link ? [link] : []),
-  agrees: (last, next) => hasOwnLink(last) && !haveOtherReferences(last, next) && isRecognisable(last, next),
+  agrees: (last, next) =>
+    hasOwnLink(last) &&
+    !haveOtherReferences(last, next) &&
+    (hasIdInLink(last) ? isRecognisable(last, next) : keepsTitleOrText(last, next)),
   needsUniqueKey: true,
 };
 

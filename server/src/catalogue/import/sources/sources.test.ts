@@ -83,6 +83,27 @@ test('what vanishes closes with its refunds, and what returns reopens, unless it
   expect([await open(), (await student.call(getMe)).coins]).toEqual(['CDZE', 15]);
 });
 
+test("a board's copy of an owner's listing neither changes nor closes it", async () => {
+  await signUpEmployer(server, { name: organisation });
+  await importFile(server.ctx, feed('A'));
+  const [original] = await stored();
+  const onBoard = (titles: string) =>
+    `${csv([...titles].map((title) => ({ ...job(title), id: '', url: `https://board.example/${title}1` })))}\n`;
+  expect((await push(onBoard('ABCD'))).report).toMatchObject({ created: 3, duplicates: 1 });
+  await push(onBoard('BCD'));
+  expect((await stored())[0]).toEqual(original);
+});
+
+test('a row that is refused for its organisation has not vanished', async () => {
+  const { email: owner } = await server.signUp();
+  await signUpEmployer(server, { name: `${organisation} Robotics` });
+  await push(feed('ABCD'), { owner });
+  const { report } = await push(feed('BCD', { ...job('A'), organisation: `${organisation} Robotics` }), {
+    owner,
+  });
+  expect([report.refused.length, await open()]).toEqual([1, 'ABCD']);
+});
+
 test('a refused row has not vanished', async () => {
   const bare = { ...job('D'), id: '', description: 'Other work.' };
   await push(feed('ABCEFG', bare));
