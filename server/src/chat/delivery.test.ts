@@ -295,8 +295,8 @@ describe.runIf(POSTGRES_URL)('with two servers on one PostgreSQL', () => {
     const devices = await Promise.all([connect(server, amara), connect(second, amara)]);
     const readers = await Promise.all([connect(server, mei), connect(second, mei)]);
     for (let index = 0; index < 50; index++) {
-      devices.forEach((device, index) => {
-        device.send({ type: 'send', conversationId, text: 'Own', clientId: `${index} ${index}` });
+      devices.forEach((device, number) => {
+        device.send({ type: 'send', conversationId, text: 'Own', clientId: `${number} ${index}` });
         device.send({ type: 'send', conversationId, text: 'Shared', clientId: `both ${index}` });
       });
     }
