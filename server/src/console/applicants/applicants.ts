@@ -10,6 +10,7 @@ import type { Page, PageQuery } from '@student-career/contract/platform/paging';
 import { sql } from 'kysely';
 
 import type { Context } from '../../platform/context';
+import { inBatches } from '../../platform/database/batches';
 import { decodeCursor, toPage } from '../../platform/paging';
 import { notFound, Refusal } from '../../platform/refusal';
 import { orderFor, reversed } from './order';
@@ -19,6 +20,8 @@ import { belongsToOwned, findApplicants, ownedWithin } from './select';
 import type { Selection } from './select';
 import { readListingSkills } from './skills';
 
+/** Other people's queries run between the batches of a long export. */
+const READ_AT_ONCE = 200;
 const UNKNOWN_YEAR = 9999;
 /** Across a whole organisation, the skills on offer come from the listings with the most applicants. */
 const LISTINGS_FOR_SKILLS = 20;
@@ -57,7 +60,12 @@ export const readAllApplicants = async (
   ctx: Context,
   ownerId: string,
   selection: Selection,
-): Promise<Applicant[]> => presentApplicants(ctx, await findAll(ctx, ownerId, selection));
+): Promise<Applicant[]> => {
+  const applicants: Applicant[] = [];
+  for (const batch of inBatches(await findAll(ctx, ownerId, selection), READ_AT_ONCE))
+    applicants.push(...(await presentApplicants(ctx, batch)));
+  return applicants;
+};
 
 export const readApplicant = async (ctx: Context, ownerId: string, id: string): Promise<Applicant> => {
   const [applicant] = await readAllApplicants(ctx, ownerId, { ids: [id] });

@@ -24,6 +24,7 @@ import {
 } from './applicants';
 import { readProspects } from './candidates';
 import { applicantsAsCsv } from './csv';
+import { heavyWork } from '../../platform/workers/heavy-work';
 import { messageEach } from './message';
 import { announceApplicants, mailNewApplicants } from './news';
 import { forgetReviewsOf, review } from './review';
@@ -49,7 +50,9 @@ export const applicants: Feature = {
     api.handle(
       exportApplicants,
       async ({ ctx, user, query }) => ({
-        csv: applicantsAsCsv(await readAllApplicants(ctx, user.id, query)),
+        csv: applicantsAsCsv(
+          await heavyWork.run({ accountId: user.id }, () => readAllApplicants(ctx, user.id, query)),
+        ),
       }),
       { isExport: true },
     );

@@ -13,10 +13,14 @@ import type { Account } from '../../people/accounts/tables';
 import { applyChanges } from '../../platform/changes';
 import { inTransaction } from '../../platform/context';
 import type { Context } from '../../platform/context';
+import { spendQuota } from '../../platform/daily-quota';
+import type { DailyQuota } from '../../platform/daily-quota';
 import { Refusal } from '../../platform/refusal';
 import type { ReadForm } from './editor.tasks';
 import { findOwnListing, hasApplications, inEditorThread, lockOwnListing, withRow } from './read-listings';
 import { requireEditable } from './workspace';
+
+const DRAFTS: DailyQuota = { name: 'drafts', perDay: 1000, why: 'You can write 1,000 listings a day.' };
 
 export const readNewListing = async (
   ctx: Context,
@@ -35,6 +39,7 @@ export const addDraft = async (
   orgId: string,
   { values, view }: ReadForm,
 ): Promise<ManagedListing> => {
+  await spendQuota(ctx, posterId, DRAFTS);
   const now = ctx.now();
   const { id } = await ctx.db
     .insertInto('opportunities')

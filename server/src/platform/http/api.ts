@@ -72,6 +72,8 @@ export const createApi = (app: FastifyInstance, root: Context): Api => {
   ) => {
     const parseQuery = endpoint.query && queryParser(endpoint.query);
     const isPlainRead = endpoint.method === 'GET' && endpoint.response && !isExport;
+    // On the embedded database writes cannot overlap anyway, and everybody would wait for the whole flood.
+    const isQueued = isPlainRead || (transaction && !root.config.databaseUrl);
     app.route({
       method: endpoint.method,
       url: endpoint.path,
@@ -92,8 +94,8 @@ export const createApi = (app: FastifyInstance, root: Context): Api => {
           transaction
             ? inTransaction(root, (ctx) => oncePerKey(ctx, request, () => handler({ ...call, ctx })))
             : handler({ ...call, ctx: root });
-        // An account's reads of one route run one at a time, so a flood of them cannot fill the database's queue.
-        const answer = await (isPlainRead && request.user
+        // An account's requests to one route run one at a time, so a flood of them cannot fill the database's queue.
+        const answer = await (isQueued && request.user
           ? inOrder(request.user.id + endpoint.path, run)
           : run());
         // A handler that sends a file has answered by itself.
