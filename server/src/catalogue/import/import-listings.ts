@@ -10,7 +10,7 @@ import type { Candidate } from './matching/candidates';
 import { planChanges } from './matching/plan';
 import type { Change } from './matching/plan';
 import type { FileReading } from './read-in-parts';
-import { inTurns } from './report';
+import { forEachYielding } from './report';
 import type { Progress } from './report';
 import { saveFingerprints, saveOffers } from './sources/offers';
 import { doubtAbout, droppedBy } from './sources/snapshot';
@@ -96,7 +96,7 @@ const collect = async (
     report.duplicates++;
     report.duplicateRows.push({ row, reason: `It repeats row ${first.row}.` });
   };
-  await inTurns(postings, add, (done) => progress?.('Matching', done, postings.length));
+  await forEachYielding(postings, add, (done) => progress?.('Matching', done, postings.length));
   return { organisations, employers, candidates: candidates.all };
 };
 

@@ -3,7 +3,7 @@ import { inBatches } from '../../platform/database/batches';
 import { organisationKey } from '../organisations/key';
 import type { OrganisationRow } from '../organisations/tables';
 import type { Run } from './import-listings';
-import { inTurns } from './report';
+import { forEachYielding } from './report';
 import { Directory } from './store/directory';
 import type { KnownOrganisation } from './store/directory';
 import { ownershipProblem, saveOrganisations } from './store/organisations';
@@ -111,7 +111,7 @@ export const importUniversities = async (run: Run, records: UniversityRecord[]):
   const { ctx, step, report, owner } = run;
   const directory = await Directory.load(ctx);
   const groups = new Map<KnownOrganisation, UniversityRecord[]>();
-  await inTurns(records, (record) => {
+  await forEachYielding(records, (record) => {
     const organisation = directory.university({
       type: 'university',
       name: record.name,

@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import type { ImportReport } from '@student-career/contract/catalogue/imports';
 
@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context';
 export type Progress = (stage: 'Reading' | 'Matching' | 'Storing', done: number, total: number) => void;
 
 /** The longest that a loop keeps the event loop from requests and from the database's answers. */
-const TURN_MS = 2;
+const SLICE_MS = 2;
 
 export const COUNTS = ['created', 'updated', 'unchanged', 'duplicates', 'closed'] as const;
 
@@ -30,17 +30,17 @@ export const figure = (count: number): string => count.toLocaleString('en');
 export const todayOf = (ctx: Context): string => ctx.now().toISOString().slice(0, 10);
 
 /** Visits each item, letting other work run now and then. */
-export const inTurns = async <T>(
+export const forEachYielding = async <T>(
   items: T[],
   visit: (item: T) => void,
   onPause?: (done: number) => void,
 ): Promise<void> => {
-  let turnStart = performance.now();
+  let sliceStart = performance.now();
   for (const [at, item] of items.entries()) {
     visit(item);
-    if (performance.now() - turnStart < TURN_MS) continue;
+    if (performance.now() - sliceStart < SLICE_MS) continue;
     onPause?.(at + 1);
-    await breathe();
-    turnStart = performance.now();
+    await yieldToEventLoop();
+    sliceStart = performance.now();
   }
 };

@@ -1,5 +1,5 @@
 import type { Context } from '../../../platform/context';
-import { inTurns } from '../report';
+import { forEachYielding } from '../report';
 import { Directory } from '../store/directory';
 import type { KnownOrganisation } from '../store/directory';
 import { ownershipProblem } from '../store/organisations';
@@ -30,7 +30,7 @@ export const byName = async (ctx: Context, postings: Posting[], owner?: string):
   for (const posting of postings) addTo(groups, posting.orgName, posting);
 
   const organisations = new Map<string, KnownOrganisation>();
-  await inTurns([...groups], ([name, group]) => {
+  await forEachYielding([...groups], ([name, group]) => {
     const isUniversity = soundsAcademic(name) || group.some(({ kind }) => kind === 'program');
     const country = isUniversity ? commonest(group.flatMap((posting) => posting.country ?? [])) : null;
     organisations.set(

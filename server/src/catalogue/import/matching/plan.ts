@@ -1,4 +1,4 @@
-import { inTurns } from '../report';
+import { forEachYielding } from '../report';
 import type { Stored } from '../store/stored';
 import { addTo, unique } from '../text';
 import { contentOf, MAX_COMPARED } from './candidates';
@@ -23,7 +23,7 @@ const indexed = async <T extends Candidate | Stored>(
   keys?: Set<string>,
 ): Promise<Map<string, T[]>> => {
   const byKey = new Map<string, T[]>();
-  await inTurns(items, (item) => {
+  await forEachYielding(items, (item) => {
     for (const key of keysOf(rule, item)) if (!keys || keys.has(key)) addTo(byKey, key, item);
   });
   return byKey;
@@ -74,7 +74,7 @@ const findOptions = async (
     return isTelling ? found : [];
   };
   const options = new Map<Candidate, Stored[]>();
-  await inTurns(waiting, (candidate) => {
+  await forEachYielding(waiting, (candidate) => {
     for (const listing of unique(keysOf(rule, candidate).flatMap(listingsAt))) {
       if (rule.agrees(listing.identity, candidate.identity)) addTo(options, candidate, listing);
     }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import type { Context } from '../../../platform/context';
-import { inTurns } from '../report';
+import { forEachYielding } from '../report';
 import { addTo, unique } from '../text';
 import { hasAcronym, orgKey, otherKeys } from '../universities/names';
 import {
@@ -76,7 +76,7 @@ export class Directory {
       .orderBy('id')
       .execute();
     const directory = new Directory();
-    await inTurns(rows, ({ aliases, names, ...organisation }) =>
+    await forEachYielding(rows, ({ aliases, names, ...organisation }) =>
       directory.add(organisation, [...aliases, ...names.map(orgKey)]),
     );
     return directory;

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../../platform/context';
 import { probe } from '../../../platform/database/conditions';
 import { mergeUniversity } from '../../organisations/merge';
-import { inTurns } from '../report';
+import { forEachYielding } from '../report';
 import { OPERATOR_SCOPE } from '../run';
 import { Directory } from '../store/directory';
 import { Lease } from '../store/lease';
@@ -20,7 +20,7 @@ const findDuplicates = async (ctx: Context): Promise<[string, string][]> => {
     .execute();
   const directory = new Directory();
   const pairs: [string, string][] = [];
-  await inTurns(rows, (row) => {
+  await forEachYielding(rows, (row) => {
     const earlier = directory.inCountry(row);
     if (earlier) pairs.push([row.id, earlier.id]);
     // They may all be from one list, which is when the rules are strictest.
