@@ -23,8 +23,8 @@ import type { Feature } from '../../platform/feature';
 import type { Api } from '../../platform/http/api';
 import { CONSOLE_EXPORT } from '../export';
 import { publish, publishAll, removeDraft, unpublish } from './edit-listings';
-import type { ReadForm } from './editor.tasks';
-import { readManagedListing, readManagedListings } from './read-listings';
+import type { EditorView, ReadForm } from './editor.tasks';
+import { readEditorView, readManagedListing, readManagedListings, withRow } from './read-listings';
 import { addDraft, editListing, readNewListing } from './save-listing';
 import { readManagedOrganisations, readWorkspace, requireEditable, savePage } from './workspace';
 
@@ -62,17 +62,22 @@ const listingRoutes = (api: Api): void => {
       transaction: false,
     });
   }
-  api.handle(publishListing, async ({ ctx, user, params: { id } }) => {
-    await publish(ctx, user.id, id);
-    return readManagedListing(ctx, user.id, id);
-  });
+  for (const [endpoint, change] of [
+    [publishListing, publish],
+    [unpublishListing, unpublish],
+  ] as const) {
+    api.handle<typeof endpoint, EditorView>(
+      endpoint,
+      async ({ ctx, user, params: { id }, prepared }) => {
+        await change(ctx, user.id, id);
+        return withRow(ctx, user.id, id, prepared);
+      },
+      { prepare: ({ ctx, user, params }) => readEditorView(ctx, user.id, params.id) },
+    );
+  }
   api.handle(publishDrafts, async ({ ctx, user, params }) => ({
     published: await publishAll(ctx, user.id, params.id),
   }));
-  api.handle(unpublishListing, async ({ ctx, user, params: { id } }) => {
-    await unpublish(ctx, user.id, id);
-    return readManagedListing(ctx, user.id, id);
-  });
   api.handle(deleteDraft, ({ ctx, user, params }) => removeDraft(ctx, user.id, params.id));
 };
 

@@ -91,11 +91,9 @@ export const withRow = async (
   hasApplications: await hasApplications(ctx, id),
 });
 
-export const readManagedListing = async (
-  ctx: Context,
-  userId: string,
-  id: string,
-): Promise<ManagedListing> => {
-  const stored = await findOwnListing(ctx, userId, id);
-  return withRow(ctx, userId, id, await inEditorThread('viewListing', stored, { accountId: userId }));
-};
+/** It waits for the worker queue, so never call it inside a transaction. */
+export const readEditorView = async (ctx: Context, userId: string, id: string): Promise<EditorView> =>
+  inEditorThread('viewListing', await findOwnListing(ctx, userId, id), { accountId: userId });
+
+export const readManagedListing = async (ctx: Context, userId: string, id: string): Promise<ManagedListing> =>
+  withRow(ctx, userId, id, await readEditorView(ctx, userId, id));
